@@ -1,0 +1,25 @@
+// Writes src/rules/zones.json. Run it after upgrading moment-timezone.
+// The package's full data is too large for the app, and its smaller builds go wrong from about 2031.
+import { readFileSync, writeFileSync } from 'node:fs';
+import moment from 'moment-timezone/moment-timezone-utils.js';
+
+const full = JSON.parse(readFileSync('node_modules/moment-timezone/data/packed/latest.json', 'utf8'));
+// A year's margin on each side covers a booking that runs past midnight at the edge of 2015–2040.
+const cut = moment.tz.filterLinkPack(
+  { version: full.version, zones: full.zones.map(moment.tz.unpack), links: [], countries: [] },
+  2014,
+  2041,
+);
+
+// A link may only point at a zone, and the cut has turned many zones into links.
+const leaderOf = new Map(cut.links.map((link) => link.split('|').reverse()));
+const oldLinks = full.links
+  .map((link) => link.split('|'))
+  .map(([zone, alias]) => `${leaderOf.get(zone) ?? zone}|${alias}`);
+
+// Names and offsets are all that the app reads, so populations are left out.
+const zones = cut.zones.map((zone) => zone.split('|').slice(0, 5).join('|'));
+writeFileSync(
+  'src/rules/zones.json',
+  JSON.stringify({ version: cut.version, zones, links: [...cut.links, ...oldLinks].sort() }, null, 1) + '\n',
+);

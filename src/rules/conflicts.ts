@@ -1,0 +1,50 @@
+import { isClosed } from './event-status';
+import { formatSpan, overlaps, type Span } from './property-time';
+import { findRow, type Lock, nameOf, type RecordSource } from './record-source';
+import type { StoredStatus } from './vocabulary';
+
+type Placed = Span & { venueId: string };
+
+// 30 hours by the clock, and room for any clock change in between.
+const LONGEST_BLOCK_MS = 34 * 3_600_000;
+
+/** Other events' locks that overlap these blocks. */
+export function rivalLocks(source: RecordSource, eventId: string, blocks: readonly Placed[]): Lock[] {
+  return blocks.flatMap((block) => {
+    const window = { start: new Date(Date.parse(block.start) - LONGEST_BLOCK_MS).toISOString(), end: block.end };
+    return source
+      .locksStarting(block.venueId, window)
+      .filter((lock) => lock.eventId !== eventId && !isClosed(lock.status) && overlaps(lock, block));
+  });
+}
+
+const describeLock = (source: RecordSource, lock: Lock, zone: string): string =>
+  `${nameOf(source, lock.venueId)} on ${formatSpan(lock, zone)}`;
+
+export const clashMessage = (source: RecordSource, lock: Lock, zone: string): string =>
+  `Venue already booked: “${lock.eventName}” has ${describeLock(source, lock, zone)}.`;
+
+export interface Booking {
+  id: string;
+  status: StoredStatus;
+  pax: number;
+  blocks: readonly Placed[];
+}
+
+/** What people should know about a booking but which does not stop it: second options and venues over capacity. */
+export function bookingWarnings(source: RecordSource, booking: Booking, zone: string): string[] {
+  if (isClosed(booking.status)) return [];
+  const secondOptions = rivalLocks(source, booking.id, booking.blocks).flatMap((lock) => {
+    const other = `“${lock.eventName}” (${lock.status})`;
+    const place = describeLock(source, lock, zone);
+    if (booking.status !== 'definite') return `Second option: ${other} also has ${place}.`;
+    return lock.status === 'definite' ? [] : `Second option: ${other} waits behind this event for ${place}.`;
+  });
+  const overCapacity = booking.blocks.flatMap((block) => {
+    const venue = findRow(source, 'Venue', block.venueId);
+    return venue && booking.pax > venue.capacity
+      ? `Over capacity: ${venue.name} holds ${venue.capacity}, and this event has ${booking.pax} pax.`
+      : [];
+  });
+  return [...new Set([...secondOptions, ...overCapacity])];
+}

@@ -1,0 +1,18 @@
+import type { Today } from './property-time';
+import { type EventStatus, keysOf, STORED_STATUSES, type StoredStatus } from './vocabulary';
+
+export const isClosed = (status: EventStatus): boolean => status === 'cancelled' || status === 'lost';
+
+export const isOption = (status: EventStatus): boolean => status === 'hold' || status === 'tentative';
+
+/** Completed is never stored: it is a definite event whose last block ended before today. */
+export const shownStatus = (event: { status: StoredStatus; end: string }, today: Today): EventStatus =>
+  event.status === 'definite' && event.end !== '' && event.end < today.start ? 'completed' : event.status;
+
+export const optionExpired = (event: { status: StoredStatus; optionDate: string | null }, today: Today): boolean =>
+  isOption(event.status) && event.optionDate !== null && event.optionDate < today.date;
+
+export function nextStatuses(status: EventStatus): StoredStatus[] {
+  if (status === 'completed') return [];
+  return isClosed(status) ? ['hold'] : keysOf(STORED_STATUSES).filter((next) => next !== status);
+}

@@ -1,0 +1,37 @@
+// Amounts are "50.00" in records and bigint hundredths in arithmetic, so that nothing is ever rounded by accident.
+
+export const toHundredths = (amount: string): bigint => BigInt(amount.replace('.', ''));
+
+export function formatAmount(hundredths: bigint): string {
+  const digits = hundredths.toString().padStart(3, '0');
+  return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
+}
+
+export const sum = (amounts: bigint[]): bigint => amounts.reduce((total, amount) => total + amount, 0n);
+
+export interface PricedLine {
+  quantity: number;
+  unitPrice: string;
+}
+
+export const lineAmount = (line: PricedLine): bigint => BigInt(line.quantity) * toHundredths(line.unitPrice);
+
+export interface Charges {
+  rental: bigint;
+  menu: bigint;
+  requirements: bigint;
+  total: bigint;
+}
+
+export function chargesOf(parts: {
+  blocks: { rentalPrice: string }[];
+  menu: PricedLine[];
+  requirements: PricedLine[];
+}): Charges {
+  const rental = sum(parts.blocks.map((block) => toHundredths(block.rentalPrice)));
+  const menu = sum(parts.menu.map(lineAmount));
+  const requirements = sum(parts.requirements.map(lineAmount));
+  return { rental, menu, requirements, total: rental + menu + requirements };
+}
+
+export const TOTAL_NOTE = 'before service charge and tax';

@@ -1,0 +1,90 @@
+import type { EventFile } from './event-file';
+import { chargesOf, formatAmount } from './money';
+import { nameOf, type RecordSource, requirementName } from './record-source';
+import type { OrderSnapshot, Row } from './records';
+import { type Department, DEPARTMENTS, keysOf, ORDER_STATUSES } from './vocabulary';
+
+type Order = Row<'EventOrder'>;
+
+export const NUMBER_PENDING = 'Number pending';
+export const REJECTION_NEEDS_COMMENT = 'Say why you are rejecting this order.';
+
+export const orderTitle = ({ number, revision }: Pick<Order, 'number' | 'revision'>): string =>
+  number === null ? `Revision ${revision}` : `${number} revision ${revision}`;
+
+export function snapshotOf(
+  source: RecordSource,
+  property: Row<'Property'>,
+  file: EventFile & { event: Row<'Event'> },
+): OrderSnapshot {
+  const { name, status, pax, clientName, clientNote, billingNote, typeId, ownerId } = file.event;
+  return {
+    propertyName: property.name,
+    currency: property.currency,
+    timezone: property.timezone,
+    name,
+    typeName: nameOf(source, typeId),
+    status,
+    pax,
+    clientName,
+    clientNote,
+    billingNote,
+    ownerName: nameOf(source, ownerId),
+    blocks: file.blocks.map(({ venueId, start, end, setupStyle, rentalPrice }) => ({
+      venueName: nameOf(source, venueId),
+      start,
+      end,
+      setupStyle,
+      rentalPrice,
+    })),
+    menu: file.menu.map(({ menuItemId, quantity, unitPrice }) => ({
+      name: nameOf(source, menuItemId),
+      quantity,
+      unitPrice,
+    })),
+    requirements: file.requirements.map((line) => ({
+      name: requirementName(source, line),
+      quantity: line.quantity,
+      unitPrice: line.unitPrice,
+      department: line.department,
+      note: line.note,
+    })),
+    total: formatAmount(chargesOf(file).total),
+  };
+}
+
+/** A department that had an earlier revision gets this one too, or it would go on working from the old one. */
+export function recipientsOf(snapshot: OrderSnapshot, revisions: readonly Order[]): Department[] {
+  const concerned = new Set([
+    ...snapshot.requirements.map((line) => line.department),
+    ...revisions.flatMap((order) => order.departments),
+  ]);
+  if (snapshot.menu.length > 0) concerned.add('kitchen');
+  const recipients = keysOf(DEPARTMENTS).filter((department) => department !== 'none' && concerned.has(department));
+  return recipients.length > 0 ? recipients : ['setup'];
+}
+
+export const departmentNames = (departments: readonly Department[]): string =>
+  departments.map((department) => DEPARTMENTS[department]).join(', ');
+
+export const awaitedDepartments = (order: Order, acknowledgements: readonly Row<'Acknowledgement'>[]): Department[] =>
+  order.departments.filter(
+    (department) =>
+      !acknowledgements.some((given) => given.eventOrderId === order.id && given.department === department),
+  );
+
+export const ORDER_STATES = {
+  ...ORDER_STATUSES,
+  acknowledged: 'Fully acknowledged',
+  outdated: 'Outdated',
+  cancelled: 'Cancelled',
+} as const;
+export type OrderState = keyof typeof ORDER_STATES;
+
+export function orderState(order: Order, acknowledgements: readonly Row<'Acknowledgement'>[]): OrderState {
+  if (order.cancelled) return 'cancelled';
+  if (order.outdated) return 'outdated';
+  return order.status === 'dispatched' && awaitedDepartments(order, acknowledgements).length === 0
+    ? 'acknowledged'
+    : order.status;
+}

@@ -1,0 +1,100 @@
+import { eventFile } from './event-file';
+import type { Span } from './property-time';
+import { type Entity, eventIdOf, type Row, rowOf, type Stored } from './records';
+import type { StoredStatus } from './vocabulary';
+
+/** A live block, with as much of its event as a conflict check needs. */
+export interface Lock extends Span {
+  venueId: string;
+  eventId: string;
+  eventName: string;
+  status: StoredStatus;
+}
+
+/** One property's records, as the rules read them: from SQLite on the server, from memory on a device. */
+export interface RecordSource {
+  get(id: string): Stored | undefined;
+  /** The event's own record and all that belong to it. History may be left out. */
+  ofEvent(eventId: string): Stored[];
+  users(): Stored[];
+  hasEvents(): boolean;
+  /** At least every lock on the venue that starts within the window. The rules decide which of them overlap. */
+  locksStarting(venueId: string, window: Span): Lock[];
+}
+
+export function findRow<E extends Entity>(
+  source: Pick<RecordSource, 'get'>,
+  entity: E,
+  id: string | null,
+): Row<E> | undefined {
+  const record = id === null ? undefined : source.get(id);
+  return record?.entity === entity ? rowOf(record as Stored<E>) : undefined;
+}
+
+/** What people call a user or a catalogue entry; empty if it is not held. */
+export function nameOf(source: Pick<RecordSource, 'get'>, id: string | null): string {
+  const fields = id === null ? undefined : source.get(id)?.fields;
+  if (fields && 'displayName' in fields) return fields.displayName;
+  return fields && 'name' in fields ? fields.name : '';
+}
+
+export const requirementName = (
+  source: RecordSource,
+  line: Pick<Row<'EventRequirement'>, 'customName' | 'requirementItemId'>,
+): string => line.customName ?? nameOf(source, line.requirementItemId);
+
+/** Records written over a source that stays as it is: a save in progress, or a device's unsent saves. */
+export class Overlay implements RecordSource {
+  readonly written = new Map<string, Stored>();
+  private readonly events = new Map<string, Map<string, Stored>>();
+
+  constructor(private readonly base: RecordSource) {}
+
+  put(record: Stored): void {
+    this.written.set(record.id, record);
+    const eventId = eventIdOf(record);
+    if (eventId === undefined) return;
+    const records = this.events.get(eventId) ?? new Map(this.base.ofEvent(eventId).map((held) => [held.id, held]));
+    this.events.set(eventId, records.set(record.id, record));
+  }
+
+  changedEventIds(): string[] {
+    return [...this.events.keys()];
+  }
+
+  get(id: string): Stored | undefined {
+    return this.written.get(id) ?? this.base.get(id);
+  }
+
+  ofEvent(eventId: string): Stored[] {
+    const records = this.events.get(eventId);
+    return records ? [...records.values()] : this.base.ofEvent(eventId);
+  }
+
+  users(): Stored[] {
+    const unchanged = this.base.users().filter((user) => !this.written.has(user.id));
+    return [...unchanged, ...[...this.written.values()].filter((record) => record.entity === 'User')];
+  }
+
+  hasEvents(): boolean {
+    return this.events.size > 0 || this.base.hasEvents();
+  }
+
+  locksStarting(venueId: string, window: Span): Lock[] {
+    const unchanged = this.base.locksStarting(venueId, window).filter((lock) => !this.events.has(lock.eventId));
+    const changed = this.changedEventIds().flatMap((eventId) => {
+      const { event, blocks } = eventFile(this.ofEvent(eventId));
+      return event ? locksOf(event, blocks, venueId) : [];
+    });
+    return [...unchanged, ...changed];
+  }
+}
+
+export const locksOf = (
+  event: Pick<Row<'Event'>, 'id' | 'name' | 'status'>,
+  blocks: readonly (Span & { venueId: string })[],
+  venueId: string,
+): Lock[] =>
+  blocks
+    .filter((block) => block.venueId === venueId)
+    .map(({ start, end }) => ({ start, end, venueId, eventId: event.id, eventName: event.name, status: event.status }));

@@ -1,0 +1,128 @@
+import type { Input } from './inputs';
+import type { Span } from './property-time';
+import type { Department, OrderStatus, StoredStatus } from './vocabulary';
+
+interface InProperty {
+  propertyId: string;
+}
+
+interface Positioned {
+  /** The order in which an event's blocks and lines were added, the same on every device. */
+  position: number;
+}
+
+/** Why the server made an event tentative that was saved as definite. Cleared when its status next changes. */
+export interface Reversion {
+  at: string;
+  savedBy: string;
+  reason: string;
+}
+
+export interface OrderSnapshot {
+  propertyName: string;
+  currency: string;
+  timezone: string;
+  name: string;
+  typeName: string;
+  status: StoredStatus;
+  pax: number;
+  clientName: string;
+  clientNote: string;
+  billingNote: string;
+  ownerName: string;
+  blocks: (Span & { venueName: string; setupStyle: string; rentalPrice: string })[];
+  menu: { name: string; quantity: number; unitPrice: string }[];
+  requirements: { name: string; quantity: number; unitPrice: string; department: Department; note: string }[];
+  total: string;
+}
+
+export interface FieldsOf {
+  Property: Input<'Property'>;
+  User: Omit<Input<'User'>, 'password' | 'currentPassword'> & InProperty;
+  Venue: Input<'Venue'> & InProperty;
+  EventType: Input<'EventType'> & InProperty;
+  MenuItem: Input<'MenuItem'> & InProperty;
+  RequirementItem: Input<'RequirementItem'> & InProperty;
+  Event: Input<'Event'> & InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
+  VenueBlock: Input<'VenueBlock'> & Positioned;
+  EventMenuLine: Input<'EventMenuLine'> & Positioned;
+  EventRequirement: Input<'EventRequirement'> & Positioned;
+  EventOrder: {
+    eventId: string;
+    /** Null on a device until the server has issued it. */
+    number: string | null;
+    revision: number;
+    snapshot: OrderSnapshot;
+    status: OrderStatus;
+    outdated: boolean;
+    cancelled: boolean;
+    createdAt: string;
+    submittedBy: string | null;
+    submittedAt: string | null;
+    approvedBy: string | null;
+    approvedAt: string | null;
+    rejectedBy: string | null;
+    rejectedAt: string | null;
+    comment: string | null;
+    departments: Department[];
+  };
+  Acknowledgement: { eventId: string; eventOrderId: string; department: Department; userId: string; at: string };
+  HistoryEntry: {
+    eventId: string;
+    userId: string | null;
+    at: string;
+    field: string;
+    oldValue: string;
+    newValue: string;
+  };
+}
+
+export type Entity = keyof FieldsOf;
+
+export type Stored<E extends Entity = Entity> = {
+  [K in E]: { entity: K; id: string; version: number; fields: FieldsOf[K] };
+}[E];
+
+/** A record's fields beside its id, which is handier to read than the wire shape. */
+export type Row<E extends Entity> = FieldsOf[E] & { id: string; version: number };
+
+export const rowOf = <E extends Entity>(record: Stored<E>): Row<E> => ({
+  ...record.fields,
+  id: record.id,
+  version: record.version,
+});
+
+export const rowsOf = <E extends Entity>(records: readonly Stored[], entity: E): Row<E>[] =>
+  records.filter((record) => record.entity === entity).map((record) => rowOf(record as Stored<E>));
+
+export interface Change {
+  entity: string;
+  id: string;
+  version: number;
+  fields: Record<string, unknown>;
+}
+
+export type Actor = FieldsOf['User'] & { id: string };
+
+export interface Save {
+  saveId: string;
+  changes: Change[];
+}
+
+export interface Page {
+  records: Stored[];
+  cursor: string;
+  more: boolean;
+  reset: boolean;
+}
+
+/** The event that a record belongs to; undefined for the property, its users and its catalogues. */
+export function eventIdOf(record: Stored): string | undefined {
+  if (record.entity === 'Event') return record.id;
+  return 'eventId' in record.fields ? record.fields.eventId : undefined;
+}
+
+export const ascending = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Field values are JSON, so their text is their identity. */
+export const sameValue = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);

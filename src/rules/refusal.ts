@@ -1,0 +1,30 @@
+export const HTTP_STATUS = {
+  malformed: 400,
+  bad_credentials: 401,
+  unauthorized: 401,
+  forbidden: 403,
+  inactive: 403,
+  not_found: 404,
+  missing: 409,
+  exists: 409,
+  deleted: 409,
+  venue_booked: 409,
+  bad_transition: 409,
+  own_order: 409,
+  outdated: 409,
+  too_large: 413,
+  invalid: 422,
+  too_many_attempts: 429,
+} as const;
+
+export type RefusalCode = keyof typeof HTTP_STATUS;
+
+/** A request that is turned down for a reason. The message is a sentence for the user. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

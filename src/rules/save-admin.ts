@@ -1,0 +1,29 @@
+// What must still hold for the property and its users once a save's changes are in.
+import { findRow } from './record-source';
+import { rowsOf } from './records';
+import { Refusal } from './refusal';
+import type { Saving } from './saving';
+
+export function checkProperty({ before, property }: Saving): void {
+  const was = findRow(before, 'Property', property.id);
+  if ((was?.currency !== property.currency || was.timezone !== property.timezone) && before.hasEvents()) {
+    throw new Refusal('invalid', 'The currency and time zone are fixed once an event exists.');
+  }
+}
+
+export function checkUsers({ after, context }: Saving): void {
+  const changed = rowsOf([...after.written.values()], 'User');
+  if (changed.length === 0) return;
+  const users = rowsOf(after.users(), 'User');
+  for (const { id, email } of changed) {
+    if (
+      users.some((other) => other.id !== id && other.email === email) ||
+      context.registry?.emailUsedElsewhere(email)
+    ) {
+      throw new Refusal('invalid', `Another user already has the email ${email}.`);
+    }
+  }
+  if (!users.some((user) => user.active && user.role === 'admin')) {
+    throw new Refusal('invalid', 'The last active admin cannot be deactivated or given another role.');
+  }
+}

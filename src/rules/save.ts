@@ -1,0 +1,79 @@
+// The one write path. A device calls it to show a save at once, and the server calls it again inside a transaction.
+import { INPUTS, isRecordId, readFields, type WritableEntity } from './inputs';
+import { authorize } from './permissions';
+import type { RecordSource } from './record-source';
+import type { Actor, Change, Stored } from './records';
+import { Refusal } from './refusal';
+import { checkProperty, checkUsers } from './save-admin';
+import { settleEvents } from './save-events';
+import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
+import { writeRecord } from './save-record';
+import { missing, nounOf, type SaveContext, Saving } from './saving';
+import { keysOf } from './vocabulary';
+
+const MOST_CHANGES = 500;
+
+// INPUTS lists each entity after those that it refers to, so a save may list its changes in any order.
+const WRITE_ORDER: string[] = keysOf(INPUTS);
+
+export interface Outcome {
+  /** Every record that the save created or changed, history included. */
+  writes: Stored[];
+  /** What the user should be told about effects that they did not ask for. */
+  notes: string[];
+  /** One message for each event that was asked to be definite and became tentative. A device refuses these saves. */
+  clashes: string[];
+}
+
+export type CheckedChange = Change & { entity: WritableEntity };
+
+/** All the checks that need no records: size, permissions and each field on its own. */
+export function checkChanges(changes: readonly Change[], actor: Actor): CheckedChange[] {
+  if (changes.length > MOST_CHANGES)
+    throw new Refusal('invalid', `One save holds at most ${MOST_CHANGES} changes. Save in smaller steps.`);
+  return changes.map((change) => {
+    if (!WRITE_ORDER.includes(change.entity))
+      throw new Refusal('invalid', `“${change.entity.slice(0, 50)}” is not something that can be saved.`);
+    const entity = change.entity as WritableEntity;
+    authorize(actor, entity, change);
+    const creating = change.version === 0;
+    if (creating && !isRecordId(change.id))
+      throw new Refusal('invalid', `A new ${nounOf(entity)} needs a UUID as its id.`);
+    const sent = creating && entity === 'Event' ? { ownerId: actor.id, ...change.fields } : change.fields;
+    return { ...change, entity, fields: readFields(entity, sent, creating) };
+  });
+}
+
+/** Throws a Refusal if any part of the save is not allowed. */
+export function applySave(source: RecordSource, changes: readonly Change[], context: SaveContext): Outcome {
+  const saving = new Saving(source, context);
+  const checked = checkChanges(changes, context.actor).sort(
+    (a, b) => WRITE_ORDER.indexOf(a.entity) - WRITE_ORDER.indexOf(b.entity),
+  );
+  const isOrderStep = ({ entity }: CheckedChange) => entity === 'EventOrder' || entity === 'Acknowledgement';
+
+  const edits = checked.filter((change) => !isOrderStep(change));
+  for (const change of edits) applyChange(saving, change);
+  checkProperty(saving);
+  checkUsers(saving);
+  settleEvents(saving, edits);
+  // Order steps come last, so that they meet the event as this save leaves it.
+  for (const change of checked.filter(isOrderStep)) applyChange(saving, change);
+
+  return { writes: [...saving.after.written.values()], notes: saving.notes, clashes: saving.clashes };
+}
+
+function applyChange(saving: Saving, change: CheckedChange): void {
+  const { entity, id, version, fields } = change;
+  if (version > 0) {
+    const held = saving.require(entity, id);
+    if ('eventId' in held && 'eventId' in fields && fields['eventId'] !== held.eventId) {
+      throw new Refusal('invalid', `That ${nounOf(entity)} cannot move to another event.`);
+    }
+  } else if (saving.after.get(id)) throw new Refusal('exists', `That ${nounOf(entity)} has already been created.`);
+  else if (saving.context.registry?.belongsElsewhere(id)) throw missing(entity);
+
+  if (entity === 'Acknowledgement') acknowledgeOrder(saving, change);
+  else if (entity === 'EventOrder') (version === 0 ? generateOrder : advanceOrder)(saving, change);
+  else writeRecord(saving, change);
+}

@@ -1,0 +1,83 @@
+import { type EventFile, eventFile } from './event-file';
+import { findRow, Overlay, type RecordSource } from './record-source';
+import { type Actor, type Entity, type FieldsOf, type Row, sameValue, type Stored } from './records';
+import { Refusal } from './refusal';
+
+/** What only the server knows. A device leaves these questions to it. */
+export interface Registry {
+  takeOrderNumber(year: number): number;
+  belongsElsewhere(id: string): boolean;
+  emailUsedElsewhere(email: string): boolean;
+}
+
+export interface SaveContext {
+  actor: Actor;
+  now: string;
+  newId(): string;
+  registry?: Registry;
+}
+
+const NOUNS: Record<Entity, string> = {
+  Property: 'property',
+  User: 'user',
+  Venue: 'venue',
+  EventType: 'event type',
+  MenuItem: 'menu item',
+  RequirementItem: 'requirement item',
+  Event: 'event',
+  VenueBlock: 'venue block',
+  EventMenuLine: 'menu line',
+  EventRequirement: 'requirement',
+  EventOrder: 'event order',
+  Acknowledgement: 'acknowledgement',
+  HistoryEntry: 'history entry',
+};
+
+export const nounOf = (entity: Entity): string => NOUNS[entity];
+
+export const missing = (entity: Entity): Refusal =>
+  new Refusal('missing', `That ${nounOf(entity)} does not exist in this property.`);
+
+/** One save in progress: the records as they stood before it, and as it has left them so far. */
+export class Saving {
+  readonly after: Overlay;
+  readonly notes: string[] = [];
+  readonly clashes: string[] = [];
+
+  constructor(
+    readonly before: RecordSource,
+    readonly context: SaveContext,
+  ) {
+    this.after = new Overlay(before);
+  }
+
+  get property(): Row<'Property'> {
+    return this.require('Property', this.context.actor.propertyId);
+  }
+
+  require<E extends Entity>(entity: E, id: string): Row<E> {
+    const row = findRow(this.after, entity, id);
+    if (!row) throw missing(entity);
+    return row;
+  }
+
+  file(eventId: string): EventFile {
+    return eventFile(this.after.ofEvent(eventId));
+  }
+
+  write<E extends Entity>(entity: E, id: string, fields: FieldsOf[E]): void {
+    this.after.put({ entity, id, version: (this.before.get(id)?.version ?? 0) + 1, fields } as Stored);
+  }
+
+  /** Changes nothing, the version included, unless some value differs. */
+  patch<E extends Entity>(entity: E, id: string, patch: Partial<FieldsOf[E]>): void {
+    const held: Record<string, unknown> = { ...this.after.get(id)?.fields };
+    if (Object.entries(patch).every(([field, value]) => sameValue(held[field], value))) return;
+    const stamp = entity === 'Event' ? { updatedAt: this.context.now } : {};
+    this.write(entity, id, { ...held, ...patch, ...stamp } as FieldsOf[E]);
+  }
+
+  log(entry: Omit<FieldsOf['HistoryEntry'], 'at' | 'userId'>, userId: string | null = this.context.actor.id): void {
+    this.write('HistoryEntry', this.context.newId(), { ...entry, userId, at: this.context.now });
+  }
+}

@@ -1,0 +1,74 @@
+// The little of an event that lists, the Diary and the forecast need, so that a device can keep every event in memory.
+import { type EventFile, wholeSpan } from './event-file';
+import { chargesOf } from './money';
+import { awaitedDepartments, type OrderState, orderState } from './orders';
+import type { Span } from './property-time';
+import type { Row } from './records';
+import { searchKey } from './search';
+import type { Department } from './vocabulary';
+
+export type EventBrief = Span &
+  Pick<
+    Row<'Event'>,
+    'id' | 'name' | 'clientName' | 'typeId' | 'ownerId' | 'pax' | 'status' | 'optionDate' | 'reversion'
+  > & {
+    blocks: (Span & { venueId: string })[];
+    total: bigint;
+    searchText: string;
+  };
+
+export type OrderBrief = Span &
+  Pick<Row<'EventOrder'>, 'id' | 'eventId' | 'number' | 'revision' | 'status' | 'submittedBy' | 'comment'> & {
+    eventName: string;
+    pax: number;
+    state: OrderState;
+    awaited: Department[];
+  };
+
+export interface EventSummary {
+  id: string;
+  /** Missing for operations staff, and until the event and a block of it have both arrived. */
+  event?: EventBrief;
+  /** The orders that have been submitted, oldest revision first. */
+  orders: OrderBrief[];
+}
+
+export function summarize(id: string, file: EventFile): EventSummary {
+  const orders = file.orders.filter((order) => order.status !== 'draft').map((order) => orderBrief(order, file));
+  if (!file.event || file.blocks.length === 0) return { id, orders };
+  const { name, clientName, typeId, ownerId, pax, status, optionDate, reversion } = file.event;
+  const event = {
+    id,
+    name,
+    clientName,
+    typeId,
+    ownerId,
+    pax,
+    status,
+    optionDate,
+    reversion,
+    ...wholeSpan(file.blocks),
+    blocks: file.blocks.map(({ venueId, start, end }) => ({ venueId, start, end })),
+    total: chargesOf(file).total,
+    searchText: searchKey(`${name} ${clientName} ${file.orders[0]?.number ?? ''}`),
+  };
+  return { id, event, orders };
+}
+
+function orderBrief(order: Row<'EventOrder'>, { acknowledgements }: EventFile): OrderBrief {
+  const { id, eventId, number, revision, status, submittedBy, comment, snapshot } = order;
+  return {
+    id,
+    eventId,
+    number,
+    revision,
+    status,
+    submittedBy,
+    comment,
+    ...wholeSpan(snapshot.blocks),
+    eventName: snapshot.name,
+    pax: snapshot.pax,
+    state: orderState(order, acknowledgements),
+    awaited: awaitedDepartments(order, acknowledgements),
+  };
+}
