@@ -1,0 +1,86 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import jwt from '@fastify/jwt';
+import serveStatic from '@fastify/static';
+import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import { HTTP_STATUS, Refusal } from '../rules/refusal';
+import { authRoutes } from './auth';
+import type { Database } from './database/database';
+import { guardPasswords } from './password-guard';
+import { syncRoutes } from './sync';
+
+const NATIVE_SHELL_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+const HASHED_FILE = /-[A-Z0-9]{8}\.\w+(\.br)?$/;
+
+export interface AppOptions {
+  database: Database;
+  /** The built app. Without it only the API is served. */
+  appFolder?: string;
+  trustProxy?: boolean;
+  now?: () => Date;
+}
+
+export async function createApp({
+  database,
+  appFolder,
+  trustProxy = false,
+  now = () => new Date(),
+}: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: 1024 * 1024,
+    // Only the nearest hop is trusted: a client can write anything into the rest of X-Forwarded-For.
+    trustProxy: (_address, hop) => trustProxy && hop === 0,
+    logger: { level: 'error' },
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  // Upgrading requests would blank the page wherever the hotel serves plain http.
+  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  await app.register(cors, { origin: NATIVE_SHELL_ORIGINS, maxAge: 7200 });
+  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
+  await app.register(jwt, { secret: database.setting('signingSecret') });
+
+  const services = { database, now, checkPassword: await guardPasswords(app) };
+  await app.register((api, _options, done) => {
+    api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+    authRoutes(api, services);
+    syncRoutes(api, services);
+    done();
+  });
+
+  if (appFolder) {
+    await app.register(serveStatic, {
+      root: appFolder,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders: (reply, path) =>
+        reply.header('cache-control', HASHED_FILE.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
+    });
+  }
+  app.setNotFoundHandler((request, reply) => {
+    // Any page address belongs to the app's router, so that deep links and reloads work.
+    if (appFolder && request.method === 'GET' && request.headers.accept?.includes('text/html'))
+      return reply.sendFile('index.html');
+    throw new Refusal('not_found', 'There is nothing at this address.');
+  });
+  return app;
+}
+
+function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = error instanceof Refusal ? error : refusalFor(error);
+  if (refusal) {
+    void reply.code(HTTP_STATUS[refusal.code]).send({ error: refusal.code, message: refusal.message });
+  } else {
+    request.log.error(error);
+    void reply
+      .code(500)
+      .send({ error: 'server_error', message: 'The server could not finish this request. Try again.' });
+  }
+}
+
+function refusalFor({ statusCode = 500, message }: FastifyError): Refusal | undefined {
+  if (statusCode === 413)
+    return new Refusal('too_large', 'This is too large to send: the limit is 1 MB. Save in smaller steps.');
+  return statusCode < 500 ? new Refusal('malformed', `The request is malformed: ${message}`) : undefined;
+}

@@ -1,0 +1,80 @@
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod/mini';
+import { normalEmail } from '../rules/inputs';
+import { Refusal } from '../rules/refusal';
+import type { Account, Session } from './database/account-store';
+import type { Database } from './database/database';
+import type { PasswordCheck } from './password-guard';
+import { readBody } from './request-body';
+
+const SESSION_MS = 30 * 86_400_000;
+
+const CREDENTIALS = z.object({ email: z.string().check(z.maxLength(1000)), password: z.string() });
+const REFRESH = z.object({ refreshToken: z.string() });
+
+export interface Services {
+  database: Database;
+  now: () => Date;
+  checkPassword: PasswordCheck;
+}
+
+const unauthorized = () => new Refusal('unauthorized', 'Your sign-in has expired. Sign in again.');
+const digest = (token: string) => createHash('sha256').update(token).digest('hex');
+
+export function sessionOf(request: FastifyRequest): Session {
+  try {
+    const { sub, sid } = request.server.jwt.verify<{ sub: string; sid: string }>(
+      request.server.jwt.lookupToken(request),
+    );
+    return { id: sid, userId: sub };
+  } catch {
+    throw unauthorized();
+  }
+}
+
+/** The user as they are now, whatever they were when the token was signed. */
+export function accountOf({ accounts }: Database, session: Session): Account {
+  const account = accounts.byId(session.userId);
+  if (!account?.user.active || !accounts.hasSession(session.id)) throw unauthorized();
+  return account;
+}
+
+export function authRoutes(app: FastifyInstance, { database, now, checkPassword }: Services): void {
+  const { accounts } = database;
+  const expiry = () => new Date(now().getTime() + SESSION_MS).toISOString();
+  const accessToken = (session: Session) =>
+    app.jwt.sign({ sub: session.userId, sid: session.id }, { expiresIn: '15m' });
+
+  app.post('/auth/login', async (request) => {
+    const { email: typed, password } = readBody(CREDENTIALS, request.body);
+    const email = normalEmail(typed);
+    const hash = accounts.byEmail(email)?.passwordHash;
+    const right = await checkPassword(request, { email, password, hash });
+    // Read again, because the password may have been changed while it was being checked.
+    const account = accounts.byEmail(email);
+    if (!right || !account || account.passwordHash !== hash)
+      throw new Refusal('bad_credentials', 'Email or password incorrect');
+    if (!account.user.active) throw new Refusal('inactive', 'This account has been deactivated. Ask an admin.');
+
+    const session = { id: randomUUID(), userId: account.user.id };
+    const refreshToken = randomBytes(32).toString('base64url');
+    accounts.startSession(session, digest(refreshToken), expiry());
+    return { accessToken: accessToken(session), refreshToken, user: account.user };
+  });
+
+  app.post('/auth/refresh', (request) => {
+    const { refreshToken } = readBody(REFRESH, request.body);
+    return database.transaction(() => {
+      accounts.endExpiredSessions(now().toISOString());
+      const session = accounts.extendSession(digest(refreshToken), expiry());
+      if (!session) throw unauthorized();
+      return { accessToken: accessToken(session), user: accountOf(database, session).user };
+    });
+  });
+
+  app.post('/auth/logout', (request, reply) => {
+    accounts.endSession(digest(readBody(REFRESH, request.body).refreshToken));
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,108 @@
+#!/usr/bin/env node
+import { existsSync, mkdirSync } from 'node:fs';
+import { dirname, join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { Command, InvalidArgumentError } from 'commander';
+import { version } from '../../package.json';
+import { type Input, readFields } from '../rules/inputs';
+import { createApp } from './app';
+import { Database } from './database/database';
+import { generatePassword } from './passwords';
+import { addProperty, resetPassword, UNNAMED_PROPERTY } from './properties';
+
+const FIRST_ADMIN = 'admin@example.com';
+
+// The database holds password hashes and the signing secret.
+process.umask(0o077);
+
+const givenPassword = process.env['BANQUET_PASSWORD'];
+const password = givenPassword ?? generatePassword();
+
+function printSignIn(email: string): void {
+  console.log(`Sign in as: ${email}`);
+  console.log(
+    givenPassword === undefined
+      ? `Password:   ${password}\nThis password is shown only once.`
+      : 'Use the password in BANQUET_PASSWORD.',
+  );
+}
+
+function openDatabase(folder: string, { create }: { create: boolean }): Database {
+  const file = join(folder, 'banquet.db');
+  if (create) mkdirSync(folder, { recursive: true });
+  else if (!existsSync(file)) throw new Error(`There is no database at ${resolve(file)}. Name its folder with --data.`);
+  return new Database(file);
+}
+
+function readPort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > 65_535)
+    throw new InvalidArgumentError('A port is a number from 0 to 65535.');
+  return Number(text);
+}
+
+const program = new Command('banquet').description('The server of the Banquet app.').version(version);
+const command = (name: string, description: string) =>
+  program.command(name).description(description).option('--data <dir>', 'the folder that holds banquet.db', './data');
+
+command('serve', 'serve the API and the app')
+  .option('--port <port>', 'the port to listen on', readPort, 8080)
+  .option('--host <host>', 'the address to listen on', '127.0.0.1')
+  .option('--trust-proxy', 'take client addresses from the reverse proxy in front')
+  .action(
+    async ({ data, port, host, trustProxy }: { data: string; port: number; host: string; trustProxy?: boolean }) => {
+      const database = openDatabase(data, { create: true });
+      if (database.takeOverFromBackup(new Date())) {
+        console.log(
+          'Restored from a backup. Devices will download everything again, and order numbers skip ahead by 1,000.',
+        );
+      }
+      if (database.propertyIds().length === 0) {
+        await addProperty(database, UNNAMED_PROPERTY, { email: FIRST_ADMIN, password });
+        printSignIn(FIRST_ADMIN);
+      }
+      const app = await createApp({
+        database,
+        trustProxy,
+        appFolder: fileURLToPath(new URL('../../dist/app', import.meta.url)),
+      });
+      console.log(`Banquet is running at ${await app.listen({ port, host })}`);
+      for (const signal of ['SIGINT', 'SIGTERM'])
+        process.once(signal, () => void app.close().then(() => database.close()));
+    },
+  );
+
+command('add-property', 'create an empty property and its admin')
+  .requiredOption('--name <name>', 'the hotel’s name')
+  .requiredOption('--currency <code>', 'an ISO 4217 code, such as EUR')
+  .requiredOption('--timezone <zone>', 'an IANA zone, such as Europe/Berlin')
+  .requiredOption('--admin-email <email>', 'the first admin’s email')
+  .action(async ({ data, adminEmail, ...typed }: { data: string; adminEmail: string }) => {
+    const property = readFields('Property', typed, true) as Input<'Property'>;
+    const database = openDatabase(data, { create: true });
+    const admin = await addProperty(database, property, { email: adminEmail, password });
+    database.close();
+    console.log(`Created ${property.name}.`);
+    printSignIn(admin.email);
+  });
+
+command('reset-password', 'set a new password and sign that user out everywhere')
+  .requiredOption('--email <email>', 'the user’s email')
+  .action(async ({ data, email }: { data: string; email: string }) => {
+    const database = openDatabase(data, { create: false });
+    const user = await resetPassword(database, { email, password });
+    database.close();
+    printSignIn(user.email);
+  });
+
+command('backup', 'write a consistent copy of the database')
+  .requiredOption('--to <file>', 'the file to create')
+  .action(({ data, to }: { data: string; to: string }) => {
+    if (existsSync(to)) throw new Error(`${resolve(to)} already exists. Choose a new file name.`);
+    const database = openDatabase(data, { create: false });
+    mkdirSync(dirname(to), { recursive: true });
+    database.backUpTo(to, new Date());
+    database.close();
+    console.log(`Backed up to ${resolve(to)}`);
+  });
+
+await program.parseAsync().catch((error: Error) => program.error(`banquet: ${error.message}`));

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import type { Actor, FieldsOf } from '../../rules/records';
+import type { Connection } from './connection';
+
+export interface Account {
+  user: Actor;
+  passwordHash: string;
+  cursorKey: string;
+}
+
+export interface Session {
+  id: string;
+  userId: string;
+}
+
+/** Password hashes and sessions, which never leave the server. */
+export class AccountStore {
+  constructor(private readonly connection: Connection) {}
+
+  private find(condition: string, value: string): Account | undefined {
+    const row = this.connection
+      .sql<{ id: string; fields: string; passwordHash: string; cursorKey: string }>(
+        `SELECT id, fields, password_hash AS passwordHash, cursor_key AS cursorKey
+         FROM records JOIN accounts ON user_id = id WHERE entity = 'User' AND ${condition} = ?`,
+      )
+      .get(value);
+    return (
+      row && {
+        passwordHash: row.passwordHash,
+        cursorKey: row.cursorKey,
+        user: { id: row.id, ...(JSON.parse(row.fields) as FieldsOf['User']) },
+      }
+    );
+  }
+
+  byId(userId: string): Account | undefined {
+    return this.find('id', userId);
+  }
+
+  byEmail(email: string): Account | undefined {
+    return this.find(`fields ->> 'email'`, email);
+  }
+
+  /** Also ends the user's sessions, apart from the one that made the change. */
+  setPassword(userId: string, passwordHash: string, keptSessionId = ''): void {
+    this.connection
+      .sql('INSERT INTO accounts VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET password_hash = excluded.password_hash')
+      .run(userId, passwordHash, randomUUID());
+    this.connection.sql('DELETE FROM sessions WHERE user_id = ? AND id <> ?').run(userId, keptSessionId);
+  }
+
+  retireCursors(userId: string): void {
+    this.connection.sql('UPDATE accounts SET cursor_key = ? WHERE user_id = ?').run(randomUUID(), userId);
+  }
+
+  startSession(session: Session, refreshHash: string, expiresAt: string): void {
+    this.connection
+      .sql('INSERT INTO sessions VALUES (?, ?, ?, ?)')
+      .run(session.id, session.userId, refreshHash, expiresAt);
+  }
+
+  extendSession(refreshHash: string, expiresAt: string): Session | undefined {
+    return this.connection
+      .sql<Session>('UPDATE sessions SET expires_at = ? WHERE refresh_hash = ? RETURNING id, user_id AS userId')
+      .get(expiresAt, refreshHash);
+  }
+
+  hasSession(id: string): boolean {
+    return this.connection.sql('SELECT 1 FROM sessions WHERE id = ?').get(id) !== undefined;
+  }
+
+  endSession(refreshHash: string): void {
+    this.connection.sql('DELETE FROM sessions WHERE refresh_hash = ?').run(refreshHash);
+  }
+
+  endExpiredSessions(now: string): void {
+    this.connection.sql('DELETE FROM sessions WHERE expires_at <= ?').run(now);
+  }
+}

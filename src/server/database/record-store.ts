@@ -1,0 +1,116 @@
+import type { Span } from '../../rules/property-time';
+import type { Lock, RecordSource } from '../../rules/record-source';
+import { eventIdOf, type Stored } from '../../rules/records';
+import type { Registry } from '../../rules/saving';
+import type { Connection } from './connection';
+import { FOR_OPERATIONS } from './schema';
+
+// Records are built as JSON in SQL, so that a page is sent without being parsed. Ids and entities need no escaping.
+const RECORD_JSON = `'{"entity":"' || entity || '","id":"' || id || '","version":' || version || ',"fields":' || fields || '}'`;
+
+export const parseRecord = (json: string): Stored => JSON.parse(json) as Stored;
+
+/** One property's records. Every statement is bound to that property. */
+export class RecordStore implements RecordSource, Registry {
+  constructor(
+    private readonly connection: Connection,
+    private readonly propertyId: string,
+  ) {}
+
+  private select(condition: string, ...values: unknown[]): Stored[] {
+    // The + keeps the planner off the property index, which would scan the whole property.
+    return this.connection
+      .sql<string>(`SELECT ${RECORD_JSON} FROM records WHERE +property_id = ? AND ${condition}`)
+      .pluck()
+      .all(this.propertyId, ...values)
+      .map(parseRecord);
+  }
+
+  get(id: string): Stored | undefined {
+    return this.select('id = ?', id)[0];
+  }
+
+  ofEvent(eventId: string): Stored[] {
+    return this.select(`event_id = ? AND entity <> 'HistoryEntry'`, eventId);
+  }
+
+  users(): Stored[] {
+    return this.select(`entity = 'User'`);
+  }
+
+  hasEvents(): boolean {
+    return (
+      this.connection.sql(`SELECT 1 FROM records WHERE property_id = ? AND entity = 'Event'`).get(this.propertyId) !==
+      undefined
+    );
+  }
+
+  locksStarting(venueId: string, window: Span): Lock[] {
+    return this.connection
+      .sql<Lock>(
+        `SELECT block.fields ->> 'venueId' AS venueId, block.fields ->> 'start' AS start, block.fields ->> 'end' AS "end",
+                event.id AS eventId, event.fields ->> 'name' AS eventName, event.fields ->> 'status' AS status
+         FROM records block INDEXED BY blocks_by_venue JOIN records event ON event.id = block.event_id
+         WHERE block.entity = 'VenueBlock' AND block.property_id = ? AND block.fields ->> 'venueId' = ?
+           AND block.fields ->> 'start' BETWEEN ? AND ? AND block.fields ->> 'deleted' IS NULL`,
+      )
+      .all(this.propertyId, venueId, window.start, window.end);
+  }
+
+  put(record: Stored): void {
+    this.connection
+      .sql(
+        `INSERT INTO records (id, property_id, entity, version, event_id, fields) VALUES (?, ?, ?, ?, ?, ?)
+         ON CONFLICT (id) DO UPDATE SET seq = (SELECT max(seq) + 1 FROM records), version = excluded.version, fields = excluded.fields`,
+      )
+      .run(
+        record.id,
+        this.propertyId,
+        record.entity,
+        record.version,
+        eventIdOf(record) ?? null,
+        JSON.stringify(record.fields),
+      );
+  }
+
+  lastSeq(): number {
+    return (
+      this.connection
+        .sql<number | null>('SELECT max(seq) FROM records WHERE property_id = ?')
+        .pluck()
+        .get(this.propertyId) ?? 0
+    );
+  }
+
+  changedAfter(seq: number, forOperations: boolean): Iterable<{ seq: number; json: string }> {
+    return this.connection
+      .sql<{ seq: number; json: string }>(
+        `SELECT seq, ${RECORD_JSON} AS json FROM records
+         WHERE property_id = ? AND seq > ? ${forOperations ? `AND ${FOR_OPERATIONS}` : ''} ORDER BY seq`,
+      )
+      .iterate(this.propertyId, seq);
+  }
+
+  takeOrderNumber(year: number, step = 1): number {
+    return this.connection
+      .sql<number>(
+        'INSERT INTO order_counters VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET last = last + excluded.last RETURNING last',
+      )
+      .pluck()
+      .get(this.propertyId, year, step) as number;
+  }
+
+  belongsElsewhere(id: string): boolean {
+    return (
+      this.connection.sql('SELECT 1 FROM records WHERE id = ? AND property_id <> ?').get(id, this.propertyId) !==
+      undefined
+    );
+  }
+
+  emailUsedElsewhere(email: string): boolean {
+    const other = this.connection.sql(
+      `SELECT 1 FROM records WHERE entity = 'User' AND fields ->> 'email' = ? AND property_id <> ?`,
+    );
+    return other.get(email, this.propertyId) !== undefined;
+  }
+}

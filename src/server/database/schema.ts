@@ -1,0 +1,56 @@
+import { OPERATIONS_ENTITIES } from '../../rules/permissions';
+
+export const FOR_OPERATIONS = `entity IN (${OPERATIONS_ENTITIES.map((entity) => `'${entity}'`).join(', ')})`;
+
+/** A database's `user_version` counts the migrations that it has had. Add to the end; never edit a released one. */
+export const MIGRATIONS = [
+  `
+  CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
+
+  -- A record takes a new seq whenever it changes, so a cursor is simply the last seq that a device has seen.
+  CREATE TABLE records (
+    seq INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    property_id TEXT NOT NULL,
+    entity TEXT NOT NULL,
+    version INTEGER NOT NULL,
+    event_id TEXT,
+    fields TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX records_by_property ON records (property_id, seq);
+  CREATE INDEX records_for_operations ON records (property_id, seq)
+    WHERE entity IN ('Property', 'User', 'EventOrder', 'Acknowledgement');
+  CREATE INDEX records_by_event ON records (event_id) WHERE entity <> 'HistoryEntry';
+  CREATE INDEX blocks_by_venue ON records (fields ->> 'venueId', fields ->> 'start') WHERE entity = 'VenueBlock';
+  CREATE INDEX users_by_email ON records (fields ->> 'email') WHERE entity = 'User';
+
+  CREATE TRIGGER history_is_final BEFORE UPDATE ON records WHEN old.entity = 'HistoryEntry'
+    BEGIN SELECT RAISE(ABORT, 'History cannot be edited.'); END;
+  CREATE TRIGGER records_are_kept BEFORE DELETE ON records
+    BEGIN SELECT RAISE(ABORT, 'Records cannot be deleted.'); END;
+
+  CREATE TABLE outcomes (
+    user_id TEXT NOT NULL,
+    save_id TEXT NOT NULL,
+    outcome TEXT NOT NULL,
+    UNIQUE (user_id, save_id)
+  ) STRICT;
+
+  CREATE TABLE order_counters (
+    property_id TEXT NOT NULL,
+    year INTEGER NOT NULL,
+    last INTEGER NOT NULL,
+    PRIMARY KEY (property_id, year)
+  ) STRICT;
+
+  -- cursor_key is redrawn when the user's role or department changes, which retires that user's cursors.
+  CREATE TABLE accounts (user_id TEXT PRIMARY KEY, password_hash TEXT NOT NULL, cursor_key TEXT NOT NULL) STRICT;
+
+  CREATE TABLE sessions (
+    id TEXT PRIMARY KEY,
+    user_id TEXT NOT NULL,
+    refresh_hash TEXT NOT NULL UNIQUE,
+    expires_at TEXT NOT NULL
+  ) STRICT;
+  `,
+];

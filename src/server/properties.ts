@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { INPUTS, readField } from '../rules/inputs';
+import type { Actor, FieldsOf } from '../rules/records';
+import { Refusal } from '../rules/refusal';
+import type { Database } from './database/database';
+import { hashPassword } from './passwords';
+
+/** The app asks the admin of a property without a name for all three. */
+export const UNNAMED_PROPERTY = { name: '', currency: 'USD', timezone: 'UTC' };
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+async function checked({ email, password }: Credentials) {
+  return {
+    email: readField('email', INPUTS.User.email, email),
+    hash: await hashPassword(readField('password', INPUTS.User.password, password)),
+  };
+}
+
+export async function addProperty(
+  database: Database,
+  property: FieldsOf['Property'],
+  admin: Credentials,
+): Promise<Actor> {
+  const { email, hash } = await checked(admin);
+  const [propertyId, id] = [randomUUID(), randomUUID()];
+  const fields = { email, displayName: 'Admin', role: 'admin', department: 'none', active: true, propertyId } as const;
+  database.transaction(() => {
+    if (database.accounts.byEmail(email)) throw new Refusal('invalid', `Another user already has the email ${email}.`);
+    const store = database.records(propertyId);
+    store.put({ entity: 'Property', id: propertyId, version: 1, fields: property });
+    store.put({ entity: 'User', id, version: 1, fields });
+    database.accounts.setPassword(id, hash);
+  });
+  return { id, ...fields };
+}
+
+export async function resetPassword(database: Database, credentials: Credentials): Promise<Actor> {
+  const { email, hash } = await checked(credentials);
+  const account = database.accounts.byEmail(email);
+  if (!account) throw new Refusal('missing', `No user has the email ${email}.`);
+  database.transaction(() => database.accounts.setPassword(account.user.id, hash));
+  return account.user;
+}

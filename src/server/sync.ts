@@ -1,0 +1,79 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod/mini';
+import type { Change } from '../rules/records';
+import { Refusal } from '../rules/refusal';
+import { checkChanges } from '../rules/save';
+import { accountOf, type Services, sessionOf } from './auth';
+import { commitOnce, writeChanges } from './commit';
+import type { Account } from './database/account-store';
+import { hashPassword } from './passwords';
+import { pullPage } from './pull';
+import { readBody } from './request-body';
+
+const SAVE = z.object({
+  saveId: z.string().check(z.minLength(1), z.maxLength(200)),
+  changes: z.array(
+    z.object({
+      entity: z.string(),
+      id: z.string(),
+      version: z.int().check(z.gte(0)),
+      fields: z.record(z.string(), z.unknown()),
+    }),
+  ),
+});
+
+export function syncRoutes(app: FastifyInstance, { database, now, checkPassword }: Services): void {
+  app.get<{ Querystring: { since?: unknown } }>('/sync', (request, reply) => {
+    const { since } = request.query;
+    const page = pullPage(database, accountOf(database, sessionOf(request)), typeof since === 'string' ? since : '');
+    return reply.type('application/json').send(page);
+  });
+
+  app.post('/sync', { compress: false }, async (request) => {
+    const session = sessionOf(request);
+    const account = accountOf(database, session);
+    const save = readBody(SAVE, request.body);
+    // Hashing is slow and cannot be awaited inside a transaction, so it comes first.
+    const hashes = database.outcomeOf(session.userId, save.saveId)
+      ? []
+      : await hashPasswords(request, account, save.changes);
+
+    const result = database.transaction(() => {
+      const { user } = accountOf(database, session);
+      return commitOnce(database, user, save, () => {
+        if (hashes instanceof Refusal) throw hashes;
+        const writes = writeChanges(database, user, save.changes, now());
+        for (const { userId, hash } of hashes) database.accounts.setPassword(userId, hash, session.id);
+        return writes;
+      });
+    });
+    if (result instanceof Refusal) throw result;
+    return { saveId: save.saveId, records: result };
+  });
+
+  async function hashPasswords(request: FastifyRequest, { user, passwordHash }: Account, changes: Change[]) {
+    const hashes: { userId: string; hash: string }[] = [];
+    if (!changes.some(({ fields }) => 'password' in fields)) return hashes;
+    try {
+      for (const { id, fields } of checkChanges(changes, user)) {
+        const { password, currentPassword } = fields;
+        if (typeof password !== 'string') continue;
+        if (id === user.id) {
+          if (typeof currentPassword !== 'string')
+            throw new Refusal('invalid', 'Enter your current password to change it.');
+          const right = await checkPassword(request, {
+            email: user.email,
+            password: currentPassword,
+            hash: passwordHash,
+          });
+          if (!right) throw new Refusal('forbidden', 'Your current password is incorrect.');
+        }
+        hashes.push({ userId: id, hash: await hashPassword(password) });
+      }
+      return hashes;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return error.code === 'too_many_attempts' ? new Refusal('forbidden', error.message) : error;
+    }
+  }
+}
