@@ -1,0 +1,40 @@
+// Serves the sample hotel from a folder that is deleted on exit.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { DEPARTMENTS, ROLES } from '../src/rules/vocabulary';
+import { createApp } from '../src/server/app';
+import { Database } from '../src/server/database/database';
+import { generatePassword } from '../src/server/passwords';
+import { PROPERTY, STAFF } from './catalogue';
+import { emailOf, fillSampleHotel } from './hotel';
+
+const { port } = parseArgs({ options: { port: { type: 'string', default: '8090' } } }).values;
+const password = process.env['BANQUET_PASSWORD'] ?? generatePassword();
+
+const folder = mkdtempSync(join(tmpdir(), 'banquet-demo-'));
+process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
+
+const database = new Database(join(folder, 'banquet.db'));
+await fillSampleHotel(database, {
+  venues: 6,
+  events: 110,
+  // Busy around today, and thinning out over the year ahead.
+  dayOf: (dice) => (dice.chance(0.4) ? dice.between(-7, 16) : dice.between(17, dice.between(90, 360))),
+  hasOrder: (day, dice) => day < 12 && dice.chance(0.75),
+  password,
+  seed: 7,
+});
+
+const app = await createApp({ database, appFolder: join(import.meta.dirname, '../dist/app') });
+const address = await app.listen({ port: Number(port), host: '127.0.0.1' });
+console.log(`\n${PROPERTY.name}, an invented hotel. Nothing is kept when you stop it.\n`);
+for (const { login, role, department } of [
+  { login: 'admin', role: 'admin', department: undefined } as const,
+  ...STAFF,
+]) {
+  console.log(`  ${(department ? DEPARTMENTS[department] : ROLES[role]).padEnd(22)}${emailOf(login)}`);
+}
+console.log(`\nPassword for all: ${password}\nBanquet is running at ${address}`);

@@ -1,0 +1,158 @@
+// What an admin can list and edit, declared once for the list screen and the entry form.
+import { INPUTS } from '../../rules/inputs';
+import { mayAcknowledge } from '../../rules/permissions';
+import type { Row } from '../../rules/records';
+import { searchKey } from '../../rules/search';
+import { DEPARTMENTS, MENU_KINDS, ROLES } from '../../rules/vocabulary';
+import { type CatalogueEntity, entryName, type Hotel } from '../data/hotel';
+import { amountField, countField, exactField, type Field, flagField, listField, textField } from '../ui/field';
+import { type Choice, choicesOf, type FieldKind } from '../ui/field-input';
+import { aboutMenuItem, aboutRequirementItem } from '../ui/item-words';
+
+export interface EntryInput {
+  field: Field | Field<boolean, boolean>;
+  kind?: FieldKind;
+  label?: string;
+  hint?: string;
+  choices?: Choice[];
+  autocomplete?: string;
+  /** A hidden input is neither checked nor sent. */
+  hidden?: () => boolean;
+}
+
+export interface Catalogue<E extends CatalogueEntity = CatalogueEntity> {
+  entity: E;
+  title: string;
+  noun: string;
+  rows(hotel: Hotel): Row<E>[];
+  about(row: Row<E>): string;
+  inputs(held: Row<E> | undefined, hotel: Hotel): Record<string, EntryInput>;
+}
+
+/** Two venues with one name would be two rows for one room, and so a way to book it twice. */
+function nameInput(rows: () => Row<CatalogueEntity>[], held: Row<CatalogueEntity> | undefined): EntryInput {
+  const field = textField(INPUTS.Venue.name, held && entryName(held));
+  const taken = () =>
+    rows().some((row) => row.id !== held?.id && searchKey(entryName(row)) === searchKey(field.value() ?? ''));
+  field.alsoCheck = () => (field.changed() && taken() ? 'Another entry already has this name.' : undefined);
+  return { field };
+}
+
+const venues: Catalogue<'Venue'> = {
+  entity: 'Venue',
+  title: 'Venues',
+  noun: 'venue',
+  rows: (hotel) => hotel.venues(),
+  about: ({ capacity, setupStyles }) => [`${capacity} pax`, ...setupStyles].join(' · '),
+  inputs: (held, hotel) => ({
+    name: nameInput(hotel.venues, held),
+    capacity: { field: countField(INPUTS.Venue.capacity, held?.capacity), kind: 'count' },
+    setupStyles: {
+      field: listField(INPUTS.Venue.setupStyles, held?.setupStyles),
+      kind: 'note',
+      hint: 'One a line, or with commas: Banquet, Theatre.',
+    },
+  }),
+};
+
+const menuItems: Catalogue<'MenuItem'> = {
+  entity: 'MenuItem',
+  title: 'Menu items',
+  noun: 'menu item',
+  rows: (hotel) => hotel.menuItems(),
+  about: aboutMenuItem,
+  inputs: (held, hotel) => ({
+    name: nameInput(hotel.menuItems, held),
+    kind: {
+      field: textField(INPUTS.MenuItem.kind, held?.kind ?? 'package'),
+      kind: 'segments',
+      choices: choicesOf(MENU_KINDS),
+    },
+    unitPrice: {
+      field: amountField(INPUTS.MenuItem.unitPrice, held?.unitPrice),
+      kind: 'amount',
+      hint: 'Events keep the price that they were given.',
+    },
+    perPerson: {
+      field: flagField(held?.perPerson ?? true),
+      kind: 'flag',
+      hint: 'Its quantity follows the event’s pax.',
+    },
+  }),
+};
+
+const requirementItems: Catalogue<'RequirementItem'> = {
+  entity: 'RequirementItem',
+  title: 'Requirement items',
+  noun: 'requirement item',
+  rows: (hotel) => hotel.requirementItems(),
+  about: aboutRequirementItem,
+  inputs: (held, hotel) => ({
+    name: nameInput(hotel.requirementItems, held),
+    unitPrice: { field: amountField(INPUTS.RequirementItem.unitPrice, held?.unitPrice), kind: 'amount' },
+    department: {
+      field: textField(INPUTS.RequirementItem.department, held?.department ?? 'none'),
+      kind: 'select',
+      choices: choicesOf(DEPARTMENTS),
+      hint: 'Orders with this item are dispatched to it.',
+    },
+  }),
+};
+
+const eventTypes: Catalogue<'EventType'> = {
+  entity: 'EventType',
+  title: 'Event types',
+  noun: 'event type',
+  rows: (hotel) => hotel.eventTypes(),
+  about: () => '',
+  inputs: (held, hotel) => ({ name: nameInput(hotel.eventTypes, held) }),
+};
+
+const users: Catalogue<'User'> = {
+  entity: 'User',
+  title: 'Users',
+  noun: 'user',
+  rows: (hotel) => hotel.users(),
+  about: ({ role, department, email }) => `${mayAcknowledge(role) ? DEPARTMENTS[department] : ROLES[role]} · ${email}`,
+  inputs(held, hotel) {
+    const email = textField(INPUTS.User.email, held?.email);
+    email.alsoCheck = () =>
+      hotel.users().some((user) => user.id !== held?.id && user.email === email.value())
+        ? 'Another user has this email.'
+        : undefined;
+    const role = textField(INPUTS.User.role, held?.role ?? 'sales');
+    const department = textField(INPUTS.User.department, held?.department ?? 'none');
+    department.alsoCheck = () =>
+      department.value() === 'none' ? 'Operations staff receive the orders of one department. Choose it.' : undefined;
+    const password = exactField(INPUTS.User.password, { optional: held !== undefined });
+    return {
+      displayName: { field: textField(INPUTS.User.displayName, held?.displayName) },
+      email: { field: email, kind: 'email' },
+      role: { field: role, kind: 'select', choices: choicesOf(ROLES) },
+      department: {
+        field: department,
+        kind: 'select',
+        choices: choicesOf(DEPARTMENTS),
+        hidden: () => role.value() !== 'operations',
+      },
+      password: {
+        field: password,
+        kind: 'password',
+        label: held ? 'New password' : 'Password',
+        hint: `${held ? 'Leave it empty to keep the present one' : 'At least 8 characters'}. Setting one needs a connection.`,
+        autocomplete: 'new-password',
+        // One's own is changed under More, which asks for the current one.
+        hidden: () => held?.id === hotel.me().id,
+      },
+    };
+  },
+};
+
+/** By the last part of their address. */
+export const CATALOGUES = {
+  venues,
+  'menu-items': menuItems,
+  'requirement-items': requirementItems,
+  'event-types': eventTypes,
+  users,
+};

@@ -1,0 +1,78 @@
+import { computed, inject, Injectable, type Signal } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { interval, map } from 'rxjs';
+import { type EventFile, eventFile } from '../../rules/event-file';
+import { noticesFor } from '../../rules/notices';
+import { addDays, type Span, todayAt } from '../../rules/property-time';
+import { findRow, nameOf } from '../../rules/record-source';
+import { type Row, rowsOf, sameValue } from '../../rules/records';
+import { Connection } from './connection';
+
+export type CatalogueEntity = 'User' | 'Venue' | 'EventType' | 'MenuItem' | 'RequirementItem';
+
+export const entryName = (row: Row<CatalogueEntity>): string => ('displayName' in row ? row.displayName : row.name);
+
+const collator = new Intl.Collator('en', { numeric: true });
+
+/** What the device knows of the hotel, as signals for the screens. */
+@Injectable({ providedIn: 'root' })
+export class Hotel {
+  private readonly connection = inject(Connection);
+  private readonly now = toSignal(interval(30_000).pipe(map(() => new Date())), { initialValue: new Date() });
+  private readonly catalogue = computed(() => this.view().catalogue);
+
+  /** This week in any time zone: the property's own is not known until the first read is done. */
+  private readonly firstSpan: Span = {
+    start: addDays(this.now().toISOString(), -8),
+    end: addDays(this.now().toISOString(), 9),
+  };
+  readonly started = this.connection.start(this.firstSpan);
+
+  readonly view = toSignal(this.connection.store.view$, { requireSync: true });
+  readonly me = computed(() => this.view().me, { equal: sameValue });
+  readonly property = computed(() => findRow(this.view().records, 'Property', this.me().propertyId), {
+    equal: sameValue,
+  });
+  readonly zone = computed(() => this.property()?.timezone ?? 'UTC');
+  readonly currency = computed(() => this.property()?.currency ?? '');
+  readonly today = computed(() => todayAt(this.now().toISOString(), this.zone()), { equal: sameValue });
+  readonly complete = computed(() => this.view().complete);
+
+  readonly users = this.sorted('User');
+  readonly venues = this.sorted('Venue');
+  readonly eventTypes = this.sorted('EventType');
+  readonly menuItems = this.sorted('MenuItem');
+  readonly requirementItems = this.sorted('RequirementItem');
+
+  readonly events = computed(() => this.view().summaries.flatMap(({ event }) => event ?? []));
+  readonly notices = computed(() =>
+    noticesFor(this.me().id, this.events(), this.today()).filter(({ key }) => !this.view().dismissed.has(key)),
+  );
+  /** The orders that have an unsent acknowledgement. */
+  readonly acknowledging = computed(
+    () => new Set(this.view().outbox.flatMap(({ changes }) => changes.map(({ fields }) => fields['eventOrderId']))),
+  );
+
+  /** Whether every event in the span is in memory yet. */
+  covers(span: Span): boolean {
+    return this.complete() || (span.start >= this.firstSpan.start && span.end <= this.firstSpan.end);
+  }
+
+  /** The event must have been opened, which the guard of each event route does. */
+  file(eventId: string): Signal<EventFile> {
+    return computed(() => eventFile(this.view().records.ofEvent(eventId)));
+  }
+
+  nameOf(id: string | null): string {
+    return nameOf(this.view().records, id);
+  }
+
+  isPending(id: string): boolean {
+    return this.view().pending.has(id);
+  }
+
+  private sorted<E extends CatalogueEntity>(entity: E): Signal<Row<E>[]> {
+    const name = (row: Row<E>) => entryName(row as Row<CatalogueEntity>);
+    return computed(() => rowsOf(this.catalogue(), entity).sort((a, b) => collator.compare(name(a), name(b))));
+  }
+}

@@ -1,0 +1,154 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ActivatedRoute, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { bookingWarnings } from '../../rules/conflicts';
+import { wholeSpan } from '../../rules/event-file';
+import { isOption, shownStatus } from '../../rules/event-status';
+import { INPUTS } from '../../rules/inputs';
+import { mayAdminister, mayBook } from '../../rules/permissions';
+import type { Row } from '../../rules/records';
+import { OPEN_STATUSES } from '../../rules/vocabulary';
+import { Connection } from '../data/connection';
+import { type CatalogueEntity, entryName, Hotel } from '../data/hotel';
+import { newId } from '../data/ids';
+import { changeTo } from '../ui/changes';
+import { type AnyField, countField, fieldsToSend, optionalField, textField } from '../ui/field';
+import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
+import { FormPage } from '../ui/form-page';
+import { FormScreen } from '../ui/form-screen';
+import { Page } from '../ui/page';
+import { BlockDraft, type BlockStart } from './block-draft';
+import { DraftList } from './draft-list';
+import { routedEvent } from './routed-event';
+import { SaveNotes } from './save-notes';
+
+/** A deactivated entry leaves the picker, unless this booking already uses it. */
+const pickable = (rows: Row<CatalogueEntity>[], inUse: (string | null | undefined)[]): Choice[] =>
+  rows.filter((row) => row.active || inUse.includes(row.id)).map((row) => ({ value: row.id, label: entryName(row) }));
+
+@Component({
+  selector: 'app-booking-page',
+  imports: [Page, FormPage, FieldInput, IonButton, RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './booking-page.html',
+})
+export class BookingPage extends FormScreen {
+  protected readonly hotel = inject(Hotel);
+  private readonly connection = inject(Connection);
+  private readonly saveNotes = inject(SaveNotes);
+  private readonly slot = inject(ActivatedRoute).snapshot.queryParamMap;
+
+  // Taken once, so that a change that arrives from another device does not wipe what is being typed.
+  private readonly opened = routedEvent().file();
+  protected readonly held = this.opened.event;
+  protected readonly target = { id: this.held?.id ?? newId(), version: this.held?.version ?? 0 };
+  readonly back = this.held ? `/event/${this.held.id}` : '/diary';
+
+  protected readonly form = {
+    name: textField(INPUTS.Event.name, this.held?.name),
+    clientName: textField(INPUTS.Event.clientName, this.held?.clientName),
+    clientNote: textField(INPUTS.Event.clientNote, this.held?.clientNote),
+    billingNote: textField(INPUTS.Event.billingNote, this.held?.billingNote),
+    typeId: optionalField(INPUTS.Event.typeId, this.held?.typeId),
+    pax: countField(INPUTS.Event.pax, this.held?.pax),
+    status: textField(INPUTS.Event.status, this.held?.status ?? 'hold'),
+    optionDate: optionalField(INPUTS.Event.optionDate, this.held?.optionDate),
+    ownerId: textField(INPUTS.Event.ownerId, this.held?.ownerId ?? this.hotel.me().id),
+  };
+
+  protected readonly venues = computed(() =>
+    pickable(
+      this.hotel.venues(),
+      this.opened.blocks.map(({ venueId }) => venueId),
+    ),
+  );
+  protected readonly venueChoices = computed(() => [{ value: '', label: 'Choose…' }, ...this.venues()]);
+  protected readonly types = computed(() => [
+    { value: '', label: 'None' },
+    ...pickable(this.hotel.eventTypes(), [this.held?.typeId]),
+  ]);
+  protected readonly owners = computed(() =>
+    pickable(
+      this.hotel.users().filter(({ id, role }) => mayBook(role) || id === this.held?.ownerId),
+      [this.held?.ownerId],
+    ),
+  );
+  protected readonly statuses = choicesOf(OPEN_STATUSES);
+  protected readonly statusIsOpen =
+    !this.held || shownStatus({ ...this.held, ...wholeSpan(this.opened.blocks) }, this.hotel.today()) in OPEN_STATUSES;
+  protected readonly takesOption = computed(() => isOption(this.form.status.value() ?? 'hold'));
+  protected readonly isAdmin = mayAdminister(this.hotel.me().role);
+
+  protected readonly blocks = new DraftList(
+    'VenueBlock',
+    this.held
+      ? this.opened.blocks.map((block) => BlockDraft.of(block, this.hotel.zone()))
+      : [new BlockDraft(this.tappedSlot(), this.hotel.zone())],
+  );
+
+  protected readonly warnings = computed(() => {
+    const blocks = this.blocks.drafts().flatMap((draft) => draft.placement() ?? []);
+    const booking = {
+      id: this.target.id,
+      status: this.form.status.value() ?? 'hold',
+      pax: this.form.pax.value() ?? 0,
+      blocks,
+    };
+    return bookingWarnings(this.hotel.view().records, booking, this.hotel.zone());
+  });
+
+  private tappedSlot(): BlockStart {
+    const venues = this.venues().map(({ value }) => value);
+    const hour = /^\d\d(?=:00$)/.exec(this.slot.get('start') ?? '')?.[0];
+    return {
+      venueId: venues.find((id) => id === this.slot.get('venue') || venues.length === 1) ?? '',
+      date: this.slot.get('date') ?? this.hotel.today().date,
+      startTime: `${hour ?? '09'}:00`,
+      endTime: hour ? `${String((Number(hour) + 2) % 24).padStart(2, '0')}:00` : '17:00',
+    };
+  }
+
+  protected setupStyles(block: BlockDraft): string[] {
+    return this.hotel.venues().find(({ id }) => id === block.typed().venueId)?.setupStyles ?? [];
+  }
+
+  protected addBlock(): void {
+    const block = new BlockDraft(this.blocks.drafts().at(-1)?.typed() ?? this.tappedSlot(), this.hotel.zone());
+    // The same venue at the same time would only charge the rental twice.
+    block.fields.venueId.control.setValue('');
+    this.blocks.add(block);
+    this.focus(`[id="${block.id}"] select`);
+  }
+
+  private eventFields(): Record<string, AnyField> {
+    const { optionDate, ...always } = this.form;
+    return this.takesOption() ? { ...always, optionDate } : always;
+  }
+
+  protected fields(): AnyField[] {
+    return [...Object.values(this.eventFields()), ...this.blocks.fields()];
+  }
+
+  protected override changed(): boolean {
+    return super.changed() || this.blocks.addedOrRemoved();
+  }
+
+  protected async save(): Promise<void> {
+    const eventId = this.target.id;
+    const notes = await this.connection.save({
+      eventId,
+      title: `${this.held ? 'Edit' : 'Book'} “${this.form.name.value()}”`,
+      changes: [
+        ...changeTo('Event', this.target, fieldsToSend(this.eventFields(), !this.held)),
+        ...this.blocks.changes(eventId),
+      ],
+    });
+    this.saveNotes.latest.set({ eventId, notes });
+  }
+
+  protected override leave(): Promise<unknown> {
+    return this.held
+      ? super.leave()
+      : this.navigation.navigateForward(['/event', this.target.id], { replaceUrl: true });
+  }
+}

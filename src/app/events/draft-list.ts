@@ -1,0 +1,51 @@
+import { signal } from '@angular/core';
+import type { WritableEntity } from '../../rules/inputs';
+import type { Change } from '../../rules/records';
+import { changeTo, type Target } from '../ui/changes';
+import type { AnyField } from '../ui/field';
+
+export interface Draft extends Target {
+  fields: Record<string, AnyField>;
+  toSend(): Record<string, unknown>;
+}
+
+/** An event's blocks or lines while they are being edited. */
+export class DraftList<D extends Draft> {
+  readonly drafts;
+
+  constructor(
+    private readonly entity: WritableEntity,
+    private readonly initial: D[],
+  ) {
+    this.drafts = signal(initial);
+  }
+
+  add(draft: D): void {
+    this.drafts.update((drafts) => [...drafts, draft]);
+  }
+
+  remove(draft: D): void {
+    this.drafts.update((drafts) => drafts.filter((other) => other !== draft));
+  }
+
+  fields(): AnyField[] {
+    return this.drafts().flatMap(({ fields }) => Object.values(fields));
+  }
+
+  addedOrRemoved(): boolean {
+    return (
+      this.drafts().length !== this.initial.length ||
+      this.drafts().some((draft, index) => draft !== this.initial[index])
+    );
+  }
+
+  changes(eventId: string): Change[] {
+    const removed = this.initial.filter((draft) => draft.version > 0 && !this.drafts().includes(draft));
+    return [
+      ...removed.flatMap((draft) => changeTo(this.entity, draft, { deleted: true })),
+      ...this.drafts().flatMap((draft) =>
+        changeTo(this.entity, draft, { ...draft.toSend(), ...(draft.version === 0 && { eventId }) }),
+      ),
+    ];
+  }
+}

@@ -1,0 +1,144 @@
+@let current = event();
+<app-page heading="Event" back="/events">
+  @if (current) {
+    <div class="column">
+      <div class="stack">
+        <h2 class="title" dir="auto">{{ current.name }}</h2>
+        <p class="cluster"><app-event-stamps [event]="current" /></p>
+        @if (current.reversion; as reversion) {
+          <p class="message danger">This event was saved as definite but is now tentative. {{ reversion.reason }}</p>
+        }
+        @if (needsRevision()) {
+          <p class="message danger">
+            The dispatched order is outdated. The departments need a new revision, approved again.
+          </p>
+        }
+        @for (note of notes(); track $index) {
+          <p class="message" role="status">{{ note }}</p>
+        }
+        @for (warning of warnings(); track warning) {
+          <p class="message caution" role="status">{{ warning }}</p>
+        }
+      </div>
+
+      <div class="heading">
+        <h3>Summary</h3>
+        <a class="action" [routerLink]="routed.url + '/edit'">Edit booking</a>
+      </div>
+      <dl class="facts">
+        @for (fact of facts(); track fact.label) {
+          <dt>{{ fact.label }}</dt>
+          <dd>{{ fact.value }}</dd>
+        }
+      </dl>
+
+      <div class="heading"><h3>Venue blocks</h3></div>
+      @for (block of file().blocks; track block.id) {
+        <p class="row">
+          <span class="grow">
+            <strong>{{ hotel.nameOf(block.venueId) }}{{ block.setupStyle && ' · ' + block.setupStyle }}</strong>
+            <span class="muted">{{ formatSpan(block, hotel.zone()) }}</span>
+          </span>
+          <span class="amount">{{ block.rentalPrice }}</span>
+        </p>
+      }
+
+      <div class="heading">
+        <h3>Menu</h3>
+        <a class="action" [routerLink]="routed.url + '/menu'">Edit menu</a>
+      </div>
+      @for (line of file().menu; track line.id) {
+        <p class="row">
+          <span class="grow">
+            <strong>{{ hotel.nameOf(line.menuItemId) }}</strong>
+            <span class="muted">{{ line.quantity }} × {{ line.unitPrice }}</span>
+          </span>
+          <span class="amount">{{ lineAmount(line) | amount }}</span>
+        </p>
+      } @empty {
+        <p class="row muted">No menu yet.</p>
+      }
+
+      <div class="heading">
+        <h3>Requirements</h3>
+        <a class="action" [routerLink]="routed.url + '/requirements'">Edit requirements</a>
+      </div>
+      @for (line of file().requirements; track line.id) {
+        <p class="row">
+          <span class="grow">
+            <strong>{{ requirementName(line) }}</strong>
+            <span class="muted"
+              >{{ line.quantity }} × {{ line.unitPrice }} · {{ words.DEPARTMENTS[line.department] }}</span
+            >
+            <span class="muted as-typed">{{ line.note }}</span>
+          </span>
+          <span class="amount">{{ lineAmount(line) | amount }}</span>
+        </p>
+      } @empty {
+        <p class="row muted">No requirements yet.</p>
+      }
+
+      <div class="heading"><h3>Revenue</h3></div>
+      <p class="row">
+        <span class="grow">Venue rental</span> <span class="amount">{{ charges().rental | amount }}</span>
+      </p>
+      <p class="row">
+        <span class="grow">Food and beverage</span> <span class="amount">{{ charges().menu | amount }}</span>
+      </p>
+      <p class="row">
+        <span class="grow">Requirements</span> <span class="amount">{{ charges().requirements | amount }}</span>
+      </p>
+      <p class="total">
+        <span
+          ><b>Total</b> <span class="muted"> {{ words.TOTAL_NOTE }}</span></span
+        >
+        <span class="amount">{{ charges().total | amount }} {{ hotel.currency() }}</span>
+      </p>
+
+      <div class="heading">
+        <h3>Event order</h3>
+        @if (currentOrder()) {
+          <button class="action" type="button" (click)="generateOrder(current)">New revision</button>
+        }
+      </div>
+      @for (order of orders(); track order.id) {
+        <a class="row" [routerLink]="['/order', current.id, order.id]">
+          <span class="grow">
+            <strong>{{ order.number ?? words.NUMBER_PENDING }}</strong>
+            <span class="muted">Revision {{ order.revision }}</span>
+          </span>
+          <span class="end"><app-order-stamps [orderId]="order.id" [state]="order.state" /></span>
+        </a>
+      } @empty {
+        <p class="row muted">No order yet.</p>
+      }
+
+      <div class="heading"><h3>History</h3></div>
+      <a class="row" [routerLink]="routed.url + '/history'"><span class="grow">Booking history</span></a>
+    </div>
+  } @else {
+    <div class="empty">
+      <h2>This event is not on this device</h2>
+      <p>It may not have synced yet, or the server may have refused it.</p>
+    </div>
+  }
+  @if (current) {
+    <div footer class="stack">
+      @if (attempt.problem(); as problem) {
+        <p class="message danger" role="alert">{{ problem }}</p>
+      }
+      <div class="cluster">
+        @if (moves().length > 0) {
+          <ion-button fill="outline" [class.grow]="closed()" (click)="changeStatus(current)">{{
+            closed() ? 'Reinstate as hold' : 'Change status'
+          }}</ion-button>
+        }
+        @if (currentOrder(); as order) {
+          <ion-button class="grow" (click)="openOrder(order.id)">Open event order</ion-button>
+        } @else if (!closed()) {
+          <ion-button class="grow" (click)="generateOrder(current)">Generate event order</ion-button>
+        }
+      </div>
+    </div>
+  }
+</app-page>

@@ -1,0 +1,151 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { bookingWarnings } from '../../rules/conflicts';
+import { wholeSpan } from '../../rules/event-file';
+import { isClosed, isOption, nextStatuses, shownStatus } from '../../rules/event-status';
+import { chargesOf, lineAmount, TOTAL_NOTE } from '../../rules/money';
+import { NUMBER_PENDING, orderState } from '../../rules/orders';
+import { clockAt, formatDate, formatSpan } from '../../rules/property-time';
+import { requirementName } from '../../rules/record-source';
+import type { Row } from '../../rules/records';
+import { DEPARTMENTS, type StoredStatus } from '../../rules/vocabulary';
+import { Connection } from '../data/connection';
+import { Hotel } from '../data/hotel';
+import { newId } from '../data/ids';
+import { AmountPipe } from '../ui/amount';
+import { Attempt } from '../ui/attempt';
+import { changeTo } from '../ui/changes';
+import { Dialogs } from '../ui/dialogs';
+import { EventStamps } from '../ui/event-stamps';
+import { OrderStamps } from '../ui/order-stamps';
+import { Page } from '../ui/page';
+import { routedEvent } from './routed-event';
+import { SaveNotes } from './save-notes';
+
+const MOVES: Record<StoredStatus, string> = {
+  hold: 'Make hold',
+  tentative: 'Make tentative',
+  definite: 'Make definite',
+  cancelled: 'Cancel event',
+  lost: 'Mark lost',
+};
+
+@Component({
+  selector: 'app-event-page',
+  imports: [Page, RouterLink, IonButton, AmountPipe, EventStamps, OrderStamps],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './event-page.html',
+})
+export class EventPage {
+  protected readonly hotel = inject(Hotel);
+  private readonly connection = inject(Connection);
+  private readonly dialogs = inject(Dialogs);
+  private readonly router = inject(Router);
+  private readonly saveNotes = inject(SaveNotes).latest;
+  protected readonly routed = routedEvent();
+  protected readonly file = this.routed.file;
+  protected readonly attempt = new Attempt();
+  protected readonly words = { DEPARTMENTS, NUMBER_PENDING, TOTAL_NOTE };
+  protected readonly lineAmount = lineAmount;
+  protected readonly formatSpan = formatSpan;
+
+  protected readonly event = computed(() => {
+    const { event, blocks } = this.file();
+    return event && { ...event, ...wholeSpan(blocks) };
+  });
+  protected readonly closed = computed(() => isClosed(this.event()?.status ?? 'hold'));
+  protected readonly charges = computed(() => chargesOf(this.file()));
+  protected readonly notes = computed(() =>
+    this.saveNotes().eventId === this.routed.id ? this.saveNotes().notes : [],
+  );
+
+  protected readonly warnings = computed(() => {
+    const event = this.event();
+    return event
+      ? bookingWarnings(this.hotel.view().records, { ...event, blocks: this.file().blocks }, this.hotel.zone())
+      : [];
+  });
+
+  protected readonly facts = computed(() => {
+    const event = this.event();
+    if (!event) return [];
+    return [
+      { label: 'Date', value: event.start && formatDate(clockAt(event.start, this.hotel.zone()).date) },
+      { label: 'Client', value: event.clientName },
+      { label: 'Contact', value: event.clientNote },
+      { label: 'Type', value: this.hotel.nameOf(event.typeId) },
+      { label: 'Pax', value: String(event.pax) },
+      { label: 'Option date', value: event.optionDate && isOption(event.status) ? formatDate(event.optionDate) : '' },
+      { label: 'Owner', value: this.hotel.nameOf(event.ownerId) },
+      { label: 'Billing', value: event.billingNote },
+    ].filter(({ value }) => value !== '');
+  });
+
+  protected readonly moves = computed(() => {
+    const event = this.event();
+    return event ? nextStatuses(shownStatus(event, this.hotel.today())) : [];
+  });
+
+  protected readonly orders = computed(() => {
+    const { orders, acknowledgements } = this.file();
+    return orders.map((order) => ({ ...order, state: orderState(order, acknowledgements) })).reverse();
+  });
+  protected readonly currentOrder = computed(() =>
+    this.orders().find((order) => !order.outdated && order.status !== 'rejected'),
+  );
+  /** The departments are still holding an order that no longer describes the event. */
+  protected readonly needsRevision = computed(
+    () => !this.closed() && this.orders().find((order) => order.status === 'dispatched')?.outdated,
+  );
+
+  protected requirementName(line: Row<'EventRequirement'>): string {
+    return requirementName(this.hotel.view().records, line);
+  }
+
+  ionViewDidLeave(): void {
+    if (this.notes().length > 0) this.saveNotes.set({ eventId: '', notes: [] });
+    this.attempt.problem.set('');
+  }
+
+  protected changeStatus(event: Row<'Event'>): Promise<void> {
+    return this.attempt.run(async () => {
+      const status = this.closed() ? 'hold' : await this.chooseStatus();
+      if (!status) return;
+      await this.connection.save({
+        eventId: event.id,
+        title: `${MOVES[status]}: “${event.name}”`,
+        changes: changeTo('Event', event, { status }),
+      });
+    });
+  }
+
+  private async chooseStatus(): Promise<StoredStatus | undefined> {
+    const options = this.moves().map((value) => ({ value, text: MOVES[value], destructive: isClosed(value) }));
+    const status = await this.dialogs.choose('Change status', options);
+    if (!status || !isClosed(status)) return status;
+    const confirmed = await this.dialogs.confirm({
+      header: status === 'lost' ? 'Mark this event as lost?' : 'Cancel this event?',
+      message: 'Its venues are released, and every department that has its order sees it as cancelled.',
+      confirm: MOVES[status],
+      decline: 'Keep event',
+    });
+    return confirmed ? status : undefined;
+  }
+
+  protected generateOrder({ id: eventId, name }: Row<'Event'>): Promise<void> {
+    return this.attempt.run(async () => {
+      const order = { id: newId(), version: 0 };
+      await this.connection.save({
+        eventId,
+        title: `Generate an order for “${name}”`,
+        changes: changeTo('EventOrder', order, { eventId }),
+      });
+      await this.openOrder(order.id);
+    });
+  }
+
+  protected openOrder(orderId: string): Promise<boolean> {
+    return this.router.navigate(['/order', this.routed.id, orderId]);
+  }
+}

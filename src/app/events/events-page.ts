@@ -1,0 +1,82 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { add } from 'ionicons/icons';
+import { mayBook } from '../../rules/permissions';
+import { EVENT_STATUSES } from '../../rules/vocabulary';
+import { Hotel } from '../data/hotel';
+import { EventRow } from '../ui/event-row';
+import { Field } from '../ui/field';
+import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
+import { Page } from '../ui/page';
+import { PagedList } from '../ui/paged-list';
+import { upcomingThenPast } from '../ui/upcoming';
+import { eventTest } from './event-filter';
+import { NoticeList } from './notice-list';
+
+const filterField = () => new Field('', (value) => ({ value }));
+const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: 'Any' }, ...choices];
+
+@Component({
+  selector: 'app-events-page',
+  imports: [Page, PagedList, EventRow, FieldInput, NoticeList, RouterLink, IonIcon],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './events-page.html',
+  styles: `
+    .new {
+      background: var(--ink);
+      color: var(--ground);
+    }
+  `,
+})
+export class EventsPage {
+  protected readonly hotel = inject(Hotel);
+  protected readonly addIcon = add;
+  protected readonly query = signal('');
+  protected readonly filtersOpen = signal(false);
+  protected readonly filters = {
+    status: filterField(),
+    typeId: filterField(),
+    ownerId: filterField(),
+    from: filterField(),
+    to: filterField(),
+  };
+  protected readonly filtersInUse = computed(
+    () => Object.values(this.filters).filter((field) => field.typed() !== '').length,
+  );
+
+  protected readonly statuses = orAny(choicesOf(EVENT_STATUSES));
+  protected readonly types = computed(() =>
+    orAny(this.hotel.eventTypes().map(({ id, name }) => ({ value: id, label: name }))),
+  );
+  protected readonly owners = computed(() =>
+    orAny(
+      this.hotel
+        .users()
+        .filter(({ role }) => mayBook(role))
+        .map(({ id, displayName }) => ({ value: id, label: displayName })),
+    ),
+  );
+
+  protected readonly test = computed(() => {
+    const { status, typeId, ownerId, from, to } = this.filters;
+    const filter = {
+      status: status.typed(),
+      typeId: typeId.typed(),
+      ownerId: ownerId.typed(),
+      from: from.typed(),
+      to: to.typed(),
+    };
+    return eventTest(this.query(), filter, { zone: this.hotel.zone(), today: this.hotel.today() });
+  });
+
+  // Sorted apart from the search, so that a keystroke only filters.
+  private readonly sorted = computed(() => upcomingThenPast(this.hotel.events(), this.hotel.today()));
+  protected readonly upcoming = computed(() => this.sorted().upcoming.filter(this.test()));
+  protected readonly past = computed(() => this.sorted().past.filter(this.test()));
+  protected readonly found = computed(() => this.upcoming().concat(this.past()));
+
+  protected clearFilters(): void {
+    for (const field of Object.values(this.filters)) field.control.reset();
+  }
+}

@@ -1,0 +1,121 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { valueInWords } from '../../rules/history';
+import { formatInstant } from '../../rules/property-time';
+import { ascending, type Row, rowsOf } from '../../rules/records';
+import { fieldLabel } from '../../rules/vocabulary';
+import { Hotel } from '../data/hotel';
+import { Page } from '../ui/page';
+import { PagedList } from '../ui/paged-list';
+import { routedEvent } from './routed-event';
+
+interface Step {
+  key: string;
+  who: string;
+  when: string;
+  pending: boolean;
+  entries: { label: string; was: string; is: string }[];
+}
+
+function labelOf({ field, oldValue, newValue }: Row<'HistoryEntry'>): string {
+  if (field === 'event') return 'Event created';
+  if (field === 'order' || (oldValue !== '' && newValue !== '')) return fieldLabel(field);
+  return `${fieldLabel(field)} ${oldValue === '' ? 'added' : 'removed'}`;
+}
+
+@Component({
+  selector: 'app-history-page',
+  imports: [Page, PagedList],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page heading="Booking history" [back]="event.url">
+      <div class="column">
+        <div class="heading">
+          <h2>{{ hotel.nameOf(event.id) }}</h2>
+        </div>
+        <app-paged-list [items]="steps()">
+          <ng-template let-step>
+            <div class="step">
+              <p class="cluster">
+                <b>{{ step.who }}</b> <span class="muted">{{ step.when }}</span>
+                @if (step.pending) {
+                  <span class="stamp caution">Pending sync</span>
+                }
+              </p>
+              @for (entry of step.entries; track $index) {
+                <p class="as-typed">
+                  <span class="label muted">{{ entry.label }}</span>
+                  @if (entry.was) {
+                    <del>{{ entry.was }}</del>
+                  }
+                  @if (entry.was && entry.is) {
+                    <span> → </span>
+                  }
+                  <ins>{{ entry.is }}</ins>
+                </p>
+              }
+            </div>
+          </ng-template>
+        </app-paged-list>
+      </div>
+    </app-page>
+  `,
+  styles: `
+    .step {
+      position: relative;
+      display: grid;
+      gap: 0.375rem;
+      margin-left: 0.25rem;
+      padding: 0.875rem 0 0.25rem 1rem;
+      border-left: 1px solid var(--edge);
+    }
+    .step::before {
+      content: '';
+      position: absolute;
+      inset: 1.25rem auto auto -5px;
+      width: 9px;
+      height: 9px;
+      background: var(--ink);
+    }
+    .label {
+      display: block;
+    }
+    del {
+      color: var(--muted);
+    }
+    ins {
+      text-decoration: none;
+    }
+  `,
+})
+export class HistoryPage {
+  protected readonly hotel = inject(Hotel);
+  protected readonly event = routedEvent();
+
+  /** Newest first, with the entries of one save together. */
+  protected readonly steps = computed(() => {
+    const { records } = this.hotel.view();
+    const steps: Step[] = [];
+    for (const entry of rowsOf(records.ofEvent(this.event.id), 'HistoryEntry').sort((a, b) => ascending(a.at, b.at))) {
+      const { at, userId, field } = entry;
+      const key = `${at} ${userId}`;
+      if (steps.at(-1)?.key !== key) {
+        const who = userId === null ? 'Conflict check' : this.hotel.nameOf(userId);
+        steps.push({
+          key,
+          who,
+          when: formatInstant(at, this.hotel.zone()),
+          pending: this.hotel.isPending(entry.id),
+          entries: [],
+        });
+      }
+      steps
+        .at(-1)
+        ?.entries.push({
+          label: labelOf(entry),
+          was: valueInWords(records, field, entry.oldValue),
+          is: valueInWords(records, field, entry.newValue),
+        });
+    }
+    return steps.reverse();
+  });
+}

@@ -1,0 +1,114 @@
+import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { INPUTS } from '../../rules/inputs';
+import type { Row } from '../../rules/records';
+import { DEPARTMENTS } from '../../rules/vocabulary';
+import { newId } from '../data/ids';
+import { AmountPipe } from '../ui/amount';
+import { amountField, countField, fieldsToSend, textField } from '../ui/field';
+import { choicesOf, FieldInput } from '../ui/field-input';
+import { FormPage } from '../ui/form-page';
+import { aboutRequirementItem } from '../ui/item-words';
+import { CataloguePicker } from './catalogue-picker';
+import { DraftList } from './draft-list';
+import { LinesScreen } from './lines-screen';
+
+type Requirement = Omit<Row<'EventRequirement'>, 'eventId' | 'position'>;
+
+function draftOf(line: Requirement, catalogueName: string) {
+  const { id, version, requirementItemId } = line;
+  const rules = INPUTS.EventRequirement;
+  const customName = line.customName === null ? undefined : textField(rules.customName, line.customName);
+  const fields = {
+    ...(customName && { customName }),
+    quantity: countField(rules.quantity, line.quantity),
+    unitPrice: amountField(rules.unitPrice, line.unitPrice),
+    department: textField(rules.department, line.department),
+    note: textField(rules.note, line.note),
+  };
+  const isNew = version === 0;
+  return {
+    id,
+    version,
+    fields,
+    name: catalogueName || 'Custom item',
+    unitPrice: fields.unitPrice.value,
+    toSend: () => ({ ...(isNew && { requirementItemId }), ...fieldsToSend(fields, isNew) }),
+  };
+}
+
+@Component({
+  selector: 'app-requirements-page',
+  imports: [FormPage, FieldInput, CataloguePicker, IonButton, AmountPipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-form-page heading="Requirements" [screen]="this">
+      @for (line of lines.drafts(); track line.id) {
+        <div class="stack" role="group" [id]="line.id" [attr.aria-label]="line.name">
+          <div class="heading">
+            <h2>{{ line.name }}</h2>
+            <button class="action" type="button" (click)="lines.remove(line)">Remove</button>
+          </div>
+          @if (line.fields.customName; as customName) {
+            <app-field label="Item name" [field]="customName" />
+          }
+          <div class="pair">
+            <app-field label="Quantity" kind="count" [field]="line.fields.quantity" />
+            <app-field label="Unit price" kind="amount" [field]="line.fields.unitPrice" />
+            <app-field label="Department" kind="select" [field]="line.fields.department" [choices]="departments" />
+            <app-field label="Note" kind="note" [field]="line.fields.note" />
+          </div>
+        </div>
+      } @empty {
+        <p class="muted">Nothing yet. Add equipment, staging, flowers or anything else that the event needs.</p>
+      }
+      <ion-button fill="outline" (click)="addCustom()">Add a custom item</ion-button>
+      <app-catalogue-picker [offers]="offers()" (picked)="add($event)" />
+      <p beside-save class="subtotal" role="status">
+        <span class="muted">Requirements</span> <b class="amount">{{ subtotal() | amount }} {{ hotel.currency() }}</b>
+      </p>
+    </app-form-page>
+  `,
+  styles: `
+    .pair {
+      grid-template-columns: 5fr 6fr 8fr;
+    }
+    .pair > :last-child {
+      grid-column: 1 / -1;
+    }
+  `,
+})
+export class RequirementsPage extends LinesScreen<ReturnType<typeof draftOf>> {
+  protected readonly subject = 'requirements';
+  protected readonly departments = choicesOf(DEPARTMENTS);
+  protected readonly lines = new DraftList(
+    'EventRequirement',
+    this.event.file().requirements.map((line) => draftOf(line, this.hotel.nameOf(line.requirementItemId))),
+  );
+
+  protected readonly offers = computed(() =>
+    this.hotel
+      .requirementItems()
+      .filter(({ active }) => active)
+      .map((item) => ({ id: item.id, name: item.name, about: aboutRequirementItem(item) })),
+  );
+
+  protected add(requirementItemId: string): void {
+    const item = this.hotel.requirementItems().find(({ id }) => id === requirementItemId);
+    if (item)
+      this.addLine({ requirementItemId, customName: null, unitPrice: item.unitPrice, department: item.department });
+  }
+
+  protected addCustom(): void {
+    const id = this.addLine({ requirementItemId: null, customName: '', unitPrice: '0.00', department: 'none' });
+    this.focus(`[id="${id}"] input`);
+  }
+
+  private addLine(line: Omit<Requirement, 'id' | 'version' | 'quantity' | 'note'>): string {
+    const id = newId();
+    this.lines.add(
+      draftOf({ ...line, id, version: 0, quantity: 1, note: '' }, this.hotel.nameOf(line.requirementItemId)),
+    );
+    return id;
+  }
+}

@@ -1,0 +1,97 @@
+import { ChangeDetectionStrategy, Component, computed, effect, inject, untracked } from '@angular/core';
+import { Router } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { IonTabBar } from '@ionic/angular/ion-tab-bar';
+import { IonTabButton } from '@ionic/angular/ion-tab-button';
+import { IonTabs } from '@ionic/angular/ion-tabs';
+import { NavController } from '@ionic/angular/nav-controller';
+import { barChartOutline, calendarOutline, ellipsisHorizontal, fileTrayOutline, readerOutline } from 'ionicons/icons';
+import { mayAdminister, mayBook } from '../rules/permissions';
+import { Hotel } from './data/hotel';
+import { homeOf } from './guards';
+import { waitingFor } from './orders/order-lists';
+
+@Component({
+  selector: 'app-home',
+  imports: [IonTabs, IonTabBar, IonTabButton, IonIcon],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <ion-tabs>
+      <ion-tab-bar slot="bottom">
+        @for (tab of tabs(); track tab.path) {
+          <ion-tab-button [tab]="tab.path">
+            <ion-icon [icon]="tab.icon" aria-hidden="true" />
+            <span>{{ tab.label }}</span>
+            @if (tab.waiting) {
+              <span class="count">{{ tab.waiting }}</span>
+            }
+          </ion-tab-button>
+        }
+      </ion-tab-bar>
+    </ion-tabs>
+  `,
+  styles: `
+    ion-tab-bar {
+      --background: var(--ground);
+      --border: 1px solid var(--ink);
+      --color: var(--muted);
+      --color-selected: var(--ink);
+      height: 3.5rem;
+    }
+    ion-tab-button {
+      --padding-start: 0;
+      --padding-end: 0;
+      font-size: 0.75rem;
+      letter-spacing: 0;
+    }
+    ion-icon {
+      font-size: 1.375rem;
+      margin: 0 0 2px;
+    }
+    .tab-selected {
+      box-shadow: inset 0 3px var(--ink);
+      font-weight: 700;
+    }
+    .count {
+      position: absolute;
+      inset: 0.3rem auto auto calc(50% + 0.45rem);
+      min-width: 1.125rem;
+      padding: 0 0.25rem;
+      background: var(--danger);
+      color: var(--ground);
+      font-weight: 700;
+      line-height: 1.125rem;
+    }
+  `,
+})
+export class Home {
+  private readonly hotel = inject(Hotel);
+
+  protected readonly tabs = computed(() => {
+    const { hotel } = this;
+    const books = mayBook(hotel.me().role);
+    const [notices, orders] = hotel.complete()
+      ? [hotel.notices(), waitingFor(hotel.me(), hotel.view().summaries, hotel.today())]
+      : [];
+    return [
+      { path: 'diary', label: 'Diary', icon: calendarOutline, shown: books },
+      { path: 'events', label: 'Events', icon: readerOutline, shown: books, waiting: notices?.length },
+      { path: 'approvals', label: 'Approvals', icon: fileTrayOutline, shown: true, waiting: orders?.length },
+      { path: 'forecast', label: 'Forecast', icon: barChartOutline, shown: books },
+      { path: 'more', label: 'More', icon: ellipsisHorizontal, shown: true },
+    ].filter(({ shown }) => shown);
+  });
+
+  constructor() {
+    const [router, navigation] = [inject(Router), inject(NavController)];
+    const role = computed(() => this.hotel.me().role);
+    const unnamed = computed(() => this.hotel.property()?.name === '');
+    // Both can change after the route guards have run: with the first sync, or when an admin edits this user.
+    effect(() => {
+      if (unnamed() && mayAdminister(role()))
+        untracked(() => void navigation.navigateRoot('/admin/property', { replaceUrl: true }));
+      else if (!mayBook(role()) && /^\/(diary|events|forecast)/.test(router.url))
+        untracked(() => void router.navigateByUrl(homeOf(role())));
+    });
+  }
+}

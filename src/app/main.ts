@@ -1,0 +1,30 @@
+import { provideBrowserGlobalErrorListeners } from '@angular/core';
+import { bootstrapApplication } from '@angular/platform-browser';
+import { provideRouter, RouteReuseStrategy, withPreloading, withRouterConfig } from '@angular/router';
+import { provideServiceWorker } from '@angular/service-worker';
+import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
+import { provideIonicAngular } from '@ionic/angular/provide';
+import { provideHttpTransport } from './data/http-transport';
+import { inNativeShell } from './device/shell';
+import { PreloadAfterLaunch } from './preload';
+import { Root } from './root';
+import { ROUTES } from './routes';
+
+void bootstrapApplication(Root, {
+  providers: [
+    provideBrowserGlobalErrorListeners(),
+    provideIonicAngular({ backButtonText: '', rippleEffect: false, focusManagerPriority: ['heading'] }),
+    { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    // 'computed' keeps the browser's history intact when someone chooses to stay on a changed form.
+    provideRouter(
+      ROUTES,
+      withPreloading(PreloadAfterLaunch),
+      withRouterConfig({ canceledNavigationResolution: 'computed' }),
+    ),
+    provideHttpTransport(),
+    provideServiceWorker('ngsw-worker.js', {
+      enabled: !inNativeShell(),
+      registrationStrategy: 'registerWithDelay:1000',
+    }),
+  ],
+});

@@ -1,0 +1,58 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { INPUTS } from '../../rules/inputs';
+import { Connection } from '../data/connection';
+import { Hotel } from '../data/hotel';
+import { changeTo } from '../ui/changes';
+import { type AnyField, exactField, fieldsToSend, requiredField } from '../ui/field';
+import { FieldInput } from '../ui/field-input';
+import { FormPage } from '../ui/form-page';
+import { FormScreen } from '../ui/form-screen';
+
+@Component({
+  selector: 'app-password-page',
+  imports: [FormPage, FieldInput],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-form-page heading="Change password" [screen]="this">
+      <app-field
+        label="Current password"
+        kind="password"
+        autocomplete="current-password"
+        [field]="form.currentPassword"
+      />
+      <app-field
+        label="New password"
+        kind="password"
+        autocomplete="new-password"
+        hint="At least 8 characters."
+        [field]="form.password"
+      />
+      <app-field label="New password again" kind="password" autocomplete="new-password" [field]="again" />
+      <p class="message">This needs a connection, and signs you out on your other devices.</p>
+    </app-form-page>
+  `,
+})
+export class PasswordPage extends FormScreen {
+  private readonly hotel = inject(Hotel);
+  private readonly connection = inject(Connection);
+  readonly back = '/more';
+  protected readonly form = { currentPassword: requiredField(), password: exactField(INPUTS.User.password) };
+  protected readonly again = requiredField();
+
+  constructor() {
+    super();
+    this.again.alsoCheck = () =>
+      this.again.typed() === this.form.password.typed() ? undefined : 'This differs from the new password above.';
+  }
+
+  protected fields(): AnyField[] {
+    return [...Object.values(this.form), this.again];
+  }
+
+  protected async save(): Promise<void> {
+    const { id } = this.hotel.me();
+    const version = this.hotel.view().records.get(id)?.version ?? 1;
+    await this.connection.saveDirectly(changeTo('User', { id, version }, fieldsToSend(this.form, true)));
+    await this.dialogs.tell('Your password has been changed');
+  }
+}

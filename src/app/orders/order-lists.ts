@@ -1,0 +1,26 @@
+// Which orders each role finds under Approvals.
+import { mayAcknowledge, mayApprove } from '../../rules/permissions';
+import type { Today } from '../../rules/property-time';
+import type { Actor } from '../../rules/records';
+import type { EventSummary, OrderBrief } from '../../rules/summary';
+
+/** One order per event: its latest dispatched revision, outdated or not, until the next replaces it. */
+export const dispatchedOrders = (summaries: readonly EventSummary[]): OrderBrief[] =>
+  summaries.flatMap(({ orders }) => orders.findLast(({ status }) => status === 'dispatched') ?? []);
+
+/** One order per event: the latest that this user submitted. */
+export const submissionsOf = (me: Actor, summaries: readonly EventSummary[]): OrderBrief[] =>
+  summaries.flatMap(({ orders }) => orders.findLast(({ submittedBy }) => submittedBy === me.id) ?? []);
+
+/** The orders that this user has to approve or acknowledge. */
+export function waitingFor(me: Actor, summaries: readonly EventSummary[], today: Today): OrderBrief[] {
+  if (mayAcknowledge(me.role)) {
+    return dispatchedOrders(summaries).filter(
+      (order) => order.state === 'dispatched' && order.awaited.includes(me.department) && order.end > today.start,
+    );
+  }
+  if (!mayApprove(me.role)) return [];
+  return summaries.flatMap(
+    ({ orders }) => orders.find(({ state, submittedBy }) => state === 'submitted' && submittedBy !== me.id) ?? [],
+  );
+}

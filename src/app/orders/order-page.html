@@ -1,0 +1,72 @@
+@let view = shown();
+<app-page heading="Event order" back="/approvals">
+  @if (view) {
+    <div class="column stack">
+      <div class="cluster" role="status">
+        <app-order-stamps [orderId]="view.order.id" [state]="view.state" />
+        <span class="grow"></span>
+        @if (books()) {
+          <a class="action" [routerLink]="['/event', view.order.eventId]">Open event</a>
+        }
+      </div>
+      @if (view.sheet.caution) {
+        <p class="message" [class]="view.order.outdated || view.state === 'rejected' ? 'danger' : 'caution'">
+          <span class="as-typed"
+            >{{ view.sheet.caution }}.{{ view.order.comment && '\n“' + view.order.comment + '”' }}</span
+          >
+          @if (view.newer; as newer) {
+            <a class="action" [routerLink]="['/order', newer.eventId, newer.id]" [replaceUrl]="true"
+              >Open revision {{ newer.revision }}</a
+            >
+          }
+        </p>
+      } @else if (connection.offline()) {
+        <p class="message caution">Offline: this order may have changed since this device last synced.</p>
+      }
+      @if (view.receipts.length > 0) {
+        <dl class="facts" aria-label="Acknowledgements">
+          @for (receipt of view.receipts; track receipt.department) {
+            <dt>{{ receipt.label }}</dt>
+            <dd>{{ receipt.signed ?? 'Not yet acknowledged' }}</dd>
+          }
+        </dl>
+      }
+      <app-sheet-view [sheet]="view.sheet" />
+      @if (step() === 'decide' && !ownSubmission()) {
+        <app-field label="Comment" kind="note" hint="Needed to reject: say what must change." [field]="comment" />
+      }
+    </div>
+  } @else {
+    <div class="empty">
+      <h2>This order is not on this device</h2>
+      <p>It may not have synced yet, or the server may have refused it.</p>
+    </div>
+  }
+  @if (view) {
+    <div footer class="stack">
+      @if (attempt.problem(); as problem) {
+        <p class="message danger" role="alert">{{ problem }}</p>
+      }
+      @if (step() === 'decide' && ownSubmission()) {
+        <p class="muted">You submitted this order, so another approver must decide on it.</p>
+      }
+      <div class="cluster">
+        <ion-button fill="outline" [class.grow]="!step()" (click)="share(view.sheet)">Share PDF</ion-button>
+        @switch (step()) {
+          @case ('submit') {
+            <ion-button class="grow" (click)="submit(view.order)">Submit for approval</ion-button>
+          }
+          @case ('decide') {
+            <ion-button class="grow danger" fill="outline" [disabled]="ownSubmission()" (click)="reject(view.order)"
+              >Reject</ion-button
+            >
+            <ion-button class="grow" [disabled]="ownSubmission()" (click)="approve(view.order)">Approve</ion-button>
+          }
+          @case ('acknowledge') {
+            <ion-button class="grow" (click)="acknowledge(view.order)">Acknowledge</ion-button>
+          }
+        }
+      </div>
+    </div>
+  }
+</app-page>

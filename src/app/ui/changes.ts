@@ -1,0 +1,12 @@
+import type { WritableEntity } from '../../rules/inputs';
+import type { Change } from '../../rules/records';
+
+export interface Target {
+  id: string;
+  /** 0 for a record that does not exist yet. */
+  version: number;
+}
+
+/** One change, or none if there is nothing to send. */
+export const changeTo = (entity: WritableEntity, { id, version }: Target, fields: Record<string, unknown>): Change[] =>
+  Object.keys(fields).length > 0 ? [{ entity, id, version, fields }] : [];

@@ -1,0 +1,36 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import type { EventBrief } from '../../rules/summary';
+import { Hotel } from '../data/hotel';
+import { AmountPipe } from './amount';
+import { DateMark } from './date-mark';
+import { EventStamps } from './event-stamps';
+
+@Component({
+  selector: 'app-event-row',
+  imports: [RouterLink, AmountPipe, DateMark, EventStamps],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <a class="row" [routerLink]="['/event', event().id]">
+      <app-date-mark [instant]="event().start" />
+      <span class="grow">
+        <strong>{{ event().name }}</strong>
+        <span class="muted">{{ about() }}</span>
+      </span>
+      <span class="end">
+        <span class="amount">{{ amount() | amount }}</span>
+        <app-event-stamps [event]="event()" />
+      </span>
+    </a>
+  `,
+})
+export class EventRow {
+  readonly event = input.required<EventBrief>();
+  readonly amount = input.required<bigint>();
+
+  private readonly hotel = inject(Hotel);
+  protected readonly about = computed(() => {
+    const { clientName, typeId, pax } = this.event();
+    return [clientName, this.hotel.nameOf(typeId), `${pax} pax`].filter((part) => part !== '').join(' · ');
+  });
+}

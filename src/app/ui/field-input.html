@@ -1,0 +1,74 @@
+@let control = field().control;
+@let problem = field().shownProblem();
+@let about = problem || hint() ? id + '-about' : null;
+@switch (kind()) {
+  @case ('flag') {
+    <label class="flag"
+      ><input type="checkbox" [formControl]="control" [attr.aria-describedby]="about" /> {{ label() }}</label
+    >
+  }
+  @case ('segments') {
+    <span class="label" [id]="id">{{ label() }}</span>
+    <div class="segments" role="radiogroup" [attr.aria-labelledby]="id">
+      @for (choice of choices(); track choice.value) {
+        <label
+          ><input type="radio" [name]="id" [attr.name]="id" [value]="choice.value" [formControl]="control" />{{
+            choice.label
+          }}</label
+        >
+      }
+    </div>
+  }
+  @case ('select') {
+    <label class="label" [for]="id">{{ label() }}</label>
+    <select
+      class="input"
+      [id]="id"
+      [formControl]="control"
+      [attr.aria-invalid]="!!problem"
+      [attr.aria-describedby]="about"
+    >
+      @for (choice of choices(); track choice.value) {
+        <option [value]="choice.value">{{ choice.label }}</option>
+      }
+    </select>
+  }
+  @case ('note') {
+    <label class="label" [for]="id">{{ label() }}</label>
+    <textarea
+      class="input"
+      rows="2"
+      dir="auto"
+      [id]="id"
+      [formControl]="control"
+      [attr.aria-invalid]="!!problem"
+      [attr.aria-describedby]="about"
+    ></textarea>
+  }
+  @default {
+    <label class="label" [for]="id">{{ label() }}</label>
+    <input
+      class="input"
+      [id]="id"
+      [type]="line().type"
+      [formControl]="control"
+      [attr.inputmode]="line().mode"
+      [attr.autocomplete]="autocomplete()"
+      [attr.autocapitalize]="kind() === 'text' ? null : 'none'"
+      [attr.spellcheck]="kind() === 'text' ? null : false"
+      [attr.list]="suggestions().length > 0 ? id + '-list' : null"
+      [attr.aria-invalid]="!!problem"
+      [attr.aria-describedby]="about"
+    />
+    @if (suggestions().length > 0) {
+      <datalist [id]="id + '-list'">
+        @for (suggestion of suggestions(); track suggestion) {
+          <option [value]="suggestion"></option>
+        }
+      </datalist>
+    }
+  }
+}
+@if (about) {
+  <p class="about" [class.problem]="problem" [id]="about" aria-live="polite">{{ problem ?? hint() }}</p>
+}

@@ -1,0 +1,48 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ReactiveFormsModule } from '@angular/forms';
+import type { Field } from './field';
+
+export interface Choice {
+  value: string;
+  label: string;
+}
+
+export const choicesOf = (words: Record<string, string>): Choice[] =>
+  Object.entries(words).map(([value, label]) => ({ value, label }));
+
+const LINE_INPUTS = {
+  text: { type: 'text', mode: null },
+  email: { type: 'text', mode: 'email' },
+  url: { type: 'text', mode: 'url' },
+  password: { type: 'password', mode: null },
+  // Numbers are typed as text, because a number input drops the decimal mark that the device's locale does not use.
+  count: { type: 'text', mode: 'numeric' },
+  amount: { type: 'text', mode: 'decimal' },
+  date: { type: 'date', mode: null },
+  time: { type: 'time', mode: null },
+};
+
+export type FieldKind = keyof typeof LINE_INPUTS | 'note' | 'select' | 'segments' | 'flag';
+
+let instances = 0;
+
+/** A labelled input with its problem beside it. Native controls bring the platform's own pickers and draw quickly. */
+@Component({
+  selector: 'app-field',
+  imports: [ReactiveFormsModule],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './field-input.html',
+  styleUrl: './field-input.css',
+})
+export class FieldInput {
+  readonly label = input.required<string>();
+  readonly field = input.required<Field | Field<boolean, boolean>>();
+  readonly kind = input<FieldKind>('text');
+  readonly choices = input<Choice[]>([]);
+  readonly suggestions = input<string[]>([]);
+  readonly hint = input('');
+  readonly autocomplete = input('off');
+
+  protected readonly id = `field-${++instances}`;
+  protected readonly line = computed(() => LINE_INPUTS[this.kind() as keyof typeof LINE_INPUTS]);
+}

@@ -1,0 +1,96 @@
+// One input of a form: what was typed, what that means, and what is wrong with it.
+import { computed, signal, type Signal } from '@angular/core';
+import { FormControl } from '@angular/forms';
+import type { FieldRule } from '../../rules/inputs';
+import { sameValue } from '../../rules/records';
+import { readAmount, readCount, type Reading } from '../../rules/typed-numbers';
+
+export class Field<T = unknown, Typed = string> {
+  readonly control: FormControl<Typed>;
+  private readonly events = signal(0);
+  /** A further check that depends on other fields or records. */
+  alsoCheck: () => string | undefined = () => undefined;
+
+  readonly typed: Signal<Typed> = computed(() => (this.events(), this.control.value));
+  readonly value: Signal<T | undefined> = computed(() => valueOf(this.read(this.typed())));
+  readonly problem = computed(
+    () => (this.events(), this.control.getError('problem') as string | null) ?? this.alsoCheck(),
+  );
+  /** Nobody is told off for a field that they have not left yet. */
+  readonly shownProblem = computed(() => ((this.events(), this.control.touched) ? this.problem() : undefined));
+
+  constructor(
+    private readonly initial: Typed,
+    private readonly read: (typed: Typed) => Reading<T>,
+  ) {
+    const validators = ({ value }: { value: Typed }) => {
+      const reading = read(value);
+      return 'problem' in reading ? reading : null;
+    };
+    this.control = new FormControl(initial, { nonNullable: true, validators });
+    this.control.events.subscribe(() => this.events.update((count) => count + 1));
+  }
+
+  /** By meaning, so that retyping 50.00 as 50 is no change. */
+  changed(): boolean {
+    const [was, is] = [this.read(this.initial), this.read(this.typed())];
+    return this.typed() !== this.initial && ('problem' in is || !sameValue(was, is));
+  }
+}
+
+export type AnyField = Pick<Field, 'value' | 'problem' | 'changed'> & { control: Pick<FormControl, 'markAsTouched'> };
+
+const valueOf = <T>(reading: Reading<T>): T | undefined => ('value' in reading ? reading.value : undefined);
+
+function against<T>(rule: FieldRule<T>, value: unknown): Reading<T> {
+  const result = rule.safeParse(value);
+  return result.success ? { value: result.data } : { problem: result.error.issues[0]?.message ?? '' };
+}
+
+const REQUIRED = { problem: 'This is required.' };
+
+export const textField = <T>(rule: FieldRule<T>, initial = '') =>
+  new Field(initial, (typed) => against(rule, typed.trim()));
+
+/** Spaces count, as in a password. */
+export const exactField = (rule: FieldRule<string>, { optional = false } = {}) =>
+  new Field('', (typed) => (optional && typed === '' ? { value: typed } : against(rule, typed)));
+
+export const requiredField = (initial = '') =>
+  new Field<string>(initial, (typed) => (typed === '' ? REQUIRED : { value: typed }));
+
+/** Empty means null. */
+export const optionalField = <T>(rule: FieldRule<T>, initial: string | null = null) =>
+  new Field(initial ?? '', (typed) => against(rule, typed || null));
+
+export const listField = (rule: FieldRule<string[]>, initial: string[] = []) =>
+  new Field(initial.join('\n'), (typed) =>
+    against(
+      rule,
+      [...new Set(typed.split(/[\n,;，、]/).map((entry) => entry.trim()))].filter((entry) => entry !== ''),
+    ),
+  );
+
+export const flagField = (initial: boolean) => new Field<boolean, boolean>(initial, (value) => ({ value }));
+
+function numberField<T>(rule: FieldRule<T>, initial: string, read: (typed: string) => Reading<T>): Field<T> {
+  return new Field(initial, (typed) => {
+    // An empty field takes the rule's default, if it has one.
+    if (typed.trim() === '') return rule.safeParse(undefined).success ? against(rule, undefined) : REQUIRED;
+    const reading = read(typed);
+    return 'value' in reading ? against(rule, reading.value) : reading;
+  });
+}
+
+export const countField = (rule: FieldRule<number>, initial?: number) =>
+  numberField(rule, initial?.toString() ?? '', readCount);
+
+export const amountField = (rule: FieldRule<string>, initial = '') => numberField(rule, initial, readAmount);
+
+/** A new record sends every field. An edit sends only those that were changed, so it cannot undo a colleague's edit. */
+export const fieldsToSend = (fields: Record<string, AnyField>, isNew: boolean): Record<string, unknown> =>
+  Object.fromEntries(
+    Object.entries(fields)
+      .filter(([, field]) => isNew || field.changed())
+      .map(([name, field]) => [name, field.value()]),
+  );

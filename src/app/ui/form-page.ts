@@ -1,0 +1,34 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import type { FormScreen } from './form-screen';
+import { Page } from './page';
+
+@Component({
+  selector: 'app-form-page',
+  imports: [Page, IonButton],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'ion-page' },
+  template: `
+    <app-page [heading]="heading()" [back]="screen().back">
+      <form class="column stack" novalidate (submit)="$event.preventDefault(); screen().submit()">
+        <ng-content />
+        <!-- Lets Enter save from any field. -->
+        <button type="submit" hidden>Save</button>
+      </form>
+      <div footer class="stack">
+        @if (screen().attempt.problem(); as problem) {
+          <p class="message danger" role="alert">{{ problem }}</p>
+        }
+        <div class="cluster">
+          <ng-content select="[beside-save]" />
+          <!-- Keeping focus in the field stops its problem from appearing, and moving the button, mid-tap. -->
+          <ion-button class="grow" (mousedown)="$event.preventDefault()" (click)="screen().submit()">Save</ion-button>
+        </div>
+      </div>
+    </app-page>
+  `,
+})
+export class FormPage {
+  readonly heading = input.required<string>();
+  readonly screen = input.required<FormScreen>();
+}

@@ -1,0 +1,34 @@
+import { Directive, inject } from '@angular/core';
+import { Router } from '@angular/router';
+import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { NavController } from '@ionic/angular/nav-controller';
+import { InputScreen } from './input-screen';
+
+/** A screen that saves once and then closes. */
+@Directive()
+export abstract class FormScreen extends InputScreen {
+  protected readonly navigation = inject(NavController);
+  private readonly outlet = inject(IonRouterOutlet);
+  private readonly openedFrom = inject(Router).currentNavigation()?.previousNavigation?.finalUrl;
+
+  /** Where Back leads when the screen was opened by its address. */
+  abstract readonly back: string | undefined;
+
+  protected abstract save(): Promise<unknown>;
+
+  async submit(): Promise<void> {
+    // A saved form can still be tapped while it slides away.
+    if (this.saved || this.showProblems()) return;
+    await this.attempt.run(async () => {
+      await this.save();
+      this.saved = true;
+      await this.leave();
+    });
+  }
+
+  /** The form gives way to the screen that it was opened from, in the browser's history too. */
+  protected leave(): Promise<unknown> {
+    const from = this.outlet.canGoBack() ? this.openedFrom : undefined;
+    return this.navigation.navigateBack(from ?? this.back ?? '/', { replaceUrl: true });
+  }
+}

@@ -1,0 +1,55 @@
+import { afterNextRender, Directive, ElementRef, inject, Injector } from '@angular/core';
+import { Attempt } from './attempt';
+import { Dialogs } from './dialogs';
+import type { AnyField } from './field';
+
+/** What every screen with input does: it leads the user to each problem, and asks before typed text is lost. */
+@Directive({ host: { '(window:beforeunload)': 'warnBeforeUnload($event)' } })
+export abstract class InputScreen {
+  readonly attempt = new Attempt();
+  protected readonly dialogs = inject(Dialogs);
+  private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly injector = inject(Injector);
+  protected saved = false;
+
+  protected abstract fields(): AnyField[];
+
+  protected changed(): boolean {
+    return this.fields().some((field) => field.changed());
+  }
+
+  async mayLeave(): Promise<boolean> {
+    if (this.saved || !this.changed()) return true;
+    const message = 'What you entered here has not been saved.';
+    return this.dialogs.confirm({
+      header: 'Discard your changes?',
+      message,
+      confirm: 'Discard',
+      decline: 'Keep editing',
+    });
+  }
+
+  protected warnBeforeUnload(event: Event): void {
+    if (!this.saved && this.changed()) event.preventDefault();
+  }
+
+  /** Says whether there were any. */
+  protected showProblems(): boolean {
+    for (const field of this.fields()) field.control.markAsTouched();
+    const any = this.fields().some((field) => field.problem());
+    if (any) this.focus('[aria-invalid="true"]');
+    return any;
+  }
+
+  /** Focuses the first match once the screen has been redrawn. */
+  protected focus(selector: string): void {
+    afterNextRender(
+      () => {
+        const input = this.element.querySelector<HTMLElement>(selector);
+        input?.focus({ preventScroll: true });
+        input?.scrollIntoView({ block: 'center' });
+      },
+      { injector: this.injector },
+    );
+  }
+}

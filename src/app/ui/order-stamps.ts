@@ -1,0 +1,33 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ORDER_STATES, type OrderState } from '../../rules/orders';
+import { Hotel } from '../data/hotel';
+
+@Component({
+  selector: 'app-order-stamps',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <span class="stamp" [class]="shown()">{{ labels[shown()] }}</span>
+    @if (pending()) {
+      <span class="stamp caution">Pending sync</span>
+    }
+  `,
+  styles: `
+    :host {
+      display: contents;
+    }
+  `,
+})
+export class OrderStamps {
+  readonly orderId = input.required<string>();
+  readonly state = input.required<OrderState>();
+
+  private readonly hotel = inject(Hotel);
+  protected readonly labels = ORDER_STATES;
+  protected readonly pending = computed(
+    () => this.hotel.isPending(this.orderId()) || this.hotel.acknowledging().has(this.orderId()),
+  );
+  /** Nothing is dispatched until the approval has reached the server. */
+  protected readonly shown = computed(() =>
+    this.hotel.isPending(this.orderId()) && this.state() === 'dispatched' ? 'approved' : this.state(),
+  );
+}

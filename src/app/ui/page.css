@@ -1,0 +1,66 @@
+:host {
+  background: var(--ground);
+}
+
+ion-header {
+  padding: var(--ion-safe-area-top) var(--ion-safe-area-right) 0 var(--ion-safe-area-left);
+  border-bottom: var(--double-rule);
+}
+
+.bar {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  max-width: var(--column);
+  min-height: 3.5rem;
+  margin-inline: auto;
+  padding-inline: var(--gutter);
+
+  &.wide {
+    max-width: none;
+  }
+}
+
+h1 {
+  flex: 1;
+  overflow: hidden;
+  font-size: 1.375rem;
+  line-height: 1.5;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+ion-back-button {
+  --color: var(--ink);
+  --border-radius: 2px;
+  --min-width: var(--target);
+  --min-height: var(--target);
+  margin-inline: -0.75rem -0.375rem;
+}
+
+.sync {
+  display: flex;
+  align-items: center;
+  min-height: var(--target);
+}
+
+/* With a connection a save is confirmed in a moment, and a count that flashed would only distract. */
+.sync.expected {
+  animation: appear 0s 0.4s backwards;
+}
+
+@keyframes appear {
+  from {
+    visibility: hidden;
+  }
+}
+
+.message {
+  padding-inline: max(var(--gutter), (100% - var(--column)) / 2 + var(--gutter));
+}
+
+footer:has(> *) {
+  padding: 0.625rem max(var(--gutter), var(--ion-safe-area-left), (100% - var(--column)) / 2 + var(--gutter))
+    calc(0.625rem + var(--ion-safe-area-bottom));
+  border-top: 1px solid var(--ink);
+}

@@ -1,0 +1,52 @@
+@let view = hotel.view();
+<ion-header class="ion-no-border" role="none">
+  <div class="bar" [class.wide]="fills()">
+    @if (back(); as href) {
+      <ion-back-button [defaultHref]="href" aria-label="Back" />
+    }
+    <h1>{{ heading() }}</h1>
+    @if (view.outbox.length > 0 || connection.offline()) {
+      <a class="sync" routerLink="/unsent" [class.expected]="!connection.offline()">
+        @if (view.outbox.length > 0) {
+          <span class="stamp caution">Pending sync: {{ view.outbox.length }}</span>
+        } @else {
+          <span class="stamp">Offline</span>
+        }
+      </a>
+    }
+    <ng-content select="[beside-heading]" />
+  </div>
+  <div role="status">
+    @if (connection.storageProblem(); as problem) {
+      <p class="message danger">{{ problem }}</p>
+    }
+    @if (view.refused.length; as count) {
+      <p class="message danger">
+        {{ count }} {{ count === 1 ? 'change was' : 'changes were' }} not saved.
+        <a class="action" routerLink="/unsent">See why</a>
+      </p>
+    }
+    @if (newVersion.ready()) {
+      <p class="message">
+        A new version of the app is ready.
+        <button class="action" type="button" (click)="newVersion.load()">Reload</button>
+      </p>
+    }
+    @if (view.downloaded !== null && (view.downloaded > 0 || connection.offline())) {
+      <p class="message caution">
+        {{ connection.offline() ? 'Connect to finish downloading' : 'Downloading' }} the hotel’s records:
+        {{ view.downloaded }} so far.
+      </p>
+    }
+  </div>
+</ion-header>
+<ion-content [scrollY]="!fills()">
+  @if ((hotel.property() || !needsProperty()) && !loading()) {
+    <ng-content />
+  } @else {
+    <p class="empty">Loading…</p>
+  }
+</ion-content>
+<footer>
+  <ng-content select="[footer]" />
+</footer>

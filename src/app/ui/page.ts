@@ -1,0 +1,37 @@
+import { afterNextRender, ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonBackButton } from '@ionic/angular/ion-back-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { Connection } from '../data/connection';
+import { Hotel } from '../data/hotel';
+import { NewVersion } from './new-version';
+
+/** The frame of every signed-in screen. It keeps unsent work and sync trouble in sight wherever the user is. */
+@Component({
+  selector: 'app-page',
+  imports: [IonHeader, IonContent, IonBackButton, RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'ion-page' },
+  templateUrl: './page.html',
+  styleUrl: './page.css',
+})
+export class Page {
+  readonly heading = input.required<string>();
+  /** Where Back leads when the screen was opened by its address. Tabs have none. */
+  readonly back = input<string>();
+  /** For a screen that fills the window and does its own scrolling. */
+  readonly fills = input(false);
+  readonly loading = input(false);
+  /** Times and amounts mean nothing until the property has arrived, so most screens wait for it. */
+  readonly needsProperty = input(true);
+
+  protected readonly hotel = inject(Hotel);
+  protected readonly connection = inject(Connection);
+  protected readonly newVersion = inject(NewVersion);
+
+  constructor() {
+    // The rest of the events are read only once the first screen has been painted.
+    afterNextRender(() => requestAnimationFrame(() => setTimeout(() => this.connection.loadAll())));
+  }
+}

@@ -1,0 +1,171 @@
+/* The values of LOOK.md, and Ionic dressed in them. */
+@import '@ionic/angular/css/core.css';
+@import '@ionic/angular/css/normalize.css';
+@import '@ionic/angular/css/structure.css';
+@import '@ionic/angular/css/typography.css';
+
+@font-face {
+  font-family: 'Source Serif 4';
+  font-weight: 600;
+  font-display: swap;
+  src: url('@fontsource/source-serif-4/files/source-serif-4-latin-600-normal.woff2') format('woff2');
+}
+
+@font-face {
+  font-family: 'Source Serif 4';
+  font-weight: 600;
+  font-display: swap;
+  src: url('@fontsource/source-serif-4/files/source-serif-4-latin-ext-600-normal.woff2') format('woff2');
+  unicode-range: U+0100-0130, U+0132-0151, U+0154-024F, U+1E00-1E9F;
+}
+
+:root {
+  --ground: #faf6ec;
+  --paper: #fffefa;
+  --ink: #1b2a47;
+  --muted: #575f72;
+  --hairline: #ddd5c1;
+  --edge: #857f6e;
+  --pressed: #efe8d6;
+  --danger: #a3231b;
+  --danger-wash: #fbe9e4;
+  --caution: #6f4a00;
+  --caution-wash: #fcf0cd;
+  --good: #1b6e3c;
+  --good-wash: #e5f1e3;
+
+  --hold: #f1f2f4;
+  --hold-edge: #6a7080;
+  --tentative: #ffc409;
+  --definite: #1b6e3c;
+  --on-light: #1b2a47;
+
+  --serif: 'Source Serif 4', Georgia, serif;
+  --target: 44px;
+  --column: 46rem;
+  --gutter: 1rem;
+  --double-rule: 3px double var(--ink);
+
+  --ion-font-family: system-ui, -apple-system, Roboto, sans-serif;
+  --ion-background-color: var(--ground);
+  --ion-text-color: var(--ink);
+  --ion-toolbar-background: var(--ground);
+  --ion-overlay-background-color: var(--paper);
+  --ion-color-primary: var(--ink);
+  --ion-color-primary-shade: var(--muted);
+  --ion-color-primary-tint: var(--muted);
+  --ion-color-primary-contrast: var(--ground);
+  --ion-text-color-step-400: var(--muted);
+  --ion-text-color-step-450: var(--muted);
+  color-scheme: light dark;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --ground: #121929;
+    --paper: #1b2439;
+    --ink: #f0eadb;
+    --muted: #aab1c2;
+    --hairline: #333e58;
+    --edge: #7a849c;
+    --pressed: #27324c;
+    --danger: #ffa49b;
+    --danger-wash: #3d1f24;
+    --caution: #f5cf7a;
+    --caution-wash: #362d17;
+    --good: #86d7a4;
+    --good-wash: #173226;
+  }
+}
+
+body {
+  line-height: 1.35;
+  font-variant-numeric: tabular-nums;
+}
+
+h1,
+h2,
+h3,
+ion-alert .alert-title.alert-title {
+  margin: 0;
+  font-family: var(--serif);
+  font-weight: 600;
+}
+
+p,
+dl,
+dd,
+ol,
+ul {
+  margin: 0;
+  padding: 0;
+}
+
+li {
+  list-style: none;
+}
+
+:focus-visible {
+  outline: 2px solid var(--ink);
+  outline-offset: 2px;
+}
+
+/* Ionic moves focus to each new page's heading, for screen readers. */
+h1:focus-visible {
+  outline: none;
+}
+
+ion-button.button {
+  --border-radius: 2px;
+  --border-width: 1px;
+  --box-shadow: none;
+  --padding-start: 0.875rem;
+  --padding-end: 0.875rem;
+  --padding-top: 0.25rem;
+  --padding-bottom: 0.25rem;
+  min-height: var(--target);
+  margin: 0;
+  font-size: 0.9375rem;
+  font-weight: 600;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
+ion-button.danger {
+  --color: var(--danger);
+  --border-color: var(--danger);
+}
+
+ion-button::part(native):focus-visible,
+ion-back-button::part(native):focus-visible,
+ion-tab-button::part(native):focus-visible,
+ion-fab-button::part(native):focus-visible {
+  outline: 2px solid var(--ink);
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px var(--ground);
+}
+
+ion-alert .alert-wrapper.alert-wrapper {
+  border-radius: 2px;
+}
+
+ion-alert .alert-button.alert-button {
+  min-height: var(--target);
+  font-weight: 600;
+  text-transform: none;
+}
+
+ion-alert .alert-button.alert-button-role-destructive {
+  color: var(--danger);
+}
+
+html ion-action-sheet {
+  --background: var(--paper);
+  --color: var(--muted);
+  --button-color: var(--ink);
+  --ion-color-danger: var(--danger);
+}
+
+ion-action-sheet .action-sheet-destructive.action-sheet-button {
+  color: var(--danger);
+}
