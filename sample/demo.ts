@@ -20,10 +20,10 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exi
 const database = new Database(join(folder, 'banquet.db'));
 await fillSampleHotel(database, {
   venues: 6,
-  events: 110,
+  events: 180,
   // Busy around today, and thinning out over the year ahead.
-  dayOf: (dice) => (dice.chance(0.4) ? dice.between(-7, 16) : dice.between(17, dice.between(90, 360))),
-  hasOrder: (day, dice) => day < 12 && dice.chance(0.75),
+  dayOf: (dice) => (dice.chance(0.22) ? dice.between(-7, 16) : dice.between(17, dice.between(200, 360))),
+  hasOrder: ({ day, definite }, dice) => definite && day < 14 && dice.chance(0.85),
   password,
   seed: 7,
 });

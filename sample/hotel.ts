@@ -1,6 +1,6 @@
 // Fills a database with an invented hotel, through the real rules and in the order in which its staff would have worked.
 import { randomUUID } from 'node:crypto';
-import { addDays, readSpan, type Span, startOfDay, todayAt } from '../src/rules/property-time';
+import { addDays, readSpan, type Span, todayAt } from '../src/rules/property-time';
 import { type Actor, type Change, rowsOf } from '../src/rules/records';
 import { writeChanges } from '../src/server/commit';
 import type { Database } from '../src/server/database/database';
@@ -14,8 +14,8 @@ export interface SampleOptions {
   events: number;
   /** Each event's day, counted from today. */
   dayOf(dice: Dice): number;
-  /** Whether an event on that day has an order. */
-  hasOrder(day: number, dice: Dice): boolean;
+  /** Whether an event gets an order. */
+  hasOrder(event: { day: number; definite: boolean }, dice: Dice): boolean;
   password: string;
   seed: number;
 }
@@ -122,16 +122,16 @@ class SampleHotel {
     );
 
     // The steps fall between the enquiry and the event, or the present if that comes first.
-    const last = Math.min(Date.parse(startOfDay(date, ZONE)), this.now.getTime());
+    const last = Math.min(Date.parse(date), Date.parse(this.today)) - DAY_MS;
     const lead = dice.between(20, 150) * DAY_MS;
     const owner = dice.pick(this.staff.filter(({ role }) => role === 'sales' || role === 'coordinator'));
     const step = (progress: number, changes: Change[], actor = owner) =>
-      this.steps.push({ at: last - lead * (1 - progress), actor, changes });
+      this.steps.push({ at: inOfficeHours(last - lead * (1 - progress)), actor, changes });
     step(0, [event, ...blocks]);
     step(0.2, this.lines(event.id, kind, pax));
     if (dice.chance(0.3)) step(0.4, [patch(event, { pax: pax + 5 })]);
     if (definite) step(0.5, [patch(event, { status: 'definite' })]);
-    if (this.options.hasOrder(day, dice)) this.planOrder(event.id, day, kind, step);
+    if (this.options.hasOrder({ day, definite }, dice)) this.planOrder(event.id, day, kind, step);
     if (!definite && day < 0) step(0.999, [patch(event, { status: dice.pick(['lost', 'cancelled']) })]);
   }
 
@@ -186,6 +186,9 @@ class SampleHotel {
       writeChanges(this.database, actor, changes, new Date(at));
   }
 }
+
+/** Squeezes each day into its working hours, which keeps steps in their order. */
+const inOfficeHours = (time: number): number => time - (time % DAY_MS) * 0.625 + DAY_MS * 0.3;
 
 /** An end that a clock change skips moves an hour earlier. */
 function span(date: string, startTime: string, endTime: string): Span {

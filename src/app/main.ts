@@ -13,7 +13,12 @@ import { ROUTES } from './routes';
 void bootstrapApplication(Root, {
   providers: [
     provideBrowserGlobalErrorListeners(),
-    provideIonicAngular({ backButtonText: '', rippleEffect: false, focusManagerPriority: ['heading'] }),
+    provideIonicAngular({
+      animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
+      backButtonText: '',
+      rippleEffect: false,
+      focusManagerPriority: ['heading'],
+    }),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     // 'computed' keeps the browser's history intact when someone chooses to stay on a changed form.
     provideRouter(

@@ -1,6 +1,6 @@
 // Dates (YYYY-MM-DD) and clock times (HH:mm) are the property's; instants are UTC ISO strings, which sort as text.
 import moment from 'moment-timezone/moment-timezone.js';
-import zones from './zones.json';
+import zones from './zones.json' with { type: 'json' };
 
 moment.tz.load(zones);
 
@@ -20,7 +20,8 @@ export const FIRST_DATE = '2015-01-01';
 export const LAST_DATE = '2040-12-31';
 export const DATE_RANGE_PROBLEM = 'Choose a date from 2015 to 2040.';
 
-export const isSupportedDate = (date: string): boolean => date.length === 10 && date >= FIRST_DATE && date <= LAST_DATE;
+export const isSupportedDate = (date: string): boolean =>
+  date >= FIRST_DATE && date <= LAST_DATE && moment.utc(date, 'YYYY-MM-DD', true).isValid();
 
 export const zoneNames = (): string[] => moment.tz.names();
 

@@ -18,6 +18,8 @@ export interface AppOptions {
   /** The built app. Without it only the API is served. */
   appFolder?: string;
   trustProxy?: boolean;
+  /** The most records in one page of a pull. */
+  pageSize?: number;
   now?: () => Date;
 }
 
@@ -25,6 +27,7 @@ export async function createApp({
   database,
   appFolder,
   trustProxy = false,
+  pageSize = 5000,
   now = () => new Date(),
 }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
@@ -45,7 +48,7 @@ export async function createApp({
   await app.register((api, _options, done) => {
     api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
     authRoutes(api, services);
-    syncRoutes(api, services);
+    syncRoutes(api, services, pageSize);
     done();
   });
 
@@ -55,7 +58,7 @@ export async function createApp({
       preCompressed: true,
       cacheControl: false,
       setHeaders: (reply, path) =>
-        reply.header('cache-control', HASHED_FILE.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
+        void reply.header('cache-control', HASHED_FILE.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
     });
   }
   app.setNotFoundHandler((request, reply) => {

@@ -4,11 +4,15 @@ import type { Account } from './database/account-store';
 import type { Database } from './database/database';
 import { parseRecord } from './database/record-store';
 
-const PAGE_RECORDS = 5000;
 const PAGE_CHARACTERS = 4_000_000;
 
 /** The next page of changed records, as JSON text. */
-export function pullPage(database: Database, { user, cursorKey }: Account, cursor: string): string {
+export function pullPage(
+  database: Database,
+  { user, cursorKey }: Account,
+  cursor: string,
+  mostRecords: number,
+): string {
   const store = database.records(user.propertyId);
   // A restore redraws the first key and a change of role or department the second, so older cursors no longer match.
   const key = createHash('sha256').update(database.setting('cursorKey')).update(cursorKey).digest('hex').slice(0, 24);
@@ -21,7 +25,7 @@ export function pullPage(database: Database, { user, cursorKey }: Account, curso
   let characters = 0;
   let more = false;
   for (const row of store.changedAfter(seq, !seesAll)) {
-    more = page.length >= PAGE_RECORDS || characters >= PAGE_CHARACTERS;
+    more = page.length >= mostRecords || characters >= PAGE_CHARACTERS;
     if (more) break;
     seq = row.seq;
     characters += row.json.length;

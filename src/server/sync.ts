@@ -22,10 +22,15 @@ const SAVE = z.object({
   ),
 });
 
-export function syncRoutes(app: FastifyInstance, { database, now, checkPassword }: Services): void {
+export function syncRoutes(app: FastifyInstance, { database, now, checkPassword }: Services, pageSize: number): void {
   app.get<{ Querystring: { since?: unknown } }>('/sync', (request, reply) => {
     const { since } = request.query;
-    const page = pullPage(database, accountOf(database, sessionOf(request)), typeof since === 'string' ? since : '');
+    const page = pullPage(
+      database,
+      accountOf(database, sessionOf(request)),
+      typeof since === 'string' ? since : '',
+      pageSize,
+    );
     return reply.type('application/json').send(page);
   });
 

@@ -72,7 +72,8 @@ export class Hotel {
   }
 
   private sorted<E extends CatalogueEntity>(entity: E): Signal<Row<E>[]> {
-    const name = (row: Row<E>) => entryName(row as Row<CatalogueEntity>);
-    return computed(() => rowsOf(this.catalogue(), entity).sort((a, b) => collator.compare(name(a), name(b))));
+    return computed(() =>
+      rowsOf(this.catalogue(), entity).sort((a, b) => collator.compare(entryName(a), entryName(b))),
+    );
   }
 }

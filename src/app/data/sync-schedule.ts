@@ -4,11 +4,11 @@ const POLL_MS = 5000;
 const LONGEST_BACKOFF_MS = 30_000;
 
 export interface Schedule {
-  run(): Promise<void>;
+  run: () => Promise<void>;
   /** Each emission asks for a run now: a save, a reconnect, a resume. */
   wakeUps: Observable<unknown>;
-  visible(): boolean;
-  failed(error: unknown): void;
+  visible: () => boolean;
+  failed: (error: unknown) => void;
 }
 
 /** Emits after each successful run. Runs never overlap, and a failed one is retried with backoff for ever. */

@@ -60,17 +60,15 @@ export function venueRows(
     const label = EVENT_STATUSES[status] + (optionExpired(event, clock.today) ? ', option expired' : '');
     for (const block of event.blocks.filter((candidate) => overlaps(candidate, span))) {
       const [start, end] = [clockAt(block.start, clock.zone), clockAt(block.end, clock.zone)];
-      rows
-        .get(block.venueId)
-        ?.blocks.push({
-          eventId: event.id,
-          name: event.name,
-          status,
-          label,
-          hours: `${start.time}–${end.time}`,
-          start,
-          end,
-        });
+      rows.get(block.venueId)?.blocks.push({
+        eventId: event.id,
+        name: event.name,
+        status,
+        label,
+        hours: `${start.time}–${end.time}`,
+        start,
+        end,
+      });
     }
   }
   const order = (block: DiaryBlock) =>

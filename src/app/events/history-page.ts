@@ -108,13 +108,11 @@ export class HistoryPage {
           entries: [],
         });
       }
-      steps
-        .at(-1)
-        ?.entries.push({
-          label: labelOf(entry),
-          was: valueInWords(records, field, entry.oldValue),
-          is: valueInWords(records, field, entry.newValue),
-        });
+      steps.at(-1)?.entries.push({
+        label: labelOf(entry),
+        was: valueInWords(records, field, entry.oldValue),
+        is: valueInWords(records, field, entry.newValue),
+      });
     }
     return steps.reverse();
   });

@@ -20,7 +20,7 @@ import { OrderStamps } from '../ui/order-stamps';
         <span class="muted"
           >{{ brief.number ?? numberPending }} · Revision {{ brief.revision }} · {{ brief.pax }} pax</span
         >
-        <span class="muted state">
+        <span class="muted marks">
           @if (inbox() && brief.state === 'outdated') {
             <span class="stamp outdated">Outdated: changes pending</span>
           } @else if (inbox() && brief.state === 'dispatched' && brief.awaited.includes(hotel.me().department)) {
@@ -32,15 +32,6 @@ import { OrderStamps } from '../ui/order-stamps';
         </span>
       </span>
     </a>
-  `,
-  styles: `
-    .row .grow > .state {
-      display: flex;
-      flex-wrap: wrap;
-      align-items: center;
-      gap: 0.125rem 0.375rem;
-      margin-top: 0.25rem;
-    }
   `,
 })
 export class OrderRow {

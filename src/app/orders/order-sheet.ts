@@ -70,16 +70,14 @@ function tablesOf({ snapshot }: Order): SheetTable[] {
   const schedule = {
     title: 'Schedule',
     columns: [
-      { label: 'When', share: 0.31 },
-      { label: 'Venue', share: 0.27 },
-      { label: 'Setup', share: 0.21 },
+      { label: 'When', share: 0.34 },
+      { label: 'Venue and setup', share: 0.45 },
       { label: 'Rental', share: 0.21, figures: true },
     ],
     rows: snapshot.blocks.map((block) => ({
       cells: [
         `${formatDate(clockAt(block.start, zone).date, 'ddd D MMM')}\n${formatHours(block, zone)}`,
-        block.venueName,
-        block.setupStyle,
+        `${block.venueName}\n${block.setupStyle}`.trim(),
         block.rentalPrice,
       ],
     })),

@@ -16,10 +16,10 @@ import { EventStamps } from './event-stamps';
       <span class="grow">
         <strong>{{ event().name }}</strong>
         <span class="muted">{{ about() }}</span>
-      </span>
-      <span class="end">
-        <span class="amount">{{ amount() | amount }}</span>
-        <app-event-stamps [event]="event()" />
+        <span class="marks">
+          <app-event-stamps [event]="event()" />
+          <span class="amount">{{ amount() | amount }}</span>
+        </span>
       </span>
     </a>
   `,

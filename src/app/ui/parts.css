@@ -122,6 +122,18 @@
     display: block;
   }
 
+  .grow > .marks {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 0.125rem 0.375rem;
+    margin-top: 0.25rem;
+
+    .amount {
+      margin-left: auto;
+    }
+  }
+
   .end {
     display: grid;
     flex: none;
@@ -130,7 +142,7 @@
   }
 }
 
-a.row:not(:has(.end))::after {
+a.row::after {
   content: '';
   flex: none;
   width: 0.5rem;

@@ -159,11 +159,10 @@ ion-alert .alert-button.alert-button-role-destructive {
   color: var(--danger);
 }
 
-html ion-action-sheet {
+html ion-action-sheet[class] {
   --background: var(--paper);
   --color: var(--muted);
   --button-color: var(--ink);
-  --ion-color-danger: var(--danger);
 }
 
 ion-action-sheet .action-sheet-destructive.action-sheet-button {

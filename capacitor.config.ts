@@ -1,0 +1,11 @@
+import type { CapacitorConfig } from '@capacitor/cli';
+
+const config: CapacitorConfig = {
+  appId: 'com.conferencebanquet.app',
+  appName: 'Banquet',
+  webDir: 'dist/app',
+  // A debug build would otherwise write plugin calls, and so whole event orders, to the device's log.
+  loggingBehavior: 'none',
+};
+
+export default config;

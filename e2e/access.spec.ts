@@ -1,0 +1,142 @@
+import axe from 'axe-core';
+import { addDays } from '../src/rules/property-time';
+import { booking, gala } from '../test/support/changes';
+import { expect, test, TODAY } from './support/fixtures';
+
+for (const [width, colorScheme] of [
+  [390, 'light'],
+  [320, 'dark'],
+  [1280, 'light'],
+]) {
+  test(`no screen has a serious axe violation or scrolls sideways at ${width} px, ${colorScheme}`, async ({
+    hotel,
+    newPhone,
+  }) => {
+    const [event, ...parts] = gala(hotel, `${TODAY} 18:00-22:00`, {
+      name: `Gala ${'W'.repeat(60)}`,
+      status: 'tentative',
+      optionDate: addDays(TODAY, -1),
+    });
+    const api = await hotel.as('approver');
+    await api.save(
+      event,
+      ...parts,
+      ...booking(hotel.ballroom, `${TODAY} 19:00-23:00`),
+      ...booking(hotel.salon, `${TODAY} 09:00-10:00`, { status: 'hold' }),
+    );
+    const [sent, waiting] = [await hotel.dispatched(event), await hotel.submitted(event)];
+    const phone = await newPhone({ viewport: { width, height: 844 }, colorScheme });
+    const { page } = phone;
+
+    async function check(screen) {
+      await phone.doesNotSee('Loading…');
+      await page.evaluate(axe.source);
+      const found = await page.evaluate(async () => {
+        const { violations } = await window.axe.run();
+        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+        const wide = [...document.querySelectorAll('.column, footer')].filter(
+          (part) => part.scrollWidth > part.clientWidth,
+        );
+        return [
+          ...serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+          ...wide.map(({ className }) => `too wide: ${className}`),
+        ];
+      });
+      expect.soft(found, screen).toEqual([]);
+    }
+
+    async function visit(...paths) {
+      for (const path of paths) {
+        await page.goto(path);
+        await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+        await expect(page).toHaveURL(path);
+        await check(path);
+      }
+    }
+
+    async function switchTo(login) {
+      await page.goto('/more');
+      await phone.tap('Sign out');
+      await phone.isOn('Banquet');
+      await phone.signIn(hotel.email(login));
+    }
+
+    await visit('/sign-in');
+    await phone.signIn(hotel.email('approver'));
+    await visit('/diary');
+    await page.getByRole('radio', { name: 'Day' }).check();
+    await check('day');
+    await visit(
+      '/approvals',
+      '/forecast',
+      `/month/${TODAY.slice(0, 7)}`,
+      '/unsent',
+      '/password',
+      `/order/${event.id}/${waiting.id}`,
+      '/events',
+    );
+    await phone.tap('Filters');
+    await check('filters');
+    await visit(...['/edit', '/menu', '/requirements', '/history', ''].map((screen) => `/event/${event.id}${screen}`));
+    await phone.tap('Change status');
+    await phone.sees('Mark lost');
+    await check('status sheet');
+    await phone.answer('Cancel event');
+    await phone.sees('Keep event');
+    await check('confirmation');
+    await visit('/book');
+    await phone.tap('Save');
+    await phone.sees('This is required.');
+    await check('problems');
+    await switchTo('admin');
+    await visit(
+      '/more',
+      '/admin/property',
+      ...['venues', 'menu-items', 'requirement-items', 'event-types', 'users'].flatMap((list) => [
+        `/admin/${list}`,
+        `/admin/${list}/new`,
+      ]),
+    );
+    await switchTo('kitchen');
+    await visit('/approvals', `/order/${event.id}/${sent.id}`);
+  });
+}
+
+test('the main job works by keyboard alone', async ({ hotel, phoneOf }) => {
+  const desk = { viewport: { width: 1280, height: 800 }, hasTouch: false };
+
+  /** Presses Tab until the control has the focus, then presses Enter on it or types into it. */
+  async function use({ page }, control, text?) {
+    await expect(control).toBeVisible();
+    const focused = () => control.evaluate((element) => element.matches(':focus'));
+    for (let presses = 0; presses < 80 && !(await focused()); presses++) await page.keyboard.press('Tab');
+    expect(await focused()).toBe(true);
+    await (text ? page.keyboard.type(text) : page.keyboard.press('Enter'));
+  }
+
+  const sales = await phoneOf('sales', desk);
+  await use(sales, sales.button(/^Book Ballroom A on Sun/));
+  await use(sales, sales.field('Event name'), 'Keyboard gala');
+  await use(sales, sales.field('Pax'), '120\n');
+  await use(sales, sales.link('Edit menu'));
+  await use(sales, sales.button('Add Gala dinner'));
+  await use(sales, sales.button('Save'));
+  await use(sales, sales.button('Change status'));
+  await use(sales, sales.button('Make definite'));
+  await sales.sees(/^Definite$/);
+  await use(sales, sales.button('Generate event order'));
+  await use(sales, sales.button('Submit for approval'));
+
+  for (const [login, action] of [
+    ['approver', 'Approve'],
+    ['kitchen', 'Acknowledge'],
+  ]) {
+    const phone = await phoneOf(login, desk);
+    await use(phone, phone.page.getByRole('tab', { name: 'Approvals' }));
+    await use(phone, phone.link('Keyboard gala'));
+    await use(phone, phone.button(action));
+    await expect(phone.button(action)).toBeHidden();
+  }
+  await sales.sees('Fully acknowledged');
+  expect(await (await hotel.as('sales')).all('Event')).toMatchObject([{ fields: { pax: 120, status: 'definite' } }]);
+});

@@ -1,0 +1,226 @@
+import { createHash } from 'node:crypto';
+import { appendFileSync, cpSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { gala, patch } from '../test/support/changes';
+import { openHotel } from '../test/support/hotel';
+import { DAY, EVENING, expect, FIRST_NUMBER, test, withServer } from './support/fixtures';
+import { Phone } from './support/phone';
+
+const INSTALLED = { serviceWorkers: 'allow' };
+
+async function bookGala(hotel) {
+  const parts = gala(hotel, EVENING);
+  await (await hotel.as('sales')).save(...parts);
+  return parts[0];
+}
+
+async function rename(phone, from, to) {
+  await phone.openEvent(from);
+  await phone.follow('Edit booking');
+  await phone.submit({ 'Event name': to });
+}
+
+test('with no connection and no earlier sign-in, the app says “Connect to sign in”', async ({ hotel, newPhone }) => {
+  const phone = await newPhone(INSTALLED);
+  await phone.page.goto('/');
+  await phone.install();
+  await phone.goOffline();
+  await phone.page.reload();
+  await phone.fill({ Email: hotel.email('sales'), Password: 'anything' });
+  await phone.tap('Sign in');
+  await phone.sees('Connect to sign in');
+});
+
+test('booking, generating, sharing, approving and acknowledging all work offline', async ({ hotel, phoneOf }) => {
+  const sales = await phoneOf('sales', INSTALLED);
+  await sales.install();
+  await sales.goOffline();
+  await sales.page.goto('/book');
+  await sales.submit({ 'Event name': 'Basement party', Pax: '40', Venue: 'Salon B', Date: DAY });
+  await sales.tap('Generate event order');
+  await sales.tap('Submit for approval');
+  await sales.sees('Pending sync: 3');
+  await sales.page.reload();
+  await sales.sees('Number pending');
+  expect((await sales.sharePdf()).pages[0]).toMatch(/Basement party.*Number pending/s);
+  await sales.goOnline();
+  await sales.sees(FIRST_NUMBER);
+  await sales.synced();
+
+  const approver = await phoneOf('approver');
+  await approver.openOrder('Basement party');
+  await approver.goOffline();
+  await approver.tap('Approve');
+  await approver.sees('Approved, pending sync: not yet dispatched');
+  await approver.goOnline();
+  await approver.sees(/^Dispatched$/);
+
+  const setup = await phoneOf('setup');
+  await setup.openOrder('Basement party');
+  await setup.goOffline();
+  await setup.sees('Offline: this order may have changed');
+  await setup.tap('Acknowledge');
+  await setup.sees(/^Pending sync$/);
+  expect(await (await hotel.as('sales')).all('Acknowledgement')).toEqual([]);
+  await setup.goOnline();
+  await approver.sees('Fully acknowledged');
+});
+
+test('two offline devices book one slot as definite: one stays definite, and the other’s owner is told', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const [first, second, owner] = [await phoneOf('sales'), await phoneOf('coordinator'), await phoneOf('approver')];
+  for (const [phone, values] of [
+    [first, { 'Event name': 'First come' }],
+    [second, { 'Event name': 'Second come', Owner: 'Ada Approver' }],
+  ]) {
+    await phone.startBooking({ ...values, Status: 'Definite', Date: DAY });
+    await phone.goOffline();
+    await phone.submit({});
+    await phone.sees(/^Definite$/);
+  }
+  await first.goOnline();
+  await first.synced();
+  await second.goOnline();
+  await second.sees(/^Tentative$/);
+  await second.back('Events');
+  await owner.tab('Events');
+  for (const phone of [second, owner])
+    await phone.sees(/“Second come” was saved as definite but is now tentative. Venue already booked: “First come”/);
+  expect((await (await hotel.as('sales')).all('Event')).map(({ fields }) => fields.status)).toEqual([
+    'definite',
+    'tentative',
+  ]);
+});
+
+test('an approval queued offline, for an order outdated meanwhile, is refused and reaches no kitchen', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const event = await bookGala(hotel);
+  await hotel.submitted(event);
+  const approver = await phoneOf('approver');
+  await approver.openOrder('Spring gala');
+  await approver.goOffline();
+  await approver.tap('Approve');
+  await approver.sees('Pending sync: 1');
+  await (await hotel.as('sales')).save(patch(event, { pax: 220 }));
+  await approver.goOnline();
+  await approver.sees('Outdated: do not work from this order');
+  await approver.follow('See why');
+  await approver.page.reload();
+  await approver.sees(`${FIRST_NUMBER} revision 1 cannot be approved: it is outdated`);
+  expect(await (await hotel.as('kitchen')).all('EventOrder')).toEqual([]);
+  await approver.tap('Discard');
+  await approver.answer('Discard');
+  await approver.doesNotSee('not saved');
+});
+
+test('a sign-in expires with work unsent, another user has the device, and the work is later sent as its author', async ({
+  server,
+  hotel,
+  phoneOf,
+}) => {
+  const event = await bookGala(hotel);
+  const [author, api] = [(await hotel.as('sales')).user, await hotel.as('admin')];
+  const phone = await phoneOf('sales');
+  await phone.page.route('**/sync', (route) => route.abort());
+  await rename(phone, 'Spring gala', 'Unsent gala');
+  await phone.sees('Pending sync: 1');
+  server.database.sql('DELETE FROM sessions WHERE user_id = ?').run(author.id);
+  await phone.sees('Your sign-in has ended');
+  await phone.page.unroute('**/sync');
+
+  await phone.signIn(hotel.email('coordinator'));
+  await phone.openEvent('Spring gala');
+  await phone.synced();
+  await phone.back('Events');
+  await phone.tab('More');
+  await phone.tap('Sign out');
+  await phone.isOn('Banquet');
+  expect((await api.read(event)).name).toBe('Spring gala');
+
+  await phone.signIn(hotel.email('sales'));
+  await expect
+    .poll(async () => (await api.history(event)).at(-1))
+    .toMatchObject({ newValue: 'Unsent gala', userId: author.id });
+});
+
+test('signing out warns of unsent work and keeps it; a second tab follows along', async ({ hotel, phoneOf }) => {
+  const event = await bookGala(hotel);
+  const phone = await phoneOf('sales', INSTALLED);
+  await phone.install();
+  await phone.goOffline();
+  const otherTab = new Phone(await phone.page.context().newPage());
+  await otherTab.page.goto('/events');
+  await rename(phone, 'Spring gala', 'Unsent gala');
+  await otherTab.sees('Unsent gala');
+  await otherTab.tab('More');
+  await otherTab.tap('Sign out');
+  await otherTab.sees('1 change has not reached the server');
+  await otherTab.answer('Sign out');
+  await phone.isOn('Banquet');
+  await phone.goOnline();
+  await phone.signIn(hotel.email('sales'));
+  await expect.poll(async () => (await (await hotel.as('sales')).read(event)).name).toBe('Unsent gala');
+});
+
+test('a failed write to the device’s storage is shown, and what was typed stays', async ({ hotel, phoneOf }) => {
+  const sales = await phoneOf('sales');
+  await sales.startBooking({ 'Event name': 'No room to store' });
+  await sales.page.evaluate(() => {
+    const { add, put } = IDBObjectStore.prototype;
+    const full = () => {
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+    Object.assign(IDBObjectStore.prototype, { add: full, put: full });
+    window.freeSpace = () => Object.assign(IDBObjectStore.prototype, { add, put }) && undefined;
+  });
+  await sales.tap('Save');
+  await expect(sales.page.getByRole('alert')).toContainText(/could not store.*disk is full/s);
+  await bookGala(hotel);
+  await expect(sales.page.locator('app-form-page ion-header')).toContainText('could not store');
+  await sales.page.evaluate(() => window.freeSpace());
+  await sales.submit({});
+  await sales.synced();
+  await sales.doesNotSee('could not store');
+  expect(await (await hotel.as('sales')).all('Event')).toHaveLength(2);
+});
+
+test('a new version of the app loads without losing unsent work', async ({ newPhone }, testInfo) => {
+  const release = testInfo.outputPath('release');
+  mkdirSync(release);
+  cpSync('dist', join(release, 'dist'), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(release, 'node_modules'));
+  await withServer(
+    async ({ url, database }) => {
+      const hotel = await openHotel(database, url);
+      const event = await bookGala(hotel);
+      const phone = await newPhone({ ...INSTALLED, baseURL: url });
+      await phone.signIn(hotel.email('sales'));
+      await phone.install();
+      await phone.goOffline();
+      await rename(phone, 'Spring gala', 'Unsent gala');
+      await phone.page.context().route('**/sync', (route) => route.abort());
+
+      const [index, manifestFile] = ['index.html', 'ngsw.json'].map((name) => join(release, 'dist/app', name));
+      appendFileSync(index, '<meta name="release" content="next">');
+      const manifest = JSON.parse(readFileSync(manifestFile, 'utf8'));
+      manifest.hashTable['/index.html'] = createHash('sha1').update(readFileSync(index)).digest('hex');
+      writeFileSync(manifestFile, JSON.stringify(manifest));
+
+      await phone.goOnline();
+      await phone.page.reload();
+      await expect(phone.text('A new version of the app is ready')).toBeVisible({ timeout: 45_000 });
+      await phone.tap('Reload');
+      await expect(phone.page.locator('meta[name=release]')).toHaveCount(1);
+      await phone.sees('Pending sync: 1');
+      await phone.page.context().unroute('**/sync');
+      await expect
+        .poll(async () => (await (await hotel.as('sales')).read(event)).name, { timeout: 45_000 })
+        .toBe('Unsent gala');
+    },
+    { cli: join(release, 'dist/server/cli.js') },
+  );
+});

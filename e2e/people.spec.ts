@@ -1,0 +1,133 @@
+import { gala, PASSWORD, patch } from '../test/support/changes';
+import { EVENING, expect, test } from './support/fixtures';
+
+const tabsOf = (phone) => phone.page.locator('ion-tab-button');
+
+test('a failed sign-in says why', async ({ hotel, newPhone }) => {
+  await (await hotel.as('admin')).save(patch((await hotel.as('av')).user, { active: false }));
+  const phone = await newPhone();
+  await phone.page.goto('/events');
+  for (const [login, password, message] of [
+    ['sales', 'wrong', 'Email or password incorrect'],
+    ['av', PASSWORD, 'deactivated'],
+  ]) {
+    await phone.fill({ Email: hotel.email(login), Password: password });
+    await phone.tap('Sign in');
+    await phone.sees(message);
+  }
+});
+
+test('tabs and addresses follow the role, also when it changes', async ({ hotel, phoneOf }) => {
+  const [event, ...parts] = gala(hotel, EVENING);
+  await (await hotel.as('sales')).save(event, ...parts);
+  const [kitchen, sales] = [await phoneOf('kitchen'), await phoneOf('sales')];
+  await expect(tabsOf(kitchen)).toHaveText(['Approvals', 'More']);
+  for (const path of ['/diary', '/forecast', '/book', `/event/${event.id}`, '/admin/users']) {
+    await kitchen.page.goto(path);
+    await kitchen.isOn('Approvals');
+  }
+  await sales.page.goto('/admin/venues/new');
+  await sales.isOn('Diary');
+  await expect(tabsOf(sales)).toHaveText(['Diary', 'Events', 'Approvals', 'Forecast', 'More']);
+  await (
+    await hotel.as('admin')
+  ).save(patch((await hotel.as('sales')).user, { role: 'operations', department: 'setup' }));
+  await sales.isOn('Approvals');
+  await expect(tabsOf(sales)).toHaveText(['Approvals', 'More']);
+});
+
+test('an admin fills the catalogues, and a deactivated entry leaves the pickers but not its events', async ({
+  hotel,
+  phoneOf,
+}) => {
+  await (await hotel.as('sales')).save(...gala(hotel, EVENING));
+  const admin = await phoneOf('admin');
+  await admin.tab('More');
+  for (const [list, noun, values, shown] of [
+    [
+      'Venues',
+      'venue',
+      { Name: 'Cellar', Capacity: '40', 'Setup styles': 'Banquet, Cabaret\nU-shape,' },
+      '40 pax · Banquet · Cabaret · U-shape',
+    ],
+    [
+      'Requirement items',
+      'requirement item',
+      { Name: 'Flowers', 'Unit price': '45', Department: 'Setup' },
+      'Setup · 45.00',
+    ],
+    ['Event types', 'event type', { Name: 'Meeting' }, 'Meeting'],
+    ['Menu items', 'menu item', { Name: 'Coffee', Kind: 'Item', 'Unit price': '4,5' }, 'Item · 4.50 per person'],
+  ]) {
+    await admin.follow(list);
+    await admin.follow(`Add ${noun}`);
+    await admin.submit(values, list);
+    await admin.sees(shown);
+    await admin.back('More');
+  }
+  await admin.follow('Menu items');
+  await admin.follow('Gala dinner');
+  await admin.fill({ Name: ' coffee' });
+  await admin.tap('Save');
+  await expect(admin.field('Name')).toHaveAccessibleDescription(/already has this name/);
+  await admin.submit({ Name: 'Gala dinner', Active: false }, 'Menu items');
+  await admin.back('More');
+  await admin.follow('Property');
+  await expect(admin.field('Currency')).toBeDisabled();
+  await admin.submit({ 'Hotel name': 'Hotel Borealis' }, 'More');
+  await admin.sees('Hotel Borealis');
+
+  await admin.openEvent('Spring gala');
+  await admin.follow('Edit menu');
+  await expect(admin.group('Gala dinner')).toBeVisible();
+  await expect(admin.button(/^Add /)).toHaveText([/Cake/, /Coffee/]);
+});
+
+test('an admin adds a user, who signs in and changes the password; neither works offline', async ({
+  hotel,
+  phoneOf,
+  newPhone,
+}) => {
+  const admin = await phoneOf('admin');
+  await admin.tab('More');
+  await admin.follow('Users');
+  await admin.follow('Add user');
+  await admin.fill({
+    Name: 'Fran Front',
+    Email: hotel.email('Front'),
+    Role: 'Operations',
+    Department: 'Front office',
+    Password: 'first password',
+  });
+  await admin.goOffline();
+  await admin.tap('Save');
+  await admin.sees('This needs a connection');
+  await admin.doesNotSee('Pending sync');
+  await admin.goOnline();
+  await admin.submit({}, 'Users');
+  await admin.follow(/^Admin/);
+  await admin.fill({ Role: 'Sales manager' });
+  await admin.tap('Save');
+  await admin.sees('The last active admin');
+
+  const fran = await newPhone();
+  await fran.signIn(hotel.email('front'), { password: 'first password' });
+  await fran.sees('Orders for Front office');
+  await fran.tab('More');
+  await fran.follow('Change password');
+  await fran.fill({
+    'Current password': 'wrong',
+    'New password': 'second password',
+    'New password again': 'second password',
+  });
+  await fran.tap('Save');
+  await fran.sees('Your current password is incorrect.');
+  await fran.fill({ 'Current password': 'first password' });
+  await fran.tap('Save');
+  await fran.answer('OK');
+  await fran.tap('Sign out');
+  await fran.isOn('Banquet');
+  expect(await fran.page.evaluate(() => indexedDB.databases())).toEqual([]);
+  await fran.signIn(hotel.email('front'), { password: 'second password' });
+  await fran.isOn('Approvals');
+});

@@ -1,0 +1,15 @@
+import { expect, test } from 'vitest';
+import { matcher, searchKey } from './search';
+
+test.each([
+  ['lodz', 'Łódź 婚宴', true],
+  ['婚宴', 'Łódź 婚宴', true],
+  ['  GALA  societe ', 'Société Lumen gala', true],
+  ['strasse', 'Straße', true],
+  ["o'brien", 'O’Brien', true],
+  ['istanbul', 'İSTANBUL', true],
+  ['.*', 'Gala', false],
+  ['gala dinner', 'Gala', false],
+])('searching for %s in %s: %s', (query, text, found) => {
+  expect(matcher(query)(searchKey(text))).toBe(found);
+});

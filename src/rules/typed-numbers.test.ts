@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { formatAmount } from './money';
+import { readAmount, readCount } from './typed-numbers';
+
+test.each([
+  ['42,50', '42.50'],
+  ['42.5', '42.50'],
+  ['1,250.00', '1250.00'],
+  ['1.250,00', '1250.00'],
+  ['1 250', '1250.00'],
+  ['1\u202f250,5', '1250.50'],
+  ['1’250.00', '1250.00'],
+  ['1,250,000', '1250000.00'],
+  ['12,50,000.00', '1250000.00'],
+  [' € 300 ', '300.00'],
+  ['３００．５０', '300.50'],
+  ['.5', '0.50'],
+  ['7.', '7.00'],
+  ['007', '7.00'],
+  ['0', '0.00'],
+])('the amount %s is %s', (typed, value) => {
+  expect(readAmount(typed)).toEqual({ value });
+});
+
+test.each([
+  ['1,250', /ambiguous.*1250/],
+  ['12.345', /ambiguous.*12345/],
+  ['1250.005', /two decimals/],
+  ['0.125', /two decimals/],
+  ['-5', /negative/],
+  ['1,25,0', /Enter a number/],
+  ['1.250.00', /Enter a number/],
+  ['12 50', /Enter a number/],
+  ['1e3', /Enter a number/],
+  ['.', /Enter a number/],
+])('the amount %s gets a message that names the cause', (typed, problem) => {
+  expect(readAmount(typed)).toEqual({ problem: expect.stringMatching(problem) });
+});
+
+test('an amount reads back as each locale writes it', () => {
+  const locale = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'pl-PL');
+  const readsBack = fc.property(fc.bigInt(0n, 999_999_999_999n), locale, (hundredths, name) => {
+    const typed = new Intl.NumberFormat(name, { minimumFractionDigits: 2 }).format(formatAmount(hundredths));
+    expect(readAmount(typed)).toEqual({ value: formatAmount(hundredths) });
+  });
+  fc.assert(readsBack, { seed: 1, numRuns: 500 });
+});
+
+test('a count is a whole number', () => {
+  expect(readCount(' 1 200 ')).toEqual({ value: 1200 });
+  expect(readCount('2.5')).toEqual({ problem: 'Enter a whole number.' });
+  expect(readCount('1.500')).toEqual({ problem: expect.stringContaining('ambiguous') });
+});

@@ -1,0 +1,130 @@
+import { readFileSync } from 'node:fs';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { PASSWORD, patch } from '../../test/support/changes';
+import { Client, overHttp } from '../../test/support/client';
+import { startServer } from '../../test/support/server';
+
+const server = await startServer();
+let hotel;
+
+beforeEach(async () => {
+  hotel = await server.openHotel();
+});
+
+const post = (path, body) => overHttp({ method: 'POST', url: server.url + path, body });
+const outcome = ({ status, body }) => `${status} ${body?.error ?? 'ok'}`;
+const logIn = async (login, password = PASSWORD) =>
+  outcome(await post('/auth/login', { email: hotel.email(login), password }));
+const refresh = async ({ session }) => outcome(await post('/auth/refresh', { refreshToken: session.refreshToken }));
+const pull = async (client) => outcome(await client.request('GET', '/sync'));
+
+test('sign-in ignores the email’s case and spaces, and gives a 15-minute token', async () => {
+  const { body } = await post('/auth/login', {
+    email: ` ${hotel.email('kitchen').toUpperCase()} `,
+    password: PASSWORD,
+  });
+  expect(body.user).toEqual({
+    id: expect.any(String),
+    email: hotel.email('kitchen'),
+    displayName: 'Kim Kitchen',
+    role: 'operations',
+    department: 'kitchen',
+    propertyId: hotel.property.id,
+    active: true,
+  });
+  const { iat, exp } = server.app.jwt.decode(body.accessToken);
+  expect(exp - iat).toBe(900);
+});
+
+test('a wrong password and an unknown email get the same answer', async () => {
+  expect([await logIn('sales', 'wrong'), await logIn('nobody')]).toEqual([
+    '401 bad_credentials',
+    '401 bad_credentials',
+  ]);
+});
+
+test('a deactivated user is out at once, and only the right password reveals it', async () => {
+  const sales = await hotel.as('sales');
+  await (await hotel.as('admin')).save(patch(sales.user, { active: false }));
+  expect([await pull(sales), await refresh(sales), await logIn('sales'), await logIn('sales', 'wrong')]).toEqual([
+    '401 unauthorized',
+    '401 unauthorized',
+    '403 inactive',
+    '401 bad_credentials',
+  ]);
+});
+
+test('ten failures lock one email, even when sent together; successes do not count', async () => {
+  expect(await Promise.all(Array.from({ length: 12 }, () => logIn('sales')))).toEqual(Array(12).fill('200 ok'));
+  const answers = await Promise.all(Array.from({ length: 14 }, () => logIn('sales', 'wrong')));
+  expect(answers.sort()).toEqual([...Array(10).fill('401 bad_credentials'), ...Array(4).fill('429 too_many_attempts')]);
+  expect([await logIn('sales'), await logIn('admin')]).toEqual(['429 too_many_attempts', '200 ok']);
+});
+
+test('a refresh token lasts 30 days from its last use, and is not rotated', async () => {
+  const sales = await hotel.as('sales');
+  const outcomes = [];
+  for (const date of ['2027-02-03', '2027-03-04', '2027-04-04']) {
+    server.clock.now = `${date}T12:00:00.000Z`;
+    outcomes.push(await refresh(sales));
+  }
+  expect(outcomes).toEqual(['200 ok', '200 ok', '401 unauthorized']);
+});
+
+test('signing out stops both tokens at once, on that device only', async () => {
+  const [phone, desk] = [await hotel.as('sales'), await Client.signIn(server.url, hotel.email('sales'))];
+  expect((await post('/auth/logout', { refreshToken: phone.session.refreshToken })).status).toBe(204);
+  expect([await pull(phone), await refresh(phone), await pull(desk)]).toEqual([
+    '401 unauthorized',
+    '401 unauthorized',
+    '200 ok',
+  ]);
+});
+
+test('a missing, altered or expired access token is unauthorized', async () => {
+  const { accessToken } = (await hotel.as('sales')).session;
+  const { sub, sid } = server.app.jwt.decode(accessToken);
+  for (const token of [undefined, `${accessToken}x`, server.app.jwt.sign({ sub, sid, exp: 1 })]) {
+    expect(outcome(await overHttp({ method: 'GET', url: `${server.url}/sync`, token }))).toBe('401 unauthorized');
+  }
+});
+
+describe('changing a password', () => {
+  test('one’s own takes the current one, signs out elsewhere, and can be repeated safely', async () => {
+    const [phone, desk] = [await hotel.as('kitchen'), await Client.signIn(server.url, hotel.email('kitchen'))];
+    expect(await phone.attempt(patch(phone.user, { password: 'brand new one' }))).toBe('422 invalid');
+    expect(await phone.attempt(patch(phone.user, { password: 'short', currentPassword: PASSWORD }))).toBe(
+      '422 invalid',
+    );
+    expect(await phone.attempt(patch(phone.user, { password: 'brand new one', currentPassword: 'wrong' }))).toBe(
+      '403 forbidden',
+    );
+    const change = [patch(phone.user, { password: 'brand new one', currentPassword: PASSWORD })];
+    expect([outcome(await phone.send(change, 'same')), outcome(await phone.send(change, 'same'))]).toEqual([
+      '200 ok',
+      '200 ok',
+    ]);
+    expect([
+      await pull(phone),
+      await pull(desk),
+      await logIn('kitchen'),
+      await logIn('kitchen', 'brand new one'),
+    ]).toEqual(['200 ok', '401 unauthorized', '401 bad_credentials', '200 ok']);
+  });
+
+  test('a refused save sets none, and no password or refresh token is ever stored', async () => {
+    const [admin, sales] = [await hotel.as('admin'), await hotel.as('sales')];
+    expect(
+      await admin.attempt(patch(sales.user, { password: 'never stored' }), patch(admin.user, { active: false })),
+    ).toBe('422 invalid');
+    expect(await logIn('sales')).toBe('200 ok');
+    await admin.save(patch(sales.user, { password: 'never stored' }));
+    const [{ file }] = server.database.sql('PRAGMA database_list').all();
+    const stored = readFileSync(file, 'latin1') + readFileSync(`${file}-wal`, 'latin1');
+    expect([
+      stored.includes('never stored'),
+      stored.includes(admin.session.refreshToken),
+      stored.includes(hotel.email('sales')),
+    ]).toEqual([false, false, true]);
+  });
+});

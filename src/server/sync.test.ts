@@ -1,0 +1,144 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import { booking, create, gala, patch } from '../../test/support/changes';
+import { startServer } from '../../test/support/server';
+
+const server = await startServer({ pageSize: 20 });
+const TIME = '2027-03-20 18:00-22:00';
+let hotel, sales;
+
+beforeAll(async () => {
+  hotel = await server.openHotel();
+  sales = await hotel.as('sales');
+});
+
+async function book() {
+  const [event, ...parts] = gala(hotel, TIME, { status: 'hold' });
+  await sales.save(...parts, event);
+  return event;
+}
+
+async function latestCursor(client) {
+  let page = await client.page();
+  while (page.more) page = await client.page(page.cursor);
+  return page.cursor;
+}
+
+describe('saving', () => {
+  test('a repeated save id changes nothing, and returns the records as they now stand', async () => {
+    const event = await book();
+    await sales.send([patch(event, { name: 'First' })], 'once');
+    await sales.save(patch(event, { name: 'Second' }));
+    const { body } = await sales.send([patch(event, { name: 'First' })], 'once');
+    expect(body).toMatchObject({
+      saveId: 'once',
+      records: [{ version: 3, fields: { name: 'Second' } }, { fields: { newValue: 'First' } }],
+    });
+    await (await hotel.as('coordinator')).send([patch(event, { name: 'Third' })], 'once');
+    expect((await sales.read(event)).name).toBe('Third');
+  });
+
+  test('a refusal is repeated too, even when the save would now succeed', async () => {
+    const [event, room] = booking(hotel.salon, TIME);
+    const first = await sales.send([patch(event, { pax: 5 })], 'early');
+    await sales.save(event, room);
+    expect(first.status).toBe(409);
+    expect(await sales.send([patch(event, { pax: 5 })], 'early')).toEqual(first);
+    expect(await sales.attempt(event)).toBe('409 exists');
+  });
+
+  test('the last arrival wins per field, and history holds both sides', async () => {
+    const event = await book();
+    const coordinator = await hotel.as('coordinator');
+    await sales.save(patch(event, { name: 'Mine', clientName: 'Acme' }));
+    await coordinator.save(patch(event, { name: 'Yours' }));
+    expect(await sales.read(event)).toMatchObject({ name: 'Yours', clientName: 'Acme' });
+    expect((await sales.history(event)).filter(({ field }) => field === 'name')).toMatchObject([
+      { userId: sales.user.id, oldValue: 'Spring gala', newValue: 'Mine', at: server.clock.now },
+      { userId: coordinator.user.id, oldValue: 'Mine', newValue: 'Yours' },
+    ]);
+  });
+
+  test('a patch that changes no value changes nothing', async () => {
+    const event = await book();
+    const cursor = await latestCursor(sales);
+    await sales.save(patch(event, { name: 'Spring gala', pax: 200 }));
+    expect(await sales.page(cursor)).toEqual({ records: [], cursor, more: false, reset: false });
+  });
+
+  test('text stays text', async () => {
+    const event = await book();
+    const clientNote = `'); DROP TABLE records; -- <b>"\\ \u0000 \ud83c\udf89 \ud800 婚宴`;
+    await sales.save(patch(event, { clientNote, name: '🎉'.repeat(200) }));
+    expect(await sales.read(event)).toMatchObject({ clientNote, name: '🎉'.repeat(200) });
+  });
+
+  test('a save holds 500 changes, and a new id is a UUID', async () => {
+    const event = await book();
+    const changes = (count) => Array.from({ length: count }, () => patch(event, { pax: 9 }));
+    expect([await sales.attempt(...changes(501)), await sales.attempt(...changes(500))]).toEqual(['422 invalid', 'ok']);
+    expect(await (await hotel.as('admin')).attempt({ ...create('EventType', { name: 'Odd' }), id: '"' })).toBe(
+      '422 invalid',
+    );
+  });
+
+  test.each([
+    ['{', 400, 'malformed'],
+    ['null', 400, 'malformed'],
+    ['{"saveId":"a","changes":[{"entity":"Event","id":"a","version":-1,"fields":{}}]}', 400, 'malformed'],
+    ['{"saveId":"a","changes":[{"entity":"Event","id":"a","version":1,"fields":[]}]}', 400, 'malformed'],
+    [`"${'x'.repeat(1024 * 1024)}"`, 413, 'too_large'],
+  ])('bad body %# is refused in the contract’s shape', async (payload, status, error) => {
+    const headers = { 'content-type': 'application/json', authorization: `Bearer ${sales.session.accessToken}` };
+    const reply = await server.app.inject({ method: 'POST', url: '/sync', headers, payload });
+    expect([reply.statusCode, reply.json()]).toEqual([status, { error, message: expect.any(String) }]);
+  });
+
+  test('the database itself refuses to alter history', async () => {
+    await book();
+    expect(() => server.database.sql(`UPDATE records SET fields = '{}' WHERE entity = 'HistoryEntry'`).run()).toThrow(
+      'History cannot be edited',
+    );
+    expect(() => server.database.sql('DELETE FROM records').run()).toThrow('cannot be deleted');
+  });
+});
+
+describe('pulling', () => {
+  test('pages are bounded, only the first resets, and a record changed between pages comes again', async () => {
+    await book();
+    await book();
+    const pages = [await sales.page()];
+    await (await hotel.as('admin')).save(patch(hotel.property, { name: 'Renamed' }));
+    while (pages.at(-1).more) pages.push(await sales.page(pages.at(-1).cursor));
+    expect(pages.map(({ reset }) => reset)).toEqual([true, ...Array(pages.length - 1).fill(false)]);
+    expect(Math.max(...pages.map(({ records }) => records.length))).toBe(20);
+    expect(pages.at(-1).records.at(-1)).toMatchObject({ entity: 'Property', version: 2 });
+  });
+
+  test('an unknown cursor resets, and so does one from before a change of role or department', async () => {
+    const [admin, av] = [await hotel.as('admin'), await hotel.as('av')];
+    expect((await av.page('nonsense')).reset).toBe(true);
+    const resets = [];
+    for (const fields of [{ displayName: 'Avi' }, { department: 'setup' }, { role: 'sales' }]) {
+      const cursor = await latestCursor(av);
+      await admin.save(patch(av.user, fields));
+      resets.push((await av.page(cursor)).reset);
+    }
+    expect(resets).toEqual([false, true, true]);
+  });
+});
+
+test('only the native shells may call from another origin', async () => {
+  const allowed = async (origin) => {
+    const headers = {
+      origin,
+      'access-control-request-method': 'POST',
+      'access-control-request-headers': 'authorization,ngsw-bypass',
+    };
+    return (await server.app.inject({ method: 'OPTIONS', url: '/sync', headers })).headers[
+      'access-control-allow-origin'
+    ];
+  };
+  expect(
+    await Promise.all(['capacitor://localhost', 'https://localhost', 'https://other.example'].map(allowed)),
+  ).toEqual(['capacitor://localhost', 'https://localhost', undefined]);
+});

@@ -1,0 +1,60 @@
+// For a long run: SIMULATION_SEEDS=1000 npx vitest run simulation
+import { copyFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { ACTIONS } from './simulation/actions';
+import { World } from './simulation/world';
+import { signInOf } from './support/device';
+import { scratchFolder, startServer } from './support/server';
+
+const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 25);
+const WEIGHTS = {
+  act: 10,
+  actOnline: 8,
+  startSync: 3,
+  syncFully: 6,
+  advance: 20,
+  drop: 4,
+  timeOut: 3,
+  restartTab: 1,
+  restartServer: 1,
+  reset: 1,
+};
+
+const folder = scratchFolder();
+const template = await startServer();
+
+const step = fc.record({
+  kind: fc.oneof(...Object.entries(WEIGHTS).map(([kind, weight]) => ({ arbitrary: fc.constant(kind), weight }))),
+  tab: fc.nat(3),
+  action: fc.constantFrom(...ACTIONS),
+  choice: fc.nat(1023),
+});
+
+test(
+  'three devices on a bad network lose nothing, break no rule and converge',
+  { timeout: SEEDS * 10_000 },
+  async () => {
+    const hotel = await template.openHotel();
+    const signIn = async (login) => ({ ...signInOf(await hotel.as(login)), server: '' });
+    const [approver, director, sales, kitchen] = await Promise.all(
+      ['approver', 'director', 'sales', 'kitchen'].map(signIn),
+    );
+    template.database.sql('VACUUM INTO ?').run(join(folder, 'start.db'));
+
+    const tally = {};
+    const steps = fc.array(step, { maxLength: 160, size: 'max' });
+    const holds = fc.asyncProperty(fc.noBias(steps), fc.boolean(), async (script, thirdIsKitchen) => {
+      const file = join(folder, 'run.db');
+      rmSync(file, { force: true });
+      copyFileSync(join(folder, 'start.db'), file);
+      await new World(file, hotel, [approver, director, thirdIsKitchen ? kitchen : sales], tally).play(script);
+    });
+    for (let seed = 1; seed <= SEEDS; seed++) await fc.assert(holds, { seed, numRuns: 1 });
+
+    console.log(`${SEEDS} seeds:`, tally);
+    // A run in which nothing went wrong would prove nothing.
+    expect(Object.values(tally).filter((count) => count > 0)).toHaveLength(11);
+  },
+);

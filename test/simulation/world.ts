@@ -1,0 +1,197 @@
+// Three devices, the first with two tabs, and the real server, joined by a network that the test controls.
+import { IDBFactory } from 'fake-indexeddb';
+import { expect } from 'vitest';
+import { Unreachable } from '../../src/app/data/api';
+import { eventFile } from '../../src/rules/event-file';
+import { eventIdOf } from '../../src/rules/records';
+import { Refusal } from '../../src/rules/refusal';
+import { summarize } from '../../src/rules/summary';
+import { createApp } from '../../src/server/app';
+import { Database } from '../../src/server/database/database';
+import { byId, openTab } from '../support/device';
+import { nextSave } from './actions';
+import { checkApprovals, checkSave, checkServer } from './invariants';
+import { Network } from './network';
+
+const DEVICE_OF_TAB = [0, 0, 1, 2];
+
+export class World {
+  private readonly network = new Network((request) => this.serve(request));
+  private readonly disks = [0, 1, 2].map(() => new IDBFactory());
+  private readonly tabs = [];
+  private readonly saves = new Map();
+  private database;
+  private app;
+  private failure;
+
+  constructor(
+    private readonly file,
+    private readonly hotel,
+    private readonly signIns,
+    private readonly tally,
+  ) {}
+
+  async play(steps) {
+    await this.startServer();
+    try {
+      for (const index of DEVICE_OF_TAB.keys()) await this.startTab(index);
+      for (const tab of this.tabs) await this.syncFully(tab);
+      for (const step of steps) {
+        await this.take(step);
+        for (const tab of this.tabs) await this.network.settle(tab);
+      }
+      // The network heals: stragglers arrive, everyone sends, and then everyone hears of it.
+      while (this.network.wires.length > 0) await this.advance(this.network.wires[0]);
+      for (const tab of [...this.tabs, ...this.tabs]) await this.syncFully(tab);
+      await this.checkEnd();
+    } finally {
+      await this.stopServer();
+    }
+  }
+
+  private async take({ kind, tab: index, choice, action }) {
+    const tab = this.tabs[index];
+    const wire = this.network.wires[choice % this.network.wires.length];
+    if (kind === 'act' || kind === 'actOnline') await this.act(tab, { action, choice });
+    if (kind === 'actOnline' || kind === 'syncFully') await this.syncFully(tab);
+    if (kind === 'act' || kind === 'startSync') this.startSync(tab);
+    if (kind === 'advance' && wire) await this.advance(wire);
+    if (kind === 'drop' && wire) {
+      this.count(wire.reply ? 'dropped replies' : 'dropped requests');
+      this.network.drop(wire);
+    }
+    if (kind === 'timeOut' && wire) {
+      this.count('late messages');
+      this.network.timeOut(wire);
+    }
+    if (kind === 'restartTab') {
+      this.count('tab restarts');
+      tab.database.close();
+      for (const orphan of this.network.wires.filter((other) => other.tab === tab))
+        Object.assign(orphan, { tab: undefined, resolve() {}, reject() {} });
+      await this.startTab(index);
+    }
+    if (kind === 'restartServer') {
+      this.count('server restarts');
+      await this.stopServer();
+      await this.startServer();
+    }
+    if (kind === 'reset') {
+      this.count('cursor resets');
+      this.database.accounts.retireCursors(tab.signIn.user.id);
+    }
+  }
+
+  private async act(tab, step) {
+    const label = `Save ${String(this.saves.size).padStart(3, '0')}`;
+    const save = await nextSave(tab, step, { hotel: this.hotel, label });
+    if (!save) return;
+    try {
+      await tab.store.save({ ...save, title: label });
+    } catch (error) {
+      if (error instanceof Refusal) return;
+      throw error;
+    }
+    const { saveId } = (await tab.view()).outbox.find(({ title }) => title === label);
+    this.saves.set(saveId, { label, changes: save.changes, answers: [] });
+  }
+
+  private startSync(tab) {
+    tab.running ??= tab.sync
+      .run()
+      .catch((error) => {
+        if (!(error instanceof Unreachable) && tab.database.isOpen()) this.failure = error;
+      })
+      .finally(() => (tab.running = undefined));
+  }
+
+  private async syncFully(tab) {
+    for (const fresh of [false, true]) {
+      if (fresh) this.startSync(tab);
+      await this.network.settle(tab);
+      while (tab.running) await this.advance(this.network.of(tab));
+    }
+  }
+
+  private async advance(wire) {
+    await this.network.advance(wire);
+    if (wire.tab) await this.network.settle(wire.tab);
+  }
+
+  private async serve({ method, url, token, body }) {
+    const before = body?.saveId && this.records();
+    const reply = await this.app.inject({
+      method,
+      url,
+      payload: body,
+      headers: token ? { authorization: `Bearer ${token}` } : {},
+    });
+    if (before) {
+      this.saves.get(body.saveId).answers.push(reply.statusCode);
+      checkServer(this.records());
+      checkApprovals(before, this.records());
+    }
+    return { status: reply.statusCode, body: reply.json() };
+  }
+
+  private async checkEnd() {
+    expect(this.failure).toBeUndefined();
+    const records = this.records();
+    const refused = new Set();
+    for (const tab of this.tabs) {
+      const view = await tab.view();
+      const readable = view.me.role === 'operations' ? records.filter(isForKitchen) : records;
+      expect(view.outbox).toEqual([]);
+      expect(byId(await tab.records()), 'the device has converged').toEqual(byId(readable));
+      for (const id of new Set(readable.flatMap((record) => eventIdOf(record) ?? []))) {
+        expect(byId(view.summaries)[id], 'the screen has converged').toMatchObject(
+          summarize(id, eventFile(readable.filter((record) => eventIdOf(record) === id))),
+        );
+      }
+      for (const { saveId } of view.refused) refused.add(saveId);
+    }
+    for (const [saveId, save] of this.saves) checkSave({ ...save, refused: refused.has(saveId) }, records);
+
+    this.count('saves', this.saves.size);
+    this.count('refused saves', refused.size);
+    this.count('repeated saves', [...this.saves.values()].filter(({ answers }) => answers.length > 1).length);
+    this.count(
+      'reverted bookings',
+      records.filter(({ entity, fields }) => entity === 'HistoryEntry' && fields.userId === null).length,
+    );
+    this.count('dispatched orders', records.filter(({ fields }) => fields.status === 'dispatched').length);
+  }
+
+  private count(what, amount = 1) {
+    this.tally[what] = (this.tally[what] ?? 0) + amount;
+  }
+
+  private records() {
+    const rows = this.database.sql('SELECT entity, id, version, fields FROM records').all();
+    return rows.map((row) => ({ ...row, fields: JSON.parse(row.fields) }));
+  }
+
+  private async startTab(index) {
+    const device = DEVICE_OF_TAB[index];
+    const tab = (this.tabs[index] = { signIn: this.signIns[device] });
+    Object.assign(
+      tab,
+      await openTab(tab.signIn, { disk: this.disks[device], transport: this.network.transportFor(tab) }),
+    );
+  }
+
+  private async startServer() {
+    this.database = new Database(this.file);
+    // Small pages, so that devices often hold half of a save.
+    this.app = await createApp({ database: this.database, pageSize: 9, now: () => new Date('2027-01-05T12:00:00Z') });
+  }
+
+  private async stopServer() {
+    await this.app.close();
+    this.database.close();
+  }
+}
+
+// Every event here has a menu, so every dispatched order goes to the kitchen.
+const isForKitchen = ({ entity, fields }) =>
+  ['Property', 'User', 'Acknowledgement'].includes(entity) || fields.status === 'dispatched';

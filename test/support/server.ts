@@ -1,0 +1,27 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeEach } from 'vitest';
+import { createApp } from '../../src/server/app';
+import { Database } from '../../src/server/database/database';
+import { openHotel } from './hotel';
+
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'banquet-test-'));
+  afterAll(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** The real server for one test file. Its clock reads 5 January 2027 at the start of each test. */
+export async function startServer(options = {}) {
+  const database = new Database(join(scratchFolder(), 'banquet.db'));
+  const clock = { now: '2027-01-05T12:00:00.000Z' };
+  const app = await createApp({ database, now: () => new Date(clock.now), ...options });
+  const url = await app.listen({ port: 0, host: '127.0.0.1' });
+  beforeEach(() => void (clock.now = '2027-01-05T12:00:00.000Z'));
+  afterAll(async () => {
+    await app.close();
+    database.close();
+  });
+  return { app, url, database, clock, openHotel: (hotelOptions?) => openHotel(database, url, hotelOptions) };
+}
