@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.ts', 'test/**', 'e2e/**'];
+const TESTS = ['**/*.test.ts', 'test/**', 'e2e/**', 'bench/**'];
 
 const SERVER = { regex: '/server/|^node:', message: 'The app shares only the rules with the server.' };
 const STORAGE = { regex: '^dexie$|^@angular/common/http$|^@auth0/', message: 'Only app/data uses Dexie and HTTP.' };

@@ -70,12 +70,12 @@ test('4. Totals add up', async ({ hotel, phoneOf }) => {
   const sales = await phoneOf('sales');
   await sales.openEvent('Spring gala');
   await sales.follow('Edit menu');
-  await sales.tap('Add Gala dinner');
+  await sales.tap(/^Add Gala dinner/);
   await expect(sales.field('Quantity')).toHaveValue('200');
   await sales.sees('10000.00 EUR');
   await sales.submit({});
   await sales.follow('Edit requirements');
-  await sales.tap('Add Projector');
+  await sales.tap(/^Add Projector/);
   await sales.submit({});
   await sales.follow('Edit booking');
   await sales.submit({ 'Rental price (EUR)': '2000' });

@@ -110,7 +110,7 @@ test('the main job works by keyboard alone', async ({ hotel, phoneOf }) => {
     await expect(control).toBeVisible();
     const focused = () => control.evaluate((element) => element.matches(':focus'));
     for (let presses = 0; presses < 80 && !(await focused()); presses++) await page.keyboard.press('Tab');
-    expect(await focused()).toBe(true);
+    await expect(control).toBeFocused();
     await (text ? page.keyboard.type(text) : page.keyboard.press('Enter'));
   }
 
@@ -119,7 +119,7 @@ test('the main job works by keyboard alone', async ({ hotel, phoneOf }) => {
   await use(sales, sales.field('Event name'), 'Keyboard gala');
   await use(sales, sales.field('Pax'), '120\n');
   await use(sales, sales.link('Edit menu'));
-  await use(sales, sales.button('Add Gala dinner'));
+  await use(sales, sales.button(/^Add Gala dinner/));
   await use(sales, sales.button('Save'));
   await use(sales, sales.button('Change status'));
   await use(sales, sales.button('Make definite'));

@@ -55,9 +55,16 @@ test('leaving a changed form asks first, by the app’s Back or the browser’s'
   await expect(sales.field('Event name')).toHaveValue('');
 });
 
-for (const gap of [0, 150]) {
-  test(`a double tap ${gap} ms apart saves once, generates once and submits nothing`, async ({ hotel, phoneOf }) => {
-    const sales = await phoneOf('sales', { reducedMotion: 'no-preference' });
+for (const [gap, reducedMotion] of [
+  [0, 'no-preference'],
+  [150, 'no-preference'],
+  [150, 'reduce'],
+]) {
+  test(`a double tap ${gap} ms apart saves once, generates once and submits nothing (motion: ${reducedMotion})`, async ({
+    hotel,
+    phoneOf,
+  }) => {
+    const sales = await phoneOf('sales', { reducedMotion });
     async function doubleTap(name) {
       await sales.button(name).click({ trial: true });
       const { x, y, width, height } = await sales.button(name).boundingBox();
@@ -106,6 +113,7 @@ test('the Diary shows a late block on both days, and books the hour that is tapp
   await expect(sales.button(/Wedding until 02:00 Definite/)).toBeVisible();
   await sales.page.getByRole('radio', { name: 'Day' }).check();
   await sales.tap('Previous day');
+  await sales.sees(formatDate(DAY, 'ddd D MMM'));
   const [block, eighteen] = [
     await sales.button(/Wedding 18:00–02:00/).boundingBox(),
     await sales.text(/^18:00$/).boundingBox(),

@@ -54,9 +54,10 @@ export class Phone {
 
   /** Taps a button of the dialog or sheet that is open. */
   async answer(name) {
-    const button = this.page.locator('ion-alert, ion-action-sheet').getByRole('button', { name, exact: true });
-    await button.click();
-    await expect(button).toBeHidden();
+    const button = this.page.getByRole('button', { name, exact: true });
+    const id = await this.page.locator('ion-alert, ion-action-sheet').filter({ has: button }).getAttribute('id');
+    await this.page.locator(`#${id}`).locator(button).click();
+    await expect(this.page.locator(`#${id}`)).toBeHidden();
   }
 
   async fill(values, within?) {

@@ -19,7 +19,7 @@ import { waitingFor } from './orders/order-lists';
     <ion-tabs>
       <ion-tab-bar slot="bottom">
         @for (tab of tabs(); track tab.path) {
-          <ion-tab-button [tab]="tab.path">
+          <ion-tab-button [tab]="tab.path" [href]="'/' + tab.path">
             <ion-icon [icon]="tab.icon" aria-hidden="true" />
             <span>{{ tab.label }}</span>
             @if (tab.waiting) {

@@ -1,11 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import { ActivationEnd, Router } from '@angular/router';
+import { ActivationEnd, NavigationSkipped, Router } from '@angular/router';
 import { Config } from '@ionic/angular/config';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
-import { filter } from 'rxjs';
+
 import { inNativeShell } from './device/shell';
 
 @Component({
@@ -24,14 +25,16 @@ export class Root {
         setUpNativeChrome(platform, () => this.outlet().canGoBack()),
       );
     }
-    // A swipe slides the page away before a guard can ask about unsaved input, so forms have none.
-    const swipes = inject(Config).get('mode') === 'ios';
+    const [navigation, swipes] = [inject(NavController), inject(Config).get('mode') === 'ios'];
     inject(Router)
-      .events.pipe(
-        filter((event) => event instanceof ActivationEnd),
-        filter(({ snapshot }) => !snapshot.firstChild),
-        takeUntilDestroyed(),
-      )
-      .subscribe(({ snapshot }) => (this.outlet().swipeGesture = swipes && !snapshot.routeConfig?.canDeactivate));
+      .events.pipe(takeUntilDestroyed())
+      .subscribe((event) => {
+        // A tap on the current tab goes nowhere but leaves Ionic set to clear its stack, which would break the next Back.
+        if (event instanceof NavigationSkipped) navigation.consumeTransition();
+        // A swipe slides the page away before a guard can ask about unsaved input, so forms have none.
+        if (event instanceof ActivationEnd && !event.snapshot.firstChild) {
+          this.outlet().swipeGesture = swipes && !event.snapshot.routeConfig?.canDeactivate;
+        }
+      });
   }
 }

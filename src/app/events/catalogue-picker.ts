@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input, output, signal } from '@angular/core';
 import { matcher, searchKey } from '../../rules/search';
+import { OneTap } from '../ui/one-tap';
 import { PagedList } from '../ui/paged-list';
 
 export interface Offer {
@@ -12,7 +13,7 @@ const SEARCHED_FROM = 8;
 
 @Component({
   selector: 'app-catalogue-picker',
-  imports: [PagedList],
+  imports: [PagedList, OneTap],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <div class="heading"><h2>Add from the catalogue</h2></div>
@@ -27,14 +28,14 @@ const SEARCHED_FROM = 8;
         (keydown.enter)="$event.preventDefault()"
       />
     }
-    <app-paged-list [items]="found()" [query]="query()">
+    <app-paged-list appOneTap [items]="found()" [query]="query()">
       <ng-template let-offer>
-        <button class="row" type="button" [attr.aria-label]="'Add ' + offer.name" (click)="picked.emit(offer.id)">
+        <button class="row" type="button" (click)="picked.emit(offer.id)">
+          <span class="action">Add</span>&ngsp;
           <span class="grow">
             <strong>{{ offer.name }}</strong>
             <span class="muted">{{ offer.about }}</span>
           </span>
-          <span class="action">Add</span>
         </button>
       </ng-template>
     </app-paged-list>
@@ -47,6 +48,9 @@ const SEARCHED_FROM = 8;
     }
   `,
   styles: `
+    .action {
+      order: 1;
+    }
     .input {
       margin-top: 0.75rem;
     }

@@ -28,7 +28,8 @@ function labelOf({ field, oldValue, newValue }: Row<'HistoryEntry'>): string {
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page heading="Booking history" [back]="event.url">
-      <div class="column">
+      <!-- Focusable, so that a page without controls can be scrolled by keyboard. -->
+      <div class="column" tabindex="0">
         <div class="heading">
           <h2>{{ hotel.nameOf(event.id) }}</h2>
         </div>

@@ -62,15 +62,14 @@ class OrderPdf {
 
   private table({ title, columns, rows }: SheetTable): void {
     const labels = columns.map(({ label, figures }) => ({ text: label, right: figures, style: SMALL, rule: 0 }));
-    const body = rows.flatMap(({ cells, note }): Cell[][] => {
-      const line = cells.map((text, index) => ({
-        text,
+    // A note shares its item's cell, so that a page break cannot part them.
+    const body = rows.map(({ cells, note }) =>
+      cells.map((text, index) => ({
+        text: note && index === 1 ? `${text}\nNote: ${note}` : text,
         right: columns[index]?.figures,
         style: index === 0 ? STRONG : BODY,
-        rule: note ? 0 : undefined,
-      }));
-      return note ? [line, [{ text: '' }, { text: note, span: 3, style: { size: 9.5 } }]] : [line];
-    });
+      })),
+    );
     this.grid(
       columns.map(({ share }) => share),
       [this.title(title, columns.length), labels],

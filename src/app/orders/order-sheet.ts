@@ -42,10 +42,10 @@ export interface OrderSheet {
 type Order = Row<'EventOrder'>;
 
 const LINE_COLUMNS = [
-  { label: 'Qty', share: 0.12, figures: true },
-  { label: 'Item', share: 0.48 },
-  { label: 'Price', share: 0.19, figures: true },
-  { label: 'Amount', share: 0.21, figures: true },
+  { label: 'Qty', share: 0.09, figures: true },
+  { label: 'Item', share: 0.59 },
+  { label: 'Price', share: 0.15, figures: true },
+  { label: 'Amount', share: 0.17, figures: true },
 ];
 
 const lineCells = (line: PricedLine & { name: string }) => [

@@ -1,5 +1,6 @@
 @let order = sheet();
-<article>
+<!-- Focusable, so that an order can be scrolled by keyboard. -->
+<article tabindex="0">
   <p class="muted">{{ order.propertyName }}</p>
   <div class="masthead">
     <h2>{{ order.number }}</h2>

@@ -47,6 +47,6 @@
     <p class="empty">Loading…</p>
   }
 </ion-content>
-<footer>
+<footer appOneTap>
   <ng-content select="[footer]" />
 </footer>

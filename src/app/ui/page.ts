@@ -6,11 +6,12 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { NewVersion } from './new-version';
+import { OneTap } from './one-tap';
 
 /** The frame of every signed-in screen. It keeps unsent work and sync trouble in sight wherever the user is. */
 @Component({
   selector: 'app-page',
-  imports: [IonHeader, IonContent, IonBackButton, RouterLink],
+  imports: [IonHeader, IonContent, IonBackButton, RouterLink, OneTap],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'ion-page' },
   templateUrl: './page.html',
