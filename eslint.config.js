@@ -36,6 +36,7 @@ export default defineConfig(
     ignores: TESTS,
     extends: [angular.configs.tsRecommended],
     processor: angular.processInlineTemplates,
+    rules: { '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }] },
   },
   {
     files: ['src/app/**/*.html'],

@@ -34,9 +34,12 @@ test('16 simultaneous definite saves leave exactly one definite, on 100 slots of
     await sixteen(() => sales.save(...booking(hotel.ballroom, slot(index), { name: `Slot ${index}` })));
   const events = (await sales.all('Event')).map(({ fields }) => fields);
   expect(events).toHaveLength(1600);
-  expect(events.filter(({ status }) => status === 'definite').map(({ name }) => name)).toEqual(
-    Array.from({ length: 100 }, (_, index) => `Slot ${index}`),
-  );
+  expect(
+    events
+      .filter(({ status }) => status === 'definite')
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(Array.from({ length: 100 }, (_, index) => `Slot ${index}`).sort());
 });
 
 test('killing the server mid-load loses no confirmed save and leaves none in part', async () => {

@@ -86,11 +86,9 @@ export type Stored<E extends Entity = Entity> = {
 /** A record's fields beside its id, which is handier to read than the wire shape. */
 export type Row<E extends Entity> = FieldsOf[E] & { id: string; version: number };
 
-export const rowOf = <E extends Entity>(record: Stored<E>): Row<E> => ({
-  ...record.fields,
-  id: record.id,
-  version: record.version,
-});
+// Angular compiles a spread into a slow helper, and this runs for every record of a first sync.
+export const rowOf = <E extends Entity>({ id, version, fields }: Stored<E>): Row<E> =>
+  Object.assign({ id, version }, fields);
 
 export const rowsOf = <E extends Entity>(records: readonly Stored[], entity: E): Row<E>[] =>
   records.filter((record) => record.entity === entity).map((record) => rowOf(record as Stored<E>));

@@ -6,6 +6,7 @@ import { checkChanges } from '../rules/save';
 import { accountOf, type Services, sessionOf } from './auth';
 import { commitOnce, writeChanges } from './commit';
 import type { Account } from './database/account-store';
+import { GroupCommit } from './database/group-commit';
 import { hashPassword } from './passwords';
 import { pullPage } from './pull';
 import { readBody } from './request-body';
@@ -23,6 +24,8 @@ const SAVE = z.object({
 });
 
 export function syncRoutes(app: FastifyInstance, { database, now, checkPassword }: Services, pageSize: number): void {
+  const commits = new GroupCommit(database);
+
   app.get<{ Querystring: { since?: unknown } }>('/sync', (request, reply) => {
     const { since } = request.query;
     const page = pullPage(
@@ -31,7 +34,7 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
       typeof since === 'string' ? since : '',
       pageSize,
     );
-    return reply.type('application/json').send(page);
+    return reply.type('application/json; charset=utf-8').send(page);
   });
 
   app.post('/sync', { compress: false }, async (request) => {
@@ -43,7 +46,7 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
       ? []
       : await hashPasswords(request, account, save.changes);
 
-    const result = database.transaction(() => {
+    const result = await commits.add(() => {
       const { user } = accountOf(database, session);
       return commitOnce(database, user, save, () => {
         if (hashes instanceof Refusal) throw hashes;

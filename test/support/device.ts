@@ -25,7 +25,7 @@ export async function openTab(
       await store.refresh();
       return store.view$.value;
     },
-    records: async () => (await database.files.toArray()).flatMap(({ records }) => records),
+    records: async () => (await database.readFiles(await database.files.toCollection().primaryKeys())).flat(),
   };
 }
 

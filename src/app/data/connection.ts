@@ -1,5 +1,5 @@
 import { inject, Injectable, signal } from '@angular/core';
-import { filter, fromEvent, merge, Subject, Subscription } from 'rxjs';
+import { filter, fromEvent, merge, retry, Subject, Subscription, tap } from 'rxjs';
 import type { Span } from '../../rules/property-time';
 import type { Change } from '../../rules/records';
 import { Refusal } from '../../rules/refusal';
@@ -13,6 +13,7 @@ import { type SaveRequest, Store } from './store';
 import { Sync } from './sync';
 import { keepInSync } from './sync-schedule';
 
+const STORAGE_RETRY_MS = 3000;
 const SIGN_OUT_WAIT_MS = 3000;
 
 /** The signed-in user's local database, kept in step with the server. Inject it only behind the sign-in guard. */
@@ -39,7 +40,12 @@ export class Connection {
       fromEvent(document, 'visibilitychange').pipe(filter(visible)),
     );
     await this.store.start(firstSpan).catch(failed);
-    this.running.add(this.store.follow().subscribe({ error: failed }));
+    this.running.add(
+      this.store
+        .follow()
+        .pipe(tap({ error: failed }), retry({ delay: STORAGE_RETRY_MS }))
+        .subscribe(),
+    );
     this.running.add(
       keepInSync({ run: () => sync.run(), wakeUps, visible, failed }).subscribe(() => {
         this.offline.set(false);

@@ -44,7 +44,11 @@ export class Hotel {
   readonly menuItems = this.sorted('MenuItem');
   readonly requirementItems = this.sorted('RequirementItem');
 
-  readonly events = computed(() => this.view().summaries.flatMap(({ event }) => event ?? []));
+  readonly events = computed(() =>
+    this.view()
+      .summaries.map(({ event }) => event)
+      .filter((event) => event !== undefined),
+  );
   readonly notices = computed(() =>
     noticesFor(this.me().id, this.events(), this.today()).filter(({ key }) => !this.view().dismissed.has(key)),
   );

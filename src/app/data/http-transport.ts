@@ -4,6 +4,7 @@ import {
   HttpContextToken,
   type HttpErrorResponse,
   provideHttpClient,
+  withFetch,
   withInterceptorsFromDi,
 } from '@angular/common/http';
 import { importProvidersFrom, inject, InjectionToken } from '@angular/core';
@@ -17,7 +18,7 @@ const ACCESS_TOKEN = new HttpContextToken<string | null>(() => null);
 const TIMEOUT_MS = { POST: 20_000, GET: 60_000 };
 
 export const provideHttpTransport = () => [
-  provideHttpClient(withInterceptorsFromDi()),
+  provideHttpClient(withFetch(), withInterceptorsFromDi()),
   importProvidersFrom(
     // A token travels with the request that was made for its own server, so no list of domains is needed to guard it.
     JwtModule.forRoot({

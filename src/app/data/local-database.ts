@@ -31,6 +31,8 @@ export interface SyncState {
 
 const NEVER_SYNCED: SyncState = { cursor: '', stamp: 0, resets: 0, downloaded: 0 };
 
+const MANY_FILES = 50;
+
 const weekOf = (instant: string): number => Math.floor(Date.parse(instant) / (7 * 86_400_000));
 
 /**
@@ -38,7 +40,8 @@ const weekOf = (instant: string): number => Math.floor(Date.parse(instant) / (7 
  * Records are kept in one file per event, which writes many times faster than a row per record.
  */
 export class LocalDatabase extends Dexie {
-  declare files: Table<{ id: string; records: Stored[] }, string>;
+  /** As JSON text, which IndexedDB stores several times faster than as many small objects. */
+  declare files: Table<string, string>;
   declare summaries: Table<EventSummary & { stamp: number; weeks: number[] }, string>;
   declare outbox: Table<QueuedSave, number>;
   declare refused: Table<RefusedSave, number>;
@@ -49,7 +52,7 @@ export class LocalDatabase extends Dexie {
     super(`banquet ${server} ${user.id}`, { chromeTransactionDurability: 'strict', cache: 'disabled', ...options });
     // Add a version with an upgrade for any change to these tables or to what they hold; never edit a released one.
     this.version(1).stores({
-      files: 'id',
+      files: '',
       summaries: 'id, stamp, *weeks',
       outbox: '++, &saveId',
       refused: '++, &saveId',
@@ -60,6 +63,10 @@ export class LocalDatabase extends Dexie {
 
   async syncState(): Promise<SyncState> {
     return (await this.state.get('sync')) ?? NEVER_SYNCED;
+  }
+
+  async readFiles(ids: string[]): Promise<Stored[][]> {
+    return (await this.files.bulkGet(ids)).map((json) => JSON.parse(json ?? '[]') as Stored[]);
   }
 
   /** At least the summaries of all events that have a block in the span. */
@@ -138,15 +145,24 @@ export class LocalDatabase extends Dexie {
     if (unsent === 0) await this.delete();
   }
 
+  /** A first download brings many files in order of id and nearly all new, so one look at the keys saves a read of each. */
+  private async possiblyHeld(ids: string[]): Promise<string[]> {
+    if (ids.length < MANY_FILES) return ids;
+    const sorted = ids.toSorted();
+    const held = new Set(await this.files.where(':id').between(sorted[0], sorted.at(-1), true, true).primaryKeys());
+    return ids.filter((id) => held.has(id));
+  }
+
   private async storeRecords(records: Stored[], stamp: number): Promise<void> {
     const arrivals = new Map<string, Stored[]>();
     for (const record of records) {
       const fileId = eventIdOf(record) ?? CATALOGUE;
       if (!arrivals.get(fileId)?.push(record)) arrivals.set(fileId, [record]);
     }
-    const held = await this.files.bulkGet([...arrivals.keys()]);
-    const files = [...arrivals].map(([id, arrived], index) => {
-      const merged = new Map(held[index]?.records.map((record) => [record.id, record]));
+    const heldIds = await this.possiblyHeld([...arrivals.keys()]);
+    const held = new Map((await this.readFiles(heldIds)).map((file, index) => [heldIds[index], file]));
+    const files = [...arrivals].map(([id, arrived]) => {
+      const merged = new Map(held.get(id)?.map((record) => [record.id, record]));
       for (const record of arrived) {
         if (record.version > (merged.get(record.id)?.version ?? 0)) merged.set(record.id, record);
       }
@@ -157,6 +173,12 @@ export class LocalDatabase extends Dexie {
       const weeks = new Set(summary.event?.blocks.flatMap(({ start, end }) => [weekOf(start), weekOf(end)]));
       return { ...summary, stamp, weeks: [...weeks] };
     });
-    await Promise.all([this.files.bulkPut(files), this.summaries.bulkPut(summaries)]);
+    await Promise.all([
+      this.files.bulkPut(
+        files.map(({ records }) => JSON.stringify(records)),
+        [...arrivals.keys()],
+      ),
+      this.summaries.bulkPut(summaries),
+    ]);
   }
 }

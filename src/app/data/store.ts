@@ -1,5 +1,5 @@
 import { liveQuery } from 'dexie';
-import { BehaviorSubject, concatMap, from, type Observable } from 'rxjs';
+import { BehaviorSubject, concatMap, distinctUntilChanged, from, type Observable } from 'rxjs';
 import { eventFile } from '../../rules/event-file';
 import type { Span } from '../../rules/property-time';
 import { findRow, type RecordSource } from '../../rules/record-source';
@@ -14,7 +14,14 @@ import { CATALOGUE, type LocalDatabase, type QueuedSave, type RefusedSave, type 
 import { replay } from './replay';
 
 const SUMMARIES_PER_READ = 1000;
+const RECORDS_PER_REDRAW = 15_000;
 const LARGEST_SAVE_BYTES = 1_000_000;
+
+/** Redrawing for every page of a first download would slow the download. */
+function littleMoreDownloaded(was: SyncState, is: SyncState): boolean {
+  const more = (is.downloaded ?? 0) - (was.downloaded ?? 0);
+  return was.resets === is.resets && more > 0 && more < RECORDS_PER_REDRAW;
+}
 
 /** What the screens show: the server's records with the outbox replayed over them. */
 export interface View {
@@ -60,7 +67,10 @@ export class Store {
 
   /** Follows writes from this tab and from others for as long as it is subscribed to. */
   follow(): Observable<void> {
-    return from(liveQuery(() => this.database.syncState())).pipe(concatMap(() => this.refresh()));
+    return from(liveQuery(() => this.database.syncState())).pipe(
+      distinctUntilChanged(littleMoreDownloaded),
+      concatMap(() => this.refresh()),
+    );
   }
 
   /** Reads just enough to draw the Diary for one span, so that launch does not wait for every event. */
@@ -79,7 +89,10 @@ export class Store {
   }
 
   loadAll(): Promise<void> {
-    return (this.loading ??= this.readSummariesAfter(''));
+    return (this.loading ??= this.readSummariesAfter('').catch((error: unknown) => {
+      this.loading = undefined;
+      throw error;
+    }));
   }
 
   /** Checks the save with the server's own rules, queues it, and returns what the user should be told. */
@@ -89,11 +102,12 @@ export class Store {
       throw new Refusal('too_large', 'This is too much for one save: the limit is 1 MB. Save in smaller steps.');
     }
     const fileId = eventId ?? CATALOGUE;
-    this.wanted.add(fileId);
     // A conflict check against only some of the events would miss clashes.
     await this.loadAll();
+    await this.refresh();
+    // An event with no summary is new, and has no file to read.
+    if (this.held.summaries.has(fileId)) await this.open(fileId);
     return this.inTurn(async () => {
-      await this.read();
       const { records, me } = this.view$.value;
       const savedAt = this.now().toISOString();
       const { writes, notes, clashes } = applySave(records, changes, { actor: me, now: savedAt, newId });
@@ -144,13 +158,13 @@ export class Store {
       const changed = new Set(summaries.map(({ id }) => id));
       for (const { fileId } of outbox) this.wanted.add(fileId);
       const fileIds = [...this.wanted].filter((id) => changed.has(id) || !held.files.has(id));
-      const files = await database.files.bulkGet(fileIds);
+      const files = await database.readFiles(fileIds);
       return { state, held, summaries, fileIds, files, local: { outbox, refused, dismissed: new Set(dismissed) } };
     });
     if (!changes) return;
     const { state, held, summaries, fileIds, files, local } = changes;
     held.holdSummaries(summaries);
-    fileIds.forEach((id, index) => held.holdFile(id, files[index]?.records ?? []));
+    fileIds.forEach((id, index) => held.holdFile(id, files[index] ?? []));
     this.held = held;
     this.seen = state;
     this.local = local;
@@ -162,18 +176,18 @@ export class Store {
     const me = findRow(held, 'User', this.signedIn.id) ?? this.signedIn;
     const records = replay(held, local.outbox, me);
     const changedEvents = records.changedEventIds();
+    const pending = new Set([...records.written.keys(), ...changedEvents]);
     const stored = held.files.get(CATALOGUE) ?? [];
     const unsent = [...records.written.values()].filter((record) => eventIdOf(record) === undefined);
     return {
       me,
       records,
       catalogue: unsent.length === 0 ? stored : [...stored.filter(({ id }) => !records.written.has(id)), ...unsent],
-      summaries: [
-        ...[...held.summaries.values()].filter(({ id }) => !changedEvents.includes(id)),
-        ...changedEvents.map((id) => summarize(id, eventFile(records.ofEvent(id)))),
-      ],
+      summaries: Array.from(held.summaries.values())
+        .filter(({ id }) => !pending.has(id))
+        .concat(changedEvents.map((id) => summarize(id, eventFile(records.ofEvent(id))))),
       complete: this.complete,
-      pending: new Set([...records.written.keys(), ...changedEvents]),
+      pending,
       downloaded: this.seen ? this.seen.downloaded : 0,
       ...local,
     };

@@ -200,6 +200,11 @@
     repeat-x left bottom / var(--hour) var(--target);
 }
 
+.more {
+  position: sticky;
+  left: 0.5rem;
+}
+
 .legend {
   display: flex;
   justify-content: center;

@@ -122,6 +122,17 @@
             </div>
           }
         }
+        @if (moreVenues() && !loading()) {
+          <button
+            class="action more"
+            type="button"
+            [appWhenSeen]="venuesDrawn()"
+            (seen)="drawMoreVenues()"
+            (click)="drawMoreVenues()"
+          >
+            More venues
+          </button>
+        }
       </div>
 
       <ul class="legend" aria-label="Legend">

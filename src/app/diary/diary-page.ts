@@ -18,15 +18,17 @@ import { addDays, FIRST_DATE, formatDate, isSupportedDate, LAST_DATE, mondayOf }
 import { OPEN_STATUSES } from '../../rules/vocabulary';
 import { Hotel } from '../data/hotel';
 import { Page } from '../ui/page';
+import { WhenSeen } from '../ui/when-seen';
 import { blocksOn, daySpan, HOURS_SHOWN, placeInLanes, venueRows, weekSpan } from './diary-layout';
 
 const FIRST_HOUR_IN_SIGHT = 8;
+const VENUES_AT_A_TIME = 6;
 
 const clockTime = (hour: number) => `${String(hour % 24).padStart(2, '0')}:00`;
 
 @Component({
   selector: 'app-diary-page',
-  imports: [Page, RouterLink, IonButton, IonIcon],
+  imports: [Page, WhenSeen, RouterLink, IonButton, IonIcon],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './diary-page.html',
   styleUrl: './diary-page.css',
@@ -52,12 +54,17 @@ export class DiaryPage {
     this.mode() === 'week' ? weekSpan(this.monday(), this.hotel.zone()) : daySpan(this.date(), this.hotel.zone()),
   );
   protected readonly loading = computed(() => !this.hotel.covers(this.span()));
-  protected readonly rows = computed(() =>
+  private readonly allRows = computed(() =>
     venueRows(this.hotel.venues(), this.hotel.events(), this.span(), {
       zone: this.hotel.zone(),
       today: this.hotel.today(),
     }),
   );
+
+  /** Venues are drawn as they are scrolled to, so that a large hotel's week turns as quickly as a small one's. */
+  protected readonly venuesDrawn = signal(VENUES_AT_A_TIME);
+  private readonly rows = computed(() => this.allRows().slice(0, this.venuesDrawn()));
+  protected readonly moreVenues = computed(() => this.allRows().length > this.venuesDrawn());
 
   protected readonly days = computed(() =>
     Array.from({ length: 7 }, (_, index) => addDays(this.monday(), index)).map((date) => ({
@@ -95,6 +102,10 @@ export class DiaryPage {
         scroller?.scrollTo({ left: (headers?.[column]?.offsetLeft ?? 0) - (headers?.[0]?.offsetLeft ?? 0) });
       });
     });
+  }
+
+  protected drawMoreVenues(): void {
+    this.venuesDrawn.update((count) => count + VENUES_AT_A_TIME);
   }
 
   protected step(direction: 1 | -1): void {

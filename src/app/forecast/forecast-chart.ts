@@ -13,6 +13,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { BarController, BarElement, CategoryScale, Chart, LinearScale } from 'chart.js';
 import { fromEvent } from 'rxjs';
 import { keysOf, OPEN_STATUSES, type StoredStatus } from '../../rules/vocabulary';
+import { afterPaint } from '../ui/after-paint';
 
 Chart.register(BarController, BarElement, CategoryScale, LinearScale);
 
@@ -48,11 +49,16 @@ export class ForecastChart {
   private chart: Chart | undefined;
 
   constructor() {
-    inject(DestroyRef).onDestroy(() => this.chart?.destroy());
+    const lifetime = inject(DestroyRef);
+    lifetime.onDestroy(() => this.chart?.destroy());
     afterRenderEffect(() => {
       this.schemeChange();
-      this.chart?.destroy();
-      this.chart = this.draw(this.bars());
+      const bars = this.bars();
+      // Chart.js takes as long as the rest of the screen, so the figures do not wait for it.
+      afterPaint(() => {
+        this.chart?.destroy();
+        if (!lifetime.destroyed) this.chart = this.draw(bars);
+      });
     });
   }
 

@@ -16,11 +16,6 @@ import { Hotel } from '../data/hotel';
       <span class="stamp caution">Pending sync</span>
     }
   `,
-  styles: `
-    :host {
-      display: contents;
-    }
-  `,
 })
 export class EventStamps {
   readonly event = input.required<Pick<EventBrief, 'id' | 'status' | 'end' | 'optionDate'>>();

@@ -11,11 +11,6 @@ import { Hotel } from '../data/hotel';
       <span class="stamp caution">Pending sync</span>
     }
   `,
-  styles: `
-    :host {
-      display: contents;
-    }
-  `,
 })
 export class OrderStamps {
   readonly orderId = input.required<string>();

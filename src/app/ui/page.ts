@@ -5,6 +5,7 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { afterPaint } from './after-paint';
 import { NewVersion } from './new-version';
 import { OneTap } from './one-tap';
 
@@ -33,6 +34,6 @@ export class Page {
 
   constructor() {
     // The rest of the events are read only once the first screen has been painted.
-    afterNextRender(() => requestAnimationFrame(() => setTimeout(() => this.connection.loadAll())));
+    afterNextRender(() => afterPaint(() => this.connection.loadAll()));
   }
 }

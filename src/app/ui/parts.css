@@ -243,6 +243,11 @@ a.row::after {
   }
 }
 
+app-event-stamps,
+app-order-stamps {
+  display: contents;
+}
+
 .stamp {
   display: inline-block;
   padding: 0.0625rem 0.375rem;

@@ -26,7 +26,9 @@ export class Database extends Connection {
   }
 
   propertyIds(): string[] {
-    return this.sql<string>(`SELECT DISTINCT property_id FROM records WHERE entity = 'User'`).pluck().all();
+    return this.sql<string>(`SELECT DISTINCT property_id FROM records INDEXED BY users_by_email WHERE entity = 'User'`)
+      .pluck()
+      .all();
   }
 
   setting(name: Setting): string {

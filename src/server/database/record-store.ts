@@ -8,6 +8,11 @@ import { FOR_OPERATIONS } from './schema';
 // Records are built as JSON in SQL, so that a page is sent without being parsed. Ids and entities need no escaping.
 const RECORD_JSON = `'{"entity":"' || entity || '","id":"' || id || '","version":' || version || ',"fields":' || fields || '}'`;
 
+interface PulledRow {
+  seq: number;
+  json: string;
+}
+
 export const parseRecord = (json: string): Stored => JSON.parse(json) as Stored;
 
 /** One property's records. Every statement is bound to that property. */
@@ -68,7 +73,7 @@ export class RecordStore implements RecordSource, Registry {
         this.propertyId,
         record.entity,
         record.version,
-        eventIdOf(record) ?? null,
+        eventIdOf(record) ?? '',
         JSON.stringify(record.fields),
       );
   }
@@ -82,13 +87,23 @@ export class RecordStore implements RecordSource, Registry {
     );
   }
 
-  changedAfter(seq: number, forOperations: boolean): Iterable<{ seq: number; json: string }> {
+  changedAfter(seq: number, forOperations: boolean): Iterable<PulledRow> {
     return this.connection
-      .sql<{ seq: number; json: string }>(
+      .sql<PulledRow>(
         `SELECT seq, ${RECORD_JSON} AS json FROM records
          WHERE property_id = ? AND seq > ? ${forOperations ? `AND ${FOR_OPERATIONS}` : ''} ORDER BY seq`,
       )
       .iterate(this.propertyId, seq);
+  }
+
+  /** The records that last changed at or before `upToSeq`: the catalogues first, and then event by event. */
+  byEventAfter(place: { eventId: string; seq: number }, upToSeq: number): Iterable<PulledRow & { eventId: string }> {
+    return this.connection
+      .sql<PulledRow & { eventId: string }>(
+        `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_file
+         WHERE property_id = ? AND (event_id, seq) > (?, ?) AND seq <= ? ORDER BY event_id, seq`,
+      )
+      .iterate(this.propertyId, place.eventId, place.seq, upToSeq);
   }
 
   takeOrderNumber(year: number, step = 1): number {

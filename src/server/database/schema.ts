@@ -14,13 +14,14 @@ export const MIGRATIONS = [
     property_id TEXT NOT NULL,
     entity TEXT NOT NULL,
     version INTEGER NOT NULL,
-    event_id TEXT,
+    event_id TEXT NOT NULL, -- empty for the property, its users and its catalogues
     fields TEXT NOT NULL
   ) STRICT;
   CREATE INDEX records_by_property ON records (property_id, seq);
   CREATE INDEX records_for_operations ON records (property_id, seq)
     WHERE entity IN ('Property', 'User', 'EventOrder', 'Acknowledgement');
   CREATE INDEX records_by_event ON records (event_id) WHERE entity <> 'HistoryEntry';
+  CREATE INDEX records_by_file ON records (property_id, event_id, seq);
   CREATE INDEX blocks_by_venue ON records (fields ->> 'venueId', fields ->> 'start') WHERE entity = 'VenueBlock';
   CREATE INDEX users_by_email ON records (fields ->> 'email') WHERE entity = 'User';
 

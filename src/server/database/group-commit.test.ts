@@ -1,0 +1,35 @@
+import { expect, test } from 'vitest';
+import { Connection } from './connection';
+import { GroupCommit } from './group-commit';
+
+function setUp() {
+  const connection = new Connection(':memory:');
+  const commits = new GroupCommit(connection);
+  const write = (name, then = () => undefined) =>
+    commits.add(() => {
+      connection.sql('INSERT INTO settings VALUES (?, ?)').run(name, '');
+      then();
+    });
+  const outcome = async (...writes) => ({
+    answers: (await Promise.allSettled(writes)).map(({ status }) => status),
+    stored: connection.sql('SELECT name FROM settings').pluck().all(),
+  });
+  return { connection, write, outcome };
+}
+
+test('work that fails is undone without the rest of its group', async () => {
+  const { write, outcome } = setUp();
+  const fail = () => {
+    throw new Error('Failed');
+  };
+  expect(await outcome(write('a'), write('b', fail), write('c'))).toEqual({
+    answers: ['fulfilled', 'rejected', 'fulfilled'],
+    stored: ['a', 'c'],
+  });
+});
+
+test('nothing is confirmed if SQLite abandons the transaction, as it may on a full disk', async () => {
+  const { connection, write, outcome } = setUp();
+  const abandon = () => connection.sql('ROLLBACK').run();
+  expect(await outcome(write('a'), write('b', abandon))).toEqual({ answers: ['rejected', 'rejected'], stored: [] });
+});

@@ -1,0 +1,40 @@
+import type { Connection } from './connection';
+
+interface Job {
+  /** Does the work, and returns how to answer once it is on disk. */
+  run: () => () => void;
+  fail: (error: unknown) => void;
+}
+
+/** Commits the saves that arrive together in one transaction, because waiting for the disk is most of a save's cost. */
+export class GroupCommit {
+  private readonly waiting: Job[] = [];
+
+  constructor(private readonly connection: Connection) {}
+
+  /** Resolves only once the work is on disk. Work that throws is undone alone. */
+  add<T>(work: () => T): Promise<T> {
+    return new Promise((resolve, fail) => {
+      const run = () => {
+        const result = this.connection.transaction(work);
+        return () => resolve(result);
+      };
+      if (this.waiting.push({ run, fail }) === 1) setImmediate(() => this.commit(this.waiting.splice(0)));
+    });
+  }
+
+  private commit(jobs: Job[]): void {
+    const attempt = ({ run, fail }: Job) => {
+      try {
+        return run();
+      } catch (error) {
+        return () => fail(error);
+      }
+    };
+    try {
+      for (const answer of this.connection.transaction(() => jobs.map(attempt))) answer();
+    } catch (error) {
+      for (const { fail } of jobs) fail(error);
+    }
+  }
+}
