@@ -1,11 +1,6 @@
-import { booking, gala, PASSWORD, patch } from '../test/support/changes';
+import { booking, PASSWORD, patch } from '../test/support/changes';
+import { bookGala, statuses } from './support/events';
 import { DAY, EVENING, expect, FIRST_NUMBER, MONTH, test, withServer } from './support/fixtures';
-
-async function bookGala(hotel, fields?) {
-  const parts = gala(hotel, EVENING, fields);
-  await (await hotel.as('sales')).save(...parts);
-  return parts[0];
-}
 
 const SECOND_EVENT = { 'Event name': 'Late party', Date: DAY, Start: '20:00', End: '23:00' };
 
@@ -57,10 +52,7 @@ test('3. Tentative overlap is allowed with a warning', async ({ hotel, phoneOf }
   await sales.submit({});
   await sales.sees(/Second option: “Spring gala”/);
   await sales.synced();
-  expect((await (await hotel.as('sales')).all('Event')).map(({ fields }) => fields.status)).toEqual([
-    'definite',
-    'tentative',
-  ]);
+  expect(await statuses(hotel)).toEqual({ 'Spring gala': 'definite', 'Late party': 'tentative' });
   await sales.changeStatus('Make definite');
   await sales.sees('Venue already booked');
 });
@@ -79,7 +71,7 @@ test('4. Totals add up', async ({ hotel, phoneOf }) => {
   await sales.submit({});
   await sales.follow('Edit booking');
   await sales.submit({ 'Rental price (EUR)': '2000' });
-  await sales.sees(/Total\s+before service charge and tax\s*12300\.00 EUR/);
+  await sales.sees(/Total\s*before service charge and tax\s*12300\.00 EUR/);
 });
 
 test('5. Forecast is weighted', async ({ hotel, phoneOf }) => {
@@ -176,13 +168,14 @@ test('10. Edits outdate an approved order', async ({ hotel, phoneOf }) => {
   await sales.sees('13300.00 EUR');
   await expect(sales.link(FIRST_NUMBER)).toContainText('Outdated');
   await sales.follow('Booking history');
-  await sales.sees(/Pax\s*200\s*→\s*220/);
+  await sales.sees(/Pax\s*200 → 220/);
 
   await kitchen.follow(/Spring gala.*Outdated: changes pending/);
   await kitchen.sees('Outdated: do not work from this order');
   await expect(kitchen.button('Acknowledge')).toBeHidden();
   await hotel.dispatched(event);
   await kitchen.follow('Open revision 2');
+  await kitchen.doesNotSee('Revision 1');
   await expect(kitchen.page.getByRole('table', { name: 'Menu: Kitchen' })).toContainText(/220\s*Gala dinner/);
   await kitchen.back('Approvals');
   await expect(kitchen.page.getByRole('link', { name: 'Spring gala' })).toHaveCount(1);

@@ -23,7 +23,10 @@ test('bad input gets its message beside the field, and what was typed stays', as
   await expect(sales.field('Event name')).toBeFocused();
   await expect(sales.field('Rental price (EUR)')).toHaveValue('1,250');
 
-  await sales.fill({ End: '07:00' });
+  await sales.field('Option date').pressSequentially('03');
+  await sales.tap('Save');
+  await expect(sales.field('Option date')).toHaveAccessibleDescription(/incomplete/);
+  await sales.fill({ End: '07:00', 'Option date': '2027-03-01' });
   await expect(sales.field('End')).toHaveAccessibleDescription(/by 06:00/);
   await sales.fill({ 'Event name': ' <b>Ball</b> ', Pax: '301', End: '04:00', 'Rental price (EUR)': '1.250,00' });
   await expect(sales.field('End')).toHaveAccessibleDescription('Ends the next day.');
@@ -94,10 +97,12 @@ test('a change that arrives while a form is open wipes nothing, and only changed
   await sales.openEvent('Spring gala');
   await sales.follow('Edit booking');
   await sales.fill({ 'Client name': 'Acme', 'Rental price (EUR)': '2000' });
+  // Once a pull asks with a new cursor, the change is on the device.
+  const nextPull = (other?) =>
+    sales.page.waitForRequest((pull) => pull.url().includes('/sync?') && pull.url() !== other, { timeout: 30_000 });
+  const before = (await nextPull()).url();
   await api.save(patch(event, { pax: 150 }), patch(room, { venueId: hotel.salon.id, ...when(EVENING) }));
-  await sales.page.waitForResponse(
-    async (reply) => reply.url().includes('/sync?') && (await reply.text()).includes('"pax":150'),
-  );
+  await nextPull(before);
   await expect(sales.field('Client name')).toHaveValue('Acme');
 
   const [request] = await Promise.all([sales.page.waitForRequest(/\/sync$/), sales.submit({})]);

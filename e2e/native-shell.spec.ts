@@ -1,6 +1,6 @@
 // The app's side of the Capacitor plugins, against a stand-in for the native bridge. No native code runs here.
-import { gala } from '../test/support/changes';
-import { DAY, EVENING, expect, FIRST_NUMBER, test } from './support/fixtures';
+import { bookGala } from './support/events';
+import { DAY, expect, FIRST_NUMBER, test } from './support/fixtures';
 
 function standInForAndroid() {
   const methods = {
@@ -29,9 +29,7 @@ test('the native shell asks for the server, and uses haptics, the share sheet, t
   hotel,
   newPhone,
 }) => {
-  const [event, ...parts] = gala(hotel, EVENING);
-  await (await hotel.as('sales')).save(event, ...parts);
-  await hotel.submitted(event);
+  await hotel.submitted(await bookGala(hotel));
   const phone = await newPhone({ baseURL: 'https://localhost', bypassCSP: true });
   const { page } = phone;
   // Both the shell's origin and the hotel's address are answered by the local server.

@@ -1,18 +1,13 @@
 import { createHash } from 'node:crypto';
 import { appendFileSync, cpSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { gala, patch } from '../test/support/changes';
+import { patch } from '../test/support/changes';
 import { openHotel } from '../test/support/hotel';
-import { DAY, EVENING, expect, FIRST_NUMBER, test, withServer } from './support/fixtures';
+import { bookGala, statuses } from './support/events';
+import { DAY, expect, FIRST_NUMBER, test, withServer } from './support/fixtures';
 import { Phone } from './support/phone';
 
 const INSTALLED = { serviceWorkers: 'allow' };
-
-async function bookGala(hotel) {
-  const parts = gala(hotel, EVENING);
-  await (await hotel.as('sales')).save(...parts);
-  return parts[0];
-}
 
 async function rename(phone, from, to) {
   await phone.openEvent(from);
@@ -88,10 +83,7 @@ test('two offline devices book one slot as definite: one stays definite, and the
   await owner.tab('Events');
   for (const phone of [second, owner])
     await phone.sees(/“Second come” was saved as definite but is now tentative. Venue already booked: “First come”/);
-  expect((await (await hotel.as('sales')).all('Event')).map(({ fields }) => fields.status)).toEqual([
-    'definite',
-    'tentative',
-  ]);
+  expect(await statuses(hotel)).toEqual({ 'First come': 'definite', 'Second come': 'tentative' });
 });
 
 test('an approval queued offline, for an order outdated meanwhile, is refused and reaches no kitchen', async ({
@@ -145,6 +137,21 @@ test('a sign-in expires with work unsent, another user has the device, and the w
   await expect
     .poll(async () => (await api.history(event)).at(-1))
     .toMatchObject({ newValue: 'Unsent gala', userId: author.id });
+});
+
+test('a sign-in that ends while a form is open lets it be saved first', async ({ server, hotel, phoneOf }) => {
+  const event = await bookGala(hotel);
+  const [author, api] = [(await hotel.as('sales')).user, await hotel.as('admin')];
+  const phone = await phoneOf('sales');
+  await phone.openEvent('Spring gala');
+  await phone.follow('Edit booking');
+  await phone.fill({ 'Client name': 'Still typing' });
+  server.database.sql('DELETE FROM sessions WHERE user_id = ?').run(author.id);
+  await phone.sees('Offline');
+  await phone.tap('Save');
+  await phone.sees('Your sign-in has ended');
+  await phone.signIn(hotel.email('sales'));
+  await expect.poll(async () => (await api.read(event)).clientName).toBe('Still typing');
 });
 
 test('signing out warns of unsent work and keeps it; a second tab follows along', async ({ hotel, phoneOf }) => {

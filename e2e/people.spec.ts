@@ -1,5 +1,6 @@
-import { gala, PASSWORD, patch } from '../test/support/changes';
-import { EVENING, expect, test } from './support/fixtures';
+import { PASSWORD, patch } from '../test/support/changes';
+import { bookGala } from './support/events';
+import { expect, test } from './support/fixtures';
 
 const tabsOf = (phone) => phone.page.locator('ion-tab-button');
 
@@ -18,8 +19,7 @@ test('a failed sign-in says why', async ({ hotel, newPhone }) => {
 });
 
 test('tabs and addresses follow the role, also when it changes', async ({ hotel, phoneOf }) => {
-  const [event, ...parts] = gala(hotel, EVENING);
-  await (await hotel.as('sales')).save(event, ...parts);
+  const event = await bookGala(hotel);
   const [kitchen, sales] = [await phoneOf('kitchen'), await phoneOf('sales')];
   await expect(tabsOf(kitchen)).toHaveText(['Approvals', 'More']);
   for (const path of ['/diary', '/forecast', '/book', `/event/${event.id}`, '/admin/users']) {
@@ -40,7 +40,7 @@ test('an admin fills the catalogues, and a deactivated entry leaves the pickers 
   hotel,
   phoneOf,
 }) => {
-  await (await hotel.as('sales')).save(...gala(hotel, EVENING));
+  await bookGala(hotel);
   const admin = await phoneOf('admin');
   await admin.tab('More');
   for (const [list, noun, values, shown] of [

@@ -22,7 +22,7 @@ await fillSampleHotel(database, {
   venues: 6,
   events: 180,
   // Busy around today, and thinning out over the year ahead.
-  dayOf: (dice) => (dice.chance(0.22) ? dice.between(-7, 16) : dice.between(17, dice.between(200, 360))),
+  dayOf: (dice) => (dice.chance(0.2) ? dice.between(-7, 16) : dice.between(17, dice.between(200, 360))),
   hasOrder: ({ day, definite }, dice) => definite && day < 14 && dice.chance(0.85),
   password,
   seed: 7,

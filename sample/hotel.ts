@@ -93,10 +93,11 @@ class SampleHotel {
     const kind = dice.pick(EVENT_KINDS);
     const day = this.options.dayOf(dice);
     const date = addDays(this.today, day);
-    const rooms = kind.hours.map(() => dice.pick(this.venues));
+    const suitable = this.venues.filter(({ capacity }) => !kind.evening || capacity > 100);
+    const rooms = kind.hours.map(() => dice.pick(suitable));
     const slots = rooms.map(({ change }) => `${change.id} ${date} ${kind.evening}`);
     const free = slots.every((slot) => !this.taken.has(slot));
-    const definite = free && dice.chance(day < 21 ? 0.8 : 0.4);
+    const definite = free && dice.chance(day < 21 ? 0.85 : 0.4);
     if (definite) for (const slot of slots) this.taken.add(slot);
 
     const client = dice.pick(kind.clients);
@@ -109,7 +110,7 @@ class SampleHotel {
       typeId: this.types.get(kind.type)?.id,
       pax,
       status: definite || dice.chance(0.6) ? 'tentative' : 'hold',
-      optionDate: addDays(date, -dice.between(2, 6)),
+      optionDate: addDays(date, -dice.between(1, 4)),
     });
     const blocks = kind.hours.map(([startTime, endTime, setupStyle], index) =>
       create('VenueBlock', {
@@ -169,7 +170,7 @@ class SampleHotel {
     const order = create('EventOrder', { eventId });
     step(0.94, [order]);
     step(0.95, [patch(order, { status: 'submitted' })]);
-    if (day > 1 && this.dice.chance(0.25)) return;
+    if (day > 3 && this.dice.chance(0.5)) return;
     step(
       0.97,
       [patch(order, { status: 'approved' })],

@@ -39,12 +39,19 @@ export class Phone {
     return expect(this.page.getByRole('heading', { level: 1 })).toHaveText([heading]);
   }
 
-  tap(name) {
-    return this.button(name).click();
+  /** While one screen replaces another, both are showing. */
+  settled() {
+    return expect(this.page.locator('h1').filter({ visible: true })).toHaveCount(1);
   }
 
-  follow(name) {
-    return this.link(name).click();
+  async tap(name) {
+    await this.settled();
+    await this.button(name).click();
+  }
+
+  async follow(name) {
+    await this.settled();
+    await this.link(name).click();
   }
 
   async tab(name) {

@@ -41,7 +41,7 @@ import { waitingFor } from './orders/order-lists';
     ion-tab-button {
       --padding-start: 0;
       --padding-end: 0;
-      font-size: 0.75rem;
+      font-size: min(0.75rem, 3.7vw);
       letter-spacing: 0;
     }
     ion-icon {

@@ -13,7 +13,9 @@ import { inNativeShell } from './device/shell';
   selector: 'app-root',
   imports: [IonApp, IonRouterOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  template: `<ion-app><ion-router-outlet /></ion-app>`,
+  template: `
+    <ion-app><ion-router-outlet /></ion-app>
+  `,
 })
 export class Root {
   private readonly outlet = viewChild.required(IonRouterOutlet);

@@ -4,7 +4,7 @@ import { formatDate, formatSpan } from './property-time';
 import { nameOf, type RecordSource, requirementName } from './record-source';
 import { type FieldsOf, sameValue } from './records';
 import type { Saving } from './saving';
-import { DEPARTMENTS, EVENT_STATUSES, keysOf, type StoredStatus } from './vocabulary';
+import { DEPARTMENTS, EVENT_STATUSES, keysOf, MENU_KINDS, ROLES } from './vocabulary';
 
 type Difference = Pick<FieldsOf['HistoryEntry'], 'field' | 'oldValue' | 'newValue'>;
 
@@ -63,10 +63,16 @@ function rowDifferences<T extends { id: string }>(
     .map((id) => ({ field, oldValue: words(was.get(id)), newValue: words(is.get(id)) }));
 }
 
+const WORDS: Record<string, Record<string, string>> = {
+  status: EVENT_STATUSES,
+  department: DEPARTMENTS,
+  role: ROLES,
+  kind: MENU_KINDS,
+};
+
 /** A recorded value in the words that people use: names for ids, and dates written out. */
 export function valueInWords(source: RecordSource, field: string, value: string): string {
   if (value === '') return value;
   if (field === 'typeId' || field === 'ownerId') return nameOf(source, value);
-  if (field === 'status') return EVENT_STATUSES[value as StoredStatus];
-  return field === 'optionDate' ? formatDate(value) : value;
+  return field === 'optionDate' ? formatDate(value) : (WORDS[field]?.[value] ?? value);
 }

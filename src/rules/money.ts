@@ -1,6 +1,6 @@
 // Amounts are "50.00" in records and bigint hundredths in arithmetic, so that nothing is ever rounded by accident.
 
-export const toHundredths = (amount: string): bigint => BigInt(amount.replace('.', ''));
+const toHundredths = (amount: string): bigint => BigInt(amount.replace('.', ''));
 
 export function formatAmount(hundredths: bigint): string {
   const digits = hundredths.toString().padStart(3, '0');

@@ -12,7 +12,7 @@ interface Positioned {
 }
 
 /** Why the server made an event tentative that was saved as definite. Cleared when its status next changes. */
-export interface Reversion {
+interface Reversion {
   at: string;
   savedBy: string;
   reason: string;

@@ -19,7 +19,6 @@ export const DEPARTMENTS = {
 export type Department = keyof typeof DEPARTMENTS;
 
 export const OPEN_STATUSES = { hold: 'Hold', tentative: 'Tentative', definite: 'Definite' } as const;
-export type OpenStatus = keyof typeof OPEN_STATUSES;
 
 export const STORED_STATUSES = { ...OPEN_STATUSES, cancelled: 'Cancelled', lost: 'Lost' } as const;
 export type StoredStatus = keyof typeof STORED_STATUSES;

@@ -12,6 +12,7 @@ import { Session } from './session';
 import { type SaveRequest, Store } from './store';
 import { Sync } from './sync';
 import { keepInSync } from './sync-schedule';
+import { Typing } from './typing';
 
 const STORAGE_RETRY_MS = 3000;
 const SIGN_OUT_WAIT_MS = 3000;
@@ -20,6 +21,7 @@ const SIGN_OUT_WAIT_MS = 3000;
 @Injectable({ providedIn: 'root' })
 export class Connection {
   private readonly session = inject(Session);
+  private readonly typing = inject(Typing);
   private readonly signIn = this.session.current as SignIn;
   private readonly api = new Api(inject(TRANSPORT), this.signIn);
   private readonly database = new LocalDatabase(this.signIn);
@@ -93,7 +95,8 @@ export class Connection {
   }
 
   private failed(error: unknown): void {
-    if (isSignedOut(error)) void this.signOut('expired');
+    // An open form is left to be saved to the outbox first. The next attempt to sync then ends the sign-in.
+    if (isSignedOut(error) && !this.typing.inProgress()) void this.signOut('expired');
     else if (error instanceof Unreachable || error instanceof Refusal) this.offline.set(true);
     else this.storageProblem.set(problemOf(error));
   }

@@ -16,11 +16,13 @@
 
 .controls {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 0.25rem;
   padding: 0.375rem var(--gutter) 0.375rem 0.25rem;
 
   .input {
+    flex: 1 1 9rem;
     max-width: 14rem;
   }
 

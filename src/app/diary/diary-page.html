@@ -1,9 +1,13 @@
 <app-page heading="Diary" [fills]="true">
   <div beside-heading class="segments" role="radiogroup" aria-label="Diary shows">
-    <label><input type="radio" name="diary-mode" [checked]="mode() === 'day'" (change)="mode.set('day')" />Day</label>
-    <label
-      ><input type="radio" name="diary-mode" [checked]="mode() === 'week'" (change)="mode.set('week')" />Week</label
-    >
+    <label>
+      <input type="radio" name="diary-mode" [checked]="mode() === 'day'" (change)="mode.set('day')" />
+      Day
+    </label>
+    <label>
+      <input type="radio" name="diary-mode" [checked]="mode() === 'week'" (change)="mode.set('week')" />
+      Week
+    </label>
   </div>
 
   @if (hotel.venues().length === 0) {
@@ -65,7 +69,9 @@
                 <div class="cell">
                   @for (block of cell.blocks; track $index) {
                     <button type="button" [class]="'block ' + block.status" (click)="openEvent(block.eventId)">
-                      <b>{{ block.name }}</b> {{ block.hours }} <i>{{ block.label }}</i>
+                      <b>{{ block.name }}</b>
+                      {{ block.hours }}
+                      <i>{{ block.label }}</i>
                     </button>
                   }
                   @if (row.venue.active) {
@@ -113,9 +119,11 @@
                     [style.--to]="placed.to"
                     (click)="openEvent(placed.block.eventId)"
                   >
-                    <span
-                      ><b>{{ placed.block.name }}</b> {{ placed.block.hours }} <i>{{ placed.block.label }}</i></span
-                    >
+                    <span>
+                      <b>{{ placed.block.name }}</b>
+                      {{ placed.block.hours }}
+                      <i>{{ placed.block.label }}</i>
+                    </span>
                   </button>
                 }
               </div>

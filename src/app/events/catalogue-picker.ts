@@ -31,7 +31,8 @@ const SEARCHED_FROM = 8;
     <app-paged-list appOneTap [items]="found()" [query]="query()">
       <ng-template let-offer>
         <button class="row" type="button" (click)="picked.emit(offer.id)">
-          <span class="action">Add</span>&ngsp;
+          <span class="action">Add</span>
+          &ngsp;
           <span class="grow">
             <strong>{{ offer.name }}</strong>
             <span class="muted">{{ offer.about }}</span>

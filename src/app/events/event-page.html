@@ -67,9 +67,9 @@
         <p class="row">
           <span class="grow">
             <strong>{{ requirementName(line) }}</strong>
-            <span class="muted"
-              >{{ line.quantity }} × {{ line.unitPrice }} · {{ words.DEPARTMENTS[line.department] }}</span
-            >
+            <span class="muted">
+              {{ line.quantity }} × {{ line.unitPrice }} · {{ words.DEPARTMENTS[line.department] }}
+            </span>
             <span class="muted as-typed">{{ line.note }}</span>
           </span>
           <span class="amount">{{ lineAmount(line) | amount }}</span>
@@ -80,18 +80,23 @@
 
       <div class="heading"><h3>Revenue</h3></div>
       <p class="row">
-        <span class="grow">Venue rental</span> <span class="amount">{{ charges().rental | amount }}</span>
+        <span class="grow">Venue rental</span>
+        <span class="amount">{{ charges().rental | amount }}</span>
       </p>
       <p class="row">
-        <span class="grow">Food and beverage</span> <span class="amount">{{ charges().menu | amount }}</span>
+        <span class="grow">Food and beverage</span>
+        <span class="amount">{{ charges().menu | amount }}</span>
       </p>
       <p class="row">
-        <span class="grow">Requirements</span> <span class="amount">{{ charges().requirements | amount }}</span>
+        <span class="grow">Requirements</span>
+        <span class="amount">{{ charges().requirements | amount }}</span>
       </p>
       <p class="total">
-        <span
-          ><b>Total</b> <span class="muted"> {{ words.TOTAL_NOTE }}</span></span
-        >
+        <span>
+          <b>Total</b>
+          <br />
+          <span class="muted">{{ words.TOTAL_NOTE }}</span>
+        </span>
         <span class="amount">{{ charges().total | amount }} {{ hotel.currency() }}</span>
       </p>
 
@@ -129,9 +134,9 @@
       }
       <div class="cluster">
         @if (moves().length > 0) {
-          <ion-button fill="outline" [class.grow]="closed()" (click)="changeStatus(current)">{{
-            closed() ? 'Reinstate as hold' : 'Change status'
-          }}</ion-button>
+          <ion-button fill="outline" [class.grow]="closed()" (click)="changeStatus(current)">
+            {{ closed() ? 'Reinstate as hold' : 'Change status' }}
+          </ion-button>
         }
         @if (currentOrder(); as order) {
           <ion-button class="grow" (click)="openOrder(order.id)">Open event order</ion-button>

@@ -1,7 +1,7 @@
 <app-page heading="Events" [loading]="!hotel.complete()">
-  <a beside-heading class="action new" routerLink="/book" aria-label="New booking"
-    ><ion-icon [icon]="addIcon" aria-hidden="true"
-  /></a>
+  <a beside-heading class="action new" routerLink="/book" aria-label="New booking">
+    <ion-icon [icon]="addIcon" aria-hidden="true" />
+  </a>
   <div class="column stack">
     @if (hotel.notices().length > 0) {
       <app-notice-list />

@@ -37,7 +37,8 @@ function labelOf({ field, oldValue, newValue }: Row<'HistoryEntry'>): string {
           <ng-template let-step>
             <div class="step">
               <p class="cluster">
-                <b>{{ step.who }}</b> <span class="muted">{{ step.when }}</span>
+                <b>{{ step.who }}</b>
+                <span class="muted">{{ step.when }}</span>
                 @if (step.pending) {
                   <span class="stamp caution">Pending sync</span>
                 }
@@ -49,7 +50,7 @@ function labelOf({ field, oldValue, newValue }: Row<'HistoryEntry'>): string {
                     <del>{{ entry.was }}</del>
                   }
                   @if (entry.was && entry.is) {
-                    <span> → </span>
+                    <span>&ngsp;→&ngsp;</span>
                   }
                   <ins>{{ entry.is }}</ins>
                 </p>

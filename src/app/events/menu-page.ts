@@ -42,6 +42,12 @@ type MenuLine = Pick<Row<'EventMenuLine'>, 'id' | 'version' | 'menuItemId' | 'qu
     </app-form-page>
   `,
   styles: `
+    .row {
+      flex-wrap: wrap;
+    }
+    .grow {
+      min-width: 9rem;
+    }
     app-field {
       width: 5.5rem;
     }

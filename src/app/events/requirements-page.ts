@@ -65,16 +65,24 @@ function draftOf(line: Requirement, catalogueName: string) {
       <ion-button fill="outline" (click)="addCustom()">Add a custom item</ion-button>
       <app-catalogue-picker [offers]="offers()" (picked)="add($event)" />
       <p beside-save class="subtotal" role="status">
-        <span class="muted">Requirements</span> <b class="amount">{{ subtotal() | amount }} {{ hotel.currency() }}</b>
+        <span class="muted">Requirements</span>
+        <b class="amount">{{ subtotal() | amount }} {{ hotel.currency() }}</b>
       </p>
     </app-form-page>
   `,
   styles: `
     .pair {
-      grid-template-columns: 5fr 6fr 8fr;
+      display: flex;
+      flex-wrap: wrap;
     }
-    .pair > :last-child {
-      grid-column: 1 / -1;
+    app-field {
+      flex: 1 1 5rem;
+    }
+    [kind='select'] {
+      flex-basis: 9rem;
+    }
+    [kind='note'] {
+      flex-basis: 100%;
     }
   `,
 })

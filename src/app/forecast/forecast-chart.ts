@@ -27,11 +27,9 @@ const compact = new Intl.NumberFormat('en', { notation: 'compact', maximumFracti
 @Component({
   selector: 'app-forecast-chart',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  template: `<canvas
-    #canvas
-    role="img"
-    aria-label="Weighted revenue by month. The same figures follow as a list."
-  ></canvas>`,
+  template: `
+    <canvas #canvas role="img" aria-label="Weighted revenue by month. The same figures follow as a list."></canvas>
+  `,
   styles: `
     :host {
       position: relative;

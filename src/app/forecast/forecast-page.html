@@ -2,9 +2,11 @@
   <div class="column">
     <div class="stack">
       <p class="total">
-        <span
-          ><b>Next 12 months</b><br /><span class="muted">weighted, {{ totalNote }}</span></span
-        >
+        <span>
+          <b>Next 12 months</b>
+          <br />
+          <span class="muted">weighted, {{ totalNote }}</span>
+        </span>
         <span class="amount">{{ total() | amount }} {{ hotel.currency() }}</span>
       </p>
       <app-forecast-chart [bars]="months()" (picked)="openMonth($event)" />
@@ -31,7 +33,8 @@
     <div class="heading"><h2>By event type</h2></div>
     @for (part of byType(); track part.typeId) {
       <p class="row">
-        <span class="grow">{{ part.label }}</span> <span class="amount">{{ part.total | amount }}</span>
+        <span class="grow">{{ part.label }}</span>
+        <span class="amount">{{ part.total | amount }}</span>
       </p>
     } @empty {
       <p class="row muted">No events in these months yet. Bookings appear here as they are made.</p>

@@ -19,9 +19,11 @@ import { PagedList } from '../ui/paged-list';
       @if (month()) {
         <div class="column">
           <p class="total">
-            <span
-              ><b>Month’s forecast</b><br /><span class="muted">weighted, {{ totalNote }}</span></span
-            >
+            <span>
+              <b>Month’s forecast</b>
+              <br />
+              <span class="muted">weighted, {{ totalNote }}</span>
+            </span>
             <span class="amount">{{ total() | amount }} {{ hotel.currency() }}</span>
           </p>
           <app-paged-list [items]="events()">

@@ -33,9 +33,9 @@ import { Page } from '../ui/page';
           <div class="heading"><h2>Hotel set-up</h2></div>
           <a class="row" routerLink="/admin/property"><span class="grow">Property</span></a>
           @for (entry of catalogues; track entry[0]) {
-            <a class="row" [routerLink]="['/admin', entry[0]]"
-              ><span class="grow">{{ entry[1].title }}</span></a
-            >
+            <a class="row" [routerLink]="['/admin', entry[0]]">
+              <span class="grow">{{ entry[1].title }}</span>
+            </a>
           }
         }
         <ion-button expand="block" fill="outline" (click)="signOut()">Sign out</ion-button>

@@ -29,11 +29,10 @@ type List = keyof typeof LISTS;
         @if (offered().length > 1) {
           <div class="segments" role="radiogroup" aria-label="Orders shown">
             @for (name of offered(); track name) {
-              <label
-                ><input type="radio" name="order-list" [checked]="list() === name" (change)="chosen.set(name)" />{{
-                  lists[name].label
-                }}</label
-              >
+              <label>
+                <input type="radio" name="order-list" [checked]="list() === name" (change)="chosen.set(name)" />
+                {{ lists[name].label }}
+              </label>
             }
           </div>
         } @else {

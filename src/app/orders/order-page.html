@@ -1,5 +1,16 @@
 @let view = shown();
 <app-page heading="Event order" back="/approvals">
+  <!-- Pinned, so that someone reading far down the order sees it become outdated. -->
+  @if (view && view.sheet.caution) {
+    <p pinned class="message" [class]="view.order.outdated || view.state === 'rejected' ? 'danger' : 'caution'">
+      {{ view.sheet.caution }}.
+      @if (view.newer; as newer) {
+        <a class="action" [routerLink]="['/order', newer.eventId, newer.id]" [replaceUrl]="true">
+          Open revision {{ newer.revision }}
+        </a>
+      }
+    </p>
+  }
   @if (view) {
     <div class="column stack">
       <div class="cluster" role="status">
@@ -9,18 +20,10 @@
           <a class="action" [routerLink]="['/event', view.order.eventId]">Open event</a>
         }
       </div>
-      @if (view.sheet.caution) {
-        <p class="message" [class]="view.order.outdated || view.state === 'rejected' ? 'danger' : 'caution'">
-          <span class="as-typed"
-            >{{ view.sheet.caution }}.{{ view.order.comment && '\n“' + view.order.comment + '”' }}</span
-          >
-          @if (view.newer; as newer) {
-            <a class="action" [routerLink]="['/order', newer.eventId, newer.id]" [replaceUrl]="true"
-              >Open revision {{ newer.revision }}</a
-            >
-          }
-        </p>
-      } @else if (connection.offline()) {
+      @if (view.order.comment) {
+        <p class="message as-typed">“{{ view.order.comment }}”</p>
+      }
+      @if (connection.offline() && !view.sheet.caution) {
         <p class="message caution">Offline: this order may have changed since this device last synced.</p>
       }
       @if (view.receipts.length > 0) {
@@ -57,9 +60,9 @@
             <ion-button class="grow" (click)="submit(view.order)">Submit for approval</ion-button>
           }
           @case ('decide') {
-            <ion-button class="grow danger" fill="outline" [disabled]="ownSubmission()" (click)="reject(view.order)"
-              >Reject</ion-button
-            >
+            <ion-button class="grow danger" fill="outline" [disabled]="ownSubmission()" (click)="reject(view.order)">
+              Reject
+            </ion-button>
             <ion-button class="grow" [disabled]="ownSubmission()" (click)="approve(view.order)">Approve</ion-button>
           }
           @case ('acknowledge') {

@@ -17,17 +17,11 @@ import { OrderStamps } from '../ui/order-stamps';
       <app-date-mark [instant]="brief.start" />
       <span class="grow">
         <strong>{{ brief.eventName }}</strong>
-        <span class="muted"
-          >{{ brief.number ?? numberPending }} · Revision {{ brief.revision }} · {{ brief.pax }} pax</span
-        >
+        <span class="muted">
+          {{ brief.number ?? numberPending }} · Revision {{ brief.revision }} · {{ brief.pax }} pax
+        </span>
         <span class="muted marks">
-          @if (inbox() && brief.state === 'outdated') {
-            <span class="stamp outdated">Outdated: changes pending</span>
-          } @else if (inbox() && brief.state === 'dispatched' && brief.awaited.includes(hotel.me().department)) {
-            <span class="stamp caution">To acknowledge</span>
-          } @else {
-            <app-order-stamps [orderId]="brief.id" [state]="brief.state" />
-          }
+          <app-order-stamps [orderId]="brief.id" [state]="brief.state" [reworded]="inboxStamp()" />
           {{ remark() }}
         </span>
       </span>
@@ -39,7 +33,16 @@ export class OrderRow {
 
   protected readonly hotel = inject(Hotel);
   protected readonly numberPending = NUMBER_PENDING;
-  protected readonly inbox = computed(() => mayAcknowledge(this.hotel.me().role));
+  /** A department reads an order's state as what it has to do. */
+  protected readonly inboxStamp = computed(() => {
+    const [{ role, department }, { state, awaited }] = [this.hotel.me(), this.order()];
+    if (!mayAcknowledge(role)) return undefined;
+    if (state === 'outdated') return { text: 'Outdated: changes pending', tone: 'danger' };
+    if (state !== 'dispatched') return undefined;
+    return awaited.includes(department)
+      ? { text: 'To acknowledge', tone: 'caution' }
+      : { text: 'Acknowledged', tone: 'good' };
+  });
   protected readonly remark = computed(() => {
     const { state, awaited, submittedBy, comment } = this.order();
     if (state === 'submitted') return `by ${this.hotel.nameOf(submittedBy)}`;

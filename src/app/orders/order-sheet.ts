@@ -5,7 +5,7 @@ import { clockAt, formatDate, formatHours, formatInstant } from '../../rules/pro
 import type { Row } from '../../rules/records';
 import { DEPARTMENTS, EVENT_STATUSES, keysOf } from '../../rules/vocabulary';
 
-export interface SheetColumn {
+interface SheetColumn {
   label: string;
   /** The column's share of the width. */
   share: number;

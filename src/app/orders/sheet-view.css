@@ -1,4 +1,5 @@
 article {
+  overflow-x: auto;
   padding: clamp(0.75rem, 3vw, 2rem);
   border: 1px solid var(--hairline);
   background: var(--paper);
@@ -42,7 +43,11 @@ td {
   padding: 0.4375rem 0.25rem;
   text-align: start;
   vertical-align: top;
-  white-space: pre-wrap;
+  white-space: pre-line;
+}
+
+td:not(.figures, :empty) {
+  min-width: 5.5rem;
 }
 
 th {
@@ -53,6 +58,7 @@ th {
 }
 
 .figures {
+  padding-left: 0.5rem;
   text-align: end;
   white-space: nowrap;
 }

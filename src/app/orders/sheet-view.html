@@ -50,11 +50,13 @@
   <div class="heading"><h3>Charges</h3></div>
   @for (charge of order.charges; track charge.label) {
     <p class="row">
-      <span class="grow">{{ charge.label }}</span> <span class="amount">{{ charge.value }}</span>
+      <span class="grow">{{ charge.label }}</span>
+      <span class="amount">{{ charge.value }}</span>
     </p>
   }
   <p class="total">
-    <span>{{ order.total.label }}</span> <span class="amount">{{ order.total.value }}</span>
+    <span>{{ order.total.label }}</span>
+    <span class="amount">{{ order.total.value }}</span>
   </p>
 
   @if (order.billingNote) {

@@ -40,9 +40,9 @@ import { readServerAddress } from './server-address';
         @if (attempt.problem(); as problem) {
           <p class="message danger" role="alert">{{ problem }}</p>
         }
-        <ion-button type="submit" (mousedown)="$event.preventDefault()">{{
-          attempt.busy() ? 'Signing in…' : 'Sign in'
-        }}</ion-button>
+        <ion-button type="submit" (mousedown)="$event.preventDefault()">
+          {{ attempt.busy() ? 'Signing in…' : 'Sign in' }}
+        </ion-button>
       </form>
     </ion-content>
   `,

@@ -6,7 +6,11 @@ import { Hotel } from '../data/hotel';
 @Component({
   selector: 'app-date-mark',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  template: `{{ parts()[0] }} <b>{{ parts()[1] }}</b> {{ parts()[2] }}`,
+  template: `
+    {{ parts()[0] }}
+    <b>{{ parts()[1] }}</b>
+    {{ parts()[2] }}
+  `,
   styles: `
     :host {
       flex: none;

@@ -3,19 +3,19 @@
 @let about = problem || hint() ? id + '-about' : null;
 @switch (kind()) {
   @case ('flag') {
-    <label class="flag"
-      ><input type="checkbox" [formControl]="control" [attr.aria-describedby]="about" /> {{ label() }}</label
-    >
+    <label class="flag">
+      <input type="checkbox" [formControl]="control" [attr.aria-describedby]="about" />
+      {{ label() }}
+    </label>
   }
   @case ('segments') {
     <span class="label" [id]="id">{{ label() }}</span>
     <div class="segments" role="radiogroup" [attr.aria-labelledby]="id">
       @for (choice of choices(); track choice.value) {
-        <label
-          ><input type="radio" [name]="id" [attr.name]="id" [value]="choice.value" [formControl]="control" />{{
-            choice.label
-          }}</label
-        >
+        <label>
+          <input type="radio" [name]="id" [attr.name]="id" [value]="choice.value" [formControl]="control" />
+          {{ choice.label }}
+        </label>
       }
     </div>
   }
@@ -48,7 +48,10 @@
   @default {
     <label class="label" [for]="id">{{ label() }}</label>
     <input
+      #box
       class="input"
+      (input)="field().incomplete.set(box.validity.badInput)"
+      (keyup)="field().incomplete.set(box.validity.badInput)"
       [id]="id"
       [type]="line().type"
       [formControl]="control"

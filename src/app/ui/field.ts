@@ -11,11 +11,16 @@ export class Field<T = unknown, Typed = string> {
   /** A further check that depends on other fields or records. */
   alsoCheck: () => string | undefined = () => undefined;
 
+  /** A date or time input reports a half-typed value as empty, which must not pass for no value. */
+  readonly incomplete = signal(false);
+
   readonly typed: Signal<Typed> = computed(() => (this.events(), this.control.value));
   readonly value: Signal<T | undefined> = computed(() => valueOf(this.read(this.typed())));
-  readonly problem = computed(
-    () => (this.events(), this.control.getError('problem') as string | null) ?? this.alsoCheck(),
-  );
+  readonly problem = computed(() => {
+    this.events();
+    if (this.incomplete()) return 'This is incomplete, or does not exist. Check each part of it.';
+    return (this.control.getError('problem') as string | null) ?? this.alsoCheck();
+  });
   /** Nobody is told off for a field that they have not left yet. */
   readonly shownProblem = computed(() => ((this.events(), this.control.touched) ? this.problem() : undefined));
 

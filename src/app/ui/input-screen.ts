@@ -1,4 +1,5 @@
-import { afterNextRender, Directive, ElementRef, inject, Injector } from '@angular/core';
+import { afterNextRender, DestroyRef, Directive, ElementRef, inject, Injector } from '@angular/core';
+import { Typing } from '../data/typing';
 import { Attempt } from './attempt';
 import { Dialogs } from './dialogs';
 import type { AnyField } from './field';
@@ -12,14 +13,24 @@ export abstract class InputScreen {
   private readonly injector = inject(Injector);
   protected saved = false;
 
+  constructor() {
+    const { screens } = inject(Typing);
+    screens.add(this);
+    inject(DestroyRef).onDestroy(() => screens.delete(this));
+  }
+
   protected abstract fields(): AnyField[];
 
   protected changed(): boolean {
     return this.fields().some((field) => field.changed());
   }
 
+  hasUnsavedInput(): boolean {
+    return !this.saved && this.changed();
+  }
+
   async mayLeave(): Promise<boolean> {
-    if (this.saved || !this.changed()) return true;
+    if (!this.hasUnsavedInput()) return true;
     const message = 'What you entered here has not been saved.';
     return this.dialogs.confirm({
       header: 'Discard your changes?',
@@ -30,7 +41,7 @@ export abstract class InputScreen {
   }
 
   protected warnBeforeUnload(event: Event): void {
-    if (!this.saved && this.changed()) event.preventDefault();
+    if (this.hasUnsavedInput()) event.preventDefault();
   }
 
   /** Says whether there were any. */

@@ -6,7 +6,7 @@ import { Hotel } from '../data/hotel';
   selector: 'app-order-stamps',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <span class="stamp" [class]="shown()">{{ labels[shown()] }}</span>
+    <span class="stamp" [class]="reworded()?.tone ?? shown()">{{ reworded()?.text ?? labels[shown()] }}</span>
     @if (pending()) {
       <span class="stamp caution">Pending sync</span>
     }
@@ -15,6 +15,7 @@ import { Hotel } from '../data/hotel';
 export class OrderStamps {
   readonly orderId = input.required<string>();
   readonly state = input.required<OrderState>();
+  readonly reworded = input<{ text: string; tone: string }>();
 
   private readonly hotel = inject(Hotel);
   protected readonly labels = ORDER_STATES;

@@ -9,8 +9,9 @@ ion-header {
 
 .bar {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 0.5rem;
+  gap: 0 0.5rem;
   max-width: var(--column);
   min-height: 3.5rem;
   margin-inline: auto;
@@ -23,6 +24,7 @@ ion-header {
 
 h1 {
   flex: 1;
+  min-width: 3.75rem;
   overflow: hidden;
   font-size: 1.375rem;
   line-height: 1.5;
@@ -39,9 +41,18 @@ ion-back-button {
 }
 
 .sync {
+  text-decoration: none;
   display: flex;
   align-items: center;
   min-height: var(--target);
+}
+
+@media (max-width: 23rem) {
+  .sync .stamp {
+    max-width: 5rem;
+    line-height: 1.25;
+    white-space: normal;
+  }
 }
 
 /* With a connection a save is confirmed in a moment, and a count that flashed would only distract. */
@@ -53,10 +64,6 @@ ion-back-button {
   from {
     visibility: hidden;
   }
-}
-
-.message {
-  padding-inline: max(var(--gutter), (100% - var(--column)) / 2 + var(--gutter));
 }
 
 footer:has(> *) {

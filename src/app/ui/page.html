@@ -38,6 +38,7 @@
         {{ view.downloaded }} so far.
       </p>
     }
+    <ng-content select="[pinned]" />
   </div>
 </ion-header>
 <ion-content [scrollY]="!fills()">

@@ -32,13 +32,17 @@
   min-width: 0;
 }
 
+footer .grow {
+  flex: auto;
+}
+
 .muted {
   color: var(--muted);
   font-size: 0.875rem;
 }
 
 .as-typed {
-  white-space: pre-wrap;
+  white-space: pre-line;
 }
 
 .amount {
@@ -165,13 +169,18 @@ a.row::after {
 
 .total {
   display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
-  justify-content: space-between;
-  gap: 0.75rem;
+  gap: 0 0.75rem;
   padding: 0.625rem 0;
   border-bottom: var(--double-rule);
 
+  > :first-child {
+    flex: 1 1 8rem;
+  }
+
   .amount {
+    margin-left: auto;
     font: 600 1.375rem var(--serif);
   }
 }
@@ -194,7 +203,7 @@ a.row::after {
   }
 
   dd {
-    white-space: pre-wrap;
+    white-space: pre-line;
   }
 }
 
@@ -241,6 +250,10 @@ a.row::after {
   .action {
     margin-block: -0.5rem;
   }
+}
+
+ion-header .message {
+  padding-inline: max(var(--gutter), (100% - var(--column)) / 2 + var(--gutter));
 }
 
 app-event-stamps,
@@ -319,6 +332,7 @@ app-order-stamps {
   &:disabled {
     background: var(--pressed);
     color: var(--muted);
+    opacity: 1;
   }
 
   &[aria-invalid='true'] {
@@ -338,24 +352,23 @@ select.input {
 /* A row of radio buttons that looks like one control. */
 .segments {
   display: flex;
-  margin: 0;
-  padding: 0;
-  border: 0;
+  flex-wrap: wrap;
+  gap: 1px;
+  border: 1px solid var(--ink);
+  background: var(--ink);
+  white-space: nowrap;
 
   label {
     position: relative;
     display: grid;
-    flex: 1;
+    flex: auto;
     place-items: center;
+    min-width: 3.125rem;
     min-height: var(--target);
-    padding: 0 0.75rem;
-    border: 1px solid var(--ink);
+    padding: 0 0.5rem;
+    background: var(--ground);
     font-size: 0.9375rem;
     font-weight: 600;
-  }
-
-  label + label {
-    border-left: 0;
   }
 
   input {

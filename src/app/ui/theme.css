@@ -43,7 +43,7 @@
   --serif: 'Source Serif 4', Georgia, serif;
   --target: 44px;
   --column: 46rem;
-  --gutter: 1rem;
+  --gutter: 16px;
   --double-rule: 3px double var(--ink);
 
   --ion-font-family: system-ui, -apple-system, Roboto, sans-serif;

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { renameSync, rmSync } from 'node:fs';
 import type { RefusalCode } from '../../rules/refusal';
 import { AccountStore } from './account-store';
 import { Connection } from './connection';
@@ -55,10 +56,14 @@ export class Database extends Connection {
   }
 
   backUpTo(file: string, now: Date): void {
-    this.sql('VACUUM INTO ?').run(file);
-    const copy = new Database(file);
+    // The copy gets its name only once it is whole and marked.
+    const partial = `${file}.partial`;
+    rmSync(partial, { force: true });
+    this.sql('VACUUM INTO ?').run(partial);
+    const copy = new Database(partial);
     copy.set('backupTakenAt', now.toISOString());
     copy.close();
+    renameSync(partial, file);
   }
 
   /** Turns a backup into the live database, and says whether it was one. */
