@@ -2,16 +2,22 @@ import type { Span } from '../../rules/property-time';
 import { type Lock, locksOf, type RecordSource } from '../../rules/record-source';
 import type { Stored } from '../../rules/records';
 import type { EventSummary } from '../../rules/summary';
-import { CATALOGUE } from './local-database';
+import { CATALOGUE, type StoredSummary, weekOf } from './local-database';
 
 /** The server's records in memory: a summary of every event, and the whole file of those in use. */
 export class HeldRecords implements RecordSource {
   readonly summaries = new Map<string, EventSummary>();
   readonly files = new Map<string, Stored[]>();
   private readonly records = new Map<string, Stored>();
+  /** An event that has moved stays listed under its old weeks too, which costs only a wasted look. */
+  private readonly idsByWeek = new Map<number, Set<string>>();
 
-  holdSummaries(summaries: EventSummary[]): void {
-    for (const summary of summaries) this.summaries.set(summary.id, summary);
+  holdSummaries(summaries: StoredSummary[]): void {
+    for (const summary of summaries) {
+      this.summaries.set(summary.id, summary);
+      for (const week of summary.weeks)
+        this.idsByWeek.set(week, (this.idsByWeek.get(week) ?? new Set<string>()).add(summary.id));
+    }
   }
 
   holdFile(id: string, records: Stored[]): void {
@@ -36,11 +42,13 @@ export class HeldRecords implements RecordSource {
   }
 
   locksStarting(venueId: string, window: Span): Lock[] {
-    const locks: Lock[] = [];
-    for (const { event } of this.summaries.values()) {
-      if (event && event.start <= window.end && event.end >= window.start)
-        locks.push(...locksOf(event, event.blocks, venueId));
-    }
-    return locks;
+    // A window is far shorter than a week, so it touches at most two.
+    const ids = new Set(
+      [window.start, window.end].flatMap((instant) => [...(this.idsByWeek.get(weekOf(instant)) ?? [])]),
+    );
+    return [...ids].flatMap((id) => {
+      const event = this.summaries.get(id)?.event;
+      return event ? locksOf(event, event.blocks, venueId) : [];
+    });
   }
 }

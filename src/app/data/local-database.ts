@@ -8,6 +8,12 @@ import type { SignIn } from './api';
 /** The one file that is not an event's: the property, its users and its catalogues. */
 export const CATALOGUE = 'catalogue';
 
+export interface StoredSummary extends EventSummary {
+  stamp: number;
+  /** The weeks in which the event has a block. */
+  weeks: number[];
+}
+
 export interface QueuedSave extends Save {
   fileId: string;
   savedAt: string;
@@ -33,7 +39,7 @@ const NEVER_SYNCED: SyncState = { cursor: '', stamp: 0, resets: 0, downloaded: 0
 
 const MANY_FILES = 50;
 
-const weekOf = (instant: string): number => Math.floor(Date.parse(instant) / (7 * 86_400_000));
+export const weekOf = (instant: string): number => Math.floor(Date.parse(instant) / (7 * 86_400_000));
 
 /**
  * One user's copy of one server's records, and that user's unsent saves. Each method is one transaction.
@@ -42,7 +48,7 @@ const weekOf = (instant: string): number => Math.floor(Date.parse(instant) / (7 
 export class LocalDatabase extends Dexie {
   /** As JSON text, which IndexedDB stores several times faster than as many small objects. */
   declare files: Table<string, string>;
-  declare summaries: Table<EventSummary & { stamp: number; weeks: number[] }, string>;
+  declare summaries: Table<StoredSummary, string>;
   declare outbox: Table<QueuedSave, number>;
   declare refused: Table<RefusedSave, number>;
   declare dismissed: Table<{ key: string }, string>;
@@ -70,7 +76,7 @@ export class LocalDatabase extends Dexie {
   }
 
   /** At least the summaries of all events that have a block in the span. */
-  summariesAround(span: Span): Promise<EventSummary[]> {
+  summariesAround(span: Span): Promise<StoredSummary[]> {
     return this.summaries.where('weeks').between(weekOf(span.start), weekOf(span.end), true, true).toArray();
   }
 
@@ -162,7 +168,9 @@ export class LocalDatabase extends Dexie {
     const heldIds = await this.possiblyHeld([...arrivals.keys()]);
     const held = new Map((await this.readFiles(heldIds)).map((file, index) => [heldIds[index], file]));
     const files = [...arrivals].map(([id, arrived]) => {
-      const merged = new Map(held.get(id)?.map((record) => [record.id, record]));
+      const before = held.get(id);
+      if (!before) return { id, records: arrived };
+      const merged = new Map(before.map((record) => [record.id, record]));
       for (const record of arrived) {
         if (record.version > (merged.get(record.id)?.version ?? 0)) merged.set(record.id, record);
       }
