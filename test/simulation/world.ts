@@ -100,7 +100,7 @@ export class World {
     tab.running ??= tab.sync
       .run()
       .catch((error) => {
-        if (!(error instanceof Unreachable) && tab.database.isOpen()) this.failure = error;
+        if (error.constructor !== Unreachable && tab.database.isOpen()) this.failure = error;
       })
       .finally(() => (tab.running = undefined));
   }

@@ -18,32 +18,35 @@ export class Unreachable extends Error {
   }
 }
 
+/** The server no longer knows this sign-in, so it is out of reach until the user signs in again. */
+export class SignedOut extends Unreachable {}
+
 export interface SignIn {
   server: string;
   refreshToken: string;
   user: Actor;
 }
 
-const REFUSING_STATUSES = [400, 401, 403, 409, 413, 422, 429];
+/** Sending the same request again would get the same answer. */
+const FINAL_STATUSES = [400, 403, 409, 413, 422];
 
 /** `proof` is a field that the server's own reply always has. */
-async function call<Reply>(transport: Transport, request: ApiRequest, proof: keyof Reply & string): Promise<Reply> {
+async function call<Reply>(
+  transport: Transport,
+  request: ApiRequest,
+  proof: keyof Reply & string,
+  refusingStatuses = FINAL_STATUSES,
+): Promise<Reply> {
   const { status, body } = await transport(request).catch(() => ({ status: 0, body: null }));
   const reply = (body ?? {}) as Record<string, unknown>;
   if (status === 200 && reply[proof] !== undefined) return reply as Reply;
   const { error, message } = reply;
-  if (
-    REFUSING_STATUSES.includes(status) &&
-    typeof error === 'string' &&
-    /^[a-z_]+$/.test(error) &&
-    typeof message === 'string'
-  ) {
-    throw new Refusal(error as RefusalCode, message);
+  if (typeof error === 'string' && /^[a-z_]+$/.test(error) && typeof message === 'string') {
+    if (refusingStatuses.includes(status)) throw new Refusal(error as RefusalCode, message);
+    if (status === 401 && error === 'unauthorized') throw new SignedOut(message);
   }
   throw new Unreachable();
 }
-
-export const isSignedOut = (error: unknown): boolean => error instanceof Refusal && error.code === 'unauthorized';
 
 export async function logIn(
   transport: Transport,
@@ -51,7 +54,7 @@ export async function logIn(
   credentials: { email: string; password: string },
 ): Promise<SignIn> {
   const request = { method: 'POST', url: `${server}/auth/login`, body: credentials } as const;
-  const { refreshToken, user } = await call<SignIn>(transport, request, 'refreshToken');
+  const { refreshToken, user } = await call<SignIn>(transport, request, 'refreshToken', [...FINAL_STATUSES, 401, 429]);
   return { server, refreshToken, user };
 }
 
@@ -94,7 +97,7 @@ export class Api {
     try {
       if (this.token) return await send();
     } catch (error) {
-      if (!isSignedOut(error)) throw error;
+      if (!(error instanceof SignedOut)) throw error;
     }
     this.token = (
       await call<{ accessToken: string }>(this.transport, this.sessionRequest('refresh'), 'accessToken')

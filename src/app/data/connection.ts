@@ -3,7 +3,7 @@ import { filter, fromEvent, merge, retry, Subject, Subscription, tap } from 'rxj
 import type { Span } from '../../rules/property-time';
 import type { Change } from '../../rules/records';
 import { Refusal } from '../../rules/refusal';
-import { Api, isSignedOut, type SignIn, Unreachable } from './api';
+import { Api, SignedOut, type SignIn, Unreachable } from './api';
 import { TRANSPORT } from './http-transport';
 import { newId } from './ids';
 import { LocalDatabase } from './local-database';
@@ -96,7 +96,7 @@ export class Connection {
 
   private failed(error: unknown): void {
     // An open form is left to be saved to the outbox first. The next attempt to sync then ends the sign-in.
-    if (isSignedOut(error) && !this.typing.inProgress()) void this.signOut('expired');
+    if (error instanceof SignedOut && !this.typing.inProgress()) void this.signOut('expired');
     else if (error instanceof Unreachable || error instanceof Refusal) this.offline.set(true);
     else this.storageProblem.set(problemOf(error));
   }

@@ -4,7 +4,7 @@ import { overHttp } from '../../../test/support/client';
 import { byId, openTab, signInOf } from '../../../test/support/device';
 import { startServer } from '../../../test/support/server';
 import { bookingWarnings } from '../../rules/conflicts';
-import { isSignedOut, Unreachable } from './api';
+import { SignedOut, Unreachable } from './api';
 
 const server = await startServer({ pageSize: 7 });
 const TIME = '2027-03-20 18:00-22:00';
@@ -92,6 +92,8 @@ describe('sending', () => {
   test.each([
     ['a Wi-Fi sign-in page', 200, '<html>'],
     ['a proxy’s 401', 401, 'Unauthorized'],
+    ['a gateway’s 401 in JSON', 401, { error: 'invalid_token', message: 'Sign in to the gateway.' }],
+    ['a gateway’s 429 in JSON', 429, { error: 'rate_limited', message: 'Slow down.' }],
     ['a proxy’s 403', 403, { error: 'Forbidden', message: 'Blocked' }],
     ['a proxy’s 413', 413, '<html>'],
     ['a server error', 500, { error: 'server_error', message: 'Try again.' }],
@@ -99,7 +101,7 @@ describe('sending', () => {
     await tab.save(event, patch(event, { name: 'Queued' }));
     await sales.save(patch(event, { pax: 5 }));
     interfere = async () => ({ status, body });
-    await expect(tab.sync.run()).rejects.toThrow(Unreachable);
+    await expect(tab.sync.run()).rejects.toStrictEqual(new Unreachable());
     expect(await tab.view()).toMatchObject({ outbox: [{}], refused: [] });
     expect(await shown()).toMatchObject({ name: 'Queued', pax: 5 });
   });
@@ -125,7 +127,7 @@ describe('sending', () => {
 
     answers.push(expired, expired);
     await tab.save(event, patch(event, { name: 'Kept' }));
-    await expect(tab.sync.run()).rejects.toSatisfy(isSignedOut);
+    await expect(tab.sync.run()).rejects.toThrow(SignedOut);
     expect(await tab.view()).toMatchObject({ outbox: [{}], refused: [] });
   });
 

@@ -1,5 +1,5 @@
 import { Refusal } from '../../rules/refusal';
-import { type Api, isSignedOut } from './api';
+import type { Api } from './api';
 import type { LocalDatabase } from './local-database';
 
 /** Moves saves up and records down. Any number of tabs may do so at once on one database. */
@@ -25,7 +25,7 @@ export class Sync {
     try {
       await this.database.confirmSave(save.saveId, await this.api.push(save), resets);
     } catch (error) {
-      if (!(error instanceof Refusal) || isSignedOut(error) || error.code === 'too_many_attempts') throw error;
+      if (!(error instanceof Refusal)) throw error;
       await this.database.refuseSave(save, error.message, resets);
     }
     return true;
