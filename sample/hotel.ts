@@ -1,12 +1,12 @@
 // Fills a database with an invented hotel, through the real rules and in the order in which its staff would have worked.
-import { randomUUID } from 'node:crypto';
-import { addDays, readSpan, type Span, todayAt } from '../src/rules/property-time';
+import { addDays, DAY_MS, readSpan, type Span, todayAt } from '../src/rules/property-time';
 import { type Actor, type Change, rowsOf } from '../src/rules/records';
 import { writeChanges } from '../src/server/commit';
 import type { Database } from '../src/server/database/database';
 import { hashPassword } from '../src/server/passwords';
 import { addProperty } from '../src/server/properties';
 import { EVENT_KINDS, MENU, PROPERTY, REQUIREMENTS, SETUP_STYLES, STAFF, VENUES } from './catalogue';
+import { create, patch } from './changes';
 import { Dice } from './dice';
 
 export interface SampleOptions {
@@ -20,13 +20,9 @@ export interface SampleOptions {
   seed: number;
 }
 
-const DAY_MS = 86_400_000;
 const ZONE = PROPERTY.timezone;
 
 export const emailOf = (login: string): string => `${login}@lindenhof.example`;
-
-const create = (entity: string, fields: Change['fields']): Change => ({ entity, id: randomUUID(), version: 0, fields });
-const patch = ({ entity, id }: Change, fields: Change['fields']): Change => ({ entity, id, version: 1, fields });
 
 export async function fillSampleHotel(database: Database, options: SampleOptions): Promise<void> {
   const admin = await addProperty(database, PROPERTY, { email: emailOf('admin'), password: options.password });

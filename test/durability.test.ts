@@ -1,27 +1,21 @@
 // The built server as a real process: raced, killed and restored.
 import { copyFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { addDays } from '../src/rules/property-time';
 import { Database } from '../src/server/database/database';
 import { booking, gala, orderFor, patch } from './support/changes';
-import { banquet, serve } from './support/command-line';
+import { banquet } from './support/command-line';
 import { byId, openTab, signInOf } from './support/device';
 import { openHotel } from './support/hotel';
-import { scratchFolder } from './support/server';
+import { running, scratchFolder } from './support/server';
 
 const folder = scratchFolder();
 const slot = (index) => `${addDays('2039-01-01', index % 700)} 18:00-22:00`;
 const sixteen = (work) => Promise.all(Array.from({ length: 16 }, work));
 
-async function running(name, port?) {
-  const server = await serve(join(folder, name), { port });
-  onTestFinished(() => server.stop());
-  return server;
-}
-
 async function start(name) {
-  const server = await running(name);
+  const server = await running(join(folder, name));
   const database = new Database(join(folder, name, 'banquet.db'));
   const hotel = await openHotel(database, server.url);
   database.close();
@@ -58,7 +52,7 @@ test('killing the server mid-load loses no confirmed save and leaves none in par
         if (++confirmed === killAfter) await server.stop('SIGKILL');
       }
     });
-    server = await running('kill', server.port);
+    server = await running(join(folder, 'kill'), { port: server.port });
   }
   const held = byId(await sales.all());
   const kept = ({ changes }) => changes.filter(({ id }) => held[id]).length;
@@ -86,7 +80,7 @@ test('after a restore, devices converge on the restored data and still send thei
   await tablet.save(lost[0], patch(lost[0], { pax: 88 }));
   mkdirSync(join(folder, 'after'));
   copyFileSync(backup, join(folder, 'after', 'banquet.db'));
-  const restored = await running('after', server.port);
+  const restored = await running(join(folder, 'after'), { port: server.port });
   expect(restored.output).toContain('Restored from a backup');
   for (const device of [phone, tablet, phone]) await device.sync.run();
 
@@ -101,5 +95,5 @@ test('after a restore, devices converge on the restored data and still send thei
   ]);
 
   await restored.stop();
-  expect((await running('after')).output).not.toContain('Restored');
+  expect((await running(join(folder, 'after'))).output).not.toContain('Restored');
 });

@@ -1,5 +1,5 @@
 import type { Span } from './property-time';
-import { ascending, type Row, rowsOf, type Stored } from './records';
+import { byStart, type Order, type Row, rowsOf, type Stored } from './records';
 
 /** Everything about one event, in reading order. A device may hold any part without the others. */
 export interface EventFile {
@@ -7,7 +7,7 @@ export interface EventFile {
   blocks: Row<'VenueBlock'>[];
   menu: Row<'EventMenuLine'>[];
   requirements: Row<'EventRequirement'>[];
-  orders: Row<'EventOrder'>[];
+  orders: Order[];
   acknowledgements: Row<'Acknowledgement'>[];
 }
 
@@ -17,7 +17,7 @@ const live = <T extends { deleted?: boolean; position: number }>(rows: T[]): T[]
 export function eventFile(records: readonly Stored[]): EventFile {
   return {
     event: rowsOf(records, 'Event')[0],
-    blocks: live(rowsOf(records, 'VenueBlock')).sort((a, b) => ascending(a.start, b.start)),
+    blocks: live(rowsOf(records, 'VenueBlock')).sort(byStart),
     menu: live(rowsOf(records, 'EventMenuLine')),
     requirements: live(rowsOf(records, 'EventRequirement')),
     orders: rowsOf(records, 'EventOrder').sort((a, b) => a.revision - b.revision),

@@ -4,11 +4,9 @@ import { formatDate, formatSpan } from './property-time';
 import { nameOf, type RecordSource, requirementName } from './record-source';
 import { type FieldsOf, sameValue } from './records';
 import type { Saving } from './saving';
-import { DEPARTMENTS, EVENT_STATUSES, keysOf, MENU_KINDS, ROLES } from './vocabulary';
+import { DEPARTMENTS, EVENT_STATUSES, joined, keysOf, MENU_KINDS, ROLES } from './vocabulary';
 
 type Difference = Pick<FieldsOf['HistoryEntry'], 'field' | 'oldValue' | 'newValue'>;
-
-const joined = (...parts: string[]): string => parts.filter((part) => part !== '').join(' · ');
 
 export const describeBlock = (source: RecordSource, block: FieldsOf['VenueBlock'], zone: string): string =>
   joined(nameOf(source, block.venueId), formatSpan(block, zone), block.setupStyle, `rental ${block.rentalPrice}`);
@@ -53,10 +51,8 @@ function rowDifferences<T extends { id: string }>(
   after: T[],
   describe: (row: T) => string,
 ): Difference[] {
-  const [was, is] = [before, after].map((rows) => new Map(rows.map((row) => [row.id, row]))) as [
-    Map<string, T>,
-    Map<string, T>,
-  ];
+  const byId = (rows: T[]) => new Map(rows.map((row) => [row.id, row]));
+  const [was, is] = [byId(before), byId(after)];
   const words = (row: T | undefined) => (row ? describe(row) : '');
   return [...new Set([...was.keys(), ...is.keys()])]
     .filter((id) => !sameValue(was.get(id), is.get(id)))

@@ -2,12 +2,13 @@
 import * as z from 'zod/mini';
 import { DATE_RANGE_PROBLEM, isSupportedDate, zoneName } from './property-time';
 import { Refusal } from './refusal';
+import type { Reading } from './typed-numbers';
 import { DEPARTMENTS, fieldLabel, keysOf, MENU_KINDS, ORDER_STATUSES, ROLES, STORED_STATUSES } from './vocabulary';
 
 const NAME_LIMIT = 200;
 const NOTE_LIMIT = 5000;
 
-const REQUIRED = 'This is required.';
+export const REQUIRED = 'This is required.';
 const string = z.string({ error: (issue) => (issue.input === undefined ? REQUIRED : 'This must be text.') });
 const upTo = (limit: number) =>
   z.refine<string>(
@@ -125,11 +126,18 @@ export type FieldRule<T = unknown> = z.ZodMiniType<T>;
 
 export const isRecordId = (id: string): boolean => z.regexes.guid.test(id);
 
-export function readField<T>(field: string, rule: FieldRule<T>, value: unknown): T {
+export function against<T>(rule: FieldRule<T>, value: unknown): Reading<T> {
   const result = rule.safeParse(value);
-  if (!result.success) throw new Refusal('invalid', `${fieldLabel(field)}: ${result.error.issues[0]?.message}`);
-  return result.data;
+  return result.success ? { value: result.data } : { problem: result.error.issues[0]?.message ?? '' };
 }
+
+export function readField<T>(field: string, rule: FieldRule<T>, value: unknown): T {
+  const reading = against(rule, value);
+  if ('problem' in reading) throw new Refusal('invalid', `${fieldLabel(field)}: ${reading.problem}`);
+  return reading.value;
+}
+
+export const emailTaken = (email: string): string => `Another user already has the email ${email}.`;
 
 /** Checks the fields of a change. A create also gets the default of each field that it leaves out. */
 export function readFields(

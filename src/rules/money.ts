@@ -34,4 +34,11 @@ export function chargesOf(parts: {
   return { rental, menu, requirements, total: rental + menu + requirements };
 }
 
+/** The parts of a total, as the event's screen and its order both list them. */
+export const chargeLines = ({ rental, menu, requirements }: Charges): { label: string; value: string }[] => [
+  { label: 'Venue rental', value: formatAmount(rental) },
+  { label: 'Food and beverage', value: formatAmount(menu) },
+  { label: 'Requirements', value: formatAmount(requirements) },
+];
+
 export const TOTAL_NOTE = 'before service charge and tax';

@@ -1,13 +1,12 @@
 import type { EventFile } from './event-file';
 import { chargesOf, formatAmount } from './money';
 import { nameOf, type RecordSource, requirementName } from './record-source';
-import type { OrderSnapshot, Row } from './records';
+import type { Order, OrderSnapshot, Row } from './records';
 import { type Department, DEPARTMENTS, keysOf, ORDER_STATUSES } from './vocabulary';
-
-type Order = Row<'EventOrder'>;
 
 export const NUMBER_PENDING = 'Number pending';
 export const REJECTION_NEEDS_COMMENT = 'Say why you are rejecting this order.';
+export const OWN_ORDER = 'You submitted this order, so another approver must decide on it.';
 
 export const orderTitle = ({ number, revision }: Pick<Order, 'number' | 'revision'>): string =>
   number === null ? `Revision ${revision}` : `${number} revision ${revision}`;
@@ -67,11 +66,17 @@ export function recipientsOf(snapshot: OrderSnapshot, revisions: readonly Order[
 export const departmentNames = (departments: readonly Department[]): string =>
   departments.map((department) => DEPARTMENTS[department]).join(', ');
 
-export const awaitedDepartments = (order: Order, acknowledgements: readonly Row<'Acknowledgement'>[]): Department[] =>
-  order.departments.filter(
-    (department) =>
-      !acknowledgements.some((given) => given.eventOrderId === order.id && given.department === department),
-  );
+type Acknowledgement = Row<'Acknowledgement'>;
+
+export const acknowledgementBy = (
+  department: Department,
+  order: Order,
+  acknowledgements: readonly Acknowledgement[],
+): Acknowledgement | undefined =>
+  acknowledgements.find((given) => given.eventOrderId === order.id && given.department === department);
+
+export const awaitedDepartments = (order: Order, acknowledgements: readonly Acknowledgement[]): Department[] =>
+  order.departments.filter((department) => !acknowledgementBy(department, order, acknowledgements));
 
 export const ORDER_STATES = {
   ...ORDER_STATUSES,
@@ -81,7 +86,7 @@ export const ORDER_STATES = {
 } as const;
 export type OrderState = keyof typeof ORDER_STATES;
 
-export function orderState(order: Order, acknowledgements: readonly Row<'Acknowledgement'>[]): OrderState {
+export function orderState(order: Order, acknowledgements: readonly Acknowledgement[]): OrderState {
   if (order.cancelled) return 'cancelled';
   if (order.outdated) return 'outdated';
   return order.status === 'dispatched' && awaitedDepartments(order, acknowledgements).length === 0

@@ -93,6 +93,8 @@ export const rowOf = <E extends Entity>({ id, version, fields }: Stored<E>): Row
 export const rowsOf = <E extends Entity>(records: readonly Stored[], entity: E): Row<E>[] =>
   records.filter((record) => record.entity === entity).map((record) => rowOf(record as Stored<E>));
 
+export type Order = Row<'EventOrder'>;
+
 export interface Change {
   entity: string;
   id: string;
@@ -121,6 +123,8 @@ export function eventIdOf(record: Stored): string | undefined {
 }
 
 export const ascending = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+export const byStart = (a: Span, b: Span): number => ascending(a.start, b.start);
 
 /** Field values are JSON, so their text is their identity. */
 export const sameValue = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);

@@ -28,3 +28,6 @@ export class Refusal extends Error {
     super(message);
   }
 }
+
+export const tooLarge = (): Refusal =>
+  new Refusal('too_large', 'This is too much for one save: the limit is 1 MB. Save in smaller steps.');

@@ -1,4 +1,5 @@
 // What must still hold for the property and its users once a save's changes are in.
+import { emailTaken } from './inputs';
 import { findRow } from './record-source';
 import { rowsOf } from './records';
 import { Refusal } from './refusal';
@@ -7,7 +8,7 @@ import type { Saving } from './saving';
 export function checkProperty({ before, property }: Saving): void {
   const was = findRow(before, 'Property', property.id);
   if ((was?.currency !== property.currency || was.timezone !== property.timezone) && before.hasEvents()) {
-    throw new Refusal('invalid', 'The currency and time zone are fixed once an event exists.');
+    throw new Refusal('invalid', 'This hotel has events, so its currency and time zone can no longer change.');
   }
 }
 
@@ -20,7 +21,7 @@ export function checkUsers({ after, context }: Saving): void {
       users.some((other) => other.id !== id && other.email === email) ||
       context.registry?.emailUsedElsewhere(email)
     ) {
-      throw new Refusal('invalid', `Another user already has the email ${email}.`);
+      throw new Refusal('invalid', emailTaken(email));
     }
   }
   if (!users.some((user) => user.active && user.role === 'admin')) {

@@ -1,14 +1,20 @@
 // The steps of an event order: generate, submit, approve or reject, acknowledge.
 import { isClosed } from './event-status';
 import type { Input } from './inputs';
-import { departmentNames, orderTitle, recipientsOf, REJECTION_NEEDS_COMMENT, snapshotOf } from './orders';
+import {
+  acknowledgementBy,
+  departmentNames,
+  orderTitle,
+  OWN_ORDER,
+  recipientsOf,
+  REJECTION_NEEDS_COMMENT,
+  snapshotOf,
+} from './orders';
 import { clockAt } from './property-time';
-import type { Change, Row } from './records';
+import type { Change, Order } from './records';
 import { Refusal } from './refusal';
 import type { Saving } from './saving';
 import { DEPARTMENTS, type OrderStatus } from './vocabulary';
-
-type Order = Row<'EventOrder'>;
 
 export function generateOrder(saving: Saving, { id, fields }: Change): void {
   const { eventId, ...rest } = fields as Input<'EventOrder'>;
@@ -65,7 +71,7 @@ export function advanceOrder(saving: Saving, { id, fields }: Change): void {
     saving.patch('EventOrder', id, { status, submittedBy: actor.id, submittedAt: now });
     logStep(saving, id, 'submitted for approval');
   } else if (order.submittedBy === actor.id) {
-    throw new Refusal('own_order', 'You submitted this order, so another approver must decide on it.');
+    throw new Refusal('own_order', OWN_ORDER);
   } else if (status === 'rejected') {
     saving.patch('EventOrder', id, { status, comment, rejectedBy: actor.id, rejectedAt: now });
     logStep(saving, id, `rejected: ${comment}`);
@@ -87,8 +93,7 @@ export function acknowledgeOrder(saving: Saving, { id, version, fields }: Change
   if (!order.departments.includes(department))
     throw new Refusal('forbidden', 'That order was not dispatched to your department.');
   requireCurrent(order, 'dispatched', 'acknowledged');
-  const { acknowledgements } = saving.file(order.eventId);
-  if (acknowledgements.some((given) => given.eventOrderId === order.id && given.department === department)) return;
+  if (acknowledgementBy(department, order, saving.file(order.eventId).acknowledgements)) return;
   saving.write('Acknowledgement', id, {
     eventId: order.eventId,
     eventOrderId: order.id,

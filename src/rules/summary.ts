@@ -3,7 +3,7 @@ import { type EventFile, wholeSpan } from './event-file';
 import { chargesOf } from './money';
 import { awaitedDepartments, type OrderState, orderState } from './orders';
 import type { Span } from './property-time';
-import type { Row } from './records';
+import type { Order, Row } from './records';
 import { searchKey } from './search';
 import type { Department } from './vocabulary';
 
@@ -18,7 +18,7 @@ export type EventBrief = Span &
   };
 
 export type OrderBrief = Span &
-  Pick<Row<'EventOrder'>, 'id' | 'eventId' | 'number' | 'revision' | 'status' | 'submittedBy' | 'comment'> & {
+  Pick<Order, 'id' | 'eventId' | 'number' | 'revision' | 'status' | 'submittedBy' | 'comment'> & {
     eventName: string;
     pax: number;
     state: OrderState;
@@ -55,7 +55,7 @@ export function summarize(id: string, file: EventFile): EventSummary {
   return { id, event, orders };
 }
 
-function orderBrief(order: Row<'EventOrder'>, { acknowledgements }: EventFile): OrderBrief {
+function orderBrief(order: Order, { acknowledgements }: EventFile): OrderBrief {
   const { id, eventId, number, revision, status, submittedBy, comment, snapshot } = order;
   return {
     id,

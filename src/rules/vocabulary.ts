@@ -83,4 +83,8 @@ const FIELD_LABELS: Record<string, string> = {
 
 export const fieldLabel = (field: string): string => FIELD_LABELS[field] ?? field;
 
+export const joined = (...parts: string[]): string => parts.filter((part) => part !== '').join(' · ');
+
+export const counted = (count: number, one: string, many = `${one}s`): string => `${count} ${count === 1 ? one : many}`;
+
 export const keysOf = <T extends object>(words: T) => Object.keys(words) as (keyof T & string)[];

@@ -4,7 +4,7 @@ import helmet from '@fastify/helmet';
 import jwt from '@fastify/jwt';
 import serveStatic from '@fastify/static';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import { HTTP_STATUS, Refusal } from '../rules/refusal';
+import { HTTP_STATUS, Refusal, tooLarge } from '../rules/refusal';
 import { authRoutes } from './auth';
 import type { Database } from './database/database';
 import { guardPasswords } from './password-guard';
@@ -83,7 +83,6 @@ function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply
 }
 
 function refusalFor({ statusCode = 500, message }: FastifyError): Refusal | undefined {
-  if (statusCode === 413)
-    return new Refusal('too_large', 'This is too large to send: the limit is 1 MB. Save in smaller steps.');
+  if (statusCode === 413) return tooLarge();
   return statusCode < 500 ? new Refusal('malformed', `The request is malformed: ${message}`) : undefined;
 }

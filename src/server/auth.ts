@@ -2,13 +2,14 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { normalEmail } from '../rules/inputs';
+import { DAY_MS } from '../rules/property-time';
 import { Refusal } from '../rules/refusal';
 import type { Account, Session } from './database/account-store';
 import type { Database } from './database/database';
 import type { PasswordCheck } from './password-guard';
 import { readBody } from './request-body';
 
-const SESSION_MS = 30 * 86_400_000;
+const SESSION_MS = 30 * DAY_MS;
 
 const CREDENTIALS = z.object({ email: z.string().check(z.maxLength(1000)), password: z.string() });
 const REFRESH = z.object({ refreshToken: z.string() });

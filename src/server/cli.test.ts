@@ -1,9 +1,9 @@
 import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { Client } from '../../test/support/client';
-import { banquet, serve } from '../../test/support/command-line';
-import { scratchFolder } from '../../test/support/server';
+import { banquet } from '../../test/support/command-line';
+import { running, scratchFolder } from '../../test/support/server';
 import { Database } from './database/database';
 
 const folder = scratchFolder();
@@ -21,12 +21,6 @@ const property = (data, email, zone = 'Asia/Tokyo') => [
   email,
 ];
 const printedPassword = (output) => /Password: +(\S+)/.exec(output)?.[1];
-
-async function running(data, options?) {
-  const server = await serve(data, options);
-  onTestFinished(() => server.stop());
-  return server;
-}
 
 test('the first serve creates an unnamed property and prints a generated password once', async () => {
   const data = join(folder, 'first');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { INPUTS, readField } from '../rules/inputs';
+import { emailTaken, INPUTS, readField } from '../rules/inputs';
 import type { Actor, FieldsOf } from '../rules/records';
 import { Refusal } from '../rules/refusal';
 import type { Database } from './database/database';
@@ -29,7 +29,7 @@ export async function addProperty(
   const [propertyId, id] = [randomUUID(), randomUUID()];
   const fields = { email, displayName: 'Admin', role: 'admin', department: 'none', active: true, propertyId } as const;
   database.transaction(() => {
-    if (database.accounts.byEmail(email)) throw new Refusal('invalid', `Another user already has the email ${email}.`);
+    if (database.accounts.byEmail(email)) throw new Refusal('invalid', emailTaken(email));
     const store = database.records(propertyId);
     store.put({ entity: 'Property', id: propertyId, version: 1, fields: property });
     store.put({ entity: 'User', id, version: 1, fields });

@@ -20,7 +20,7 @@ export class Client {
   }
 
   constructor(
-    public server,
+    readonly server,
     readonly session,
   ) {}
 

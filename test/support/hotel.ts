@@ -15,7 +15,7 @@ const STAFF = {
   setup: { displayName: 'Sue Setup', role: 'operations', department: 'setup' },
 };
 
-export async function openHotel(database, server, { empty = false } = {}) {
+export async function openHotel(database, server) {
   const domain = `${randomUUID().slice(0, 8)}.example`;
   const email = (login) => `${login}@${domain}`;
   const admin = await addProperty(
@@ -24,16 +24,15 @@ export async function openHotel(database, server, { empty = false } = {}) {
     { email: email('admin'), password: PASSWORD },
   );
   const items = catalogue();
-  if (!empty) {
-    const users = Object.entries(STAFF).map(([login, fields]) =>
-      create('User', { ...fields, email: email(login), password: PASSWORD }),
-    );
-    database.transaction(() => {
-      writeChanges(database, admin, [...users, ...Object.values(items)], new Date());
-      // Everyone shares the admin's hash, because hashing is slow by design.
-      for (const { id } of users) database.accounts.setPassword(id, database.accounts.byId(admin.id).passwordHash);
-    });
-  }
+
+  const users = Object.entries(STAFF).map(([login, fields]) =>
+    create('User', { ...fields, email: email(login), password: PASSWORD }),
+  );
+  database.transaction(() => {
+    writeChanges(database, admin, [...users, ...Object.values(items)], new Date());
+    // Everyone shares the admin's hash, because hashing is slow by design.
+    for (const { id } of users) database.accounts.setPassword(id, database.accounts.byId(admin.id).passwordHash);
+  });
 
   const clients = new Map();
   const as = (login): Promise<Client> =>

@@ -1,15 +1,23 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeEach } from 'vitest';
+import { afterAll, beforeEach, onTestFinished } from 'vitest';
 import { createApp } from '../../src/server/app';
 import { Database } from '../../src/server/database/database';
+import { serve } from './command-line';
 import { openHotel } from './hotel';
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'banquet-test-'));
   afterAll(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
+}
+
+/** The built server as a process that stops when the test ends. */
+export async function running(data, options?) {
+  const server = await serve(data, options);
+  onTestFinished(() => server.stop());
+  return server;
 }
 
 /** The real server for one test file. Its clock reads 5 January 2027 at the start of each test. */
@@ -23,5 +31,5 @@ export async function startServer(options = {}) {
     await app.close();
     database.close();
   });
-  return { app, url, database, clock, openHotel: (hotelOptions?) => openHotel(database, url, hotelOptions) };
+  return { app, url, database, clock, openHotel: () => openHotel(database, url) };
 }

@@ -1,5 +1,5 @@
 // What an admin can list and edit, declared once for the list screen and the entry form.
-import { INPUTS } from '../../rules/inputs';
+import { emailTaken, INPUTS } from '../../rules/inputs';
 import { mayAcknowledge } from '../../rules/permissions';
 import type { Row } from '../../rules/records';
 import { searchKey } from '../../rules/search';
@@ -116,10 +116,10 @@ const users: Catalogue<'User'> = {
   about: ({ role, department, email }) => `${mayAcknowledge(role) ? DEPARTMENTS[department] : ROLES[role]} · ${email}`,
   inputs(held, hotel) {
     const email = textField(INPUTS.User.email, held?.email);
-    email.alsoCheck = () =>
-      hotel.users().some((user) => user.id !== held?.id && user.email === email.value())
-        ? 'Another user has this email.'
-        : undefined;
+    email.alsoCheck = () => {
+      const other = hotel.users().find((user) => user.id !== held?.id && user.email === email.value());
+      return other && emailTaken(other.email);
+    };
     const role = textField(INPUTS.User.role, held?.role ?? 'sales');
     const department = textField(INPUTS.User.department, held?.department ?? 'none');
     department.alsoCheck = () =>

@@ -1,6 +1,6 @@
 import { Dexie, type DexieOptions, type Table } from 'dexie';
 import { eventFile } from '../../rules/event-file';
-import type { Span } from '../../rules/property-time';
+import { DAY_MS, type Span } from '../../rules/property-time';
 import { eventIdOf, type Page, type Save, type Stored } from '../../rules/records';
 import { type EventSummary, summarize } from '../../rules/summary';
 import type { SignIn } from './api';
@@ -39,7 +39,7 @@ const NEVER_SYNCED: SyncState = { cursor: '', stamp: 0, resets: 0, downloaded: 0
 
 const MANY_FILES = 50;
 
-export const weekOf = (instant: string): number => Math.floor(Date.parse(instant) / (7 * 86_400_000));
+export const weekOf = (instant: string): number => Math.floor(Date.parse(instant) / (7 * DAY_MS));
 
 /**
  * One user's copy of one server's records, and that user's unsent saves. Each method is one transaction.

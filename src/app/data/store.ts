@@ -4,7 +4,7 @@ import { eventFile } from '../../rules/event-file';
 import type { Span } from '../../rules/property-time';
 import { findRow, type RecordSource } from '../../rules/record-source';
 import { type Actor, type Change, eventIdOf, type Stored } from '../../rules/records';
-import { Refusal } from '../../rules/refusal';
+import { Refusal, tooLarge } from '../../rules/refusal';
 import { applySave } from '../../rules/save';
 import { type EventSummary, summarize } from '../../rules/summary';
 import { describeSave } from './describe-save';
@@ -98,9 +98,7 @@ export class Store {
   /** Checks the save with the server's own rules, queues it, and returns what the user should be told. */
   async save({ eventId, title, changes }: SaveRequest): Promise<string[]> {
     if (changes.length === 0) return [];
-    if (new Blob([JSON.stringify(changes)]).size > LARGEST_SAVE_BYTES) {
-      throw new Refusal('too_large', 'This is too much for one save: the limit is 1 MB. Save in smaller steps.');
-    }
+    if (new Blob([JSON.stringify(changes)]).size > LARGEST_SAVE_BYTES) throw tooLarge();
     const fileId = eventId ?? CATALOGUE;
     // A conflict check against only some of the events would miss clashes.
     await this.loadAll();

@@ -14,7 +14,15 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronBack, chevronForward } from 'ionicons/icons';
 import { mayAdminister } from '../../rules/permissions';
-import { addDays, FIRST_DATE, formatDate, isSupportedDate, LAST_DATE, mondayOf } from '../../rules/property-time';
+import {
+  addDays,
+  FIRST_DATE,
+  formatDate,
+  isSupportedDate,
+  LAST_DATE,
+  mondayOf,
+  timeAtHour,
+} from '../../rules/property-time';
 import { OPEN_STATUSES } from '../../rules/vocabulary';
 import { Hotel } from '../data/hotel';
 import { Page } from '../ui/page';
@@ -23,8 +31,6 @@ import { blocksOn, daySpan, HOURS_SHOWN, placeInLanes, venueRows, weekSpan } fro
 
 const FIRST_HOUR_IN_SIGHT = 8;
 const VENUES_AT_A_TIME = 6;
-
-const clockTime = (hour: number) => `${String(hour % 24).padStart(2, '0')}:00`;
 
 @Component({
   selector: 'app-diary-page',
@@ -41,7 +47,7 @@ export class DiaryPage {
   protected readonly icons = { chevronBack, chevronForward };
   protected readonly limits = { FIRST_DATE, LAST_DATE };
   protected readonly legend = Object.entries(OPEN_STATUSES);
-  protected readonly hours = Array.from({ length: HOURS_SHOWN }, (_, hour) => clockTime(hour));
+  protected readonly hours = Array.from({ length: HOURS_SHOWN }, (_, hour) => timeAtHour(hour));
 
   protected readonly mode = signal<'day' | 'week'>('week');
   private readonly chosenDate = signal<string | undefined>(undefined);
@@ -137,6 +143,6 @@ export class DiaryPage {
   protected bookAtPointer(venueId: string, { detail, offsetX, currentTarget }: MouseEvent): void {
     if (detail === 0) return this.book(venueId, this.date());
     const hour = Math.floor((offsetX / (currentTarget as HTMLElement).offsetWidth) * HOURS_SHOWN);
-    this.book(venueId, addDays(this.date(), Math.floor(hour / 24)), clockTime(hour));
+    this.book(venueId, addDays(this.date(), Math.floor(hour / 24)), timeAtHour(hour));
   }
 }

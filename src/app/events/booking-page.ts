@@ -6,6 +6,7 @@ import { wholeSpan } from '../../rules/event-file';
 import { isOption, shownStatus } from '../../rules/event-status';
 import { INPUTS } from '../../rules/inputs';
 import { mayAdminister, mayBook } from '../../rules/permissions';
+import { timeAtHour } from '../../rules/property-time';
 import type { Row } from '../../rules/records';
 import { OPEN_STATUSES } from '../../rules/vocabulary';
 import { Connection } from '../data/connection';
@@ -104,7 +105,7 @@ export class BookingPage extends FormScreen {
       venueId: venues.find((id) => id === this.slot.get('venue') || venues.length === 1) ?? '',
       date: this.slot.get('date') ?? this.hotel.today().date,
       startTime: `${hour ?? '09'}:00`,
-      endTime: hour ? `${String((Number(hour) + 2) % 24).padStart(2, '0')}:00` : '17:00',
+      endTime: hour ? timeAtHour(Number(hour) + 2) : '17:00',
     };
   }
 

@@ -6,7 +6,7 @@ import { wholeSpan } from '../../rules/event-file';
 import { isClosed, isOption, nextStatuses, shownStatus } from '../../rules/event-status';
 import { chargesOf, lineAmount, TOTAL_NOTE } from '../../rules/money';
 import { NUMBER_PENDING, orderState } from '../../rules/orders';
-import { clockAt, formatDate, formatSpan } from '../../rules/property-time';
+import { formatDate, formatDayOf, formatSpan } from '../../rules/property-time';
 import { requirementName } from '../../rules/record-source';
 import type { Row } from '../../rules/records';
 import { DEPARTMENTS, type StoredStatus } from '../../rules/vocabulary';
@@ -71,7 +71,7 @@ export class EventPage {
     const event = this.event();
     if (!event) return [];
     return [
-      { label: 'Date', value: event.start && formatDate(clockAt(event.start, this.hotel.zone()).date) },
+      { label: 'Date', value: event.start && formatDayOf(event.start, this.hotel.zone()) },
       { label: 'Client', value: event.clientName },
       { label: 'Contact', value: event.clientNote },
       { label: 'Type', value: this.hotel.nameOf(event.typeId) },

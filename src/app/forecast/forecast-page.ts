@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { shownStatus } from '../../rules/event-status';
-import { forecastMonths, splitBy, WEIGHT_PERCENT } from '../../rules/forecast';
+import { forecastMonths, splitBy, WEIGHT_PERCENT, weightedTotal } from '../../rules/forecast';
 import { sum, TOTAL_NOTE } from '../../rules/money';
 import { formatDate } from '../../rules/property-time';
 import { EVENT_STATUSES } from '../../rules/vocabulary';
@@ -28,17 +28,14 @@ export class ForecastPage {
   protected readonly totalNote = TOTAL_NOTE;
 
   protected readonly months = computed(() =>
-    forecastMonths(this.hotel.events(), this.hotel.today(), this.hotel.zone()).map(({ date, events }) => {
-      const byStatus = splitBy(events, ({ status }) => status);
-      return {
-        events,
-        byStatus,
-        total: sum([...byStatus.values()]),
-        url: `/month/${date.slice(0, 7)}`,
-        name: formatDate(date, 'MMMM YYYY'),
-        label: formatDate(date, 'MMM'),
-      };
-    }),
+    forecastMonths(this.hotel.events(), this.hotel.today(), this.hotel.zone()).map(({ date, events }) => ({
+      events,
+      byStatus: splitBy(events, ({ status }) => status),
+      total: weightedTotal(events),
+      url: `/month/${date.slice(0, 7)}`,
+      name: formatDate(date, 'MMMM YYYY'),
+      label: formatDate(date, 'MMM'),
+    })),
   );
   private readonly events = computed(() => this.months().flatMap(({ events }) => events));
   protected readonly total = computed(() => sum(this.months().map(({ total }) => total)));

@@ -3,7 +3,7 @@ import { ActivatedRoute } from '@angular/router';
 import { forecastMonths, weightedAmount, weightedTotal } from '../../rules/forecast';
 import { TOTAL_NOTE } from '../../rules/money';
 import { formatDate } from '../../rules/property-time';
-import { ascending } from '../../rules/records';
+import { byStart } from '../../rules/records';
 import { Hotel } from '../data/hotel';
 import { AmountPipe } from '../ui/amount';
 import { EventRow } from '../ui/event-row';
@@ -51,8 +51,6 @@ export class MonthPage {
     ),
   );
   protected readonly name = computed(() => (this.month() ? formatDate(this.firstDate, 'MMMM YYYY') : 'Forecast'));
-  protected readonly events = computed(() =>
-    [...(this.month()?.events ?? [])].sort((a, b) => ascending(a.start, b.start)),
-  );
+  protected readonly events = computed(() => [...(this.month()?.events ?? [])].sort(byStart));
   protected readonly total = computed(() => weightedTotal(this.events()));
 }

@@ -5,7 +5,7 @@ import { INPUTS } from '../../rules/inputs';
 import { orderState, orderTitle, REJECTION_NEEDS_COMMENT } from '../../rules/orders';
 import { mayAcknowledge, mayApprove, mayBook } from '../../rules/permissions';
 import { formatInstant } from '../../rules/property-time';
-import type { Change, Row } from '../../rules/records';
+import type { Change, Order } from '../../rules/records';
 import { DEPARTMENTS } from '../../rules/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
@@ -19,8 +19,6 @@ import { OrderStamps } from '../ui/order-stamps';
 import { Page } from '../ui/page';
 import { type OrderSheet, orderSheet } from './order-sheet';
 import { SheetView } from './sheet-view';
-
-type Order = Row<'EventOrder'>;
 
 @Component({
   selector: 'app-order-page',

@@ -1,8 +1,8 @@
 // The event order as words and tables. The preview and the PDF both draw this, so they cannot disagree.
-import { chargesOf, formatAmount, lineAmount, type PricedLine, TOTAL_NOTE } from '../../rules/money';
+import { chargeLines, chargesOf, formatAmount, lineAmount, type PricedLine, TOTAL_NOTE } from '../../rules/money';
 import { departmentNames, NUMBER_PENDING } from '../../rules/orders';
-import { clockAt, formatDate, formatHours, formatInstant } from '../../rules/property-time';
-import type { Row } from '../../rules/records';
+import { formatDayOf, formatHours, formatInstant } from '../../rules/property-time';
+import type { Order } from '../../rules/records';
 import { DEPARTMENTS, EVENT_STATUSES, keysOf } from '../../rules/vocabulary';
 
 interface SheetColumn {
@@ -39,8 +39,6 @@ export interface OrderSheet {
   signatures: Fact[];
 }
 
-type Order = Row<'EventOrder'>;
-
 const LINE_COLUMNS = [
   { label: 'Qty', share: 0.09, figures: true },
   { label: 'Item', share: 0.59 },
@@ -76,7 +74,7 @@ function tablesOf({ snapshot }: Order): SheetTable[] {
     ],
     rows: snapshot.blocks.map((block) => ({
       cells: [
-        `${formatDate(clockAt(block.start, zone).date, 'ddd D MMM')}\n${formatHours(block, zone)}`,
+        `${formatDayOf(block.start, zone, 'ddd D MMM')}\n${formatHours(block, zone)}`,
         `${block.venueName}\n${block.setupStyle}`.trim(),
         block.rentalPrice,
       ],
@@ -102,11 +100,8 @@ export function orderSheet(
   device: { nameOf(userId: string | null): string; unsent: boolean },
 ): OrderSheet {
   const { snapshot } = order;
-  const charges = chargesOf(snapshot);
   const dates = [
-    ...new Set(
-      snapshot.blocks.map(({ start }) => formatDate(clockAt(start, snapshot.timezone).date, 'dddd D MMMM YYYY')),
-    ),
+    ...new Set(snapshot.blocks.map(({ start }) => formatDayOf(start, snapshot.timezone, 'dddd D MMMM YYYY'))),
   ];
   const signed = (userId: string | null, at: string | null) =>
     at ? `${device.nameOf(userId)}, ${formatInstant(at, snapshot.timezone)}` : '';
@@ -126,11 +121,7 @@ export function orderSheet(
       { label: 'Event status', value: EVENT_STATUSES[order.cancelled ? 'cancelled' : snapshot.status] },
     ]),
     tables: tablesOf(order),
-    charges: [
-      { label: 'Venue rental', value: formatAmount(charges.rental) },
-      { label: 'Food and beverage', value: formatAmount(charges.menu) },
-      { label: 'Requirements', value: formatAmount(charges.requirements) },
-    ],
+    charges: chargeLines(chargesOf(snapshot)),
     total: { label: `Total ${TOTAL_NOTE}`, value: `${snapshot.total} ${snapshot.currency}` },
     billingNote: snapshot.billingNote,
     signatures: given([

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { clockAt, formatDate } from '../../rules/property-time';
+import { formatDayOf } from '../../rules/property-time';
 import { Hotel } from '../data/hotel';
 
 /** The date in the margin of a ledger row. */
@@ -32,7 +32,5 @@ export class DateMark {
   readonly instant = input.required<string>();
 
   private readonly zone = inject(Hotel).zone;
-  protected readonly parts = computed(() =>
-    formatDate(clockAt(this.instant(), this.zone()).date, 'ddd|D|MMM YYYY').split('|'),
-  );
+  protected readonly parts = computed(() => formatDayOf(this.instant(), this.zone(), 'ddd|D|MMM YYYY').split('|'));
 }

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { EventBrief } from '../../rules/summary';
+import { joined } from '../../rules/vocabulary';
 import { Hotel } from '../data/hotel';
 import { AmountPipe } from './amount';
 import { DateMark } from './date-mark';
@@ -31,6 +32,6 @@ export class EventRow {
   private readonly hotel = inject(Hotel);
   protected readonly about = computed(() => {
     const { clientName, typeId, pax } = this.event();
-    return [clientName, this.hotel.nameOf(typeId), `${pax} pax`].filter((part) => part !== '').join(' · ');
+    return joined(clientName, this.hotel.nameOf(typeId), `${pax} pax`);
   });
 }

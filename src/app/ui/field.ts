@@ -1,28 +1,28 @@
 // One input of a form: what was typed, what that means, and what is wrong with it.
-import { computed, signal, type Signal } from '@angular/core';
+import { computed, type Signal, signal, type WritableSignal } from '@angular/core';
 import { FormControl } from '@angular/forms';
-import type { FieldRule } from '../../rules/inputs';
+import { against, type FieldRule, REQUIRED } from '../../rules/inputs';
 import { sameValue } from '../../rules/records';
 import { readAmount, readCount, type Reading } from '../../rules/typed-numbers';
 
 export class Field<T = unknown, Typed = string> {
   readonly control: FormControl<Typed>;
-  private readonly events = signal(0);
+  /** The control as a signal, which reports each of its changes although it stays the same object. */
+  private readonly state: WritableSignal<FormControl<Typed>>;
   /** A further check that depends on other fields or records. */
   alsoCheck: () => string | undefined = () => undefined;
 
   /** A date or time input reports a half-typed value as empty, which must not pass for no value. */
   readonly incomplete = signal(false);
 
-  readonly typed: Signal<Typed> = computed(() => (this.events(), this.control.value));
+  readonly typed: Signal<Typed> = computed(() => this.state().value);
   readonly value: Signal<T | undefined> = computed(() => valueOf(this.read(this.typed())));
   readonly problem = computed(() => {
-    this.events();
     if (this.incomplete()) return 'This is incomplete, or does not exist. Check each part of it.';
-    return (this.control.getError('problem') as string | null) ?? this.alsoCheck();
+    return (this.state().getError('problem') as string | null) ?? this.alsoCheck();
   });
   /** Nobody is told off for a field that they have not left yet. */
-  readonly shownProblem = computed(() => ((this.events(), this.control.touched) ? this.problem() : undefined));
+  readonly shownProblem = computed(() => (this.state().touched ? this.problem() : undefined));
 
   constructor(
     private readonly initial: Typed,
@@ -33,7 +33,8 @@ export class Field<T = unknown, Typed = string> {
       return 'problem' in reading ? reading : null;
     };
     this.control = new FormControl(initial, { nonNullable: true, validators });
-    this.control.events.subscribe(() => this.events.update((count) => count + 1));
+    this.state = signal(this.control, { equal: () => false });
+    this.control.events.subscribe(() => this.state.set(this.control));
   }
 
   /** By meaning, so that retyping 50.00 as 50 is no change. */
@@ -47,13 +48,6 @@ export type AnyField = Pick<Field, 'value' | 'problem' | 'changed'> & { control:
 
 const valueOf = <T>(reading: Reading<T>): T | undefined => ('value' in reading ? reading.value : undefined);
 
-function against<T>(rule: FieldRule<T>, value: unknown): Reading<T> {
-  const result = rule.safeParse(value);
-  return result.success ? { value: result.data } : { problem: result.error.issues[0]?.message ?? '' };
-}
-
-const REQUIRED = { problem: 'This is required.' };
-
 export const textField = <T>(rule: FieldRule<T>, initial = '') =>
   new Field(initial, (typed) => against(rule, typed.trim()));
 
@@ -62,7 +56,7 @@ export const exactField = (rule: FieldRule<string>, { optional = false } = {}) =
   new Field('', (typed) => (optional && typed === '' ? { value: typed } : against(rule, typed)));
 
 export const requiredField = (initial = '') =>
-  new Field<string>(initial, (typed) => (typed === '' ? REQUIRED : { value: typed }));
+  new Field<string>(initial, (typed) => (typed === '' ? { problem: REQUIRED } : { value: typed }));
 
 /** Empty means null. */
 export const optionalField = <T>(rule: FieldRule<T>, initial: string | null = null) =>
@@ -81,7 +75,8 @@ export const flagField = (initial: boolean) => new Field<boolean, boolean>(initi
 function numberField<T>(rule: FieldRule<T>, initial: string, read: (typed: string) => Reading<T>): Field<T> {
   return new Field(initial, (typed) => {
     // An empty field takes the rule's default, if it has one.
-    if (typed.trim() === '') return rule.safeParse(undefined).success ? against(rule, undefined) : REQUIRED;
+    if (typed.trim() === '')
+      return rule.safeParse(undefined).success ? against(rule, undefined) : { problem: REQUIRED };
     const reading = read(typed);
     return 'value' in reading ? against(rule, reading.value) : reading;
   });

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { renameSync, rmSync } from 'node:fs';
+import { DAY_MS } from '../../rules/property-time';
 import type { RefusalCode } from '../../rules/refusal';
 import { AccountStore } from './account-store';
 import { Connection } from './connection';
@@ -72,7 +73,7 @@ export class Database extends Connection {
     if (takenAt === '') return false;
     // Numbers may be on paper for any year since the backup. A day's margin covers every time zone.
     const yearOf = (time: number) => new Date(time).getUTCFullYear();
-    const [firstYear, lastYear] = [yearOf(Date.parse(takenAt) - 86_400_000), yearOf(now.getTime() + 86_400_000)];
+    const [firstYear, lastYear] = [yearOf(Date.parse(takenAt) - DAY_MS), yearOf(now.getTime() + DAY_MS)];
     this.transaction(() => {
       for (const propertyId of this.propertyIds()) {
         for (let year = firstYear; year <= lastYear; year++)
