@@ -1,5 +1,5 @@
 import { inject } from '@angular/core';
-import { type CanActivateFn, type CanDeactivateFn, Router } from '@angular/router';
+import { type CanActivateFn, type CanDeactivateFn, type Route, Router } from '@angular/router';
 import { mayBook } from '../rules/permissions';
 import type { Role } from '../rules/vocabulary';
 import { Connection } from './data/connection';
@@ -27,7 +27,7 @@ export const openEvent: CanActivateFn = async ({ paramMap }) => {
 };
 
 /** A form takes its starting values once, so it opens only when the record that it edits is on the device. */
-export const holding =
+const holding =
   (parameter?: string): CanActivateFn =>
   ({ paramMap }) => {
     const hotel = inject(Hotel);
@@ -36,3 +36,11 @@ export const holding =
   };
 
 export const confirmLeaving: CanDeactivateFn<{ mayLeave(): Promise<boolean> }> = (screen) => screen.mayLeave();
+
+/** `editedId` names the address's parameter that holds the id of the record being edited. */
+export const formRoute = (path: string, loadComponent: Route['loadComponent'], editedId?: string): Route => ({
+  path,
+  loadComponent,
+  canActivate: [holding(editedId)],
+  canDeactivate: [confirmLeaving],
+});

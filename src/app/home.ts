@@ -6,7 +6,7 @@ import { IonTabButton } from '@ionic/angular/ion-tab-button';
 import { IonTabs } from '@ionic/angular/ion-tabs';
 import { NavController } from '@ionic/angular/nav-controller';
 import { barChartOutline, calendarOutline, ellipsisHorizontal, fileTrayOutline, readerOutline } from 'ionicons/icons';
-import { mayAdminister, mayBook } from '../rules/permissions';
+import { mayBook } from '../rules/permissions';
 import { Hotel } from './data/hotel';
 import { homeOf } from './guards';
 import { waitingFor } from './orders/order-lists';
@@ -88,7 +88,7 @@ export class Home {
     const unnamed = computed(() => this.hotel.property()?.name === '');
     // Both can change after the route guards have run: with the first sync, or when an admin edits this user.
     effect(() => {
-      if (unnamed() && mayAdminister(role()))
+      if (unnamed() && this.hotel.isAdmin())
         untracked(() => void navigation.navigateRoot('/admin/property', { replaceUrl: true }));
       else if (!mayBook(role()) && /^\/(diary|events|forecast)/.test(router.url))
         untracked(() => void router.navigateByUrl(homeOf(role())));

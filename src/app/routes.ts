@@ -1,18 +1,10 @@
-import type { Route, Routes } from '@angular/router';
+import type { Routes } from '@angular/router';
 import { mayAdminister, mayBook } from '../rules/permissions';
 import { DiaryPage } from './diary/diary-page';
-import { confirmLeaving, holding, only, openEvent, signedIn, signedOut } from './guards';
+import { confirmLeaving, formRoute, only, openEvent, signedIn, signedOut } from './guards';
 import { Home } from './home';
 
-const form = (path: string, loadComponent: Route['loadComponent'], editedId?: string): Route => ({
-  path,
-  loadComponent,
-  canActivate: [holding(editedId)],
-  canDeactivate: [confirmLeaving],
-});
-
 const bookingPage = () => import('./events/booking-page').then((file) => file.BookingPage);
-const entryPage = () => import('./admin/entry-page').then((file) => file.EntryPage);
 
 const TABS: Routes = [
   { path: '', pathMatch: 'full', redirectTo: 'diary' },
@@ -34,22 +26,13 @@ const TABS: Routes = [
 const EVENT_SCREENS: Routes = [
   { path: '', loadComponent: () => import('./events/event-page').then((file) => file.EventPage) },
   { path: 'history', loadComponent: () => import('./events/history-page').then((file) => file.HistoryPage) },
-  form('edit', bookingPage, 'eventId'),
-  form('menu', () => import('./events/menu-page').then((file) => file.MenuPage), 'eventId'),
-  form('requirements', () => import('./events/requirements-page').then((file) => file.RequirementsPage), 'eventId'),
-];
-
-const ADMIN_SCREENS: Routes = [
-  form('property', () => import('./admin/property-page').then((file) => file.PropertyPage)),
-  ...['venues', 'menu-items', 'requirement-items', 'event-types', 'users'].map((catalogue) => ({
-    path: catalogue,
-    data: { catalogue },
-    children: [
-      { path: '', loadComponent: () => import('./admin/catalogue-page').then((file) => file.CataloguePage) },
-      form('new', entryPage),
-      form(':id', entryPage, 'id'),
-    ],
-  })),
+  formRoute('edit', bookingPage, 'eventId'),
+  formRoute('menu', () => import('./events/menu-page').then((file) => file.MenuPage), 'eventId'),
+  formRoute(
+    'requirements',
+    () => import('./events/requirements-page').then((file) => file.RequirementsPage),
+    'eventId',
+  ),
 ];
 
 export const ROUTES: Routes = [
@@ -63,7 +46,7 @@ export const ROUTES: Routes = [
     canActivate: [signedIn],
     children: [
       { path: '', component: Home, children: TABS },
-      { path: 'book', canActivate: [only(mayBook)], children: [form('', bookingPage)] },
+      { path: 'book', canActivate: [only(mayBook)], children: [formRoute('', bookingPage)] },
       { path: 'event/:eventId', canActivate: [only(mayBook), openEvent], children: EVENT_SCREENS },
       {
         path: 'order/:eventId/:orderId',
@@ -77,8 +60,12 @@ export const ROUTES: Routes = [
         loadComponent: () => import('./forecast/month-page').then((file) => file.MonthPage),
       },
       { path: 'unsent', loadComponent: () => import('./more/unsent-page').then((file) => file.UnsentPage) },
-      form('password', () => import('./more/password-page').then((file) => file.PasswordPage)),
-      { path: 'admin', canActivate: [only(mayAdminister)], children: ADMIN_SCREENS },
+      formRoute('password', () => import('./more/password-page').then((file) => file.PasswordPage)),
+      {
+        path: 'admin',
+        canActivate: [only(mayAdminister)],
+        loadChildren: () => import('./admin/routes').then((file) => file.ADMIN_SCREENS),
+      },
     ],
   },
   { path: '**', redirectTo: '' },

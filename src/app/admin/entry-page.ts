@@ -3,8 +3,7 @@ import { ActivatedRoute } from '@angular/router';
 import { fieldLabel } from '../../rules/vocabulary';
 import { Connection } from '../data/connection';
 import { entryName, Hotel } from '../data/hotel';
-import { newId } from '../data/ids';
-import { changeTo } from '../ui/changes';
+import { changeTo, newTarget } from '../ui/changes';
 import { type AnyField, fieldsToSend, flagField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
@@ -37,7 +36,7 @@ export class EntryPage extends FormScreen {
   private readonly catalogue = routedCatalogue();
   private readonly id = inject(ActivatedRoute).snapshot.paramMap.get('id');
   private readonly held = this.catalogue.rows(this.hotel).find(({ id }) => id === this.id);
-  private readonly target = this.held ?? { id: newId(), version: 0 };
+  private readonly target = this.held ?? newTarget();
   readonly back = this.catalogue.url;
   protected readonly heading = `${this.held ? 'Edit' : 'New'} ${this.catalogue.noun}`;
   protected readonly fieldLabel = fieldLabel;

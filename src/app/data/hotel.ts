@@ -3,6 +3,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { interval, map } from 'rxjs';
 import { type EventFile, eventFile } from '../../rules/event-file';
 import { noticesFor } from '../../rules/notices';
+import { mayAdminister } from '../../rules/permissions';
 import { addDays, type Span, todayAt } from '../../rules/property-time';
 import { findRow, nameOf } from '../../rules/record-source';
 import { type Row, rowsOf, sameValue } from '../../rules/records';
@@ -30,6 +31,7 @@ export class Hotel {
 
   readonly view = toSignal(this.connection.store.view$, { requireSync: true });
   readonly me = computed(() => this.view().me, { equal: sameValue });
+  readonly isAdmin = computed(() => mayAdminister(this.me().role));
   readonly property = computed(() => findRow(this.view().records, 'Property', this.me().propertyId), {
     equal: sameValue,
   });

@@ -1,19 +1,10 @@
 <app-page heading="Diary" [fills]="true">
-  <div beside-heading class="segments" role="radiogroup" aria-label="Diary shows">
-    <label>
-      <input type="radio" name="diary-mode" [checked]="mode() === 'day'" (change)="mode.set('day')" />
-      Day
-    </label>
-    <label>
-      <input type="radio" name="diary-mode" [checked]="mode() === 'week'" (change)="mode.set('week')" />
-      Week
-    </label>
-  </div>
+  <app-segments beside-heading aria-label="Diary shows" [choices]="modes" [(value)]="mode" />
 
   @if (hotel.venues().length === 0) {
     <div class="empty">
       <h2>No venues yet</h2>
-      @if (isAdmin()) {
+      @if (hotel.isAdmin()) {
         <p>Each room that you sell gets a row in the Diary.</p>
         <ion-button routerLink="/admin/venues/new">Add venue</ion-button>
       } @else {
@@ -61,10 +52,7 @@
           </div>
           @for (row of week(); track row.venue.id) {
             <div class="line week" role="group" [attr.aria-label]="row.venue.name">
-              <div class="venue">
-                <b>{{ row.venue.name }}</b>
-                {{ row.venue.active ? row.venue.capacity + ' pax' : 'Inactive' }}
-              </div>
+              <ng-container *ngTemplateOutlet="venueCell; context: row" />
               @for (cell of row.cells; track $index) {
                 <div class="cell">
                   @for (block of cell.blocks; track $index) {
@@ -97,10 +85,7 @@
           </div>
           @for (row of day(); track row.venue.id) {
             <div class="line day" role="group" [attr.aria-label]="row.venue.name">
-              <div class="venue">
-                <b>{{ row.venue.name }}</b>
-                {{ row.venue.active ? row.venue.capacity + ' pax' : 'Inactive' }}
-              </div>
+              <ng-container *ngTemplateOutlet="venueCell; context: row" />
               <div class="track" [style.--lanes]="row.lanes" [class.occupied]="row.placed.length > 0">
                 @if (row.venue.active) {
                   <button
@@ -151,3 +136,10 @@
     </div>
   }
 </app-page>
+
+<ng-template #venueCell let-venue="venue">
+  <div class="venue">
+    <b>{{ venue.name }}</b>
+    {{ venue.active ? venue.capacity + ' pax' : 'Inactive' }}
+  </div>
+</ng-template>

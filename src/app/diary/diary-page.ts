@@ -1,3 +1,4 @@
+import { NgTemplateOutlet } from '@angular/common';
 import {
   afterRenderEffect,
   ChangeDetectionStrategy,
@@ -13,7 +14,6 @@ import { Router, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronBack, chevronForward } from 'ionicons/icons';
-import { mayAdminister } from '../../rules/permissions';
 import {
   addDays,
   FIRST_DATE,
@@ -26,6 +26,7 @@ import {
 import { OPEN_STATUSES } from '../../rules/vocabulary';
 import { Hotel } from '../data/hotel';
 import { Page } from '../ui/page';
+import { Segments } from '../ui/segments';
 import { WhenSeen } from '../ui/when-seen';
 import { blocksOn, daySpan, HOURS_SHOWN, placeInLanes, venueRows, weekSpan } from './diary-layout';
 
@@ -34,7 +35,7 @@ const VENUES_AT_A_TIME = 6;
 
 @Component({
   selector: 'app-diary-page',
-  imports: [Page, WhenSeen, RouterLink, IonButton, IonIcon],
+  imports: [Page, WhenSeen, RouterLink, IonButton, IonIcon, Segments, NgTemplateOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './diary-page.html',
   styleUrl: './diary-page.css',
@@ -46,13 +47,16 @@ export class DiaryPage {
 
   protected readonly icons = { chevronBack, chevronForward };
   protected readonly limits = { FIRST_DATE, LAST_DATE };
+  protected readonly modes = [
+    { value: 'day', label: 'Day' },
+    { value: 'week', label: 'Week' },
+  ] as const;
   protected readonly legend = Object.entries(OPEN_STATUSES);
   protected readonly hours = Array.from({ length: HOURS_SHOWN }, (_, hour) => timeAtHour(hour));
 
   protected readonly mode = signal<'day' | 'week'>('week');
   private readonly chosenDate = signal<string | undefined>(undefined);
   protected readonly date = computed(() => this.chosenDate() ?? this.hotel.today().date);
-  protected readonly isAdmin = computed(() => mayAdminister(this.hotel.me().role));
   protected readonly dayLabel = computed(() => formatDate(this.date(), 'ddd D MMM'));
 
   private readonly monday = computed(() => mondayOf(this.date()));

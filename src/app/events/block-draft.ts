@@ -2,7 +2,7 @@ import { computed } from '@angular/core';
 import { INPUTS } from '../../rules/inputs';
 import { clockAt, endsNextDay, readSpan, type Span, type SpanProblem, type TypedSpan } from '../../rules/property-time';
 import type { Row } from '../../rules/records';
-import { newId } from '../data/ids';
+import { newTarget } from '../ui/changes';
 import { amountField, fieldsToSend, requiredField, textField } from '../ui/field';
 import type { Draft } from './draft-list';
 
@@ -38,8 +38,7 @@ export class BlockDraft implements Draft {
     private readonly zone: string,
     private readonly held?: Row<'VenueBlock'>,
   ) {
-    this.id = held?.id ?? newId();
-    this.version = held?.version ?? 0;
+    ({ id: this.id, version: this.version } = held ?? newTarget());
     this.fields = {
       venueId: requiredField(start.venueId),
       date: requiredField(start.date),

@@ -2,7 +2,7 @@
   <app-page heading="New booking" [back]="back">
     <div class="empty">
       <h2>Add a venue first</h2>
-      @if (isAdmin) {
+      @if (hotel.isAdmin()) {
         <p>A booking holds at least one room.</p>
         <ion-button routerLink="/admin/venues/new">Add venue</ion-button>
       } @else {

@@ -5,14 +5,13 @@ import { bookingWarnings } from '../../rules/conflicts';
 import { wholeSpan } from '../../rules/event-file';
 import { isOption, shownStatus } from '../../rules/event-status';
 import { INPUTS } from '../../rules/inputs';
-import { mayAdminister, mayBook } from '../../rules/permissions';
+import { mayBook } from '../../rules/permissions';
 import { timeAtHour } from '../../rules/property-time';
 import type { Row } from '../../rules/records';
 import { OPEN_STATUSES } from '../../rules/vocabulary';
 import { Connection } from '../data/connection';
 import { type CatalogueEntity, entryName, Hotel } from '../data/hotel';
-import { newId } from '../data/ids';
-import { changeTo } from '../ui/changes';
+import { changeTo, newTarget } from '../ui/changes';
 import { type AnyField, countField, fieldsToSend, optionalField, textField } from '../ui/field';
 import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
@@ -42,7 +41,7 @@ export class BookingPage extends FormScreen {
   // Taken once, so that a change that arrives from another device does not wipe what is being typed.
   private readonly opened = routedEvent().file();
   protected readonly held = this.opened.event;
-  protected readonly target = { id: this.held?.id ?? newId(), version: this.held?.version ?? 0 };
+  private readonly target = this.held ?? newTarget();
   readonly back = this.held ? `/event/${this.held.id}` : '/diary';
 
   protected readonly form = {
@@ -78,7 +77,6 @@ export class BookingPage extends FormScreen {
   protected readonly statusIsOpen =
     !this.held || shownStatus({ ...this.held, ...wholeSpan(this.opened.blocks) }, this.hotel.today()) in OPEN_STATUSES;
   protected readonly takesOption = computed(() => isOption(this.form.status.value() ?? 'hold'));
-  protected readonly isAdmin = mayAdminister(this.hotel.me().role);
 
   protected readonly blocks = new DraftList(
     'VenueBlock',

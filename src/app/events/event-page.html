@@ -1,5 +1,5 @@
 @let current = event();
-<app-page heading="Event" back="/events">
+<app-page heading="Event" back="/events" [problem]="attempt.problem()">
   @if (current) {
     <div class="column">
       <div class="stack">
@@ -25,12 +25,7 @@
         <h3>Summary</h3>
         <a class="action" [routerLink]="routed.url + '/edit'">Edit booking</a>
       </div>
-      <dl class="facts">
-        @for (fact of facts(); track fact.label) {
-          <dt>{{ fact.label }}</dt>
-          <dd>{{ fact.value }}</dd>
-        }
-      </dl>
+      <app-facts [facts]="facts()" />
 
       <div class="heading"><h3>Venue blocks</h3></div>
       @for (block of file().blocks; track block.id) {
@@ -79,26 +74,13 @@
       }
 
       <div class="heading"><h3>Revenue</h3></div>
-      <p class="row">
-        <span class="grow">Venue rental</span>
-        <span class="amount">{{ charges().rental | amount }}</span>
-      </p>
-      <p class="row">
-        <span class="grow">Food and beverage</span>
-        <span class="amount">{{ charges().menu | amount }}</span>
-      </p>
-      <p class="row">
-        <span class="grow">Requirements</span>
-        <span class="amount">{{ charges().requirements | amount }}</span>
-      </p>
-      <p class="total">
-        <span>
-          <b>Total</b>
-          <br />
-          <span class="muted">{{ words.TOTAL_NOTE }}</span>
-        </span>
-        <span class="amount">{{ charges().total | amount }} {{ hotel.currency() }}</span>
-      </p>
+      @for (charge of chargeLines(charges()); track charge.label) {
+        <p class="row">
+          <span class="grow">{{ charge.label }}</span>
+          <span class="amount">{{ charge.value }}</span>
+        </p>
+      }
+      <app-total label="Total" [amount]="charges().total" />
 
       <div class="heading">
         <h3>Event order</h3>
@@ -122,28 +104,20 @@
       <a class="row" [routerLink]="routed.url + '/history'"><span class="grow">Booking history</span></a>
     </div>
   } @else {
-    <div class="empty">
-      <h2>This event is not on this device</h2>
-      <p>It may not have synced yet, or the server may have refused it.</p>
-    </div>
+    <app-not-held noun="event" />
   }
   @if (current) {
-    <div footer class="stack">
-      @if (attempt.problem(); as problem) {
-        <p class="message danger" role="alert">{{ problem }}</p>
+    <div footer class="cluster">
+      @if (moves().length > 0) {
+        <ion-button fill="outline" [class.grow]="closed()" (click)="changeStatus(current)">
+          {{ closed() ? 'Reinstate as hold' : 'Change status' }}
+        </ion-button>
       }
-      <div class="cluster">
-        @if (moves().length > 0) {
-          <ion-button fill="outline" [class.grow]="closed()" (click)="changeStatus(current)">
-            {{ closed() ? 'Reinstate as hold' : 'Change status' }}
-          </ion-button>
-        }
-        @if (currentOrder(); as order) {
-          <ion-button class="grow" (click)="openOrder(order.id)">Open event order</ion-button>
-        } @else if (!closed()) {
-          <ion-button class="grow" (click)="generateOrder(current)">Generate event order</ion-button>
-        }
-      </div>
+      @if (currentOrder(); as order) {
+        <ion-button class="grow" (click)="openOrder(order.id)">Open event order</ion-button>
+      } @else if (!closed()) {
+        <ion-button class="grow" (click)="generateOrder(current)">Generate event order</ion-button>
+      }
     </div>
   }
 </app-page>

@@ -4,7 +4,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { bookingWarnings } from '../../rules/conflicts';
 import { wholeSpan } from '../../rules/event-file';
 import { isClosed, isOption, nextStatuses, shownStatus } from '../../rules/event-status';
-import { chargesOf, lineAmount, TOTAL_NOTE } from '../../rules/money';
+import { chargeLines, chargesOf, lineAmount } from '../../rules/money';
 import { NUMBER_PENDING, orderState } from '../../rules/orders';
 import { formatDate, formatDayOf, formatSpan } from '../../rules/property-time';
 import { requirementName } from '../../rules/record-source';
@@ -12,14 +12,16 @@ import type { Row } from '../../rules/records';
 import { DEPARTMENTS, type StoredStatus } from '../../rules/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
-import { newId } from '../data/ids';
 import { AmountPipe } from '../ui/amount';
 import { Attempt } from '../ui/attempt';
-import { changeTo } from '../ui/changes';
+import { changeTo, newTarget } from '../ui/changes';
 import { Dialogs } from '../ui/dialogs';
 import { EventStamps } from '../ui/event-stamps';
+import { Facts, filledIn } from '../ui/facts';
+import { NotHeld } from '../ui/not-held';
 import { OrderStamps } from '../ui/order-stamps';
 import { Page } from '../ui/page';
+import { Total } from '../ui/total';
 import { routedEvent } from './routed-event';
 import { SaveNotes } from './save-notes';
 
@@ -33,7 +35,7 @@ const MOVES: Record<StoredStatus, string> = {
 
 @Component({
   selector: 'app-event-page',
-  imports: [Page, RouterLink, IonButton, AmountPipe, EventStamps, OrderStamps],
+  imports: [Page, RouterLink, IonButton, AmountPipe, EventStamps, OrderStamps, Facts, NotHeld, Total],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './event-page.html',
 })
@@ -46,7 +48,8 @@ export class EventPage {
   protected readonly routed = routedEvent();
   protected readonly file = this.routed.file;
   protected readonly attempt = new Attempt();
-  protected readonly words = { DEPARTMENTS, NUMBER_PENDING, TOTAL_NOTE };
+  protected readonly words = { DEPARTMENTS, NUMBER_PENDING };
+  protected readonly chargeLines = chargeLines;
   protected readonly lineAmount = lineAmount;
   protected readonly formatSpan = formatSpan;
 
@@ -70,7 +73,7 @@ export class EventPage {
   protected readonly facts = computed(() => {
     const event = this.event();
     if (!event) return [];
-    return [
+    return filledIn([
       { label: 'Date', value: event.start && formatDayOf(event.start, this.hotel.zone()) },
       { label: 'Client', value: event.clientName },
       { label: 'Contact', value: event.clientNote },
@@ -79,7 +82,7 @@ export class EventPage {
       { label: 'Option date', value: event.optionDate && isOption(event.status) ? formatDate(event.optionDate) : '' },
       { label: 'Owner', value: this.hotel.nameOf(event.ownerId) },
       { label: 'Billing', value: event.billingNote },
-    ].filter(({ value }) => value !== '');
+    ]);
   });
 
   protected readonly moves = computed(() => {
@@ -135,7 +138,7 @@ export class EventPage {
 
   protected generateOrder({ id: eventId, name }: Row<'Event'>): Promise<void> {
     return this.attempt.run(async () => {
-      const order = { id: newId(), version: 0 };
+      const order = newTarget();
       await this.connection.save({
         eventId,
         title: `Generate an order for “${name}”`,

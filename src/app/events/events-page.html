@@ -41,17 +41,14 @@
       <div>
         <p class="muted" role="status">
           @if (found().length > 0) {
-            {{ found().length }} {{ found().length === 1 ? 'event' : 'events' }} · expected revenue in
+            {{ counted(found().length, 'event') }} · expected revenue in
             {{ hotel.currency() }}
           } @else {
             No events match. Change the search or clear the filters.
           }
         </p>
-        <app-paged-list [items]="found()" [query]="test()">
+        <app-paged-list [items]="found()" [query]="test()" [groupOf]="periods()">
           <ng-template let-event>
-            @if (event === upcoming()[0] || event === past()[0]) {
-              <h2 class="divider">{{ event === past()[0] ? 'Past' : 'Upcoming' }}</h2>
-            }
             <app-event-row [event]="event" [amount]="event.total" />
           </ng-template>
         </app-paged-list>

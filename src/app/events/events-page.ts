@@ -3,14 +3,14 @@ import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { add } from 'ionicons/icons';
 import { mayBook } from '../../rules/permissions';
-import { EVENT_STATUSES } from '../../rules/vocabulary';
+import { counted, EVENT_STATUSES } from '../../rules/vocabulary';
 import { Hotel } from '../data/hotel';
 import { EventRow } from '../ui/event-row';
 import { Field } from '../ui/field';
 import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
-import { upcomingThenPast } from '../ui/upcoming';
+import { periodsAround, upcomingThenPast } from '../ui/upcoming';
 import { eventTest } from './event-filter';
 import { NoticeList } from './notice-list';
 
@@ -32,6 +32,7 @@ const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: 'Any' }, ...
 export class EventsPage {
   protected readonly hotel = inject(Hotel);
   protected readonly addIcon = add;
+  protected readonly counted = counted;
   protected readonly query = signal('');
   protected readonly filtersOpen = signal(false);
   protected readonly filters = {
@@ -72,9 +73,8 @@ export class EventsPage {
 
   // Sorted apart from the search, so that a keystroke only filters.
   private readonly sorted = computed(() => upcomingThenPast(this.hotel.events(), this.hotel.today()));
-  protected readonly upcoming = computed(() => this.sorted().upcoming.filter(this.test()));
-  protected readonly past = computed(() => this.sorted().past.filter(this.test()));
-  protected readonly found = computed(() => this.upcoming().concat(this.past()));
+  protected readonly found = computed(() => this.sorted().filter(this.test()));
+  protected readonly periods = computed(() => periodsAround(this.hotel.today()));
 
   protected clearFilters(): void {
     for (const field of Object.values(this.filters)) field.control.reset();

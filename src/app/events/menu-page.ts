@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { INPUTS } from '../../rules/inputs';
 import type { Row } from '../../rules/records';
-import { newId } from '../data/ids';
 import { AmountPipe } from '../ui/amount';
+import { newTarget } from '../ui/changes';
 import { countField, fieldsToSend } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
@@ -71,8 +71,7 @@ export class MenuPage extends LinesScreen<LineDraft> {
   protected add(menuItemId: string): void {
     const item = this.hotel.menuItems().find(({ id }) => id === menuItemId);
     const quantity = this.event.file().event?.pax ?? 1;
-    if (item)
-      this.lines.add(this.draftOf({ id: newId(), version: 0, menuItemId, quantity, unitPrice: item.unitPrice }));
+    if (item) this.lines.add(this.draftOf({ ...newTarget(), menuItemId, quantity, unitPrice: item.unitPrice }));
   }
 
   private draftOf({ id, version, menuItemId, quantity, unitPrice }: MenuLine): LineDraft {

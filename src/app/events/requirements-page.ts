@@ -3,8 +3,8 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { INPUTS } from '../../rules/inputs';
 import type { Row } from '../../rules/records';
 import { DEPARTMENTS } from '../../rules/vocabulary';
-import { newId } from '../data/ids';
 import { AmountPipe } from '../ui/amount';
+import { newTarget } from '../ui/changes';
 import { amountField, countField, fieldsToSend, textField } from '../ui/field';
 import { choicesOf, FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
@@ -113,10 +113,8 @@ export class RequirementsPage extends LinesScreen<ReturnType<typeof draftOf>> {
   }
 
   private addLine(line: Omit<Requirement, 'id' | 'version' | 'quantity' | 'note'>): string {
-    const id = newId();
-    this.lines.add(
-      draftOf({ ...line, id, version: 0, quantity: 1, note: '' }, this.hotel.nameOf(line.requirementItemId)),
-    );
-    return id;
+    const target = newTarget();
+    this.lines.add(draftOf({ ...line, ...target, quantity: 1, note: '' }, this.hotel.nameOf(line.requirementItemId)));
+    return target.id;
   }
 }

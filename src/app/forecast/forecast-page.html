@@ -1,14 +1,7 @@
 <app-page heading="Forecast" [loading]="!hotel.complete()">
   <div class="column">
     <div class="stack">
-      <p class="total">
-        <span>
-          <b>Next 12 months</b>
-          <br />
-          <span class="muted">weighted, {{ totalNote }}</span>
-        </span>
-        <span class="amount">{{ total() | amount }} {{ hotel.currency() }}</span>
-      </p>
+      <app-total label="Next 12 months" [amount]="total()" [weighted]="true" />
       <app-forecast-chart [bars]="months()" (picked)="openMonth($event)" />
     </div>
 
@@ -25,7 +18,7 @@
     @for (month of months(); track month.url) {
       <a class="row" [routerLink]="month.url">
         <span class="grow">{{ month.name }}</span>
-        <span class="muted">{{ month.events.length }} {{ month.events.length === 1 ? 'event' : 'events' }}</span>
+        <span class="muted">{{ month.count }}</span>
         <span class="amount in-column">{{ month.total | amount }}</span>
       </a>
     }

@@ -2,17 +2,18 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { Router, RouterLink } from '@angular/router';
 import { shownStatus } from '../../rules/event-status';
 import { forecastMonths, splitBy, WEIGHT_PERCENT, weightedTotal } from '../../rules/forecast';
-import { sum, TOTAL_NOTE } from '../../rules/money';
+import { sum } from '../../rules/money';
 import { formatDate } from '../../rules/property-time';
-import { EVENT_STATUSES } from '../../rules/vocabulary';
+import { counted, EVENT_STATUSES } from '../../rules/vocabulary';
 import { Hotel } from '../data/hotel';
 import { AmountPipe } from '../ui/amount';
 import { Page } from '../ui/page';
+import { Total } from '../ui/total';
 import { ForecastChart } from './forecast-chart';
 
 @Component({
   selector: 'app-forecast-page',
-  imports: [Page, ForecastChart, RouterLink, AmountPipe],
+  imports: [Page, ForecastChart, RouterLink, AmountPipe, Total],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './forecast-page.html',
   styles: `
@@ -25,12 +26,12 @@ import { ForecastChart } from './forecast-chart';
 export class ForecastPage {
   protected readonly hotel = inject(Hotel);
   private readonly router = inject(Router);
-  protected readonly totalNote = TOTAL_NOTE;
 
   protected readonly months = computed(() =>
     forecastMonths(this.hotel.events(), this.hotel.today(), this.hotel.zone()).map(({ date, events }) => ({
       events,
       byStatus: splitBy(events, ({ status }) => status),
+      count: counted(events.length, 'event'),
       total: weightedTotal(events),
       url: `/month/${date.slice(0, 7)}`,
       name: formatDate(date, 'MMMM YYYY'),

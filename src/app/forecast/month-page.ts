@@ -1,31 +1,23 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { forecastMonths, weightedAmount, weightedTotal } from '../../rules/forecast';
-import { TOTAL_NOTE } from '../../rules/money';
 import { formatDate } from '../../rules/property-time';
 import { byStart } from '../../rules/records';
 import { Hotel } from '../data/hotel';
-import { AmountPipe } from '../ui/amount';
 import { EventRow } from '../ui/event-row';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
+import { Total } from '../ui/total';
 
 @Component({
   selector: 'app-month-page',
-  imports: [Page, PagedList, EventRow, AmountPipe],
+  imports: [Page, PagedList, EventRow, Total],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="name()" back="/forecast" [loading]="!hotel.complete()">
       @if (month()) {
         <div class="column">
-          <p class="total">
-            <span>
-              <b>Month’s forecast</b>
-              <br />
-              <span class="muted">weighted, {{ totalNote }}</span>
-            </span>
-            <span class="amount">{{ total() | amount }} {{ hotel.currency() }}</span>
-          </p>
+          <app-total label="Month’s forecast" [amount]="total()" [weighted]="true" />
           <app-paged-list [items]="events()">
             <ng-template let-event><app-event-row [event]="event" [amount]="weightedAmount(event)" /></ng-template>
           </app-paged-list>
@@ -42,7 +34,6 @@ import { PagedList } from '../ui/paged-list';
 export class MonthPage {
   protected readonly hotel = inject(Hotel);
   private readonly firstDate = `${inject(ActivatedRoute).snapshot.paramMap.get('month')}-01`;
-  protected readonly totalNote = TOTAL_NOTE;
   protected readonly weightedAmount = weightedAmount;
 
   protected readonly month = computed(() =>

@@ -1,35 +1,27 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import { mayAcknowledge, mayAdminister } from '../../rules/permissions';
-import { DEPARTMENTS, ROLES } from '../../rules/vocabulary';
+import { mayAcknowledge } from '../../rules/permissions';
+import { counted, DEPARTMENTS, ROLES } from '../../rules/vocabulary';
 import { CATALOGUES } from '../admin/catalogues';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Dialogs } from '../ui/dialogs';
+import { Facts } from '../ui/facts';
 import { Page } from '../ui/page';
 
 @Component({
   selector: 'app-more-page',
-  imports: [Page, RouterLink, IonButton],
+  imports: [Page, RouterLink, IonButton, Facts],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page heading="More" [needsProperty]="false">
       <div class="column">
         <div class="heading"><h2>Profile</h2></div>
-        <dl class="facts">
-          <dt>Name</dt>
-          <dd>{{ hotel.me().displayName }}</dd>
-          <dt>Email</dt>
-          <dd>{{ hotel.me().email }}</dd>
-          <dt>Role</dt>
-          <dd>{{ role() }}</dd>
-          <dt>Hotel</dt>
-          <dd>{{ hotel.property()?.name }}</dd>
-        </dl>
+        <app-facts [facts]="profile()" />
         <a class="row" routerLink="/password"><span class="grow">Change password</span></a>
 
-        @if (isAdmin()) {
+        @if (hotel.isAdmin()) {
           <div class="heading"><h2>Hotel set-up</h2></div>
           <a class="row" routerLink="/admin/property"><span class="grow">Property</span></a>
           @for (entry of catalogues; track entry[0]) {
@@ -53,17 +45,21 @@ export class MorePage {
   private readonly connection = inject(Connection);
   private readonly dialogs = inject(Dialogs);
   protected readonly catalogues = Object.entries(CATALOGUES);
-  protected readonly isAdmin = computed(() => mayAdminister(this.hotel.me().role));
-  protected readonly role = computed(() => {
-    const { role, department } = this.hotel.me();
-    return mayAcknowledge(role) ? `${ROLES[role]}, ${DEPARTMENTS[department]}` : ROLES[role];
+  protected readonly profile = computed(() => {
+    const { displayName, email, role, department } = this.hotel.me();
+    return [
+      { label: 'Name', value: displayName },
+      { label: 'Email', value: email },
+      { label: 'Role', value: mayAcknowledge(role) ? `${ROLES[role]}, ${DEPARTMENTS[department]}` : ROLES[role] },
+      { label: 'Hotel', value: this.hotel.property()?.name ?? '' },
+    ];
   });
 
   protected async signOut(): Promise<void> {
     const { outbox, refused } = this.hotel.view();
     const unsent = outbox.length + refused.length;
     const question = {
-      header: `${unsent} ${unsent === 1 ? 'change has' : 'changes have'} not reached the server`,
+      header: `${counted(unsent, 'change has', 'changes have')} not reached the server`,
       message: 'Unsent work stays on this device until you sign in here again. Nobody else will see it before then.',
       confirm: 'Sign out',
       decline: 'Stay signed in',

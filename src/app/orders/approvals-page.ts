@@ -5,7 +5,8 @@ import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
-import { upcomingThenPast } from '../ui/upcoming';
+import { Segments } from '../ui/segments';
+import { periodsAround, upcomingThenPast } from '../ui/upcoming';
 import { dispatchedOrders, submissionsOf, waitingFor } from './order-lists';
 import { OrderRow } from './order-row';
 
@@ -21,35 +22,30 @@ type List = keyof typeof LISTS;
 
 @Component({
   selector: 'app-approvals-page',
-  imports: [Page, PagedList, OrderRow],
+  imports: [Page, PagedList, OrderRow, Segments],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page heading="Approvals" [loading]="!hotel.complete()">
       <div class="column stack">
         @if (offered().length > 1) {
-          <div class="segments" role="radiogroup" aria-label="Orders shown">
-            @for (name of offered(); track name) {
-              <label>
-                <input type="radio" name="order-list" [checked]="list() === name" (change)="chosen.set(name)" />
-                {{ lists[name].label }}
-              </label>
-            }
-          </div>
+          <app-segments
+            aria-label="Orders shown"
+            [choices]="choices()"
+            [value]="list()"
+            (valueChange)="chosen.set($event)"
+          />
         } @else {
           <p class="muted">Orders for {{ departments[hotel.me().department] }}</p>
           @if (offline()) {
             <p class="message caution">Offline: these orders may have changed since this device last synced.</p>
           }
         }
-        <app-paged-list [items]="rows()" [query]="list()">
+        <app-paged-list [items]="orders()" [query]="list()" [groupOf]="periods()">
           <ng-template let-order>
-            @if (order === orders().upcoming[0] || order === orders().past[0]) {
-              <h2 class="divider">{{ order === orders().past[0] ? 'Past' : 'Upcoming' }}</h2>
-            }
             <app-order-row [order]="order" />
           </ng-template>
         </app-paged-list>
-        @if (rows().length === 0) {
+        @if (orders().length === 0) {
           <p class="empty">{{ lists[list()].empty }}</p>
         }
       </div>
@@ -68,6 +64,7 @@ export class ApprovalsPage {
     if (mayAcknowledge(role)) return ['dispatched'];
     return mayApprove(role) ? ['waiting', 'submitted', 'dispatched'] : ['submitted', 'dispatched'];
   });
+  protected readonly choices = computed(() => this.offered().map((value) => ({ value, label: LISTS[value].label })));
   protected readonly list = computed(() => this.offered().find((list) => list === this.chosen()) ?? this.offered()[0]);
 
   protected readonly orders = computed(() => {
@@ -79,5 +76,5 @@ export class ApprovalsPage {
     };
     return upcomingThenPast(pick[this.list()](), today);
   });
-  protected readonly rows = computed(() => this.orders().upcoming.concat(this.orders().past));
+  protected readonly periods = computed(() => periodsAround(this.hotel.today()));
 }

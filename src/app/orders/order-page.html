@@ -1,5 +1,5 @@
 @let view = shown();
-<app-page heading="Event order" back="/approvals">
+<app-page heading="Event order" back="/approvals" [problem]="attempt.problem()">
   <!-- Pinned, so that someone reading far down the order sees it become outdated. -->
   @if (view && view.sheet.caution) {
     <p pinned class="message" [class]="view.order.outdated || view.state === 'rejected' ? 'danger' : 'caution'">
@@ -27,12 +27,7 @@
         <p class="message caution">Offline: this order may have changed since this device last synced.</p>
       }
       @if (view.receipts.length > 0) {
-        <dl class="facts" aria-label="Acknowledgements">
-          @for (receipt of view.receipts; track receipt.department) {
-            <dt>{{ receipt.label }}</dt>
-            <dd>{{ receipt.signed ?? 'Not yet acknowledged' }}</dd>
-          }
-        </dl>
+        <app-facts role="group" aria-label="Acknowledgements" [facts]="view.receipts" />
       }
       <app-sheet-view [sheet]="view.sheet" />
       @if (step() === 'decide' && !ownSubmission()) {
@@ -40,18 +35,12 @@
       }
     </div>
   } @else {
-    <div class="empty">
-      <h2>This order is not on this device</h2>
-      <p>It may not have synced yet, or the server may have refused it.</p>
-    </div>
+    <app-not-held noun="order" />
   }
   @if (view) {
     <div footer class="stack">
-      @if (attempt.problem(); as problem) {
-        <p class="message danger" role="alert">{{ problem }}</p>
-      }
       @if (step() === 'decide' && ownSubmission()) {
-        <p class="muted">You submitted this order, so another approver must decide on it.</p>
+        <p class="muted">{{ ownOrder }}</p>
       }
       <div class="cluster">
         <ion-button fill="outline" [class.grow]="!step()" (click)="share(view.sheet)">Share PDF</ion-button>

@@ -2,19 +2,27 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { INPUTS } from '../../rules/inputs';
-import { orderState, orderTitle, REJECTION_NEEDS_COMMENT } from '../../rules/orders';
+import {
+  acknowledgementBy,
+  awaitedDepartments,
+  orderState,
+  orderTitle,
+  OWN_ORDER,
+  REJECTION_NEEDS_COMMENT,
+} from '../../rules/orders';
 import { mayAcknowledge, mayApprove, mayBook } from '../../rules/permissions';
 import { formatInstant } from '../../rules/property-time';
 import type { Change, Order } from '../../rules/records';
 import { DEPARTMENTS } from '../../rules/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
-import { newId } from '../data/ids';
 import { buzzApproved } from '../device/haptics';
-import { changeTo } from '../ui/changes';
+import { changeTo, newTarget } from '../ui/changes';
+import { Facts } from '../ui/facts';
 import { type AnyField, textField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { InputScreen } from '../ui/input-screen';
+import { NotHeld } from '../ui/not-held';
 import { OrderStamps } from '../ui/order-stamps';
 import { Page } from '../ui/page';
 import { type OrderSheet, orderSheet } from './order-sheet';
@@ -22,7 +30,7 @@ import { SheetView } from './sheet-view';
 
 @Component({
   selector: 'app-order-page',
-  imports: [Page, SheetView, OrderStamps, FieldInput, IonButton, RouterLink],
+  imports: [Page, SheetView, OrderStamps, FieldInput, IonButton, RouterLink, Facts, NotHeld],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './order-page.html',
 })
@@ -32,6 +40,7 @@ export class OrderPage extends InputScreen {
   private readonly address = inject(ActivatedRoute).snapshot.paramMap;
   private readonly file = this.hotel.file(this.address.get('eventId') ?? '');
   protected readonly comment = textField(INPUTS.EventOrder.comment);
+  protected readonly ownOrder = OWN_ORDER;
   private readonly rejecting = signal(false);
 
   protected readonly shown = computed(() => {
@@ -39,18 +48,14 @@ export class OrderPage extends InputScreen {
     const order = orders.find(({ id }) => id === this.address.get('orderId'));
     if (!order) return undefined;
     const receipts = order.departments.map((department) => {
-      const given = acknowledgements.find(
-        (receipt) => receipt.eventOrderId === order.id && receipt.department === department,
-      );
-      return {
-        department,
-        label: DEPARTMENTS[department],
-        signed: given && `${this.hotel.nameOf(given.userId)}, ${formatInstant(given.at, this.hotel.zone())}`,
-      };
+      const given = acknowledgementBy(department, order, acknowledgements);
+      const signed = given && `${this.hotel.nameOf(given.userId)}, ${formatInstant(given.at, this.hotel.zone())}`;
+      return { label: DEPARTMENTS[department], value: signed ?? 'Not yet acknowledged' };
     });
     return {
       order,
       receipts,
+      awaited: awaitedDepartments(order, acknowledgements),
       state: orderState(order, acknowledgements),
       sheet: orderSheet(order, { nameOf: (id) => this.hotel.nameOf(id), unsent: this.hotel.isPending(order.id) }),
       newer: orders.findLast(({ revision }) => revision > order.revision),
@@ -63,11 +68,10 @@ export class OrderPage extends InputScreen {
   /** The step that this user can take now, if any. */
   protected readonly step = computed(() => {
     const { role, department } = this.hotel.me();
-    const { state, receipts = [] } = this.shown() ?? {};
+    const { state, awaited } = this.shown() ?? {};
     if (state === 'draft' && mayBook(role)) return 'submit';
     if (state === 'submitted' && mayApprove(role)) return 'decide';
-    const awaited = receipts.some((receipt) => receipt.department === department && !receipt.signed);
-    return state === 'dispatched' && mayAcknowledge(role) && awaited ? 'acknowledge' : undefined;
+    return state === 'dispatched' && mayAcknowledge(role) && awaited?.includes(department) ? 'acknowledge' : undefined;
   });
 
   constructor() {
@@ -107,11 +111,7 @@ export class OrderPage extends InputScreen {
 
   protected acknowledge(order: Order): Promise<void> {
     return this.attempt.run(() =>
-      this.send(
-        'Acknowledge',
-        order,
-        changeTo('Acknowledgement', { id: newId(), version: 0 }, { eventOrderId: order.id }),
-      ),
+      this.send('Acknowledge', order, changeTo('Acknowledgement', newTarget(), { eventOrderId: order.id })),
     );
   }
 

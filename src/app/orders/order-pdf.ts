@@ -1,7 +1,8 @@
 // Lays the order sheet out on A4, in black only, as a kitchen's printer would have it.
 import { jsPDF } from 'jspdf';
 import { autoTable, type CellDef, type CellHookData } from 'jspdf-autotable';
-import type { Fact, OrderSheet, SheetTable } from './order-sheet';
+import type { Fact } from '../ui/facts';
+import type { OrderSheet, SheetTable } from './order-sheet';
 import { LINE_HEIGHT, PdfText, type TextStyle } from './pdf-text';
 
 const MARGIN = { top: 84, bottom: 56, left: 44, right: 44 };

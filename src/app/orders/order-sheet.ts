@@ -4,6 +4,7 @@ import { departmentNames, NUMBER_PENDING } from '../../rules/orders';
 import { formatDayOf, formatHours, formatInstant } from '../../rules/property-time';
 import type { Order } from '../../rules/records';
 import { DEPARTMENTS, EVENT_STATUSES, keysOf } from '../../rules/vocabulary';
+import { type Fact, filledIn } from '../ui/facts';
 
 interface SheetColumn {
   label: string;
@@ -16,11 +17,6 @@ export interface SheetTable {
   title: string;
   columns: SheetColumn[];
   rows: { cells: string[]; note?: string }[];
-}
-
-export interface Fact {
-  label: string;
-  value: string;
 }
 
 export interface OrderSheet {
@@ -52,8 +48,6 @@ const lineCells = (line: PricedLine & { name: string }) => [
   line.unitPrice,
   formatAmount(lineAmount(line)),
 ];
-
-const given = (facts: Fact[]) => facts.filter(({ value }) => value !== '');
 
 function cautionFor(order: Order, unsent: boolean): string {
   if (order.cancelled) return 'Cancelled: this event is not taking place';
@@ -112,7 +106,7 @@ export function orderSheet(
     caution: cautionFor(order, device.unsent),
     eventName: snapshot.name,
     date: dates.length > 1 ? `${dates[0]} to ${dates.at(-1)}` : dates.join(),
-    facts: given([
+    facts: filledIn([
       { label: 'Client', value: snapshot.clientName },
       { label: 'Contact', value: snapshot.clientNote },
       { label: 'Pax', value: String(snapshot.pax) },
@@ -124,7 +118,7 @@ export function orderSheet(
     charges: chargeLines(chargesOf(snapshot)),
     total: { label: `Total ${TOTAL_NOTE}`, value: `${snapshot.total} ${snapshot.currency}` },
     billingNote: snapshot.billingNote,
-    signatures: given([
+    signatures: filledIn([
       { label: 'Generated', value: formatInstant(order.createdAt, snapshot.timezone) },
       { label: 'Submitted', value: signed(order.submittedBy, order.submittedAt) },
       { label: 'Approved', value: signed(order.approvedBy, order.approvedAt) },

@@ -8,12 +8,7 @@
   </div>
   <h3 class="name" dir="auto">{{ order.eventName }}</h3>
   <p class="date">{{ order.date }}</p>
-  <dl class="facts">
-    @for (fact of order.facts; track fact.label) {
-      <dt>{{ fact.label }}</dt>
-      <dd>{{ fact.value }}</dd>
-    }
-  </dl>
+  <app-facts [facts]="order.facts" />
 
   @for (table of order.tables; track table.title) {
     <div class="heading">
@@ -65,10 +60,5 @@
   }
 
   <div class="heading"><h3>Sign-off</h3></div>
-  <dl class="facts">
-    @for (fact of order.signatures; track fact.label) {
-      <dt>{{ fact.label }}</dt>
-      <dd>{{ fact.value }}</dd>
-    }
-  </dl>
+  <app-facts [facts]="order.signatures" />
 </article>

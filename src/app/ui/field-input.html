@@ -1,30 +1,27 @@
-@let control = field().control;
 @let problem = field().shownProblem();
 @let about = problem || hint() ? id + '-about' : null;
 @switch (kind()) {
   @case ('flag') {
     <label class="flag">
-      <input type="checkbox" [formControl]="control" [attr.aria-describedby]="about" />
+      <input type="checkbox" [formControl]="control()" [attr.aria-describedby]="about" />
       {{ label() }}
     </label>
   }
   @case ('segments') {
     <span class="label" [id]="id">{{ label() }}</span>
-    <div class="segments" role="radiogroup" [attr.aria-labelledby]="id">
-      @for (choice of choices(); track choice.value) {
-        <label>
-          <input type="radio" [name]="id" [attr.name]="id" [value]="choice.value" [formControl]="control" />
-          {{ choice.label }}
-        </label>
-      }
-    </div>
+    <app-segments
+      [attr.aria-labelledby]="id"
+      [choices]="choices()"
+      [value]="field().typed()"
+      (valueChange)="control().setValue($event)"
+    />
   }
   @case ('select') {
     <label class="label" [for]="id">{{ label() }}</label>
     <select
       class="input"
       [id]="id"
-      [formControl]="control"
+      [formControl]="control()"
       [attr.aria-invalid]="!!problem"
       [attr.aria-describedby]="about"
     >
@@ -40,7 +37,7 @@
       rows="2"
       dir="auto"
       [id]="id"
-      [formControl]="control"
+      [formControl]="control()"
       [attr.aria-invalid]="!!problem"
       [attr.aria-describedby]="about"
     ></textarea>
@@ -54,7 +51,7 @@
       (keyup)="field().incomplete.set(box.validity.badInput)"
       [id]="id"
       [type]="line().type"
-      [formControl]="control"
+      [formControl]="control()"
       [attr.inputmode]="line().mode"
       [attr.autocomplete]="autocomplete()"
       [attr.autocapitalize]="kind() === 'text' ? null : 'none'"

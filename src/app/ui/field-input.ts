@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { ReactiveFormsModule } from '@angular/forms';
+import { type FormControl, ReactiveFormsModule } from '@angular/forms';
 import type { Field } from './field';
+import { Segments } from './segments';
 
 export interface Choice {
   value: string;
@@ -29,7 +30,7 @@ let instances = 0;
 /** A labelled input with its problem beside it. Native controls bring the platform's own pickers and draw quickly. */
 @Component({
   selector: 'app-field',
-  imports: [ReactiveFormsModule],
+  imports: [ReactiveFormsModule, Segments],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './field-input.html',
   styleUrl: './field-input.css',
@@ -44,5 +45,6 @@ export class FieldInput {
   readonly autocomplete = input('off');
 
   protected readonly id = `field-${++instances}`;
+  protected readonly control = computed((): FormControl<unknown> => this.field().control);
   protected readonly line = computed(() => LINE_INPUTS[this.kind() as keyof typeof LINE_INPUTS]);
 }

@@ -9,21 +9,16 @@ import { Page } from './page';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'ion-page' },
   template: `
-    <app-page [heading]="heading()" [back]="screen().back">
+    <app-page [heading]="heading()" [back]="screen().back" [problem]="screen().attempt.problem()">
       <form class="column stack" novalidate (submit)="$event.preventDefault(); screen().submit()">
         <ng-content />
         <!-- Lets Enter save from any field. -->
         <button type="submit" hidden>Save</button>
       </form>
-      <div footer class="stack">
-        @if (screen().attempt.problem(); as problem) {
-          <p class="message danger" role="alert">{{ problem }}</p>
-        }
-        <div class="cluster">
-          <ng-content select="[beside-save]" />
-          <!-- Keeping focus in the field stops its problem from appearing, and moving the button, mid-tap. -->
-          <ion-button class="grow" (mousedown)="$event.preventDefault()" (click)="screen().submit()">Save</ion-button>
-        </div>
+      <div footer class="cluster">
+        <ng-content select="[beside-save]" />
+        <!-- Keeping focus in the field stops its problem from appearing, and moving the button, mid-tap. -->
+        <ion-button class="grow" (mousedown)="$event.preventDefault()" (click)="screen().submit()">Save</ion-button>
       </div>
     </app-page>
   `,

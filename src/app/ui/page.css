@@ -67,6 +67,9 @@ ion-back-button {
 }
 
 footer:has(> *) {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 0.875rem;
   padding: 0.625rem max(var(--gutter), var(--ion-safe-area-left), (100% - var(--column)) / 2 + var(--gutter))
     calc(0.625rem + var(--ion-safe-area-bottom));
   border-top: 1px solid var(--ink);

@@ -22,7 +22,7 @@
     }
     @if (view.refused.length; as count) {
       <p class="message danger">
-        {{ count }} {{ count === 1 ? 'change was' : 'changes were' }} not saved.
+        {{ counted(count, 'change was', 'changes were') }} not saved.
         <a class="action" routerLink="/unsent">See why</a>
       </p>
     }
@@ -49,5 +49,8 @@
   }
 </ion-content>
 <footer appOneTap>
+  @if (problem()) {
+    <p class="message danger" role="alert">{{ problem() }}</p>
+  }
   <ng-content select="[footer]" />
 </footer>

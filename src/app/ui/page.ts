@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonBackButton } from '@ionic/angular/ion-back-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
+import { counted } from '../../rules/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { afterPaint } from './after-paint';
@@ -25,12 +26,15 @@ export class Page {
   /** For a screen that fills the window and does its own scrolling. */
   readonly fills = input(false);
   readonly loading = input(false);
+  /** Why the footer's last action failed. */
+  readonly problem = input('');
   /** Times and amounts mean nothing until the property has arrived, so most screens wait for it. */
   readonly needsProperty = input(true);
 
   protected readonly hotel = inject(Hotel);
   protected readonly connection = inject(Connection);
   protected readonly newVersion = inject(NewVersion);
+  protected readonly counted = counted;
 
   constructor() {
     // The rest of the events are read only once the first screen has been painted.

@@ -21,7 +21,12 @@ const MORE_ROWS = 20;
   template: `
     <ul>
       @for (item of shown(); track $index) {
-        <li><ng-container *ngTemplateOutlet="row(); context: { $implicit: item }" /></li>
+        <li>
+          @if (dividers()[$index]; as divider) {
+            <h2 class="divider">{{ divider }}</h2>
+          }
+          <ng-container *ngTemplateOutlet="row(); context: { $implicit: item }" />
+        </li>
       }
     </ul>
     @if (items().length - shown().length; as rest) {
@@ -31,14 +36,21 @@ const MORE_ROWS = 20;
     }
   `,
 })
-export class PagedList {
-  readonly items = input.required<readonly unknown[]>();
+export class PagedList<Item> {
+  readonly items = input.required<readonly Item[]>();
   /** The list starts short again whenever this changes, as it does for a new search. */
   readonly query = input<unknown>();
+  /** Names an item's group, which gets a divider where it starts. */
+  readonly groupOf = input<(item: Item) => string>(() => '');
 
   protected readonly row = contentChild.required(TemplateRef);
   private readonly limit = linkedSignal({ source: this.query, computation: () => FIRST_ROWS });
   protected readonly shown = computed(() => this.items().slice(0, this.limit()));
+  protected readonly dividers = computed(() =>
+    this.shown()
+      .map(this.groupOf())
+      .map((group, index, groups) => (group === groups[index - 1] ? '' : group)),
+  );
 
   protected showMore(): void {
     this.limit.update((limit) => limit + MORE_ROWS);

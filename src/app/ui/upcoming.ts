@@ -1,10 +1,16 @@
 import type { Span, Today } from '../../rules/property-time';
-import { ascending } from '../../rules/records';
+import { byStart } from '../../rules/records';
+
+const isUpcoming = ({ end }: Span, today: Today): boolean => end > today.start;
 
 /** What is still to come, soonest first; then what is over, latest first. */
-export function upcomingThenPast<T extends Span>(items: readonly T[], today: Today): { upcoming: T[]; past: T[] } {
-  return {
-    upcoming: items.filter(({ end }) => end > today.start).sort((a, b) => ascending(a.start, b.start)),
-    past: items.filter(({ end }) => end <= today.start).sort((a, b) => ascending(b.start, a.start)),
-  };
-}
+export const upcomingThenPast = <T extends Span>(items: readonly T[], today: Today): T[] =>
+  items
+    .filter((item) => isUpcoming(item, today))
+    .sort(byStart)
+    .concat(items.filter((item) => !isUpcoming(item, today)).sort((a, b) => byStart(b, a)));
+
+export const periodsAround =
+  (today: Today) =>
+  (item: Span): string =>
+    isUpcoming(item, today) ? 'Upcoming' : 'Past';

@@ -1,0 +1,19 @@
+import type { Routes } from '@angular/router';
+import { formRoute } from '../guards';
+import { CataloguePage } from './catalogue-page';
+import { CATALOGUES } from './catalogues';
+import { EntryPage } from './entry-page';
+import { PropertyPage } from './property-page';
+
+export const ADMIN_SCREENS: Routes = [
+  formRoute('property', () => PropertyPage),
+  ...Object.entries(CATALOGUES).map(([path, catalogue]) => ({
+    path,
+    data: { catalogue: { ...catalogue, url: `/admin/${path}` } },
+    children: [
+      { path: '', component: CataloguePage },
+      formRoute('new', () => EntryPage),
+      formRoute(':id', () => EntryPage, 'id'),
+    ],
+  })),
+];

@@ -1,0 +1,102 @@
+/* Inputs, and buttons other than Ionic’s. */
+
+/* A button that reads as a link. */
+.action {
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  gap: 0.25rem;
+  min-width: var(--target);
+  min-height: var(--target);
+  padding: 0 0.25rem;
+  background: none;
+  color: inherit;
+  font: inherit;
+  font-size: 0.9375rem;
+  font-weight: 600;
+  text-decoration: underline;
+  text-underline-offset: 3px;
+
+  ion-icon {
+    font-size: 1.375rem;
+  }
+}
+
+.input {
+  width: 100%;
+  min-width: 0;
+  min-height: var(--target);
+  padding: 0.5rem 0.625rem;
+  border: 1px solid var(--edge);
+  border-radius: 2px;
+  background: var(--paper);
+  color: var(--ink);
+  font: inherit;
+  /* iOS zooms the page for anything smaller. */
+  font-size: max(1rem, 16px);
+
+  &::placeholder {
+    color: var(--muted);
+  }
+
+  &:focus-visible {
+    outline-offset: -1px;
+  }
+
+  &:disabled {
+    background: var(--pressed);
+    color: var(--muted);
+    opacity: 1;
+  }
+
+  &[aria-invalid='true'] {
+    border-color: var(--danger);
+    outline-color: var(--danger);
+  }
+}
+
+input.input {
+  appearance: none;
+}
+
+select.input {
+  height: var(--target);
+}
+
+.segments {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 1px;
+  border: 1px solid var(--ink);
+  background: var(--ink);
+  white-space: nowrap;
+
+  label {
+    position: relative;
+    display: grid;
+    flex: auto;
+    place-items: center;
+    min-width: 3.125rem;
+    min-height: var(--target);
+    padding: 0 0.5rem;
+    background: var(--ground);
+    font-size: 0.9375rem;
+    font-weight: 600;
+  }
+
+  input {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    margin: 0;
+    appearance: none;
+    cursor: pointer;
+  }
+
+  label:has(:checked) {
+    background: var(--ink);
+    color: var(--ground);
+  }
+}

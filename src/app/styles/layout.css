@@ -1,0 +1,64 @@
+/* How a screen is set out, and its text. */
+
+.column {
+  max-width: var(--column);
+  margin-inline: auto;
+  padding: var(--gutter) max(var(--gutter), var(--ion-safe-area-right)) calc(2rem + var(--ion-safe-area-bottom))
+    max(var(--gutter), var(--ion-safe-area-left));
+  overflow-wrap: anywhere;
+}
+
+.stack {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 0.875rem;
+}
+
+.pair {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(8.5rem, 100%), 1fr));
+  gap: 0.875rem 0.75rem;
+}
+
+.cluster {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.5rem;
+}
+
+.muted {
+  color: var(--muted);
+  font-size: 0.875rem;
+}
+
+.as-typed {
+  white-space: pre-line;
+}
+
+.amount {
+  white-space: nowrap;
+}
+
+.empty {
+  display: grid;
+  justify-items: center;
+  gap: 0.75rem;
+  padding: 3rem 1.5rem;
+  color: var(--muted);
+  text-align: center;
+
+  h2 {
+    color: var(--ink);
+    font-size: 1.375rem;
+  }
+}
+
+.title {
+  font-size: 1.625rem;
+}
+
+/* Lines up with the inputs beside it, not with their labels. */
+.at-foot {
+  align-self: end;
+}

@@ -1,0 +1,88 @@
+/* Messages and stamps. */
+
+.message {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.5rem;
+  padding: 0.5rem 0.75rem;
+  background: var(--pressed);
+  color: var(--ink);
+  font-size: 0.9375rem;
+  overflow-wrap: anywhere;
+
+  &.caution {
+    background: var(--caution-wash);
+    color: var(--caution);
+  }
+
+  &.danger {
+    background: var(--danger-wash);
+    color: var(--danger);
+  }
+
+  &.good {
+    background: var(--good-wash);
+    color: var(--good);
+  }
+
+  .action {
+    margin-block: -0.5rem;
+  }
+}
+
+ion-header .message {
+  padding-inline: max(var(--gutter), (100% - var(--column)) / 2 + var(--gutter));
+}
+
+app-event-stamps,
+app-order-stamps {
+  display: contents;
+}
+
+.stamp {
+  display: inline-block;
+  padding: 0.0625rem 0.375rem;
+  border: 1px solid;
+  color: var(--muted);
+  font-size: 0.6875rem;
+  font-weight: 700;
+  letter-spacing: 0.05em;
+  line-height: 1.125rem;
+  text-transform: uppercase;
+  white-space: nowrap;
+
+  &:is(.caution, .submitted) {
+    background: var(--caution-wash);
+    color: var(--caution);
+  }
+
+  &:is(.danger, .outdated, .rejected, .cancelled) {
+    background: var(--danger-wash);
+    color: var(--danger);
+  }
+
+  &:is(.good, .dispatched, .acknowledged) {
+    background: var(--good-wash);
+    color: var(--good);
+  }
+}
+
+/* Booking statuses differ in pattern as well as in colour. */
+:is(.stamp, .block).hold {
+  border: 1px dashed var(--hold-edge);
+  background: var(--hold);
+  color: var(--on-light);
+}
+
+:is(.stamp, .block).tentative {
+  border: 1px solid var(--tentative);
+  background: var(--tentative) repeating-linear-gradient(135deg, transparent 0 6px, rgb(255 255 255 / 30%) 6px 9px);
+  color: var(--on-light);
+}
+
+:is(.stamp, .block):is(.definite, .completed) {
+  border: 1px solid var(--definite);
+  background: var(--definite);
+  color: #fff;
+}
