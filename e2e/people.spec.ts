@@ -108,7 +108,7 @@ test('an admin adds a user, who signs in and changes the password; neither works
   await admin.follow(/^Admin/);
   await admin.fill({ Role: 'Sales manager' });
   await admin.tap('Save');
-  await admin.sees('The last active admin');
+  await admin.sees('without an active admin');
 
   const fran = await newPhone();
   await fran.signIn(hotel.email('front'), { password: 'first password' });

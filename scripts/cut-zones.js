@@ -1,5 +1,5 @@
 // Writes src/rules/zones.json. Run it after upgrading moment-timezone.
-// The package's full data is too large for the app, and its smaller builds go wrong from about 2031.
+// The package's full data is too large for the app, and its ready-made cuts end before the last supported year.
 import { readFileSync, writeFileSync } from 'node:fs';
 import moment from 'moment-timezone/moment-timezone-utils.js';
 

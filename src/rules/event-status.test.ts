@@ -12,7 +12,7 @@ test('a definite Saturday 18:00–02:00 is completed on Monday', () => {
   expect(shownStatus({ ...event, status: 'tentative' }, on('2027-03-22'))).toBe('tentative');
 });
 
-test('an option expires when its date has passed', () => {
+test('an option is good through its last day', () => {
   const event = { status: 'hold', optionDate: '2027-03-01' };
   expect(optionExpired(event, on('2027-03-01'))).toBe(false);
   expect(optionExpired(event, on('2027-03-02'))).toBe(true);

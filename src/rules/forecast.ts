@@ -12,7 +12,7 @@ export const WEIGHT_PERCENT: Record<StoredStatus, bigint> = {
   lost: 0n,
 };
 
-/** Rounded half up for each event, so that a month equals the sum of its list. */
+/** Halves round up. Rounding comes before any adding, or a total could miss its rows by a cent. */
 export const weightedAmount = ({ total, status }: Pick<EventBrief, 'total' | 'status'>): bigint =>
   (total * WEIGHT_PERCENT[status] + 50n) / 100n;
 
@@ -24,7 +24,7 @@ export interface ForecastMonth {
   events: EventBrief[];
 }
 
-/** This month and the next eleven, each with the events whose first block starts in it. */
+/** Twelve months from the present one, each with the events whose first block starts in it. */
 export function forecastMonths(events: readonly EventBrief[], today: Today, zone: string): ForecastMonth[] {
   const firstDate = `${today.date.slice(0, 8)}01`;
   const end = startOfDay(addMonths(firstDate, 12), zone);

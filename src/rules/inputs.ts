@@ -30,7 +30,7 @@ function count(most: number) {
 
 const price = string.check(
   z.regex(/^(0|[1-9]\d*)\.\d\d$/, 'Enter an amount of zero or more with two decimals, such as 50.00.'),
-  z.maxLength(13, 'A price is at most 9999999999.99.'),
+  z.maxLength(13, 'The highest price allowed is 9999999999.99.'),
 );
 const date = z.iso.date(DATE_RANGE_PROBLEM).check(z.refine(isSupportedDate, DATE_RANGE_PROBLEM));
 const instant = z.pipe(

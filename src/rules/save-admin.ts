@@ -25,6 +25,6 @@ export function checkUsers({ after, context }: Saving): void {
     }
   }
   if (!users.some((user) => user.active && user.role === 'admin')) {
-    throw new Refusal('invalid', 'The last active admin cannot be deactivated or given another role.');
+    throw new Refusal('invalid', 'The hotel would be left without an active admin. Make someone else an admin first.');
   }
 }

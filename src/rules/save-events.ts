@@ -38,7 +38,7 @@ function moveStatus(saving: Saving, id: string, before: EventFile): void {
   const today = todayAt(saving.context.now, saving.property.timezone);
   const from = shownStatus({ ...before.event, ...wholeSpan(before.blocks) }, today);
   if (!nextStatuses(from).includes(status)) {
-    const reason = from === 'completed' ? 'its status can no longer be changed' : 'it can only be reinstated as a hold';
+    const reason = from === 'completed' ? 'its status is fixed' : 'it can only be reinstated as a hold';
     throw new Refusal('bad_transition', `“${before.event.name}” is ${from}, so ${reason}.`);
   }
   saving.patch('Event', id, { reversion: null });

@@ -58,7 +58,7 @@ function checkBlock(saving: Saving, { id, fields }: CheckedChange): void {
   // Merging one device's start with another's end could make a block that nobody chose.
   const placed = ['venueId', 'start', 'end'].filter((field) => field in fields).length;
   if (placed === 0) return;
-  if (placed < 3) throw new Refusal('invalid', 'A block’s venue, start and end must be sent together.');
+  if (placed < 3) throw new Refusal('invalid', 'To move a block, send all of venueId, start and end.');
   const problem = spanProblem(saving.require('VenueBlock', id), saving.property.timezone);
   if (problem) throw new Refusal('invalid', problem.message);
 }

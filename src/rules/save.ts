@@ -1,4 +1,4 @@
-// The one write path. A device calls it to show a save at once, and the server calls it again inside a transaction.
+// Every change to a record goes through here twice: on the device for the screen, then on the server for good.
 import { INPUTS, isRecordId, readFields, type WritableEntity } from './inputs';
 import { authorize } from './permissions';
 import type { RecordSource } from './record-source';

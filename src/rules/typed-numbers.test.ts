@@ -34,7 +34,7 @@ test.each([
   ['12 50', /Enter a number/],
   ['1e3', /Enter a number/],
   ['.', /Enter a number/],
-])('the amount %s gets a message that names the cause', (typed, problem) => {
+])('the amount %s is turned down, saying why', (typed, problem) => {
   expect(readAmount(typed)).toEqual({ problem: expect.stringMatching(problem) });
 });
 

@@ -61,7 +61,7 @@ test('ten failures lock one email, even when sent together; successes do not cou
   expect([await logIn('sales'), await logIn('admin')]).toEqual(['429 too_many_attempts', '200 ok']);
 });
 
-test('a refresh token lasts 30 days from its last use, and is not rotated', async () => {
+test('one refresh token keeps working until it has lain unused for 30 days', async () => {
   const sales = await hotel.as('sales');
   const outcomes = [];
   for (const date of ['2027-02-03', '2027-03-04', '2027-04-04']) {

@@ -75,7 +75,7 @@ describe('conflicts', () => {
     expect(await sales.read(other.held)).toMatchObject(when('2027-03-21 18:00-22:00'));
   });
 
-  test('an event’s own blocks never conflict, and a removed block holds nothing', async () => {
+  test('an event may overlap itself, and a removed block holds nothing', async () => {
     const event = await book('2027-03-20 18:00-22:00');
     await sales.save(block(event, room, '2027-03-20 21:00-23:00'));
     await sales.save(patch(event.held, { deleted: true }));
@@ -195,7 +195,7 @@ describe('blocks and fields', () => {
 });
 
 describe('a change of pax', () => {
-  test('check 4’s event at 220 pax totals 13300.00', async () => {
+  test('twenty more guests add twenty dinners to the total', async () => {
     const [event, ...parts] = gala({ ...hotel, ballroom: room }, '2027-03-20 18:00-22:00');
     const order = orderFor(event);
     await sales.save(event, ...parts);

@@ -58,7 +58,7 @@ describe('saving', () => {
     ]);
   });
 
-  test('a patch that changes no value changes nothing', async () => {
+  test('saving the values already held leaves nothing to pull', async () => {
     const event = await book();
     const cursor = await latestCursor(sales);
     await sales.save(patch(event, { name: 'Spring gala', pax: 200 }));

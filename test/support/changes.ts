@@ -39,7 +39,7 @@ export const menuLine = (event, item, quantity) =>
 export const requirement = (event, fields = {}) =>
   create('EventRequirement', { eventId: event.id, customName: 'Stage', quantity: 1, unitPrice: '0.00', ...fields });
 
-/** Acceptance check 4's event, which totals 12300.00. */
+/** A room, a dinner for 200 and a projector: 12300.00 in all. */
 export function gala({ ballroom, dinner, projector }, time, fields = {}) {
   const [event, room] = booking(ballroom, time, { rentalPrice: '2000.00', ...fields });
   const beamer = requirement(event, {

@@ -43,7 +43,7 @@ export const weekOf = (instant: string): number => Math.floor(Date.parse(instant
 
 /**
  * One user's copy of one server's records, and that user's unsent saves. Each method is one transaction.
- * Records are kept in one file per event, which writes many times faster than a row per record.
+ * An event's records share one file, because IndexedDB's cost is mostly per row.
  */
 export class LocalDatabase extends Dexie {
   /** As JSON text, which IndexedDB stores several times faster than as many small objects. */

@@ -27,7 +27,7 @@ beforeEach(async () => {
 const shown = async () => (await tab.view()).summaries.find(({ id }) => id === event.id).event;
 
 describe('saving on the device', () => {
-  test('refuses a clash that it can see, even with an event that it has not opened, and queues nothing', async () => {
+  test('a double booking never reaches the outbox, even if the other event was never opened', async () => {
     const reopened = await openTab(signInOf(sales), { disk: tab.disk });
     const second = booking(hotel.ballroom, '2027-03-20 20:00-23:00');
     await expect(reopened.save(second[0], ...second)).rejects.toThrow(/^Venue already booked/);
@@ -73,7 +73,7 @@ describe('saving on the device', () => {
 });
 
 describe('sending', () => {
-  test('a “make definite” that arrives after a cancellation is refused, reverted and kept readable', async () => {
+  test('confirming an event that a colleague has since cancelled is undone and kept readable', async () => {
     await sales.save(patch(event, { status: 'hold' }));
     await tab.sync.run();
     await tab.save(event, patch(event, { status: 'definite', clientNote: 'Signed today' }));
