@@ -1,6 +1,6 @@
 import { addDays, formatDate } from '../src/rules/property-time';
 import { booking, gala, patch, when } from '../test/support/changes';
-import { DAY, EVENING, expect, test, TODAY } from './support/fixtures';
+import { DAY, EVENING, expect, MONTH, test, TODAY } from './support/fixtures';
 
 test('bad input gets its message beside the field, and what was typed stays', async ({ hotel, phoneOf }) => {
   const sales = await phoneOf('sales');
@@ -133,6 +133,22 @@ test('the Diary shows a late block on both days, and books the hour that is tapp
   await sales.back('Diary');
   await sales.tap(/Wedding/);
   await sales.sees('18:00–02:00 next day');
+});
+
+test('the Forecast’s chart follows a change, and a tapped bar opens its month', async ({ hotel, phoneOf }) => {
+  const sales = await phoneOf('sales');
+  await sales.tab('Forecast');
+  const chart = sales.page.getByRole('img', { name: 'Weighted revenue by month' });
+  const hasDefiniteGreen = () =>
+    chart.evaluate((canvas) => {
+      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      return data.join().includes('27,110,60,255');
+    });
+  expect(await hasDefiniteGreen()).toBe(false);
+  await (await hotel.as('sales')).save(...gala(hotel, EVENING));
+  await expect.poll(hasDefiniteGreen).toBe(true);
+  await chart.tap({ position: { x: 70, y: 100 } });
+  await sales.isOn(MONTH);
 });
 
 test('the Events list searches and filters', async ({ hotel, phoneOf }) => {

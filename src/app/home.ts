@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, untracked } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, effect, inject, Injector, untracked } from '@angular/core';
 import { Router } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonTabBar } from '@ionic/angular/ion-tab-bar';
@@ -92,6 +92,16 @@ export class Home {
         untracked(() => void navigation.navigateRoot('/admin/property', { replaceUrl: true }));
       else if (!mayBook(role()) && /^\/(diary|events|forecast)/.test(router.url))
         untracked(() => void router.navigateByUrl(homeOf(role())));
+    });
+
+    const injector = inject(Injector);
+    effect(() => {
+      if (!this.hotel.complete() || !mayBook(role())) return;
+      // If this cannot be fetched, the Forecast only opens more slowly.
+      import('./forecast/rehearsal').then(
+        ({ rehearseForecast }) => rehearseForecast(injector),
+        () => undefined,
+      );
     });
   }
 }

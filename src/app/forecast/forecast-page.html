@@ -1,12 +1,12 @@
 <app-page heading="Forecast" [loading]="!hotel.complete()">
   <div class="column">
     <div class="stack">
-      <app-total label="Next 12 months" [amount]="total()" [weighted]="true" />
-      <app-forecast-chart [bars]="months()" (picked)="openMonth($event)" />
+      <app-total label="Next 12 months" [amount]="forecast.total()" [weighted]="true" />
+      <app-forecast-chart [bars]="forecast.months()" (picked)="openMonth($event)" />
     </div>
 
     <div class="heading"><h2>By status</h2></div>
-    @for (part of byStatus(); track part.status) {
+    @for (part of forecast.byStatus(); track part.status) {
       <p class="row">
         <span class="stamp" [class]="part.status">{{ part.label }}</span>
         <span class="grow muted">counted at {{ part.weight }}%</span>
@@ -15,7 +15,7 @@
     }
 
     <div class="heading"><h2>By month</h2></div>
-    @for (month of months(); track month.url) {
+    @for (month of forecast.months(); track month.url) {
       <a class="row" [routerLink]="month.url">
         <span class="grow">{{ month.name }}</span>
         <span class="muted">{{ month.count }}</span>
@@ -24,7 +24,7 @@
     }
 
     <div class="heading"><h2>By event type</h2></div>
-    @for (part of byType(); track part.typeId) {
+    @for (part of forecast.byType(); track part.typeId) {
       <p class="row">
         <span class="grow">{{ part.label }}</span>
         <span class="amount">{{ part.total | amount }}</span>
