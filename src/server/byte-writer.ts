@@ -6,7 +6,7 @@ export class ByteWriter {
   private buffer = Buffer.alloc(0);
 
   write(json: string): void {
-    // Browsers decode pure ASCII several times faster than text with a single other character in it.
+    // Browsers decode pure ASCII faster, and nearly every page would otherwise hold a dash or an accent.
     const ascii = json.replace(/[\x80-\uffff]/g, escape);
     const needed = this.length + ascii.length;
     if (needed > this.buffer.length) {
