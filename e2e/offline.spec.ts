@@ -101,6 +101,7 @@ test('an approval queued offline, for an order outdated meanwhile, is refused an
   await approver.goOnline();
   await approver.sees('Outdated: do not work from this order');
   await approver.follow('See why');
+  await approver.isOn('Unsent work');
   await approver.page.reload();
   await approver.sees(`${FIRST_NUMBER} revision 1 cannot be approved: it is outdated`);
   expect(await (await hotel.as('kitchen')).all('EventOrder')).toEqual([]);
