@@ -58,8 +58,10 @@ export const formatDate = (date: string, pattern = 'ddd D MMM YYYY'): string =>
 export const formatDayOf = (instant: string, zone: string, pattern?: string): string =>
   formatDate(clockAt(instant, zone).date, pattern);
 
-export const formatInstant = (instant: string, zone: string): string =>
-  `${formatDayOf(instant, zone)}, ${clockAt(instant, zone).time}`;
+export function formatInstant(instant: string, zone: string): string {
+  const { date, time } = clockAt(instant, zone);
+  return `${formatDate(date)}, ${time}`;
+}
 
 /** 26 is 02:00. */
 export const timeAtHour = (hour: number): string => `${String(hour % 24).padStart(2, '0')}:00`;

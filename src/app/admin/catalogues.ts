@@ -3,7 +3,7 @@ import { emailTaken, INPUTS } from '../../rules/inputs';
 import { mayAcknowledge } from '../../rules/permissions';
 import type { Row } from '../../rules/records';
 import { searchKey } from '../../rules/search';
-import { DEPARTMENTS, MENU_KINDS, ROLES } from '../../rules/vocabulary';
+import { DEPARTMENTS, joined, MENU_KINDS, ROLES } from '../../rules/vocabulary';
 import { type CatalogueEntity, entryName, type Hotel } from '../data/hotel';
 import { amountField, countField, exactField, type Field, flagField, listField, textField } from '../ui/field';
 import { type Choice, choicesOf, type FieldKind } from '../ui/field-input';
@@ -43,7 +43,7 @@ const venues: Catalogue<'Venue'> = {
   title: 'Venues',
   noun: 'venue',
   rows: (hotel) => hotel.venues(),
-  about: ({ capacity, setupStyles }) => [`${capacity} pax`, ...setupStyles].join(' · '),
+  about: ({ capacity, setupStyles }) => joined(`${capacity} pax`, ...setupStyles),
   inputs: (held, hotel) => ({
     name: nameInput(hotel.venues, held),
     capacity: { field: countField(INPUTS.Venue.capacity, held?.capacity), kind: 'count' },

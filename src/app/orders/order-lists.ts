@@ -3,6 +3,7 @@ import { mayAcknowledge, mayApprove } from '../../rules/permissions';
 import type { Today } from '../../rules/property-time';
 import type { Actor } from '../../rules/records';
 import type { EventSummary, OrderBrief } from '../../rules/summary';
+import { isUpcoming } from '../ui/upcoming';
 
 /** One order per event: its latest dispatched revision, outdated or not, until the next replaces it. */
 export const dispatchedOrders = (summaries: readonly EventSummary[]): OrderBrief[] =>
@@ -16,7 +17,7 @@ export const submissionsOf = (me: Actor, summaries: readonly EventSummary[]): Or
 export function waitingFor(me: Actor, summaries: readonly EventSummary[], today: Today): OrderBrief[] {
   if (mayAcknowledge(me.role)) {
     return dispatchedOrders(summaries).filter(
-      (order) => order.state === 'dispatched' && order.awaited.includes(me.department) && order.end > today.start,
+      (order) => order.state === 'dispatched' && order.awaited.includes(me.department) && isUpcoming(order, today),
     );
   }
   if (!mayApprove(me.role)) return [];

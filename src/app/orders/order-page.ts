@@ -11,7 +11,6 @@ import {
   REJECTION_NEEDS_COMMENT,
 } from '../../rules/orders';
 import { mayAcknowledge, mayApprove, mayBook } from '../../rules/permissions';
-import { formatInstant } from '../../rules/property-time';
 import type { Change, Order } from '../../rules/records';
 import { DEPARTMENTS } from '../../rules/vocabulary';
 import { Connection } from '../data/connection';
@@ -25,7 +24,7 @@ import { InputScreen } from '../ui/input-screen';
 import { NotHeld } from '../ui/not-held';
 import { OrderStamps } from '../ui/order-stamps';
 import { Page } from '../ui/page';
-import { type OrderSheet, orderSheet } from './order-sheet';
+import { type OrderSheet, orderSheet, signature } from './order-sheet';
 import { SheetView } from './sheet-view';
 
 @Component({
@@ -49,7 +48,7 @@ export class OrderPage extends InputScreen {
     if (!order) return undefined;
     const receipts = order.departments.map((department) => {
       const given = acknowledgementBy(department, order, acknowledgements);
-      const signed = given && `${this.hotel.nameOf(given.userId)}, ${formatInstant(given.at, this.hotel.zone())}`;
+      const signed = given && signature(this.hotel.nameOf(given.userId), given.at, this.hotel.zone());
       return { label: DEPARTMENTS[department], value: signed ?? 'Not yet acknowledged' };
     });
     return {

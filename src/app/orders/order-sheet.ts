@@ -49,6 +49,8 @@ const lineCells = (line: PricedLine & { name: string }) => [
   formatAmount(lineAmount(line)),
 ];
 
+export const signature = (name: string, at: string, zone: string): string => `${name}, ${formatInstant(at, zone)}`;
+
 function cautionFor(order: Order, unsent: boolean): string {
   if (order.cancelled) return 'Cancelled: this event is not taking place';
   if (order.outdated) return 'Outdated: do not work from this order';
@@ -98,7 +100,7 @@ export function orderSheet(
     ...new Set(snapshot.blocks.map(({ start }) => formatDayOf(start, snapshot.timezone, 'dddd D MMMM YYYY'))),
   ];
   const signed = (userId: string | null, at: string | null) =>
-    at ? `${device.nameOf(userId)}, ${formatInstant(at, snapshot.timezone)}` : '';
+    at ? signature(device.nameOf(userId), at, snapshot.timezone) : '';
   return {
     propertyName: snapshot.propertyName,
     number: order.number ?? NUMBER_PENDING,

@@ -75,8 +75,10 @@ export const flagField = (initial: boolean) => new Field<boolean, boolean>(initi
 function numberField<T>(rule: FieldRule<T>, initial: string, read: (typed: string) => Reading<T>): Field<T> {
   return new Field(initial, (typed) => {
     // An empty field takes the rule's default, if it has one.
-    if (typed.trim() === '')
-      return rule.safeParse(undefined).success ? against(rule, undefined) : { problem: REQUIRED };
+    if (typed.trim() === '') {
+      const byDefault = against(rule, undefined);
+      return 'value' in byDefault ? byDefault : { problem: REQUIRED };
+    }
     const reading = read(typed);
     return 'value' in reading ? against(rule, reading.value) : reading;
   });

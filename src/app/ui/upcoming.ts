@@ -1,7 +1,7 @@
 import type { Span, Today } from '../../rules/property-time';
 import { byStart } from '../../rules/records';
 
-const isUpcoming = ({ end }: Span, today: Today): boolean => end > today.start;
+export const isUpcoming = ({ end }: Span, today: Today): boolean => end > today.start;
 
 /** What is still to come, soonest first; then what is over, latest first. */
 export const upcomingThenPast = <T extends Span>(items: readonly T[], today: Today): T[] =>
