@@ -1,5 +1,5 @@
 import axe from 'axe-core';
-import { addDays } from '../src/rules/property-time';
+import { addDays } from '../src/rules/time/property-time';
 import { booking, gala } from '../test/support/changes';
 import { expect, test, TODAY } from './support/fixtures';
 

@@ -1,4 +1,4 @@
-import { addDays, formatDate } from '../src/rules/property-time';
+import { addDays, formatDate } from '../src/rules/time/property-time';
 import { booking, gala, patch, when } from '../test/support/changes';
 import { DAY, EVENING, expect, MONTH, test, TODAY } from './support/fixtures';
 

@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { addDays } from '../src/rules/property-time';
+import { addDays } from '../src/rules/time/property-time';
 import { booking, create, menuLine, requirement } from '../test/support/changes';
 import { DAY, EVENING, expect, FIRST_NUMBER, test } from './support/fixtures';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Change } from '../src/rules/records';
+import type { Change } from '../src/rules/records/records';
 
 export const create = (entity: string, fields: Change['fields']): Change => ({
   entity,

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { DEPARTMENTS, ROLES } from '../src/rules/vocabulary';
+import { DEPARTMENTS, ROLES } from '../src/rules/words/vocabulary';
 import { createApp } from '../src/server/app';
 import { Database } from '../src/server/database/database';
 import { generatePassword } from '../src/server/passwords';

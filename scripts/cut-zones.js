@@ -1,4 +1,4 @@
-// Writes src/rules/zones.json. Run it after upgrading moment-timezone.
+// Writes src/rules/time/zones.json. Run it after upgrading moment-timezone.
 // The package's full data is too large for the app, and its ready-made cuts end before the last supported year.
 import { readFileSync, writeFileSync } from 'node:fs';
 import moment from 'moment-timezone/moment-timezone-utils.js';
@@ -20,6 +20,6 @@ const oldLinks = full.links
 // Names and offsets are all that the app reads, so populations are left out.
 const zones = cut.zones.map((zone) => zone.split('|').slice(0, 5).join('|'));
 writeFileSync(
-  'src/rules/zones.json',
+  'src/rules/time/zones.json',
   JSON.stringify({ version: cut.version, zones, links: [...cut.links, ...oldLinks].sort() }, null, 1) + '\n',
 );

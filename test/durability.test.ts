@@ -2,7 +2,7 @@
 import { copyFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { addDays } from '../src/rules/property-time';
+import { addDays } from '../src/rules/time/property-time';
 import { Database } from '../src/server/database/database';
 import { booking, gala, orderFor, patch } from './support/changes';
 import { banquet } from './support/command-line';

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { addMonths, formatDate, todayAt } from '../../src/rules/property-time';
+import { addMonths, formatDate, todayAt } from '../../src/rules/time/property-time';
 import { Database } from '../../src/server/database/database';
 import { ZONE } from '../../test/support/changes';
 import { serve } from '../../test/support/command-line';

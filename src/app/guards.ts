@@ -1,7 +1,7 @@
 import { inject } from '@angular/core';
 import { type CanActivateFn, type CanDeactivateFn, type Route, Router } from '@angular/router';
-import { mayBook } from '../rules/permissions';
-import type { Role } from '../rules/vocabulary';
+import { mayBook } from '../rules/records/permissions';
+import type { Role } from '../rules/words/vocabulary';
 import { Connection } from './data/connection';
 import { Hotel } from './data/hotel';
 import { Session } from './data/session';

@@ -6,7 +6,7 @@ import { IonTabButton } from '@ionic/angular/ion-tab-button';
 import { IonTabs } from '@ionic/angular/ion-tabs';
 import { NavController } from '@ionic/angular/nav-controller';
 import { barChartOutline, calendarOutline, ellipsisHorizontal, fileTrayOutline, readerOutline } from 'ionicons/icons';
-import { mayBook } from '../rules/permissions';
+import { mayBook } from '../rules/records/permissions';
 import { Hotel } from './data/hotel';
 import { homeOf } from './guards';
 import { waitingFor } from './orders/order-lists';

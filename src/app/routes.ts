@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { mayAdminister, mayBook } from '../rules/permissions';
+import { mayAdminister, mayBook } from '../rules/records/permissions';
 import { DiaryPage } from './diary/diary-page';
 import { confirmLeaving, formRoute, only, openEvent, signedIn, signedOut } from './guards';
 import { Home } from './home';

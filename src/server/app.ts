@@ -4,7 +4,7 @@ import helmet from '@fastify/helmet';
 import jwt from '@fastify/jwt';
 import serveStatic from '@fastify/static';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import { HTTP_STATUS, Refusal, tooLarge } from '../rules/refusal';
+import { HTTP_STATUS, Refusal, tooLarge } from '../rules/records/refusal';
 import { authRoutes } from './auth';
 import type { Database } from './database/database';
 import { guardPasswords } from './password-guard';

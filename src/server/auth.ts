@@ -1,9 +1,9 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
-import { normalEmail } from '../rules/inputs';
-import { DAY_MS } from '../rules/property-time';
-import { Refusal } from '../rules/refusal';
+import { normalEmail } from '../rules/records/inputs';
+import { DAY_MS } from '../rules/time/property-time';
+import { Refusal } from '../rules/records/refusal';
 import type { Account, Session } from './database/account-store';
 import type { Database } from './database/database';
 import type { PasswordCheck } from './password-guard';

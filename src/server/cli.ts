@@ -4,7 +4,7 @@ import { dirname, join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../../package.json';
-import { type Input, readFields } from '../rules/inputs';
+import { type Input, readFields } from '../rules/records/inputs';
 import { createApp } from './app';
 import { Database } from './database/database';
 import { generatePassword } from './passwords';

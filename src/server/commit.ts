@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { mayPull } from '../rules/permissions';
-import { findRow } from '../rules/record-source';
-import { type Actor, type Change, rowsOf, type Save, type Stored } from '../rules/records';
-import { Refusal } from '../rules/refusal';
-import { applySave } from '../rules/save';
+import { mayPull } from '../rules/records/permissions';
+import { findRow } from '../rules/records/record-source';
+import { type Actor, type Change, rowsOf, type Save, type Stored } from '../rules/records/records';
+import { Refusal } from '../rules/records/refusal';
+import { applySave } from '../rules/save/save';
 import type { Database, KeptOutcome } from './database/database';
 
 /** Runs the rules on the stored records and writes the result. Call it inside a transaction. */

@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { Refusal } from '../rules/refusal';
+import { Refusal } from '../rules/records/refusal';
 import { verifyPassword } from './passwords';
 
 const FAILURES_PER_EMAIL = 10;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { emailTaken, INPUTS, readField } from '../rules/inputs';
-import type { Actor, FieldsOf } from '../rules/records';
-import { Refusal } from '../rules/refusal';
+import { emailTaken, INPUTS, readField } from '../rules/records/inputs';
+import type { Actor, FieldsOf } from '../rules/records/records';
+import { Refusal } from '../rules/records/refusal';
 import type { Database } from './database/database';
 import { hashPassword } from './passwords';
 

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mayBook, mayPull } from '../rules/permissions';
+import { mayBook, mayPull } from '../rules/records/permissions';
 import { ByteWriter } from './byte-writer';
 import type { Account } from './database/account-store';
 import type { Database } from './database/database';

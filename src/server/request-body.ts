@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { Refusal } from '../rules/refusal';
+import { Refusal } from '../rules/records/refusal';
 
 export function readBody<T>(shape: z.ZodMiniType<T>, body: unknown): T {
   const result = shape.safeParse(body);

@@ -1,8 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
-import type { Change } from '../rules/records';
-import { Refusal } from '../rules/refusal';
-import { checkChanges } from '../rules/save';
+import type { Change } from '../rules/records/records';
+import { Refusal } from '../rules/records/refusal';
+import { checkChanges } from '../rules/save/save';
 import { accountOf, type Services, sessionOf } from './auth';
 import { commitOnce, writeChanges } from './commit';
 import type { Account } from './database/account-store';

@@ -1,5 +1,5 @@
 // What a user might do next, given what their screen shows. Few rooms and days, so that they collide often.
-import { eventFile } from '../../src/rules/event-file';
+import { eventFile } from '../../src/rules/records/event-file';
 import { acknowledgement, booking, menuLine, orderFor, patch, when } from '../support/changes';
 
 export const ACTIONS = ['book', 'book', 'edit', 'move', 'status', 'order', 'order', 'order', 'order', 'order'];

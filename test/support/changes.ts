@@ -1,6 +1,6 @@
 // Small builders for the changes that tests save.
 import { create, patch } from '../../sample/changes';
-import { readSpan } from '../../src/rules/property-time';
+import { readSpan } from '../../src/rules/time/property-time';
 
 export const ZONE = 'Europe/Berlin';
 export const PASSWORD = 'correct horse';

@@ -1,9 +1,9 @@
 // What an admin can list and edit, declared once for the list screen and the entry form.
-import { emailTaken, INPUTS } from '../../rules/inputs';
-import { mayAcknowledge } from '../../rules/permissions';
-import type { Row } from '../../rules/records';
-import { searchKey } from '../../rules/search';
-import { DEPARTMENTS, joined, MENU_KINDS, ROLES } from '../../rules/vocabulary';
+import { emailTaken, INPUTS } from '../../rules/records/inputs';
+import { mayAcknowledge } from '../../rules/records/permissions';
+import type { Row } from '../../rules/records/records';
+import { searchKey } from '../../rules/words/search';
+import { DEPARTMENTS, joined, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
 import { type CatalogueEntity, entryName, type Hotel } from '../data/hotel';
 import { amountField, countField, exactField, type Field, flagField, listField, textField } from '../ui/field';
 import { type Choice, choicesOf, type FieldKind } from '../ui/field-input';

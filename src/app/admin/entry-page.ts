@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
-import { fieldLabel } from '../../rules/vocabulary';
+import { fieldLabel } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { entryName, Hotel } from '../data/hotel';
 import { changeTo, newTarget } from '../ui/changes';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject } from '@angular/core';
-import { INPUTS } from '../../rules/inputs';
-import { zoneName, zoneNames } from '../../rules/property-time';
+import { INPUTS } from '../../rules/records/inputs';
+import { zoneName, zoneNames } from '../../rules/time/property-time';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { changeTo } from '../ui/changes';

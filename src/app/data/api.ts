@@ -1,5 +1,5 @@
-import type { Actor, Page, Save, Stored } from '../../rules/records';
-import { Refusal, type RefusalCode } from '../../rules/refusal';
+import type { Actor, Page, Save, Stored } from '../../rules/records/records';
+import { Refusal, type RefusalCode } from '../../rules/records/refusal';
 
 export interface ApiRequest {
   method: 'GET' | 'POST';

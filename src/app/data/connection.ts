@@ -1,8 +1,8 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { filter, fromEvent, merge, retry, Subject, Subscription, tap } from 'rxjs';
-import type { Span } from '../../rules/property-time';
-import type { Change } from '../../rules/records';
-import { Refusal } from '../../rules/refusal';
+import type { Span } from '../../rules/time/property-time';
+import type { Change } from '../../rules/records/records';
+import { Refusal } from '../../rules/records/refusal';
 import { Api, SignedOut, type SignIn, Unreachable } from './api';
 import { TRANSPORT } from './http-transport';
 import { newId } from './ids';

@@ -1,7 +1,7 @@
-import { describeBlock, describeMenuLine, describeRequirement, valueInWords } from '../../rules/history';
-import { findRow, Overlay, type RecordSource } from '../../rules/record-source';
-import type { Actor, Change, Stored } from '../../rules/records';
-import { fieldLabel } from '../../rules/vocabulary';
+import { describeBlock, describeMenuLine, describeRequirement, valueInWords } from '../../rules/records/history';
+import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
+import type { Actor, Change, Stored } from '../../rules/records/records';
+import { fieldLabel } from '../../rules/words/vocabulary';
 
 /** Everything that a save holds, a line each, so that it can be typed again if the server refuses it. */
 export function describeSave(before: RecordSource, changes: Change[], writes: Stored[], actor: Actor): string[] {

@@ -1,7 +1,7 @@
-import type { Span } from '../../rules/property-time';
-import { type Lock, locksOf, type RecordSource } from '../../rules/record-source';
-import type { Stored } from '../../rules/records';
-import type { EventSummary } from '../../rules/summary';
+import type { Span } from '../../rules/time/property-time';
+import { type Lock, locksOf, type RecordSource } from '../../rules/records/record-source';
+import type { Stored } from '../../rules/records/records';
+import type { EventSummary } from '../../rules/records/summary';
 import { CATALOGUE, type StoredSummary, weekOf } from './local-database';
 
 /** The server's records in memory: a summary of every event, and the whole file of those in use. */

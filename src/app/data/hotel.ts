@@ -1,12 +1,12 @@
 import { computed, inject, Injectable, type Signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { interval, map } from 'rxjs';
-import { type EventFile, eventFile } from '../../rules/event-file';
-import { noticesFor } from '../../rules/notices';
-import { mayAdminister } from '../../rules/permissions';
-import { addDays, type Span, todayAt } from '../../rules/property-time';
-import { findRow, nameOf } from '../../rules/record-source';
-import { type Row, rowsOf, sameValue } from '../../rules/records';
+import { type EventFile, eventFile } from '../../rules/records/event-file';
+import { noticesFor } from '../../rules/booking/notices';
+import { mayAdminister } from '../../rules/records/permissions';
+import { addDays, type Span, todayAt } from '../../rules/time/property-time';
+import { findRow, nameOf } from '../../rules/records/record-source';
+import { type Row, rowsOf, sameValue } from '../../rules/records/records';
 import { Connection } from './connection';
 
 export type CatalogueEntity = 'User' | 'Venue' | 'EventType' | 'MenuItem' | 'RequirementItem';

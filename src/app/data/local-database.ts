@@ -1,8 +1,8 @@
 import { Dexie, type DexieOptions, type Table } from 'dexie';
-import { eventFile } from '../../rules/event-file';
-import { DAY_MS, type Span } from '../../rules/property-time';
-import { eventIdOf, type Page, type Save, type Stored } from '../../rules/records';
-import { type EventSummary, summarize } from '../../rules/summary';
+import { eventFile } from '../../rules/records/event-file';
+import { DAY_MS, type Span } from '../../rules/time/property-time';
+import { eventIdOf, type Page, type Save, type Stored } from '../../rules/records/records';
+import { type EventSummary, summarize } from '../../rules/records/summary';
 import type { SignIn } from './api';
 
 /** The one file that is not an event's: the property, its users and its catalogues. */

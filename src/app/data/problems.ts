@@ -1,4 +1,4 @@
-import { Refusal } from '../../rules/refusal';
+import { Refusal } from '../../rules/records/refusal';
 import { Unreachable } from './api';
 
 const STORAGE_FAILURE = 'This device could not store the change. Free some space and try again.';

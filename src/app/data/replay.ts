@@ -1,7 +1,7 @@
-import { Overlay, type RecordSource } from '../../rules/record-source';
-import type { Actor } from '../../rules/records';
-import { Refusal } from '../../rules/refusal';
-import { applySave } from '../../rules/save';
+import { Overlay, type RecordSource } from '../../rules/records/record-source';
+import type { Actor } from '../../rules/records/records';
+import { Refusal } from '../../rules/records/refusal';
+import { applySave } from '../../rules/save/save';
 import type { QueuedSave } from './local-database';
 
 /** The records as they will be once the outbox has been sent. */

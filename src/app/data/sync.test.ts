@@ -3,7 +3,7 @@ import { booking, gala, menuLine, orderFor, patch, requirement } from '../../../
 import { overHttp } from '../../../test/support/client';
 import { byId, openTab, signInOf } from '../../../test/support/device';
 import { startServer } from '../../../test/support/server';
-import { bookingWarnings } from '../../rules/conflicts';
+import { bookingWarnings } from '../../rules/booking/conflicts';
 import { SignedOut, Unreachable } from './api';
 
 const server = await startServer({ pageSize: 7 });

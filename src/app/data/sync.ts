@@ -1,4 +1,4 @@
-import { Refusal } from '../../rules/refusal';
+import { Refusal } from '../../rules/records/refusal';
 import type { Api } from './api';
 import type { LocalDatabase } from './local-database';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { when, ZONE } from '../../../test/support/changes';
-import { todayAt } from '../../rules/property-time';
+import { todayAt } from '../../rules/time/property-time';
 import { blocksOn, daySpan, placeInLanes, venueRows, weekSpan } from './diary-layout';
 
 const clock = { zone: ZONE, today: todayAt('2027-01-05T12:00:00.000Z', ZONE) };

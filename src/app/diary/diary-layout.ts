@@ -1,5 +1,5 @@
 // Places blocks on the Diary's grid. All times here are the property's clock.
-import { isClosed, optionExpired, shownStatus } from '../../rules/event-status';
+import { isClosed, optionExpired, shownStatus } from '../../rules/booking/event-status';
 import {
   addDays,
   clockAt,
@@ -10,10 +10,10 @@ import {
   type Span,
   startOfDay,
   type Today,
-} from '../../rules/property-time';
-import { ascending, type Row } from '../../rules/records';
-import type { EventBrief } from '../../rules/summary';
-import { EVENT_STATUSES, type EventStatus } from '../../rules/vocabulary';
+} from '../../rules/time/property-time';
+import { ascending, type Row } from '../../rules/records/records';
+import type { EventBrief } from '../../rules/records/summary';
+import { EVENT_STATUSES, type EventStatus } from '../../rules/words/vocabulary';
 
 export const HOURS_SHOWN = 30;
 /** Shorter blocks are drawn this long, so that they can be tapped. */

@@ -22,8 +22,8 @@ import {
   LAST_DATE,
   mondayOf,
   timeAtHour,
-} from '../../rules/property-time';
-import { OPEN_STATUSES } from '../../rules/vocabulary';
+} from '../../rules/time/property-time';
+import { OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 import { Page } from '../ui/page';
 import { Segments } from '../ui/segments';

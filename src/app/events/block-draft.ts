@@ -1,7 +1,14 @@
 import { computed } from '@angular/core';
-import { INPUTS } from '../../rules/inputs';
-import { clockAt, endsNextDay, readSpan, type Span, type SpanProblem, type TypedSpan } from '../../rules/property-time';
-import type { Row } from '../../rules/records';
+import { INPUTS } from '../../rules/records/inputs';
+import {
+  clockAt,
+  endsNextDay,
+  readSpan,
+  type Span,
+  type SpanProblem,
+  type TypedSpan,
+} from '../../rules/time/property-time';
+import type { Row } from '../../rules/records/records';
 import { newTarget } from '../ui/changes';
 import { amountField, fieldsToSend, requiredField, textField } from '../ui/field';
 import type { Draft } from './draft-list';

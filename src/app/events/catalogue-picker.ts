@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input, output, signal } from '@angular/core';
-import { matcher, searchKey } from '../../rules/search';
+import { matcher, searchKey } from '../../rules/words/search';
 import { OneTap } from '../ui/one-tap';
 import { PagedList } from '../ui/paged-list';
 

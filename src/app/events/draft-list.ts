@@ -1,6 +1,6 @@
 import { signal } from '@angular/core';
-import type { WritableEntity } from '../../rules/inputs';
-import type { Change } from '../../rules/records';
+import type { WritableEntity } from '../../rules/records/inputs';
+import type { Change } from '../../rules/records/records';
 import { changeTo, type Target } from '../ui/changes';
 import type { AnyField } from '../ui/field';
 

@@ -1,7 +1,7 @@
-import { shownStatus } from '../../rules/event-status';
-import { addDays, isSupportedDate, startOfDay, type Today } from '../../rules/property-time';
-import { matcher } from '../../rules/search';
-import type { EventBrief } from '../../rules/summary';
+import { shownStatus } from '../../rules/booking/event-status';
+import { addDays, isSupportedDate, startOfDay, type Today } from '../../rules/time/property-time';
+import { matcher } from '../../rules/words/search';
+import type { EventBrief } from '../../rules/records/summary';
 
 /** An empty value lets everything through. */
 export type EventFilter = Record<'status' | 'typeId' | 'ownerId' | 'from' | 'to', string>;

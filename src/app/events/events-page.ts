@@ -2,8 +2,8 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { add } from 'ionicons/icons';
-import { mayBook } from '../../rules/permissions';
-import { counted, EVENT_STATUSES } from '../../rules/vocabulary';
+import { mayBook } from '../../rules/records/permissions';
+import { counted, EVENT_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 import { EventRow } from '../ui/event-row';
 import { Field } from '../ui/field';

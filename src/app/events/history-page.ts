@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { valueInWords } from '../../rules/history';
-import { formatInstant } from '../../rules/property-time';
-import { ascending, type Row, rowsOf } from '../../rules/records';
-import { fieldLabel } from '../../rules/vocabulary';
+import { valueInWords } from '../../rules/records/history';
+import { formatInstant } from '../../rules/time/property-time';
+import { ascending, type Row, rowsOf } from '../../rules/records/records';
+import { fieldLabel } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';

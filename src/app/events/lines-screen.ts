@@ -1,5 +1,5 @@
 import { computed, Directive, inject } from '@angular/core';
-import { lineAmount, sum } from '../../rules/money';
+import { lineAmount, sum } from '../../rules/money/money';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import type { AnyField, Field } from '../ui/field';

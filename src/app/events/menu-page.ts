@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
-import { INPUTS } from '../../rules/inputs';
-import type { Row } from '../../rules/records';
+import { INPUTS } from '../../rules/records/inputs';
+import type { Row } from '../../rules/records/records';
 import { AmountPipe } from '../ui/amount';
 import { newTarget } from '../ui/changes';
 import { countField, fieldsToSend } from '../ui/field';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { INPUTS } from '../../rules/inputs';
-import type { Row } from '../../rules/records';
-import { DEPARTMENTS } from '../../rules/vocabulary';
+import { INPUTS } from '../../rules/records/inputs';
+import type { Row } from '../../rules/records/records';
+import { DEPARTMENTS } from '../../rules/words/vocabulary';
 import { AmountPipe } from '../ui/amount';
 import { newTarget } from '../ui/changes';
 import { amountField, countField, fieldsToSend, textField } from '../ui/field';

@@ -1,5 +1,5 @@
 import { BarController, BarElement, CategoryScale, Chart, LinearScale } from 'chart.js';
-import { keysOf, OPEN_STATUSES, type StoredStatus } from '../../rules/vocabulary';
+import { keysOf, OPEN_STATUSES, type StoredStatus } from '../../rules/words/vocabulary';
 
 Chart.register(BarController, BarElement, CategoryScale, LinearScale);
 

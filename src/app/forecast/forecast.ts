@@ -1,9 +1,9 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { shownStatus } from '../../rules/event-status';
-import { forecastMonths, splitBy, WEIGHT_PERCENT, weightedTotal } from '../../rules/forecast';
-import { sum } from '../../rules/money';
-import { formatDate } from '../../rules/property-time';
-import { counted, EVENT_STATUSES } from '../../rules/vocabulary';
+import { shownStatus } from '../../rules/booking/event-status';
+import { forecastMonths, splitBy, WEIGHT_PERCENT, weightedTotal } from '../../rules/money/forecast';
+import { sum } from '../../rules/money/money';
+import { formatDate } from '../../rules/time/property-time';
+import { counted, EVENT_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 
 /** The figures of the Forecast and of its months' screens. */

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
-import { weightedAmount } from '../../rules/forecast';
-import { byStart } from '../../rules/records';
+import { weightedAmount } from '../../rules/money/forecast';
+import { byStart } from '../../rules/records/records';
 import { Hotel } from '../data/hotel';
 import { EventRow } from '../ui/event-row';
 import { Page } from '../ui/page';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import { mayAcknowledge } from '../../rules/permissions';
-import { counted, DEPARTMENTS, ROLES } from '../../rules/vocabulary';
+import { mayAcknowledge } from '../../rules/records/permissions';
+import { counted, DEPARTMENTS, ROLES } from '../../rules/words/vocabulary';
 import { CATALOGUES } from '../admin/catalogues';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
-import { INPUTS } from '../../rules/inputs';
+import { INPUTS } from '../../rules/records/inputs';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { changeTo } from '../ui/changes';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
-import { formatInstant } from '../../rules/property-time';
+import { formatInstant } from '../../rules/time/property-time';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Dialogs } from '../ui/dialogs';

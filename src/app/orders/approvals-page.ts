@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { mayAcknowledge, mayApprove } from '../../rules/permissions';
-import { DEPARTMENTS } from '../../rules/vocabulary';
+import { mayAcknowledge, mayApprove } from '../../rules/records/permissions';
+import { DEPARTMENTS } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Page } from '../ui/page';

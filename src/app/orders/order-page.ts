@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import { INPUTS } from '../../rules/inputs';
+import { INPUTS } from '../../rules/records/inputs';
 import {
   acknowledgementBy,
   awaitedDepartments,
@@ -9,10 +9,10 @@ import {
   orderTitle,
   OWN_ORDER,
   REJECTION_NEEDS_COMMENT,
-} from '../../rules/orders';
-import { mayAcknowledge, mayApprove, mayBook } from '../../rules/permissions';
-import type { Change, Order } from '../../rules/records';
-import { DEPARTMENTS } from '../../rules/vocabulary';
+} from '../../rules/orders/orders';
+import { mayAcknowledge, mayApprove, mayBook } from '../../rules/records/permissions';
+import type { Change, Order } from '../../rules/records/records';
+import { DEPARTMENTS } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { buzzApproved } from '../device/haptics';

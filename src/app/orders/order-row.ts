@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { departmentNames, NUMBER_PENDING } from '../../rules/orders';
-import { mayAcknowledge } from '../../rules/permissions';
-import type { OrderBrief } from '../../rules/summary';
+import { departmentNames, NUMBER_PENDING } from '../../rules/orders/orders';
+import { mayAcknowledge } from '../../rules/records/permissions';
+import type { OrderBrief } from '../../rules/records/summary';
 import { Hotel } from '../data/hotel';
 import { DateMark } from '../ui/date-mark';
 import { OrderStamps } from '../ui/order-stamps';

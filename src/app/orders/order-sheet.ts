@@ -1,9 +1,9 @@
 // The event order as words and tables. The preview and the PDF both draw this, so they cannot disagree.
-import { chargeLines, chargesOf, formatAmount, lineAmount, type PricedLine, TOTAL_NOTE } from '../../rules/money';
-import { departmentNames, NUMBER_PENDING } from '../../rules/orders';
-import { formatDayOf, formatHours, formatInstant } from '../../rules/property-time';
-import type { Order } from '../../rules/records';
-import { DEPARTMENTS, EVENT_STATUSES, keysOf } from '../../rules/vocabulary';
+import { chargeLines, chargesOf, formatAmount, lineAmount, type PricedLine, TOTAL_NOTE } from '../../rules/money/money';
+import { departmentNames, NUMBER_PENDING } from '../../rules/orders/orders';
+import { formatDayOf, formatHours, formatInstant } from '../../rules/time/property-time';
+import type { Order } from '../../rules/records/records';
+import { DEPARTMENTS, EVENT_STATUSES, keysOf } from '../../rules/words/vocabulary';
 import { type Fact, filledIn } from '../ui/facts';
 
 interface SheetColumn {

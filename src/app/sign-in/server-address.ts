@@ -1,4 +1,4 @@
-import type { Reading } from '../../rules/typed-numbers';
+import type { Reading } from '../../rules/money/typed-numbers';
 
 /** The origin of an address as people type or paste it: with or without https://, and with any path. */
 export function readServerAddress(typed: string): Reading<string> {

@@ -1,5 +1,5 @@
 import { Pipe, type PipeTransform } from '@angular/core';
-import { formatAmount } from '../../rules/money';
+import { formatAmount } from '../../rules/money/money';
 
 @Pipe({ name: 'amount' })
 export class AmountPipe implements PipeTransform {

@@ -1,5 +1,5 @@
 import { signal } from '@angular/core';
-import { Refusal } from '../../rules/refusal';
+import { Refusal } from '../../rules/records/refusal';
 import { problemOf } from '../data/problems';
 import { buzzRefused } from '../device/haptics';
 

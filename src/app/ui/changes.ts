@@ -1,5 +1,5 @@
-import type { WritableEntity } from '../../rules/inputs';
-import type { Change } from '../../rules/records';
+import type { WritableEntity } from '../../rules/records/inputs';
+import type { Change } from '../../rules/records/records';
 import { newId } from '../data/ids';
 
 export interface Target {

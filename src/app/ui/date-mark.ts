@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { formatDayOf } from '../../rules/property-time';
+import { formatDayOf } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
 
 /** The date in the margin of a ledger row. */

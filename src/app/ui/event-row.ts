@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { EventBrief } from '../../rules/summary';
-import { joined } from '../../rules/vocabulary';
+import type { EventBrief } from '../../rules/records/summary';
+import { joined } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 import { AmountPipe } from './amount';
 import { DateMark } from './date-mark';

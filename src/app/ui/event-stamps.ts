@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { optionExpired, shownStatus } from '../../rules/event-status';
-import type { EventBrief } from '../../rules/summary';
-import { EVENT_STATUSES } from '../../rules/vocabulary';
+import { optionExpired, shownStatus } from '../../rules/booking/event-status';
+import type { EventBrief } from '../../rules/records/summary';
+import { EVENT_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 
 @Component({

@@ -1,9 +1,9 @@
 // One input of a form: what was typed, what that means, and what is wrong with it.
 import { computed, type Signal, signal, type WritableSignal } from '@angular/core';
 import { FormControl } from '@angular/forms';
-import { against, type FieldRule, REQUIRED } from '../../rules/inputs';
-import { sameValue } from '../../rules/records';
-import { readAmount, readCount, type Reading } from '../../rules/typed-numbers';
+import { against, type FieldRule, REQUIRED } from '../../rules/records/inputs';
+import { sameValue } from '../../rules/records/records';
+import { readAmount, readCount, type Reading } from '../../rules/money/typed-numbers';
 
 export class Field<T = unknown, Typed = string> {
   readonly control: FormControl<Typed>;

@@ -1,5 +1,5 @@
-import type { Row } from '../../rules/records';
-import { DEPARTMENTS, MENU_KINDS } from '../../rules/vocabulary';
+import type { Row } from '../../rules/records/records';
+import { DEPARTMENTS, MENU_KINDS } from '../../rules/words/vocabulary';
 
 export const aboutMenuItem = ({ kind, unitPrice, perPerson }: Row<'MenuItem'>): string =>
   `${MENU_KINDS[kind]} · ${unitPrice} ${perPerson ? 'per person' : 'each'}`;

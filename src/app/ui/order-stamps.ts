@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { ORDER_STATES, type OrderState } from '../../rules/orders';
+import { ORDER_STATES, type OrderState } from '../../rules/orders/orders';
 import { Hotel } from '../data/hotel';
 
 @Component({

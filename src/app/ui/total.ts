@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { TOTAL_NOTE } from '../../rules/money';
+import { TOTAL_NOTE } from '../../rules/money/money';
 import { Hotel } from '../data/hotel';
 import { AmountPipe } from './amount';
 

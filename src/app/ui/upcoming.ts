@@ -1,5 +1,5 @@
-import type { Span, Today } from '../../rules/property-time';
-import { byStart } from '../../rules/records';
+import type { Span, Today } from '../../rules/time/property-time';
+import { byStart } from '../../rules/records/records';
 
 export const isUpcoming = ({ end }: Span, today: Today): boolean => end > today.start;
 

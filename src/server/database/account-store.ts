@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Actor, FieldsOf } from '../../rules/records';
+import type { Actor, FieldsOf } from '../../rules/records/records';
 import type { Connection } from './connection';
 
 export interface Account {

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { renameSync, rmSync } from 'node:fs';
-import { DAY_MS } from '../../rules/property-time';
-import type { RefusalCode } from '../../rules/refusal';
+import { DAY_MS } from '../../rules/time/property-time';
+import type { RefusalCode } from '../../rules/records/refusal';
 import { AccountStore } from './account-store';
 import { Connection } from './connection';
 import { RecordStore } from './record-store';

@@ -1,7 +1,7 @@
-import type { Span } from '../../rules/property-time';
-import type { Lock, RecordSource } from '../../rules/record-source';
-import { eventIdOf, type Stored } from '../../rules/records';
-import type { Registry } from '../../rules/saving';
+import type { Span } from '../../rules/time/property-time';
+import type { Lock, RecordSource } from '../../rules/records/record-source';
+import { eventIdOf, type Stored } from '../../rules/records/records';
+import type { Registry } from '../../rules/save/saving';
 import type { Connection } from './connection';
 import { FOR_OPERATIONS } from './schema';
 

@@ -1,4 +1,4 @@
-import { OPERATIONS_ENTITIES } from '../../rules/permissions';
+import { OPERATIONS_ENTITIES } from '../../rules/records/permissions';
 
 export const FOR_OPERATIONS = `entity IN (${OPERATIONS_ENTITIES.map((entity) => `'${entity}'`).join(', ')})`;
 

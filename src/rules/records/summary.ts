@@ -1,11 +1,11 @@
 // The little of an event that lists, the Diary and the forecast need, so that a device can keep every event in memory.
 import { type EventFile, wholeSpan } from './event-file';
-import { chargesOf } from './money';
-import { awaitedDepartments, type OrderState, orderState } from './orders';
-import type { Span } from './property-time';
+import { chargesOf } from '../money/money';
+import { awaitedDepartments, type OrderState, orderState } from '../orders/orders';
+import type { Span } from '../time/property-time';
 import type { Order, Row } from './records';
-import { searchKey } from './search';
-import type { Department } from './vocabulary';
+import { searchKey } from '../words/search';
+import type { Department } from '../words/vocabulary';
 
 export type EventBrief = Span &
   Pick<

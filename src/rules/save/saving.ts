@@ -1,7 +1,7 @@
-import { type EventFile, eventFile } from './event-file';
-import { findRow, Overlay, type RecordSource } from './record-source';
-import { type Actor, type Entity, type FieldsOf, type Row, sameValue, type Stored } from './records';
-import { Refusal } from './refusal';
+import { type EventFile, eventFile } from '../records/event-file';
+import { findRow, Overlay, type RecordSource } from '../records/record-source';
+import { type Actor, type Entity, type FieldsOf, type Row, sameValue, type Stored } from '../records/records';
+import { Refusal } from '../records/refusal';
 
 /** What only the server knows. A device leaves these questions to it. */
 export interface Registry {

@@ -1,9 +1,17 @@
 // What a device may send for each entity. Forms and the server check against these same declarations.
 import * as z from 'zod/mini';
-import { DATE_RANGE_PROBLEM, isSupportedDate, zoneName } from './property-time';
+import { DATE_RANGE_PROBLEM, isSupportedDate, zoneName } from '../time/property-time';
 import { Refusal } from './refusal';
-import type { Reading } from './typed-numbers';
-import { DEPARTMENTS, fieldLabel, keysOf, MENU_KINDS, ORDER_STATUSES, ROLES, STORED_STATUSES } from './vocabulary';
+import type { Reading } from '../money/typed-numbers';
+import {
+  DEPARTMENTS,
+  fieldLabel,
+  keysOf,
+  MENU_KINDS,
+  ORDER_STATUSES,
+  ROLES,
+  STORED_STATUSES,
+} from '../words/vocabulary';
 
 const NAME_LIMIT = 200;
 const NOTE_LIMIT = 5000;

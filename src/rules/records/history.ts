@@ -1,10 +1,10 @@
 import type { EventFile } from './event-file';
 import { INPUTS } from './inputs';
-import { formatDate, formatSpan } from './property-time';
+import { formatDate, formatSpan } from '../time/property-time';
 import { nameOf, type RecordSource, requirementName } from './record-source';
 import { type FieldsOf, sameValue } from './records';
-import type { Saving } from './saving';
-import { DEPARTMENTS, EVENT_STATUSES, joined, keysOf, MENU_KINDS, ROLES } from './vocabulary';
+import type { Saving } from '../save/saving';
+import { DEPARTMENTS, EVENT_STATUSES, joined, keysOf, MENU_KINDS, ROLES } from '../words/vocabulary';
 
 type Difference = Pick<FieldsOf['HistoryEntry'], 'field' | 'oldValue' | 'newValue'>;
 

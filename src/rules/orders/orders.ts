@@ -1,8 +1,8 @@
-import type { EventFile } from './event-file';
-import { chargesOf, formatAmount } from './money';
-import { nameOf, type RecordSource, requirementName } from './record-source';
-import type { Order, OrderSnapshot, Row } from './records';
-import { type Department, DEPARTMENTS, keysOf, ORDER_STATUSES } from './vocabulary';
+import type { EventFile } from '../records/event-file';
+import { chargesOf, formatAmount } from '../money/money';
+import { nameOf, type RecordSource, requirementName } from '../records/record-source';
+import type { Order, OrderSnapshot, Row } from '../records/records';
+import { type Department, DEPARTMENTS, keysOf, ORDER_STATUSES } from '../words/vocabulary';
 
 export const NUMBER_PENDING = 'Number pending';
 export const REJECTION_NEEDS_COMMENT = 'Say why you are rejecting this order.';

@@ -1,15 +1,15 @@
 // Every change to a record goes through here twice: on the device for the screen, then on the server for good.
-import { INPUTS, isRecordId, readFields, type WritableEntity } from './inputs';
-import { authorize } from './permissions';
-import type { RecordSource } from './record-source';
-import type { Actor, Change, Stored } from './records';
-import { Refusal } from './refusal';
+import { INPUTS, isRecordId, readFields, type WritableEntity } from '../records/inputs';
+import { authorize } from '../records/permissions';
+import type { RecordSource } from '../records/record-source';
+import type { Actor, Change, Stored } from '../records/records';
+import { Refusal } from '../records/refusal';
 import { checkProperty, checkUsers } from './save-admin';
 import { settleEvents } from './save-events';
 import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
 import { writeRecord } from './save-record';
 import { missing, nounOf, type SaveContext, Saving } from './saving';
-import { keysOf } from './vocabulary';
+import { keysOf } from '../words/vocabulary';
 
 const MOST_CHANGES = 500;
 

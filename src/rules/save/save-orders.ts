@@ -1,6 +1,6 @@
 // The steps of an event order: generate, submit, approve or reject, acknowledge.
-import { isClosed } from './event-status';
-import type { Input } from './inputs';
+import { isClosed } from '../booking/event-status';
+import type { Input } from '../records/inputs';
 import {
   acknowledgementBy,
   departmentNames,
@@ -9,12 +9,12 @@ import {
   recipientsOf,
   REJECTION_NEEDS_COMMENT,
   snapshotOf,
-} from './orders';
-import { clockAt } from './property-time';
-import type { Change, Order } from './records';
-import { Refusal } from './refusal';
+} from '../orders/orders';
+import { clockAt } from '../time/property-time';
+import type { Change, Order } from '../records/records';
+import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
-import { DEPARTMENTS, type OrderStatus } from './vocabulary';
+import { DEPARTMENTS, type OrderStatus } from '../words/vocabulary';
 
 export function generateOrder(saving: Saving, { id, fields }: Change): void {
   const { eventId, ...rest } = fields as Input<'EventOrder'>;

@@ -1,6 +1,6 @@
 import { optionExpired } from './event-status';
-import { formatDate, type Today } from './property-time';
-import type { EventBrief } from './summary';
+import { formatDate, type Today } from '../time/property-time';
+import type { EventBrief } from '../records/summary';
 
 export interface Notice {
   /** Names the occurrence, so that dismissing one does not hide the next for the same event. */

@@ -1,8 +1,8 @@
-import { isClosed } from './event-status';
+import { isClosed } from '../booking/event-status';
 import { sum } from './money';
-import { addMonths, startOfDay, type Today } from './property-time';
-import type { EventBrief } from './summary';
-import type { StoredStatus } from './vocabulary';
+import { addMonths, startOfDay, type Today } from '../time/property-time';
+import type { EventBrief } from '../records/summary';
+import type { StoredStatus } from '../words/vocabulary';
 
 export const WEIGHT_PERCENT: Record<StoredStatus, bigint> = {
   hold: 10n,

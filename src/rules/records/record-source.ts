@@ -1,7 +1,7 @@
 import { eventFile } from './event-file';
-import type { Span } from './property-time';
+import type { Span } from '../time/property-time';
 import { type Entity, eventIdOf, type Row, rowOf, type Stored } from './records';
-import type { StoredStatus } from './vocabulary';
+import type { StoredStatus } from '../words/vocabulary';
 
 /** A live block, with as much of its event as a conflict check needs. */
 export interface Lock extends Span {

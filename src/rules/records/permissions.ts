@@ -2,7 +2,7 @@ import type { WritableEntity } from './inputs';
 import { findRow, type RecordSource } from './record-source';
 import type { Actor, Change, Entity, Stored } from './records';
 import { Refusal } from './refusal';
-import type { Role } from './vocabulary';
+import type { Role } from '../words/vocabulary';
 
 export const mayBook = (role: Role): boolean => role !== 'operations';
 export const mayApprove = (role: Role): boolean => role === 'approver';

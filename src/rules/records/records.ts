@@ -1,6 +1,6 @@
 import type { Input } from './inputs';
-import type { Span } from './property-time';
-import type { Department, OrderStatus, StoredStatus } from './vocabulary';
+import type { Span } from '../time/property-time';
+import type { Department, OrderStatus, StoredStatus } from '../words/vocabulary';
 
 interface InProperty {
   propertyId: string;

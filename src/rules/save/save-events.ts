@@ -1,12 +1,12 @@
 // What follows for each event once a save's changes are in: status rules, pax, conflicts, history and its orders.
-import { clashMessage, rivalLocks } from './conflicts';
-import { type EventFile, eventFile, wholeSpan } from './event-file';
-import { isClosed, nextStatuses, shownStatus } from './event-status';
-import { differences } from './history';
-import { todayAt } from './property-time';
-import { findRow, type Lock } from './record-source';
-import type { Change } from './records';
-import { Refusal } from './refusal';
+import { clashMessage, rivalLocks } from '../booking/conflicts';
+import { type EventFile, eventFile, wholeSpan } from '../records/event-file';
+import { isClosed, nextStatuses, shownStatus } from '../booking/event-status';
+import { differences } from '../records/history';
+import { todayAt } from '../time/property-time';
+import { findRow, type Lock } from '../records/record-source';
+import type { Change } from '../records/records';
+import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
 
 const FIELDS_THAT_KEEP_ORDERS = ['ownerId', 'optionDate'];

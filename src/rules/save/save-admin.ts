@@ -1,8 +1,8 @@
 // What must still hold for the property and its users once a save's changes are in.
-import { emailTaken } from './inputs';
-import { findRow } from './record-source';
-import { rowsOf } from './records';
-import { Refusal } from './refusal';
+import { emailTaken } from '../records/inputs';
+import { findRow } from '../records/record-source';
+import { rowsOf } from '../records/records';
+import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
 
 export function checkProperty({ before, property }: Saving): void {

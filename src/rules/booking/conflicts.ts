@@ -1,7 +1,7 @@
 import { isClosed } from './event-status';
-import { formatSpan, overlaps, type Span } from './property-time';
-import { findRow, type Lock, nameOf, type RecordSource } from './record-source';
-import type { StoredStatus } from './vocabulary';
+import { formatSpan, overlaps, type Span } from '../time/property-time';
+import { findRow, type Lock, nameOf, type RecordSource } from '../records/record-source';
+import type { StoredStatus } from '../words/vocabulary';
 
 type Placed = Span & { venueId: string };
 

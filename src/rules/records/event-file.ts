@@ -1,4 +1,4 @@
-import type { Span } from './property-time';
+import type { Span } from '../time/property-time';
 import { byStart, type Order, type Row, rowsOf, type Stored } from './records';
 
 /** Everything about one event, in reading order. A device may hold any part without the others. */

@@ -1,5 +1,5 @@
-import type { Today } from './property-time';
-import { type EventStatus, keysOf, STORED_STATUSES, type StoredStatus } from './vocabulary';
+import type { Today } from '../time/property-time';
+import { type EventStatus, keysOf, STORED_STATUSES, type StoredStatus } from '../words/vocabulary';
 
 export const isClosed = (status: EventStatus): boolean => status === 'cancelled' || status === 'lost';
 

@@ -1,7 +1,7 @@
 // Creates or patches one record of the catalogues or of a booking, and checks it as merged.
-import { spanProblem } from './property-time';
-import type { Entity, FieldsOf } from './records';
-import { Refusal } from './refusal';
+import { spanProblem } from '../time/property-time';
+import type { Entity, FieldsOf } from '../records/records';
+import { Refusal } from '../records/refusal';
 import type { CheckedChange } from './save';
 import { nounOf, type Saving } from './saving';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { when, ZONE } from '../../test/support/changes';
+import { when, ZONE } from '../../../test/support/changes';
 import { optionExpired, shownStatus } from './event-status';
-import { todayAt } from './property-time';
+import { todayAt } from '../time/property-time';
 
 const on = (date) => todayAt(when(`${date} 00:00-01:00`).start, ZONE);
 
