@@ -6,6 +6,8 @@ const config: CapacitorConfig = {
   webDir: 'dist/app',
   // A debug build would otherwise write plugin calls, and so whole event orders, to the device's log.
   loggingBehavior: 'none',
+  // The oldest that the app is built for.
+  android: { minWebViewVersion: 111 },
 };
 
 export default config;
