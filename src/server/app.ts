@@ -7,6 +7,7 @@ import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, ty
 import { HTTP_STATUS, Refusal, tooLarge } from '../rules/records/refusal';
 import { authRoutes } from './auth';
 import type { Database } from './database/database';
+import { isFullDisk } from './database/full-disk';
 import { guardPasswords } from './password-guard';
 import { syncRoutes } from './sync';
 
@@ -20,6 +21,8 @@ export interface AppOptions {
   trustProxy?: boolean;
   /** The most records in one page of a pull. */
   pageSize?: number;
+  /** How long a request may take to arrive. */
+  requestTimeoutMs?: number;
   now?: () => Date;
 }
 
@@ -28,13 +31,17 @@ export async function createApp({
   appFolder,
   trustProxy = false,
   pageSize = 5000,
+  requestTimeoutMs = 60_000,
   now = () => new Date(),
 }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: 1024 * 1024,
+    requestTimeout: requestTimeoutMs,
+    http: { headersTimeout: requestTimeoutMs, connectionsCheckingInterval: requestTimeoutMs / 10 },
     // Only the nearest hop is trusted: a client can write anything into the rest of X-Forwarded-For.
     trustProxy: (_address, hop) => trustProxy && hop === 0,
-    logger: { level: 'error' },
+    // The console outlives a log file on a full disk, which the logger's own stream does not.
+    logger: { level: 'error', stream: { write: (line) => console.log(line.trimEnd()) } },
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
@@ -76,9 +83,10 @@ function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply
     void reply.code(HTTP_STATUS[refusal.code]).send({ error: refusal.code, message: refusal.message });
   } else {
     request.log.error(error);
-    void reply
-      .code(500)
-      .send({ error: 'server_error', message: 'The server could not finish this request. Try again.' });
+    const message = isFullDisk(error)
+      ? 'The server’s disk is full, so it cannot store anything. Tell whoever runs the server.'
+      : 'The server could not finish this request. Try again.';
+    void reply.code(500).send({ error: 'server_error', message });
   }
 }
 

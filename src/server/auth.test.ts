@@ -54,6 +54,29 @@ test('a deactivated user is out at once, and only the right password reveals it'
   ]);
 });
 
+test('reactivating a user brings none of their old sign-ins back', async () => {
+  const [admin, sales] = [await hotel.as('admin'), await hotel.as('sales')];
+  for (const active of [false, true]) await admin.save(patch(sales.user, { active }));
+  expect([await pull(sales), await refresh(sales), await logIn('sales'), await pull(admin)]).toEqual([
+    '401 unauthorized',
+    '401 unauthorized',
+    '200 ok',
+    '200 ok',
+  ]);
+});
+
+test('a hundred failures lock one address, whichever emails they were for', async () => {
+  const from = async (remoteAddress, login, password) => {
+    const payload = { email: hotel.email(login), password };
+    return (await server.app.inject({ method: 'POST', url: '/auth/login', payload, remoteAddress })).statusCode;
+  };
+  const guesses = await Promise.all(
+    Array.from({ length: 100 }, (_, index) => from('192.0.2.1', `no${index}`, 'wrong')),
+  );
+  expect(guesses).toEqual(Array(100).fill(401));
+  expect([await from('192.0.2.1', 'sales', PASSWORD), await from('192.0.2.2', 'sales', PASSWORD)]).toEqual([429, 200]);
+});
+
 test('ten failures lock one email, even when sent together; successes do not count', async () => {
   expect(await Promise.all(Array.from({ length: 12 }, () => logIn('sales')))).toEqual(Array(12).fill('200 ok'));
   const answers = await Promise.all(Array.from({ length: 14 }, () => logIn('sales', 'wrong')));

@@ -6,6 +6,7 @@ import { DAY_MS } from '../rules/time/property-time';
 import { Refusal } from '../rules/records/refusal';
 import type { Account, Session } from './database/account-store';
 import type { Database } from './database/database';
+import { isFullDisk } from './database/full-disk';
 import type { PasswordCheck } from './password-guard';
 import { readBody } from './request-body';
 
@@ -66,12 +67,19 @@ export function authRoutes(app: FastifyInstance, { database, now, checkPassword 
 
   app.post('/auth/refresh', (request) => {
     const { refreshToken } = readBody(REFRESH, request.body);
-    return database.transaction(() => {
-      accounts.endExpiredSessions(now().toISOString());
-      const session = accounts.extendSession(digest(refreshToken), expiry());
-      if (!session) throw unauthorized();
-      return { accessToken: accessToken(session), user: accountOf(database, session).user };
-    });
+    const session = accounts.findSession(digest(refreshToken), now().toISOString());
+    if (!session) throw unauthorized();
+    const { user } = accountOf(database, session);
+    try {
+      database.transaction(() => {
+        accounts.endExpiredSessions(now().toISOString());
+        accounts.extendSession(session.id, expiry());
+      });
+    } catch (error) {
+      // The kitchen must still be able to read its orders.
+      if (!isFullDisk(error)) throw error;
+    }
+    return { accessToken: accessToken(session), user };
   });
 
   app.post('/auth/logout', (request, reply) => {

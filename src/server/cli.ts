@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { existsSync, mkdirSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../../package.json';
@@ -9,8 +10,10 @@ import { createApp } from './app';
 import { Database } from './database/database';
 import { generatePassword } from './passwords';
 import { addProperty, resetPassword, UNNAMED_PROPERTY } from './properties';
+import { takeOverFromBackup } from './restore';
 
 const FIRST_ADMIN = 'admin@example.com';
+const SHUTDOWN_GRACE_MS = 2000;
 
 // The database holds password hashes and the signing secret.
 process.umask(0o077);
@@ -51,9 +54,13 @@ command('serve', 'serve the API and the app')
   .action(
     async ({ data, port, host, trustProxy }: { data: string; port: number; host: string; trustProxy?: boolean }) => {
       const database = openDatabase(data, { create: true });
-      if (database.takeOverFromBackup(new Date())) {
+      if (database.exclusive)
+        console.log('The disk is full. Free some space, and restart the server before running any other command.');
+      const restore = takeOverFromBackup(database, new Date());
+      if (restore) {
         console.log(
-          'Restored from a backup. Devices will download everything again, and order numbers skip ahead by 1,000.',
+          'Restored from a backup. Everyone must sign in again, the orders of events that have not ended are outdated, ' +
+            `and order numbers skip ahead by ${restore.numbersSkipped}.`,
         );
       }
       if (database.propertyIds().length === 0) {
@@ -65,9 +72,14 @@ command('serve', 'serve the API and the app')
         trustProxy,
         appFolder: fileURLToPath(new URL('../../dist/app', import.meta.url)),
       });
+      const stop = async () => {
+        // Closing waits for every open request, and one that was half sent may never end.
+        await Promise.race([app.close(), setTimeout(SHUTDOWN_GRACE_MS)]);
+        database.close();
+        process.exit();
+      };
+      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
       console.log(`Banquet is running at ${await app.listen({ port, host })}`);
-      for (const signal of ['SIGINT', 'SIGTERM'])
-        process.once(signal, () => void app.close().then(() => database.close()));
     },
   );
 

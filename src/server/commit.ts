@@ -13,6 +13,7 @@ export function writeChanges(database: Database, actor: Actor, changes: Change[]
   for (const user of rowsOf(writes, 'User')) {
     const was = findRow(store, 'User', user.id);
     if (was?.role !== user.role || was.department !== user.department) database.accounts.retireCursors(user.id);
+    if (!user.active) database.accounts.endSessionsOf(user.id);
   }
   for (const record of writes) store.put(record);
   return writes;

@@ -3,10 +3,15 @@ import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 // One of OWASP's equivalent scrypt settings: the 16 MiB one, so that a burst of sign-ins stays small in memory.
 const COST = { N: 2 ** 14, r: 8, p: 5 };
 
+// Far beyond any password that can be set. Normalizing a megabyte of combining marks would take minutes.
+const LONGEST_READ = 4000;
+
 const derive = (password: string, salt: string) =>
   new Promise<Buffer>((resolve, reject) => {
     // Keyboards compose accented letters in different ways.
-    scrypt(password.normalize('NFKC'), salt, 32, COST, (error, key) => (error ? reject(error) : resolve(key)));
+    scrypt(password.slice(0, LONGEST_READ).normalize('NFKC'), salt, 32, COST, (error, key) =>
+      error ? reject(error) : resolve(key),
+    );
   });
 
 export async function hashPassword(password: string): Promise<string> {

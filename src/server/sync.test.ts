@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { booking, create, gala, patch } from '../../test/support/changes';
+import { booking, create, gala, orderFor, patch } from '../../test/support/changes';
 import { startServer } from '../../test/support/server';
 
 const server = await startServer({ pageSize: 20 });
@@ -103,6 +103,15 @@ describe('saving', () => {
 });
 
 describe('pulling', () => {
+  test('a department’s page reads no more orders than a page holds, though none of them is for it', async () => {
+    const setup = await hotel.as('setup');
+    let page = { cursor: await latestCursor(setup) };
+    for (let count = 0; count < 21; count++) await sales.save(orderFor(await book()));
+    page = await setup.page(page.cursor);
+    expect(page).toMatchObject({ records: [], more: true });
+    expect(await setup.page(page.cursor)).toMatchObject({ records: [], more: false, reset: false });
+  });
+
   test('pages are bounded, only the first resets, and a record changed between pages comes again', async () => {
     await book();
     await book();

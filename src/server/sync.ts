@@ -26,18 +26,14 @@ const SAVE = z.object({
 export function syncRoutes(app: FastifyInstance, { database, now, checkPassword }: Services, pageSize: number): void {
   const commits = new GroupCommit(database);
 
-  app.get<{ Querystring: { since?: unknown } }>('/sync', (request, reply) => {
-    const { since } = request.query;
-    const page = pullPage(
-      database,
-      accountOf(database, sessionOf(request)),
-      typeof since === 'string' ? since : '',
-      pageSize,
-    );
+  app.get<{ Querystring: Record<string, string | string[] | undefined> }>('/sync', (request, reply) => {
+    const { since = '', saved = '' } = request.query;
+    const holding = { cursor: String(since), marks: String(saved).split(',').filter(Boolean) };
+    const page = pullPage(database, accountOf(database, sessionOf(request)), holding, pageSize);
     return reply.type('application/json; charset=utf-8').send(page);
   });
 
-  app.post('/sync', { compress: false }, async (request) => {
+  app.post('/sync', { compress: false }, async (request, reply) => {
     const session = sessionOf(request);
     const account = accountOf(database, session);
     const save = readBody(SAVE, request.body);
@@ -56,6 +52,7 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
       });
     });
     if (result instanceof Refusal) throw result;
+    void reply.header('Banquet-Mark', database.epochs.markAt(database.records(account.user.propertyId).lastSeq()));
     return { saveId: save.saveId, records: result };
   });
 
@@ -63,8 +60,9 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
     const hashes: { userId: string; hash: string }[] = [];
     if (!changes.some(({ fields }) => 'password' in fields)) return hashes;
     try {
-      for (const { id, fields } of checkChanges(changes, user)) {
-        const { password, currentPassword } = fields;
+      const setting = checkChanges(changes, user).filter(({ fields }) => 'password' in fields);
+      // Only a user's last password is kept, so only that one is worth hashing.
+      for (const [id, { password, currentPassword }] of new Map(setting.map(({ id, fields }) => [id, fields]))) {
         if (typeof password !== 'string') continue;
         if (id === user.id) {
           if (typeof currentPassword !== 'string')

@@ -33,3 +33,13 @@ export async function startServer(options = {}) {
   });
   return { app, url, database, clock, openHotel: () => openHotel(database, url) };
 }
+
+/** Serves a database at a fixed time until the test ends, and gives its address. */
+export async function serving(database, now) {
+  const app = await createApp({ database, now: () => now });
+  onTestFinished(async () => {
+    await app.close();
+    database.close();
+  });
+  return app.listen({ port: 0, host: '127.0.0.1' });
+}

@@ -42,11 +42,11 @@ export class AccountStore {
   }
 
   /** Also ends the user's sessions, apart from the one that made the change. */
-  setPassword(userId: string, passwordHash: string, keptSessionId = ''): void {
+  setPassword(userId: string, passwordHash: string, keptSessionId?: string): void {
     this.connection
       .sql('INSERT INTO accounts VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET password_hash = excluded.password_hash')
       .run(userId, passwordHash, randomUUID());
-    this.connection.sql('DELETE FROM sessions WHERE user_id = ? AND id <> ?').run(userId, keptSessionId);
+    this.endSessionsOf(userId, keptSessionId);
   }
 
   retireCursors(userId: string): void {
@@ -59,10 +59,14 @@ export class AccountStore {
       .run(session.id, session.userId, refreshHash, expiresAt);
   }
 
-  extendSession(refreshHash: string, expiresAt: string): Session | undefined {
+  findSession(refreshHash: string, now: string): Session | undefined {
     return this.connection
-      .sql<Session>('UPDATE sessions SET expires_at = ? WHERE refresh_hash = ? RETURNING id, user_id AS userId')
-      .get(expiresAt, refreshHash);
+      .sql<Session>('SELECT id, user_id AS userId FROM sessions WHERE refresh_hash = ? AND expires_at > ?')
+      .get(refreshHash, now);
+  }
+
+  extendSession(id: string, expiresAt: string): void {
+    this.connection.sql('UPDATE sessions SET expires_at = ? WHERE id = ?').run(expiresAt, id);
   }
 
   hasSession(id: string): boolean {
@@ -71,6 +75,14 @@ export class AccountStore {
 
   endSession(refreshHash: string): void {
     this.connection.sql('DELETE FROM sessions WHERE refresh_hash = ?').run(refreshHash);
+  }
+
+  endSessionsOf(userId: string, keptSessionId = ''): void {
+    this.connection.sql('DELETE FROM sessions WHERE user_id = ? AND id <> ?').run(userId, keptSessionId);
+  }
+
+  endAllSessions(): void {
+    this.connection.sql('DELETE FROM sessions').run();
   }
 
   endExpiredSessions(now: string): void {

@@ -1,18 +1,32 @@
 import Sqlite from 'better-sqlite3';
+import { isFullDisk } from './full-disk';
 import { MIGRATIONS } from './schema';
+
+function open(file: string, locking: 'NORMAL' | 'EXCLUSIVE'): Sqlite.Database {
+  const sqlite = new Sqlite(file);
+  try {
+    sqlite.pragma(`locking_mode = ${locking}`);
+    sqlite.pragma('journal_mode = WAL');
+    // NORMAL can lose confirmed saves on power loss.
+    sqlite.pragma('synchronous = FULL');
+    return sqlite;
+  } catch (error) {
+    sqlite.close();
+    // Sharing a database takes a small file beside it. With no room for that, it can still be had alone.
+    if (locking === 'NORMAL' && isFullDisk(error)) return open(file, 'EXCLUSIVE');
+    throw error;
+  }
+}
 
 /** A migrated SQLite file, with its statements prepared once. */
 export class Connection {
   private readonly sqlite: Sqlite.Database;
   private readonly statements = new Map<string, Sqlite.Statement>();
-  private readonly inTransaction: Sqlite.Transaction<(work: () => unknown) => unknown>;
+  private readonly runTransaction: Sqlite.Transaction<(work: () => unknown) => unknown>;
 
   constructor(file: string) {
-    this.sqlite = new Sqlite(file);
-    this.sqlite.pragma('journal_mode = WAL');
-    // NORMAL can lose confirmed saves on power loss.
-    this.sqlite.pragma('synchronous = FULL');
-    this.inTransaction = this.sqlite.transaction((work) => work());
+    this.sqlite = open(file, 'NORMAL');
+    this.runTransaction = this.sqlite.transaction((work) => work());
     this.transaction(() => this.migrate());
   }
 
@@ -25,6 +39,15 @@ export class Connection {
     }
   }
 
+  get inTransaction(): boolean {
+    return this.sqlite.inTransaction;
+  }
+
+  /** True if the disk was too full to share the database with other processes when it was opened. */
+  get exclusive(): boolean {
+    return this.sqlite.pragma('locking_mode', { simple: true }) === 'exclusive';
+  }
+
   sql<Result = unknown>(text: string): Sqlite.Statement<unknown[], Result> {
     const statement = this.statements.get(text) ?? this.sqlite.prepare(text);
     this.statements.set(text, statement);
@@ -33,7 +56,7 @@ export class Connection {
 
   /** Takes the write lock at once, because commands may write while the server runs. Nested calls are savepoints. */
   transaction<T>(work: () => T): T {
-    return this.inTransaction.immediate(work) as T;
+    return this.runTransaction.immediate(work) as T;
   }
 
   close(): void {

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { renameSync, rmSync } from 'node:fs';
-import { DAY_MS } from '../../rules/time/property-time';
 import type { RefusalCode } from '../../rules/records/refusal';
 import { AccountStore } from './account-store';
 import { Connection } from './connection';
+import { Epochs } from './epochs';
 import { RecordStore } from './record-store';
 
 /** What a save came to, kept so that repeating its id changes nothing. */
@@ -11,10 +11,9 @@ export type KeptOutcome = { touched: string[] } | { error: RefusalCode; message:
 
 type Setting = 'signingSecret' | 'cursorKey' | 'backupTakenAt';
 
-const ORDER_NUMBERS_SKIPPED = 1000;
-
 export class Database extends Connection {
   readonly accounts = new AccountStore(this);
+  readonly epochs = new Epochs(this);
 
   constructor(file: string) {
     super(file);
@@ -24,7 +23,7 @@ export class Database extends Connection {
   }
 
   records(propertyId: string): RecordStore {
-    return new RecordStore(this, propertyId);
+    return new RecordStore(this, this.epochs, propertyId);
   }
 
   propertyIds(): string[] {
@@ -37,11 +36,11 @@ export class Database extends Connection {
     return this.sql<string>('SELECT value FROM settings WHERE name = ?').pluck().get(name) ?? '';
   }
 
-  private set(name: Setting, value: string): void {
+  set(name: Setting, value: string): void {
     this.sql('INSERT OR REPLACE INTO settings VALUES (?, ?)').run(name, value);
   }
 
-  private draw(name: Setting): void {
+  draw(name: Setting): void {
     this.set(name, randomBytes(32).toString('base64url'));
   }
 
@@ -65,23 +64,5 @@ export class Database extends Connection {
     copy.set('backupTakenAt', now.toISOString());
     copy.close();
     renameSync(partial, file);
-  }
-
-  /** Turns a backup into the live database, and says whether it was one. */
-  takeOverFromBackup(now: Date): boolean {
-    const takenAt = this.setting('backupTakenAt');
-    if (takenAt === '') return false;
-    // Numbers may be on paper for any year since the backup. A day's margin covers every time zone.
-    const yearOf = (time: number) => new Date(time).getUTCFullYear();
-    const [firstYear, lastYear] = [yearOf(Date.parse(takenAt) - DAY_MS), yearOf(now.getTime() + DAY_MS)];
-    this.transaction(() => {
-      for (const propertyId of this.propertyIds()) {
-        for (let year = firstYear; year <= lastYear; year++)
-          this.records(propertyId).takeOrderNumber(year, ORDER_NUMBERS_SKIPPED);
-      }
-      this.draw('cursorKey');
-      this.set('backupTakenAt', '');
-    });
-    return true;
   }
 }

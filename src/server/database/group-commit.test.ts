@@ -28,8 +28,12 @@ test('work that fails is undone without the rest of its group', async () => {
   });
 });
 
-test('nothing is confirmed if SQLite abandons the transaction, as it may on a full disk', async () => {
+test('nothing is confirmed or stored if SQLite abandons the transaction, as it may on a full disk', async () => {
   const { connection, write, outcome } = setUp();
   const abandon = () => connection.sql('ROLLBACK').run();
-  expect(await outcome(write('a'), write('b', abandon))).toEqual({ answers: ['rejected', 'rejected'], stored: [] });
+  expect(await outcome(write('a'), write('b', abandon), write('c'))).toEqual({
+    answers: ['rejected', 'rejected', 'rejected'],
+    stored: [],
+  });
+  expect(await outcome(write('d'))).toEqual({ answers: ['fulfilled'], stored: ['d'] });
 });

@@ -28,6 +28,8 @@ export class GroupCommit {
       try {
         return run();
       } catch (error) {
+        // SQLite has abandoned the whole transaction, so the jobs that follow would each commit on their own.
+        if (!this.connection.inTransaction) throw error;
         return () => fail(error);
       }
     };

@@ -3,6 +3,7 @@ import type { Lock, RecordSource } from '../../rules/records/record-source';
 import { eventIdOf, type Stored } from '../../rules/records/records';
 import type { Registry } from '../../rules/save/saving';
 import type { Connection } from './connection';
+import type { Epochs } from './epochs';
 import { FOR_OPERATIONS } from './schema';
 
 // Records are built as JSON in SQL, so that a page is sent without being parsed. Ids and entities need no escaping.
@@ -19,6 +20,7 @@ export const parseRecord = (json: string): Stored => JSON.parse(json) as Stored;
 export class RecordStore implements RecordSource, Registry {
   constructor(
     private readonly connection: Connection,
+    private readonly epochs: Epochs,
     private readonly propertyId: string,
   ) {}
 
@@ -62,7 +64,17 @@ export class RecordStore implements RecordSource, Registry {
       .all(this.propertyId, venueId, window.start, window.end);
   }
 
+  eventIdsWithOrders(): string[] {
+    return this.connection
+      .sql<string>(
+        `SELECT DISTINCT event_id FROM records WHERE property_id = ? AND ${FOR_OPERATIONS} AND entity = 'EventOrder'`,
+      )
+      .pluck()
+      .all(this.propertyId);
+  }
+
   put(record: Stored): void {
+    this.epochs.beginOwn();
     this.connection
       .sql(
         `INSERT INTO records (id, property_id, entity, version, event_id, fields) VALUES (?, ?, ?, ?, ?, ?)
@@ -113,6 +125,20 @@ export class RecordStore implements RecordSource, Registry {
       )
       .pluck()
       .get(this.propertyId, year, step) as number;
+  }
+
+  retireOrderNumbers(): void {
+    this.connection
+      .sql('INSERT OR REPLACE INTO retired_numbers SELECT * FROM order_counters WHERE property_id = ?')
+      .run(this.propertyId);
+  }
+
+  isRetiredNumber(number: string): boolean {
+    const [, year, count] = number.split('-').map(Number);
+    const retired = this.connection.sql(
+      'SELECT 1 FROM retired_numbers WHERE property_id = ? AND year = ? AND last >= ?',
+    );
+    return retired.get(this.propertyId, year, count) !== undefined;
   }
 
   belongsElsewhere(id: string): boolean {

@@ -2,6 +2,9 @@ import { OPERATIONS_ENTITIES } from '../../rules/records/permissions';
 
 export const FOR_OPERATIONS = `entity IN (${OPERATIONS_ENTITIES.map((entity) => `'${entity}'`).join(', ')})`;
 
+/** Covers the records that were written before there were epochs. */
+export const FIRST_EPOCH = '0';
+
 /** A database's `user_version` counts the migrations that it has had. Add to the end; never edit a released one. */
 export const MIGRATIONS = [
   `
@@ -53,5 +56,19 @@ export const MIGRATIONS = [
     refresh_hash TEXT NOT NULL UNIQUE,
     expires_at TEXT NOT NULL
   ) STRICT;
+  `,
+  `
+  CREATE TABLE epochs (first_seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE) STRICT;
+  INSERT INTO epochs VALUES (0, '${FIRST_EPOCH}');
+
+  -- The order counters as the last restore left them.
+  CREATE TABLE retired_numbers (
+    property_id TEXT NOT NULL,
+    year INTEGER NOT NULL,
+    last INTEGER NOT NULL,
+    PRIMARY KEY (property_id, year)
+  ) STRICT;
+
+  DELETE FROM sessions WHERE user_id IN (SELECT id FROM records WHERE entity = 'User' AND NOT fields ->> 'active');
   `,
 ];
