@@ -1,6 +1,6 @@
 import type { Span } from '../../rules/time/property-time';
 import type { Lock, RecordSource } from '../../rules/records/record-source';
-import { eventIdOf, type Stored } from '../../rules/records/records';
+import { type Entity, eventIdOf, type Stored } from '../../rules/records/records';
 import type { Registry } from '../../rules/save/saving';
 import type { Connection } from './connection';
 import type { Epochs } from './epochs';
@@ -43,6 +43,16 @@ export class RecordStore implements RecordSource, Registry {
 
   users(): Stored[] {
     return this.select(`entity = 'User'`);
+  }
+
+  entries(entity: Entity): Stored[] {
+    return this.connection
+      .sql<string>(
+        `SELECT ${RECORD_JSON} FROM records INDEXED BY records_by_file WHERE property_id = ? AND event_id = '' AND entity = ?`,
+      )
+      .pluck()
+      .all(this.propertyId, entity)
+      .map(parseRecord);
   }
 
   hasEvents(): boolean {
