@@ -12,7 +12,7 @@ export function when(text) {
   const [date, startTime, endTime] = text.split(/ |(?<=:\d\d)-/);
   const span = readSpan({ date, startTime, endTime }, ZONE);
   if ('message' in span) throw new Error(span.message);
-  return span;
+  return { start: span.start, end: span.end };
 }
 
 export const block = (event, venue, time, fields = {}) =>

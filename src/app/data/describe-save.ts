@@ -1,20 +1,19 @@
 import { describeBlock, describeMenuLine, describeRequirement, valueInWords } from '../../rules/records/history';
-import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
-import type { Actor, Change, Stored } from '../../rules/records/records';
+import { Overlay, type RecordSource } from '../../rules/records/record-source';
+import type { Change, Stored } from '../../rules/records/records';
 import { fieldLabel } from '../../rules/words/vocabulary';
 
 /** Everything that a save holds, a line each, so that it can be typed again if the server refuses it. */
-export function describeSave(before: RecordSource, changes: Change[], writes: Stored[], actor: Actor): string[] {
+export function describeSave(before: RecordSource, changes: Change[], writes: Stored[]): string[] {
   const after = new Overlay(before);
   for (const record of writes) after.put(record);
-  const zone = findRow(after, 'Property', actor.propertyId)?.timezone ?? 'UTC';
 
   return changes.flatMap(({ id, fields }) => {
     const record = after.get(id);
     const line = (label: string, words: string) => `${label}${fields['deleted'] ? ' removed' : ''}: ${words}`;
     switch (record?.entity) {
       case 'VenueBlock':
-        return line('Venue block', describeBlock(after, record.fields, zone));
+        return line('Venue block', describeBlock(after, record.fields));
       case 'EventMenuLine':
         return line('Menu', describeMenuLine(after, record.fields));
       case 'EventRequirement':

@@ -1,6 +1,6 @@
 import type { Span } from '../../rules/time/property-time';
 import { type Lock, locksOf, type RecordSource } from '../../rules/records/record-source';
-import type { Stored } from '../../rules/records/records';
+import type { Entity, Stored } from '../../rules/records/records';
 import type { EventSummary } from '../../rules/records/summary';
 import { CATALOGUE, type StoredSummary, weekOf } from './local-database';
 
@@ -33,8 +33,8 @@ export class HeldRecords implements RecordSource {
     return this.files.get(eventId) ?? [];
   }
 
-  users(): Stored[] {
-    return this.files.get(CATALOGUE)?.filter((record) => record.entity === 'User') ?? [];
+  entries(entity: Entity): Stored[] {
+    return this.files.get(CATALOGUE)?.filter((record) => record.entity === entity) ?? [];
   }
 
   hasEvents(): boolean {

@@ -52,7 +52,11 @@ export class Hotel {
       .filter((event) => event !== undefined),
   );
   readonly notices = computed(() =>
-    noticesFor(this.me().id, this.events(), this.today()).filter(({ key }) => !this.view().dismissed.has(key)),
+    noticesFor(this.me().id, this.events(), {
+      source: this.view().records,
+      today: this.today(),
+      zone: this.zone(),
+    }).filter(({ key }) => !this.view().dismissed.has(key)),
   );
   /** The orders that have an unsent acknowledgement. */
   readonly acknowledging = computed(

@@ -110,7 +110,7 @@ export class Store {
       const savedAt = this.now().toISOString();
       const { writes, notes, clashes } = applySave(records, changes, { actor: me, now: savedAt, newId });
       if (clashes[0]) throw new Refusal('venue_booked', clashes[0]);
-      const details = describeSave(records, changes, writes, me);
+      const details = describeSave(records, changes, writes);
       await this.database.enqueue({ saveId: newId(), changes, fileId, savedAt, title, details });
       await this.read();
       return notes;

@@ -9,7 +9,7 @@ type Placed = Span & { venueId: string };
 const LONGEST_BLOCK_MS = 34 * 3_600_000;
 
 /** Other events' locks that overlap these blocks. */
-export function rivalLocks(source: RecordSource, eventId: string, blocks: readonly Placed[]): Lock[] {
+function rivalLocks(source: RecordSource, eventId: string, blocks: readonly Placed[]): Lock[] {
   return blocks.flatMap((block) => {
     const window = { start: new Date(Date.parse(block.start) - LONGEST_BLOCK_MS).toISOString(), end: block.end };
     return source
@@ -21,8 +21,10 @@ export function rivalLocks(source: RecordSource, eventId: string, blocks: readon
 const describeLock = (source: RecordSource, lock: Lock, zone: string): string =>
   `${nameOf(source, lock.venueId)} on ${formatSpan(lock, zone)}`;
 
-export const clashMessage = (source: RecordSource, lock: Lock, zone: string): string =>
-  `Venue already booked: “${lock.eventName}” has ${describeLock(source, lock, zone)}.`;
+export function clashMessage(source: RecordSource, locks: readonly Lock[], zone: string): string {
+  const clashes = new Set(locks.map((lock) => `“${lock.eventName}” has ${describeLock(source, lock, zone)}`));
+  return `Venue already booked: ${[...clashes].join('; ')}.`;
+}
 
 export interface Booking {
   id: string;
@@ -30,6 +32,10 @@ export interface Booking {
   pax: number;
   blocks: readonly Placed[];
 }
+
+/** The locks that stand in a booking's way. Only a definite has any. */
+export const clashesOf = (source: RecordSource, { id, status, blocks }: Omit<Booking, 'pax'>): Lock[] =>
+  status === 'definite' ? rivalLocks(source, id, blocks).filter((lock) => lock.status === 'definite') : [];
 
 /** What people should know about a booking but which does not stop it: second options and venues over capacity. */
 export function bookingWarnings(source: RecordSource, booking: Booking, zone: string): string[] {

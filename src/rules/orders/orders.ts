@@ -1,8 +1,6 @@
-import type { EventFile } from '../records/event-file';
-import { chargesOf, formatAmount } from '../money/money';
-import { nameOf, type RecordSource, requirementName } from '../records/record-source';
-import type { Order, OrderSnapshot, Row } from '../records/records';
+import type { Order, Row } from '../records/records';
 import { type Department, DEPARTMENTS, keysOf, ORDER_STATUSES } from '../words/vocabulary';
+import type { OrderSnapshot } from './snapshot';
 
 export const NUMBER_PENDING = 'Number pending';
 export const REJECTION_NEEDS_COMMENT = 'Say why you are rejecting this order.';
@@ -10,47 +8,6 @@ export const OWN_ORDER = 'You submitted this order, so another approver must dec
 
 export const orderTitle = ({ number, revision }: Pick<Order, 'number' | 'revision'>): string =>
   number === null ? `Revision ${revision}` : `${number} revision ${revision}`;
-
-export function snapshotOf(
-  source: RecordSource,
-  property: Row<'Property'>,
-  file: EventFile & { event: Row<'Event'> },
-): OrderSnapshot {
-  const { name, status, pax, clientName, clientNote, billingNote, typeId, ownerId } = file.event;
-  return {
-    propertyName: property.name,
-    currency: property.currency,
-    timezone: property.timezone,
-    name,
-    typeName: nameOf(source, typeId),
-    status,
-    pax,
-    clientName,
-    clientNote,
-    billingNote,
-    ownerName: nameOf(source, ownerId),
-    blocks: file.blocks.map(({ venueId, start, end, setupStyle, rentalPrice }) => ({
-      venueName: nameOf(source, venueId),
-      start,
-      end,
-      setupStyle,
-      rentalPrice,
-    })),
-    menu: file.menu.map(({ menuItemId, quantity, unitPrice }) => ({
-      name: nameOf(source, menuItemId),
-      quantity,
-      unitPrice,
-    })),
-    requirements: file.requirements.map((line) => ({
-      name: requirementName(source, line),
-      quantity: line.quantity,
-      unitPrice: line.unitPrice,
-      department: line.department,
-      note: line.note,
-    })),
-    total: formatAmount(chargesOf(file).total),
-  };
-}
 
 /** A department that had an earlier revision gets this one too, or it would go on working from the old one. */
 export function recipientsOf(snapshot: OrderSnapshot, revisions: readonly Order[]): Department[] {

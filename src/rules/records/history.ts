@@ -1,15 +1,14 @@
-import type { EventFile } from './event-file';
-import { INPUTS } from './inputs';
-import { formatDate, formatSpan } from '../time/property-time';
+import type { Input } from './inputs';
+import { formatDate, formatLocalSpan } from '../time/property-time';
+import { DEPARTMENTS, EVENT_STATUSES, joined, MENU_KINDS, ROLES } from '../words/vocabulary';
+import type { Difference } from './differences';
 import { nameOf, type RecordSource, requirementName } from './record-source';
-import { type FieldsOf, sameValue } from './records';
-import type { Saving } from '../save/saving';
-import { DEPARTMENTS, EVENT_STATUSES, joined, keysOf, MENU_KINDS, ROLES } from '../words/vocabulary';
+import type { FieldsOf } from './records';
 
-type Difference = Pick<FieldsOf['HistoryEntry'], 'field' | 'oldValue' | 'newValue'>;
+type Entry = Pick<FieldsOf['HistoryEntry'], 'field' | 'oldValue' | 'newValue'>;
 
-export const describeBlock = (source: RecordSource, block: FieldsOf['VenueBlock'], zone: string): string =>
-  joined(nameOf(source, block.venueId), formatSpan(block, zone), block.setupStyle, `rental ${block.rentalPrice}`);
+export const describeBlock = (source: RecordSource, block: FieldsOf['VenueBlock']): string =>
+  joined(nameOf(source, block.venueId), formatLocalSpan(block), block.setupStyle, `rental ${block.rentalPrice}`);
 
 export const describeMenuLine = (source: RecordSource, line: FieldsOf['EventMenuLine']): string =>
   joined(nameOf(source, line.menuItemId), `${line.quantity} × ${line.unitPrice}`);
@@ -23,40 +22,33 @@ export const describeRequirement = (source: RecordSource, line: FieldsOf['EventR
   );
 
 /** An event field is recorded as it was held; blocks and lines are recorded in words, as they read at the time. */
-export function differences({ after: source, property }: Saving, before: EventFile, after: EventFile): Difference[] {
-  return [
-    ...eventDifferences(before, after),
-    ...rowDifferences('block', before.blocks, after.blocks, (block) => describeBlock(source, block, property.timezone)),
-    ...rowDifferences('menu', before.menu, after.menu, (line) => describeMenuLine(source, line)),
-    ...rowDifferences('requirement', before.requirements, after.requirements, (line) =>
-      describeRequirement(source, line),
-    ),
-  ];
+export function historyOf(source: RecordSource, difference: Difference): Entry[] {
+  const inWords = <T>(
+    field: string,
+    { was, is }: { was?: T; is?: T },
+    describe: (from: RecordSource, row: T) => string,
+  ) => [{ field, oldValue: was ? describe(source, was) : '', newValue: is ? describe(source, is) : '' }];
+  switch (difference.entity) {
+    case 'Event':
+      return eventHistory(difference);
+    case 'VenueBlock':
+      return inWords('block', difference, describeBlock);
+    case 'EventMenuLine':
+      return inWords('menu', difference, describeMenuLine);
+    case 'EventRequirement':
+      return inWords('requirement', difference, describeRequirement);
+  }
 }
 
-function eventDifferences({ event: was }: EventFile, { event }: EventFile): Difference[] {
-  if (!event) return [];
+function eventHistory({ was, is, fields }: Difference<'Event'>): Entry[] {
+  if (!is) return [];
   if (!was)
-    return [
-      { field: 'event', oldValue: '', newValue: joined(event.name, EVENT_STATUSES[event.status], `${event.pax} pax`) },
-    ];
-  return keysOf(INPUTS.Event)
-    .filter((field) => was[field] !== event[field])
-    .map((field) => ({ field, oldValue: String(was[field] ?? ''), newValue: String(event[field] ?? '') }));
-}
-
-function rowDifferences<T extends { id: string }>(
-  field: string,
-  before: T[],
-  after: T[],
-  describe: (row: T) => string,
-): Difference[] {
-  const byId = (rows: T[]) => new Map(rows.map((row) => [row.id, row]));
-  const [was, is] = [byId(before), byId(after)];
-  const words = (row: T | undefined) => (row ? describe(row) : '');
-  return [...new Set([...was.keys(), ...is.keys()])]
-    .filter((id) => !sameValue(was.get(id), is.get(id)))
-    .map((id) => ({ field, oldValue: words(was.get(id)), newValue: words(is.get(id)) }));
+    return [{ field: 'event', oldValue: '', newValue: joined(is.name, EVENT_STATUSES[is.status], `${is.pax} pax`) }];
+  return (fields as (keyof Input<'Event'>)[]).map((field) => ({
+    field,
+    oldValue: String(was[field] ?? ''),
+    newValue: String(is[field] ?? ''),
+  }));
 }
 
 const WORDS: Record<string, Record<string, string>> = {

@@ -1,4 +1,4 @@
-import type { WritableEntity } from './inputs';
+import { ENTITIES, type WritableEntity, type Writer } from './entities';
 import { findRow, type RecordSource } from './record-source';
 import type { Actor, Change, Entity, Stored } from './records';
 import { Refusal } from './refusal';
@@ -9,29 +9,19 @@ export const mayApprove = (role: Role): boolean => role === 'approver';
 export const mayAcknowledge = (role: Role): boolean => role === 'operations';
 export const mayAdminister = (role: Role): boolean => role === 'admin';
 
+const WRITERS: Record<Writer | 'approvers', { may: (role: Role) => boolean; otherwise: string }> = {
+  admins: { may: mayAdminister, otherwise: 'Only admins edit the property, its catalogues and its users.' },
+  bookers: { may: mayBook, otherwise: 'Operations staff cannot edit events, or generate or submit their orders.' },
+  approvers: { may: mayApprove, otherwise: 'Only approvers approve or reject event orders.' },
+  operations: { may: mayAcknowledge, otherwise: 'Only operations staff acknowledge event orders.' },
+};
+
 export function authorize(actor: Actor, entity: WritableEntity, { id, fields }: Change): void {
-  const need = (may: (role: Role) => boolean, message: string) => {
-    if (!may(actor.role)) throw new Refusal('forbidden', message);
-  };
-  switch (entity) {
-    case 'Acknowledgement':
-      return need(mayAcknowledge, 'Only operations staff acknowledge event orders.');
-    case 'EventOrder':
-      return fields['status'] === 'approved' || fields['status'] === 'rejected'
-        ? need(mayApprove, 'Only approvers approve or reject event orders.')
-        : need(mayBook, 'Operations staff cannot generate or submit event orders.');
-    case 'Event':
-    case 'VenueBlock':
-    case 'EventMenuLine':
-    case 'EventRequirement':
-      return need(mayBook, 'Operations staff cannot book or edit events.');
-    case 'User':
-      if (id === actor.id && Object.keys(fields).every((field) => field === 'password' || field === 'currentPassword'))
-        return;
-      return need(mayAdminister, 'Only admins edit users.');
-    default:
-      return need(mayAdminister, 'Only admins edit the property and its catalogues.');
-  }
+  const isPassword = (field: string) => field === 'password' || field === 'currentPassword';
+  if (entity === 'User' && id === actor.id && Object.keys(fields).every(isPassword)) return;
+  const decides = entity === 'EventOrder' && (fields['status'] === 'approved' || fields['status'] === 'rejected');
+  const { may, otherwise } = WRITERS[decides ? 'approvers' : ENTITIES[entity].writers];
+  if (!may(actor.role)) throw new Refusal('forbidden', otherwise);
 }
 
 /** The only entities of which operations staff receive any record. */

@@ -1,3 +1,4 @@
+import { LockIndex } from './lock-index';
 import { eventFile } from './event-file';
 import type { Span } from '../time/property-time';
 import { type Entity, eventIdOf, type Row, rowOf, type Stored } from './records';
@@ -16,7 +17,8 @@ export interface RecordSource {
   get(id: string): Stored | undefined;
   /** The event's own record and all that belong to it. History may be left out. */
   ofEvent(eventId: string): Stored[];
-  users(): Stored[];
+  /** The users, or the entries of one catalogue. */
+  entries(entity: Entity): Stored[];
   hasEvents(): boolean;
   /** At least every lock on the venue that starts within the window. The rules decide which of them overlap. */
   locksStarting(venueId: string, window: Span): Lock[];
@@ -47,6 +49,7 @@ export const requirementName = (
 export class Overlay implements RecordSource {
   readonly written = new Map<string, Stored>();
   private readonly events = new Map<string, Map<string, Stored>>();
+  private readonly locks = new LockIndex();
 
   constructor(private readonly base: RecordSource) {}
 
@@ -54,8 +57,12 @@ export class Overlay implements RecordSource {
     this.written.set(record.id, record);
     const eventId = eventIdOf(record);
     if (eventId === undefined) return;
-    const records = this.events.get(eventId) ?? new Map(this.base.ofEvent(eventId).map((held) => [held.id, held]));
-    this.events.set(eventId, records.set(record.id, record));
+    const records = this.events.get(eventId) ?? new Map<string, Stored>();
+    for (const held of records.size === 0 ? [...this.base.ofEvent(eventId), record] : [record]) {
+      records.set(held.id, held);
+      if (held.entity === 'VenueBlock') this.locks.add(eventId, held.fields);
+    }
+    this.events.set(eventId, records);
   }
 
   changedEventIds(): string[] {
@@ -71,9 +78,9 @@ export class Overlay implements RecordSource {
     return records ? [...records.values()] : this.base.ofEvent(eventId);
   }
 
-  users(): Stored[] {
-    const unchanged = this.base.users().filter((user) => !this.written.has(user.id));
-    return [...unchanged, ...[...this.written.values()].filter((record) => record.entity === 'User')];
+  entries(entity: Entity): Stored[] {
+    const unchanged = this.base.entries(entity).filter((entry) => !this.written.has(entry.id));
+    return [...unchanged, ...[...this.written.values()].filter((record) => record.entity === entity)];
   }
 
   hasEvents(): boolean {
@@ -82,7 +89,7 @@ export class Overlay implements RecordSource {
 
   locksStarting(venueId: string, window: Span): Lock[] {
     const unchanged = this.base.locksStarting(venueId, window).filter((lock) => !this.events.has(lock.eventId));
-    const changed = this.changedEventIds().flatMap((eventId) => {
+    const changed = this.locks.eventsStarting(window).flatMap((eventId) => {
       const { event, blocks } = eventFile(this.ofEvent(eventId));
       return event ? locksOf(event, blocks, venueId) : [];
     });

@@ -1,6 +1,8 @@
+import type { OutdatingCause } from '../orders/outdating';
+import type { OrderSnapshot, Signatures } from '../orders/snapshot';
+import type { LocalSpan, Span } from '../time/property-time';
+import type { Department, OrderStatus } from '../words/vocabulary';
 import type { Input } from './inputs';
-import type { Span } from '../time/property-time';
-import type { Department, OrderStatus, StoredStatus } from '../words/vocabulary';
 
 interface InProperty {
   propertyId: string;
@@ -18,22 +20,18 @@ interface Reversion {
   reason: string;
 }
 
-export interface OrderSnapshot {
-  propertyName: string;
-  currency: string;
-  timezone: string;
-  name: string;
-  typeName: string;
-  status: StoredStatus;
-  pax: number;
-  clientName: string;
-  clientNote: string;
-  billingNote: string;
-  ownerName: string;
-  blocks: (Span & { venueName: string; setupStyle: string; rentalPrice: string })[];
-  menu: { name: string; quantity: number; unitPrice: string }[];
-  requirements: { name: string; quantity: number; unitPrice: string; department: Department; note: string }[];
-  total: string;
+/** Where `movedBy` had put a block, until a save by someone who had not seen that moved it elsewhere. */
+export interface ReplacedMove extends LocalSpan {
+  at: string;
+  savedBy: string;
+  movedBy: string;
+  venueId: string;
+}
+
+interface Moves {
+  /** Who last changed each part, and the version that this made. */
+  lastMoves: Partial<Record<'venue' | 'times', { userId: string; version: number }>>;
+  replacedMove: ReplacedMove | null;
 }
 
 export interface FieldsOf {
@@ -44,7 +42,7 @@ export interface FieldsOf {
   MenuItem: Input<'MenuItem'> & InProperty;
   RequirementItem: Input<'RequirementItem'> & InProperty;
   Event: Input<'Event'> & InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
-  VenueBlock: Input<'VenueBlock'> & Positioned;
+  VenueBlock: Input<'VenueBlock'> & LocalSpan & Positioned & Moves;
   EventMenuLine: Input<'EventMenuLine'> & Positioned;
   EventRequirement: Input<'EventRequirement'> & Positioned;
   EventOrder: {
@@ -55,6 +53,7 @@ export interface FieldsOf {
     snapshot: OrderSnapshot;
     status: OrderStatus;
     outdated: boolean;
+    outdatedBy: OutdatingCause[];
     cancelled: boolean;
     createdAt: string;
     submittedBy: string | null;
@@ -63,6 +62,7 @@ export interface FieldsOf {
     approvedAt: string | null;
     rejectedBy: string | null;
     rejectedAt: string | null;
+    signatures: Signatures;
     comment: string | null;
     departments: Department[];
   };
@@ -104,9 +104,13 @@ export interface Change {
 
 export type Actor = FieldsOf['User'] & { id: string };
 
+export type TypedUnder = Pick<FieldsOf['Property'], 'currency' | 'timezone'>;
+
 export interface Save {
   saveId: string;
   changes: Change[];
+  /** The property as the author's device held it. */
+  typedUnder?: TypedUnder;
 }
 
 export interface Page {

@@ -14,6 +14,7 @@ export const HTTP_STATUS = {
   outdated: 409,
   too_large: 413,
   invalid: 422,
+  app_outdated: 426,
   too_many_attempts: 429,
 } as const;
 

@@ -3,7 +3,7 @@ import { type EventFile, wholeSpan } from './event-file';
 import { chargesOf } from '../money/money';
 import { awaitedDepartments, type OrderState, orderState } from '../orders/orders';
 import type { Span } from '../time/property-time';
-import type { Order, Row } from './records';
+import type { Order, ReplacedMove, Row } from './records';
 import { searchKey } from '../words/search';
 import type { Department } from '../words/vocabulary';
 
@@ -13,6 +13,7 @@ export type EventBrief = Span &
     'id' | 'name' | 'clientName' | 'typeId' | 'ownerId' | 'pax' | 'status' | 'optionDate' | 'reversion'
   > & {
     blocks: (Span & { venueId: string })[];
+    replacedMoves: ReplacedMove[];
     total: bigint;
     searchText: string;
   };
@@ -49,8 +50,9 @@ export function summarize(id: string, file: EventFile): EventSummary {
     reversion,
     ...wholeSpan(file.blocks),
     blocks: file.blocks.map(({ venueId, start, end }) => ({ venueId, start, end })),
+    replacedMoves: file.blocks.flatMap(({ replacedMove }) => replacedMove ?? []),
     total: chargesOf(file).total,
-    searchText: searchKey(`${name} ${clientName} ${file.orders[0]?.number ?? ''}`),
+    searchText: searchKey(`${name} ${clientName} ${[...new Set(file.orders.map(({ number }) => number))].join(' ')}`),
   };
   return { id, event, orders };
 }

@@ -1,7 +1,8 @@
-// What must still hold for the property and its users once a save's changes are in.
+// What must still hold for the property, its users and its catalogues once a save's changes are in.
 import { emailTaken } from '../records/inputs';
 import { findRow } from '../records/record-source';
-import { rowsOf } from '../records/records';
+import { nameTaken, twinOf } from '../records/twins';
+import { type Change, type Row, rowsOf } from '../records/records';
 import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
 
@@ -12,11 +13,42 @@ export function checkProperty({ before, property }: Saving): void {
   }
 }
 
-export function checkUsers({ after, context }: Saving): void {
+/** Hours and prices that were typed for another zone or currency would silently mean something else. */
+export function checkTypedUnder({ context: { typedUnder }, property }: Saving, changes: readonly Change[]): void {
+  if (!typedUnder || (typedUnder.currency === property.currency && typedUnder.timezone === property.timezone)) return;
+  if (
+    !changes.some(
+      ({ entity, fields }) => entity === 'VenueBlock' || (entity.startsWith('Event') && 'unitPrice' in fields),
+    )
+  )
+    return;
+  throw new Refusal(
+    'invalid',
+    `This was entered in ${typedUnder.currency} and ${typedUnder.timezone} time, but the hotel has since changed to ` +
+      `${property.currency} and ${property.timezone} time. Enter it again.`,
+  );
+}
+
+export function checkNames({ before, after }: Saving): void {
+  for (const entity of ['Venue', 'EventType', 'MenuItem', 'RequirementItem'] as const) {
+    const changed = rowsOf([...after.written.values()], entity);
+    const all = changed.length > 0 ? rowsOf(after.entries(entity), entity) : [];
+    for (const entry of changed) {
+      const twin = twinOf(entry, findRow(before, entity, entry.id), all);
+      if (twin) throw new Refusal('invalid', nameTaken(twin.name));
+    }
+  }
+}
+
+export function checkUsers({ before, after, context }: Saving): void {
   const changed = rowsOf([...after.written.values()], 'User');
   if (changed.length === 0) return;
-  const users = rowsOf(after.users(), 'User');
-  for (const { id, email } of changed) {
+  const users = rowsOf(after.entries('User'), 'User');
+  const lacksDepartment = (user?: Row<'User'>) => user?.role === 'operations' && user.department === 'none';
+  for (const user of changed) {
+    const { id, email } = user;
+    if (lacksDepartment(user) && !lacksDepartment(findRow(before, 'User', id)))
+      throw new Refusal('invalid', 'Operations staff receive the orders of one department. Choose it.');
     if (
       users.some((other) => other.id !== id && other.email === email) ||
       context.registry?.emailUsedElsewhere(email)

@@ -1,15 +1,15 @@
 // What follows for each event once a save's changes are in: status rules, pax, conflicts, history and its orders.
-import { clashMessage, rivalLocks } from '../booking/conflicts';
+import { clashesOf, clashMessage } from '../booking/conflicts';
 import { type EventFile, eventFile, wholeSpan } from '../records/event-file';
 import { isClosed, nextStatuses, shownStatus } from '../booking/event-status';
-import { differences } from '../records/history';
+import { outdatedBy, outdatingCauses } from '../orders/outdating';
+import { differences } from '../records/differences';
+import { historyOf } from '../records/history';
 import { todayAt } from '../time/property-time';
 import { findRow, type Lock } from '../records/record-source';
 import type { Change } from '../records/records';
 import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
-
-const FIELDS_THAT_KEEP_ORDERS = ['ownerId', 'optionDate'];
 
 export function settleEvents(saving: Saving, edits: readonly Change[]): void {
   const events = saving.after.changedEventIds().map((id) => {
@@ -24,9 +24,10 @@ export function settleEvents(saving: Saving, edits: readonly Change[]): void {
     if (saving.file(id).blocks.length === 0) throw new Refusal('invalid', 'An event needs at least one venue block.');
     moveStatus(saving, id, before);
     followPax(saving, id, before, quantitiesSet);
-    for (const difference of differences(saving, before, saving.file(id))) saving.log({ eventId: id, ...difference });
-    const clash = findClash(saving, id, waiting);
-    if (clash) settleClash(saving, id, before, clash);
+    for (const difference of differences(before, saving.file(id)))
+      for (const entry of historyOf(saving.after, difference)) saving.log({ eventId: id, ...entry });
+    const clashes = findClashes(saving, id, waiting);
+    if (clashes.length > 0) settleClashes(saving, id, before, clashes);
     waiting.delete(id);
     markOrders(saving, id, before);
   }
@@ -58,15 +59,15 @@ function followPax(saving: Saving, id: string, before: EventFile, quantitiesSet:
   }
 }
 
-function findClash(saving: Saving, id: string, waiting: Set<string>): Lock | undefined {
-  const { event, blocks } = saving.file(id);
-  if (event?.status !== 'definite') return undefined;
+function findClashes(saving: Saving, id: string, waiting: Set<string>): Lock[] {
+  const { blocks } = saving.file(id);
   const claimed = waiting.has(id) ? blocks : blocks.filter((block) => saving.after.written.has(block.id));
-  return rivalLocks(saving.after, id, claimed).find((lock) => lock.status === 'definite' && !waiting.has(lock.eventId));
+  const { status } = saving.require('Event', id);
+  return clashesOf(saving.after, { id, status, blocks: claimed }).filter((lock) => !waiting.has(lock.eventId));
 }
 
-function settleClash(saving: Saving, id: string, before: EventFile, clash: Lock): void {
-  const reason = clashMessage(saving.after, clash, saving.property.timezone);
+function settleClashes(saving: Saving, id: string, before: EventFile, clashes: Lock[]): void {
+  const reason = clashMessage(saving.after, clashes, saving.property.timezone);
   if (before.event?.status === 'definite') throw new Refusal('venue_booked', reason);
   const { now, actor } = saving.context;
   saving.patch('Event', id, { status: 'tentative', reversion: { at: now, savedBy: actor.id, reason } });
@@ -76,10 +77,10 @@ function settleClash(saving: Saving, id: string, before: EventFile, clash: Lock)
 
 function markOrders(saving: Saving, id: string, before: EventFile): void {
   if (before.orders.length === 0) return;
-  if (differences(saving, before, saving.file(id)).every(({ field }) => FIELDS_THAT_KEEP_ORDERS.includes(field)))
-    return;
+  const causes = outdatingCauses(differences(before, saving.file(id)));
+  if (causes.length === 0) return;
   const cancelled = isClosed(saving.require('Event', id).status);
   for (const order of before.orders) {
-    saving.patch('EventOrder', order.id, { cancelled, outdated: order.status !== 'rejected' });
+    saving.patch('EventOrder', order.id, { cancelled, ...(order.status !== 'rejected' && outdatedBy(order, causes)) });
   }
 }

@@ -1,4 +1,8 @@
 // The steps of an event order: generate, submit, approve or reject, acknowledge.
+import { outdatedBy, type Seen, whatSenderSees } from '../orders/outdating';
+import { type Signature, snapshotOf } from '../orders/snapshot';
+import type { EventFile } from '../records/event-file';
+import { LIMITS } from '../records/limits';
 import { isClosed } from '../booking/event-status';
 import type { Input } from '../records/inputs';
 import {
@@ -8,31 +12,35 @@ import {
   OWN_ORDER,
   recipientsOf,
   REJECTION_NEEDS_COMMENT,
-  snapshotOf,
 } from '../orders/orders';
-import { clockAt } from '../time/property-time';
+import { clockAt, localTimeAt } from '../time/property-time';
 import type { Change, Order } from '../records/records';
 import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
 import { DEPARTMENTS, type OrderStatus } from '../words/vocabulary';
 
 export function generateOrder(saving: Saving, { id, fields }: Change): void {
-  const { eventId, ...rest } = fields as Input<'EventOrder'>;
+  const { eventId, seen, ...rest } = fields as Input<'EventOrder'>;
   if (Object.keys(rest).length > 0) throw new Refusal('invalid', 'A new event order names only its event.');
   const event = saving.require('Event', eventId);
   if (isClosed(event.status))
     throw new Refusal('bad_transition', `“${event.name}” is ${event.status}, so it gets no new event order.`);
 
   const file = saving.file(eventId);
+  if (seen) requireSeen(file, seen, event.name);
+  const snapshot = snapshotOf(saving.after, saving.property, { ...file, event });
+  if (JSON.stringify(snapshot).length > LIMITS.orderLength)
+    throw new Refusal('invalid', 'This order would hold over 1 MB of text. Shorten its notes.');
   const latest = file.orders.at(-1);
   outdate(saving, file.orders, ['draft', 'submitted']);
   saving.write('EventOrder', id, {
     eventId,
     number: numberFor(saving, latest),
     revision: (latest?.revision ?? 0) + 1,
-    snapshot: snapshotOf(saving.after, saving.property, { ...file, event }),
+    snapshot,
     status: 'draft',
     outdated: false,
+    outdatedBy: [],
     cancelled: false,
     createdAt: saving.context.now,
     submittedBy: null,
@@ -41,22 +49,39 @@ export function generateOrder(saving: Saving, { id, fields }: Change): void {
     approvedAt: null,
     rejectedBy: null,
     rejectedAt: null,
+    signatures: { generated: signatureOf(saving) },
     comment: null,
     departments: [],
   });
   logStep(saving, id, 'generated');
 }
 
+function requireSeen(file: EventFile, seen: Seen, eventName: string): void {
+  const now = whatSenderSees(file);
+  const refuse = (cause: string) => {
+    throw new Refusal('outdated', `This order was not made, because ${cause}. Check the event, and generate it again.`);
+  };
+  if (now.content !== seen.content) refuse(`“${eventName}” changed after you previewed it`);
+  if ((now.latest !== null && now.latest !== seen.latest) || (now.awaiting && !seen.awaiting))
+    refuse(`a colleague has generated or submitted a revision for “${eventName}” meanwhile`);
+}
+
+const signatureOf = ({ context: { actor, now }, property }: Saving): Signature => ({
+  name: actor.displayName,
+  at: localTimeAt(now, property.timezone),
+});
+
 function numberFor({ context, property }: Saving, latest: Order | undefined): string | null {
   if (!context.registry) return null;
-  if (latest) return latest.number;
+  if (latest?.number && !context.registry.isRetiredNumber(latest.number)) return latest.number;
   const year = Number(clockAt(context.now, property.timezone).date.slice(0, 4));
   return `EO-${year}-${String(context.registry.takeOrderNumber(year)).padStart(4, '0')}`;
 }
 
 export function advanceOrder(saving: Saving, { id, fields }: Change): void {
   const order = saving.require('EventOrder', id);
-  const { status, comment: typed } = fields as Partial<Input<'EventOrder'>>;
+  const { status, comment: typed, seen } = fields as Partial<Input<'EventOrder'>>;
+  if (seen) throw new Refusal('invalid', 'Only a new event order says what its sender has seen.');
   const comment = typed?.trim() ?? '';
   const { actor, now } = saving.context;
   if (status === 'rejected' && comment === '') throw new Refusal('invalid', REJECTION_NEEDS_COMMENT);
@@ -67,19 +92,26 @@ export function advanceOrder(saving: Saving, { id, fields }: Change): void {
   }
   requireCurrent(order, status === 'submitted' ? 'draft' : 'submitted', status);
 
+  const signatures = { ...order.signatures, [status]: signatureOf(saving) };
   if (status === 'submitted') {
-    saving.patch('EventOrder', id, { status, submittedBy: actor.id, submittedAt: now });
+    saving.patch('EventOrder', id, { status, submittedBy: actor.id, submittedAt: now, signatures });
     logStep(saving, id, 'submitted for approval');
   } else if (order.submittedBy === actor.id) {
     throw new Refusal('own_order', OWN_ORDER);
   } else if (status === 'rejected') {
-    saving.patch('EventOrder', id, { status, comment, rejectedBy: actor.id, rejectedAt: now });
+    saving.patch('EventOrder', id, { status, comment, rejectedBy: actor.id, rejectedAt: now, signatures });
     logStep(saving, id, `rejected: ${comment}`);
   } else {
     const { orders } = saving.file(order.eventId);
     const departments = recipientsOf(order.snapshot, orders);
     outdate(saving, orders, ['dispatched']);
-    saving.patch('EventOrder', id, { status: 'dispatched', approvedBy: actor.id, approvedAt: now, departments });
+    saving.patch('EventOrder', id, {
+      status: 'dispatched',
+      approvedBy: actor.id,
+      approvedAt: now,
+      signatures,
+      departments,
+    });
     logStep(saving, id, `approved and dispatched to ${departmentNames(departments)}`);
   }
 }
@@ -117,7 +149,7 @@ function requireCurrent(order: Order, status: OrderStatus, step: string): void {
 
 function outdate(saving: Saving, orders: Order[], statuses: OrderStatus[]): void {
   for (const order of orders) {
-    if (statuses.includes(order.status)) saving.patch('EventOrder', order.id, { outdated: true });
+    if (statuses.includes(order.status)) saving.patch('EventOrder', order.id, outdatedBy(order, ['revision']));
   }
 }
 

@@ -1,20 +1,19 @@
 // Every change to a record goes through here twice: on the device for the screen, then on the server for good.
-import { INPUTS, isRecordId, readFields, type WritableEntity } from '../records/inputs';
+import { ENTITIES, isWritable, type WritableEntity } from '../records/entities';
+import { isRecordId, readFields } from '../records/inputs';
 import { authorize } from '../records/permissions';
 import type { RecordSource } from '../records/record-source';
 import type { Actor, Change, Stored } from '../records/records';
 import { Refusal } from '../records/refusal';
-import { checkProperty, checkUsers } from './save-admin';
+import { checkChangeCount, checkLimits } from './save-limits';
+import { checkNames, checkProperty, checkTypedUnder, checkUsers } from './save-admin';
 import { settleEvents } from './save-events';
 import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
 import { writeRecord } from './save-record';
 import { missing, nounOf, type SaveContext, Saving } from './saving';
 import { keysOf } from '../words/vocabulary';
 
-const MOST_CHANGES = 500;
-
-// INPUTS lists each entity after those that it refers to, so a save may list its changes in any order.
-const WRITE_ORDER: string[] = keysOf(INPUTS);
+const WRITE_ORDER = keysOf(ENTITIES);
 
 export interface Outcome {
   /** Every record that the save created or changed, history included. */
@@ -29,12 +28,11 @@ export type CheckedChange = Change & { entity: WritableEntity };
 
 /** All the checks that need no records: size, permissions and each field on its own. */
 export function checkChanges(changes: readonly Change[], actor: Actor): CheckedChange[] {
-  if (changes.length > MOST_CHANGES)
-    throw new Refusal('invalid', `One save holds at most ${MOST_CHANGES} changes. Save in smaller steps.`);
+  checkChangeCount(changes.length);
   return changes.map((change) => {
-    if (!WRITE_ORDER.includes(change.entity))
-      throw new Refusal('invalid', `“${change.entity.slice(0, 50)}” is not something that can be saved.`);
-    const entity = change.entity as WritableEntity;
+    const { entity } = change;
+    if (!isWritable(entity))
+      throw new Refusal('invalid', `“${entity.slice(0, 50)}” is not something that can be saved.`);
     authorize(actor, entity, change);
     const creating = change.version === 0;
     if (creating && !isRecordId(change.id))
@@ -50,12 +48,15 @@ export function applySave(source: RecordSource, changes: readonly Change[], cont
   const checked = checkChanges(changes, context.actor).sort(
     (a, b) => WRITE_ORDER.indexOf(a.entity) - WRITE_ORDER.indexOf(b.entity),
   );
+  checkLimits(source, checked);
+  checkTypedUnder(saving, checked);
   const isOrderStep = ({ entity }: CheckedChange) => entity === 'EventOrder' || entity === 'Acknowledgement';
 
   const edits = checked.filter((change) => !isOrderStep(change));
   for (const change of edits) applyChange(saving, change);
   checkProperty(saving);
   checkUsers(saving);
+  checkNames(saving);
   settleEvents(saving, edits);
   // Order steps come last, so that they meet the event as this save leaves it.
   for (const change of checked.filter(isOrderStep)) applyChange(saving, change);

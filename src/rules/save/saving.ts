@@ -1,11 +1,21 @@
 import { type EventFile, eventFile } from '../records/event-file';
 import { findRow, Overlay, type RecordSource } from '../records/record-source';
-import { type Actor, type Entity, type FieldsOf, type Row, sameValue, type Stored } from '../records/records';
+import {
+  type Actor,
+  type Entity,
+  type FieldsOf,
+  type Row,
+  sameValue,
+  type Stored,
+  type TypedUnder,
+} from '../records/records';
 import { Refusal } from '../records/refusal';
 
 /** What only the server knows. A device leaves these questions to it. */
 export interface Registry {
   takeOrderNumber(year: number): number;
+  /** True for a number issued before a restore, which may be on paper with revisions that the server has lost. */
+  isRetiredNumber(number: string): boolean;
   belongsElsewhere(id: string): boolean;
   emailUsedElsewhere(email: string): boolean;
 }
@@ -15,6 +25,7 @@ export interface SaveContext {
   now: string;
   newId(): string;
   registry?: Registry;
+  typedUnder?: TypedUnder;
 }
 
 const NOUNS: Record<Entity, string> = {

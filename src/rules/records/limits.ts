@@ -1,0 +1,16 @@
+/** Each is well above real use, and bounds the work that one request can cause. */
+export const LIMITS = {
+  nameLength: 200,
+  noteLength: 5000,
+  setupStyles: 50,
+  /** In one save. */
+  changes: 500,
+  saveBytes: 1_000_000,
+  newOrders: 10,
+  /** Of one event. */
+  blocks: 200,
+  lines: 1000,
+  revisions: 100,
+  /** Of one order's snapshot, as JSON. */
+  orderLength: 1_000_000,
+};
