@@ -5,6 +5,7 @@ import jwt from '@fastify/jwt';
 import serveStatic from '@fastify/static';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { HTTP_STATUS, Refusal, tooLarge } from '../rules/records/refusal';
+import { FORMAT } from '../rules/records/upgrade';
 import { authRoutes } from './auth';
 import type { Database } from './database/database';
 import { isFullDisk } from './database/full-disk';
@@ -12,6 +13,7 @@ import { guardPasswords } from './password-guard';
 import { syncRoutes } from './sync';
 
 const NATIVE_SHELL_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+const OWN_HEADERS = ['Banquet-Format', 'Banquet-Time', 'Banquet-Mark'];
 const HASHED_FILE = /-[A-Z0-9]{8}\.\w+(\.br)?$/;
 
 export interface AppOptions {
@@ -40,20 +42,25 @@ export async function createApp({
     http: { headersTimeout: requestTimeoutMs, connectionsCheckingInterval: requestTimeoutMs / 10 },
     // Only the nearest hop is trusted: a client can write anything into the rest of X-Forwarded-For.
     trustProxy: (_address, hop) => trustProxy && hop === 0,
-    // The console outlives a log file on a full disk, which the logger's own stream does not.
-    logger: { level: 'error', stream: { write: (line) => console.log(line.trimEnd()) } },
+    logger: { level: 'error', stream: process.stdout },
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
   // Upgrading requests would blank the page wherever the hotel serves plain http.
   await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
-  await app.register(cors, { origin: NATIVE_SHELL_ORIGINS, maxAge: 7200 });
+  await app.register(cors, { origin: NATIVE_SHELL_ORIGINS, exposedHeaders: OWN_HEADERS, maxAge: 7200 });
   await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
   await app.register(jwt, { secret: database.setting('signingSecret') });
 
   const services = { database, now, checkPassword: await guardPasswords(app) };
   await app.register((api, _options, done) => {
-    api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+    api.addHook('onRequest', async (_request, reply) => {
+      void reply.headers({
+        'cache-control': 'no-store',
+        'Banquet-Format': FORMAT,
+        'Banquet-Time': now().toISOString(),
+      });
+    });
     authRoutes(api, services);
     syncRoutes(api, services, pageSize);
     done();

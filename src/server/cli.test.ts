@@ -81,6 +81,10 @@ test('a database from a newer release is left alone', () => {
   const data = join(folder, 'newer');
   banquet(property(data, 'one@example.com'));
   const database = new Database(join(data, 'banquet.db'));
+  const edition = database.setting('edition');
+  database.set('edition', '999 2040a');
+  expect(banquet(['backup', '--data', data, '--to', join(folder, 'newer.db')]).stderr).toMatch(/newer release/);
+  database.set('edition', edition);
   database.sql('PRAGMA user_version = 99').run();
   database.close();
   expect(banquet(['serve', '--data', data]).stderr).toMatch(/newer release/);

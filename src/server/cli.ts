@@ -30,11 +30,11 @@ function printSignIn(email: string): void {
   );
 }
 
-function openDatabase(folder: string, { create }: { create: boolean }): Database {
+function openDatabase(folder: string, { create = false, upgrade = false } = {}): Database {
   const file = join(folder, 'banquet.db');
   if (create) mkdirSync(folder, { recursive: true });
   else if (!existsSync(file)) throw new Error(`There is no database at ${resolve(file)}. Name its folder with --data.`);
-  return new Database(file);
+  return new Database(file, { upgrade });
 }
 
 function readPort(text: string): number {
@@ -53,7 +53,9 @@ command('serve', 'serve the API and the app')
   .option('--trust-proxy', 'take client addresses from the reverse proxy in front')
   .action(
     async ({ data, port, host, trustProxy }: { data: string; port: number; host: string; trustProxy?: boolean }) => {
-      const database = openDatabase(data, { create: true });
+      // A log on a full disk must not take the server down.
+      process.stdout.on('error', () => undefined);
+      const database = openDatabase(data, { create: true, upgrade: true });
       if (database.exclusive)
         console.log('The disk is full. Free some space, and restart the server before running any other command.');
       const restore = takeOverFromBackup(database, new Date());
@@ -100,7 +102,7 @@ command('add-property', 'create an empty property and its admin')
 command('reset-password', 'set a new password and sign that user out everywhere')
   .requiredOption('--email <email>', 'the user’s email')
   .action(async ({ data, email }: { data: string; email: string }) => {
-    const database = openDatabase(data, { create: false });
+    const database = openDatabase(data);
     const user = await resetPassword(database, { email, password });
     database.close();
     printSignIn(user.email);
@@ -110,7 +112,7 @@ command('backup', 'write a consistent copy of the database')
   .requiredOption('--to <file>', 'the file to create')
   .action(({ data, to }: { data: string; to: string }) => {
     if (existsSync(to)) throw new Error(`${resolve(to)} already exists. Choose a new file name.`);
-    const database = openDatabase(data, { create: false });
+    const database = openDatabase(data);
     mkdirSync(dirname(to), { recursive: true });
     database.backUpTo(to, new Date());
     database.close();

@@ -1,15 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { mayPull } from '../rules/records/permissions';
 import { findRow } from '../rules/records/record-source';
-import { type Actor, type Change, rowsOf, type Save, type Stored } from '../rules/records/records';
+import { type Actor, type Change, rowsOf, type Save, type Stored, type TypedUnder } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
 import { applySave } from '../rules/save/save';
 import type { Database, KeptOutcome } from './database/database';
 
 /** Runs the rules on the stored records and writes the result. Call it inside a transaction. */
-export function writeChanges(database: Database, actor: Actor, changes: Change[], now: Date): Stored[] {
+export function writeChanges(
+  database: Database,
+  actor: Actor,
+  changes: Change[],
+  now: Date,
+  typedUnder?: TypedUnder,
+): Stored[] {
   const store = database.records(actor.propertyId);
-  const { writes } = applySave(store, changes, { actor, now: now.toISOString(), newId: randomUUID, registry: store });
+  const { writes } = applySave(store, changes, {
+    actor,
+    now: now.toISOString(),
+    newId: randomUUID,
+    registry: store,
+    typedUnder,
+  });
   for (const user of rowsOf(writes, 'User')) {
     const was = findRow(store, 'User', user.id);
     if (was?.role !== user.role || was.department !== user.department) database.accounts.retireCursors(user.id);

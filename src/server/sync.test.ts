@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { booking, create, gala, orderFor, patch } from '../../test/support/changes';
+import { FORMAT } from '../rules/records/upgrade';
+import { booking, create, gala, orderFor, patch, ZONE } from '../../test/support/changes';
 import { startServer } from '../../test/support/server';
 
 const server = await startServer({ pageSize: 20 });
@@ -133,6 +134,58 @@ describe('pulling', () => {
       resets.push((await av.page(cursor)).reset);
     }
     expect(resets).toEqual([false, true, true]);
+  });
+});
+
+describe('formats and clocks', () => {
+  const post = (payload, headers = {}) =>
+    server.app.inject({
+      method: 'POST',
+      url: '/sync',
+      payload,
+      headers: { authorization: `Bearer ${sales.session.accessToken}`, ...headers },
+    });
+
+  test('every reply tells the format and the time, and a native shell may read them', async () => {
+    const origin = 'capacitor://localhost';
+    const replies = [
+      await post({ saveId: 'headers', changes: [] }, { origin }),
+      await server.app.inject({ url: '/sync', headers: { origin } }),
+      await server.app.inject({ method: 'POST', url: '/auth/login', headers: { origin } }),
+    ];
+    for (const { headers } of replies) {
+      expect(headers).toMatchObject({
+        'banquet-format': String(FORMAT),
+        'banquet-time': server.clock.now,
+        'access-control-expose-headers': 'Banquet-Format, Banquet-Time, Banquet-Mark',
+      });
+    }
+  });
+
+  test('an older app’s save is turned away, and is taken once the app is up to date', async () => {
+    const save = { saveId: 'older', changes: booking(hotel.salon, TIME, { status: 'hold' }) };
+    const refused = await post(save, { 'banquet-format': FORMAT - 1 });
+    expect([refused.statusCode, refused.json().error]).toEqual([426, 'app_outdated']);
+    expect(await sales.read(save.changes[0])).toBeUndefined();
+    expect((await post(save, { 'banquet-format': FORMAT })).statusCode).toBe(200);
+  });
+
+  test('a booking typed under another currency is refused', async () => {
+    const under = async (currency) => {
+      const changes = booking(hotel.salon, TIME, { status: 'hold' });
+      return (await post({ saveId: currency, changes, typedUnder: { currency, timezone: ZONE } })).statusCode;
+    };
+    expect([await under('USD'), await under('EUR')]).toEqual([422, 200]);
+  });
+
+  test('a pull resets if any of its marks is not one that this database has reached', async () => {
+    const cursor = await latestCursor(sales);
+    const { headers } = await post({ saveId: 'marked', changes: booking(hotel.salon, TIME, { status: 'hold' }) });
+    const mark = headers['banquet-mark'];
+    const resets = [];
+    for (const saved of ['', `${mark},${mark}`, `${mark},${mark}0`, `f${mark}`, 'nonsense', `${mark}&saved=.`])
+      resets.push((await sales.request('GET', `/sync?since=${cursor}&saved=${saved}`)).body.reset);
+    expect(resets).toEqual([false, false, true, true, true, true]);
   });
 });
 

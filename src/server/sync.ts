@@ -1,8 +1,10 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
-import type { Change } from '../rules/records/records';
+import type { Change, Save } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
+import { FORMAT } from '../rules/records/upgrade';
 import { checkChanges } from '../rules/save/save';
+import { checkChangeCount } from '../rules/save/save-limits';
 import { accountOf, type Services, sessionOf } from './auth';
 import { commitOnce, writeChanges } from './commit';
 import type { Account } from './database/account-store';
@@ -21,7 +23,18 @@ const SAVE = z.object({
       fields: z.record(z.string(), z.unknown()),
     }),
   ),
+  typedUnder: z.optional(z.object({ currency: z.string(), timezone: z.string() })),
 });
+
+function readSave({ headers, body }: FastifyRequest): Save {
+  // A client that names no format is not the app, or is 0.1.0's, and writes to the documented API.
+  if (Number(headers['banquet-format']) < FORMAT)
+    throw new Refusal('app_outdated', 'This app is older than its server. Update it, and your changes will be sent.');
+  // Counted first, because checking a megabyte of bad changes takes hundreds of megabytes.
+  const changes = (body as Partial<Save> | undefined)?.changes;
+  if (Array.isArray(changes)) checkChangeCount(changes.length);
+  return readBody(SAVE, body);
+}
 
 export function syncRoutes(app: FastifyInstance, { database, now, checkPassword }: Services, pageSize: number): void {
   const commits = new GroupCommit(database);
@@ -36,7 +49,7 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
   app.post('/sync', { compress: false }, async (request, reply) => {
     const session = sessionOf(request);
     const account = accountOf(database, session);
-    const save = readBody(SAVE, request.body);
+    const save = readSave(request);
     // Hashing is slow and cannot be awaited inside a transaction, so it comes first.
     const hashes = database.outcomeOf(session.userId, save.saveId)
       ? []
@@ -46,7 +59,7 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
       const { user } = accountOf(database, session);
       return commitOnce(database, user, save, () => {
         if (hashes instanceof Refusal) throw hashes;
-        const writes = writeChanges(database, user, save.changes, now());
+        const writes = writeChanges(database, user, save.changes, now(), save.typedUnder);
         for (const { userId, hash } of hashes) database.accounts.setPassword(userId, hash, session.id);
         return writes;
       });

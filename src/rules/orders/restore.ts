@@ -2,6 +2,7 @@ import { eventFile, wholeSpan } from '../records/event-file';
 import type { Stored } from '../records/records';
 import type { SaveContext } from '../save/saving';
 import { orderTitle } from './orders';
+import { outdatedBy } from './outdating';
 
 /** What a restore writes for one event. Nobody can know what followed the backup, so no order of it is to be trusted. */
 export function outdateAfterRestore(records: readonly Stored[], context: Pick<SaveContext, 'now' | 'newId'>): Stored[] {
@@ -10,7 +11,7 @@ export function outdateAfterRestore(records: readonly Stored[], context: Pick<Sa
   return orders
     .filter(({ status }) => status !== 'rejected')
     .flatMap(({ id, version, ...order }): Stored[] => [
-      { entity: 'EventOrder', id, version: version + 1, fields: { ...order, outdated: true } },
+      { entity: 'EventOrder', id, version: version + 1, fields: { ...order, ...outdatedBy(order, ['restore']) } },
       {
         entity: 'HistoryEntry',
         id: context.newId(),

@@ -2,6 +2,8 @@ import Sqlite from 'better-sqlite3';
 import { isFullDisk } from './full-disk';
 import { MIGRATIONS } from './schema';
 
+export const NEWER_RELEASE = 'This database was written by a newer release. Upgrade the server to open it.';
+
 function open(file: string, locking: 'NORMAL' | 'EXCLUSIVE'): Sqlite.Database {
   const sqlite = new Sqlite(file);
   try {
@@ -32,8 +34,7 @@ export class Connection {
 
   private migrate(): void {
     const version = this.sqlite.pragma('user_version', { simple: true }) as number;
-    if (version > MIGRATIONS.length)
-      throw new Error('This database was written by a newer release. Upgrade the server to open it.');
+    if (version > MIGRATIONS.length) throw new Error(NEWER_RELEASE);
     for (const [index, migration] of MIGRATIONS.slice(version).entries()) {
       this.sqlite.exec(`${migration}; PRAGMA user_version = ${version + index + 1}`);
     }

@@ -1,24 +1,34 @@
 import { randomBytes } from 'node:crypto';
 import { renameSync, rmSync } from 'node:fs';
 import type { RefusalCode } from '../../rules/records/refusal';
+import { EDITION } from '../../rules/records/upgrade';
 import { AccountStore } from './account-store';
-import { Connection } from './connection';
+import { Connection, NEWER_RELEASE } from './connection';
 import { Epochs } from './epochs';
 import { RecordStore } from './record-store';
+import { upgradeRecords } from './upgrade-records';
 
 /** What a save came to, kept so that repeating its id changes nothing. */
 export type KeptOutcome = { touched: string[] } | { error: RefusalCode; message: string };
 
-type Setting = 'signingSecret' | 'cursorKey' | 'backupTakenAt';
+type Setting = 'signingSecret' | 'cursorKey' | 'backupTakenAt' | 'edition';
 
 export class Database extends Connection {
   readonly accounts = new AccountStore(this);
   readonly epochs = new Epochs(this);
 
-  constructor(file: string) {
+  /** Do not `upgrade` beside a live server. It may be of the last release, and would go on writing the old format. */
+  constructor(file: string, { upgrade = true } = {}) {
     super(file);
+    if (this.setting('edition') > EDITION) throw new Error(NEWER_RELEASE);
     for (const name of ['signingSecret', 'cursorKey'] as const) {
       if (this.setting(name) === '') this.draw(name);
+    }
+    if (upgrade && this.setting('edition') < EDITION) {
+      this.transaction(() => {
+        for (const propertyId of this.propertyIds()) upgradeRecords(this.records(propertyId));
+        this.set('edition', EDITION);
+      });
     }
   }
 
@@ -60,7 +70,7 @@ export class Database extends Connection {
     const partial = `${file}.partial`;
     rmSync(partial, { force: true });
     this.sql('VACUUM INTO ?').run(partial);
-    const copy = new Database(partial);
+    const copy = new Database(partial, { upgrade: false });
     copy.set('backupTakenAt', now.toISOString());
     copy.close();
     renameSync(partial, file);

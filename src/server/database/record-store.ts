@@ -21,7 +21,7 @@ export class RecordStore implements RecordSource, Registry {
   constructor(
     private readonly connection: Connection,
     private readonly epochs: Epochs,
-    private readonly propertyId: string,
+    readonly propertyId: string,
   ) {}
 
   private select(condition: string, ...values: unknown[]): Stored[] {
@@ -39,10 +39,6 @@ export class RecordStore implements RecordSource, Registry {
 
   ofEvent(eventId: string): Stored[] {
     return this.select(`event_id = ? AND entity <> 'HistoryEntry'`, eventId);
-  }
-
-  users(): Stored[] {
-    return this.select(`entity = 'User'`);
   }
 
   entries(entity: Entity): Stored[] {
@@ -74,6 +70,16 @@ export class RecordStore implements RecordSource, Registry {
       .all(this.propertyId, venueId, window.start, window.end);
   }
 
+  /** Reads one record at a time, and lets the caller write in between. */
+  *allButHistory(): Iterable<Stored> {
+    const next = this.connection.sql<PulledRow>(
+      `SELECT seq, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_property
+       WHERE property_id = ? AND seq > ? AND entity <> 'HistoryEntry' ORDER BY seq LIMIT 1`,
+    );
+    for (let row = next.get(this.propertyId, 0); row; row = next.get(this.propertyId, row.seq))
+      yield parseRecord(row.json);
+  }
+
   eventIdsWithOrders(): string[] {
     return this.connection
       .sql<string>(
@@ -98,6 +104,13 @@ export class RecordStore implements RecordSource, Registry {
         eventIdOf(record) ?? '',
         JSON.stringify(record.fields),
       );
+  }
+
+  /** Keeps the version and the seq, so no device is sent the change. */
+  rewrite({ id, fields }: Stored): void {
+    this.connection
+      .sql('UPDATE records SET fields = ? WHERE id = ? AND property_id = ?')
+      .run(JSON.stringify(fields), id, this.propertyId);
   }
 
   lastSeq(): number {

@@ -1,0 +1,15 @@
+import type { Stored } from '../../rules/records/records';
+import { surroundingsOf, upgradeRecord } from '../../rules/records/upgrade';
+import type { RecordStore } from './record-store';
+
+const instantsOf = ({ entity, fields }: Stored) => (entity === 'VenueBlock' ? fields.start + fields.end : '');
+
+/** Devices fill in their own copies, so a record is sent again only if new zone rules have moved its hold on a room. */
+export function upgradeRecords(store: RecordStore): void {
+  const surroundings = surroundingsOf(store, store.propertyId);
+  for (const record of store.allButHistory()) {
+    const upgraded = upgradeRecord(record, surroundings);
+    if (instantsOf(upgraded) !== instantsOf(record)) store.put({ ...upgraded, version: record.version + 1 });
+    else if (upgraded !== record) store.rewrite(upgraded);
+  }
+}
