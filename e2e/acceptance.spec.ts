@@ -20,7 +20,7 @@ test('1. Create an event', ({ newPhone }) =>
     await admin.tab('Diary');
     await admin.follow('Add venue');
     await admin.submit({ Name: 'Ballroom A', Capacity: '300' }, 'Diary');
-    await admin.button(/^Book Ballroom A on Sat/).click();
+    await admin.tap(/^Book Ballroom A on Sat/);
     await admin.submit({ 'Event name': 'Spring gala', Pax: '200', Status: 'Tentative' });
     await admin.back('Diary');
     await expect(admin.group('Ballroom A').getByRole('button', { name: /Spring gala.*Tentative/ })).toHaveCSS(

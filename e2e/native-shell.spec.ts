@@ -5,12 +5,13 @@ import { DAY, expect, FIRST_NUMBER, test } from './support/fixtures';
 function standInForAndroid() {
   const methods = {
     App: ['minimizeApp'],
-    Filesystem: ['writeFile'],
+    Filesystem: ['writeFile', 'readdir', 'deleteFile'],
     Haptics: ['notification'],
     Share: ['share'],
     StatusBar: ['setStyle'],
   };
   window.calls = [];
+  window.cache = new Set(['EO-2026-0007-revision-1.pdf', 'WebView']);
   window.androidBridge = {};
   window.Capacitor = {
     PluginHeaders: Object.entries(methods).map(([name, list]) => ({
@@ -18,6 +19,9 @@ function standInForAndroid() {
       methods: list.map((method) => ({ name: method, rtype: 'promise' })),
     })),
     async nativePromise(plugin, method, options) {
+      if (method === 'readdir') return { files: [...window.cache].map((name) => ({ name })) };
+      if (method === 'deleteFile') return void window.cache.delete(options.path);
+      if (method === 'writeFile') window.cache.add(options.path);
       window.calls.push({ call: `${plugin}.${method}`, ...options });
       return { uri: `file:///cache/${options?.path}` };
     },
@@ -50,6 +54,8 @@ test('the native shell asks for the server, and uses haptics, the share sheet, t
 
   await phone.signIn(hotel.email('approver'), { 'Server address': 'Hotel.example/' });
   await lastCall().toEqual({ call: 'StatusBar.setStyle', style: 'LIGHT' });
+  const cache = () => expect.poll(() => page.evaluate(() => [...window.cache]));
+  await cache().toEqual(['WebView']);
   await page.emulateMedia({ colorScheme: 'dark' });
   await lastCall().toEqual({ call: 'StatusBar.setStyle', style: 'DARK' });
 
@@ -63,10 +69,12 @@ test('the native shell asks for the server, and uses haptics, the share sheet, t
   await phone.openOrder('Spring gala');
   await phone.tap('Approve');
   await lastCall().toEqual({ call: 'Haptics.notification', type: 'SUCCESS' });
+  await page.evaluate(() => window.cache.add('shared-earlier.pdf'));
   await phone.tap('Share PDF');
   await lastCall().toMatchObject({ call: 'Share.share', files: [`file:///cache/${FIRST_NUMBER}-revision-1.pdf`] });
   const written = await page.evaluate(() => window.calls.at(-2));
   expect([written.directory, atob(written.data).slice(0, 5)]).toEqual(['CACHE', '%PDF-']);
+  await cache().toEqual(['WebView', `${FIRST_NUMBER}-revision-1.pdf`]);
 
   await pressBack();
   await phone.isOn('Approvals');

@@ -39,7 +39,7 @@ test('a two-day conference, entered through the screens, totals 61850.00 and pri
     ['Cake', '150'],
     ['Gala dinner', '75'],
   ].entries()) {
-    await sales.tap(new RegExp(`^Add ${name}`));
+    await sales.tap(new RegExp(`^Add (again )?${name}`));
     await sales.field('Quantity').nth(index).fill(quantity);
   }
   await sales.submit({});
@@ -107,4 +107,26 @@ test('an order for “Łódź 婚宴” with 60 lines and a long note loses noth
   // Other scripts are pictures; had they been set in a built-in font, they would come out as stray characters.
   expect(text).toMatch(/^[\n -~–]*$/);
   expect(bytes.toString('latin1').match(/\/Subtype \/Image/g).length).toBeGreaterThanOrEqual(scripts.length + 3);
+});
+
+test('the highest price stays on one line, a heading stays with its long note, and a refused share downloads', async ({
+  hotel,
+  phoneOf,
+}, testInfo) => {
+  const linesOf = (word) => Array.from({ length: 42 }, (_, index) => `${word} ${index}`).join('\n');
+  const [event, room] = booking(hotel.ballroom, EVENING, { billingNote: linesOf('Term') });
+  const stage = requirement(event, { quantity: 99_999, unitPrice: '9999999999.99', note: linesOf('Step') });
+  await (await hotel.as('sales')).save(event, room, stage);
+  await hotel.submitted(event);
+  const approver = await phoneOf('approver');
+  await approver.openOrder('Spring gala');
+  await approver.page.evaluate(() => {
+    navigator.canShare = () => true;
+    navigator.share = () => Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+  const { pages, bytes } = await approver.sharePdf();
+  writeFileSync(testInfo.outputPath('order.pdf'), bytes);
+  const pagesWith = (words) => pages.filter((page) => page.includes(words));
+  expect(pagesWith('Requirements: ')).toEqual([expect.stringMatching(/Step 0.* ?9999999999\.99 999989999999000\.01/s)]);
+  expect(pagesWith('Billing note')).toEqual([expect.stringContaining('Term 0')]);
 });

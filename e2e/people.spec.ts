@@ -36,6 +36,18 @@ test('tabs and addresses follow the role, also when it changes', async ({ hotel,
   await expect(tabsOf(sales)).toHaveText(['Approvals', 'More']);
 });
 
+test('a demoted admin leaves the editors, and is told if that lost what was typed', async ({ hotel, phoneOf }) => {
+  const [api, { user }] = [await hotel.as('admin'), await hotel.as('coordinator')];
+  await api.save(patch(user, { role: 'admin' }));
+  const cleo = await phoneOf('coordinator');
+  await cleo.page.goto('/admin/venues/new');
+  await cleo.fill({ Name: 'Terrace' });
+  await api.save(patch(user, { role: 'sales' }));
+  await cleo.sees('Your role is now Sales manager');
+  await cleo.answer('OK');
+  await cleo.isOn('Diary');
+});
+
 test('an admin fills the catalogues, and a deactivated entry leaves the pickers but not its events', async ({
   hotel,
   phoneOf,
@@ -81,6 +93,14 @@ test('an admin fills the catalogues, and a deactivated entry leaves the pickers 
   await admin.follow('Edit menu');
   await expect(admin.group('Gala dinner')).toBeVisible();
   await expect(admin.button(/^Add /)).toHaveText([/Cake/, /Coffee/]);
+  await admin.back('Event');
+
+  await (await hotel.as('admin')).save(patch(hotel.ballroom, { active: false }));
+  await admin.follow('Edit booking');
+  await admin.tap('Add another venue or day');
+  const venuesOf = (block) => expect(admin.field('Venue', admin.group(block)).getByRole('option'));
+  await venuesOf('Venue block 2').toHaveText(['Choose…', 'Cellar', 'Salon B']);
+  await venuesOf('Venue block 1').toHaveText(['Choose…', 'Ballroom A', 'Cellar', 'Salon B']);
 });
 
 test('an admin adds a user, who signs in and changes the password; neither works offline', async ({
@@ -104,11 +124,15 @@ test('an admin adds a user, who signs in and changes the password; neither works
   await admin.sees('This needs a connection');
   await admin.doesNotSee('Pending sync');
   await admin.goOnline();
+  const held = admin.page.waitForRequest(/\/sync$/).then(() => admin.sees('Saving…'));
+  await admin.page.route(/\/sync$/, (route) => held.then(() => route.continue()), { times: 1 });
   await admin.submit({}, 'Users');
   await admin.follow(/^Admin/);
   await admin.fill({ Role: 'Sales manager' });
   await admin.tap('Save');
   await admin.sees('without an active admin');
+  await admin.fill({ Role: 'Admin' });
+  await admin.doesNotSee('without an active admin');
 
   const fran = await newPhone();
   await fran.signIn(hotel.email('front'), { password: 'first password' });

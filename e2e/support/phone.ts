@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { extractText } from 'unpdf';
+import { DOUBLE_TAP } from '../../src/app/ui/double-taps';
 import { PASSWORD } from '../../test/support/changes';
 
 /** Drives the app as a person does: by the words on the screen that is showing. */
 export class Phone {
+  private lastTap = { x: 0, y: 0, at: 0 };
+
   constructor(readonly page) {}
 
   text(words) {
@@ -44,18 +47,53 @@ export class Phone {
     return expect(this.page.locator('h1').filter({ visible: true })).toHaveCount(1);
   }
 
+  /** Nobody reads a new control and taps it within a second without moving their finger, so this waits as they would. */
+  async press(control) {
+    await control.hover({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    const spot = { x: x + width / 2, y: y + height / 2 };
+    if (Math.hypot(spot.x - this.lastTap.x, spot.y - this.lastTap.y) < 1.5 * DOUBLE_TAP.withinPx)
+      await this.page.waitForTimeout(Math.max(0, this.lastTap.at + DOUBLE_TAP.withinMs - Date.now()));
+    await control.click();
+    this.lastTap = { ...spot, at: Date.now() };
+  }
+
+  /** Two touches on one spot, whatever is there by the second. */
+  async doubleTap(control, gap) {
+    await this.page.waitForTimeout(Math.max(0, this.lastTap.at + DOUBLE_TAP.withinMs - Date.now()));
+    await control.hover({ trial: true });
+    const { x, y, width, height } = await control.boundingBox();
+    const spot = { x: x + width * 0.8, y: y + height / 2 };
+    // The touches carry their own times, so that a busy machine cannot stretch the gap.
+    const [input, first] = [await this.page.context().newCDPSession(this.page), Date.now()];
+    for (const delay of [0, gap]) {
+      await this.page.waitForTimeout(delay);
+      const timestamp = (first + delay) / 1000;
+      await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [spot], timestamp });
+      await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+    }
+    this.lastTap = { ...spot, at: Date.now() };
+  }
+
+  /** Types as a Korean or Chinese keyboard does, leaving the text still being composed. */
+  async compose(label, text) {
+    await this.field(label).focus();
+    const input = await this.page.context().newCDPSession(this.page);
+    await input.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length });
+  }
+
   async tap(name) {
     await this.settled();
-    await this.button(name).click();
+    await this.press(this.button(name));
   }
 
   async follow(name) {
     await this.settled();
-    await this.link(name).click();
+    await this.press(this.link(name));
   }
 
   async tab(name) {
-    await this.page.getByRole('tab', { name }).click();
+    await this.press(this.page.getByRole('tab', { name }));
     await this.isOn(name);
   }
 
@@ -63,7 +101,7 @@ export class Phone {
   async answer(name) {
     const button = this.page.getByRole('button', { name, exact: true });
     const id = await this.page.locator('ion-alert, ion-action-sheet').filter({ has: button }).getAttribute('id');
-    await this.page.locator(`#${id}`).locator(button).click();
+    await this.press(this.page.locator(`#${id}`).locator(button));
     await expect(this.page.locator(`#${id}`)).toBeHidden();
   }
 
@@ -72,10 +110,14 @@ export class Phone {
       const field = this.field(label, within);
       const kind = await field.evaluate((element) => element.type ?? element.role);
       if (kind === 'select-one') await field.selectOption({ label: value });
-      else if (kind === 'radiogroup') await field.getByRole('radio', { name: value }).check();
-      else if (kind === 'checkbox') await field.setChecked(value);
+      else if (kind === 'radiogroup') await this.press(field.getByRole('radio', { name: value }));
+      else if (kind === 'checkbox') await this.setChecked(field, value);
       else await field.fill(value);
     }
+  }
+
+  async setChecked(box, checked) {
+    if ((await box.isChecked()) !== checked) await this.press(box);
   }
 
   async submit(values, heading = 'Event') {
@@ -101,7 +143,7 @@ export class Phone {
 
   async openEvent(name) {
     await this.tab('Events');
-    await this.page.locator('app-event-row').getByRole('link', { name }).click();
+    await this.press(this.page.locator('app-event-row').getByRole('link', { name }));
     await this.isOn('Event');
   }
 

@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, Injector, untracked } from '@angular/core';
-import { Router } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonTabBar } from '@ionic/angular/ion-tab-bar';
 import { IonTabButton } from '@ionic/angular/ion-tab-button';
@@ -8,7 +7,6 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { barChartOutline, calendarOutline, ellipsisHorizontal, fileTrayOutline, readerOutline } from 'ionicons/icons';
 import { mayBook } from '../rules/records/permissions';
 import { Hotel } from './data/hotel';
-import { homeOf } from './guards';
 import { waitingFor } from './orders/order-lists';
 
 @Component({
@@ -83,15 +81,13 @@ export class Home {
   });
 
   constructor() {
-    const [router, navigation] = [inject(Router), inject(NavController)];
+    const navigation = inject(NavController);
     const role = computed(() => this.hotel.me().role);
     const unnamed = computed(() => this.hotel.property()?.name === '');
-    // Both can change after the route guards have run: with the first sync, or when an admin edits this user.
+    // The property arrives with the first sync, after the route guards have run.
     effect(() => {
       if (unnamed() && this.hotel.isAdmin())
         untracked(() => void navigation.navigateRoot('/admin/property', { replaceUrl: true }));
-      else if (!mayBook(role()) && /^\/(diary|events|forecast)/.test(router.url))
-        untracked(() => void router.navigateByUrl(homeOf(role())));
     });
 
     const injector = inject(Injector);

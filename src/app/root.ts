@@ -7,6 +7,7 @@ import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
 import { inNativeShell } from './device/shell';
+import { dropDoubleTaps } from './ui/double-taps';
 
 @Component({
   selector: 'app-root',
@@ -20,11 +21,13 @@ export class Root {
   private readonly outlet = viewChild.required(IonRouterOutlet);
 
   constructor() {
+    dropDoubleTaps();
     const platform = inject(Platform);
     if (inNativeShell()) {
       void import('./device/native-chrome').then(({ setUpNativeChrome }) =>
         setUpNativeChrome(platform, () => this.outlet().canGoBack()),
       );
+      void import('./device/share').then(({ deleteSharedFiles }) => deleteSharedFiles());
     }
     const [navigation, swipes] = [inject(NavController), inject(Config).get('mode') === 'ios'];
     inject(Router)

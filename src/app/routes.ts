@@ -8,16 +8,16 @@ const bookingPage = () => import('./events/booking-page').then((file) => file.Bo
 
 const TABS: Routes = [
   { path: '', pathMatch: 'full', redirectTo: 'diary' },
-  { path: 'diary', canActivate: [only(mayBook)], component: DiaryPage },
+  { path: 'diary', ...only(mayBook), component: DiaryPage },
   {
     path: 'events',
-    canActivate: [only(mayBook)],
+    ...only(mayBook),
     loadComponent: () => import('./events/events-page').then((file) => file.EventsPage),
   },
   { path: 'approvals', loadComponent: () => import('./orders/approvals-page').then((file) => file.ApprovalsPage) },
   {
     path: 'forecast',
-    canActivate: [only(mayBook)],
+    ...only(mayBook),
     loadComponent: () => import('./forecast/forecast-page').then((file) => file.ForecastPage),
   },
   { path: 'more', loadComponent: () => import('./more/more-page').then((file) => file.MorePage) },
@@ -46,8 +46,8 @@ export const ROUTES: Routes = [
     canActivate: [signedIn],
     children: [
       { path: '', component: Home, children: TABS },
-      { path: 'book', canActivate: [only(mayBook)], children: [formRoute('', bookingPage)] },
-      { path: 'event/:eventId', canActivate: [only(mayBook), openEvent], children: EVENT_SCREENS },
+      { path: 'book', ...only(mayBook), children: [formRoute('', bookingPage)] },
+      { path: 'event/:eventId', ...only(mayBook, openEvent), children: EVENT_SCREENS },
       {
         path: 'order/:eventId/:orderId',
         canActivate: [openEvent],
@@ -56,14 +56,14 @@ export const ROUTES: Routes = [
       },
       {
         path: 'month/:month',
-        canActivate: [only(mayBook)],
+        ...only(mayBook),
         loadComponent: () => import('./forecast/month-page').then((file) => file.MonthPage),
       },
       { path: 'unsent', loadComponent: () => import('./more/unsent-page').then((file) => file.UnsentPage) },
       formRoute('password', () => import('./more/password-page').then((file) => file.PasswordPage)),
       {
         path: 'admin',
-        canActivate: [only(mayAdminister)],
+        ...only(mayAdminister),
         loadChildren: () => import('./admin/routes').then((file) => file.ADMIN_SCREENS),
       },
     ],

@@ -2,13 +2,14 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { entryName, Hotel } from '../data/hotel';
+import { PiecesPipe } from '../ui/direction-pipes';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { routedCatalogue } from './routed-catalogue';
 
 @Component({
   selector: 'app-catalogue-page',
-  imports: [Page, PagedList, RouterLink, IonButton],
+  imports: [Page, PagedList, RouterLink, IonButton, PiecesPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="catalogue.title" back="/more">
@@ -18,7 +19,7 @@ import { routedCatalogue } from './routed-catalogue';
             <a class="row" [routerLink]="[catalogue.url, entry.id]">
               <span class="grow">
                 <strong>{{ entry.name }}</strong>
-                <span class="muted">{{ entry.about }}</span>
+                <span class="muted">{{ entry.about | pieces }}</span>
               </span>
               @if (!entry.active) {
                 <span class="stamp">Inactive</span>

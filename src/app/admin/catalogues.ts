@@ -69,7 +69,7 @@ const menuItems: Catalogue<'MenuItem'> = {
       choices: choicesOf(MENU_KINDS),
     },
     unitPrice: {
-      field: amountField(INPUTS.MenuItem.unitPrice, held?.unitPrice),
+      field: amountField(INPUTS.MenuItem.unitPrice, hotel.currency(), held?.unitPrice),
       kind: 'amount',
       hint: 'Events keep the price that they were given.',
     },
@@ -89,7 +89,10 @@ const requirementItems: Catalogue<'RequirementItem'> = {
   about: aboutRequirementItem,
   inputs: (held, hotel) => ({
     name: nameInput(hotel.requirementItems, held),
-    unitPrice: { field: amountField(INPUTS.RequirementItem.unitPrice, held?.unitPrice), kind: 'amount' },
+    unitPrice: {
+      field: amountField(INPUTS.RequirementItem.unitPrice, hotel.currency(), held?.unitPrice),
+      kind: 'amount',
+    },
     department: {
       field: textField(INPUTS.RequirementItem.department, held?.department ?? 'none'),
       kind: 'select',

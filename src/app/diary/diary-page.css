@@ -1,5 +1,7 @@
 .diary {
-  --venue: 5.75rem;
+  --least-venue: 5.75rem;
+  /* Wide enough for the longest word of any venue's name, as far as the screen allows. */
+  --venue: clamp(var(--least-venue), var(--longest-word) * 0.58rem + 1.125rem, max(40vw, 6.5rem));
   --hour: 3.75rem;
   --lane-height: 3.5rem;
   display: flex;
@@ -10,7 +12,7 @@
 
 @media (min-width: 64rem) {
   .diary {
-    --venue: 10rem;
+    --least-venue: 10rem;
   }
 }
 
@@ -80,6 +82,11 @@
     color: var(--ink);
     font: 600 0.875rem/1.2 var(--serif);
   }
+}
+
+:is(.venue, .block) b {
+  text-align: left;
+  unicode-bidi: plaintext;
 }
 
 .top .venue,

@@ -12,7 +12,7 @@
       }
     </div>
   } @else {
-    <div class="diary">
+    <div class="diary" [style.--longest-word]="longestWord()">
       <div class="controls">
         <button class="action" type="button" [attr.aria-label]="'Previous ' + mode()" (click)="step(-1)">
           <ion-icon [icon]="icons.chevronBack" aria-hidden="true" />

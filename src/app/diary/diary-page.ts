@@ -71,6 +71,14 @@ export class DiaryPage {
     }),
   );
 
+  /** Scripts without spaces break anywhere, so only alphabets count. */
+  protected readonly longestWord = computed(() =>
+    this.hotel
+      .venues()
+      .flatMap(({ name }) => name.match(/[\p{LC}\p{sc=Arabic}\p{sc=Hebrew}]+/gu) ?? [])
+      .reduce((longest, word) => Math.max(longest, word.length), 0),
+  );
+
   /** Venues are drawn as they are scrolled to, so that a large hotel's week turns as quickly as a small one's. */
   protected readonly venuesDrawn = signal(VENUES_AT_A_TIME);
   private readonly rows = computed(() => this.allRows().slice(0, this.venuesDrawn()));

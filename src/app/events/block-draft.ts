@@ -9,6 +9,7 @@ import {
   type TypedSpan,
 } from '../../rules/time/property-time';
 import type { Row } from '../../rules/records/records';
+import type { Hotel } from '../data/hotel';
 import { newTarget } from '../ui/changes';
 import { amountField, fieldsToSend, requiredField, textField } from '../ui/field';
 import type { Draft } from './draft-list';
@@ -31,7 +32,9 @@ export class BlockDraft implements Draft {
     const { date, startTime, endTime } = this.fields;
     // Untouched times stay exactly as they are, even those that a form could not have produced.
     const untouched = ![date, startTime, endTime].some((field) => field.changed());
-    return this.held && untouched ? { start: this.held.start, end: this.held.end } : readSpan(this.typed(), this.zone);
+    return this.held && untouched
+      ? { start: this.held.start, end: this.held.end }
+      : readSpan(this.typed(), this.hotel.zone());
   });
 
   /** Undefined until a venue and valid times have been given. */
@@ -42,8 +45,8 @@ export class BlockDraft implements Draft {
 
   constructor(
     start: BlockStart,
-    private readonly zone: string,
-    private readonly held?: Row<'VenueBlock'>,
+    private readonly hotel: Pick<Hotel, 'zone' | 'currency'>,
+    readonly held?: Row<'VenueBlock'>,
   ) {
     ({ id: this.id, version: this.version } = held ?? newTarget());
     this.fields = {
@@ -52,7 +55,7 @@ export class BlockDraft implements Draft {
       startTime: requiredField(start.startTime),
       endTime: requiredField(start.endTime),
       setupStyle: textField(INPUTS.VenueBlock.setupStyle, held?.setupStyle),
-      rentalPrice: amountField(INPUTS.VenueBlock.rentalPrice, held?.rentalPrice),
+      rentalPrice: amountField(INPUTS.VenueBlock.rentalPrice, hotel.currency(), held?.rentalPrice),
     };
     for (const name of ['date', 'startTime', 'endTime'] as const) {
       this.fields[name].alsoCheck = () => {
@@ -62,11 +65,12 @@ export class BlockDraft implements Draft {
     }
   }
 
-  static of(block: Row<'VenueBlock'>, zone: string): BlockDraft {
+  static of(block: Row<'VenueBlock'>, hotel: Hotel): BlockDraft {
+    const zone = hotel.zone();
     const [start, end] = [clockAt(block.start, zone), clockAt(block.end, zone)];
     return new BlockDraft(
       { venueId: block.venueId, date: start.date, startTime: start.time, endTime: end.time },
-      zone,
+      hotel,
       block,
     );
   }

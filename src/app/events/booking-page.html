@@ -38,7 +38,7 @@
           }
         </div>
         <div class="pair">
-          <app-field label="Venue" kind="select" [field]="block.fields.venueId" [choices]="venueChoices()" />
+          <app-field label="Venue" kind="select" [field]="block.fields.venueId" [choices]="venueChoices(block)" />
           <app-field label="Date" kind="date" [field]="block.fields.date" />
         </div>
         <div class="pair">
@@ -61,7 +61,7 @@
       </div>
     }
     @for (warning of warnings(); track warning) {
-      <p class="message caution" role="status">{{ warning }}</p>
+      <p class="message caution" role="status">{{ warning | sentence }}</p>
     }
     <ion-button fill="outline" (click)="addBlock()">Add another venue or day</ion-button>
 

@@ -12,6 +12,7 @@ import { OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { type CatalogueEntity, entryName, Hotel } from '../data/hotel';
 import { changeTo, newTarget } from '../ui/changes';
+import { SentencePipe } from '../ui/direction-pipes';
 import { type AnyField, countField, fieldsToSend, optionalField, textField } from '../ui/field';
 import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
@@ -22,13 +23,13 @@ import { DraftList } from './draft-list';
 import { routedEvent } from './routed-event';
 import { SaveNotes } from './save-notes';
 
-/** A deactivated entry leaves the picker, unless this booking already uses it. */
+/** A deactivated entry leaves the picker, unless the field already has it. */
 const pickable = (rows: Row<CatalogueEntity>[], inUse: (string | null | undefined)[]): Choice[] =>
   rows.filter((row) => row.active || inUse.includes(row.id)).map((row) => ({ value: row.id, label: entryName(row) }));
 
 @Component({
   selector: 'app-booking-page',
-  imports: [Page, FormPage, FieldInput, IonButton, RouterLink],
+  imports: [Page, FormPage, FieldInput, IonButton, RouterLink, SentencePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './booking-page.html',
 })
@@ -56,13 +57,7 @@ export class BookingPage extends FormScreen {
     ownerId: textField(INPUTS.Event.ownerId, this.held?.ownerId ?? this.hotel.me().id),
   };
 
-  protected readonly venues = computed(() =>
-    pickable(
-      this.hotel.venues(),
-      this.opened.blocks.map(({ venueId }) => venueId),
-    ),
-  );
-  protected readonly venueChoices = computed(() => [{ value: '', label: 'Choose…' }, ...this.venues()]);
+  protected readonly venues = computed(() => pickable(this.hotel.venues(), []));
   protected readonly types = computed(() => [
     { value: '', label: 'None' },
     ...pickable(this.hotel.eventTypes(), [this.held?.typeId]),
@@ -81,8 +76,8 @@ export class BookingPage extends FormScreen {
   protected readonly blocks = new DraftList(
     'VenueBlock',
     this.held
-      ? this.opened.blocks.map((block) => BlockDraft.of(block, this.hotel.zone()))
-      : [new BlockDraft(this.tappedSlot(), this.hotel.zone())],
+      ? this.opened.blocks.map((block) => BlockDraft.of(block, this.hotel))
+      : [new BlockDraft(this.tappedSlot(), this.hotel)],
   );
 
   protected readonly warnings = computed(() => {
@@ -107,12 +102,17 @@ export class BookingPage extends FormScreen {
     };
   }
 
+  protected venueChoices(block: BlockDraft): Choice[] {
+    const inUse = [block.held?.venueId, block.typed().venueId];
+    return [{ value: '', label: 'Choose…' }, ...pickable(this.hotel.venues(), inUse)];
+  }
+
   protected setupStyles(block: BlockDraft): string[] {
     return this.hotel.venues().find(({ id }) => id === block.typed().venueId)?.setupStyles ?? [];
   }
 
   protected addBlock(): void {
-    const block = new BlockDraft(this.blocks.drafts().at(-1)?.typed() ?? this.tappedSlot(), this.hotel.zone());
+    const block = new BlockDraft(this.blocks.drafts().at(-1)?.typed() ?? this.tappedSlot(), this.hotel);
     // The same venue at the same time would only charge the rental twice.
     block.fields.venueId.control.setValue('');
     this.blocks.add(block);

@@ -1,24 +1,39 @@
 import { shownStatus } from '../../rules/booking/event-status';
-import { addDays, isSupportedDate, startOfDay, type Today } from '../../rules/time/property-time';
+import { addDays, isSupportedDate, type Span, startOfDay, type Today } from '../../rules/time/property-time';
 import { matcher } from '../../rules/words/search';
 import type { EventBrief } from '../../rules/records/summary';
+import { datingBlock } from '../ui/upcoming';
 
 /** An empty value lets everything through. */
-export type EventFilter = Record<'status' | 'typeId' | 'ownerId' | 'from' | 'to', string>;
+export type EventFilter = Record<'status' | 'typeId' | 'ownerId', string>;
 
-export function eventTest(
-  query: string,
-  filter: EventFilter,
-  clock: { zone: string; today: Today },
-): (event: EventBrief) => boolean {
+/** An event, with the span of the block that dates its row. */
+export type DatedEvent = Span & { event: EventBrief };
+
+export function eventTest(query: string, filter: EventFilter, today: Today): (row: DatedEvent) => boolean {
   const matches = matcher(query);
-  const from = isSupportedDate(filter.from) ? startOfDay(filter.from, clock.zone) : '';
-  const until = isSupportedDate(filter.to) ? startOfDay(addDays(filter.to, 1), clock.zone) : '';
-  return (event) =>
+  return ({ event }) =>
     matches(event.searchText) &&
-    (!filter.status || shownStatus(event, clock.today) === filter.status) &&
+    (!filter.status || shownStatus(event, today) === filter.status) &&
     (!filter.typeId || event.typeId === filter.typeId) &&
-    (!filter.ownerId || event.ownerId === filter.ownerId) &&
-    event.end > from &&
-    (!until || event.start < until);
+    (!filter.ownerId || event.ownerId === filter.ownerId);
+}
+
+export const isBackwards = (from: string, to: string): boolean =>
+  isSupportedDate(from) && isSupportedDate(to) && from > to;
+
+/** The events that have a block between two dates, either of which may be empty. */
+export function eventsBetween(
+  events: readonly EventBrief[],
+  dates: { from: string; to: string },
+  clock: { zone: string; today: Today },
+): DatedEvent[] {
+  if (isBackwards(dates.from, dates.to)) return [];
+  const from = isSupportedDate(dates.from) ? startOfDay(dates.from, clock.zone) : '';
+  const until = isSupportedDate(dates.to) ? startOfDay(addDays(dates.to, 1), clock.zone) : '';
+  const inRange = ({ start, end }: Span) => end > from && (!until || start < until);
+  return events.flatMap((event) => {
+    const block = datingBlock(event.blocks.filter(inRange), clock.today);
+    return block ? { event, start: block.start, end: block.end } : [];
+  });
 }

@@ -1,5 +1,5 @@
 @let current = event();
-<app-page heading="Event" back="/events" [problem]="attempt.problem()">
+<app-page heading="Event" back="/events" [problem]="attempt.problem() | sentence">
   @if (current) {
     <div class="column">
       <div class="stack">
@@ -17,7 +17,7 @@
           <p class="message" role="status">{{ note }}</p>
         }
         @for (warning of warnings(); track warning) {
-          <p class="message caution" role="status">{{ warning }}</p>
+          <p class="message caution" role="status">{{ warning | sentence }}</p>
         }
       </div>
 
@@ -31,7 +31,7 @@
       @for (block of file().blocks; track block.id) {
         <p class="row">
           <span class="grow">
-            <strong>{{ hotel.nameOf(block.venueId) }}{{ block.setupStyle && ' · ' + block.setupStyle }}</strong>
+            <strong>{{ joined(hotel.nameOf(block.venueId), block.setupStyle) | pieces }}</strong>
             <span class="muted">{{ formatSpan(block, hotel.zone()) }}</span>
           </span>
           <span class="amount">{{ block.rentalPrice }}</span>

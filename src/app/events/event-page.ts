@@ -9,13 +9,14 @@ import { NUMBER_PENDING, orderState } from '../../rules/orders/orders';
 import { formatDate, formatDayOf, formatSpan } from '../../rules/time/property-time';
 import { requirementName } from '../../rules/records/record-source';
 import type { Row } from '../../rules/records/records';
-import { DEPARTMENTS, type StoredStatus } from '../../rules/words/vocabulary';
+import { DEPARTMENTS, joined, type StoredStatus } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { AmountPipe } from '../ui/amount';
 import { Attempt } from '../ui/attempt';
 import { changeTo, newTarget } from '../ui/changes';
 import { Dialogs } from '../ui/dialogs';
+import { PiecesPipe, SentencePipe } from '../ui/direction-pipes';
 import { EventStamps } from '../ui/event-stamps';
 import { Facts, filledIn } from '../ui/facts';
 import { NotHeld } from '../ui/not-held';
@@ -35,7 +36,19 @@ const MOVES: Record<StoredStatus, string> = {
 
 @Component({
   selector: 'app-event-page',
-  imports: [Page, RouterLink, IonButton, AmountPipe, EventStamps, OrderStamps, Facts, NotHeld, Total],
+  imports: [
+    Page,
+    RouterLink,
+    IonButton,
+    AmountPipe,
+    EventStamps,
+    OrderStamps,
+    Facts,
+    NotHeld,
+    Total,
+    PiecesPipe,
+    SentencePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './event-page.html',
 })
@@ -51,6 +64,7 @@ export class EventPage {
   protected readonly words = { DEPARTMENTS, NUMBER_PENDING };
   protected readonly chargeLines = chargeLines;
   protected readonly lineAmount = lineAmount;
+  protected readonly joined = joined;
   protected readonly formatSpan = formatSpan;
 
   protected readonly event = computed(() => {

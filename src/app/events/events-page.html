@@ -16,7 +16,8 @@
           type="search"
           aria-label="Search events"
           placeholder="Event, client or order number"
-          [value]="query()"
+          dir="auto"
+          [attr.value]="query()"
           (input)="query.set(search.value)"
         />
         <button
@@ -39,17 +40,19 @@
         </div>
       }
       <div>
-        <p class="muted" role="status">
-          @if (found().length > 0) {
+        <p role="status" [class]="backwards() ? 'message danger' : 'muted'">
+          @if (backwards()) {
+            The From date is after the To date. Change one of them.
+          } @else if (found().length > 0) {
             {{ counted(found().length, 'event') }} · expected revenue in
             {{ hotel.currency() }}
           } @else {
             No events match. Change the search or clear the filters.
           }
         </p>
-        <app-paged-list [items]="found()" [query]="test()" [groupOf]="periods()">
-          <ng-template let-event>
-            <app-event-row [event]="event" [amount]="event.total" />
+        <app-paged-list [items]="found()" [query]="criteria()" [groupOf]="periods()">
+          <ng-template let-row>
+            <app-event-row [event]="row.event" [amount]="row.event.total" [dated]="row.start" />
           </ng-template>
         </app-paged-list>
       </div>

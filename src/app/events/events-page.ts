@@ -11,7 +11,7 @@ import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { periodsAround, upcomingThenPast } from '../ui/upcoming';
-import { eventTest } from './event-filter';
+import { eventsBetween, eventTest, isBackwards } from './event-filter';
 import { NoticeList } from './notice-list';
 
 const filterField = () => new Field('', (value) => ({ value }));
@@ -59,20 +59,20 @@ export class EventsPage {
     ),
   );
 
-  protected readonly test = computed(() => {
-    const { status, typeId, ownerId, from, to } = this.filters;
-    const filter = {
-      status: status.typed(),
-      typeId: typeId.typed(),
-      ownerId: ownerId.typed(),
-      from: from.typed(),
-      to: to.typed(),
-    };
-    return eventTest(this.query(), filter, { zone: this.hotel.zone(), today: this.hotel.today() });
+  private readonly test = computed(() => {
+    const { status, typeId, ownerId } = this.filters;
+    const filter = { status: status.typed(), typeId: typeId.typed(), ownerId: ownerId.typed() };
+    return eventTest(this.query(), filter, this.hotel.today());
   });
+  private readonly dates = computed(() => ({ from: this.filters.from.typed(), to: this.filters.to.typed() }));
+  protected readonly backwards = computed(() => isBackwards(this.dates().from, this.dates().to));
+  protected readonly criteria = computed(() => [this.test(), this.dates()]);
 
   // Sorted apart from the search, so that a keystroke only filters.
-  private readonly sorted = computed(() => upcomingThenPast(this.hotel.events(), this.hotel.today()));
+  private readonly sorted = computed(() => {
+    const clock = { zone: this.hotel.zone(), today: this.hotel.today() };
+    return upcomingThenPast(eventsBetween(this.hotel.events(), this.dates(), clock), clock.today);
+  });
   protected readonly found = computed(() => this.sorted().filter(this.test()));
   protected readonly periods = computed(() => periodsAround(this.hotel.today()));
 

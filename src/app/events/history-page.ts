@@ -4,6 +4,7 @@ import { formatInstant } from '../../rules/time/property-time';
 import { ascending, type Row, rowsOf } from '../../rules/records/records';
 import { fieldLabel } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
+import { PiecesPipe } from '../ui/direction-pipes';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { routedEvent } from './routed-event';
@@ -24,7 +25,7 @@ function labelOf({ field, oldValue, newValue }: Row<'HistoryEntry'>): string {
 
 @Component({
   selector: 'app-history-page',
-  imports: [Page, PagedList],
+  imports: [Page, PagedList, PiecesPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page heading="Booking history" [back]="event.url">
@@ -44,15 +45,15 @@ function labelOf({ field, oldValue, newValue }: Row<'HistoryEntry'>): string {
                 }
               </p>
               @for (entry of step.entries; track $index) {
-                <p class="as-typed">
+                <p class="entry">
                   <span class="label muted">{{ entry.label }}</span>
                   @if (entry.was) {
-                    <del>{{ entry.was }}</del>
+                    <del>{{ entry.was | pieces }}</del>
                   }
                   @if (entry.was && entry.is) {
                     <span>&ngsp;→&ngsp;</span>
                   }
-                  <ins>{{ entry.is }}</ins>
+                  <ins>{{ entry.is | pieces }}</ins>
                 </p>
               }
             </div>
@@ -77,6 +78,9 @@ function labelOf({ field, oldValue, newValue }: Row<'HistoryEntry'>): string {
       width: 9px;
       height: 9px;
       background: var(--ink);
+    }
+    .entry {
+      white-space: pre-line;
     }
     .label {
       display: block;

@@ -9,6 +9,8 @@ import { routedEvent } from './routed-event';
 
 export interface LineDraft extends Draft {
   name: string;
+  /** Null for a custom item. */
+  itemId: string | null;
   fields: Record<string, AnyField> & { quantity: Field<number> };
   unitPrice(): string | undefined;
 }
@@ -23,6 +25,7 @@ export abstract class LinesScreen<Line extends LineDraft> extends FormScreen {
 
   protected abstract readonly subject: string;
   protected abstract readonly lines: DraftList<Line>;
+  protected readonly chosen = computed(() => this.lines.drafts().map(({ itemId }) => itemId));
   protected readonly subtotal = computed(() => sum(this.lines.drafts().map((line) => this.amountOf(line))));
 
   protected amountOf(line: Line): bigint {

@@ -34,7 +34,7 @@ type MenuLine = Pick<Row<'EventMenuLine'>, 'id' | 'version' | 'menuItemId' | 'qu
           <p class="row muted">Nothing yet. Add packages or items below.</p>
         }
       </div>
-      <app-catalogue-picker [offers]="offers()" (picked)="add($event)" />
+      <app-catalogue-picker [offers]="offers()" [chosen]="chosen()" (picked)="add($event)" />
       <p beside-save class="subtotal" role="status">
         <span class="muted">Food and beverage</span>
         <b class="amount">{{ subtotal() | amount }} {{ hotel.currency() }}</b>
@@ -70,7 +70,7 @@ export class MenuPage extends LinesScreen<LineDraft> {
 
   protected add(menuItemId: string): void {
     const item = this.hotel.menuItems().find(({ id }) => id === menuItemId);
-    const quantity = this.event.file().event?.pax ?? 1;
+    const quantity = item?.perPerson ? (this.event.file().event?.pax ?? 1) : 1;
     if (item) this.lines.add(this.draftOf({ ...newTarget(), menuItemId, quantity, unitPrice: item.unitPrice }));
   }
 
@@ -82,6 +82,7 @@ export class MenuPage extends LinesScreen<LineDraft> {
       version,
       fields,
       name: this.hotel.nameOf(menuItemId),
+      itemId: menuItemId,
       unitPrice: () => unitPrice,
       toSend: () => ({ ...(isNew && { menuItemId, unitPrice }), ...fieldsToSend(fields, isNew) }),
     };

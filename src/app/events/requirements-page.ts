@@ -3,6 +3,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { INPUTS } from '../../rules/records/inputs';
 import type { Row } from '../../rules/records/records';
 import { DEPARTMENTS } from '../../rules/words/vocabulary';
+import type { Hotel } from '../data/hotel';
 import { AmountPipe } from '../ui/amount';
 import { newTarget } from '../ui/changes';
 import { amountField, countField, fieldsToSend, textField } from '../ui/field';
@@ -15,14 +16,14 @@ import { LinesScreen } from './lines-screen';
 
 type Requirement = Omit<Row<'EventRequirement'>, 'eventId' | 'position'>;
 
-function draftOf(line: Requirement, catalogueName: string) {
+function draftOf(line: Requirement, hotel: Hotel) {
   const { id, version, requirementItemId } = line;
   const rules = INPUTS.EventRequirement;
   const customName = line.customName === null ? undefined : textField(rules.customName, line.customName);
   const fields = {
     ...(customName && { customName }),
     quantity: countField(rules.quantity, line.quantity),
-    unitPrice: amountField(rules.unitPrice, line.unitPrice),
+    unitPrice: amountField(rules.unitPrice, hotel.currency(), line.unitPrice),
     department: textField(rules.department, line.department),
     note: textField(rules.note, line.note),
   };
@@ -31,7 +32,8 @@ function draftOf(line: Requirement, catalogueName: string) {
     id,
     version,
     fields,
-    name: catalogueName || 'Custom item',
+    name: hotel.nameOf(requirementItemId) || 'Custom item',
+    itemId: requirementItemId,
     unitPrice: fields.unitPrice.value,
     toSend: () => ({ ...(isNew && { requirementItemId }), ...fieldsToSend(fields, isNew) }),
   };
@@ -63,7 +65,7 @@ function draftOf(line: Requirement, catalogueName: string) {
         <p class="muted">Nothing yet. Add equipment, staging, flowers or anything else that the event needs.</p>
       }
       <ion-button fill="outline" (click)="addCustom()">Add a custom item</ion-button>
-      <app-catalogue-picker [offers]="offers()" (picked)="add($event)" />
+      <app-catalogue-picker [offers]="offers()" [chosen]="chosen()" (picked)="add($event)" />
       <p beside-save class="subtotal" role="status">
         <span class="muted">Requirements</span>
         <b class="amount">{{ subtotal() | amount }} {{ hotel.currency() }}</b>
@@ -91,7 +93,7 @@ export class RequirementsPage extends LinesScreen<ReturnType<typeof draftOf>> {
   protected readonly departments = choicesOf(DEPARTMENTS);
   protected readonly lines = new DraftList(
     'EventRequirement',
-    this.event.file().requirements.map((line) => draftOf(line, this.hotel.nameOf(line.requirementItemId))),
+    this.event.file().requirements.map((line) => draftOf(line, this.hotel)),
   );
 
   protected readonly offers = computed(() =>
@@ -114,7 +116,7 @@ export class RequirementsPage extends LinesScreen<ReturnType<typeof draftOf>> {
 
   private addLine(line: Omit<Requirement, 'id' | 'version' | 'quantity' | 'note'>): string {
     const target = newTarget();
-    this.lines.add(draftOf({ ...line, ...target, quantity: 1, note: '' }, this.hotel.nameOf(line.requirementItemId)));
+    this.lines.add(draftOf({ ...line, ...target, quantity: 1, note: '' }, this.hotel));
     return target.id;
   }
 }

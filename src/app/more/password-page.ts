@@ -53,6 +53,10 @@ export class PasswordPage extends FormScreen {
     const { id } = this.hotel.me();
     const version = this.hotel.view().records.get(id)?.version ?? 1;
     await this.connection.saveDirectly(changeTo('User', { id, version }, fieldsToSend(this.form, true)));
-    await this.dialogs.tell('Your password has been changed');
+  }
+
+  protected override async leave(): Promise<void> {
+    await super.leave();
+    void this.dialogs.tell('Your password has been changed');
   }
 }

@@ -21,7 +21,9 @@
         }
       </div>
       @if (view.order.comment) {
-        <p class="message as-typed">“{{ view.order.comment }}”</p>
+        <p class="message">
+          <span class="grow as-typed">“{{ view.order.comment }}”</span>
+        </p>
       }
       @if (connection.offline() && !view.sheet.caution) {
         <p class="message caution">Offline: this order may have changed since this device last synced.</p>

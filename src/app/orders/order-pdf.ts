@@ -1,6 +1,7 @@
 // Lays the order sheet out on A4, in black only, as a kitchen's printer would have it.
 import { jsPDF } from 'jspdf';
 import { autoTable, type CellDef, type CellHookData } from 'jspdf-autotable';
+import { runsRightToLeft } from '../ui/direction';
 import type { Fact } from '../ui/facts';
 import type { OrderSheet, SheetTable } from './order-sheet';
 import { LINE_HEIGHT, PdfText, type TextStyle } from './pdf-text';
@@ -9,7 +10,8 @@ const MARGIN = { top: 84, bottom: 56, left: 44, right: 44 };
 const WIDTH = 595.28 - MARGIN.left - MARGIN.right;
 const PAGE_HEIGHT = 841.89;
 const PADDING = 4;
-/** A table starts on a new page unless its heading and first lines fit on this one. */
+const PAGE_ROOM = PAGE_HEIGHT - MARGIN.top - MARGIN.bottom;
+/** The least room in which a table may start. */
 const SHORTEST_START = 100;
 
 const BODY = { size: 10.5 };
@@ -24,6 +26,13 @@ interface Cell {
   span?: number;
   rule?: number;
 }
+
+type WrappedCell = CellDef & Cell & { height: number };
+
+const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
+
+/** On one line with its label, a right-to-left note would run the label's way. */
+const withNote = (item: string, note: string): string => `${item}\nNote:${runsRightToLeft(note) ? '\n' : ' '}${note}`;
 
 class OrderPdf {
   readonly pdf = new jsPDF({ unit: 'pt', format: 'a4', compress: true }).setLineHeightFactor(LINE_HEIGHT);
@@ -66,13 +75,20 @@ class OrderPdf {
     // A note shares its item's cell, so that a page break cannot part them.
     const body = rows.map(({ cells, note }) =>
       cells.map((text, index) => ({
-        text: note && index === 1 ? `${text}\nNote: ${note}` : text,
+        text: note && index === 1 ? withNote(text, note) : text,
         right: columns[index]?.figures,
         style: index === 0 ? STRONG : BODY,
       })),
     );
+    // Figures never wrap: their columns grow, and the second column, of names, gives way.
+    const shares = columns.map(({ share, figures }, index) => {
+      const widths = figures
+        ? body.map((row) => this.text.width(row[index]?.text ?? '', row[index]?.style ?? BODY))
+        : [];
+      return Math.max(share, ...widths.map((width) => (Math.ceil(width) + 2 * PADDING + 1) / WIDTH));
+    });
     this.grid(
-      columns.map(({ share }) => share),
+      shares.map((share, index) => (index === 1 ? share + 1 - sum(shares) : share)),
       [this.title(title, columns.length), labels],
       body,
     );
@@ -94,18 +110,19 @@ class OrderPdf {
 
   /** AutoTable sizes rows and breaks pages; the lines are wrapped and drawn here, because it knows only built-in fonts. */
   private grid(shares: number[], head: Cell[][], body: Cell[][], roomNeeded = SHORTEST_START): void {
+    const [headRows, bodyRows] = [
+      head.map((row) => this.wrapped(row, shares)),
+      body.map((row) => this.wrapped(row, shares)),
+    ];
+    // A heading goes where its first row goes, and a row is split only if no page could hold it.
+    const start = sum(
+      [...headRows, ...bodyRows.slice(0, 1)].map((row) => Math.max(...row.map(({ height }) => height))),
+    );
     if (head.length > 0) this.top += 12;
-    if (this.top + roomNeeded > PAGE_HEIGHT - MARGIN.bottom) {
+    if (this.top + Math.max(roomNeeded, start <= PAGE_ROOM ? start : 0) > PAGE_HEIGHT - MARGIN.bottom) {
       this.pdf.addPage();
       this.top = MARGIN.top;
     }
-    const define = (row: Cell[]): (CellDef & Cell)[] =>
-      row.map((cell, column) => {
-        const { style = BODY, span = 1, rule = 0.3 } = cell;
-        const width = WIDTH * shares.slice(column, column + span).reduce((total, share) => total + share);
-        const content = this.text.wrap(cell.text, width - 2 * PADDING, style).join('\n');
-        return { ...cell, content, colSpan: span, styles: { fontSize: style.size, lineWidth: { bottom: rule } } };
-      });
     let lines: string[] = [];
     autoTable(this.pdf, {
       theme: 'plain',
@@ -114,8 +131,8 @@ class OrderPdf {
       rowPageBreak: 'avoid',
       styles: { cellPadding: PADDING, overflow: 'visible', lineColor: 110 },
       columnStyles: Object.fromEntries(shares.map((share, column) => [column, { cellWidth: WIDTH * share }])),
-      head: head.map(define),
-      body: body.map(define),
+      head: headRows,
+      body: bodyRows,
       willDrawCell: ({ cell }) => {
         [lines, cell.text] = [cell.text, []];
       },
@@ -125,6 +142,20 @@ class OrderPdf {
         data.cell.text = lines;
         this.top = data.cell.y + data.row.height;
       },
+    });
+  }
+
+  private wrapped(row: Cell[], shares: number[]): WrappedCell[] {
+    return row.map((cell, column) => {
+      const { style = BODY, span = 1, rule = 0.3 } = cell;
+      const lines = this.text.wrap(cell.text, WIDTH * sum(shares.slice(column, column + span)) - 2 * PADDING, style);
+      return {
+        ...cell,
+        content: lines.join('\n'),
+        height: lines.length * style.size * LINE_HEIGHT + 2 * PADDING,
+        colSpan: span,
+        styles: { fontSize: style.size, lineWidth: { bottom: rule } },
+      };
     });
   }
 

@@ -5,6 +5,7 @@ import { mayAcknowledge } from '../../rules/records/permissions';
 import type { OrderBrief } from '../../rules/records/summary';
 import { Hotel } from '../data/hotel';
 import { DateMark } from '../ui/date-mark';
+import { isolated } from '../ui/direction';
 import { OrderStamps } from '../ui/order-stamps';
 
 @Component({
@@ -45,8 +46,8 @@ export class OrderRow {
   });
   protected readonly remark = computed(() => {
     const { state, awaited, submittedBy, comment } = this.order();
-    if (state === 'submitted') return `by ${this.hotel.nameOf(submittedBy)}`;
-    if (state === 'rejected') return comment;
+    if (state === 'submitted') return `by ${isolated(this.hotel.nameOf(submittedBy))}`;
+    if (state === 'rejected') return isolated(comment ?? '');
     return state === 'dispatched' ? `Waiting for ${departmentNames(awaited)}` : '';
   });
 }

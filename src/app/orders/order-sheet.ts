@@ -4,6 +4,7 @@ import { departmentNames, NUMBER_PENDING } from '../../rules/orders/orders';
 import { formatDayOf, formatHours, formatInstant } from '../../rules/time/property-time';
 import type { Order } from '../../rules/records/records';
 import { DEPARTMENTS, EVENT_STATUSES, keysOf } from '../../rules/words/vocabulary';
+import { isolated } from '../ui/direction';
 import { type Fact, filledIn } from '../ui/facts';
 
 interface SheetColumn {
@@ -49,7 +50,8 @@ const lineCells = (line: PricedLine & { name: string }) => [
   formatAmount(lineAmount(line)),
 ];
 
-export const signature = (name: string, at: string, zone: string): string => `${name}, ${formatInstant(at, zone)}`;
+export const signature = (name: string, at: string, zone: string): string =>
+  `${isolated(name)}, ${formatInstant(at, zone)}`;
 
 function cautionFor(order: Order, unsent: boolean): string {
   if (order.cancelled) return 'Cancelled: this event is not taking place';

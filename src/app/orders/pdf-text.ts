@@ -1,6 +1,7 @@
 // Sets any script in a PDF with no font download. Western European lines are real text in a built-in font.
 // Built-in fonts garble everything else, so other lines are drawn by the device on a canvas and placed as pictures.
 import type { jsPDF } from 'jspdf';
+import { runsRightToLeft } from '../ui/direction';
 
 export interface TextStyle {
   size: number;
@@ -11,6 +12,8 @@ export interface TextStyle {
 export const LINE_HEIGHT = 1.35;
 const PIXELS_PER_POINT = 4;
 const BUILT_IN_CHARACTERS = /^[\x20-\x7e\xa0-\xff€‚„…‘’“”•–—™ŒœŠšŽžŸ]*$/;
+/** Starts each line of a right-to-left paragraph, since a line that opens with a Latin word still runs that way. */
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 export class PdfText {
   private readonly pen = document.createElement('canvas').getContext('2d') as CanvasRenderingContext2D;
@@ -26,24 +29,14 @@ export class PdfText {
   }
 
   wrap(text: string, width: number, style: TextStyle): string[] {
-    const fits = (line: string) => this.width(line.trimEnd(), style) <= width;
-    const paragraphs = text
+    return text
       .normalize('NFC')
       .split(/\r\n|[\n\r\u2028\u2029]/)
-      .map((paragraph) => paragraph.replace(/\p{Cc}/gu, ' '));
-    return paragraphs.flatMap((paragraph) => {
-      if (fits(paragraph)) return paragraph;
-      const lines: string[] = [];
-      let line = '';
-      for (const piece of this.pieces(paragraph, fits)) {
-        if (line !== '' && !fits(line + piece)) {
-          lines.push(line.trimEnd());
-          line = '';
-        }
-        line += piece;
-      }
-      return [...lines, line];
-    });
+      .flatMap((paragraph) => {
+        const mark = runsRightToLeft(paragraph) ? RIGHT_TO_LEFT_MARK : '';
+        const fits = (line: string) => this.width(mark + line.trimEnd(), style) <= width;
+        return this.lines(paragraph.replace(/\p{Cc}/gu, ' '), fits).map((line) => mark + line);
+      });
   }
 
   /** `top` is the top of the line's box. */
@@ -63,10 +56,24 @@ export class PdfText {
     this.pen.fillRect(0, 0, canvas.width, canvas.height);
     this.useDeviceFont(style);
     this.pen.fillStyle = '#000';
-    this.pen.direction = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u.test(line) ? 'rtl' : 'ltr';
+    this.pen.direction = line.startsWith(RIGHT_TO_LEFT_MARK) ? 'rtl' : 'ltr';
     this.pen.textAlign = 'left';
     this.pen.fillText(line, 0, baseline * PIXELS_PER_POINT);
     this.pdf.addImage(canvas.toDataURL('image/jpeg', 0.85), 'JPEG', left, top, width, height);
+  }
+
+  private lines(paragraph: string, fits: (line: string) => boolean): string[] {
+    if (fits(paragraph)) return [paragraph];
+    const lines: string[] = [];
+    let line = '';
+    for (const piece of this.pieces(paragraph, fits)) {
+      if (line !== '' && !fits(line + piece)) {
+        lines.push(line.trimEnd());
+        line = '';
+      }
+      line += piece;
+    }
+    return [...lines, line];
   }
 
   /** The stretches between spaces; words, for scripts that have no spaces; letters, for a word that is wider than a line. */

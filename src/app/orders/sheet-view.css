@@ -19,6 +19,11 @@ article {
   }
 }
 
+.name,
+.hotel {
+  text-align: left;
+}
+
 .name {
   margin-top: 0.75rem;
   font-size: 1.375rem;
@@ -41,7 +46,8 @@ tbody {
 th,
 td {
   padding: 0.4375rem 0.25rem;
-  text-align: start;
+  text-align: left;
+  unicode-bidi: plaintext;
   vertical-align: top;
   white-space: pre-line;
 }
@@ -59,7 +65,7 @@ th {
 
 .figures {
   padding-left: 0.5rem;
-  text-align: end;
+  text-align: right;
   white-space: nowrap;
 }
 
@@ -71,4 +77,5 @@ th {
 .note {
   padding-top: 0;
   font-style: italic;
+  text-align: start;
 }

@@ -1,7 +1,7 @@
 @let order = sheet();
 <!-- Focusable, so that an order can be scrolled by keyboard. -->
 <article tabindex="0">
-  <p class="muted">{{ order.propertyName }}</p>
+  <p class="hotel muted" dir="auto">{{ order.propertyName }}</p>
   <div class="masthead">
     <h2>{{ order.number }}</h2>
     <b>{{ order.revision }}</b>
@@ -56,7 +56,9 @@
 
   @if (order.billingNote) {
     <div class="heading"><h3>Billing note</h3></div>
-    <p class="row as-typed">{{ order.billingNote }}</p>
+    <p class="row">
+      <span class="grow as-typed">{{ order.billingNote }}</span>
+    </p>
   }
 
   <div class="heading"><h3>Sign-off</h3></div>

@@ -60,8 +60,9 @@ input.input {
   appearance: none;
 }
 
+/* Safari ignores a select's min-height. */
 select.input {
-  height: var(--target);
+  height: max(var(--target), 2.75rem);
 }
 
 .segments {

@@ -36,6 +36,21 @@
   white-space: pre-line;
 }
 
+/* Each paragraph that a user typed runs in its own direction. Names stay at the left, beside their figures. */
+.as-typed,
+.row strong,
+.facts dd,
+.heading h2,
+.title {
+  unicode-bidi: plaintext;
+}
+
+.row strong,
+.facts dd,
+.title {
+  text-align: left;
+}
+
 .amount {
   white-space: nowrap;
 }

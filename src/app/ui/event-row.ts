@@ -5,18 +5,19 @@ import { joined } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 import { AmountPipe } from './amount';
 import { DateMark } from './date-mark';
+import { PiecesPipe } from './direction-pipes';
 import { EventStamps } from './event-stamps';
 
 @Component({
   selector: 'app-event-row',
-  imports: [RouterLink, AmountPipe, DateMark, EventStamps],
+  imports: [RouterLink, AmountPipe, DateMark, EventStamps, PiecesPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <a class="row" [routerLink]="['/event', event().id]">
-      <app-date-mark [instant]="event().start" />
+      <app-date-mark [instant]="dated() ?? event().start" />
       <span class="grow">
         <strong>{{ event().name }}</strong>
-        <span class="muted">{{ about() }}</span>
+        <span class="muted">{{ about() | pieces }}</span>
         <span class="marks">
           <app-event-stamps [event]="event()" />
           <span class="amount">{{ amount() | amount }}</span>
@@ -28,6 +29,8 @@ import { EventStamps } from './event-stamps';
 export class EventRow {
   readonly event = input.required<EventBrief>();
   readonly amount = input.required<bigint>();
+  /** The start of the block that the row stands for, if not the first. */
+  readonly dated = input<string>();
 
   private readonly hotel = inject(Hotel);
   protected readonly about = computed(() => {

@@ -49,6 +49,7 @@
       class="input"
       (input)="field().incomplete.set(box.validity.badInput)"
       (keyup)="field().incomplete.set(box.validity.badInput)"
+      [attr.dir]="kind() === 'text' ? 'auto' : null"
       [id]="id"
       [type]="line().type"
       [formControl]="control()"

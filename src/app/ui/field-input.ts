@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { type FormControl, ReactiveFormsModule } from '@angular/forms';
+import { COMPOSITION_BUFFER_MODE, type FormControl, ReactiveFormsModule } from '@angular/forms';
 import type { Field } from './field';
 import { Segments } from './segments';
 
@@ -31,6 +31,8 @@ let instances = 0;
 @Component({
   selector: 'app-field',
   imports: [ReactiveFormsModule, Segments],
+  // Angular would hold back a word that a keyboard is still composing, and Save would miss it.
+  providers: [{ provide: COMPOSITION_BUFFER_MODE, useValue: false }],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './field-input.html',
   styleUrl: './field-input.css',

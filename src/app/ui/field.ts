@@ -44,7 +44,9 @@ export class Field<T = unknown, Typed = string> {
   }
 }
 
-export type AnyField = Pick<Field, 'value' | 'problem' | 'changed'> & { control: Pick<FormControl, 'markAsTouched'> };
+export type AnyField = Pick<Field<unknown, unknown>, 'typed' | 'value' | 'problem' | 'changed'> & {
+  control: Pick<FormControl, 'markAsTouched'>;
+};
 
 const valueOf = <T>(reading: Reading<T>): T | undefined => ('value' in reading ? reading.value : undefined);
 
@@ -87,7 +89,8 @@ function numberField<T>(rule: FieldRule<T>, initial: string, read: (typed: strin
 export const countField = (rule: FieldRule<number>, initial?: number) =>
   numberField(rule, initial?.toString() ?? '', readCount);
 
-export const amountField = (rule: FieldRule<string>, initial = '') => numberField(rule, initial, readAmount);
+export const amountField = (rule: FieldRule<string>, currency: string, initial = '') =>
+  numberField(rule, initial, (typed) => readAmount(typed, currency));
 
 /** A new record sends every field. An edit sends only those that were changed, so it cannot undo a colleague's edit. */
 export const fieldsToSend = (fields: Record<string, AnyField>, isNew: boolean): Record<string, unknown> =>

@@ -1,15 +1,16 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
+import { SentencePipe } from './direction-pipes';
 import type { FormScreen } from './form-screen';
 import { Page } from './page';
 
 @Component({
   selector: 'app-form-page',
-  imports: [Page, IonButton],
+  imports: [Page, IonButton, SentencePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'ion-page' },
   template: `
-    <app-page [heading]="heading()" [back]="screen().back" [problem]="screen().attempt.problem()">
+    <app-page [heading]="heading()" [back]="screen().back" [problem]="screen().attempt.problem() | sentence">
       <form class="column stack" novalidate (submit)="$event.preventDefault(); screen().submit()">
         <ng-content />
         <!-- Lets Enter save from any field. -->
@@ -18,7 +19,9 @@ import { Page } from './page';
       <div footer class="cluster">
         <ng-content select="[beside-save]" />
         <!-- Keeping focus in the field stops its problem from appearing, and moving the button, mid-tap. -->
-        <ion-button class="grow" (mousedown)="$event.preventDefault()" (click)="screen().submit()">Save</ion-button>
+        <ion-button class="grow" (mousedown)="$event.preventDefault()" (click)="screen().submit()">
+          {{ screen().attempt.busy() ? 'Saving…' : 'Save' }}
+        </ion-button>
       </div>
     </app-page>
   `,

@@ -1,4 +1,4 @@
-import { Directive, inject } from '@angular/core';
+import { DestroyRef, Directive, inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
@@ -8,6 +8,7 @@ import { InputScreen } from './input-screen';
 @Directive()
 export abstract class FormScreen extends InputScreen {
   protected readonly navigation = inject(NavController);
+  private readonly lifetime = inject(DestroyRef);
   private readonly outlet = inject(IonRouterOutlet);
   private readonly openedFrom = inject(Router).currentNavigation()?.previousNavigation?.finalUrl;
 
@@ -22,7 +23,8 @@ export abstract class FormScreen extends InputScreen {
     await this.attempt.run(async () => {
       await this.save();
       this.saved = true;
-      await this.leave();
+      // Whoever left while the server was answering stays where they went.
+      if (!this.lifetime.destroyed) await this.leave();
     });
   }
 

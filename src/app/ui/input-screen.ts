@@ -1,4 +1,4 @@
-import { afterNextRender, DestroyRef, Directive, ElementRef, inject, Injector } from '@angular/core';
+import { afterNextRender, DestroyRef, Directive, effect, ElementRef, inject, Injector } from '@angular/core';
 import { Typing } from '../data/typing';
 import { Attempt } from './attempt';
 import { Dialogs } from './dialogs';
@@ -17,6 +17,11 @@ export abstract class InputScreen {
     const { screens } = inject(Typing);
     screens.add(this);
     inject(DestroyRef).onDestroy(() => screens.delete(this));
+    // A refusal is about the form as it was sent.
+    effect(() => {
+      for (const field of this.fields()) field.typed();
+      this.attempt.problem.set('');
+    });
   }
 
   protected abstract fields(): AnyField[];

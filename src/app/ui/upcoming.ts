@@ -3,6 +3,10 @@ import { byStart } from '../../rules/records/records';
 
 export const isUpcoming = ({ end }: Span, today: Today): boolean => end > today.start;
 
+/** The block that dates a row: the next one, or the first if all are over. Blocks are sorted by start. */
+export const datingBlock = (blocks: readonly Span[], today: Today): Span | undefined =>
+  blocks.find((block) => isUpcoming(block, today)) ?? blocks[0];
+
 /** What is still to come, soonest first; then what is over, latest first. */
 export const upcomingThenPast = <T extends Span>(items: readonly T[], today: Today): T[] =>
   items

@@ -1,39 +1,71 @@
-// Reads numbers as people type or paste them, in either decimal convention.
+// Reads numbers as people type or paste them, in any script's digits and either decimal convention.
+import { currencySigns } from './currency-signs';
 import { formatAmount } from './money';
 
 export type Reading<T> = { value: T } | { problem: string };
 
-// The groups are thousands (1,250,000) or lakhs (12,50,000), all with one separator.
+// The groups are thousands (1,250,000) or lakhs (12,50,000), all with one separator. ٫ is the Arabic decimal mark.
 const NUMBER =
-  /^(?<whole>\d*|[1-9]\d{0,2}(?<separator>[ ,.'])(?:\d{2,3}\k<separator>)*\d{3})(?:(?<mark>[.,])(?<decimals>\d*))?$/;
+  /^(?<whole>\d*|[1-9]\d{0,2}(?<separator>[ ,.'])(?:\d{2,3}\k<separator>)*\d{3})(?:(?<mark>[.,٫])(?<decimals>\d*))?$/;
+const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const MARKS: Record<string, string> = { '’': "'", '٬': "'", '،': ',', '、': ',', '。': '.' };
 
-function readHundredths(typed: string, example: string): Reading<bigint> {
-  const text = typed
+/** Unicode keeps each script's digits in a run from zero to nine, and some runs adjoin. */
+function digitValue(digit: string): number {
+  const code = digit.codePointAt(0) ?? 0;
+  let first = code;
+  while (/\p{Nd}/u.test(String.fromCodePoint(first - 1))) first--;
+  return (code - first) % 10;
+}
+
+const plain = (typed: string): string =>
+  typed
+    // Normalising would make 5² fifty-two.
+    .replace(/\p{No}/gu, '?')
     .normalize('NFKC')
-    .replace(/^\s*\p{Sc}|\p{Sc}\s*$|\p{Cf}/gu, '')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Nd}/gu, (digit) => String(digitValue(digit)))
+    .replace(/./gu, (character) => MARKS[character] ?? character)
     .replace(/\s+/g, ' ')
-    .replaceAll('’', "'")
     .trim();
+
+function readHundredths(text: string, example: string): Reading<bigint> {
   if (/^[-−–]/.test(text)) return { problem: 'This cannot be negative.' };
-  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
-    return {
-      problem: `“${text}” is ambiguous: its mark could separate thousands or decimals. Type ${text.replace(/\D/, '')} if you mean thousands.`,
-    };
-  }
   const { whole = '', separator, mark, decimals = '' } = NUMBER.exec(text)?.groups ?? {};
   if (whole + decimals === '' || (mark && mark === separator))
     return { problem: `Enter a number, such as ${example}.` };
-  if (decimals.length > 2) return { problem: 'Use at most two decimals.' };
-  return { value: BigInt(whole.replace(/\D/g, '') + decimals.padEnd(2, '0')) };
+  if (/[1-9]/.test(decimals.slice(2))) return { problem: 'Use at most two decimals.' };
+  return { value: BigInt(whole.replace(/\D/g, '') + decimals.slice(0, 2).padEnd(2, '0')) };
 }
 
-export function readAmount(typed: string): Reading<string> {
-  const reading = readHundredths(typed, '42.50');
+const ambiguity = (text: string): string =>
+  `“${text}” is ambiguous: its mark could separate thousands or decimals. Type ${text.replace(/\D/, '')} if you mean thousands`;
+
+// A sign of letters takes the full stop after it, as in Rs.50. After a symbol, as in $.50, that is a decimal mark.
+const SIGNED =
+  /^(?<before>[\p{L}\p{M}\p{Sc}./ ]*(?:\p{Sc}|[\p{L}\p{M}][./]*))?(?<number>[^\p{L}\p{Sc}]*)(?<after>\D*)$/u;
+const signKey = (sign: string): string => plain(sign).replace(/[ ./]/g, '').toUpperCase();
+
+export function readAmount(typed: string, currency: string): Reading<string> {
+  const whole = plain(typed);
+  const { before = '', number = whole, after = '' } = SIGNED.exec(whole)?.groups ?? {};
+  const text = number.trim();
+  const isOwn = (sign: string) => currencySigns(currency).some((own) => signKey(own) === signKey(sign));
+  const foreign = [before, after].find((sign) => sign !== '' && !isOwn(sign));
+  if (foreign && /\d/.test(text))
+    return { problem: `Prices here are in ${currency}. Enter a number in ${currency}, without “${foreign}”.` };
+  if (AMBIGUOUS.test(text)) {
+    const otherwise = text.endsWith('0') ? text.slice(0, -1) : 'at most two decimals';
+    return { problem: `${ambiguity(text)}, or ${otherwise} if not.` };
+  }
+  const reading = readHundredths(text, '42.50');
   return 'value' in reading ? { value: formatAmount(reading.value) } : reading;
 }
 
 export function readCount(typed: string): Reading<number> {
-  const reading = readHundredths(typed, '20');
+  const text = plain(typed);
+  if (AMBIGUOUS.test(text)) return { problem: `${ambiguity(text)}.` };
+  const reading = readHundredths(text, '20');
   if ('problem' in reading) return reading;
   return reading.value % 100n === 0n ? { value: Number(reading.value / 100n) } : { problem: 'Enter a whole number.' };
 }

@@ -1,4 +1,5 @@
-// Letters whose stroke or ligature Unicode does not split off as an accent, and quotes as phones type them.
+// Letters whose stroke or ligature Unicode does not split off as an accent, and those that Arabic and Persian
+// keyboards type differently.
 const PLAIN: Record<string, string> = {
   ł: 'l',
   ø: 'o',
@@ -10,16 +11,22 @@ const PLAIN: Record<string, string> = {
   æ: 'ae',
   œ: 'oe',
   ς: 'σ',
-  '’': "'",
-  '‘': "'",
+  ٱ: 'ا',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
 };
 const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
 export const searchKey = (text: string): string =>
   text
+    .replace(/[‘’‚‛ʼʻʹ`´′׳]/g, "'")
+    .replace(/[“”„״]/g, '"')
+    .replace(/[\p{Pd}−]/gu, '-')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
+    // U+0640 only stretches an Arabic word.
+    .replace(/[\p{M}\p{Cf}\u0640]/gu, '')
     .replace(NOT_PLAIN, (letter) => PLAIN[letter] ?? letter);
 
 /** Tests search keys for every word of the query, in any order. */

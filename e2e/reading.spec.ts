@@ -1,0 +1,71 @@
+// Text that must read rightly: in mixed directions, in narrow columns and at a large size.
+import { writeFileSync } from 'node:fs';
+import { booking, create, menuLine, requirement } from '../test/support/changes';
+import { EVENING, expect, test } from './support/fixtures';
+
+/** The boxes in which a browser has drawn some words of an element, one for each line that they reach. */
+const boxesOf = (element, words) =>
+  element.evaluate((within, sought) => {
+    const texts = document.createTreeWalker(within, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode() && !texts.currentNode.data.includes(sought));
+    const [text, range] = [texts.currentNode, new Range()];
+    range.setStart(text, text.data.indexOf(sought));
+    range.setEnd(text, text.data.indexOf(sought) + sought.length);
+    return Array.from(range.getClientRects(), ({ x }) => ({ x }));
+  }, words);
+
+async function expectLeftToRight(element, ...pieces) {
+  const lefts = await Promise.all(pieces.map(async (words) => (await boxesOf(element, words))[0].x));
+  expect(lefts, pieces.join(' < ')).toEqual(lefts.toSorted((a, b) => a - b));
+}
+
+test('each piece of text keeps its own direction, on screen and on paper', async ({ hotel, phoneOf }, testInfo) => {
+  const dish = create('MenuItem', { name: 'סלט ירוק', kind: 'item', unitPrice: '12.50' });
+  await (await hotel.as('admin')).save(dish);
+  const [event, room] = booking(hotel.ballroom, EVENING, {
+    clientName: 'شركة النور',
+    billingNote: `الفاتورة ${'Acme Holdings International '.repeat(8)}شكرا\nPay in 30 days, بإذن الله`,
+  });
+  const note = 'نحتاج HDMI للعرض';
+  await (await hotel.as('sales')).save(event, room, menuLine(event, dish, 120), requirement(event, { note }));
+  const sales = await phoneOf('sales', { viewport: { width: 1280, height: 800 } });
+  await sales.tab('Events');
+  await expectLeftToRight(sales.link('Spring gala'), 'شركة', '200', 'pax');
+  await sales.openEvent('Spring gala');
+  await expectLeftToRight(sales.text(note), 'للعرض', 'HDMI', 'نحتاج');
+  await sales.follow('Booking history');
+  await expectLeftToRight(sales.text('סלט ירוק'), 'ירוק', 'סלט', '120', '12.50');
+  await expectLeftToRight(sales.text(note), 'Stage', 'للعرض', 'HDMI', 'نحتاج');
+  await sales.back('Event');
+  await sales.tap('Generate event order');
+  await sales.isOn('Event order');
+  await expectLeftToRight(sales.text(note), 'للعرض', 'HDMI', 'نحتاج');
+
+  await sales.page.evaluate(() => {
+    const { fillText } = CanvasRenderingContext2D.prototype;
+    window.drawn = [];
+    CanvasRenderingContext2D.prototype.fillText = function (line, ...place) {
+      window.drawn.push(`${this.direction} ${line}`);
+      fillText.call(this, line, ...place);
+    };
+  });
+  writeFileSync(testInfo.outputPath('order.pdf'), (await sales.sharePdf()).bytes);
+  const drawn = await sales.page.evaluate(() => window.drawn);
+  for (const line of [/^rtl .نحتاج HDMI/, /^rtl .[A-Z].*شكرا$/, /^ltr Pay in 30 days/])
+    expect(drawn).toContainEqual(expect.stringMatching(line));
+});
+
+test('a venue’s name stays whole in the Diary, and selects are readable at 200% text', async ({ hotel, phoneOf }) => {
+  const names = ['Boardroom', 'Conservatory'];
+  await (await hotel.as('admin')).save(...names.map((name) => create('Venue', { name, capacity: 10 })));
+  const sales = await phoneOf('sales');
+  for (const name of names) expect(await boxesOf(sales.group(name), name)).toHaveLength(1);
+  await sales.page.addStyleTag({ content: 'html { font-size: 200% }' });
+  expect(await boxesOf(sales.group('Boardroom'), 'Boardroom')).toHaveLength(1);
+  await sales.startBooking({});
+  const roomForText = await sales.field('Venue').evaluate((select) => {
+    const { paddingTop, paddingBottom } = getComputedStyle(select);
+    return select.clientHeight - parseFloat(paddingTop) - parseFloat(paddingBottom);
+  });
+  expect(roomForText).toBeGreaterThan(32);
+});
