@@ -15,6 +15,7 @@ const boxesOf = (element, words) =>
   }, words);
 
 async function expectLeftToRight(element, ...pieces) {
+  await expect(element).toBeVisible();
   const lefts = await Promise.all(pieces.map(async (words) => (await boxesOf(element, words))[0].x));
   expect(lefts, pieces.join(' < ')).toEqual(lefts.toSorted((a, b) => a - b));
 }
@@ -34,6 +35,7 @@ test('each piece of text keeps its own direction, on screen and on paper', async
   await sales.openEvent('Spring gala');
   await expectLeftToRight(sales.text(note), 'للعرض', 'HDMI', 'نحتاج');
   await sales.follow('Booking history');
+  await sales.isOn('Booking history');
   await expectLeftToRight(sales.text('סלט ירוק'), 'ירוק', 'סלט', '120', '12.50');
   await expectLeftToRight(sales.text(note), 'Stage', 'للعرض', 'HDMI', 'نحتاج');
   await sales.back('Event');
