@@ -3,6 +3,9 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import moment from 'moment-timezone/moment-timezone-utils.js';
 
+const FILE = 'src/rules/time/zones.json';
+const FIRST_RELEASE = '0.1.0/';
+
 const full = JSON.parse(readFileSync('node_modules/moment-timezone/data/packed/latest.json', 'utf8'));
 // A year's margin on each side covers a booking that runs past midnight at the edge of 2015–2040.
 const cut = moment.tz.filterLinkPack(
@@ -19,7 +22,19 @@ const oldLinks = full.links
 
 // Names and offsets are all that the app reads, so populations are left out.
 const zones = cut.zones.map((zone) => zone.split('|').slice(0, 5).join('|'));
-writeFileSync(
-  'src/rules/time/zones.json',
-  JSON.stringify({ version: cut.version, zones, links: [...cut.links, ...oldLinks].sort() }, null, 1) + '\n',
-);
+const data = { version: cut.version, zones, links: [...cut.links, ...oldLinks].sort() };
+
+/** Each name's packed abbreviations, offsets and changes. */
+function rulesByName({ zones, links }) {
+  const rules = new Map(zones.map((zone) => [zone.split('|')[0], zone.slice(zone.indexOf('|'))]));
+  for (const [zone, alias] of links.map((link) => link.split('|'))) rules.set(alias, rules.get(zone));
+  return rules;
+}
+
+// 0.1.0 stored instants only, so a zone's rules of that release are kept from the first time that they change.
+const [before, after] = [rulesByName(JSON.parse(readFileSync(FILE, 'utf8'))), rulesByName(data)];
+for (const [name, rules] of before) {
+  if (name.startsWith(FIRST_RELEASE)) zones.push(name + rules);
+  else if (rules !== after.get(name) && !before.has(FIRST_RELEASE + name)) zones.push(FIRST_RELEASE + name + rules);
+}
+writeFileSync(FILE, JSON.stringify(data, null, 1) + '\n');

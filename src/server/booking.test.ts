@@ -11,8 +11,9 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
+  const retired = room ? [patch(room, { active: false })] : [];
   room = create('Venue', { name: 'Ballroom', capacity: 300 });
-  await (await hotel.as('admin')).save(room);
+  await (await hotel.as('admin')).save(room, ...retired);
 });
 
 async function book(time, fields = {}) {
@@ -63,6 +64,19 @@ describe('conflicts', () => {
       oldValue: 'definite',
       newValue: 'tentative',
     });
+  });
+
+  test('a reversion lists every clash, and is cleared by the next change of status', async () => {
+    await book('2027-03-20 10:00-12:00', { name: 'Morning' });
+    await book('2027-03-20 18:00-22:00', { name: 'Evening' });
+    const later = await book('2027-03-20 09:00-23:00');
+    expect((await sales.read(later)).reversion.reason).toMatch(
+      /“Morning” has .*10:00–12:00; “Evening” has .*18:00–22:00\.$/,
+    );
+    await sales.save(patch(later, { pax: 5 }));
+    expect((await sales.read(later)).reversion).not.toBeNull();
+    await sales.save(patch(later, { status: 'hold' }));
+    expect((await sales.read(later)).reversion).toBeNull();
   });
 
   test('an edit that makes a definite event collide is refused whole, and it keeps its rooms', async () => {
@@ -165,6 +179,7 @@ describe('blocks and fields', () => {
     { pax: 1.5 },
     { pax: '5' },
     { name: ' ' },
+    { name: '\u3164\u200b\u2800\ufe0f\u0007' },
     { name: 'x'.repeat(201) },
     { clientNote: 'x'.repeat(5001) },
     { optionDate: '2027-02-30' },
@@ -177,10 +192,49 @@ describe('blocks and fields', () => {
     expect(await sales.attempt(patch(await book('2027-03-20 18:00-22:00'), fields))).toBe('422 invalid');
   });
 
-  test('a block’s place travels together, and nothing moves to another event', async () => {
+  test('a block’s start and end travel together, and nothing moves to another event', async () => {
     const [event, other] = [await book('2027-03-20 18:00-22:00'), await book('2027-03-22 18:00-22:00')];
     expect(await sales.attempt(patch(event.held, { end: '2027-03-20T22:00:00.000Z' }))).toBe('422 invalid');
     expect(await sales.attempt(patch(event.held, { eventId: other.id }))).toBe('422 invalid');
+  });
+
+  test('the clock time counts where it is sent, since the sender’s zone rules may be older', async () => {
+    const { held } = await book('2027-03-20 18:00-22:00');
+    expect(await sales.read(held)).toMatchObject({ localStart: '2027-03-20T18:00', localEnd: '2027-03-20T22:00' });
+    const byClock = { localStart: '2027-03-21T18:00', localEnd: '2027-03-21T22:00' };
+    await sales.save(patch(held, { ...when('2027-03-21 19:00-23:00'), ...byClock }));
+    expect(await sales.read(held)).toMatchObject({ ...when('2027-03-21 18:00-22:00'), ...byClock });
+    expect(await sales.attempt(patch(held, byClock))).toBe('422 invalid');
+  });
+
+  test('a venue and times from two people both stand, and a move replaced unseen is recorded', async () => {
+    const { held } = await book('2027-07-08 07:00-17:00', { status: 'hold' });
+    const coordinator = await hotel.as('coordinator');
+    await coordinator.save(patch(held, { venueId: hotel.salon.id }));
+    await sales.save(patch(held, when('2027-07-08 07:00-18:00')));
+    expect(await sales.read(held)).toMatchObject({
+      venueId: hotel.salon.id,
+      localEnd: '2027-07-08T18:00',
+      replacedMove: null,
+    });
+    await coordinator.save({ ...patch(held, when('2027-07-15 07:00-17:00')), version: 2 });
+    expect(await sales.read(held)).toMatchObject({
+      localEnd: '2027-07-15T17:00',
+      replacedMove: { savedBy: coordinator.user.id, movedBy: sales.user.id, localEnd: '2027-07-08T18:00' },
+    });
+    await sales.save({ ...patch(held, when('2027-07-15 07:00-18:00')), version: 4 });
+    expect((await sales.read(held)).replacedMove).toBeNull();
+  });
+
+  test('an event holds 200 blocks and 1,000 lines, not counting removed ones', async () => {
+    const event = await book('2027-03-20 18:00-22:00', { status: 'hold' });
+    const many = (count, make) => Array.from({ length: count }, make);
+    const another = () => block(event, room, '2027-03-21 18:00-22:00');
+    expect(await sales.attempt(...many(200, another))).toBe('422 invalid');
+    expect(await sales.attempt(...many(200, another), patch(event.held, { deleted: true }))).toBe('ok');
+    await sales.save(...many(500, () => requirement(event)));
+    await sales.save(...many(500, () => menuLine(event, hotel.cake, 1)));
+    expect((await sales.send([requirement(event)])).body.message).toMatch(/at most 1000 menu lines/);
   });
 
   test('a removed line syncs as removed, and cannot be edited', async () => {

@@ -165,6 +165,19 @@ describe('an admin', () => {
     expect(await admin.attempt(patch(own.property, { name: 'Renamed', currency: 'PLN' }))).toBe('ok');
   });
 
+  test('cannot give two active entries one name, or an operations user no department', async () => {
+    const admin = await (await server.openHotel()).as('admin');
+    const venue = (name, active = true) => create('Venue', { name, capacity: 20, active });
+    const [first, retired] = [venue('Roof Terrace'), venue('Roof Terrace', false)];
+    await admin.save(first, retired, create('EventType', { name: 'Roof Terrace' }));
+    expect(await admin.attempt(venue('roof  TERRACE'))).toBe('422 invalid');
+    expect(await admin.attempt(venue('Loft'), venue('loft'))).toBe('422 invalid');
+    expect(await admin.attempt(patch(retired, { active: true }))).toBe('422 invalid');
+    expect(await admin.attempt(patch(retired, { active: true }), patch(first, { name: 'Old terrace' }))).toBe('ok');
+    const cook = { email: hotel.email('cook'), displayName: 'Cook', role: 'operations', password: PASSWORD };
+    expect(await admin.attempt(create('User', cook))).toBe('422 invalid');
+  });
+
   test('cannot reuse an email from any property, delete an entry, or add a property', async () => {
     const admin = await hotel.as('admin');
     for (const email of [hotel.email('sales'), ` ${rival.email('sales').toUpperCase()}`]) {

@@ -87,7 +87,7 @@ export class World {
     const save = await nextSave(tab, step, { hotel: this.hotel, label });
     if (!save) return;
     try {
-      await tab.store.save({ ...save, title: label });
+      await tab.store.save([{ ...save, title: label }]);
     } catch (error) {
       if (error instanceof Refusal) return;
       throw error;
@@ -118,20 +118,20 @@ export class World {
     if (wire.tab) await this.network.settle(wire.tab);
   }
 
-  private async serve({ method, url, token, body }) {
+  private async serve({ method, url, token, headers, body }) {
     const before = body?.saveId && this.records();
     const reply = await this.app.inject({
       method,
       url,
       payload: body,
-      headers: token ? { authorization: `Bearer ${token}` } : {},
+      headers: { ...headers, ...(token && { authorization: `Bearer ${token}` }) },
     });
     if (before) {
       this.saves.get(body.saveId).answers.push(reply.statusCode);
       checkServer(this.records());
       checkApprovals(before, this.records());
     }
-    return { status: reply.statusCode, body: reply.json() };
+    return { status: reply.statusCode, body: reply.json(), headers: new Map(Object.entries(reply.headers)) };
   }
 
   private async checkEnd() {

@@ -2,13 +2,16 @@ import { randomUUID } from 'node:crypto';
 import type { Transport } from '../../src/app/data/api';
 import { PASSWORD } from './changes';
 
-export const overHttp: Transport = async ({ method, url, token, body }) => {
+export const overHttp: Transport = async ({ method, url, token, body, ...request }) => {
   const headers = {
+    ...request.headers,
     ...(body && { 'content-type': 'application/json' }),
     ...(token && { authorization: `Bearer ${token}` }),
   };
   const reply = await fetch(url, { method, headers, body: body && JSON.stringify(body) });
-  return { status: reply.status, body: reply.status === 204 ? null : await reply.json() };
+  const answer = { status: reply.status, body: reply.status === 204 ? null : await reply.json() };
+  // Not enumerable, so that two answers compare by status and body.
+  return Object.defineProperty(answer, 'headers', { value: reply.headers });
 };
 
 /** An outside client of the API, signed in as one user. */

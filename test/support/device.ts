@@ -19,7 +19,7 @@ export async function openTab(
     database,
     store,
     sync,
-    save: (event, ...changes) => store.save({ eventId: event.id, title: 'Test', changes }),
+    save: (event, ...changes) => store.save([{ eventId: event.id, title: 'Test', changes }]),
     async view() {
       await store.loadAll();
       await store.refresh();

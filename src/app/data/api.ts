@@ -1,25 +1,52 @@
 import type { Actor, Page, Save, Stored } from '../../rules/records/records';
+import { FORMAT } from '../../rules/records/upgrade';
 import { Refusal, type RefusalCode } from '../../rules/records/refusal';
 
 export interface ApiRequest {
   method: 'GET' | 'POST';
   url: string;
   token?: string;
+  headers?: Record<string, string>;
   body?: object;
 }
 
+interface ApiReply {
+  status: number;
+  body: unknown;
+  headers?: { get(name: string): string | null };
+}
+
 /** Resolves with whatever was answered, and rejects if nothing was. */
-export type Transport = (request: ApiRequest) => Promise<{ status: number; body: unknown }>;
+export type Transport = (request: ApiRequest) => Promise<ApiReply>;
+
+/** A request that has neither succeeded nor been refused, and can be made again. The message is for the user. */
+export class NotAnswered extends Error {}
 
 /** No answer came, or one that was not the server's: a proxy's error page or a Wi-Fi sign-in, say. */
-export class Unreachable extends Error {
+export class Unreachable extends NotAnswered {
   constructor(message = 'This needs a connection, and the server cannot be reached. Try again when it can.') {
     super(message);
   }
 }
 
-/** The server no longer knows this sign-in, so it is out of reach until the user signs in again. */
-export class SignedOut extends Unreachable {}
+export class SignedOut extends NotAnswered {}
+
+/** Saves wait while the app and what it works with are of different releases, since either could misread them. */
+export class OtherRelease extends NotAnswered {
+  constructor(readonly appIsOlder = true) {
+    super(
+      appIsOlder
+        ? 'This app is out of date. Reload it: what you entered is kept.'
+        : 'The server is older than this app. Your changes are kept, and are sent once it has been upgraded.',
+    );
+  }
+}
+
+/** What every reply says about the server. */
+export interface ServerNews {
+  format: number;
+  time: string;
+}
 
 export interface SignIn {
   server: string;
@@ -36,14 +63,17 @@ async function call<Reply>(
   request: ApiRequest,
   proof: keyof Reply & string,
   refusingStatuses = FINAL_STATUSES,
-): Promise<Reply> {
-  const { status, body } = await transport(request).catch(() => ({ status: 0, body: null }));
+): Promise<{ reply: Reply; header: (name: string) => string }> {
+  const { status, body, headers } = await transport(request).catch((): ApiReply => ({ status: 0, body: null }));
   const reply = (body ?? {}) as Record<string, unknown>;
-  if (status === 200 && reply[proof] !== undefined) return reply as Reply;
+  if (status === 200 && reply[proof] !== undefined)
+    return { reply: reply as Reply, header: (name) => headers?.get(`banquet-${name}`) ?? '' };
   const { error, message } = reply;
   if (typeof error === 'string' && /^[a-z_]+$/.test(error) && typeof message === 'string') {
     if (refusingStatuses.includes(status)) throw new Refusal(error as RefusalCode, message);
     if (status === 401 && error === 'unauthorized') throw new SignedOut(message);
+    if (error === 'app_outdated') throw new OtherRelease();
+    if (error === 'server_error') throw new NotAnswered(message);
   }
   throw new Unreachable();
 }
@@ -54,29 +84,38 @@ export async function logIn(
   credentials: { email: string; password: string },
 ): Promise<SignIn> {
   const request = { method: 'POST', url: `${server}/auth/login`, body: credentials } as const;
-  const { refreshToken, user } = await call<SignIn>(transport, request, 'refreshToken', [...FINAL_STATUSES, 401, 429]);
-  return { server, refreshToken, user };
+  const { reply } = await call<SignIn>(transport, request, 'refreshToken', [...FINAL_STATUSES, 401, 429]);
+  return { server, refreshToken: reply.refreshToken, user: reply.user };
 }
 
 /** The server, as one sign-in sees it. It holds its own tokens, so nothing can be sent as another user. */
 export class Api {
   private token: string | undefined;
+  private serverFormat = FORMAT;
 
   constructor(
     private readonly transport: Transport,
     private readonly signIn: SignIn,
+    private readonly heard?: (news: ServerNews) => void,
   ) {}
 
-  pull(cursor: string): Promise<Page> {
-    return this.authorized<Page>(
-      { method: 'GET', url: `${this.signIn.server}/sync?since=${encodeURIComponent(cursor)}` },
-      'cursor',
-    );
+  async pull({ cursor, marks }: { cursor: string; marks: string[] }): Promise<Page> {
+    const query = new URLSearchParams({ since: cursor, ...(marks.length > 0 && { saved: marks.join() }) });
+    return (await this.authorized<Page>({ method: 'GET', url: `${this.signIn.server}/sync?${query}` }, 'cursor')).reply;
   }
 
-  async push({ saveId, changes }: Save): Promise<Stored[]> {
-    const request = { method: 'POST', url: `${this.signIn.server}/sync`, body: { saveId, changes } } as const;
-    return (await this.authorized<Save & { records: Stored[] }>(request, 'saveId')).records;
+  async push(save: Save): Promise<{ save: Save; records: Stored[]; mark: string }> {
+    const { saveId, changes, typedUnder } = save;
+    const { reply, header } = await this.authorized<Save & { records: Stored[] }>(
+      {
+        method: 'POST',
+        url: `${this.signIn.server}/sync`,
+        headers: { 'banquet-format': String(FORMAT) },
+        body: { saveId, changes, typedUnder },
+      },
+      'saveId',
+    );
+    return { save, records: reply.records, mark: header('mark') };
   }
 
   /** Without a connection the device just forgets its token, and the server lets it expire. */
@@ -92,16 +131,26 @@ export class Api {
     };
   }
 
-  private async authorized<Reply>(request: ApiRequest, proof: keyof Reply & string): Promise<Reply> {
-    const send = () => call<Reply>(this.transport, { ...request, token: this.token }, proof);
+  private async call<Reply>(request: ApiRequest, proof: keyof Reply & string) {
+    const answer = await call<Reply>(this.transport, request, proof);
+    // 0.1.0 names no format.
+    this.serverFormat = Number(answer.header('format') || 1);
+    this.heard?.({ format: this.serverFormat, time: answer.header('time') });
+    return answer;
+  }
+
+  private async authorized<Reply>(request: ApiRequest, proof: keyof Reply & string) {
+    const send = async () => {
+      if (request.method === 'POST' && this.serverFormat < FORMAT) throw new OtherRelease(false);
+      return this.call<Reply>({ ...request, token: this.token }, proof);
+    };
     try {
       if (this.token) return await send();
     } catch (error) {
       if (!(error instanceof SignedOut)) throw error;
     }
-    this.token = (
-      await call<{ accessToken: string }>(this.transport, this.sessionRequest('refresh'), 'accessToken')
-    ).accessToken;
+    const { reply } = await this.call<{ accessToken: string }>(this.sessionRequest('refresh'), 'accessToken');
+    this.token = reply.accessToken;
     return send();
   }
 }

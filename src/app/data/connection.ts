@@ -1,18 +1,25 @@
-import { inject, Injectable, signal } from '@angular/core';
+import { computed, inject, Injectable, signal } from '@angular/core';
 import { filter, fromEvent, merge, retry, Subject, Subscription, tap } from 'rxjs';
-import type { Span } from '../../rules/time/property-time';
-import type { Change } from '../../rules/records/records';
+import { type Change, sameValue, type Save } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
-import { Api, SignedOut, type SignIn, Unreachable } from './api';
+import { FORMAT } from '../../rules/records/upgrade';
+import type { Span } from '../../rules/time/property-time';
+import { Api, OtherRelease, type ServerNews, SignedOut, type SignIn } from './api';
+import { Clock } from './clock';
 import { TRANSPORT } from './http-transport';
 import { newId } from './ids';
 import { LocalDatabase } from './local-database';
-import { problemOf } from './problems';
+import { NewVersion } from './new-version';
+import type { SaveRequest } from './prepare-saves';
+import { type Trouble, troubleOf } from './problems';
+import type { QueuedSave } from './queued-save';
+import { Safekeeping } from './safekeeping';
 import { Session } from './session';
-import { type SaveRequest, Store } from './store';
+import { Store } from './store';
 import { Sync } from './sync';
 import { keepInSync } from './sync-schedule';
 import { Typing } from './typing';
+import { noteWaitingWork } from './unsent-marks';
 
 const STORAGE_RETRY_MS = 3000;
 const SIGN_OUT_WAIT_MS = 3000;
@@ -22,14 +29,22 @@ const SIGN_OUT_WAIT_MS = 3000;
 export class Connection {
   private readonly session = inject(Session);
   private readonly typing = inject(Typing);
+  private readonly clock = inject(Clock);
+  private readonly newVersion = inject(NewVersion);
   private readonly signIn = this.session.current as SignIn;
-  private readonly api = new Api(inject(TRANSPORT), this.signIn);
+  private readonly api = new Api(inject(TRANSPORT), this.signIn, (news) => this.heard(news));
   private readonly database = new LocalDatabase(this.signIn);
   private readonly saved = new Subject<void>();
   private readonly running = new Subscription();
-  readonly store = new Store(this.database, this.signIn.user);
-  readonly offline = signal(false);
-  readonly storageProblem = signal('');
+  /** The last direct save, until the server has answered it. */
+  private unanswered: Save | undefined;
+  /** The last saves, if the device's storage failed to take them. */
+  private unstored: QueuedSave[] = [];
+  readonly store = new Store(this.database, this.signIn.user, this.clock.now);
+  readonly safekeeping = new Safekeeping(this.signIn, this.database, this.store);
+  /** Why the last sync failed, if it did. */
+  readonly trouble = signal<Trouble | undefined>(undefined, { equal: sameValue });
+  readonly offline = computed(() => this.trouble()?.kind === 'offline');
 
   async start(firstSpan: Span): Promise<void> {
     const sync = new Sync(this.database, this.api);
@@ -41,19 +56,21 @@ export class Connection {
       fromEvent(window, 'offline'),
       fromEvent(document, 'visibilitychange').pipe(filter(visible)),
     );
-    await this.store.start(firstSpan).catch(failed);
+    try {
+      await this.store.start(firstSpan);
+      this.running.add(await this.safekeeping.watch());
+    } catch (error) {
+      failed(error);
+    }
     this.running.add(
       this.store
         .follow()
         .pipe(tap({ error: failed }), retry({ delay: STORAGE_RETRY_MS }))
         .subscribe(),
     );
-    this.running.add(
-      keepInSync({ run: () => sync.run(), wakeUps, visible, failed }).subscribe(() => {
-        this.offline.set(false);
-        this.storageProblem.set('');
-      }),
-    );
+    // The refresh comes first, so that a database that the browser has cleared gets its unsent work back.
+    const run = () => this.store.refresh().then(() => sync.run());
+    this.running.add(keepInSync({ run, wakeUps, visible, failed }).subscribe(() => this.trouble.set(undefined)));
   }
 
   loadAll(): void {
@@ -64,18 +81,50 @@ export class Connection {
     this.saved.next();
   }
 
-  async save(request: SaveRequest): Promise<string[]> {
-    const notes = await this.store.save(request);
-    this.syncNow();
-    return notes;
+  /** Queues all of the saves or none, and returns what the user should be told. */
+  async save(...requests: SaveRequest[]): Promise<string[]> {
+    this.unstored = [];
+    try {
+      const notes = await this.store.save(requests);
+      this.syncNow();
+      return notes;
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        this.failed(error);
+        this.unstored = this.store.prepare(requests).saves;
+      }
+      throw error;
+    }
   }
 
   /** For a save that holds a password, which must never rest in the outbox. */
   async saveDirectly(changes: Change[]): Promise<void> {
-    const saveId = newId();
+    // A retry keeps its id, so that it gets the first outcome if only the reply was lost.
+    const meaning = (list: Change[] = []) => list.map(({ id, fields }) => [id, fields]);
+    const save = sameValue(meaning(this.unanswered?.changes), meaning(changes)) ? this.unanswered : undefined;
+    this.unanswered = save ?? { saveId: newId(), changes };
     const { resets } = await this.database.syncState();
-    await this.database.confirmSave(saveId, await this.api.push({ saveId, changes }), resets);
+    try {
+      await this.database.settle([await this.api.push(this.unanswered)], resets);
+    } catch (error) {
+      if (error instanceof Refusal) this.unanswered = undefined;
+      throw error;
+    }
+    this.unanswered = undefined;
     await this.store.refresh();
+  }
+
+  /** Saves an open form first. If the storage cannot take it, the page that follows will. */
+  async reload(): Promise<void> {
+    this.unstored = [];
+    await this.typing.submitForms();
+    if (this.unstored.length === 0) {
+      if (!this.typing.inProgress()) location.reload();
+      return;
+    }
+    this.safekeeping.handOver(this.unstored);
+    this.typing.abandon();
+    location.replace('/');
   }
 
   dismiss(noticeKeys: string[]): void {
@@ -89,15 +138,24 @@ export class Connection {
   signOut(reason: 'signed-out' | 'expired' = 'signed-out'): Promise<void> {
     this.running.unsubscribe();
     const patience = new Promise((resolve) => setTimeout(resolve, SIGN_OUT_WAIT_MS));
+    const signIn = { ...this.signIn, user: this.store.view$.value.me };
     return this.session.end(reason, () =>
-      Promise.all([this.database.deleteUnlessUnsent(), Promise.race([this.api.logOut(), patience])]),
+      Promise.all([
+        this.database.keepOnlyUnsent().then((count) => noteWaitingWork(signIn, count)),
+        Promise.race([this.api.logOut(), patience]),
+      ]),
     );
   }
 
+  private heard({ format, time }: ServerNews): void {
+    this.clock.setByServer(time);
+    if (format > FORMAT) this.newVersion.require();
+  }
+
   private failed(error: unknown): void {
+    if (error instanceof OtherRelease && error.appIsOlder) this.newVersion.require();
     // An open form is left to be saved to the outbox first. The next attempt to sync then ends the sign-in.
     if (error instanceof SignedOut && !this.typing.inProgress()) void this.signOut('expired');
-    else if (error instanceof Unreachable || error instanceof Refusal) this.offline.set(true);
-    else this.storageProblem.set(problemOf(error));
+    else this.trouble.set(troubleOf(error));
   }
 }

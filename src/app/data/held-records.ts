@@ -1,28 +1,35 @@
-import type { Span } from '../../rules/time/property-time';
+import { LockIndex } from '../../rules/records/lock-index';
 import { type Lock, locksOf, type RecordSource } from '../../rules/records/record-source';
 import type { Entity, Stored } from '../../rules/records/records';
 import type { EventSummary } from '../../rules/records/summary';
-import { CATALOGUE, type StoredSummary, weekOf } from './local-database';
+import type { Span } from '../../rules/time/property-time';
+import { CATALOGUE } from './stored-files';
 
 /** The server's records in memory: a summary of every event, and the whole file of those in use. */
 export class HeldRecords implements RecordSource {
   readonly summaries = new Map<string, EventSummary>();
   readonly files = new Map<string, Stored[]>();
   private readonly records = new Map<string, Stored>();
-  /** An event that has moved stays listed under its old weeks too, which costs only a wasted look. */
-  private readonly idsByWeek = new Map<number, Set<string>>();
+  private readonly locks = new LockIndex();
 
-  holdSummaries(summaries: StoredSummary[]): void {
+  holdSummaries(summaries: EventSummary[]): void {
     for (const summary of summaries) {
       this.summaries.set(summary.id, summary);
-      for (const week of summary.weeks)
-        this.idsByWeek.set(week, (this.idsByWeek.get(week) ?? new Set<string>()).add(summary.id));
+      for (const block of summary.event?.blocks ?? []) this.locks.add(summary.id, block);
     }
   }
 
   holdFile(id: string, records: Stored[]): void {
     this.files.set(id, records);
     for (const record of records) this.records.set(record.id, record);
+  }
+
+  keepOnlyFiles(wanted: ReadonlySet<string>): void {
+    for (const [id, records] of this.files) {
+      if (wanted.has(id)) continue;
+      for (const record of records) this.records.delete(record.id);
+      this.files.delete(id);
+    }
   }
 
   get(id: string): Stored | undefined {
@@ -42,11 +49,7 @@ export class HeldRecords implements RecordSource {
   }
 
   locksStarting(venueId: string, window: Span): Lock[] {
-    // A window is far shorter than a week, so it touches at most two.
-    const ids = new Set(
-      [window.start, window.end].flatMap((instant) => [...(this.idsByWeek.get(weekOf(instant)) ?? [])]),
-    );
-    return [...ids].flatMap((id) => {
+    return this.locks.eventsStarting(window).flatMap((id) => {
       const event = this.summaries.get(id)?.event;
       return event ? locksOf(event, event.blocks, venueId) : [];
     });

@@ -1,12 +1,12 @@
 import { computed, inject, Injectable, type Signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { interval, map } from 'rxjs';
 import { type EventFile, eventFile } from '../../rules/records/event-file';
 import { noticesFor } from '../../rules/booking/notices';
 import { mayAdminister } from '../../rules/records/permissions';
 import { addDays, type Span, todayAt } from '../../rules/time/property-time';
 import { findRow, nameOf } from '../../rules/records/record-source';
 import { type Row, rowsOf, sameValue } from '../../rules/records/records';
+import { Clock } from './clock';
 import { Connection } from './connection';
 
 export type CatalogueEntity = 'User' | 'Venue' | 'EventType' | 'MenuItem' | 'RequirementItem';
@@ -19,7 +19,7 @@ const collator = new Intl.Collator('en', { numeric: true });
 @Injectable({ providedIn: 'root' })
 export class Hotel {
   private readonly connection = inject(Connection);
-  private readonly now = toSignal(interval(30_000).pipe(map(() => new Date())), { initialValue: new Date() });
+  private readonly now = inject(Clock).ticks;
   private readonly catalogue = computed(() => this.view().catalogue);
 
   /** This week in any time zone: the property's own is not known until the first read is done. */

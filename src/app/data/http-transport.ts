@@ -30,7 +30,7 @@ export const provideHttpTransport = () => [
 export const TRANSPORT = new InjectionToken<Transport>('Transport', {
   factory: () => {
     const http = inject(HttpClient);
-    return ({ method, url, token, body }) =>
+    return ({ method, url, token, headers, body }) =>
       firstValueFrom(
         http
           .request<unknown>(method, url, {
@@ -38,7 +38,7 @@ export const TRANSPORT = new InjectionToken<Transport>('Transport', {
             observe: 'response',
             context: new HttpContext().set(ACCESS_TOKEN, token ?? null),
             // Without this, the service worker turns a failed call into a 504.
-            headers: { 'ngsw-bypass': 'true' },
+            headers: { ...headers, 'ngsw-bypass': 'true' },
           })
           .pipe(
             catchError(({ status, error }: HttpErrorResponse) => of({ status, body: error as unknown })),

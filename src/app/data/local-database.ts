@@ -1,45 +1,43 @@
 import { Dexie, type DexieOptions, type Table } from 'dexie';
-import { eventFile } from '../../rules/records/event-file';
-import { DAY_MS, type Span } from '../../rules/time/property-time';
-import { eventIdOf, type Page, type Save, type Stored } from '../../rules/records/records';
-import { type EventSummary, summarize } from '../../rules/records/summary';
+import type { Page, Stored } from '../../rules/records/records';
+import { EDITION, FORMAT, type Surroundings, surroundingsOf, upgradeRecord } from '../../rules/records/upgrade';
+import type { Span } from '../../rules/time/property-time';
 import type { SignIn } from './api';
-
-/** The one file that is not an event's: the property, its users and its catalogues. */
-export const CATALOGUE = 'catalogue';
-
-export interface StoredSummary extends EventSummary {
-  stamp: number;
-  /** The weeks in which the event has a block. */
-  weeks: number[];
-}
-
-export interface QueuedSave extends Save {
-  fileId: string;
-  savedAt: string;
-  /** What was saved, in words, so that it stays readable if it is refused. */
-  title: string;
-  details: string[];
-}
-
-export interface RefusedSave extends QueuedSave {
-  message: string;
-}
+import { type Answer, type QueuedSave, type RefusedSave, type Unsent, upgradeQueuedSave } from './queued-save';
+import { byFile, CATALOGUE, merged, storedSummary, type StoredSummary, weekOf } from './stored-files';
 
 export interface SyncState {
   cursor: string;
+  /** The server's marks for the saves that it has confirmed since the last pull. */
+  marks: string[];
   /** Rises with every write, so that each tab can ask what has changed since it last looked. */
   stamp: number;
   resets: number;
   /** Records received since the last reset, until the server has no more; then null. */
   downloaded: number | null;
+  /** Whatever was written up to this stamp is of this edition. An older tab may have written since. */
+  upgraded: { edition: string; stamp: number };
+  /** When the first write was made, which tells a database from one that the browser has cleared and begun again. */
+  begunAt: number;
 }
 
-const NEVER_SYNCED: SyncState = { cursor: '', stamp: 0, resets: 0, downloaded: 0 };
+const NEVER_SYNCED: SyncState = {
+  cursor: '',
+  marks: [],
+  stamp: 0,
+  resets: 0,
+  downloaded: 0,
+  upgraded: { edition: '', stamp: 0 },
+  begunAt: 0,
+};
 
 const MANY_FILES = 50;
+const FILES_PER_UPGRADE_STEP = 500;
 
-export const weekOf = (instant: string): number => Math.floor(Date.parse(instant) / (7 * DAY_MS));
+export const isBehind = ({ upgraded, stamp }: SyncState): boolean =>
+  stamp > 0 && (upgraded.edition < EDITION || (upgraded.edition === EDITION && upgraded.stamp < stamp));
+
+const epochOf = (mark: string) => mark.split('.')[0];
 
 /**
  * One user's copy of one server's records, and that user's unsent saves. Each method is one transaction.
@@ -53,11 +51,13 @@ export class LocalDatabase extends Dexie {
   declare refused: Table<RefusedSave, number>;
   declare dismissed: Table<{ key: string }, string>;
   declare state: Table<SyncState, 'sync'>;
+  private readonly propertyId: string;
 
   constructor({ server, user }: SignIn, options?: DexieOptions) {
     super(`banquet ${server} ${user.id}`, { chromeTransactionDurability: 'strict', cache: 'disabled', ...options });
-    // Add a version with an upgrade for any change to these tables or to what they hold; never edit a released one.
-    this.version(1).stores({
+    this.propertyId = user.propertyId;
+    // Dexie lets an older tab go on writing after an upgrade, so what the tables hold is upgraded in `change` instead.
+    this.version(FORMAT).stores({
       files: '',
       summaries: 'id, stamp, *weeks',
       outbox: '++, &saveId',
@@ -67,8 +67,18 @@ export class LocalDatabase extends Dexie {
     });
   }
 
+  /** Whether a later release has opened this database. Dexie counts its versions in tens. */
+  get isNewerThanApp(): boolean {
+    return this.isOpen() && this.backendDB().version >= (FORMAT + 1) * 10;
+  }
+
   async syncState(): Promise<SyncState> {
-    return (await this.state.get('sync')) ?? NEVER_SYNCED;
+    return { ...NEVER_SYNCED, ...(await this.state.get('sync')) };
+  }
+
+  /** Upgrades whatever an earlier release has written. */
+  async catchUp(): Promise<void> {
+    if (isBehind(await this.syncState())) await this.change(() => Promise.resolve(false));
   }
 
   async readFiles(ids: string[]): Promise<Stored[][]> {
@@ -84,49 +94,57 @@ export class LocalDatabase extends Dexie {
   private change(work: (state: SyncState) => Promise<unknown>): Promise<void> {
     return this.transaction('rw', this.tables, async () => {
       const held = await this.syncState();
-      const state = { ...held, stamp: held.stamp + 1 };
-      if ((await work(state)) !== false) await this.state.put(state, 'sync');
+      const state = { ...held, stamp: held.stamp + 1, begunAt: held.begunAt || Date.now() };
+      if (isBehind(held)) await this.upgradeStored(state);
+      if (held.upgraded.edition <= EDITION) state.upgraded = { edition: EDITION, stamp: state.stamp };
+      if ((await work(state)) !== false || isBehind(held)) await this.state.put(state, 'sync');
     });
   }
 
-  enqueue(save: QueuedSave): Promise<void> {
-    return this.change(() => this.outbox.add(save));
+  /** Skips the saves that it holds already, as it may when work is put back after a failure of the storage. */
+  add({ outbox, refused }: Unsent): Promise<void> {
+    const addNew = async <S extends QueuedSave>(table: Table<S, number>, saves: S[]) => {
+      const held = new Set(saves.length > 0 ? await table.orderBy('saveId').keys() : []);
+      await table.bulkAdd(saves.filter(({ saveId }) => !held.has(saveId)));
+    };
+    return this.change(() => Promise.all([addNew(this.outbox, outbox), addNew(this.refused, refused)]));
   }
 
-  oldestSave(): Promise<{ save: QueuedSave | undefined; resets: number }> {
+  oldestSaves(count: number): Promise<{ saves: QueuedSave[]; resets: number }> {
     return this.transaction('r', this.outbox, this.state, async () => ({
-      save: await this.outbox.toCollection().first(),
+      saves: await this.outbox.limit(count).toArray(),
       resets: (await this.syncState()).resets,
     }));
   }
 
-  /** A reply that crossed a reset may describe a database that is gone, so its save stays queued to be sent again. */
-  confirmSave(saveId: string, records: Stored[], resetsWhenSent: number): Promise<void> {
+  /** Answers that crossed a reset may describe a database that is gone, so their saves stay queued to be sent again. */
+  settle(answers: Answer[], resetsWhenSent: number): Promise<void> {
     return this.change(async (state) => {
       if (state.resets !== resetsWhenSent) return false;
-      await this.storeRecords(records, state.stamp);
-      return this.outbox.where({ saveId }).delete();
-    });
-  }
-
-  refuseSave(save: QueuedSave, message: string, resetsWhenSent: number): Promise<void> {
-    return this.change(async (state) => {
-      // Another tab may have settled this save already.
-      if (state.resets !== resetsWhenSent || (await this.outbox.where({ saveId: save.saveId }).delete()) === 0)
-        return false;
-      return this.refused.add({ ...save, message });
+      const saveIds = answers.map(({ save }) => save.saveId);
+      const deleted = await Promise.all(saveIds.map((saveId) => this.outbox.where({ saveId }).delete()));
+      // Another tab may have settled a refused save already.
+      const refused = answers.flatMap((answer, index) =>
+        'refusal' in answer && deleted[index] ? { ...answer.save, message: answer.refusal } : [],
+      );
+      await this.refused.bulkAdd(refused);
+      const confirmed = answers.filter((answer) => 'records' in answer);
+      const marks = [...state.marks, ...confirmed.map(({ mark }) => mark)];
+      state.marks = [...new Map(marks.map((mark) => [epochOf(mark), mark])).values()];
+      return this.storeRecords(
+        confirmed.flatMap(({ records }) => records),
+        state.stamp,
+      );
     });
   }
 
   /** The page is dropped if another tab has moved the cursor since it was asked for. */
-  storePage(page: Page, askedWith: string): Promise<void> {
+  storePage(page: Page, asked: Pick<SyncState, 'cursor' | 'marks'>): Promise<void> {
     return this.change(async (state) => {
-      if (state.cursor !== askedWith || (page.cursor === askedWith && state.downloaded === null)) return false;
-      if (page.reset) {
-        await Promise.all([this.files.clear(), this.summaries.clear()]);
-        state.resets += 1;
-        state.downloaded = 0;
-      }
+      const nothingNew = page.cursor === asked.cursor && state.downloaded === null && asked.marks.length === 0;
+      if (state.cursor !== asked.cursor || nothingNew) return false;
+      if (page.reset) await this.dropRecords(state);
+      if (!page.more) state.marks = state.marks.filter((mark) => !asked.marks.includes(mark));
       state.cursor = page.cursor;
       state.downloaded = page.more ? (state.downloaded ?? 0) + page.records.length : null;
       return this.storeRecords(page.records, state.stamp);
@@ -141,14 +159,39 @@ export class LocalDatabase extends Dexie {
     return this.change(() => this.dismissed.bulkPut(keys.map((key) => ({ key }))));
   }
 
-  async deleteUnlessUnsent(): Promise<void> {
-    const unsent = await this.transaction(
-      'r',
-      this.outbox,
-      this.refused,
-      async () => (await this.outbox.count()) + (await this.refused.count()),
-    );
+  /** Deletes all but the unsent work, closes for good, and says how many saves are left. */
+  async keepOnlyUnsent(): Promise<number> {
+    let unsent = 0;
+    await this.change(async (state) => {
+      await this.dropRecords(state);
+      unsent = (await this.outbox.count()) + (await this.refused.count());
+    });
     if (unsent === 0) await this.delete();
+    else this.close();
+    return unsent;
+  }
+
+  private async dropRecords(state: SyncState): Promise<void> {
+    await Promise.all([this.files.clear(), this.summaries.clear()]);
+    Object.assign(state, { cursor: '', marks: [], downloaded: 0, resets: state.resets + 1 });
+  }
+
+  private async surroundings(arriving: Stored[] = []): Promise<Surroundings> {
+    const [held = []] = await this.readFiles([CATALOGUE]);
+    const records = new Map(merged(held, arriving).map((record) => [record.id, record]));
+    return surroundingsOf(records, this.propertyId);
+  }
+
+  private async upgradeStored({ upgraded, stamp }: SyncState): Promise<void> {
+    const surroundings = await this.surroundings();
+    const since = upgraded.edition === EDITION ? upgraded.stamp : -1;
+    const ids = await this.summaries.where('stamp').above(since).primaryKeys();
+    while (ids.length > 0) {
+      const step = ids.splice(0, FILES_PER_UPGRADE_STEP);
+      const files = await this.readFiles(step);
+      await this.writeFiles(new Map(step.map((id, index) => [id, files[index] ?? []])), surroundings, stamp);
+    }
+    await this.outbox.toCollection().modify((save, row) => void (row.value = upgradeQueuedSave(save, surroundings)));
   }
 
   /** A first download brings many files in order of id and nearly all new, so one look at the keys saves a read of each. */
@@ -160,33 +203,30 @@ export class LocalDatabase extends Dexie {
   }
 
   private async storeRecords(records: Stored[], stamp: number): Promise<void> {
-    const arrivals = new Map<string, Stored[]>();
-    for (const record of records) {
-      const fileId = eventIdOf(record) ?? CATALOGUE;
-      if (!arrivals.get(fileId)?.push(record)) arrivals.set(fileId, [record]);
+    const files = byFile(records);
+    const surroundings = await this.surroundings(files.get(CATALOGUE));
+    const heldIds = await this.possiblyHeld([...files.keys()]);
+    const heldFiles = await this.readFiles(heldIds);
+    for (const [index, id] of heldIds.entries()) {
+      const file = merged(heldFiles[index] ?? [], files.get(id) ?? []);
+      if (file === heldFiles[index]) files.delete(id);
+      else files.set(id, file);
     }
-    const heldIds = await this.possiblyHeld([...arrivals.keys()]);
-    const held = new Map((await this.readFiles(heldIds)).map((file, index) => [heldIds[index], file]));
-    const files = [...arrivals].map(([id, arrived]) => {
-      const before = held.get(id);
-      if (!before) return { id, records: arrived };
-      const merged = new Map(before.map((record) => [record.id, record]));
-      for (const record of arrived) {
-        if (record.version > (merged.get(record.id)?.version ?? 0)) merged.set(record.id, record);
-      }
-      return { id, records: [...merged.values()] };
-    });
-    const summaries = files.map(({ id, records }) => {
-      const summary = summarize(id, eventFile(records));
-      const weeks = new Set(summary.event?.blocks.flatMap(({ start, end }) => [weekOf(start), weekOf(end)]));
-      return { ...summary, stamp, weeks: [...weeks] };
-    });
+    await this.writeFiles(files, surroundings, stamp);
+  }
+
+  /** Arrivals are upgraded too, because a phone build may be newer than its server. */
+  private async writeFiles(files: Map<string, Stored[]>, surroundings: Surroundings, stamp: number): Promise<void> {
+    const upgraded = [...files].map(([id, file]) => ({
+      id,
+      file: file.map((record) => upgradeRecord(record, surroundings)),
+    }));
     await Promise.all([
       this.files.bulkPut(
-        files.map(({ records }) => JSON.stringify(records)),
-        [...arrivals.keys()],
+        upgraded.map(({ file }) => JSON.stringify(file)),
+        [...files.keys()],
       ),
-      this.summaries.bulkPut(summaries),
+      this.summaries.bulkPut(upgraded.map(({ id, file }) => storedSummary(id, file, stamp))),
     ]);
   }
 }

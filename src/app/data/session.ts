@@ -1,3 +1,4 @@
+import { noteWaitingWork } from './unsent-marks';
 import { inject, Injectable } from '@angular/core';
 import { logIn, type SignIn } from './api';
 import { TRANSPORT } from './http-transport';
@@ -27,8 +28,9 @@ export class Session {
     localStorage.setItem(SIGN_IN_KEY, JSON.stringify(signIn));
     localStorage.setItem(SERVER_KEY, server);
     this.current = signIn;
-    // Asks the browser not to evict unsent work when space runs low. Plain http has no storage manager.
-    if (isSecureContext) void navigator.storage.persist();
+    noteWaitingWork(signIn, 0);
+    // Asks the browser not to evict unsent work when space runs low. Plain http and some engines cannot be asked.
+    void (navigator.storage as StorageManager | undefined)?.persist();
   }
 
   async end(reason: 'signed-out' | 'expired', cleanUp: () => Promise<unknown>): Promise<void> {

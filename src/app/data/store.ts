@@ -1,21 +1,22 @@
 import { liveQuery } from 'dexie';
-import { BehaviorSubject, concatMap, distinctUntilChanged, from, type Observable } from 'rxjs';
-import { eventFile } from '../../rules/records/event-file';
-import type { Span } from '../../rules/time/property-time';
+import { BehaviorSubject, concatMap, distinctUntilChanged, from, type Observable, Subject, throttleTime } from 'rxjs';
 import { findRow, type RecordSource } from '../../rules/records/record-source';
-import { type Actor, type Change, eventIdOf, type Stored } from '../../rules/records/records';
-import { Refusal, tooLarge } from '../../rules/records/refusal';
-import { applySave } from '../../rules/save/save';
-import { type EventSummary, summarize } from '../../rules/records/summary';
-import { describeSave } from './describe-save';
+import type { Actor, Stored } from '../../rules/records/records';
+import type { EventSummary } from '../../rules/records/summary';
+import type { Span } from '../../rules/time/property-time';
+import { OtherRelease } from './api';
 import { HeldRecords } from './held-records';
-import { newId } from './ids';
-import { CATALOGUE, type LocalDatabase, type QueuedSave, type RefusedSave, type SyncState } from './local-database';
-import { replay } from './replay';
+import { isBehind, type LocalDatabase, type SyncState } from './local-database';
+import { eventIdsOf, prepareSaves, type SaveRequest } from './prepare-saves';
+import type { QueuedSave, RefusedSave, Unsent } from './queued-save';
+import { Replay } from './replay';
+import { CATALOGUE } from './stored-files';
 
 const SUMMARIES_PER_READ = 1000;
 const RECORDS_PER_REDRAW = 15_000;
-const LARGEST_SAVE_BYTES = 1_000_000;
+const LEAST_MS_BETWEEN_REDRAWS = 150;
+/** A screen opens its event again when it is returned to, so only the last few need stay in memory. */
+const FILES_KEPT_OPEN = 8;
 
 /** Redrawing for every page of a first download would slow the download. */
 function littleMoreDownloaded(was: SyncState, is: SyncState): boolean {
@@ -24,35 +25,31 @@ function littleMoreDownloaded(was: SyncState, is: SyncState): boolean {
 }
 
 /** What the screens show: the server's records with the outbox replayed over them. */
-export interface View {
+export interface View extends Unsent {
   me: Actor;
+  /** Changes in place: read it from the latest view. */
   records: RecordSource;
   catalogue: Stored[];
   summaries: EventSummary[];
   /** False while only the summaries of the first span are in memory. */
   complete: boolean;
   /** The records and events that unsent saves have changed. */
-  pending: ReadonlySet<string>;
-  outbox: QueuedSave[];
-  refused: RefusedSave[];
+  pending: Pick<ReadonlySet<string>, 'has'>;
   dismissed: ReadonlySet<string>;
   downloaded: number | null;
-}
-
-export interface SaveRequest {
-  /** The event that the changes concern; none for the property, users and catalogues. */
-  eventId?: string;
-  title: string;
-  changes: Change[];
 }
 
 /** One tab's window on the local database. */
 export class Store {
   readonly view$: BehaviorSubject<View>;
+  /** Emits when the browser has cleared the database under this tab, and its unsent work has been put back. */
+  readonly recovered$ = new Subject<void>();
   private held = new HeldRecords();
+  private replay = new Replay(this.held);
   private seen: SyncState | undefined;
+  private queued = new Map<number, QueuedSave>();
   private local = { outbox: [] as QueuedSave[], refused: [] as RefusedSave[], dismissed: new Set<string>() };
-  private readonly wanted = new Set([CATALOGUE]);
+  private opened: string[] = [];
   private complete = false;
   private loading: Promise<void> | undefined;
   private turn: Promise<unknown> = Promise.resolve();
@@ -60,22 +57,27 @@ export class Store {
   constructor(
     private readonly database: LocalDatabase,
     private readonly signedIn: Actor,
-    private readonly now: () => Date = () => new Date(),
+    private readonly now: () => Date,
   ) {
     this.view$ = new BehaviorSubject(this.buildView());
+  }
+
+  private get me(): Actor {
+    return findRow(this.held, 'User', this.signedIn.id) ?? this.signedIn;
   }
 
   /** Follows writes from this tab and from others for as long as it is subscribed to. */
   follow(): Observable<void> {
     return from(liveQuery(() => this.database.syncState())).pipe(
       distinctUntilChanged(littleMoreDownloaded),
+      throttleTime(LEAST_MS_BETWEEN_REDRAWS, undefined, { leading: true, trailing: true }),
       concatMap(() => this.refresh()),
     );
   }
 
   /** Reads just enough to draw the Diary for one span, so that launch does not wait for every event. */
-  start(span: Span): Promise<void> {
-    return this.inTurn(() => this.read(span));
+  start(firstSpan: Span): Promise<void> {
+    return this.inTurn(() => this.read({ firstSpan }));
   }
 
   refresh(): Promise<void> {
@@ -84,7 +86,7 @@ export class Store {
 
   /** Brings an event's whole file into memory and keeps it current. */
   open(eventId: string): Promise<void> {
-    this.wanted.add(eventId);
+    this.opened = [eventId, ...this.opened.filter((id) => id !== eventId)].slice(0, FILES_KEPT_OPEN);
     return this.held.files.has(eventId) ? Promise.resolve() : this.refresh();
   }
 
@@ -95,26 +97,26 @@ export class Store {
     }));
   }
 
-  /** Checks the save with the server's own rules, queues it, and returns what the user should be told. */
-  async save({ eventId, title, changes }: SaveRequest): Promise<string[]> {
-    if (changes.length === 0) return [];
-    if (new Blob([JSON.stringify(changes)]).size > LARGEST_SAVE_BYTES) throw tooLarge();
-    const fileId = eventId ?? CATALOGUE;
+  /** Queues all of the saves or, if the rules refuse one, none. Returns what the user should be told. */
+  async save(all: readonly SaveRequest[]): Promise<string[]> {
+    const requests = all.filter(({ changes }) => changes.length > 0);
+    if (requests.length === 0) return [];
     // A conflict check against only some of the events would miss clashes.
     await this.loadAll();
-    await this.refresh();
-    // An event with no summary is new, and has no file to read.
-    if (this.held.summaries.has(fileId)) await this.open(fileId);
     return this.inTurn(async () => {
-      const { records, me } = this.view$.value;
-      const savedAt = this.now().toISOString();
-      const { writes, notes, clashes } = applySave(records, changes, { actor: me, now: savedAt, newId });
-      if (clashes[0]) throw new Refusal('venue_booked', clashes[0]);
-      const details = describeSave(records, changes, writes);
-      await this.database.enqueue({ saveId: newId(), changes, fileId, savedAt, title, details });
+      // An event with no summary is new, and has no file to read.
+      const known = (id: string) => this.held.summaries.has(id) || this.replay.summaries.has(id);
+      await this.read({ alsoFiles: requests.flatMap(eventIdsOf).filter(known) });
+      const { saves, notes } = this.prepare(requests);
+      await this.database.add({ outbox: saves, refused: [] });
       await this.read();
       return notes;
     });
+  }
+
+  /** Checks saves against what is in memory, and queues nothing. */
+  prepare(requests: readonly SaveRequest[]): ReturnType<typeof prepareSaves> {
+    return prepareSaves(this.replay.records, requests, { actor: this.me, now: this.now().toISOString() });
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
@@ -125,6 +127,7 @@ export class Store {
 
   private async readSummariesAfter(lastId: string): Promise<void> {
     const batch = await this.inTurn(async () => {
+      await this.database.catchUp();
       const summaries = await this.database.summaries.where('id').above(lastId).limit(SUMMARIES_PER_READ).toArray();
       this.held.holdSummaries(summaries);
       return summaries;
@@ -135,59 +138,85 @@ export class Store {
     this.view$.next(this.buildView());
   }
 
-  /** One transaction, so that a confirmed save never shows as neither queued nor stored. */
-  private async read(firstSpan?: Span): Promise<void> {
-    const { database, seen } = this;
-    const changes = await database.transaction('r', database.tables, async () => {
-      const state = await database.syncState();
-      if (state.stamp === seen?.stamp && [...this.wanted].every((id) => this.held.files.has(id))) return undefined;
-      const [summaries, outbox, refused, dismissed] = await Promise.all([
-        firstSpan
-          ? database.summariesAround(firstSpan)
-          : database.summaries
-              .where('stamp')
-              .above(seen?.stamp ?? 0)
-              .toArray(),
-        database.outbox.toArray(),
-        database.refused.toArray(),
-        database.dismissed.toCollection().primaryKeys(),
-      ]);
-      const held = state.resets === seen?.resets ? this.held : new HeldRecords();
-      const changed = new Set(summaries.map(({ id }) => id));
-      for (const { fileId } of outbox) this.wanted.add(fileId);
-      const fileIds = [...this.wanted].filter((id) => changed.has(id) || !held.files.has(id));
-      const files = await database.readFiles(fileIds);
-      return { state, held, summaries, fileIds, files, local: { outbox, refused, dismissed: new Set(dismissed) } };
-    });
-    if (!changes) return;
-    const { state, held, summaries, fileIds, files, local } = changes;
+  private async read({ firstSpan, alsoFiles = [] }: { firstSpan?: Span; alsoFiles?: string[] } = {}): Promise<void> {
+    const { database } = this;
+    const asked = [CATALOGUE, ...this.opened, ...alsoFiles];
+    const news = await database.transaction('r', database.tables, () => this.readNews(asked, firstSpan));
+    if (news === 'none') return;
+    if (news === 'behind' || news === 'cleared') {
+      await (news === 'behind' ? database.catchUp() : this.putBackUnsent());
+      return this.read({ firstSpan, alsoFiles });
+    }
+    const { state, held, summaries, wanted, fileIds, files, queued, local } = news;
     held.holdSummaries(summaries);
+    held.keepOnlyFiles(wanted);
     fileIds.forEach((id, index) => held.holdFile(id, files[index] ?? []));
-    this.held = held;
-    this.seen = state;
-    this.local = local;
+    if (held !== this.held) this.replay = new Replay(held);
+    Object.assign(this, { held, queued, local, seen: state });
+    this.replay.update(local.outbox, fileIds, this.me);
     this.view$.next(this.buildView());
   }
 
+  /** Runs in one transaction, so that a confirmed save never shows as neither queued nor stored. */
+  private async readNews(asked: string[], firstSpan: Span | undefined) {
+    const { database, seen } = this;
+    const state = await database.syncState();
+    if (database.isNewerThanApp) throw new OtherRelease();
+    if (seen?.begunAt && seen.begunAt !== state.begunAt) return 'cleared';
+    if (isBehind(state)) return 'behind';
+    if (state.stamp === seen?.stamp && asked.every((id) => this.held.files.has(id))) return 'none';
+    const [summaries, queued, refused, dismissed] = await Promise.all([
+      firstSpan
+        ? database.summariesAround(firstSpan)
+        : database.summaries
+            .where('stamp')
+            .above(seen?.stamp ?? 0)
+            .toArray(),
+      this.readOutbox(),
+      database.refused.toArray(),
+      database.dismissed.toCollection().primaryKeys(),
+    ]);
+    const held = state.resets === seen?.resets ? this.held : new HeldRecords();
+    const changed = new Set(summaries.map(({ id }) => id));
+    const outbox = [...queued.values()];
+    const wanted = new Set([...asked, ...outbox.flatMap(({ fileIds }) => fileIds)]);
+    const fileIds = [...wanted].filter((id) => changed.has(id) || !held.files.has(id));
+    const files = await database.readFiles(fileIds);
+    const local = { outbox, refused, dismissed: new Set(dismissed) };
+    return { state, held, summaries, wanted, fileIds, files, queued, local };
+  }
+
+  /** Saves leave from the front and join at the back, so only the newcomers are read. */
+  private async readOutbox(): Promise<Map<number, QueuedSave>> {
+    const keys = await this.database.outbox.toCollection().primaryKeys();
+    const firstNew = keys.find((key) => !this.queued.has(key));
+    const added =
+      firstNew === undefined ? [] : await this.database.outbox.where(':id').aboveOrEqual(firstNew).toArray();
+    const known = keys.length - added.length;
+    return new Map(keys.map((key, index) => [key, (this.queued.get(key) ?? added[index - known]) as QueuedSave]));
+  }
+
+  private async putBackUnsent(): Promise<void> {
+    await this.database.add(this.local);
+    Object.assign(this, { seen: undefined, queued: new Map() });
+    this.recovered$.next();
+  }
+
   private buildView(): View {
-    const { held, local } = this;
-    const me = findRow(held, 'User', this.signedIn.id) ?? this.signedIn;
-    const records = replay(held, local.outbox, me);
-    const changedEvents = records.changedEventIds();
-    const pending = new Set([...records.written.keys(), ...changedEvents]);
-    const stored = held.files.get(CATALOGUE) ?? [];
-    const unsent = [...records.written.values()].filter((record) => eventIdOf(record) === undefined);
+    const { records, summaries } = this.replay;
+    const stored = this.held.files.get(CATALOGUE) ?? [];
+    const unsent = records.writtenOutsideEvents();
     return {
-      me,
+      me: this.me,
       records,
       catalogue: unsent.length === 0 ? stored : [...stored.filter(({ id }) => !records.written.has(id)), ...unsent],
-      summaries: Array.from(held.summaries.values())
-        .filter(({ id }) => !pending.has(id))
-        .concat(changedEvents.map((id) => summarize(id, eventFile(records.ofEvent(id))))),
+      summaries: Array.from(this.held.summaries.values())
+        .filter(({ id }) => !summaries.has(id))
+        .concat(Array.from(summaries.values())),
       complete: this.complete,
-      pending,
+      pending: { has: (id) => records.written.has(id) || summaries.has(id) },
       downloaded: this.seen ? this.seen.downloaded : 0,
-      ...local,
+      ...this.local,
     };
   }
 }

@@ -1,6 +1,11 @@
 import { Refusal } from '../../rules/records/refusal';
-import type { Api } from './api';
+import { type Api, OtherRelease } from './api';
 import type { LocalDatabase } from './local-database';
+import type { Answer } from './queued-save';
+
+/** Their answers are stored together, because each write waits for the device's disk. */
+const SAVES_PER_ROUND = 40;
+const LONGEST_ROUND_MS = 2000;
 
 /** Moves saves up and records down. Any number of tabs may do so at once on one database. */
 export class Sync {
@@ -10,37 +15,48 @@ export class Sync {
   ) {}
 
   async run(): Promise<void> {
-    try {
-      while (await this.sendOldest());
-    } finally {
-      // A save that the server keeps failing on must not stop a kitchen from hearing of changes.
-      await this.pull();
+    await this.database.catchUp();
+    if (this.database.isNewerThanApp) throw new OtherRelease();
+    for (let more = true; more;) {
+      try {
+        more = await this.sendOldest();
+      } finally {
+        // Neither a long outbox nor a save that the server keeps failing on may stop a kitchen from hearing of changes.
+        await this.pull();
+      }
     }
   }
 
-  /** Says whether there was a save to send. */
+  /** Sends one round of saves, and says whether any are left. */
   async sendOldest(): Promise<boolean> {
-    const { save, resets } = await this.database.oldestSave();
-    if (!save) return false;
+    const { saves, resets } = await this.database.oldestSaves(SAVES_PER_ROUND);
+    if (saves.length === 0) return false;
+    const [answers, began] = [[] as Answer[], performance.now()];
     try {
-      await this.database.confirmSave(save.saveId, await this.api.push(save), resets);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      await this.database.refuseSave(save, error.message, resets);
+      for (const save of saves) {
+        if (performance.now() - began > LONGEST_ROUND_MS) break;
+        const answer = await this.api.push(save).catch((error: unknown) => {
+          if (error instanceof Refusal) return { save, refusal: error.message };
+          throw error;
+        });
+        answers.push(answer);
+      }
+    } finally {
+      if (answers.length > 0) await this.database.settle(answers, resets);
     }
-    return true;
+    return (await this.database.oldestSaves(1)).saves.length > 0;
   }
 
   async pull(): Promise<void> {
-    let { cursor } = await this.database.syncState();
-    let page = await this.api.pull(cursor);
+    let asked = await this.database.syncState();
+    let page = await this.api.pull(asked);
     while (page.more) {
       // The next page downloads while this one is stored.
-      const storing = this.database.storePage(page, cursor);
-      const [, next] = await Promise.all([storing, this.api.pull(page.cursor)]);
-      ({ cursor } = await this.database.syncState());
-      page = cursor === page.cursor ? next : await this.api.pull(cursor);
+      const ahead = { ...asked, cursor: page.cursor, marks: page.reset ? [] : asked.marks };
+      const [, next] = await Promise.all([this.database.storePage(page, asked), this.api.pull(ahead)]);
+      const state = await this.database.syncState();
+      [asked, page] = state.cursor === ahead.cursor ? [ahead, next] : [state, await this.api.pull(state)];
     }
-    await this.database.storePage(page, cursor);
+    await this.database.storePage(page, asked);
   }
 }

@@ -1,7 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { changeTo } from '../../rules/records/changes';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { Attempt } from '../ui/attempt';
 
 const SHOWN = 3;
 
@@ -14,6 +16,9 @@ const SHOWN = 3;
       @for (notice of shown(); track notice.key) {
         <p class="message caution">
           <a [routerLink]="['/event', notice.eventId]">{{ notice.text }}</a>
+          @if (notice.clashGone) {
+            <button class="action" type="button" (click)="makeDefinite(notice.eventId)">Make definite</button>
+          }
           <button class="action" type="button" (click)="connection.dismiss([notice.key])">Dismiss</button>
         </p>
       }
@@ -23,13 +28,21 @@ const SHOWN = 3;
           <button class="action" type="button" (click)="dismissAll()">Dismiss all</button>
         </p>
       }
+      @if (attempt.problem(); as problem) {
+        <p class="message danger" role="alert">{{ problem }}</p>
+      }
     </section>
   `,
   styles: `
     section {
       gap: 0.25rem;
     }
+    .message {
+      flex-wrap: wrap;
+      justify-content: end;
+    }
     a {
+      flex: 1 1 12rem;
       color: inherit;
       text-decoration: none;
     }
@@ -37,8 +50,20 @@ const SHOWN = 3;
 })
 export class NoticeList {
   protected readonly connection = inject(Connection);
-  protected readonly notices = inject(Hotel).notices;
+  private readonly hotel = inject(Hotel);
+  protected readonly attempt = new Attempt();
+  protected readonly notices = this.hotel.notices;
   protected readonly shown = computed(() => this.notices().slice(0, SHOWN));
+
+  protected makeDefinite(eventId: string): Promise<void> {
+    return this.attempt.run(async () => {
+      await this.connection.store.open(eventId);
+      const { event } = this.hotel.file(eventId)();
+      if (!event) return;
+      const changes = changeTo('Event', event, { status: 'definite' });
+      await this.connection.save({ title: `Make definite: “${event.name}”`, changes });
+    });
+  }
 
   protected dismissAll(): void {
     this.connection.dismiss(this.notices().map(({ key }) => key));

@@ -4,10 +4,11 @@ import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Dialogs } from '../ui/dialogs';
 import { Page } from '../ui/page';
+import { PagedList } from '../ui/paged-list';
 
 @Component({
   selector: 'app-unsent-page',
-  imports: [Page],
+  imports: [Page, PagedList],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let view = hotel.view();
@@ -38,14 +39,17 @@ import { Page } from '../ui/page';
             The server cannot be reached. Keep working: your changes stay on this device and are sent when it can.
           </p>
         }
-        @for (save of view.outbox; track save.saveId) {
-          <p class="row">
-            <span class="grow">
-              <strong>{{ save.title }}</strong>
-              <span class="muted">{{ formatInstant(save.savedAt, hotel.zone()) }}</span>
-            </span>
-          </p>
-        } @empty {
+        <app-paged-list [items]="view.outbox">
+          <ng-template let-save>
+            <p class="row">
+              <span class="grow">
+                <strong>{{ save.title }}</strong>
+                <span class="muted">{{ formatInstant(save.savedAt, hotel.zone()) }}</span>
+              </span>
+            </p>
+          </ng-template>
+        </app-paged-list>
+        @if (view.outbox.length === 0) {
           <p class="row muted">Nothing is waiting to be sent.</p>
         }
       </div>

@@ -3,17 +3,20 @@ import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
+import { counted } from '../../rules/words/vocabulary';
 import { Unreachable } from '../data/api';
 import { Session } from '../data/session';
+import { waitingWork } from '../data/unsent-marks';
 import { inNativeShell } from '../device/shell';
 import { type AnyField, Field, requiredField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { InputScreen } from '../ui/input-screen';
+import { UpdateOffer } from '../ui/update-offer';
 import { readServerAddress } from './server-address';
 
 @Component({
   selector: 'app-sign-in-page',
-  imports: [IonContent, IonButton, FieldInput],
+  imports: [UpdateOffer, IonContent, IonButton, FieldInput],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <ion-content>
@@ -23,8 +26,17 @@ import { readServerAddress } from './server-address';
           <h1>Banquet</h1>
           <p class="muted">Venue diary and event orders</p>
         </header>
+        <app-update-offer (reload)="reload()" />
         @if (expired) {
-          <p class="message caution">Your sign-in has ended. Sign in again, and any unsent work will be sent.</p>
+          <p class="message caution">Your sign-in has ended. Sign in again.</p>
+        }
+        @for (work of waiting; track $index) {
+          <p class="message">
+            <span>
+              <bdi>{{ work.name }}</bdi>
+              has {{ counted(work.count, 'unsent change') }} on this device, waiting for their next sign-in.
+            </span>
+          </p>
         }
         @if (server) {
           <app-field
@@ -67,6 +79,8 @@ export class SignInPage extends InputScreen {
   private readonly session = inject(Session);
   private readonly navigation = inject(NavController);
   protected readonly expired = inject(ActivatedRoute).snapshot.queryParamMap.has('expired');
+  protected readonly waiting = waitingWork();
+  protected readonly counted = counted;
 
   /** In a browser the server is wherever the app came from. */
   protected readonly server = inNativeShell() ? new Field(this.session.lastServer, readServerAddress) : undefined;
@@ -80,6 +94,10 @@ export class SignInPage extends InputScreen {
   /** Nothing here is worth a question on leaving. */
   protected override changed(): boolean {
     return false;
+  }
+
+  protected reload(): void {
+    location.reload();
   }
 
   protected async signIn(): Promise<void> {

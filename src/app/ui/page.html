@@ -6,7 +6,7 @@
     }
     <h1>{{ heading() }}</h1>
     @if (view.outbox.length > 0 || connection.offline()) {
-      <a class="sync" routerLink="/unsent" [class.expected]="!connection.offline()">
+      <a class="sync" routerLink="/unsent" [class.expected]="!connection.trouble()">
         @if (view.outbox.length > 0) {
           <span class="stamp caution">Pending sync: {{ view.outbox.length }}</span>
         } @else {
@@ -17,27 +17,7 @@
     <ng-content select="[beside-heading]" />
   </div>
   <div role="status">
-    @if (connection.storageProblem(); as problem) {
-      <p class="message danger">{{ problem }}</p>
-    }
-    @if (view.refused.length; as count) {
-      <p class="message danger">
-        {{ counted(count, 'change was', 'changes were') }} not saved.
-        <a class="action" routerLink="/unsent">See why</a>
-      </p>
-    }
-    @if (newVersion.ready()) {
-      <p class="message">
-        A new version of the app is ready.
-        <button class="action" type="button" (click)="newVersion.load()">Reload</button>
-      </p>
-    }
-    @if (view.downloaded !== null && (view.downloaded > 0 || connection.offline())) {
-      <p class="message caution">
-        {{ connection.offline() ? 'Connect to finish downloading' : 'Downloading' }} the hotel’s records:
-        {{ view.downloaded }} so far.
-      </p>
-    }
+    <app-sync-banners />
     <ng-content select="[pinned]" />
   </div>
 </ion-header>

@@ -3,17 +3,16 @@ import { RouterLink } from '@angular/router';
 import { IonBackButton } from '@ionic/angular/ion-back-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
-import { counted } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { afterPaint } from './after-paint';
-import { NewVersion } from './new-version';
+import { SyncBanners } from './sync-banners';
 import { OneTap } from './one-tap';
 
 /** The frame of every signed-in screen. It keeps unsent work and sync trouble in sight wherever the user is. */
 @Component({
   selector: 'app-page',
-  imports: [IonHeader, IonContent, IonBackButton, RouterLink, OneTap],
+  imports: [SyncBanners, IonHeader, IonContent, IonBackButton, RouterLink, OneTap],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'ion-page' },
   templateUrl: './page.html',
@@ -33,8 +32,6 @@ export class Page {
 
   protected readonly hotel = inject(Hotel);
   protected readonly connection = inject(Connection);
-  protected readonly newVersion = inject(NewVersion);
-  protected readonly counted = counted;
 
   constructor() {
     // The rest of the events are read only once the first screen has been painted.

@@ -49,6 +49,7 @@ export const requirementName = (
 export class Overlay implements RecordSource {
   readonly written = new Map<string, Stored>();
   private readonly events = new Map<string, Map<string, Stored>>();
+  private readonly outsideEvents = new Map<string, Stored>();
   private readonly locks = new LockIndex();
 
   constructor(private readonly base: RecordSource) {}
@@ -56,13 +57,27 @@ export class Overlay implements RecordSource {
   put(record: Stored): void {
     this.written.set(record.id, record);
     const eventId = eventIdOf(record);
-    if (eventId === undefined) return;
+    if (eventId === undefined) return void this.outsideEvents.set(record.id, record);
     const records = this.events.get(eventId) ?? new Map<string, Stored>();
     for (const held of records.size === 0 ? [...this.base.ofEvent(eventId), record] : [record]) {
       records.set(held.id, held);
       if (held.entity === 'VenueBlock') this.locks.add(eventId, held.fields);
     }
     this.events.set(eventId, records);
+  }
+
+  forgetEvent(eventId: string): void {
+    for (const id of this.events.get(eventId)?.keys() ?? []) this.written.delete(id);
+    this.events.delete(eventId);
+  }
+
+  hasChanged(eventId: string): boolean {
+    return this.events.has(eventId);
+  }
+
+  /** What was written of the property, its users and its catalogues. */
+  writtenOutsideEvents(): Stored[] {
+    return [...this.outsideEvents.values()];
   }
 
   changedEventIds(): string[] {
@@ -80,7 +95,7 @@ export class Overlay implements RecordSource {
 
   entries(entity: Entity): Stored[] {
     const unchanged = this.base.entries(entity).filter((entry) => !this.written.has(entry.id));
-    return [...unchanged, ...[...this.written.values()].filter((record) => record.entity === entity)];
+    return [...unchanged, ...this.writtenOutsideEvents().filter((record) => record.entity === entity)];
   }
 
   hasEvents(): boolean {
@@ -89,10 +104,13 @@ export class Overlay implements RecordSource {
 
   locksStarting(venueId: string, window: Span): Lock[] {
     const unchanged = this.base.locksStarting(venueId, window).filter((lock) => !this.events.has(lock.eventId));
-    const changed = this.locks.eventsStarting(window).flatMap((eventId) => {
-      const { event, blocks } = eventFile(this.ofEvent(eventId));
-      return event ? locksOf(event, blocks, venueId) : [];
-    });
+    const changed = this.locks
+      .eventsStarting(window)
+      .filter((eventId) => this.events.has(eventId))
+      .flatMap((eventId) => {
+        const { event, blocks } = eventFile(this.ofEvent(eventId));
+        return event ? locksOf(event, blocks, venueId) : [];
+      });
     return [...unchanged, ...changed];
   }
 }

@@ -20,6 +20,7 @@ export type EventBrief = Span &
 
 export type OrderBrief = Span &
   Pick<Order, 'id' | 'eventId' | 'number' | 'revision' | 'status' | 'submittedBy' | 'comment'> & {
+    blocks: Span[];
     eventName: string;
     pax: number;
     state: OrderState;
@@ -68,6 +69,7 @@ function orderBrief(order: Order, { acknowledgements }: EventFile): OrderBrief {
     submittedBy,
     comment,
     ...wholeSpan(snapshot.blocks),
+    blocks: snapshot.blocks.map(({ start, end }) => ({ start, end })),
     eventName: snapshot.name,
     pax: snapshot.pax,
     state: orderState(order, acknowledgements),

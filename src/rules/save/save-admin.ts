@@ -31,7 +31,7 @@ export function checkTypedUnder({ context: { typedUnder }, property }: Saving, c
 
 export function checkNames({ before, after }: Saving): void {
   for (const entity of ['Venue', 'EventType', 'MenuItem', 'RequirementItem'] as const) {
-    const changed = rowsOf([...after.written.values()], entity);
+    const changed = rowsOf(after.writtenOutsideEvents(), entity);
     const all = changed.length > 0 ? rowsOf(after.entries(entity), entity) : [];
     for (const entry of changed) {
       const twin = twinOf(entry, findRow(before, entity, entry.id), all);
@@ -41,7 +41,7 @@ export function checkNames({ before, after }: Saving): void {
 }
 
 export function checkUsers({ before, after, context }: Saving): void {
-  const changed = rowsOf([...after.written.values()], 'User');
+  const changed = rowsOf(after.writtenOutsideEvents(), 'User');
   if (changed.length === 0) return;
   const users = rowsOf(after.entries('User'), 'User');
   const lacksDepartment = (user?: Row<'User'>) => user?.role === 'operations' && user.department === 'none';

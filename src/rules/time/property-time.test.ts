@@ -9,7 +9,12 @@ const hoursOf = ({ start, end }) => (Date.parse(end) - Date.parse(start)) / 3_60
 describe('typed times', () => {
   test('an end before the start is on the next day', () => {
     const span = berlin('2027-03-20', '18:00', '02:00');
-    expect(span).toEqual({ start: '2027-03-20T17:00:00.000Z', end: '2027-03-21T01:00:00.000Z' });
+    expect(span).toEqual({
+      start: '2027-03-20T17:00:00.000Z',
+      end: '2027-03-21T01:00:00.000Z',
+      localStart: '2027-03-20T18:00',
+      localEnd: '2027-03-21T02:00',
+    });
     expect(formatSpan(span, 'Europe/Berlin')).toBe('Sat 20 Mar 2027, 18:00–02:00 next day');
   });
 
@@ -35,10 +40,11 @@ describe('typed times', () => {
     expect(berlin('2027-10-30', '18:00', '02:30').end).toBe('2027-10-31T00:30:00.000Z');
   });
 
-  test('an empty block is refused', () => {
+  test('an end at the start’s own time is a day later', () => {
+    expect(hoursOf(berlin('2027-03-20', '00:00', '00:00'))).toBe(24);
     expect(berlin('2027-03-20', '18:00', '18:00')).toEqual({
       field: 'endTime',
-      message: 'The end must be after the start.',
+      message: expect.stringContaining('by 06:00'),
     });
   });
 

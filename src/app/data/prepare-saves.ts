@@ -1,0 +1,52 @@
+import { LIMITS } from '../../rules/records/limits';
+import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
+import type { Actor, Change } from '../../rules/records/records';
+import { Refusal, tooLarge } from '../../rules/records/refusal';
+import { applySave } from '../../rules/save/save';
+import { describeSave } from './describe-save';
+import { newId } from './ids';
+import type { QueuedSave } from './queued-save';
+import { fileIdOf } from './stored-files';
+
+export interface SaveRequest {
+  /** The event that the changes concern, in case none of them names it. */
+  eventId?: string;
+  title: string;
+  changes: Change[];
+}
+
+export const eventIdsOf = ({ eventId, changes }: SaveRequest): string[] =>
+  [eventId, ...changes.map(({ entity, id, fields }) => (entity === 'Event' ? id : fields['eventId']))].filter(
+    (id) => typeof id === 'string',
+  );
+
+/** Checks saves with the server's own rules, each on top of the last. `notes` is what the user should be told. */
+export function prepareSaves(
+  source: RecordSource,
+  requests: readonly SaveRequest[],
+  context: { actor: Actor; now: string },
+): { saves: QueuedSave[]; notes: string[] } {
+  const records = new Overlay(source);
+  const notes: string[] = [];
+  const saves = requests.map((request): QueuedSave => {
+    const { title, changes } = request;
+    if (new TextEncoder().encode(JSON.stringify(changes)).length > LIMITS.saveBytes) throw tooLarge();
+    const property = findRow(records, 'Property', context.actor.propertyId);
+    const outcome = applySave(records, changes, { ...context, newId });
+    if (outcome.clashes.length > 0) throw new Refusal('venue_booked', outcome.clashes.join(' '));
+    const details = describeSave(records, changes, outcome.writes);
+    for (const record of outcome.writes) records.put(record);
+    notes.push(...outcome.notes);
+    const touched = changes.flatMap(({ id }) => records.get(id) ?? []);
+    return {
+      saveId: newId(),
+      changes,
+      typedUnder: property && { currency: property.currency, timezone: property.timezone },
+      fileIds: [...new Set([...eventIdsOf(request), ...touched.map(fileIdOf)])],
+      savedAt: context.now,
+      title,
+      details,
+    };
+  });
+  return { saves, notes };
+}

@@ -1,0 +1,31 @@
+import type { Save, Stored } from '../../rules/records/records';
+import { type Surroundings, upgradeSave } from '../../rules/records/upgrade';
+
+export interface QueuedSave extends Save {
+  /** The files that it reads and changes. */
+  fileIds: string[];
+  savedAt: string;
+  /** What was saved, in words, so that it stays readable if it is refused. */
+  title: string;
+  details: string[];
+}
+
+export interface RefusedSave extends QueuedSave {
+  message: string;
+}
+
+export interface Unsent {
+  outbox: QueuedSave[];
+  refused: RefusedSave[];
+}
+
+/** What the server said to a save. The mark names the save's place in the server's history. */
+export type Answer = { save: Save; records: Stored[]; mark: string } | { save: QueuedSave; refusal: string };
+
+/** In 0.1.0 a save had one file. */
+export function upgradeQueuedSave(
+  { fileId, ...save }: QueuedSave & { fileId?: string },
+  surroundings: Surroundings,
+): QueuedSave {
+  return upgradeSave(fileId === undefined ? save : { ...save, fileIds: [fileId] }, surroundings);
+}
