@@ -2,7 +2,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, vi } from 'vitest';
+import { DOUBLE_TAP } from '../../src/app/ui/double-taps';
 
 const ELEMENT = 'element-6066-11e4-a52e-4f735466cecf';
 const PATIENCE = { timeout: 30_000, interval: 200 };
@@ -61,8 +63,13 @@ export async function openWebKit(address) {
     }, PATIENCE);
 
   return {
-    tap: (words) =>
-      withElement('a, button, ion-button, ion-fab-button, ion-tab-button', words, (_, path) => send(`${path}/click`)),
+    async tap(words) {
+      // A quicker tap on a new control in the same place would be dropped as a slip.
+      await setTimeout(DOUBLE_TAP.withinMs);
+      await withElement('a, button, ion-button, ion-fab-button, ion-tab-button', words, (_, path) =>
+        send(`${path}/click`),
+      );
+    },
     type: (label, text) => withElement('label', `${label}$`, (_, path) => send(`${path}/value`, { text })),
     /** For selects, dates and times, whose pickers are outside the page. */
     pick: (label, text) => withElement('label', `${label}$`, (element) => run(PICK, element, text)),
