@@ -68,6 +68,14 @@ test('a save generates 10 orders, and an event has 100', async () => {
   expect((await sales.send(orders(1))).body.message).toMatch(/at most 100 revisions/);
 });
 
+test('an event’s revisions hold 20 MB of text', async () => {
+  await sales.save(...Array.from({ length: 190 }, () => requirement(event, { note: 'x'.repeat(5000) })));
+  const tenOrders = () => Array.from({ length: 10 }, () => orderFor(event));
+  await sales.save(...tenOrders());
+  await sales.save(...tenOrders());
+  expect((await sales.send([orderFor(event)])).body.message).toMatch(/20 MB/);
+});
+
 describe('deciding', () => {
   test('nobody approves or rejects their own submission, and nothing skips submission', async () => {
     expect(await approver.attempt(patch(await generate(), { status: 'approved' }))).toBe('409 bad_transition');

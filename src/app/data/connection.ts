@@ -43,7 +43,10 @@ export class Connection {
   readonly store = new Store(this.database, this.signIn.user, this.clock.now);
   readonly safekeeping = new Safekeeping(this.signIn, this.database, this.store);
   /** Why the last sync failed, if it did. */
-  readonly trouble = signal<Trouble | undefined>(undefined, { equal: sameValue });
+  private readonly syncTrouble = signal<Trouble | undefined>(undefined, { equal: sameValue });
+  /** Why the last save could not be stored. A sync that had nothing to write does not clear it. */
+  private readonly saveTrouble = signal<Trouble | undefined>(undefined);
+  readonly trouble = computed(() => this.saveTrouble() ?? this.syncTrouble());
   readonly offline = computed(() => this.trouble()?.kind === 'offline');
 
   async start(firstSpan: Span): Promise<void> {
@@ -70,7 +73,7 @@ export class Connection {
     );
     // The refresh comes first, so that a database that the browser has cleared gets its unsent work back.
     const run = () => this.store.refresh().then(() => sync.run());
-    this.running.add(keepInSync({ run, wakeUps, visible, failed }).subscribe(() => this.trouble.set(undefined)));
+    this.running.add(keepInSync({ run, wakeUps, visible, failed }).subscribe(() => this.syncTrouble.set(undefined)));
   }
 
   loadAll(): void {
@@ -86,11 +89,12 @@ export class Connection {
     this.unstored = [];
     try {
       const notes = await this.store.save(requests);
+      this.saveTrouble.set(undefined);
       this.syncNow();
       return notes;
     } catch (error) {
       if (!(error instanceof Refusal)) {
-        this.failed(error);
+        this.saveTrouble.set(troubleOf(error));
         this.unstored = this.store.prepare(requests).saves;
       }
       throw error;
@@ -156,6 +160,6 @@ export class Connection {
     if (error instanceof OtherRelease && error.appIsOlder) this.newVersion.require();
     // An open form is left to be saved to the outbox first. The next attempt to sync then ends the sign-in.
     if (error instanceof SignedOut && !this.typing.inProgress()) void this.signOut('expired');
-    else this.trouble.set(troubleOf(error));
+    else this.syncTrouble.set(troubleOf(error));
   }
 }

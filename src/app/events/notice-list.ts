@@ -4,18 +4,19 @@ import { changeTo } from '../../rules/records/changes';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Attempt } from '../ui/attempt';
+import { SentencePipe } from '../ui/direction-pipes';
 
 const SHOWN = 3;
 
 @Component({
   selector: 'app-notice-list',
-  imports: [RouterLink],
+  imports: [RouterLink, SentencePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <section class="stack" aria-label="Notices">
       @for (notice of shown(); track notice.key) {
         <p class="message caution">
-          <a [routerLink]="['/event', notice.eventId]">{{ notice.text }}</a>
+          <a [routerLink]="['/event', notice.eventId]">{{ notice.text | sentence }}</a>
           @if (notice.clashGone) {
             <button class="action" type="button" (click)="makeDefinite(notice.eventId)">Make definite</button>
           }

@@ -3,12 +3,13 @@ import { formatInstant } from '../../rules/time/property-time';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Dialogs } from '../ui/dialogs';
+import { PiecesPipe, SentencePipe } from '../ui/direction-pipes';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 
 @Component({
   selector: 'app-unsent-page',
-  imports: [Page, PagedList],
+  imports: [Page, PagedList, PiecesPipe, SentencePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let view = hotel.view();
@@ -19,11 +20,11 @@ import { PagedList } from '../ui/paged-list';
           @for (save of view.refused; track save.saveId) {
             <div class="row">
               <div class="grow">
-                <strong>{{ save.title }}</strong>
+                <strong>{{ save.title | sentence }}</strong>
                 <span class="muted">{{ formatInstant(save.savedAt, hotel.zone()) }}</span>
-                <p class="message danger">{{ save.message }}</p>
+                <p class="message danger">{{ save.message | sentence }}</p>
                 @for (detail of save.details; track $index) {
-                  <p class="as-typed">{{ detail }}</p>
+                  <p class="as-typed">{{ detail | pieces }}</p>
                 }
                 <button class="action" type="button" (click)="forget(save.saveId)">Discard</button>
               </div>
@@ -43,7 +44,7 @@ import { PagedList } from '../ui/paged-list';
           <ng-template let-save>
             <p class="row">
               <span class="grow">
-                <strong>{{ save.title }}</strong>
+                <strong>{{ save.title | sentence }}</strong>
                 <span class="muted">{{ formatInstant(save.savedAt, hotel.zone()) }}</span>
               </span>
             </p>

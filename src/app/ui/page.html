@@ -28,7 +28,7 @@
     <p class="empty">Loading…</p>
   }
 </ion-content>
-<footer appOneTap>
+<footer>
   @if (problem()) {
     <p class="message danger" role="alert">{{ problem() }}</p>
   }

@@ -7,12 +7,11 @@ import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { afterPaint } from './after-paint';
 import { SyncBanners } from './sync-banners';
-import { OneTap } from './one-tap';
 
 /** The frame of every signed-in screen. It keeps unsent work and sync trouble in sight wherever the user is. */
 @Component({
   selector: 'app-page',
-  imports: [SyncBanners, IonHeader, IonContent, IonBackButton, RouterLink, OneTap],
+  imports: [SyncBanners, IonHeader, IonContent, IonBackButton, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'ion-page' },
   templateUrl: './page.html',

@@ -11,6 +11,6 @@ export const LIMITS = {
   blocks: 200,
   lines: 1000,
   revisions: 100,
-  /** Of one order's snapshot, as JSON. */
-  orderLength: 1_000_000,
+  /** Of the snapshots of all of an event's revisions, as JSON. */
+  ordersLength: 20_000_000,
 };

@@ -29,8 +29,11 @@ export function generateOrder(saving: Saving, { id, fields }: Change): void {
   const file = saving.file(eventId);
   if (seen) requireSeen(file, seen, event.name);
   const snapshot = snapshotOf(saving.after, saving.property, { ...file, event });
-  if (JSON.stringify(snapshot).length > LIMITS.orderLength)
-    throw new Refusal('invalid', 'This order would hold over 1 MB of text. Shorten its notes.');
+  if (JSON.stringify([snapshot, ...file.orders.map((order) => order.snapshot)]).length > LIMITS.ordersLength)
+    throw new Refusal(
+      'invalid',
+      'An event’s revisions hold at most 20 MB of text. Shorten its notes, or book the rest as another event.',
+    );
   const latest = file.orders.at(-1);
   outdate(saving, file.orders, ['draft', 'submitted']);
   saving.write('EventOrder', id, {
