@@ -36,7 +36,7 @@ test('2. Definite overlap is refused', async ({ hotel, phoneOf }) => {
   const sales = await phoneOf('sales');
   await sales.startBooking({ ...SECOND_EVENT, Status: 'Definite' });
   await sales.tap('Save');
-  await sales.sees('Venue already booked');
+  await expect(sales.page.getByRole('alert')).toContainText('Venue already booked');
   await expect(sales.field('Event name')).toHaveValue('Late party');
   await sales.tap('Back');
   await sales.answer('Discard');

@@ -1,5 +1,5 @@
 import { addDays, formatDate } from '../src/rules/time/property-time';
-import { booking, gala, patch, when } from '../test/support/changes';
+import { booking, gala, patch } from '../test/support/changes';
 import { DAY, EVENING, expect, MONTH, test, TODAY } from './support/fixtures';
 
 test('bad input gets its message beside the field, and what was typed stays', async ({ hotel, phoneOf }) => {
@@ -69,12 +69,8 @@ test('a change that arrives while a form is open wipes nothing, and only changed
   await sales.openEvent('Spring gala');
   await sales.follow('Edit booking');
   await sales.fill({ 'Client name': 'Acme', 'Rental price (EUR)': '2000' });
-  // Once a pull asks with a new cursor, the change is on the device.
-  const nextPull = (other?) =>
-    sales.page.waitForRequest((pull) => pull.url().includes('/sync?') && pull.url() !== other, { timeout: 30_000 });
-  const before = (await nextPull()).url();
-  await api.save(patch(event, { pax: 150 }), patch(room, { venueId: hotel.salon.id, ...when(EVENING) }));
-  await nextPull(before);
+  await api.save(patch(event, { pax: 150 }), patch(room, { venueId: hotel.salon.id }));
+  await sales.sees('Someone has moved this block');
   await expect(sales.field('Client name')).toHaveValue('Acme');
 
   const [request] = await Promise.all([sales.page.waitForRequest(/\/sync$/), sales.submit({})]);

@@ -81,7 +81,7 @@ test('an admin fills the catalogues, and a deactivated entry leaves the pickers 
   await admin.follow('Gala dinner');
   await admin.fill({ Name: ' coffee' });
   await admin.tap('Save');
-  await expect(admin.field('Name')).toHaveAccessibleDescription(/already has this name/);
+  await expect(admin.field('Name')).toHaveAccessibleDescription(/already has the name “Coffee”/);
   await admin.submit({ Name: 'Gala dinner', Active: false }, 'Menu items');
   await admin.back('More');
   await admin.follow('Property');
@@ -154,4 +154,19 @@ test('an admin adds a user, who signs in and changes the password; neither works
   expect(await fran.page.evaluate(() => indexedDB.databases())).toEqual([]);
   await fran.signIn(hotel.email('front'), { password: 'second password' });
   await fran.isOn('Approvals');
+});
+
+test('a new user whose save lost its reply is not taken for a twin of itself', async ({ hotel, phoneOf }) => {
+  const admin = await phoneOf('admin');
+  await admin.page.goto('/admin/users/new');
+  await admin.fill({ Name: 'Nia New', Email: hotel.email('nia'), Password: PASSWORD });
+  await admin.page.route(/\/sync(\?|$)/, async (route) => {
+    if (route.request().method() !== 'POST') return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await admin.hears(() => admin.tap('Save'), 'Nia New');
+  await admin.page.unrouteAll({ behavior: 'wait' });
+  await admin.submit({}, 'Users');
+  await expect(admin.page.getByRole('link', { name: 'Nia New' })).toHaveCount(1);
 });

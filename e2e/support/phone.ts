@@ -183,6 +183,16 @@ export class Phone {
     await expect.poll(() => this.page.evaluate(cachedAll), { timeout: 60_000 }).toBe(true);
   }
 
+  /** Does something, and waits until a pull has brought this device those words and it has stored them. */
+  async hears(action, words) {
+    const isPull = (request) => request.method() === 'GET' && request.url().includes('/sync?');
+    const brought = async (reply) => isPull(reply.request()) && (await reply.text()).includes(words);
+    await Promise.all([this.page.waitForResponse(brought, { timeout: 30_000 }), action()]);
+    const next = this.page.waitForRequest(isPull, { timeout: 30_000 });
+    await this.page.evaluate(() => dispatchEvent(new Event('online')));
+    await next;
+  }
+
   async goOffline() {
     await this.page.context().setOffline(true);
   }

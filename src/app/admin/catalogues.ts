@@ -2,9 +2,9 @@
 import { emailTaken, INPUTS } from '../../rules/records/inputs';
 import { mayAcknowledge } from '../../rules/records/permissions';
 import type { Row } from '../../rules/records/records';
-import { searchKey } from '../../rules/words/search';
+import { nameTaken, twinOf } from '../../rules/records/twins';
 import { DEPARTMENTS, joined, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
-import { type CatalogueEntity, entryName, type Hotel } from '../data/hotel';
+import { type CatalogueEntity, type Hotel } from '../data/hotel';
 import { amountField, countField, exactField, type Field, flagField, listField, textField } from '../ui/field';
 import { type Choice, choicesOf, type FieldKind } from '../ui/field-input';
 import { aboutMenuItem, aboutRequirementItem } from '../ui/item-words';
@@ -26,15 +26,27 @@ export interface Catalogue<E extends CatalogueEntity = CatalogueEntity> {
   noun: string;
   rows(hotel: Hotel): Row<E>[];
   about(row: Row<E>): string;
-  inputs(held: Row<E> | undefined, hotel: Hotel): Record<string, EntryInput>;
+  inputs(held: Row<E> | undefined, entry: EntryContext): Record<string, EntryInput>;
 }
 
-/** Two venues with one name would be two rows for one room, and so a way to book it twice. */
-function nameInput(rows: () => Row<CatalogueEntity>[], held: Row<CatalogueEntity> | undefined): EntryInput {
-  const field = textField(INPUTS.Venue.name, held && entryName(held));
-  const taken = () =>
-    rows().some((row) => row.id !== held?.id && searchKey(entryName(row)) === searchKey(field.value() ?? ''));
-  field.alsoCheck = () => (field.changed() && taken() ? 'Another entry already has this name.' : undefined);
+/** What an entry's checks need beside its own inputs. */
+export interface EntryContext {
+  hotel: Hotel;
+  /** A new entry has its id too: a save whose reply was lost can come back while its form is open. */
+  id: string;
+  active: () => boolean;
+}
+
+type Named = Row<Exclude<CatalogueEntity, 'User'>>;
+
+function nameInput(rows: () => Named[], held: Named | undefined, { id, active }: EntryContext): EntryInput {
+  const field = textField(INPUTS.Venue.name, held?.name);
+  field.alsoCheck = () => {
+    const latest = rows().find((row) => row.id === id);
+    const name = latest && !field.changed() ? latest.name : (field.value() ?? '');
+    const twin = twinOf({ id, name, active: active() }, latest, rows());
+    return twin && nameTaken(twin.name);
+  };
   return { field };
 }
 
@@ -44,8 +56,8 @@ const venues: Catalogue<'Venue'> = {
   noun: 'venue',
   rows: (hotel) => hotel.venues(),
   about: ({ capacity, setupStyles }) => joined(`${capacity} pax`, ...setupStyles),
-  inputs: (held, hotel) => ({
-    name: nameInput(hotel.venues, held),
+  inputs: (held, entry) => ({
+    name: nameInput(entry.hotel.venues, held, entry),
     capacity: { field: countField(INPUTS.Venue.capacity, held?.capacity), kind: 'count' },
     setupStyles: {
       field: listField(INPUTS.Venue.setupStyles, held?.setupStyles),
@@ -61,15 +73,15 @@ const menuItems: Catalogue<'MenuItem'> = {
   noun: 'menu item',
   rows: (hotel) => hotel.menuItems(),
   about: aboutMenuItem,
-  inputs: (held, hotel) => ({
-    name: nameInput(hotel.menuItems, held),
+  inputs: (held, entry) => ({
+    name: nameInput(entry.hotel.menuItems, held, entry),
     kind: {
       field: textField(INPUTS.MenuItem.kind, held?.kind ?? 'package'),
       kind: 'segments',
       choices: choicesOf(MENU_KINDS),
     },
     unitPrice: {
-      field: amountField(INPUTS.MenuItem.unitPrice, hotel.currency(), held?.unitPrice),
+      field: amountField(INPUTS.MenuItem.unitPrice, entry.hotel.currency(), held?.unitPrice),
       kind: 'amount',
       hint: 'Events keep the price that they were given.',
     },
@@ -87,10 +99,10 @@ const requirementItems: Catalogue<'RequirementItem'> = {
   noun: 'requirement item',
   rows: (hotel) => hotel.requirementItems(),
   about: aboutRequirementItem,
-  inputs: (held, hotel) => ({
-    name: nameInput(hotel.requirementItems, held),
+  inputs: (held, entry) => ({
+    name: nameInput(entry.hotel.requirementItems, held, entry),
     unitPrice: {
-      field: amountField(INPUTS.RequirementItem.unitPrice, hotel.currency(), held?.unitPrice),
+      field: amountField(INPUTS.RequirementItem.unitPrice, entry.hotel.currency(), held?.unitPrice),
       kind: 'amount',
     },
     department: {
@@ -108,7 +120,7 @@ const eventTypes: Catalogue<'EventType'> = {
   noun: 'event type',
   rows: (hotel) => hotel.eventTypes(),
   about: () => '',
-  inputs: (held, hotel) => ({ name: nameInput(hotel.eventTypes, held) }),
+  inputs: (held, entry) => ({ name: nameInput(entry.hotel.eventTypes, held, entry) }),
 };
 
 const users: Catalogue<'User'> = {
@@ -117,10 +129,10 @@ const users: Catalogue<'User'> = {
   noun: 'user',
   rows: (hotel) => hotel.users(),
   about: ({ role, department, email }) => `${mayAcknowledge(role) ? DEPARTMENTS[department] : ROLES[role]} · ${email}`,
-  inputs(held, hotel) {
+  inputs(held, { hotel, id }) {
     const email = textField(INPUTS.User.email, held?.email);
     email.alsoCheck = () => {
-      const other = hotel.users().find((user) => user.id !== held?.id && user.email === email.value());
+      const other = hotel.users().find((user) => user.id !== id && user.email === email.value());
       return other && emailTaken(other.email);
     };
     const role = textField(INPUTS.User.role, held?.role ?? 'sales');

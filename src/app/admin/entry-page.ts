@@ -41,10 +41,11 @@ export class EntryPage extends FormScreen {
   protected readonly heading = `${this.held ? 'Edit' : 'New'} ${this.catalogue.noun}`;
   protected readonly fieldLabel = fieldLabel;
 
+  private readonly active = flagField(this.held?.active ?? true);
   private readonly inputs: Record<string, EntryInput> = {
-    ...this.catalogue.inputs(this.held, this.hotel),
+    ...this.catalogue.inputs(this.held, { hotel: this.hotel, id: this.target.id, active: this.active.typed }),
     active: {
-      field: flagField(this.held?.active ?? true),
+      field: this.active,
       kind: 'flag',
       hint:
         this.catalogue.entity === 'User'
@@ -63,7 +64,9 @@ export class EntryPage extends FormScreen {
 
   protected save(): Promise<unknown> {
     const fields = fieldsToSend(Object.fromEntries(this.shown().map(({ name, field }) => [name, field])), !this.held);
-    const changes = changeTo(this.catalogue.entity, this.target, fields);
+    // A new entry is already there if an earlier try was saved and only its reply was lost.
+    const target = this.held ?? this.hotel.view().records.get(this.target.id) ?? this.target;
+    const changes = changeTo(this.catalogue.entity, target, fields);
     if ('password' in fields) return this.connection.saveDirectly(changes);
     return this.connection.save({
       title: this.held ? `${this.heading} “${entryName(this.held)}”` : this.heading,

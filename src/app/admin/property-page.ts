@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject } from '@angular/core';
+import { CURRENCIES } from '../../rules/money/currencies';
 import { INPUTS } from '../../rules/records/inputs';
 import { zoneName, zoneNames } from '../../rules/time/property-time';
 import { Connection } from '../data/connection';
@@ -57,10 +58,13 @@ export class PropertyPage extends FormScreen {
 
   protected readonly currencies = [
     { value: '', label: 'Choose…' },
-    ...Intl.supportedValuesOf('currency').map((code) => ({
-      value: code,
-      label: `${code} · ${currencyNames.of(code)}`,
-    })),
+    // A hotel keeps a currency that has since been withdrawn.
+    ...[...new Set([...CURRENCIES, this.start?.currency ?? ''])]
+      .filter((code) => code !== '')
+      .map((code) => ({
+        value: code,
+        label: `${code} · ${currencyNames.of(code)}`,
+      })),
   ];
   // The rest are abbreviations and old aliases, some of which ignore summer time.
   protected readonly zones = zoneNames()
@@ -78,12 +82,17 @@ export class PropertyPage extends FormScreen {
     });
   }
 
+  private inputs(): Record<string, AnyField> {
+    const { name, currency, timezone } = this.form;
+    return this.fixed() && !currency.changed() && !timezone.changed() ? { name } : this.form;
+  }
+
   protected fields(): AnyField[] {
-    return Object.values(this.form);
+    return Object.values(this.inputs());
   }
 
   protected save(): Promise<unknown> {
-    const changes = this.held ? changeTo('Property', this.held, fieldsToSend(this.form, this.unnamed)) : [];
+    const changes = this.held ? changeTo('Property', this.held, fieldsToSend(this.inputs(), this.unnamed)) : [];
     return this.connection.save({ title: 'Edit the property', changes });
   }
 }

@@ -1,83 +1,106 @@
 import { computed } from '@angular/core';
 import { INPUTS } from '../../rules/records/inputs';
+import { findRow } from '../../rules/records/record-source';
+import type { Row } from '../../rules/records/records';
 import {
-  clockAt,
+  clockOf,
   endsNextDay,
   readSpan,
-  type Span,
   type SpanProblem,
+  type Times,
   type TypedSpan,
 } from '../../rules/time/property-time';
-import type { Row } from '../../rules/records/records';
 import type { Hotel } from '../data/hotel';
 import { newTarget } from '../ui/changes';
 import { amountField, fieldsToSend, requiredField, textField } from '../ui/field';
 import type { Draft } from './draft-list';
 
-export type BlockStart = TypedSpan & { venueId: string };
+export type Place = TypedSpan & { venueId: string };
 
+const TIME_PARTS = ['date', 'startTime', 'endTime'] as const;
+const PARTS = ['venueId', ...TIME_PARTS] as const;
+
+function placeOf({ venueId, localStart, localEnd }: Row<'VenueBlock'>): Place {
+  const [start, end] = [clockOf(localStart), clockOf(localEnd)];
+  return { venueId, date: start.date, startTime: start.time, endTime: end.time };
+}
+
+/** A block in the booking form. Only the parts that the user changed are applied, so a colleague's move stands. */
 export class BlockDraft implements Draft {
   readonly id: string;
-  readonly version: number;
   readonly fields;
 
-  readonly typed = computed((): BlockStart => {
-    const { venueId, date, startTime, endTime } = this.fields;
-    return { venueId: venueId.typed(), date: date.typed(), startTime: startTime.typed(), endTime: endTime.typed() };
+  /** The block as the device holds it now. */
+  private readonly latest = computed(
+    () => this.opened && (findRow(this.hotel.view().records, 'VenueBlock', this.id) ?? this.opened),
+  );
+  private readonly changedHere = computed(() => PARTS.filter((part) => !this.opened || this.fields[part].changed()));
+  readonly changedElsewhere = computed(() => {
+    const latest = this.latest();
+    return latest ? PARTS.filter((part) => placeOf(latest)[part] !== this.start[part]) : [];
+  });
+  private readonly retimed = computed(() => TIME_PARTS.some((part) => this.changedHere().includes(part)));
+
+  /** Where saving would put it. */
+  readonly place = computed((): Place => {
+    const latest = this.latest();
+    const place = latest ? placeOf(latest) : { ...this.start };
+    for (const part of this.changedHere()) place[part] = this.fields[part].typed();
+    return place;
   });
 
-  readonly nextDay = computed(() => endsNextDay(this.typed()));
+  readonly nextDay = computed(() => endsNextDay(this.place()));
 
-  private readonly span = computed((): Span | SpanProblem => {
-    const { date, startTime, endTime } = this.fields;
-    // Untouched times stay exactly as they are, even those that a form could not have produced.
-    const untouched = ![date, startTime, endTime].some((field) => field.changed());
-    return this.held && untouched
-      ? { start: this.held.start, end: this.held.end }
-      : readSpan(this.typed(), this.hotel.zone());
-  });
+  // Untouched times stay exactly as they are, even those that a form could not have produced.
+  private readonly times = computed(
+    (): Times | SpanProblem => (!this.retimed() && this.latest()) || readSpan(this.place(), this.hotel.zone()),
+  );
 
   /** Undefined until a venue and valid times have been given. */
   readonly placement = computed(() => {
-    const [span, { venueId }] = [this.span(), this.typed()];
-    return venueId !== '' && 'start' in span ? { venueId, ...span } : undefined;
+    const [times, { venueId }] = [this.times(), this.place()];
+    return venueId !== '' && 'start' in times
+      ? { ...times, venueId, redated: this.changedHere().includes('date') }
+      : undefined;
   });
 
   constructor(
-    start: BlockStart,
-    private readonly hotel: Pick<Hotel, 'zone' | 'currency'>,
-    readonly held?: Row<'VenueBlock'>,
+    private readonly start: Place,
+    private readonly hotel: Hotel,
+    readonly opened?: Row<'VenueBlock'>,
   ) {
-    ({ id: this.id, version: this.version } = held ?? newTarget());
+    this.id = (opened ?? newTarget()).id;
     this.fields = {
       venueId: requiredField(start.venueId),
       date: requiredField(start.date),
       startTime: requiredField(start.startTime),
       endTime: requiredField(start.endTime),
-      setupStyle: textField(INPUTS.VenueBlock.setupStyle, held?.setupStyle),
-      rentalPrice: amountField(INPUTS.VenueBlock.rentalPrice, hotel.currency(), held?.rentalPrice),
+      setupStyle: textField(INPUTS.VenueBlock.setupStyle, opened?.setupStyle),
+      rentalPrice: amountField(INPUTS.VenueBlock.rentalPrice, hotel.currency(), opened?.rentalPrice),
     };
-    for (const name of ['date', 'startTime', 'endTime'] as const) {
-      this.fields[name].alsoCheck = () => {
-        const span = this.span();
-        return 'field' in span && span.field === name ? span.message : undefined;
+    for (const part of TIME_PARTS) {
+      this.fields[part].alsoCheck = () => {
+        const times = this.times();
+        return 'field' in times && times.field === part ? times.message : undefined;
       };
     }
   }
 
   static of(block: Row<'VenueBlock'>, hotel: Hotel): BlockDraft {
-    const zone = hotel.zone();
-    const [start, end] = [clockAt(block.start, zone), clockAt(block.end, zone)];
-    return new BlockDraft(
-      { venueId: block.venueId, date: start.date, startTime: start.time, endTime: end.time },
-      hotel,
-      block,
-    );
+    return new BlockDraft(placeOf(block), hotel, block);
+  }
+
+  /** An older version tells the server that this replaces a part that a colleague set after the form was opened. */
+  get version(): number {
+    const replaces = this.changedElsewhere().some((part) => this.changedHere().includes(part));
+    return (replaces ? this.opened : this.latest())?.version ?? 0;
   }
 
   toSend(): Record<string, unknown> {
-    const { setupStyle, rentalPrice, ...place } = this.fields;
-    const moved = !this.held || Object.values(place).some((field) => field.changed());
-    return { ...(moved && this.placement()), ...fieldsToSend({ setupStyle, rentalPrice }, !this.held) };
+    const { venueId, setupStyle, rentalPrice } = this.fields;
+    return {
+      ...fieldsToSend({ venueId, setupStyle, rentalPrice }, !this.opened),
+      ...(this.retimed() && this.times()),
+    };
   }
 }

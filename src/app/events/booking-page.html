@@ -58,7 +58,13 @@
             [field]="block.fields.rentalPrice"
           />
         </div>
+        @if (colleaguesMove(block); as move) {
+          <p class="message caution" role="status">{{ move | sentence }}</p>
+        }
       </div>
+    }
+    @if (clash()) {
+      <p class="message danger" role="status">{{ clash() | sentence }}</p>
     }
     @for (warning of warnings(); track warning) {
       <p class="message caution" role="status">{{ warning | sentence }}</p>

@@ -1,14 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import { bookingWarnings } from '../../rules/booking/conflicts';
-import { wholeSpan } from '../../rules/records/event-file';
+import { bookingWarnings, clashesOf, clashMessage } from '../../rules/booking/conflicts';
+import { bookingSlips } from '../../rules/booking/slips';
+import { type EventFile, wholeSpan } from '../../rules/records/event-file';
 import { isOption, shownStatus } from '../../rules/booking/event-status';
 import { INPUTS } from '../../rules/records/inputs';
 import { mayBook } from '../../rules/records/permissions';
-import { timeAtHour } from '../../rules/time/property-time';
+import { clockOf, formatLocalSpan, type LocalSpan, timeAtHour } from '../../rules/time/property-time';
 import type { Row } from '../../rules/records/records';
-import { OPEN_STATUSES } from '../../rules/words/vocabulary';
+import { type EventStatus, OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { type CatalogueEntity, entryName, Hotel } from '../data/hotel';
 import { changeTo, newTarget } from '../ui/changes';
@@ -18,7 +19,7 @@ import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
 import { Page } from '../ui/page';
-import { BlockDraft, type BlockStart } from './block-draft';
+import { BlockDraft, type Place } from './block-draft';
 import { DraftList } from './draft-list';
 import { routedEvent } from './routed-event';
 import { SaveNotes } from './save-notes';
@@ -26,6 +27,9 @@ import { SaveNotes } from './save-notes';
 /** A deactivated entry leaves the picker, unless the field already has it. */
 const pickable = (rows: Row<CatalogueEntity>[], inUse: (string | null | undefined)[]): Choice[] =>
   rows.filter((row) => row.active || inUse.includes(row.id)).map((row) => ({ value: row.id, label: entryName(row) }));
+
+const datesOf = (blocks: LocalSpan[]): string =>
+  [...new Set(blocks.map(({ localStart }) => clockOf(localStart).date))].sort().join();
 
 @Component({
   selector: 'app-booking-page',
@@ -39,8 +43,9 @@ export class BookingPage extends FormScreen {
   private readonly saveNotes = inject(SaveNotes);
   private readonly slot = inject(ActivatedRoute).snapshot.queryParamMap;
 
+  private readonly file = routedEvent().file;
   // Taken once, so that a change that arrives from another device does not wipe what is being typed.
-  private readonly opened = routedEvent().file();
+  private readonly opened = this.file();
   protected readonly held = this.opened.event;
   private readonly target = this.held ?? newTarget();
   readonly back = this.held ? `/event/${this.held.id}` : '/diary';
@@ -69,8 +74,7 @@ export class BookingPage extends FormScreen {
     ),
   );
   protected readonly statuses = choicesOf(OPEN_STATUSES);
-  protected readonly statusIsOpen =
-    !this.held || shownStatus({ ...this.held, ...wholeSpan(this.opened.blocks) }, this.hotel.today()) in OPEN_STATUSES;
+  protected readonly statusIsOpen = this.statusOf(this.opened) in OPEN_STATUSES;
   protected readonly takesOption = computed(() => isOption(this.form.status.value() ?? 'hold'));
 
   protected readonly blocks = new DraftList(
@@ -80,18 +84,44 @@ export class BookingPage extends FormScreen {
       : [new BlockDraft(this.tappedSlot(), this.hotel)],
   );
 
-  protected readonly warnings = computed(() => {
-    const blocks = this.blocks.drafts().flatMap((draft) => draft.placement() ?? []);
-    const booking = {
+  /** The booking as saving would leave it. */
+  private readonly booking = computed(() => {
+    const { event } = this.file();
+    const { status, pax, optionDate } = this.form;
+    return {
       id: this.target.id,
-      status: this.form.status.value() ?? 'hold',
-      pax: this.form.pax.value() ?? 0,
-      blocks,
+      status: (event && !status.changed() ? event.status : status.value()) ?? 'hold',
+      pax: pax.value() ?? 0,
+      optionDate: optionDate.value() ?? null,
+      blocks: this.blocks.drafts().flatMap((draft) => draft.placement() ?? []),
     };
-    return bookingWarnings(this.hotel.view().records, booking, this.hotel.zone());
   });
+  protected readonly clash = computed(() => {
+    const { records } = this.hotel.view();
+    const clashes = clashesOf(records, this.booking());
+    return clashes.length > 0 ? clashMessage(records, clashes, this.hotel.zone()) : '';
+  });
+  private readonly slips = computed(() => bookingSlips(this.hotel.view().records, this.booking(), this.hotel.today()));
+  protected readonly warnings = computed(() => [
+    ...this.slips(),
+    ...bookingWarnings(this.hotel.view().records, this.booking(), this.hotel.zone()),
+  ]);
 
-  private tappedSlot(): BlockStart {
+  private statusOf({ event, blocks }: EventFile): EventStatus {
+    return event ? shownStatus({ ...event, ...wholeSpan(blocks) }, this.hotel.today()) : 'hold';
+  }
+
+  /** The inputs keep what they opened with, so a colleague's move has to be told. */
+  protected colleaguesMove(block: BlockDraft): string {
+    if (block.changedElsewhere().length === 0 || this.attempt.busy() || this.saved) return '';
+    const placement = block.placement();
+    const outcome = placement
+      ? ` Saving puts it in “${this.hotel.nameOf(placement.venueId)}” on ${formatLocalSpan(placement)}.`
+      : '';
+    return `Someone has moved this block since you opened the form. Only what you change is applied.${outcome}`;
+  }
+
+  private tappedSlot(): Place {
     const venues = this.venues().map(({ value }) => value);
     const hour = /^\d\d(?=:00$)/.exec(this.slot.get('start') ?? '')?.[0];
     return {
@@ -103,16 +133,16 @@ export class BookingPage extends FormScreen {
   }
 
   protected venueChoices(block: BlockDraft): Choice[] {
-    const inUse = [block.held?.venueId, block.typed().venueId];
+    const inUse = [block.opened?.venueId, block.fields.venueId.typed()];
     return [{ value: '', label: 'Choose…' }, ...pickable(this.hotel.venues(), inUse)];
   }
 
   protected setupStyles(block: BlockDraft): string[] {
-    return this.hotel.venues().find(({ id }) => id === block.typed().venueId)?.setupStyles ?? [];
+    return this.hotel.venues().find(({ id }) => id === block.place().venueId)?.setupStyles ?? [];
   }
 
   protected addBlock(): void {
-    const block = new BlockDraft(this.blocks.drafts().at(-1)?.typed() ?? this.tappedSlot(), this.hotel);
+    const block = new BlockDraft(this.blocks.drafts().at(-1)?.place() ?? this.tappedSlot(), this.hotel);
     // The same venue at the same time would only charge the rental twice.
     block.fields.venueId.control.setValue('');
     this.blocks.add(block);
@@ -132,6 +162,19 @@ export class BookingPage extends FormScreen {
     return super.changed() || this.blocks.addedOrRemoved();
   }
 
+  protected override async mayProceed(): Promise<boolean> {
+    const file = this.file();
+    const redated = this.blocks.addedOrRemoved() || this.booking().blocks.some((block) => block.redated);
+    if (!redated || this.statusOf(file) !== 'completed' || datesOf(file.blocks) === datesOf(this.booking().blocks))
+      return true;
+    return this.dialogs.confirm({
+      header: 'Change the date of a completed event?',
+      message: 'It has already taken place, and its revenue goes with its date. To repeat it, make a new booking.',
+      confirm: 'Change date',
+      decline: 'Keep editing',
+    });
+  }
+
   protected async save(): Promise<void> {
     const eventId = this.target.id;
     const notes = await this.connection.save({
@@ -142,7 +185,8 @@ export class BookingPage extends FormScreen {
         ...this.blocks.changes(eventId),
       ],
     });
-    this.saveNotes.latest.set({ eventId, notes });
+    // The form's own warnings may have been out of sight.
+    this.saveNotes.latest.set({ eventId, notes: [...this.slips(), ...notes] });
   }
 
   protected override leave(): Promise<unknown> {

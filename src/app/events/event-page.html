@@ -5,8 +5,13 @@
       <div class="stack">
         <h2 class="title" dir="auto">{{ current.name }}</h2>
         <p class="cluster"><app-event-stamps [event]="current" /></p>
-        @if (current.reversion; as reversion) {
-          <p class="message danger">This event was saved as definite but is now tentative. {{ reversion.reason }}</p>
+        @if (reversion(); as reverted) {
+          <p class="message" [class]="reverted.clashGone ? 'caution' : 'danger'">
+            {{ reverted.text | sentence }}
+            @if (reverted.clashGone) {
+              <button class="action" type="button" (click)="changeStatus(current, 'definite')">Make definite</button>
+            }
+          </p>
         }
         @if (needsRevision()) {
           <p class="message danger">
@@ -16,7 +21,7 @@
         @for (note of notes(); track $index) {
           <p class="message" role="status">{{ note }}</p>
         }
-        @for (warning of warnings(); track warning) {
+        @for (warning of warnings(); track $index) {
           <p class="message caution" role="status">{{ warning | sentence }}</p>
         }
       </div>
@@ -32,7 +37,7 @@
         <p class="row">
           <span class="grow">
             <strong>{{ joined(hotel.nameOf(block.venueId), block.setupStyle) | pieces }}</strong>
-            <span class="muted">{{ formatSpan(block, hotel.zone()) }}</span>
+            <span class="muted">{{ formatLocalSpan(block) }}</span>
           </span>
           <span class="amount">{{ block.rentalPrice }}</span>
         </p>
@@ -74,13 +79,13 @@
       }
 
       <div class="heading"><h3>Revenue</h3></div>
-      @for (charge of chargeLines(charges()); track charge.label) {
+      @for (charge of charges(); track charge.label) {
         <p class="row">
           <span class="grow">{{ charge.label }}</span>
           <span class="amount">{{ charge.value }}</span>
         </p>
       }
-      <app-total label="Total" [amount]="charges().total" />
+      <app-total label="Total" [amount]="total()" />
 
       <div class="heading">
         <h3>Event order</h3>

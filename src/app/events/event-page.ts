@@ -4,18 +4,23 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { bookingWarnings } from '../../rules/booking/conflicts';
 import { wholeSpan } from '../../rules/records/event-file';
 import { isClosed, isOption, nextStatuses, shownStatus } from '../../rules/booking/event-status';
-import { chargeLines, chargesOf, lineAmount } from '../../rules/money/money';
+import { replacedMoveText, reversionText } from '../../rules/booking/notices';
+import { chargesOf, lineAmount } from '../../rules/money/money';
 import { NUMBER_PENDING, orderState } from '../../rules/orders/orders';
-import { formatDate, formatDayOf, formatSpan } from '../../rules/time/property-time';
+import { awaitingApproval, whatSenderSees } from '../../rules/orders/outdating';
+import { frozenCharges } from '../../rules/orders/snapshot';
+import { formatDate, formatDayOf, formatLocalSpan } from '../../rules/time/property-time';
 import { requirementName } from '../../rules/records/record-source';
-import type { Row } from '../../rules/records/records';
+import type { Order, Row } from '../../rules/records/records';
 import { DEPARTMENTS, joined, type StoredStatus } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { AmountPipe } from '../ui/amount';
 import { Attempt } from '../ui/attempt';
+import { chargeFacts } from '../ui/charge-facts';
 import { changeTo, newTarget } from '../ui/changes';
 import { Dialogs } from '../ui/dialogs';
+import { isolated } from '../ui/direction';
 import { PiecesPipe, SentencePipe } from '../ui/direction-pipes';
 import { EventStamps } from '../ui/event-stamps';
 import { Facts, filledIn } from '../ui/facts';
@@ -62,26 +67,35 @@ export class EventPage {
   protected readonly file = this.routed.file;
   protected readonly attempt = new Attempt();
   protected readonly words = { DEPARTMENTS, NUMBER_PENDING };
-  protected readonly chargeLines = chargeLines;
   protected readonly lineAmount = lineAmount;
   protected readonly joined = joined;
-  protected readonly formatSpan = formatSpan;
+  protected readonly formatLocalSpan = formatLocalSpan;
 
   protected readonly event = computed(() => {
     const { event, blocks } = this.file();
     return event && { ...event, ...wholeSpan(blocks) };
   });
   protected readonly closed = computed(() => isClosed(this.event()?.status ?? 'hold'));
-  protected readonly charges = computed(() => chargesOf(this.file()));
+  protected readonly charges = computed(() => chargeFacts(frozenCharges(this.file()).charges));
+  protected readonly total = computed(() => chargesOf(this.file()).total);
   protected readonly notes = computed(() =>
     this.saveNotes().eventId === this.routed.id ? this.saveNotes().notes : [],
   );
 
+  protected readonly reversion = computed(() => {
+    const { event, blocks } = this.file();
+    return event?.reversion && reversionText(this.hotel.view().records, { ...event, blocks }, this.hotel.zone());
+  });
+
   protected readonly warnings = computed(() => {
-    const event = this.event();
-    return event
-      ? bookingWarnings(this.hotel.view().records, { ...event, blocks: this.file().blocks }, this.hotel.zone())
-      : [];
+    const [{ event, blocks }, { records }] = [this.file(), this.hotel.view()];
+    if (!event) return [];
+    return [
+      ...blocks.flatMap(({ replacedMove }) =>
+        replacedMove ? replacedMoveText(records, event.name, replacedMove) : [],
+      ),
+      ...bookingWarnings(records, { ...event, blocks }, this.hotel.zone()),
+    ];
   });
 
   protected readonly facts = computed(() => {
@@ -125,9 +139,9 @@ export class EventPage {
     this.attempt.problem.set('');
   }
 
-  protected changeStatus(event: Row<'Event'>): Promise<void> {
+  protected changeStatus(event: Row<'Event'>, to?: StoredStatus): Promise<void> {
     return this.attempt.run(async () => {
-      const status = this.closed() ? 'hold' : await this.chooseStatus();
+      const status = to ?? (this.closed() ? 'hold' : await this.chooseStatus());
       if (!status) return;
       await this.connection.save({
         eventId: event.id,
@@ -152,13 +166,26 @@ export class EventPage {
 
   protected generateOrder({ id: eventId, name }: Row<'Event'>): Promise<void> {
     return this.attempt.run(async () => {
+      const file = this.file();
+      const awaiting = awaitingApproval(file);
+      if (awaiting && !(await this.mayWithdraw(awaiting))) return;
       const order = newTarget();
       await this.connection.save({
         eventId,
         title: `Generate an order for “${name}”`,
-        changes: changeTo('EventOrder', order, { eventId }),
+        changes: changeTo('EventOrder', order, { eventId, seen: whatSenderSees(file) }),
       });
       await this.openOrder(order.id);
+    });
+  }
+
+  private mayWithdraw({ revision, submittedBy }: Order): Promise<boolean> {
+    const sender = submittedBy === this.hotel.me().id ? 'you' : isolated(this.hotel.nameOf(submittedBy));
+    return this.dialogs.confirm({
+      header: `Withdraw revision ${revision}?`,
+      message: `It was submitted by ${sender} and is waiting for approval. A new revision replaces it, and must be submitted again.`,
+      confirm: 'Withdraw it',
+      decline: 'Keep it',
     });
   }
 

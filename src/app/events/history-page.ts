@@ -105,7 +105,8 @@ export class HistoryPage {
       const { at, userId, field } = entry;
       const key = `${at} ${userId}`;
       if (steps.at(-1)?.key !== key) {
-        const who = userId === null ? 'Conflict check' : this.hotel.nameOf(userId);
+        const server = field === 'order' ? 'Restore' : 'Conflict check';
+        const who = userId === null ? server : this.hotel.nameOf(userId);
         steps.push({
           key,
           who,

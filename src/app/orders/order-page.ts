@@ -12,6 +12,7 @@ import {
 } from '../../rules/orders/orders';
 import { mayAcknowledge, mayApprove, mayBook } from '../../rules/records/permissions';
 import type { Change, Order } from '../../rules/records/records';
+import { localTimeAt } from '../../rules/time/property-time';
 import { DEPARTMENTS } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
@@ -24,7 +25,7 @@ import { InputScreen } from '../ui/input-screen';
 import { NotHeld } from '../ui/not-held';
 import { OrderStamps } from '../ui/order-stamps';
 import { Page } from '../ui/page';
-import { type OrderSheet, orderSheet, signature } from './order-sheet';
+import { type OrderSheet, orderSheet, signed } from './order-sheet';
 import { SheetView } from './sheet-view';
 
 @Component({
@@ -48,15 +49,18 @@ export class OrderPage extends InputScreen {
     if (!order) return undefined;
     const receipts = order.departments.map((department) => {
       const given = acknowledgementBy(department, order, acknowledgements);
-      const signed = given && signature(this.hotel.nameOf(given.userId), given.at, this.hotel.zone());
-      return { label: DEPARTMENTS[department], value: signed ?? 'Not yet acknowledged' };
+      const signature = given && {
+        name: this.hotel.nameOf(given.userId),
+        at: localTimeAt(given.at, this.hotel.zone()),
+      };
+      return { label: DEPARTMENTS[department], value: signed(signature) || 'Not yet acknowledged' };
     });
     return {
       order,
       receipts,
       awaited: awaitedDepartments(order, acknowledgements),
       state: orderState(order, acknowledgements),
-      sheet: orderSheet(order, { nameOf: (id) => this.hotel.nameOf(id), unsent: this.hotel.isPending(order.id) }),
+      sheet: orderSheet(order, this.hotel.isPending(order.id)),
       newer: orders.findLast(({ revision }) => revision > order.revision),
     };
   });

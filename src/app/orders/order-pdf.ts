@@ -178,7 +178,7 @@ class OrderPdf {
       this.pdf.setPage(page);
       this.text.draw('EVENT ORDER', left, 30, SMALL);
       this.text.draw(`${number}  ${revision}`, left, 42, { ...HEADING, size: 18 });
-      drawRight(caution.toUpperCase(), 50, { size: 9.5, bold: true });
+      drawRight(caution.toUpperCase(), 29, { size: 9.5, bold: true });
       this.pdf.setDrawColor(0).setLineWidth(0.6);
       for (const y of [70, 72.5]) this.pdf.line(MARGIN.left, y, MARGIN.left + WIDTH, y);
       this.text.draw(`${shortName}${cut ? '…' : ''}`, left, PAGE_HEIGHT - 42, SMALL);

@@ -1,9 +1,11 @@
 // The event order as words and tables. The preview and the PDF both draw this, so they cannot disagree.
-import { chargeLines, chargesOf, formatAmount, lineAmount, type PricedLine, TOTAL_NOTE } from '../../rules/money/money';
+import { TOTAL_NOTE } from '../../rules/money/money';
 import { departmentNames, NUMBER_PENDING } from '../../rules/orders/orders';
-import { formatDayOf, formatHours, formatInstant } from '../../rules/time/property-time';
+import type { FrozenBlock, FrozenLine, Signature } from '../../rules/orders/snapshot';
+import { addDays, clockOf, formatDate, formatLocalHours, formatLocalTime } from '../../rules/time/property-time';
 import type { Order } from '../../rules/records/records';
 import { DEPARTMENTS, EVENT_STATUSES, keysOf } from '../../rules/words/vocabulary';
+import { chargeFacts } from '../ui/charge-facts';
 import { isolated } from '../ui/direction';
 import { type Fact, filledIn } from '../ui/facts';
 
@@ -43,18 +45,25 @@ const LINE_COLUMNS = [
   { label: 'Amount', share: 0.17, figures: true },
 ];
 
-const lineCells = (line: PricedLine & { name: string }) => [
-  String(line.quantity),
-  line.name,
-  line.unitPrice,
-  formatAmount(lineAmount(line)),
-];
+const lineCells = ({ quantity, name, unitPrice, amount }: FrozenLine) => [String(quantity), name, unitPrice, amount];
 
-export const signature = (name: string, at: string, zone: string): string =>
-  `${isolated(name)}, ${formatInstant(at, zone)}`;
+export const signed = (signature?: Signature): string =>
+  signature ? `${isolated(signature.name)}, ${formatLocalTime(signature.at)}` : '';
+
+/** Only days that follow each other read as a stretch. */
+function datesInWords(blocks: readonly FrozenBlock[]): string {
+  const dates = [...new Set(blocks.map(({ localStart }) => clockOf(localStart).date))];
+  const inWords = (date: string) => formatDate(date, 'dddd D MMMM YYYY');
+  const lasts = dates.filter((date) => !dates.includes(addDays(date, 1)));
+  return dates
+    .filter((date) => !dates.includes(addDays(date, -1)))
+    .map((first, index) => [...new Set([first, lasts[index] ?? first])].map(inWords).join(' to '))
+    .join('; ');
+}
 
 function cautionFor(order: Order, unsent: boolean): string {
   if (order.cancelled) return 'Cancelled: this event is not taking place';
+  if (order.outdatedBy.includes('restore')) return 'Outdated by a restore from backup: do not work from this order';
   if (order.outdated) return 'Outdated: do not work from this order';
   if (order.status === 'dispatched') return unsent ? 'Approved, pending sync: not yet dispatched' : '';
   if (order.status === 'submitted') return 'Submitted: not yet approved';
@@ -62,7 +71,6 @@ function cautionFor(order: Order, unsent: boolean): string {
 }
 
 function tablesOf({ snapshot }: Order): SheetTable[] {
-  const zone = snapshot.timezone;
   const schedule = {
     title: 'Schedule',
     columns: [
@@ -72,7 +80,7 @@ function tablesOf({ snapshot }: Order): SheetTable[] {
     ],
     rows: snapshot.blocks.map((block) => ({
       cells: [
-        `${formatDayOf(block.start, zone, 'ddd D MMM')}\n${formatHours(block, zone)}`,
+        `${formatDate(clockOf(block.localStart).date, 'ddd D MMM')}\n${formatLocalHours(block)}`,
         `${block.venueName}\n${block.setupStyle}`.trim(),
         block.rentalPrice,
       ],
@@ -93,23 +101,16 @@ function tablesOf({ snapshot }: Order): SheetTable[] {
   return [schedule, menu, ...requirements].filter(({ rows }) => rows.length > 0);
 }
 
-export function orderSheet(
-  order: Order,
-  device: { nameOf(userId: string | null): string; unsent: boolean },
-): OrderSheet {
-  const { snapshot } = order;
-  const dates = [
-    ...new Set(snapshot.blocks.map(({ start }) => formatDayOf(start, snapshot.timezone, 'dddd D MMMM YYYY'))),
-  ];
-  const signed = (userId: string | null, at: string | null) =>
-    at ? signature(device.nameOf(userId), at, snapshot.timezone) : '';
+/** `unsent` says that this device has a step of the order still to send. */
+export function orderSheet(order: Order, unsent: boolean): OrderSheet {
+  const { snapshot, signatures } = order;
   return {
     propertyName: snapshot.propertyName,
     number: order.number ?? NUMBER_PENDING,
     revision: `Revision ${order.revision}`,
-    caution: cautionFor(order, device.unsent),
+    caution: cautionFor(order, unsent),
     eventName: snapshot.name,
-    date: dates.length > 1 ? `${dates[0]} to ${dates.at(-1)}` : dates.join(),
+    date: datesInWords(snapshot.blocks),
     facts: filledIn([
       { label: 'Client', value: snapshot.clientName },
       { label: 'Contact', value: snapshot.clientNote },
@@ -119,16 +120,16 @@ export function orderSheet(
       { label: 'Event status', value: EVENT_STATUSES[order.cancelled ? 'cancelled' : snapshot.status] },
     ]),
     tables: tablesOf(order),
-    charges: chargeLines(chargesOf(snapshot)),
+    charges: chargeFacts(snapshot.charges),
     total: { label: `Total ${TOTAL_NOTE}`, value: `${snapshot.total} ${snapshot.currency}` },
     billingNote: snapshot.billingNote,
     signatures: filledIn([
-      { label: 'Generated', value: formatInstant(order.createdAt, snapshot.timezone) },
-      { label: 'Submitted', value: signed(order.submittedBy, order.submittedAt) },
-      { label: 'Approved', value: signed(order.approvedBy, order.approvedAt) },
-      { label: 'Rejected', value: signed(order.rejectedBy, order.rejectedAt) },
+      { label: 'Generated', value: formatLocalTime(signatures.generated.at) },
+      { label: 'Submitted', value: signed(signatures.submitted) },
+      { label: 'Approved', value: signed(signatures.approved) },
+      { label: 'Rejected', value: signed(signatures.rejected) },
       { label: 'Comment', value: order.comment ?? '' },
-      { label: 'Sent to', value: device.unsent && !order.outdated ? '' : departmentNames(order.departments) },
+      { label: 'Sent to', value: unsent && !order.outdated ? '' : departmentNames(order.departments) },
     ]),
   };
 }

@@ -17,9 +17,14 @@ export abstract class FormScreen extends InputScreen {
 
   protected abstract save(): Promise<unknown>;
 
+  /** A form's chance to ask about a save that is valid but may not be meant. */
+  protected mayProceed(): Promise<boolean> {
+    return Promise.resolve(true);
+  }
+
   async submit(): Promise<void> {
     // A saved form can still be tapped while it slides away.
-    if (this.saved || this.showProblems()) return;
+    if (this.saved || this.showProblems() || !(await this.mayProceed())) return;
     await this.attempt.run(async () => {
       await this.save();
       this.saved = true;
