@@ -51,7 +51,7 @@ test('the form shows every clash and likely slip, and asks before re-dating a co
   );
   const sales = await phoneOf('sales');
   await sales.startBooking({ 'Event name': 'All day', Status: 'Definite', Date: DAY });
-  await sales.sees(/Venue already booked: “Breakfast” has .*; “Lunch” has/);
+  for (const rival of ['Breakfast', 'Lunch']) await sales.sees(new RegExp(`Venue already booked: .*“${rival}” has`));
   await sales.fill({ Status: 'Hold', Date: past, 'Option date': past });
   await sales.tap('Add another venue or day');
   await sales.fill({ Venue: 'Ballroom A' }, sales.group('Venue block 2'));

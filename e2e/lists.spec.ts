@@ -20,7 +20,10 @@ test('long lists and a long Diary grow when their end is tapped or scrolled to',
   }
 });
 
-test('the Events list goes by an event’s blocks, not by the days between them', async ({ hotel, phoneOf }) => {
+test('the Events and Approvals lists go by an event’s blocks, not by the days between them', async ({
+  hotel,
+  phoneOf,
+}) => {
   const [series, first] = booking(hotel.ballroom, `${addDays(TODAY, -3)} 09:00-10:00`, { name: 'Series' });
   const last = addDays(DAY, 5);
   await (
@@ -31,8 +34,11 @@ test('the Events list goes by an event’s blocks, not by the days between them'
     block(series, hotel.ballroom, `${last} 09:00-10:00`),
     ...booking(hotel.salon, `${DAY} 09:00-10:00`, { name: 'Lunch' }),
   );
+  await hotel.submitted(series);
   const sales = await phoneOf('sales');
   const listed = (...names) => expect(sales.page.locator('app-event-row strong')).toHaveText(names);
+  await sales.tab('Approvals');
+  await expect(sales.link('Series')).toContainText(formatDate(last, 'ddd D MMM YYYY'));
   await sales.tab('Events');
   await listed('Lunch', 'Series');
   await expect(sales.link('Series')).toContainText(formatDate(last, 'ddd D MMM YYYY'));

@@ -65,7 +65,9 @@ test('quick taps that are meant all count: on a stepper, elsewhere, and by keybo
   await sales.follow('Edit menu');
   await sales.press(sales.button('Remove').last());
   await sales.button('Remove').first().click();
+  await expect(sales.field('Quantity')).toHaveCount(2);
   await sales.button('Remove').first().press('Enter');
+  await expect(sales.field('Quantity')).toHaveCount(1);
   await expect(sales.field('Quantity')).toHaveValue('3');
 });
 

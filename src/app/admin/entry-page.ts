@@ -1,9 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
+import { changeTo } from '../../rules/records/changes';
 import { fieldLabel } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { entryName, Hotel } from '../data/hotel';
-import { changeTo, newTarget } from '../ui/changes';
+import { newTarget } from '../ui/new-target';
 import { type AnyField, fieldsToSend, flagField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject } from '@angular/core';
+import { changeTo } from '../../rules/records/changes';
 import { CURRENCIES } from '../../rules/money/currencies';
 import { INPUTS } from '../../rules/records/inputs';
 import { zoneName, zoneNames } from '../../rules/time/property-time';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
-import { changeTo } from '../ui/changes';
 import { type AnyField, fieldsToSend, textField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
@@ -82,7 +82,7 @@ export class PropertyPage extends FormScreen {
     });
   }
 
-  private inputs(): Record<string, AnyField> {
+  private inputs() {
     const { name, currency, timezone } = this.form;
     return this.fixed() && !currency.changed() && !timezone.changed() ? { name } : this.form;
   }

@@ -216,6 +216,7 @@
 
 .legend {
   display: flex;
+  flex-wrap: wrap;
   justify-content: center;
   gap: 0.5rem;
   padding: 0.3125rem;

@@ -1,4 +1,5 @@
 import { computed } from '@angular/core';
+import type { FieldsToSend } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import { findRow } from '../../rules/records/record-source';
 import type { Row } from '../../rules/records/records';
@@ -11,7 +12,7 @@ import {
   type TypedSpan,
 } from '../../rules/time/property-time';
 import type { Hotel } from '../data/hotel';
-import { newTarget } from '../ui/changes';
+import { newTarget } from '../ui/new-target';
 import { amountField, fieldsToSend, requiredField, textField } from '../ui/field';
 import type { Draft } from './draft-list';
 
@@ -96,7 +97,7 @@ export class BlockDraft implements Draft {
     return (replaces ? this.opened : this.latest())?.version ?? 0;
   }
 
-  toSend(): Record<string, unknown> {
+  toSend(): FieldsToSend<'VenueBlock'> {
     const { venueId, setupStyle, rentalPrice } = this.fields;
     return {
       ...fieldsToSend({ venueId, setupStyle, rentalPrice }, !this.opened),

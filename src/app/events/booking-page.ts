@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
+import { changeTo } from '../../rules/records/changes';
 import { bookingWarnings, clashesOf, clashMessage } from '../../rules/booking/conflicts';
 import { bookingSlips } from '../../rules/booking/slips';
 import { type EventFile, wholeSpan } from '../../rules/records/event-file';
@@ -12,7 +13,7 @@ import type { Row } from '../../rules/records/records';
 import { type EventStatus, OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { type CatalogueEntity, entryName, Hotel } from '../data/hotel';
-import { changeTo, newTarget } from '../ui/changes';
+import { newTarget } from '../ui/new-target';
 import { SentencePipe } from '../ui/direction-pipes';
 import { type AnyField, countField, fieldsToSend, optionalField, textField } from '../ui/field';
 import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
@@ -149,7 +150,7 @@ export class BookingPage extends FormScreen {
     this.focus(`[id="${block.id}"] select`);
   }
 
-  private eventFields(): Record<string, AnyField> {
+  private eventFields() {
     const { optionDate, ...always } = this.form;
     return this.takesOption() ? { ...always, optionDate } : always;
   }

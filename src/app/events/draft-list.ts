@@ -1,12 +1,13 @@
 import { signal } from '@angular/core';
-import type { WritableEntity } from '../../rules/records/inputs';
+import { changeTo, type FieldsToSend, type Target } from '../../rules/records/changes';
 import type { Change } from '../../rules/records/records';
-import { changeTo, type Target } from '../ui/changes';
 import type { AnyField } from '../ui/field';
+
+type PartEntity = 'VenueBlock' | 'EventMenuLine' | 'EventRequirement';
 
 export interface Draft extends Target {
   fields: Record<string, AnyField>;
-  toSend(): Record<string, unknown>;
+  toSend(): { [E in PartEntity]: FieldsToSend<E> }[PartEntity];
 }
 
 /** An event's blocks or lines while they are being edited. */
@@ -14,7 +15,7 @@ export class DraftList<D extends Draft> {
   readonly drafts;
 
   constructor(
-    private readonly entity: WritableEntity,
+    private readonly entity: PartEntity,
     private readonly initial: D[],
   ) {
     this.drafts = signal(initial);

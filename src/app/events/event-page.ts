@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
+import { changeTo } from '../../rules/records/changes';
 import { bookingWarnings } from '../../rules/booking/conflicts';
 import { wholeSpan } from '../../rules/records/event-file';
 import { isClosed, isOption, nextStatuses, shownStatus } from '../../rules/booking/event-status';
@@ -18,7 +19,7 @@ import { Hotel } from '../data/hotel';
 import { AmountPipe } from '../ui/amount';
 import { Attempt } from '../ui/attempt';
 import { chargeFacts } from '../ui/charge-facts';
-import { changeTo, newTarget } from '../ui/changes';
+import { newTarget } from '../ui/new-target';
 import { Dialogs } from '../ui/dialogs';
 import { isolated } from '../ui/direction';
 import { PiecesPipe, SentencePipe } from '../ui/direction-pipes';

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { INPUTS } from '../../rules/records/inputs';
 import type { Row } from '../../rules/records/records';
 import { AmountPipe } from '../ui/amount';
-import { newTarget } from '../ui/changes';
+import { newTarget } from '../ui/new-target';
 import { countField, fieldsToSend } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';

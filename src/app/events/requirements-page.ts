@@ -5,7 +5,7 @@ import type { Row } from '../../rules/records/records';
 import { DEPARTMENTS } from '../../rules/words/vocabulary';
 import type { Hotel } from '../data/hotel';
 import { AmountPipe } from '../ui/amount';
-import { newTarget } from '../ui/changes';
+import { newTarget } from '../ui/new-target';
 import { amountField, countField, fieldsToSend, textField } from '../ui/field';
 import { choicesOf, FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';

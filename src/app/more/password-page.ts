@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
-import { changeTo } from '../ui/changes';
 import { type AnyField, exactField, fieldsToSend, requiredField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';

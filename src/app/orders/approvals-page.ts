@@ -6,7 +6,7 @@ import { Hotel } from '../data/hotel';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { Segments } from '../ui/segments';
-import { periodsAround, upcomingThenPast } from '../ui/upcoming';
+import { datingBlock, periodsAround, upcomingThenPast } from '../ui/upcoming';
 import { dispatchedOrders, submissionsOf, waitingFor } from './order-lists';
 import { OrderRow } from './order-row';
 
@@ -74,7 +74,8 @@ export class ApprovalsPage {
       submitted: () => submissionsOf(me, summaries),
       dispatched: () => dispatchedOrders(summaries),
     };
-    return upcomingThenPast(pick[this.list()](), today);
+    const dated = pick[this.list()]().map((order) => Object.assign({}, order, datingBlock(order.blocks, today)));
+    return upcomingThenPast(dated, today);
   });
   protected readonly periods = computed(() => periodsAround(this.hotel.today()));
 }

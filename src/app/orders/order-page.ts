@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
+import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import {
   acknowledgementBy,
@@ -17,7 +18,7 @@ import { DEPARTMENTS } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { buzzApproved } from '../device/haptics';
-import { changeTo, newTarget } from '../ui/changes';
+import { newTarget } from '../ui/new-target';
 import { Facts } from '../ui/facts';
 import { type AnyField, textField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';

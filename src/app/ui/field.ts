@@ -1,7 +1,8 @@
 // One input of a form: what was typed, what that means, and what is wrong with it.
 import { computed, type Signal, signal, type WritableSignal } from '@angular/core';
 import { FormControl } from '@angular/forms';
-import { against, type FieldRule, REQUIRED } from '../../rules/records/inputs';
+import { type FieldRule, REQUIRED } from '../../rules/records/field-rules';
+import { against } from '../../rules/records/inputs';
 import { sameValue } from '../../rules/records/records';
 import { readAmount, readCount, type Reading } from '../../rules/money/typed-numbers';
 
@@ -92,10 +93,14 @@ export const countField = (rule: FieldRule<number>, initial?: number) =>
 export const amountField = (rule: FieldRule<string>, currency: string, initial = '') =>
   numberField(rule, initial, (typed) => readAmount(typed, currency));
 
+type ValuesOf<Fields> = {
+  [Name in keyof Fields]?: NonNullable<Fields[Name]> extends { value: Signal<infer T> } ? T : never;
+};
+
 /** A new record sends every field. An edit sends only those that were changed, so it cannot undo a colleague's edit. */
-export const fieldsToSend = (fields: Record<string, AnyField>, isNew: boolean): Record<string, unknown> =>
+export const fieldsToSend = <Fields extends Record<string, AnyField>>(fields: Fields, isNew: boolean) =>
   Object.fromEntries(
     Object.entries(fields)
       .filter(([, field]) => isNew || field.changed())
       .map(([name, field]) => [name, field.value()]),
-  );
+  ) as ValuesOf<Fields>;

@@ -2,6 +2,7 @@ import { DestroyRef, Directive, inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
+import { Typing } from '../data/typing';
 import { InputScreen } from './input-screen';
 
 /** A screen that saves once and then closes. */
@@ -14,6 +15,13 @@ export abstract class FormScreen extends InputScreen {
 
   /** Where Back leads when the screen was opened by its address. */
   abstract readonly back: string | undefined;
+
+  constructor() {
+    super();
+    const { forms } = inject(Typing);
+    forms.add(this);
+    this.lifetime.onDestroy(() => forms.delete(this));
+  }
 
   protected abstract save(): Promise<unknown>;
 

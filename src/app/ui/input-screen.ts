@@ -5,7 +5,7 @@ import { Dialogs } from './dialogs';
 import type { AnyField } from './field';
 
 /** What every screen with input does: it leads the user to each problem, and asks before typed text is lost. */
-@Directive({ host: { '(window:beforeunload)': 'warnBeforeUnload($event)' } })
+@Directive()
 export abstract class InputScreen {
   readonly attempt = new Attempt();
   protected readonly dialogs = inject(Dialogs);
@@ -43,10 +43,6 @@ export abstract class InputScreen {
       confirm: 'Discard',
       decline: 'Keep editing',
     });
-  }
-
-  protected warnBeforeUnload(event: Event): void {
-    if (this.hasUnsavedInput()) event.preventDefault();
   }
 
   /** Says whether there were any. */
