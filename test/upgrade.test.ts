@@ -15,6 +15,7 @@ import { scratchFolder, serving } from './support/server';
 
 const folder = scratchFolder();
 const { signIn, leaversSignIn } = device;
+const savesIn = (table) => device.tables[table].values.map(({ fileId, ...save }) => save);
 
 function oldDatabase(file = join(folder, `${randomUUID()}.db`)) {
   copyServerTo(file);
@@ -111,7 +112,7 @@ test('a phone shows its records and unsent work offline, then sends that work an
   const [sales, phone] = [await as('sales'), await openPhone()];
   const offline = await phone.view();
   expect(byId(await phone.records())).toEqual(byId(await sales.all()));
-  expect(offline.outbox).toMatchObject(device.tables.outbox.values);
+  expect(offline.outbox).toMatchObject(savesIn('outbox'));
   expect(
     offline.summaries.flatMap(({ event }) => (event ? `${event.name} ${event.start} ${event.total}` : [])).sort(),
   ).toEqual([
@@ -124,7 +125,7 @@ test('a phone shows its records and unsent work offline, then sends that work an
 
   await phone.sync.run();
   const records = await sales.all();
-  expect(await phone.view()).toMatchObject({ outbox: [], refused: device.tables.refused.values });
+  expect(await phone.view()).toMatchObject({ outbox: [], refused: savesIn('refused') });
   expect(byId(await phone.records())).toEqual(byId(records));
   expect((await phone.database.syncState()).resets).toBe(device.tables.state.values[0].resets);
   expect(fileOf(records, 'Summit').blocks).toMatchObject([{ localStart: '2027-04-19T09:00' }]);
@@ -135,8 +136,7 @@ test('a phone shows its records and unsent work offline, then sends that work an
 
 test('saves that 0.1.0’s app sends itself are still accepted', async () => {
   const sales = await (await upgraded()).as('sales');
-  for (const { saveId, changes } of device.tables.outbox.values)
-    expect((await sales.send(changes, saveId)).status).toBe(200);
+  for (const { saveId, changes } of savesIn('outbox')) expect((await sales.send(changes, saveId)).status).toBe(200);
   expect(statesOf(fileOf(await sales.all(), 'Basement party'))).toEqual(['submitted']);
 });
 
