@@ -98,3 +98,13 @@ test('both people are told of a replaced move, however many unsent edits came be
   expect(await noticesOf((await tab.view()).me)).toMatchObject(told);
   expect(await noticesOf((await hotel.as('approver')).user)).toEqual([]);
 });
+
+test('an event that is booked and edited in one round of saves is held once, as edited', async () => {
+  const [event, room, ...lines] = gala(hotel, TIME);
+  await tab.save(event, event, room, ...lines);
+  await tab.save(event, patch(event, { pax: 220 }), patch(room, { rentalPrice: '1000.00' }));
+  await tab.sync.run();
+  const held = (await tab.view()).summaries.find(({ id }) => id === event.id).event;
+  expect([held.pax, held.blocks.length, held.total]).toEqual([220, 1, 1_230_000n]);
+  expect(await tab.records()).toHaveLength((await colleague.all()).length);
+});

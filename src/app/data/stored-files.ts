@@ -23,9 +23,10 @@ export function storedSummary(id: string, records: Stored[], stamp: number): Sto
   return { ...summary, stamp, weeks: [...weeks] };
 }
 
+/** A record can arrive twice in one go, as when an event is booked and edited before it is sent. The later one counts. */
 export function byFile(records: readonly Stored[]): Map<string, Stored[]> {
   const files = new Map<string, Stored[]>();
-  for (const record of records) {
+  for (const record of new Map(records.map((each) => [each.id, each])).values()) {
     const fileId = fileIdOf(record);
     if (!files.get(fileId)?.push(record)) files.set(fileId, [record]);
   }
