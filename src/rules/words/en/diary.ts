@@ -1,0 +1,1 @@
+export const diary = {} as const;

@@ -1,0 +1,11 @@
+import { admin } from './admin';
+import { diary } from './diary';
+import { events } from './events';
+import { notices } from './notices';
+import { orders } from './orders';
+import { rules } from './rules';
+import { sheets } from './sheets';
+import { shell } from './shell';
+import { terms } from './terms';
+
+export default { admin, diary, events, notices, orders, rules, sheets, shell, terms };

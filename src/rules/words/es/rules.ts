@@ -1,0 +1,3 @@
+import { translation } from '../catalogue';
+
+export const rules = translation('es', 'rules', {});

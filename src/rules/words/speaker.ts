@@ -1,0 +1,153 @@
+import { formatAmount } from '../money/money';
+import type { ByKey } from './catalogue';
+import { type LanguageCode, sentenceFor } from './languages';
+import { type Format, FORMATTED, type FormatValues, type LocalSpan, type Param, type Words } from './message';
+import { type DateStyle, FIXED_NOTATION, localNotation, type Notation } from './notation';
+import { isWholeCurrency } from './whole-currencies';
+
+/** Hundredths, or a stored amount such as "50.00". */
+type Amount = bigint | string;
+
+export type ListStyle = 'and' | 'or' | 'commas' | 'dots';
+
+/** Words and formats for one reader. Dates and times are the property's clock, so no zone is involved. */
+export interface Speaker {
+  readonly language: LanguageCode;
+  readonly locale: string;
+  readonly currency: string;
+  readonly paper: 'letter' | 'a4';
+  readonly t: ByKey<string>;
+  readonly say: (words: Words) => string;
+  /** False for a message whose key is from another release. */
+  readonly knows: (words: Words) => boolean;
+  readonly number: (value: number) => string;
+  readonly percent: (rate: string | number) => string;
+  readonly amount: (amount: Amount) => string;
+  /** The amount with its currency's code. */
+  readonly money: (amount: Amount) => string;
+  /** For an input: ungrouped, so that it reads back the same. */
+  readonly typedAmount: (amount: Amount) => string;
+  readonly typedNumber: (value: string | number) => string;
+  readonly date: (date: string, style?: DateStyle) => string;
+  readonly time: (time: string) => string;
+  readonly dateTime: (local: string) => string;
+  readonly hours: (span: LocalSpan) => string;
+  readonly span: (span: LocalSpan) => string;
+  /** Leaves out empty items. */
+  readonly list: (items: readonly Words[], style?: ListStyle) => string;
+  readonly inCurrency: (currency: string) => Speaker;
+}
+
+const SLOT = /\{\{(\w+)(?:, (\w+))?\}\}/g;
+
+function speakerOf(language: LanguageCode, locale: string, currency: string, notation: Notation): Speaker {
+  // Templates ask for their labels again at every redraw.
+  const labels = new Map<string, string>();
+
+  function t(key: string, params?: object): string {
+    if (params) return word(key, params as Record<string, Param>);
+    if (!labels.has(key)) labels.set(key, word(key, {}));
+    return labels.get(key) as string;
+  }
+
+  function word(key: string, params: Record<string, Param>): string {
+    if (key === FORMATTED) return fill(params['value'], params['format'] as string);
+    const count = params['count'];
+    const sentence = sentenceFor(language, key, typeof count === 'number' ? count : undefined);
+    if (sentence === undefined) return list([key, ...Object.values(params).map((value) => fill(value))], 'dots');
+    // One pass, where i18next's own would mistake a "{{name}}" that a user typed for the next slot.
+    return sentence.replace(SLOT, (_, name: string, format?: string) => fill(params[name], format));
+  }
+
+  function fill(value: Param | undefined, format = ''): string {
+    if (value === undefined) return '…';
+    if (Object.hasOwn(formats, format)) return formats[format as Format](value as never);
+    if (typeof value === 'number') return number(value);
+    if (typeof value === 'string') return notation.isolate(value);
+    if ('key' in value) return say(value);
+    return 'localStart' in value ? span(value) : list(value, 'commas');
+  }
+
+  const say = (words: Words) => (typeof words === 'string' ? words : t(words.key, words.params));
+
+  function list(items: readonly Words[], style: ListStyle = 'and'): string {
+    const texts = items.map((item) => fill(item)).filter((text) => text !== '');
+    if (style === 'dots') return texts.join(' · ');
+    if (style === 'commas') return texts.join(t('terms.format.comma'));
+    return notation.list(texts, style === 'and' ? 'conjunction' : 'disjunction');
+  }
+
+  const dropsZeros = notation !== FIXED_NOTATION && isWholeCurrency(currency);
+  function digitsOf(amount: Amount): string {
+    if (typeof amount === 'string') return dropsZeros ? amount.replace(/\.00$/, '') : amount;
+    return amount < 0n ? `-${digitsOf(-amount)}` : digitsOf(formatAmount(amount));
+  }
+  function amountAs(withDecimals: 'amount' | 'typedAmount', whole: 'number' | 'typedNumber') {
+    return (value: Amount) => {
+      const digits = digitsOf(value);
+      return notation.figure(digits, digits.includes('.') ? withDecimals : whole);
+    };
+  }
+  const amount = amountAs('amount', 'number');
+  const money = (value: Amount) => (currency ? notation.money(digitsOf(value), currency) : amount(value));
+  const number = (value: number) => notation.figure(String(value), 'number');
+  const percent = (rate: string | number) => notation.figure(String(rate), 'percent');
+
+  const date = (value: string, style: DateStyle = 'date') => value && notation.date(value.slice(0, 10), style);
+  const time = (value: string) => value && notation.time(value.slice(-5));
+  const dateTime = (local: string) => t('terms.format.dateTime', { date: date(local), time: time(local) });
+  const hours = ({ localStart, localEnd }: LocalSpan) =>
+    t(localEnd.slice(0, 10) > localStart.slice(0, 10) ? 'terms.format.hoursToNextDay' : 'terms.format.hours', {
+      start: time(localStart),
+      end: time(localEnd),
+    });
+  const span = (value: LocalSpan) => t('terms.format.dateTime', { date: date(value.localStart), time: hours(value) });
+
+  const formats: { [F in Format]: (value: FormatValues[F]) => string } = {
+    date,
+    day: (value) => date(value, 'day'),
+    time,
+    dateTime,
+    span,
+    hours,
+    amount,
+    money,
+    percent,
+    and: list,
+    or: (items) => list(items, 'or'),
+    commas: (items) => list(items, 'commas'),
+    dots: (items) => list(items, 'dots'),
+  };
+
+  const speaker: Speaker = {
+    language,
+    locale,
+    currency,
+    paper: /-(US|CA)$/.test(locale) ? 'letter' : 'a4',
+    t,
+    say,
+    knows: (words) =>
+      typeof words === 'string' || words.key === FORMATTED || sentenceFor(language, words.key) !== undefined,
+    number,
+    percent,
+    amount,
+    money,
+    typedAmount: amountAs('typedAmount', 'typedNumber'),
+    typedNumber: (value) => notation.figure(String(value), 'typedNumber'),
+    date,
+    time,
+    dateTime,
+    hours,
+    span,
+    list,
+    inCurrency: (other) => (other === currency ? speaker : speakerOf(language, locale, other, notation)),
+  };
+  return speaker;
+}
+
+/** Await `loadLanguage` first, for any language but English. */
+export const speakerFor = (language: LanguageCode, locale: string, currency = ''): Speaker =>
+  speakerOf(language, locale, currency, localNotation(locale));
+
+/** For the API, stored history and the command line, whose forms never vary: "Sat 20 Mar 2027, 18:00" and "2000.00". */
+export const ENGLISH = speakerOf('en', 'en', '', FIXED_NOTATION);
