@@ -1,0 +1,17 @@
+// A cell such as 03/04/2027 or 1.250 reads two ways. Its column settles which, or else the user is asked.
+
+export const ANSWERS = { dates: ['dmy', 'mdy'], decimal: ['point', 'comma'] } as const;
+export type Topic = keyof typeof ANSWERS;
+export type Convention = (typeof ANSWERS)[Topic][number];
+export type Answers = { [T in Topic]?: (typeof ANSWERS)[T][number] };
+
+/** One value, which may show the convention that it was written in, or a value for each. Undefined is unreadable. */
+export type Sense<T> = { value: T; shows?: Convention } | { either: Partial<Record<Convention, T>> } | undefined;
+
+export const plainly = <T>(value: T | undefined): Sense<T> => (value === undefined ? undefined : { value });
+
+/** The convention that a column's cells agree on. */
+export function shownBy(senses: Sense<unknown>[]): Convention | undefined {
+  const shown = new Set(senses.flatMap((sense) => (sense && 'shows' in sense && sense.shows) || []));
+  return shown.size === 1 ? [...shown][0] : undefined;
+}

@@ -1,0 +1,43 @@
+// A table to be written, in neither format yet.
+import type { PlainKey } from '../rules/words/catalogue';
+import { message, type Words } from '../rules/words/message';
+import { CHOICES, type Column, fieldsOf, type Kind, setupStyleOf, titleOf, typeOf, type Values } from './columns';
+
+/** Null is empty, and a number is a count. */
+export type SheetCell = Words | number | null | { amount: string } | { date: string } | { time: string };
+
+export interface Sheet {
+  name: Words;
+  headers: Words[];
+  rows: SheetCell[][];
+}
+
+function cellOf(column: Column, value: unknown): SheetCell {
+  if (value === null || value === undefined) return null;
+  if (typeof value === 'number') return value;
+  if (typeof value === 'boolean') return message(value ? 'terms.yes' : 'terms.no');
+  if (Array.isArray(value)) return value.join(' + ');
+  const [type, text] = [typeOf(column), value as string];
+  if (type === 'amount') return { amount: text };
+  if (type === 'date') return { date: text };
+  if (type === 'time') return { time: text };
+  const label = (CHOICES as Record<string, Record<string, readonly PlainKey[]>>)[type]?.[text]?.[0];
+  return label ? message(label) : text;
+}
+
+/** A table that `readRows` reads back as the same values. With no rows it is a template, whose setup styles are given. */
+export function sheetOf<K extends Kind>(kind: K, rows: Values<K>[], setupStyles: string[] = []): Sheet {
+  const records = rows as (Record<string, unknown> & Pick<Values<'venues'>, 'setups'>)[];
+  const styles = new Set([...setupStyles, ...records.flatMap(({ setups }) => Object.keys(setups ?? {}))]);
+  const columns = [...fieldsOf(kind), ...[...styles].map((style): Column => `setup:${style}`)];
+  return {
+    name: message(`sheets.kind.${kind}`),
+    headers: columns.map(titleOf),
+    rows: records.map((values) =>
+      columns.map((column) => {
+        const style = setupStyleOf(column);
+        return cellOf(column, style === undefined ? values[column] : values.setups?.[style]);
+      }),
+    ),
+  };
+}
