@@ -48,8 +48,8 @@ export default defineConfig(
   zone('src/app/device/**/*.ts', SERVER, STORAGE),
   zone('src/server/**/*.ts', { regex: '/app/', message: 'The server shares only the rules with the app.' }),
   zone('src/rules/**/*.ts', {
-    regex: '^(?!\\.\\.?/|zod/|moment-timezone/|uuid$)|/(app|server)/',
-    message: 'The rules are pure: they import only zod, moment-timezone and uuid.',
+    regex: '^(?!\\.\\.?/|zod/|moment-timezone/|uuid$|i18next$)|/(app|server)/',
+    message: 'The rules are pure: they import only zod, moment-timezone, i18next and uuid.',
   }),
   {
     files: ['src/rules/**/*.ts'],

@@ -14,6 +14,7 @@ export default defineConfig({
   use: {
     launchOptions: launchOptions(),
     viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
     hasTouch: true,
     // Far from the hotel's zone, so that any use of the device's clock shows.
     timezoneId: 'America/Los_Angeles',

@@ -1,4 +1,5 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, Injector, untracked } from '@angular/core';
+import { Language } from './ui/language';
+import { ChangeDetectionStrategy, Component, computed, effect, inject, untracked } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonTabBar } from '@ionic/angular/ion-tab-bar';
 import { IonTabButton } from '@ionic/angular/ion-tab-button';
@@ -19,7 +20,7 @@ import { waitingFor } from './orders/order-lists';
         @for (tab of tabs(); track tab.path) {
           <ion-tab-button [tab]="tab.path" [href]="'/' + tab.path">
             <ion-icon [icon]="tab.icon" aria-hidden="true" />
-            <span>{{ tab.label }}</span>
+            <span>{{ words.t(tab.label) }}</span>
             @if (tab.waiting) {
               <span class="count">{{ tab.waiting }}</span>
             }
@@ -60,9 +61,32 @@ import { waitingFor } from './orders/order-lists';
       font-weight: 700;
       line-height: 1.125rem;
     }
+    @media (min-width: 64rem) {
+      ion-tabs {
+        flex-direction: row-reverse;
+      }
+      ion-tab-bar {
+        --border: 0;
+        flex-direction: column;
+        justify-content: start;
+        width: 6rem;
+        height: auto;
+        border-right: 1px solid var(--ink);
+      }
+      ion-tab-button {
+        flex: none;
+        width: 100%;
+        height: 4.5rem;
+      }
+      .tab-selected {
+        background: var(--pressed);
+        box-shadow: inset 3px 0 var(--ink);
+      }
+    }
   `,
 })
 export class Home {
+  protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
 
   protected readonly tabs = computed(() => {
@@ -71,33 +95,23 @@ export class Home {
     const [notices, orders] = hotel.complete()
       ? [hotel.notices(), waitingFor(hotel.me(), hotel.view().summaries, hotel.today())]
       : [];
-    return [
-      { path: 'diary', label: 'Diary', icon: calendarOutline, shown: books },
-      { path: 'events', label: 'Events', icon: readerOutline, shown: books, waiting: notices?.length },
-      { path: 'approvals', label: 'Approvals', icon: fileTrayOutline, shown: true, waiting: orders?.length },
-      { path: 'forecast', label: 'Forecast', icon: barChartOutline, shown: books },
-      { path: 'more', label: 'More', icon: ellipsisHorizontal, shown: true },
-    ].filter(({ shown }) => shown);
+    const tabs = [
+      { path: 'diary', label: 'shell.tab.diary', icon: calendarOutline, shown: books, waiting: 0 },
+      { path: 'events', label: 'shell.tab.events', icon: readerOutline, shown: books, waiting: notices?.length },
+      { path: 'approvals', label: 'shell.tab.approvals', icon: fileTrayOutline, shown: true, waiting: orders?.length },
+      { path: 'forecast', label: 'shell.tab.forecast', icon: barChartOutline, shown: books, waiting: 0 },
+      { path: 'more', label: 'shell.tab.more', icon: ellipsisHorizontal, shown: true, waiting: 0 },
+    ] as const;
+    return tabs.filter(({ shown }) => shown);
   });
 
   constructor() {
     const navigation = inject(NavController);
-    const role = computed(() => this.hotel.me().role);
     const unnamed = computed(() => this.hotel.property()?.name === '');
     // The property arrives with the first sync, after the route guards have run.
     effect(() => {
       if (unnamed() && this.hotel.isAdmin())
         untracked(() => void navigation.navigateRoot('/admin/property', { replaceUrl: true }));
-    });
-
-    const injector = inject(Injector);
-    effect(() => {
-      if (!this.hotel.complete() || !mayBook(role())) return;
-      // If this cannot be fetched, the Forecast only opens more slowly.
-      import('./forecast/rehearsal').then(
-        ({ rehearseForecast }) => rehearseForecast(injector),
-        () => undefined,
-      );
     });
   }
 }

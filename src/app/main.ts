@@ -9,6 +9,7 @@ import { inNativeShell } from './device/shell';
 import { PreloadAfterLaunch } from './preload';
 import { Root } from './root';
 import { ROUTES } from './routes';
+import { provideLanguage } from './ui/language';
 
 void bootstrapApplication(Root, {
   providers: [
@@ -27,6 +28,7 @@ void bootstrapApplication(Root, {
       withRouterConfig({ canceledNavigationResolution: 'computed' }),
     ),
     provideHttpTransport(),
+    provideLanguage(),
     provideServiceWorker('ngsw-worker.js', {
       enabled: !inNativeShell(),
       registrationStrategy: 'registerWithDelay:1000',

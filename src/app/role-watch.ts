@@ -1,3 +1,4 @@
+import { message } from '../rules/words/message';
 import { computed, effect, inject, Injectable, Injector, untracked } from '@angular/core';
 import { type ActivatedRouteSnapshot, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
@@ -36,11 +37,6 @@ export class RoleWatch {
     if (!wasTyping) return;
     // Imported here to keep Ionic's dialogs out of the first download.
     const { Dialogs } = await import('./ui/dialogs');
-    await this.injector
-      .get(Dialogs)
-      .tell(
-        `Your role is now ${ROLES[role]}`,
-        'It cannot use the form that was open, so what you entered was not saved.',
-      );
+    await this.injector.get(Dialogs).tell(message('shell.roleChanged.header'), message('shell.roleChanged.message'));
   }
 }

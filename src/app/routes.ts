@@ -1,10 +1,9 @@
 import type { Routes } from '@angular/router';
 import { mayAdminister, mayBook } from '../rules/records/permissions';
 import { DiaryPage } from './diary/diary-page';
+import { bookingPage, EVENT_SCREENS } from './events/routes';
 import { confirmLeaving, formRoute, only, openEvent, signedIn, signedOut } from './guards';
 import { Home } from './home';
-
-const bookingPage = () => import('./events/booking-page').then((file) => file.BookingPage);
 
 const TABS: Routes = [
   { path: '', pathMatch: 'full', redirectTo: 'diary' },
@@ -21,18 +20,6 @@ const TABS: Routes = [
     loadComponent: () => import('./forecast/forecast-page').then((file) => file.ForecastPage),
   },
   { path: 'more', loadComponent: () => import('./more/more-page').then((file) => file.MorePage) },
-];
-
-const EVENT_SCREENS: Routes = [
-  { path: '', loadComponent: () => import('./events/event-page').then((file) => file.EventPage) },
-  { path: 'history', loadComponent: () => import('./events/history-page').then((file) => file.HistoryPage) },
-  formRoute('edit', bookingPage, 'eventId'),
-  formRoute('menu', () => import('./events/menu-page').then((file) => file.MenuPage), 'eventId'),
-  formRoute(
-    'requirements',
-    () => import('./events/requirements-page').then((file) => file.RequirementsPage),
-    'eventId',
-  ),
 ];
 
 export const ROUTES: Routes = [

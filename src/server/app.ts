@@ -1,3 +1,5 @@
+import { message, type Words } from '../rules/words/message';
+import { ENGLISH } from '../rules/words/speaker';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
@@ -46,8 +48,10 @@ export async function createApp({
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
-  // Upgrading requests would blank the page wherever the hotel serves plain http.
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  // Upgrading requests would blank the page wherever the hotel serves plain http. Large workbooks are packed in a worker.
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null, workerSrc: ["'self'", 'blob:'] } },
+  });
   await app.register(cors, { origin: NATIVE_SHELL_ORIGINS, exposedHeaders: OWN_HEADERS, maxAge: 7200 });
   await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
   await app.register(jwt, { secret: database.setting('signingSecret') });
@@ -79,25 +83,21 @@ export async function createApp({
     // Any page address belongs to the app's router, so that deep links and reloads work.
     if (appFolder && request.method === 'GET' && request.headers.accept?.includes('text/html'))
       return reply.sendFile('index.html');
-    throw new Refusal('not_found', 'There is nothing at this address.');
+    throw new Refusal('not_found', message('rules.server.notFound'));
   });
   return app;
 }
 
 function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = error instanceof Refusal ? error : refusalFor(error);
-  if (refusal) {
-    void reply.code(HTTP_STATUS[refusal.code]).send({ error: refusal.code, message: refusal.message });
-  } else {
-    request.log.error(error);
-    const message = isFullDisk(error)
-      ? 'The server’s disk is full, so it cannot store anything. Tell whoever runs the server.'
-      : 'The server could not finish this request. Try again.';
-    void reply.code(500).send({ error: 'server_error', message });
-  }
+  const send = (status: number, code: string, problem: Words) =>
+    void reply.code(status).send({ error: code, message: ENGLISH.say(problem), problem });
+  if (refusal) return send(HTTP_STATUS[refusal.code], refusal.code, refusal.problem);
+  request.log.error(error);
+  send(500, 'server_error', message(isFullDisk(error) ? 'rules.server.diskFull' : 'rules.server.fault'));
 }
 
-function refusalFor({ statusCode = 500, message }: FastifyError): Refusal | undefined {
+function refusalFor({ statusCode = 500, message: detail }: FastifyError): Refusal | undefined {
   if (statusCode === 413) return tooLarge();
-  return statusCode < 500 ? new Refusal('malformed', `The request is malformed: ${message}`) : undefined;
+  return statusCode < 500 ? new Refusal('malformed', message('rules.server.malformed', { detail })) : undefined;
 }

@@ -1,3 +1,4 @@
+import { message } from '../rules/words/message';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
@@ -21,7 +22,7 @@ export interface Services {
   checkPassword: PasswordCheck;
 }
 
-const unauthorized = () => new Refusal('unauthorized', 'Your sign-in has expired. Sign in again.');
+const unauthorized = () => new Refusal('unauthorized', message('rules.server.unauthorized'));
 const digest = (token: string) => createHash('sha256').update(token).digest('hex');
 
 export function sessionOf(request: FastifyRequest): Session {
@@ -56,8 +57,8 @@ export function authRoutes(app: FastifyInstance, { database, now, checkPassword 
     // Read again, because the password may have been changed while it was being checked.
     const account = accounts.byEmail(email);
     if (!right || !account || account.passwordHash !== hash)
-      throw new Refusal('bad_credentials', 'Email or password incorrect');
-    if (!account.user.active) throw new Refusal('inactive', 'This account has been deactivated. Ask an admin.');
+      throw new Refusal('bad_credentials', message('rules.server.badCredentials'));
+    if (!account.user.active) throw new Refusal('inactive', message('rules.server.inactive'));
 
     const session = { id: randomUUID(), userId: account.user.id };
     const refreshToken = randomBytes(32).toString('base64url');

@@ -50,7 +50,7 @@ function attempt(database: Database, actor: Actor, save: Save, write: () => Stor
     outcome = { touched: [...new Set([...save.changes, ...database.transaction(write)].map(({ id }) => id))] };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    outcome = { error: error.code, message: error.message };
+    outcome = { error: error.code, message: error.problem };
   }
   database.keepOutcome(actor.id, save.saveId, outcome);
   return outcome;

@@ -1,3 +1,4 @@
+import { message } from '../rules/words/message';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from '../rules/records/refusal';
@@ -24,7 +25,7 @@ export async function guardPasswords(app: FastifyInstance): Promise<PasswordChec
     for (const limit of limits) {
       const state = await limit(request, { increment: false });
       if (!state.isAllowed && state.isExceeded)
-        throw new Refusal('too_many_attempts', 'Too many wrong passwords. Try again in a minute.');
+        throw new Refusal('too_many_attempts', message('rules.server.tooManyAttempts'));
     }
   }
 

@@ -1,3 +1,4 @@
+import { message } from '../rules/words/message';
 import { randomUUID } from 'node:crypto';
 import { emailTaken, INPUTS, readField } from '../rules/records/inputs';
 import type { Actor, FieldsOf } from '../rules/records/records';
@@ -22,7 +23,7 @@ async function checked({ email, password }: Credentials) {
 
 export async function addProperty(
   database: Database,
-  property: FieldsOf['Property'],
+  property: Omit<FieldsOf['Property'], 'rates'>,
   admin: Credentials,
 ): Promise<Actor> {
   const { email, hash } = await checked(admin);
@@ -31,7 +32,7 @@ export async function addProperty(
   database.transaction(() => {
     if (database.accounts.byEmail(email)) throw new Refusal('invalid', emailTaken(email));
     const store = database.records(propertyId);
-    store.put({ entity: 'Property', id: propertyId, version: 1, fields: property });
+    store.put({ entity: 'Property', id: propertyId, version: 1, fields: { ...property, rates: null } });
     store.put({ entity: 'User', id, version: 1, fields });
     database.accounts.setPassword(id, hash);
   });
@@ -41,7 +42,7 @@ export async function addProperty(
 export async function resetPassword(database: Database, credentials: Credentials): Promise<Actor> {
   const { email, hash } = await checked(credentials);
   const account = database.accounts.byEmail(email);
-  if (!account) throw new Refusal('missing', `No user has the email ${email}.`);
+  if (!account) throw new Refusal('missing', message('rules.server.noSuchUser', { email }));
   database.transaction(() => database.accounts.setPassword(account.user.id, hash));
   return account.user;
 }

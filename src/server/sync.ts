@@ -1,3 +1,4 @@
+import { message } from '../rules/words/message';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import type { Change, Save } from '../rules/records/records';
@@ -29,7 +30,7 @@ const SAVE = z.object({
 function readSave({ headers, body }: FastifyRequest): Save {
   // A client that names no format is not the app, or is 0.1.0's, and writes to the documented API.
   if (Number(headers['banquet-format']) < FORMAT)
-    throw new Refusal('app_outdated', 'This app is older than its server. Update it, and your changes will be sent.');
+    throw new Refusal('app_outdated', message('rules.server.appOutdated'));
   // Counted first, because checking a megabyte of bad changes takes hundreds of megabytes.
   const changes = (body as Partial<Save> | undefined)?.changes;
   if (Array.isArray(changes)) checkChangeCount(changes.length);
@@ -79,20 +80,20 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
         if (typeof password !== 'string') continue;
         if (id === user.id) {
           if (typeof currentPassword !== 'string')
-            throw new Refusal('invalid', 'Enter your current password to change it.');
+            throw new Refusal('invalid', message('rules.server.needsCurrentPassword'));
           const right = await checkPassword(request, {
             email: user.email,
             password: currentPassword,
             hash: passwordHash,
           });
-          if (!right) throw new Refusal('forbidden', 'Your current password is incorrect.');
+          if (!right) throw new Refusal('forbidden', message('rules.server.wrongCurrentPassword'));
         }
         hashes.push({ userId: id, hash: await hashPassword(password) });
       }
       return hashes;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      return error.code === 'too_many_attempts' ? new Refusal('forbidden', error.message) : error;
+      return error.code === 'too_many_attempts' ? new Refusal('forbidden', error.problem) : error;
     }
   }
 }

@@ -9,10 +9,9 @@ const GROUP_MARK = /([.,])\d{2,3}\1\d{3}\D*$/;
 
 function amountIn(text: string, currency: string): string | undefined {
   const reading = readAmount(
-    text
-      .replace(new RegExp(`^${currency}|${currency}$`, 'i'), '')
-      // Whole amounts are often written 50,– in German.
-      .replace(/(?<=\d)[.,][-–—]+(?=\D*$)/, ''),
+    // Whole amounts are often written 50,– in German.
+    text.replace(/(?<=\d)[.,][-–—]+(?=\D*$)/, ''),
+    currency,
   );
   return 'value' in reading ? reading.value : undefined;
 }

@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { entryName, Hotel } from '../data/hotel';
 import { PiecesPipe } from '../ui/direction-pipes';
 import { Page } from '../ui/page';
@@ -9,7 +8,7 @@ import { routedCatalogue } from './routed-catalogue';
 
 @Component({
   selector: 'app-catalogue-page',
-  imports: [Page, PagedList, RouterLink, IonButton, PiecesPipe],
+  imports: [Page, PagedList, RouterLink, PiecesPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="catalogue.title" back="/more">
@@ -34,7 +33,7 @@ import { routedCatalogue } from './routed-catalogue';
           <p class="empty">No {{ catalogue.noun }}s yet. Add the first one below.</p>
         }
       </div>
-      <ion-button footer expand="block" [routerLink]="[catalogue.url, 'new']">Add {{ catalogue.noun }}</ion-button>
+      <a class="button wide" footer [routerLink]="[catalogue.url, 'new']">Add {{ catalogue.noun }}</a>
     </app-page>
   `,
 })

@@ -1,4 +1,5 @@
 // What an admin can list and edit, declared once for the list screen and the entry form.
+import type { Words } from '../../rules/words/message';
 import { emailTaken, INPUTS } from '../../rules/records/inputs';
 import { mayAcknowledge } from '../../rules/records/permissions';
 import type { Row } from '../../rules/records/records';
@@ -6,7 +7,7 @@ import { nameTaken, twinOf } from '../../rules/records/twins';
 import { DEPARTMENTS, joined, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
 import { type CatalogueEntity, type Hotel } from '../data/hotel';
 import { amountField, countField, exactField, type Field, flagField, listField, textField } from '../ui/field';
-import { type Choice, choicesOf, type FieldKind } from '../ui/field-input';
+import { type Choice, type FieldKind } from '../ui/field-input';
 import { aboutMenuItem, aboutRequirementItem } from '../ui/item-words';
 
 export interface EntryInput {
@@ -25,7 +26,7 @@ export interface Catalogue<E extends CatalogueEntity = CatalogueEntity> {
   title: string;
   noun: string;
   rows(hotel: Hotel): Row<E>[];
-  about(row: Row<E>): string;
+  about(row: Row<E>): Words;
   inputs(held: Row<E> | undefined, entry: EntryContext): Record<string, EntryInput>;
 }
 
@@ -78,10 +79,10 @@ const menuItems: Catalogue<'MenuItem'> = {
     kind: {
       field: textField(INPUTS.MenuItem.kind, held?.kind ?? 'package'),
       kind: 'segments',
-      choices: choicesOf(MENU_KINDS),
+      choices: Object.entries(MENU_KINDS).map(([value, label]) => ({ value, label })),
     },
     unitPrice: {
-      field: amountField(INPUTS.MenuItem.unitPrice, entry.hotel.currency(), held?.unitPrice),
+      field: amountField(INPUTS.MenuItem.unitPrice, entry.hotel.speaker(), held?.unitPrice),
       kind: 'amount',
       hint: 'Events keep the price that they were given.',
     },
@@ -102,13 +103,13 @@ const requirementItems: Catalogue<'RequirementItem'> = {
   inputs: (held, entry) => ({
     name: nameInput(entry.hotel.requirementItems, held, entry),
     unitPrice: {
-      field: amountField(INPUTS.RequirementItem.unitPrice, entry.hotel.currency(), held?.unitPrice),
+      field: amountField(INPUTS.RequirementItem.unitPrice, entry.hotel.speaker(), held?.unitPrice),
       kind: 'amount',
     },
     department: {
       field: textField(INPUTS.RequirementItem.department, held?.department ?? 'none'),
       kind: 'select',
-      choices: choicesOf(DEPARTMENTS),
+      choices: Object.entries(DEPARTMENTS).map(([value, label]) => ({ value, label })),
       hint: 'Orders with this item are dispatched to it.',
     },
   }),
@@ -143,11 +144,11 @@ const users: Catalogue<'User'> = {
     return {
       displayName: { field: textField(INPUTS.User.displayName, held?.displayName) },
       email: { field: email, kind: 'email' },
-      role: { field: role, kind: 'select', choices: choicesOf(ROLES) },
+      role: { field: role, kind: 'select', choices: Object.entries(ROLES).map(([value, label]) => ({ value, label })) },
       department: {
         field: department,
         kind: 'select',
-        choices: choicesOf(DEPARTMENTS),
+        choices: Object.entries(DEPARTMENTS).map(([value, label]) => ({ value, label })),
         hidden: () => role.value() !== 'operations',
       },
       password: {

@@ -1,3 +1,5 @@
+import { ENGLISH } from '../../rules/words/speaker';
+import { message, type Words } from '../../rules/words/message';
 import type { Actor, Page, Save, Stored } from '../../rules/records/records';
 import { FORMAT } from '../../rules/records/upgrade';
 import { Refusal, type RefusalCode } from '../../rules/records/refusal';
@@ -19,13 +21,17 @@ interface ApiReply {
 /** Resolves with whatever was answered, and rejects if nothing was. */
 export type Transport = (request: ApiRequest) => Promise<ApiReply>;
 
-/** A request that has neither succeeded nor been refused, and can be made again. The message is for the user. */
-export class NotAnswered extends Error {}
+/** A request that has neither succeeded nor been refused, and can be made again. */
+export class NotAnswered extends Error {
+  constructor(readonly problem: Words) {
+    super(ENGLISH.say(problem));
+  }
+}
 
 /** No answer came, or one that was not the server's: a proxy's error page or a Wi-Fi sign-in, say. */
 export class Unreachable extends NotAnswered {
-  constructor(message = 'This needs a connection, and the server cannot be reached. Try again when it can.') {
-    super(message);
+  constructor(problem = message('shell.sync.unreachable')) {
+    super(problem);
   }
 }
 
@@ -34,11 +40,7 @@ export class SignedOut extends NotAnswered {}
 /** Saves wait while the app and what it works with are of different releases, since either could misread them. */
 export class OtherRelease extends NotAnswered {
   constructor(readonly appIsOlder = true) {
-    super(
-      appIsOlder
-        ? 'This app is out of date. Reload it: what you entered is kept.'
-        : 'The server is older than this app. Your changes are kept, and are sent once it has been upgraded.',
-    );
+    super(message(appIsOlder ? 'shell.update.needed' : 'shell.sync.serverOlder'));
   }
 }
 
@@ -68,12 +70,15 @@ async function call<Reply>(
   const reply = (body ?? {}) as Record<string, unknown>;
   if (status === 200 && reply[proof] !== undefined)
     return { reply: reply as Reply, header: (name) => headers?.get(`banquet-${name}`) ?? '' };
-  const { error, message } = reply;
-  if (typeof error === 'string' && /^[a-z_]+$/.test(error) && typeof message === 'string') {
-    if (refusingStatuses.includes(status)) throw new Refusal(error as RefusalCode, message);
-    if (status === 401 && error === 'unauthorized') throw new SignedOut(message);
+  const { error, message: inEnglish } = reply;
+  if (typeof error === 'string' && /^[a-z_]+$/.test(error) && typeof inEnglish === 'string') {
+    // A server of another release may have a sentence that this app lacks.
+    const sent = reply['problem'] as Words | undefined;
+    const problem = sent && ENGLISH.knows(sent) ? sent : inEnglish;
+    if (refusingStatuses.includes(status)) throw new Refusal(error as RefusalCode, problem);
+    if (status === 401 && error === 'unauthorized') throw new SignedOut(problem);
     if (error === 'app_outdated') throw new OtherRelease();
-    if (error === 'server_error') throw new NotAnswered(message);
+    if (error === 'server_error') throw new NotAnswered(problem);
   }
   throw new Unreachable();
 }

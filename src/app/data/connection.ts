@@ -1,3 +1,4 @@
+import type { Message } from '../../rules/words/message';
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { filter, fromEvent, merge, retry, Subject, Subscription, tap } from 'rxjs';
 import { type Change, sameValue, type Save } from '../../rules/records/records';
@@ -85,7 +86,7 @@ export class Connection {
   }
 
   /** Queues all of the saves or none, and returns what the user should be told. */
-  async save(...requests: SaveRequest[]): Promise<string[]> {
+  async save(...requests: SaveRequest[]): Promise<Message[]> {
     this.unstored = [];
     try {
       const notes = await this.store.save(requests);

@@ -1,5 +1,5 @@
 import { LockIndex } from '../../rules/records/lock-index';
-import { type Lock, locksOf, type RecordSource } from '../../rules/records/record-source';
+import { isWholeVenue, type Lock, locksOf, type RecordSource } from '../../rules/records/record-source';
 import type { Entity, Stored } from '../../rules/records/records';
 import type { EventSummary } from '../../rules/records/summary';
 import type { Span } from '../../rules/time/property-time';
@@ -11,6 +11,7 @@ export class HeldRecords implements RecordSource {
   readonly files = new Map<string, Stored[]>();
   private readonly records = new Map<string, Stored>();
   private readonly locks = new LockIndex();
+  private wholes: Stored[] = [];
 
   holdSummaries(summaries: EventSummary[]): void {
     for (const summary of summaries) {
@@ -21,6 +22,7 @@ export class HeldRecords implements RecordSource {
 
   holdFile(id: string, records: Stored[]): void {
     this.files.set(id, records);
+    if (id === CATALOGUE) this.wholes = records.filter(isWholeVenue);
     for (const record of records) this.records.set(record.id, record);
   }
 
@@ -42,6 +44,10 @@ export class HeldRecords implements RecordSource {
 
   entries(entity: Entity): Stored[] {
     return this.files.get(CATALOGUE)?.filter((record) => record.entity === entity) ?? [];
+  }
+
+  wholeVenues(): Stored[] {
+    return this.wholes;
   }
 
   hasEvents(): boolean {

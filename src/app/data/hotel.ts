@@ -1,3 +1,4 @@
+import { Language } from '../ui/language';
 import { computed, inject, Injectable, type Signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { type EventFile, eventFile } from '../../rules/records/event-file';
@@ -13,12 +14,13 @@ export type CatalogueEntity = 'User' | 'Venue' | 'EventType' | 'MenuItem' | 'Req
 
 export const entryName = (row: Row<CatalogueEntity>): string => ('displayName' in row ? row.displayName : row.name);
 
-const collator = new Intl.Collator('en', { numeric: true });
+const collator = new Intl.Collator(undefined, { numeric: true });
 
 /** What the device knows of the hotel, as signals for the screens. */
 @Injectable({ providedIn: 'root' })
 export class Hotel {
   private readonly connection = inject(Connection);
+  private readonly language = inject(Language);
   private readonly now = inject(Clock).ticks;
   private readonly catalogue = computed(() => this.view().catalogue);
 
@@ -37,6 +39,8 @@ export class Hotel {
   });
   readonly zone = computed(() => this.property()?.timezone ?? 'UTC');
   readonly currency = computed(() => this.property()?.currency ?? '');
+  /** The reader's words and formats, in the hotel's currency. */
+  readonly speaker = this.language.speaker;
   readonly today = computed(() => todayAt(this.now().toISOString(), this.zone()), { equal: sameValue });
   readonly complete = computed(() => this.view().complete);
 
@@ -62,6 +66,10 @@ export class Hotel {
   readonly acknowledging = computed(
     () => new Set(this.view().outbox.flatMap(({ changes }) => changes.map(({ fields }) => fields['eventOrderId']))),
   );
+
+  constructor() {
+    this.language.followCurrency(this.currency);
+  }
 
   /** Whether every event in the span is in memory yet. */
   covers(span: Span): boolean {

@@ -1,3 +1,5 @@
+import { clashMessage } from '../../rules/booking/conflicts';
+import type { Message, Words } from '../../rules/words/message';
 import { LIMITS } from '../../rules/records/limits';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
 import type { Actor, Change } from '../../rules/records/records';
@@ -11,7 +13,7 @@ import { fileIdOf } from './stored-files';
 export interface SaveRequest {
   /** The event that the changes concern, in case none of them names it. */
   eventId?: string;
-  title: string;
+  title: Words;
   changes: Change[];
 }
 
@@ -25,15 +27,16 @@ export function prepareSaves(
   source: RecordSource,
   requests: readonly SaveRequest[],
   context: { actor: Actor; now: string },
-): { saves: QueuedSave[]; notes: string[] } {
+): { saves: QueuedSave[]; notes: Message[] } {
   const records = new Overlay(source);
-  const notes: string[] = [];
+  const notes: Message[] = [];
   const saves = requests.map((request): QueuedSave => {
     const { title, changes } = request;
     if (new TextEncoder().encode(JSON.stringify(changes)).length > LIMITS.saveBytes) throw tooLarge();
     const property = findRow(records, 'Property', context.actor.propertyId);
     const outcome = applySave(records, changes, { ...context, newId });
-    if (outcome.clashes.length > 0) throw new Refusal('venue_booked', outcome.clashes.join(' '));
+    if (outcome.clashes.length > 0)
+      throw new Refusal('venue_booked', clashMessage(records, outcome.clashes, property?.timezone ?? ''));
     const details = describeSave(records, changes, outcome.writes);
     for (const record of outcome.writes) records.put(record);
     notes.push(...outcome.notes);

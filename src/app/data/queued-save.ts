@@ -1,3 +1,4 @@
+import type { Words } from '../../rules/words/message';
 import type { Save, Stored } from '../../rules/records/records';
 import { type Surroundings, upgradeSave } from '../../rules/records/upgrade';
 
@@ -6,12 +7,12 @@ export interface QueuedSave extends Save {
   fileIds: string[];
   savedAt: string;
   /** What was saved, in words, so that it stays readable if it is refused. */
-  title: string;
-  details: string[];
+  title: Words;
+  details: Words[];
 }
 
 export interface RefusedSave extends QueuedSave {
-  message: string;
+  message: Words;
 }
 
 export interface Unsent {
@@ -20,7 +21,7 @@ export interface Unsent {
 }
 
 /** What the server said to a save. The mark names the save's place in the server's history. */
-export type Answer = { save: Save; records: Stored[]; mark: string } | { save: QueuedSave; refusal: string };
+export type Answer = { save: Save; records: Stored[]; mark: string } | { save: QueuedSave; refusal: Words };
 
 /** In 0.1.0 a save had one file. */
 export function upgradeQueuedSave(

@@ -1,3 +1,5 @@
+import { type EventFile, eventFile } from '../../rules/records/event-file';
+import type { Message } from '../../rules/words/message';
 import { liveQuery } from 'dexie';
 import { BehaviorSubject, concatMap, distinctUntilChanged, from, type Observable, Subject, throttleTime } from 'rxjs';
 import { findRow, type RecordSource } from '../../rules/records/record-source';
@@ -90,6 +92,13 @@ export class Store {
     return this.held.files.has(eventId) ? Promise.resolve() : this.refresh();
   }
 
+  /** Many events as the screens would show them, unsent saves included. None of them stays in memory. */
+  async filesOf(eventIds: string[]): Promise<EventFile[]> {
+    const stored = await this.database.readFiles(eventIds);
+    const { records } = this.replay;
+    return eventIds.map((id, index) => eventFile(records.hasChanged(id) ? records.ofEvent(id) : (stored[index] ?? [])));
+  }
+
   loadAll(): Promise<void> {
     return (this.loading ??= this.readSummariesAfter('').catch((error: unknown) => {
       this.loading = undefined;
@@ -98,7 +107,7 @@ export class Store {
   }
 
   /** Queues all of the saves or, if the rules refuse one, none. Returns what the user should be told. */
-  async save(all: readonly SaveRequest[]): Promise<string[]> {
+  async save(all: readonly SaveRequest[]): Promise<Message[]> {
     const requests = all.filter(({ changes }) => changes.length > 0);
     if (requests.length === 0) return [];
     // A conflict check against only some of the events would miss clashes.

@@ -36,7 +36,7 @@ export class Sync {
       for (const save of saves) {
         if (performance.now() - began > LONGEST_ROUND_MS) break;
         const answer = await this.api.push(save).catch((error: unknown) => {
-          if (error instanceof Refusal) return { save, refusal: error.message };
+          if (error instanceof Refusal) return { save, refusal: error.problem };
           throw error;
         });
         answers.push(answer);

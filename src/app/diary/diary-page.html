@@ -6,7 +6,7 @@
       <h2>No venues yet</h2>
       @if (hotel.isAdmin()) {
         <p>Each room that you sell gets a row in the Diary.</p>
-        <ion-button routerLink="/admin/venues/new">Add venue</ion-button>
+        <a class="button" routerLink="/admin/venues/new">Add venue</a>
       } @else {
         <p>Ask an admin to add the hotel’s rooms.</p>
       }

@@ -11,7 +11,6 @@ import {
   viewChild,
 } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronBack, chevronForward } from 'ionicons/icons';
 import {
@@ -35,7 +34,7 @@ const VENUES_AT_A_TIME = 6;
 
 @Component({
   selector: 'app-diary-page',
-  imports: [Page, WhenSeen, RouterLink, IonButton, IonIcon, Segments, NgTemplateOutlet],
+  imports: [Page, WhenSeen, RouterLink, IonIcon, Segments, NgTemplateOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './diary-page.html',
   styleUrl: './diary-page.css',

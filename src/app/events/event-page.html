@@ -19,7 +19,7 @@
           </p>
         }
         @for (note of notes(); track $index) {
-          <p class="message" role="status">{{ note }}</p>
+          <p class="message" role="status">{{ note | sentence }}</p>
         }
         @for (warning of warnings(); track $index) {
           <p class="message caution" role="status">{{ warning | sentence }}</p>
@@ -79,13 +79,7 @@
       }
 
       <div class="heading"><h3>Revenue</h3></div>
-      @for (charge of charges(); track charge.label) {
-        <p class="row">
-          <span class="grow">{{ charge.label }}</span>
-          <span class="amount">{{ charge.value }}</span>
-        </p>
-      }
-      <app-total label="Total" [amount]="total()" />
+      <app-bill [bill]="bill()" [hasRates]="!!current.rates" />
 
       <div class="heading">
         <h3>Event order</h3>
@@ -96,7 +90,7 @@
       @for (order of orders(); track order.id) {
         <a class="row" [routerLink]="['/order', current.id, order.id]">
           <span class="grow">
-            <strong>{{ order.number ?? words.NUMBER_PENDING }}</strong>
+            <strong>{{ order.number ?? words.NUMBER_PENDING | sentence }}</strong>
             <span class="muted">Revision {{ order.revision }}</span>
           </span>
           <span class="end"><app-order-stamps [orderId]="order.id" [state]="order.state" /></span>
@@ -114,14 +108,14 @@
   @if (current) {
     <div footer class="cluster">
       @if (moves().length > 0) {
-        <ion-button fill="outline" [class.grow]="closed()" (click)="changeStatus(current)">
+        <button class="button outline" type="button" [class.grow]="closed()" (click)="changeStatus(current)">
           {{ closed() ? 'Reinstate as hold' : 'Change status' }}
-        </ion-button>
+        </button>
       }
       @if (currentOrder(); as order) {
-        <ion-button class="grow" (click)="openOrder(order.id)">Open event order</ion-button>
+        <button class="button grow" type="button" (click)="openOrder(order.id)">Open event order</button>
       } @else if (!closed()) {
-        <ion-button class="grow" (click)="generateOrder(current)">Generate event order</ion-button>
+        <button class="button grow" type="button" (click)="generateOrder(current)">Generate event order</button>
       }
     </div>
   }

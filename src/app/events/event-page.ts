@@ -1,24 +1,23 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { changeTo } from '../../rules/records/changes';
 import { bookingWarnings } from '../../rules/booking/conflicts';
 import { wholeSpan } from '../../rules/records/event-file';
 import { isClosed, isOption, nextStatuses, shownStatus } from '../../rules/booking/event-status';
 import { replacedMoveText, reversionText } from '../../rules/booking/notices';
-import { chargesOf, lineAmount } from '../../rules/money/money';
+import { lineAmount } from '../../rules/money/money';
 import { NUMBER_PENDING, orderState } from '../../rules/orders/orders';
 import { awaitingApproval, whatSenderSees } from '../../rules/orders/outdating';
-import { frozenCharges } from '../../rules/orders/snapshot';
+import { billOf } from '../../rules/money/rates';
 import { formatDate, formatDayOf, formatLocalSpan } from '../../rules/time/property-time';
-import { requirementName } from '../../rules/records/record-source';
+import { lineName } from '../../rules/records/record-source';
 import type { Order, Row } from '../../rules/records/records';
 import { DEPARTMENTS, joined, type StoredStatus } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { AmountPipe } from '../ui/amount';
 import { Attempt } from '../ui/attempt';
-import { chargeFacts } from '../ui/charge-facts';
+import { BillView } from '../ui/bill-view';
 import { newTarget } from '../ui/new-target';
 import { Dialogs } from '../ui/dialogs';
 import { isolated } from '../ui/direction';
@@ -28,7 +27,6 @@ import { Facts, filledIn } from '../ui/facts';
 import { NotHeld } from '../ui/not-held';
 import { OrderStamps } from '../ui/order-stamps';
 import { Page } from '../ui/page';
-import { Total } from '../ui/total';
 import { routedEvent } from './routed-event';
 import { SaveNotes } from './save-notes';
 
@@ -42,19 +40,7 @@ const MOVES: Record<StoredStatus, string> = {
 
 @Component({
   selector: 'app-event-page',
-  imports: [
-    Page,
-    RouterLink,
-    IonButton,
-    AmountPipe,
-    EventStamps,
-    OrderStamps,
-    Facts,
-    NotHeld,
-    Total,
-    PiecesPipe,
-    SentencePipe,
-  ],
+  imports: [Page, RouterLink, AmountPipe, EventStamps, OrderStamps, Facts, NotHeld, BillView, PiecesPipe, SentencePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './event-page.html',
 })
@@ -77,8 +63,7 @@ export class EventPage {
     return event && { ...event, ...wholeSpan(blocks) };
   });
   protected readonly closed = computed(() => isClosed(this.event()?.status ?? 'hold'));
-  protected readonly charges = computed(() => chargeFacts(frozenCharges(this.file()).charges));
-  protected readonly total = computed(() => chargesOf(this.file()).total);
+  protected readonly bill = computed(() => billOf(this.file(), this.event()?.rates ?? null, this.hotel.currency()));
   protected readonly notes = computed(() =>
     this.saveNotes().eventId === this.routed.id ? this.saveNotes().notes : [],
   );
@@ -132,7 +117,7 @@ export class EventPage {
   );
 
   protected requirementName(line: Row<'EventRequirement'>): string {
-    return requirementName(this.hotel.view().records, line);
+    return lineName(this.hotel.view().records, line);
   }
 
   ionViewDidLeave(): void {

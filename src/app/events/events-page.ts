@@ -7,12 +7,12 @@ import { counted, EVENT_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 import { EventRow } from '../ui/event-row';
 import { Field } from '../ui/field';
-import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
+import { type Choice, FieldInput } from '../ui/field-input';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { periodsAround, upcomingThenPast } from '../ui/upcoming';
 import { eventsBetween, eventTest, isBackwards } from './event-filter';
-import { NoticeList } from './notice-list';
+import { NoticeList } from '../notices/notice-list';
 
 const filterField = () => new Field('', (value) => ({ value }));
 const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: 'Any' }, ...choices];
@@ -46,7 +46,7 @@ export class EventsPage {
     () => Object.values(this.filters).filter((field) => field.typed() !== '').length,
   );
 
-  protected readonly statuses = orAny(choicesOf(EVENT_STATUSES));
+  protected readonly statuses = orAny(Object.entries(EVENT_STATUSES).map(([value, label]) => ({ value, label })));
   protected readonly types = computed(() =>
     orAny(this.hotel.eventTypes().map(({ id, name }) => ({ value: id, label: name }))),
   );
@@ -74,7 +74,7 @@ export class EventsPage {
     return upcomingThenPast(eventsBetween(this.hotel.events(), this.dates(), clock), clock.today);
   });
   protected readonly found = computed(() => this.sorted().filter(this.test()));
-  protected readonly periods = computed(() => periodsAround(this.hotel.today()));
+  protected readonly periods = computed(() => periodsAround(this.hotel.today(), this.hotel.speaker()));
 
   protected clearFilters(): void {
     for (const field of Object.values(this.filters)) field.control.reset();

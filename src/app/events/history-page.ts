@@ -1,8 +1,8 @@
+import type { Words } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { valueInWords } from '../../rules/records/history';
+import { entryInWords } from '../../rules/history/in-words';
 import { formatInstant } from '../../rules/time/property-time';
-import { ascending, type Row, rowsOf } from '../../rules/records/records';
-import { fieldLabel } from '../../rules/words/vocabulary';
+import { ascending, rowsOf } from '../../rules/records/records';
 import { Hotel } from '../data/hotel';
 import { PiecesPipe } from '../ui/direction-pipes';
 import { Page } from '../ui/page';
@@ -14,13 +14,7 @@ interface Step {
   who: string;
   when: string;
   pending: boolean;
-  entries: { label: string; was: string; is: string }[];
-}
-
-function labelOf({ field, oldValue, newValue }: Row<'HistoryEntry'>): string {
-  if (field === 'event') return 'Event created';
-  if (field === 'order' || (oldValue !== '' && newValue !== '')) return fieldLabel(field);
-  return `${fieldLabel(field)} ${oldValue === '' ? 'added' : 'removed'}`;
+  entries: { label: Words; was: Words; is: Words }[];
 }
 
 @Component({
@@ -46,7 +40,7 @@ function labelOf({ field, oldValue, newValue }: Row<'HistoryEntry'>): string {
               </p>
               @for (entry of step.entries; track $index) {
                 <p class="entry">
-                  <span class="label muted">{{ entry.label }}</span>
+                  <span class="label muted">{{ entry.label | pieces }}</span>
                   @if (entry.was) {
                     <del>{{ entry.was | pieces }}</del>
                   }
@@ -102,10 +96,10 @@ export class HistoryPage {
     const { records } = this.hotel.view();
     const steps: Step[] = [];
     for (const entry of rowsOf(records.ofEvent(this.event.id), 'HistoryEntry').sort((a, b) => ascending(a.at, b.at))) {
-      const { at, userId, field } = entry;
+      const { at, userId } = entry;
       const key = `${at} ${userId}`;
       if (steps.at(-1)?.key !== key) {
-        const server = field === 'order' ? 'Restore' : 'Conflict check';
+        const server = entry.field === 'order' ? 'Restore' : 'Conflict check';
         const who = userId === null ? server : this.hotel.nameOf(userId);
         steps.push({
           key,
@@ -115,11 +109,7 @@ export class HistoryPage {
           entries: [],
         });
       }
-      steps.at(-1)?.entries.push({
-        label: labelOf(entry),
-        was: valueInWords(records, field, entry.oldValue),
-        is: valueInWords(records, field, entry.newValue),
-      });
+      steps.at(-1)?.entries.push(entryInWords(records, entry));
     }
     return steps.reverse();
   });

@@ -1,7 +1,7 @@
 <app-page heading="Forecast" [loading]="!hotel.complete()">
   <div class="column">
     <div class="stack">
-      <app-total label="Next 12 months" [amount]="forecast.total()" [weighted]="true" />
+      <app-total label="Next 12 months" [amount]="forecast.total()" />
       <app-forecast-chart [bars]="forecast.months()" (picked)="openMonth($event)" />
     </div>
 

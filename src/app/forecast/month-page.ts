@@ -17,7 +17,7 @@ import { Forecast } from './forecast';
     <app-page [heading]="month()?.name ?? 'Forecast'" back="/forecast" [loading]="!hotel.complete()">
       @if (month(); as month) {
         <div class="column">
-          <app-total label="Month’s forecast" [amount]="month.total" [weighted]="true" />
+          <app-total label="Month’s forecast" [amount]="month.total" />
           <app-paged-list [items]="events()">
             <ng-template let-event><app-event-row [event]="event" [amount]="weightedAmount(event)" /></ng-template>
           </app-paged-list>

@@ -1,9 +1,9 @@
+import { LanguagePicker } from '../ui/language-picker';
+import { Language } from '../ui/language';
+import { formatted, message } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { mayAcknowledge } from '../../rules/records/permissions';
-import { counted, DEPARTMENTS, ROLES } from '../../rules/words/vocabulary';
-import { CATALOGUES } from '../admin/catalogues';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Dialogs } from '../ui/dialogs';
@@ -12,46 +12,73 @@ import { Page } from '../ui/page';
 
 @Component({
   selector: 'app-more-page',
-  imports: [Page, RouterLink, IonButton, Facts],
+  imports: [LanguagePicker, Page, RouterLink, Facts],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-page heading="More" [needsProperty]="false">
+    <app-page [heading]="words.t('shell.tab.more')" [needsProperty]="false">
       <div class="column">
-        <div class="heading"><h2>Profile</h2></div>
+        <div class="heading">
+          <h2>{{ words.t('shell.more.profile') }}</h2>
+        </div>
         <app-facts [facts]="profile()" />
-        <a class="row" routerLink="/password"><span class="grow">Change password</span></a>
+        <a class="row" routerLink="/password">
+          <span class="grow">{{ words.t('shell.password.heading') }}</span>
+        </a>
+        <app-language-picker />
 
         @if (hotel.isAdmin()) {
-          <div class="heading"><h2>Hotel set-up</h2></div>
-          <a class="row" routerLink="/admin/property"><span class="grow">Property</span></a>
+          <div class="heading">
+            <h2>{{ words.t('shell.more.setUp') }}</h2>
+          </div>
+          <a class="row" routerLink="/admin/property">
+            <span class="grow">{{ words.t('terms.entity.Property') }}</span>
+          </a>
           @for (entry of catalogues; track entry[0]) {
             <a class="row" [routerLink]="['/admin', entry[0]]">
-              <span class="grow">{{ entry[1].title }}</span>
+              <span class="grow">{{ words.t(entry[1]) }}</span>
             </a>
           }
+          <a class="row" routerLink="/admin/import">
+            <span class="grow">{{ words.t('shell.more.import') }}</span>
+          </a>
         }
-        <ion-button expand="block" fill="outline" (click)="signOut()">Sign out</ion-button>
+        <button class="button outline wide" type="button" (click)="signOut()">
+          {{ words.t('shell.more.signOut') }}
+        </button>
       </div>
     </app-page>
   `,
   styles: `
-    .column ion-button {
+    .column .button {
       margin-top: 2rem;
     }
   `,
 })
 export class MorePage {
+  protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
   private readonly dialogs = inject(Dialogs);
-  protected readonly catalogues = Object.entries(CATALOGUES);
+  protected readonly catalogues = [
+    ['venues', 'terms.entities.Venue'],
+    ['menu-items', 'terms.entities.MenuItem'],
+    ['requirement-items', 'terms.entities.RequirementItem'],
+    ['event-types', 'terms.entities.EventType'],
+    ['users', 'terms.entities.User'],
+  ] as const;
   protected readonly profile = computed(() => {
     const { displayName, email, role, department } = this.hotel.me();
     return [
-      { label: 'Name', value: displayName },
-      { label: 'Email', value: email },
-      { label: 'Role', value: mayAcknowledge(role) ? `${ROLES[role]}, ${DEPARTMENTS[department]}` : ROLES[role] },
-      { label: 'Hotel', value: this.hotel.property()?.name ?? '' },
+      { label: message('terms.field.name'), value: displayName },
+      { label: message('terms.field.email'), value: email },
+      {
+        label: message('terms.field.role'),
+        value: formatted('commas', [
+          message(`terms.role.${role}`),
+          mayAcknowledge(role) ? message(`terms.department.${department}`) : '',
+        ]),
+      },
+      { label: message('shell.more.hotel'), value: this.hotel.property()?.name ?? '' },
     ];
   });
 
@@ -59,10 +86,10 @@ export class MorePage {
     const { outbox, refused } = this.hotel.view();
     const unsent = outbox.length + refused.length;
     const question = {
-      header: `${counted(unsent, 'change has', 'changes have')} not reached the server`,
-      message: 'Unsent work stays on this device until you sign in here again. Nobody else will see it before then.',
-      confirm: 'Sign out',
-      decline: 'Stay signed in',
+      header: message('shell.more.unsent', { count: unsent }),
+      message: message('shell.more.unsentStays'),
+      confirm: message('shell.more.signOut'),
+      decline: message('shell.more.stay'),
     };
     if (unsent === 0 || (await this.dialogs.confirm(question))) await this.connection.signOut();
   }

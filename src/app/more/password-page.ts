@@ -1,3 +1,5 @@
+import { Language } from '../ui/language';
+import { message } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
@@ -13,26 +15,32 @@ import { FormScreen } from '../ui/form-screen';
   imports: [FormPage, FieldInput],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-form-page heading="Change password" [screen]="this">
+    <app-form-page [heading]="words.t('shell.password.heading')" [screen]="this">
       <app-field
-        label="Current password"
+        [label]="words.t('terms.field.currentPassword')"
         kind="password"
         autocomplete="current-password"
         [field]="form.currentPassword"
       />
       <app-field
-        label="New password"
+        [label]="words.t('shell.password.new')"
         kind="password"
         autocomplete="new-password"
-        hint="At least 8 characters."
+        [hint]="words.t('shell.password.hint')"
         [field]="form.password"
       />
-      <app-field label="New password again" kind="password" autocomplete="new-password" [field]="again" />
-      <p class="message">This needs a connection, and signs you out on your other devices.</p>
+      <app-field
+        [label]="words.t('shell.password.again')"
+        kind="password"
+        autocomplete="new-password"
+        [field]="again"
+      />
+      <p class="message">{{ words.t('shell.password.effect') }}</p>
     </app-form-page>
   `,
 })
 export class PasswordPage extends FormScreen {
+  protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
   readonly back = '/more';
@@ -42,7 +50,7 @@ export class PasswordPage extends FormScreen {
   constructor() {
     super();
     this.again.alsoCheck = () =>
-      this.again.typed() === this.form.password.typed() ? undefined : 'This differs from the new password above.';
+      this.again.typed() === this.form.password.typed() ? undefined : message('shell.password.differs');
   }
 
   protected fields(): AnyField[] {
@@ -57,6 +65,6 @@ export class PasswordPage extends FormScreen {
 
   protected override async leave(): Promise<void> {
     await super.leave();
-    void this.dialogs.tell('Your password has been changed');
+    void this.dialogs.tell(message('shell.password.changed'));
   }
 }

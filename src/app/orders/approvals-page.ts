@@ -77,5 +77,5 @@ export class ApprovalsPage {
     const dated = pick[this.list()]().map((order) => Object.assign({}, order, datingBlock(order.blocks, today)));
     return upcomingThenPast(dated, today);
   });
-  protected readonly periods = computed(() => periodsAround(this.hotel.today()));
+  protected readonly periods = computed(() => periodsAround(this.hotel.today(), this.hotel.speaker()));
 }

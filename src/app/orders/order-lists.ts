@@ -1,8 +1,9 @@
 // Which orders each role finds under Approvals.
+import type { OrderBrief } from '../../rules/orders/order-brief';
 import { mayAcknowledge, mayApprove } from '../../rules/records/permissions';
 import type { Today } from '../../rules/time/property-time';
 import type { Actor } from '../../rules/records/records';
-import type { EventSummary, OrderBrief } from '../../rules/records/summary';
+import type { EventSummary } from '../../rules/records/summary';
 import { isUpcoming } from '../ui/upcoming';
 
 /** One order per event: its latest dispatched revision, outdated or not, until the next replaces it. */

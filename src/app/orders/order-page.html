@@ -45,19 +45,28 @@
         <p class="muted">{{ ownOrder }}</p>
       }
       <div class="cluster">
-        <ion-button fill="outline" [class.grow]="!step()" (click)="share(view.sheet)">Share PDF</ion-button>
+        <button class="button outline" type="button" [class.grow]="!step()" (click)="share(view.sheet)">
+          Share PDF
+        </button>
         @switch (step()) {
           @case ('submit') {
-            <ion-button class="grow" (click)="submit(view.order)">Submit for approval</ion-button>
+            <button class="button grow" type="button" (click)="submit(view.order)">Submit for approval</button>
           }
           @case ('decide') {
-            <ion-button class="grow danger" fill="outline" [disabled]="ownSubmission()" (click)="reject(view.order)">
+            <button
+              class="button outline grow danger"
+              type="button"
+              [disabled]="ownSubmission()"
+              (click)="reject(view.order)"
+            >
               Reject
-            </ion-button>
-            <ion-button class="grow" [disabled]="ownSubmission()" (click)="approve(view.order)">Approve</ion-button>
+            </button>
+            <button class="button grow" type="button" [disabled]="ownSubmission()" (click)="approve(view.order)">
+              Approve
+            </button>
           }
           @case ('acknowledge') {
-            <ion-button class="grow" (click)="acknowledge(view.order)">Acknowledge</ion-button>
+            <button class="button grow" type="button" (click)="acknowledge(view.order)">Acknowledge</button>
           }
         }
       </div>

@@ -1,6 +1,6 @@
+import { ENGLISH } from '../../rules/words/speaker';
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import {
@@ -31,7 +31,7 @@ import { SheetView } from './sheet-view';
 
 @Component({
   selector: 'app-order-page',
-  imports: [Page, SheetView, OrderStamps, FieldInput, IonButton, RouterLink, Facts, NotHeld],
+  imports: [Page, SheetView, OrderStamps, FieldInput, RouterLink, Facts, NotHeld],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './order-page.html',
 })
@@ -41,7 +41,7 @@ export class OrderPage extends InputScreen {
   private readonly address = inject(ActivatedRoute).snapshot.paramMap;
   private readonly file = this.hotel.file(this.address.get('eventId') ?? '');
   protected readonly comment = textField(INPUTS.EventOrder.comment);
-  protected readonly ownOrder = OWN_ORDER;
+  protected readonly ownOrder = ENGLISH.say(OWN_ORDER);
   private readonly rejecting = signal(false);
 
   protected readonly shown = computed(() => {
@@ -129,7 +129,7 @@ export class OrderPage extends InputScreen {
   private send(verb: string, order: Order, changes: Change[]): Promise<unknown> {
     return this.connection.save({
       eventId: order.eventId,
-      title: `${verb} ${orderTitle(order)} of “${order.snapshot.name}”`,
+      title: `${verb} ${ENGLISH.say(orderTitle(order))} of “${order.snapshot.name}”`,
       changes,
     });
   }

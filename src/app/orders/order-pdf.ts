@@ -2,8 +2,7 @@
 import { jsPDF } from 'jspdf';
 import { autoTable, type CellDef, type CellHookData } from 'jspdf-autotable';
 import { runsRightToLeft } from '../ui/direction';
-import type { Fact } from '../ui/facts';
-import type { OrderSheet, SheetTable } from './order-sheet';
+import type { Fact, OrderSheet, SheetTable } from './order-sheet';
 import { LINE_HEIGHT, PdfText, type TextStyle } from './pdf-text';
 
 const MARGIN = { top: 84, bottom: 56, left: 44, right: 44 };

@@ -1,8 +1,9 @@
+import { ENGLISH } from '../../rules/words/speaker';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { departmentNames, NUMBER_PENDING } from '../../rules/orders/orders';
 import { mayAcknowledge } from '../../rules/records/permissions';
-import type { OrderBrief } from '../../rules/records/summary';
+import type { OrderBrief } from '../../rules/orders/order-brief';
 import { Hotel } from '../data/hotel';
 import { DateMark } from '../ui/date-mark';
 import { isolated } from '../ui/direction';
@@ -33,7 +34,7 @@ export class OrderRow {
   readonly order = input.required<OrderBrief>();
 
   protected readonly hotel = inject(Hotel);
-  protected readonly numberPending = NUMBER_PENDING;
+  protected readonly numberPending = ENGLISH.say(NUMBER_PENDING);
   /** A department reads an order's state as what it has to do. */
   protected readonly inboxStamp = computed(() => {
     const [{ role, department }, { state, awaited }] = [this.hotel.me(), this.order()];

@@ -1,13 +1,15 @@
 // The event order as words and tables. The preview and the PDF both draw this, so they cannot disagree.
-import { TOTAL_NOTE } from '../../rules/money/money';
+import { ENGLISH } from '../../rules/words/speaker';
 import { departmentNames, NUMBER_PENDING } from '../../rules/orders/orders';
 import type { FrozenBlock, FrozenLine, Signature } from '../../rules/orders/snapshot';
 import { addDays, clockOf, formatDate, formatLocalHours, formatLocalTime } from '../../rules/time/property-time';
 import type { Order } from '../../rules/records/records';
 import { DEPARTMENTS, EVENT_STATUSES, keysOf } from '../../rules/words/vocabulary';
-import { chargeFacts } from '../ui/charge-facts';
+import { billLines } from '../ui/bill-lines';
 import { isolated } from '../ui/direction';
-import { type Fact, filledIn } from '../ui/facts';
+
+export type Fact = { label: string; value: string };
+const filledIn = (facts: Fact[]) => facts.filter(({ value }) => value !== '');
 
 interface SheetColumn {
   label: string;
@@ -106,7 +108,7 @@ export function orderSheet(order: Order, unsent: boolean): OrderSheet {
   const { snapshot, signatures } = order;
   return {
     propertyName: snapshot.propertyName,
-    number: order.number ?? NUMBER_PENDING,
+    number: order.number ?? ENGLISH.say(NUMBER_PENDING),
     revision: `Revision ${order.revision}`,
     caution: cautionFor(order, unsent),
     eventName: snapshot.name,
@@ -120,8 +122,11 @@ export function orderSheet(order: Order, unsent: boolean): OrderSheet {
       { label: 'Event status', value: EVENT_STATUSES[order.cancelled ? 'cancelled' : snapshot.status] },
     ]),
     tables: tablesOf(order),
-    charges: chargeFacts(snapshot.charges),
-    total: { label: `Total ${TOTAL_NOTE}`, value: `${snapshot.total} ${snapshot.currency}` },
+    charges: billLines(snapshot, false).lines.map(({ label, value }) => ({
+      label: ENGLISH.say(label),
+      value: ENGLISH.say(value),
+    })),
+    total: { label: `Total before service charge and tax`, value: `${snapshot.total} ${snapshot.currency}` },
     billingNote: snapshot.billingNote,
     signatures: filledIn([
       { label: 'Generated', value: formatLocalTime(signatures.generated.at) },

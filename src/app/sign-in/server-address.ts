@@ -1,14 +1,15 @@
+import { message } from '../../rules/words/message';
 import type { Reading } from '../../rules/money/typed-numbers';
 
 /** The origin of an address as people type or paste it: with or without https://, and with any path. */
 export function readServerAddress(typed: string): Reading<string> {
   const text = typed.trim();
-  if (/^http:/i.test(text)) return { problem: 'The app needs an https:// address, because phones block plain http.' };
+  if (/^http:/i.test(text)) return { problem: message('shell.signIn.needsHttps') };
   try {
     const url = new URL(/^\w+:\/\//.test(text) ? text : `https://${text}`);
     if (url.protocol === 'https:' && !url.username && !/\s/.test(text)) return { value: url.origin };
   } catch {
     // Not an address at all, which gets the same message.
   }
-  return { problem: 'Enter the server’s address, such as banquet.example.com.' };
+  return { problem: message('shell.signIn.notAnAddress') };
 }

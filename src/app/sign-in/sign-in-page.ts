@@ -1,9 +1,10 @@
+import { LanguagePicker } from '../ui/language-picker';
+import { Language } from '../ui/language';
+import { message } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
-import { counted } from '../../rules/words/vocabulary';
 import { Unreachable } from '../data/api';
 import { Session } from '../data/session';
 import { waitingWork } from '../data/unsent-marks';
@@ -16,45 +17,48 @@ import { readServerAddress } from './server-address';
 
 @Component({
   selector: 'app-sign-in-page',
-  imports: [UpdateOffer, IonContent, IonButton, FieldInput],
+  imports: [LanguagePicker, UpdateOffer, IonContent, FieldInput],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <ion-content>
       <form class="column stack" novalidate (submit)="$event.preventDefault(); signIn()">
         <header>
           <img src="icon.svg" alt="" width="64" height="64" />
-          <h1>Banquet</h1>
-          <p class="muted">Venue diary and event orders</p>
+          <h1>{{ words.t('shell.app') }}</h1>
+          <p class="muted">{{ words.t('shell.tagline') }}</p>
         </header>
         <app-update-offer (reload)="reload()" />
         @if (expired) {
-          <p class="message caution">Your sign-in has ended. Sign in again.</p>
+          <p class="message caution">{{ words.t('shell.signIn.ended') }}</p>
         }
         @for (work of waiting; track $index) {
           <p class="message">
-            <span>
-              <bdi>{{ work.name }}</bdi>
-              has {{ counted(work.count, 'unsent change') }} on this device, waiting for their next sign-in.
-            </span>
+            {{ words.t('shell.signIn.waiting', work) }}
           </p>
         }
         @if (server) {
           <app-field
-            label="Server address"
+            [label]="words.t('shell.signIn.server')"
             kind="url"
             autocomplete="url"
-            hint="Your hotel’s admin has it."
+            [hint]="words.t('shell.signIn.serverHint')"
             [field]="server"
           />
         }
-        <app-field label="Email" kind="email" autocomplete="username" [field]="email" />
-        <app-field label="Password" kind="password" autocomplete="current-password" [field]="password" />
+        <app-field [label]="words.t('terms.field.email')" kind="email" autocomplete="username" [field]="email" />
+        <app-field
+          [label]="words.t('terms.field.password')"
+          kind="password"
+          autocomplete="current-password"
+          [field]="password"
+        />
         @if (attempt.problem(); as problem) {
-          <p class="message danger" role="alert">{{ problem }}</p>
+          <p class="message danger" role="alert">{{ words.say(problem) }}</p>
         }
-        <ion-button type="submit" (mousedown)="$event.preventDefault()">
-          {{ attempt.busy() ? 'Signing in…' : 'Sign in' }}
-        </ion-button>
+        <button class="button" type="submit" (mousedown)="$event.preventDefault()">
+          {{ words.t(attempt.busy() ? 'shell.signIn.busy' : 'shell.signIn.action') }}
+        </button>
+        <app-language-picker />
       </form>
     </ion-content>
   `,
@@ -76,11 +80,11 @@ import { readServerAddress } from './server-address';
   `,
 })
 export class SignInPage extends InputScreen {
+  protected readonly words = inject(Language);
   private readonly session = inject(Session);
   private readonly navigation = inject(NavController);
   protected readonly expired = inject(ActivatedRoute).snapshot.queryParamMap.has('expired');
   protected readonly waiting = waitingWork();
-  protected readonly counted = counted;
 
   /** In a browser the server is wherever the app came from. */
   protected readonly server = inNativeShell() ? new Field(this.session.lastServer, readServerAddress) : undefined;
@@ -110,7 +114,7 @@ export class SignInPage extends InputScreen {
         });
       } catch (error) {
         throw error instanceof Unreachable
-          ? new Unreachable(this.server ? 'Connect to sign in, and check the server’s address.' : 'Connect to sign in')
+          ? new Unreachable(message(this.server ? 'shell.signIn.connectAndCheck' : 'shell.signIn.connect'))
           : error;
       }
       await this.navigation.navigateRoot('/', { replaceUrl: true });

@@ -1,4 +1,47 @@
-/* Inputs, and buttons other than Ionic’s. */
+/* Buttons and inputs. */
+
+.button {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  min-height: var(--target);
+  padding: 0.25rem 0.875rem;
+  border: 1px solid var(--ink);
+  border-radius: 2px;
+  background: var(--ink);
+  color: var(--ground);
+  font: inherit;
+  font-size: 0.9375rem;
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
+
+  &:active {
+    background: var(--muted);
+  }
+
+  &.outline {
+    border-color: currentColor;
+    background: none;
+    color: var(--ink);
+
+    &:active {
+      background: var(--pressed);
+    }
+  }
+
+  &.danger {
+    color: var(--danger);
+  }
+
+  &.wide {
+    width: 100%;
+  }
+
+  &:disabled {
+    opacity: 0.5;
+  }
+}
 
 /* A button that reads as a link. */
 .action {

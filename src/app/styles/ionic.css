@@ -1,27 +1,5 @@
-/* Ionic's buttons and dialogs in the theme's shapes. */
+/* Ionic's dialogs in the theme's shapes. */
 
-ion-button.button {
-  --border-radius: 2px;
-  --border-width: 1px;
-  --box-shadow: none;
-  --padding-start: 0.875rem;
-  --padding-end: 0.875rem;
-  --padding-top: 0.25rem;
-  --padding-bottom: 0.25rem;
-  min-height: var(--target);
-  margin: 0;
-  font-size: 0.9375rem;
-  font-weight: 600;
-  letter-spacing: 0;
-  text-transform: none;
-}
-
-ion-button.danger {
-  --color: var(--danger);
-  --border-color: var(--danger);
-}
-
-ion-button::part(native):focus-visible,
 ion-back-button::part(native):focus-visible,
 ion-tab-button::part(native):focus-visible {
   outline: 2px solid var(--ink);

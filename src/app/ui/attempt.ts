@@ -1,3 +1,4 @@
+import type { Words } from '../../rules/words/message';
 import { signal } from '@angular/core';
 import { Refusal } from '../../rules/records/refusal';
 import { problemOf } from '../data/problems';
@@ -6,9 +7,9 @@ import { buzzRefused } from '../device/haptics';
 /** Runs a screen's actions one at a time, so that a double tap acts once, and keeps the last failure to be shown. */
 export class Attempt {
   readonly busy = signal(false);
-  readonly problem = signal('');
+  readonly problem = signal<Words>('');
 
-  async run(action: () => Promise<unknown>, failure?: string): Promise<void> {
+  async run(action: () => Promise<unknown>, failure?: Words): Promise<void> {
     if (this.busy()) return;
     this.busy.set(true);
     this.problem.set('');

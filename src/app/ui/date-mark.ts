@@ -1,5 +1,6 @@
+import { Language } from './language';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { formatDayOf } from '../../rules/time/property-time';
+import { clockAt } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
 
 /** The date in the margin of a ledger row. */
@@ -7,14 +8,14 @@ import { Hotel } from '../data/hotel';
   selector: 'app-date-mark',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    {{ parts()[0] }}
-    <b>{{ parts()[1] }}</b>
-    {{ parts()[2] }}
+    {{ words.date(date(), 'weekday') }}
+    <b>{{ +date().slice(8) }}</b>
+    {{ words.date(date(), 'monthYear') }}
   `,
   styles: `
     :host {
       flex: none;
-      width: 3.5rem;
+      width: 3.75rem;
       color: var(--muted);
       font-size: 0.6875rem;
       line-height: 1.2;
@@ -29,8 +30,9 @@ import { Hotel } from '../data/hotel';
   `,
 })
 export class DateMark {
+  protected readonly words = inject(Language);
   readonly instant = input.required<string>();
 
   private readonly zone = inject(Hotel).zone;
-  protected readonly parts = computed(() => formatDayOf(this.instant(), this.zone(), 'ddd|D|MMM YYYY').split('|'));
+  protected readonly date = computed(() => clockAt(this.instant(), this.zone()).date);
 }

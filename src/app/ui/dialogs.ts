@@ -1,3 +1,5 @@
+import { Language } from './language';
+import type { Words } from '../../rules/words/message';
 import { inject, Injectable } from '@angular/core';
 import { NavigationEnd, NavigationStart, Router } from '@angular/router';
 import { ActionSheetController } from '@ionic/angular/action-sheet-controller';
@@ -5,10 +7,10 @@ import { AlertController } from '@ionic/angular/alert-controller';
 import { filter, merge, Subject, take } from 'rxjs';
 
 export interface Question {
-  header: string;
-  message: string;
-  confirm: string;
-  decline: string;
+  header: Words;
+  message: Words;
+  confirm: Words;
+  decline: Words;
 }
 
 type Dialog = Pick<HTMLIonAlertElement, 'present' | 'dismiss' | 'remove' | 'onWillDismiss'>;
@@ -18,6 +20,7 @@ type Dialog = Pick<HTMLIonAlertElement, 'present' | 'dismiss' | 'remove' | 'onWi
 export class Dialogs {
   private readonly alerts = inject(AlertController);
   private readonly sheets = inject(ActionSheetController);
+  private readonly words = inject(Language);
   private readonly opening = new Subject<void>();
   // The question on leaving a form is asked after its navigation's start and answered before its end.
   private readonly interruptions = merge(
@@ -27,24 +30,31 @@ export class Dialogs {
 
   async confirm({ header, message, confirm, decline }: Question): Promise<boolean> {
     const buttons = [
-      { text: decline, role: 'cancel' },
-      { text: confirm, role: 'destructive' },
+      { text: this.words.say(decline), role: 'cancel' },
+      { text: this.words.say(confirm), role: 'destructive' },
     ];
-    return (await this.show(this.alerts.create({ header, message, buttons })))?.role === 'destructive';
+    return (await this.show(this.alert(header, message, buttons)))?.role === 'destructive';
   }
 
-  async tell(header: string, message?: string): Promise<void> {
-    await this.show(this.alerts.create({ header, message, buttons: ['OK'] }));
+  async tell(header: Words, message: Words = ''): Promise<void> {
+    await this.show(this.alert(header, message, [{ text: this.words.t('terms.button.ok'), role: 'cancel' }]));
   }
 
-  async choose<T>(header: string, options: { value: T; text: string; destructive: boolean }[]): Promise<T | undefined> {
+  async choose<T>(header: Words, options: { value: T; text: Words; destructive?: boolean }[]): Promise<T | undefined> {
     const buttons = options.map(({ value, text, destructive }) => ({
-      text,
+      text: this.words.say(text),
       data: value,
       role: destructive ? 'destructive' : undefined,
     }));
-    const sheet = this.sheets.create({ header, buttons: [...buttons, { text: 'Close', role: 'cancel' }] });
+    const sheet = this.sheets.create({
+      header: this.words.say(header),
+      buttons: [...buttons, { text: this.words.t('terms.button.close'), role: 'cancel' }],
+    });
     return (await this.show<T>(sheet))?.data;
+  }
+
+  private alert(header: Words, message: Words, buttons: { text: string; role: string }[]): Promise<Dialog> {
+    return this.alerts.create({ header: this.words.say(header), message: this.words.say(message), buttons });
   }
 
   private async show<T>(creating: Promise<Dialog>): Promise<{ role?: string; data?: T } | undefined> {

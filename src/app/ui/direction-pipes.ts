@@ -1,16 +1,13 @@
-import { Pipe, type PipeTransform } from '@angular/core';
-import { piecesIsolated, quotesIsolated } from './direction';
+import { inject, Pipe, type PipeTransform } from '@angular/core';
+import type { Words } from '../../rules/words/message';
+import { Language } from './language';
 
 @Pipe({ name: 'pieces' })
 export class PiecesPipe implements PipeTransform {
-  transform(text: string): string {
-    return piecesIsolated(text);
-  }
+  readonly transform: (words: Words) => string = inject(Language).say;
 }
 
 @Pipe({ name: 'sentence' })
 export class SentencePipe implements PipeTransform {
-  transform(text: string): string {
-    return quotesIsolated(text);
-  }
+  readonly transform: (words: Words) => string = inject(Language).say;
 }

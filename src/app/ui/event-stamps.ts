@@ -1,27 +1,28 @@
+import { Language } from './language';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { optionExpired, shownStatus } from '../../rules/booking/event-status';
 import type { EventBrief } from '../../rules/records/summary';
-import { EVENT_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 
 @Component({
   selector: 'app-event-stamps',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <span class="stamp" [class]="status()">{{ labels[status()] }}</span>
+    <span class="stamp" [class]="status()">{{ label() }}</span>
     @if (expired()) {
-      <span class="stamp danger">Option expired</span>
+      <span class="stamp danger">{{ words.t('terms.optionExpired') }}</span>
     }
     @if (hotel.isPending(event().id)) {
-      <span class="stamp caution">Pending sync</span>
+      <span class="stamp caution">{{ words.t('terms.pendingSync') }}</span>
     }
   `,
 })
 export class EventStamps {
+  protected readonly words = inject(Language);
   readonly event = input.required<Pick<EventBrief, 'id' | 'status' | 'end' | 'optionDate'>>();
 
   protected readonly hotel = inject(Hotel);
-  protected readonly labels = EVENT_STATUSES;
   protected readonly status = computed(() => shownStatus(this.event(), this.hotel.today()));
+  protected readonly label = computed(() => this.words.t(`terms.status.${this.status()}`));
   protected readonly expired = computed(() => optionExpired(this.event(), this.hotel.today()));
 }

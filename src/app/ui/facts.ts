@@ -1,8 +1,10 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { Language } from './language';
+import type { Words } from '../../rules/words/message';
+import { ChangeDetectionStrategy, Component, input, inject } from '@angular/core';
 
 export interface Fact {
-  label: string;
-  value: string;
+  label: Words;
+  value: Words;
 }
 
 export const filledIn = (facts: Fact[]): Fact[] => facts.filter(({ value }) => value !== '');
@@ -12,13 +14,14 @@ export const filledIn = (facts: Fact[]): Fact[] => facts.filter(({ value }) => v
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <dl class="facts">
-      @for (fact of facts(); track fact.label) {
-        <dt>{{ fact.label }}</dt>
-        <dd>{{ fact.value }}</dd>
+      @for (fact of facts(); track $index) {
+        <dt>{{ words.say(fact.label) }}</dt>
+        <dd>{{ words.say(fact.value) }}</dd>
       }
     </dl>
   `,
 })
 export class Facts {
+  protected readonly words = inject(Language);
   readonly facts = input.required<Fact[]>();
 }

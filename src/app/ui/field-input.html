@@ -4,11 +4,11 @@
   @case ('flag') {
     <label class="flag">
       <input type="checkbox" [formControl]="control()" [attr.aria-describedby]="about" />
-      {{ label() }}
+      {{ words.say(label()) }}
     </label>
   }
   @case ('segments') {
-    <span class="label" [id]="id">{{ label() }}</span>
+    <span class="label" [id]="id">{{ words.say(label()) }}</span>
     <app-segments
       [attr.aria-labelledby]="id"
       [choices]="choices()"
@@ -17,7 +17,7 @@
     />
   }
   @case ('select') {
-    <label class="label" [for]="id">{{ label() }}</label>
+    <label class="label" [for]="id">{{ words.say(label()) }}</label>
     <select
       class="input"
       [id]="id"
@@ -26,12 +26,12 @@
       [attr.aria-describedby]="about"
     >
       @for (choice of choices(); track choice.value) {
-        <option [value]="choice.value">{{ choice.label }}</option>
+        <option [value]="choice.value">{{ words.say(choice.label) }}</option>
       }
     </select>
   }
   @case ('note') {
-    <label class="label" [for]="id">{{ label() }}</label>
+    <label class="label" [for]="id">{{ words.say(label()) }}</label>
     <textarea
       class="input"
       rows="2"
@@ -43,7 +43,7 @@
     ></textarea>
   }
   @default {
-    <label class="label" [for]="id">{{ label() }}</label>
+    <label class="label" [for]="id">{{ words.say(label()) }}</label>
     <input
       #box
       class="input"
@@ -71,5 +71,5 @@
   }
 }
 @if (about) {
-  <p class="about" [class.problem]="problem" [id]="about" aria-live="polite">{{ problem ?? hint() }}</p>
+  <p class="about" [class.problem]="problem" [id]="about" aria-live="polite">{{ words.say(problem ?? hint()) }}</p>
 }

@@ -1,15 +1,17 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { Language } from './language';
+import type { Words } from '../../rules/words/message';
+import { ChangeDetectionStrategy, Component, computed, input, inject } from '@angular/core';
 import { COMPOSITION_BUFFER_MODE, type FormControl, ReactiveFormsModule } from '@angular/forms';
 import type { Field } from './field';
 import { Segments } from './segments';
 
 export interface Choice {
   value: string;
-  label: string;
+  label: Words;
 }
 
-export const choicesOf = (words: Record<string, string>): Choice[] =>
-  Object.entries(words).map(([value, label]) => ({ value, label }));
+export const choicesOf = <Value extends string>(values: readonly Value[], labelOf: (value: Value) => Words): Choice[] =>
+  values.map((value) => ({ value, label: labelOf(value) }));
 
 const LINE_INPUTS = {
   text: { type: 'text', mode: null },
@@ -38,12 +40,13 @@ let instances = 0;
   styleUrl: './field-input.css',
 })
 export class FieldInput {
-  readonly label = input.required<string>();
+  protected readonly words = inject(Language);
+  readonly label = input.required<Words>();
   readonly field = input.required<Field | Field<boolean, boolean>>();
   readonly kind = input<FieldKind>('text');
   readonly choices = input<Choice[]>([]);
   readonly suggestions = input<string[]>([]);
-  readonly hint = input('');
+  readonly hint = input<Words>('');
   readonly autocomplete = input('off');
 
   protected readonly id = `field-${++instances}`;

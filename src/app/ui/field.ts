@@ -1,17 +1,19 @@
 // One input of a form: what was typed, what that means, and what is wrong with it.
+import type { Speaker } from '../../rules/words/speaker';
+import { message, type Words } from '../../rules/words/message';
 import { computed, type Signal, signal, type WritableSignal } from '@angular/core';
 import { FormControl } from '@angular/forms';
 import { type FieldRule, REQUIRED } from '../../rules/records/field-rules';
 import { against } from '../../rules/records/inputs';
 import { sameValue } from '../../rules/records/records';
-import { readAmount, readCount, type Reading } from '../../rules/money/typed-numbers';
+import { readAmount, readCount, readPercent, type Reading } from '../../rules/money/typed-numbers';
 
 export class Field<T = unknown, Typed = string> {
   readonly control: FormControl<Typed>;
   /** The control as a signal, which reports each of its changes although it stays the same object. */
   private readonly state: WritableSignal<FormControl<Typed>>;
   /** A further check that depends on other fields or records. */
-  alsoCheck: () => string | undefined = () => undefined;
+  alsoCheck: () => Words | undefined = () => undefined;
 
   /** A date or time input reports a half-typed value as empty, which must not pass for no value. */
   readonly incomplete = signal(false);
@@ -19,8 +21,8 @@ export class Field<T = unknown, Typed = string> {
   readonly typed: Signal<Typed> = computed(() => this.state().value);
   readonly value: Signal<T | undefined> = computed(() => valueOf(this.read(this.typed())));
   readonly problem = computed(() => {
-    if (this.incomplete()) return 'This is incomplete, or does not exist. Check each part of it.';
-    return (this.state().getError('problem') as string | null) ?? this.alsoCheck();
+    if (this.incomplete()) return message('shell.incomplete');
+    return (this.state().getError('problem') as Words | null) ?? this.alsoCheck();
   });
   /** Nobody is told off for a field that they have not left yet. */
   readonly shownProblem = computed(() => (this.state().touched ? this.problem() : undefined));
@@ -75,7 +77,7 @@ export const listField = (rule: FieldRule<string[]>, initial: string[] = []) =>
 
 export const flagField = (initial: boolean) => new Field<boolean, boolean>(initial, (value) => ({ value }));
 
-function numberField<T>(rule: FieldRule<T>, initial: string, read: (typed: string) => Reading<T>): Field<T> {
+function numberField<T>(rule: FieldRule<T>, initial: string, read: (typed: string) => Reading<unknown>): Field<T> {
   return new Field(initial, (typed) => {
     // An empty field takes the rule's default, if it has one.
     if (typed.trim() === '') {
@@ -87,11 +89,14 @@ function numberField<T>(rule: FieldRule<T>, initial: string, read: (typed: strin
   });
 }
 
-export const countField = (rule: FieldRule<number>, initial?: number) =>
+export const countField = <T extends number | null>(rule: FieldRule<T>, initial?: number | null) =>
   numberField(rule, initial?.toString() ?? '', readCount);
 
-export const amountField = (rule: FieldRule<string>, currency: string, initial = '') =>
-  numberField(rule, initial, (typed) => readAmount(typed, currency));
+export const amountField = (rule: FieldRule<string>, { currency, typedAmount }: Speaker, initial = '') =>
+  numberField(rule, initial && typedAmount(initial), (typed) => readAmount(typed, currency));
+
+export const percentField = (rule: FieldRule<string>, { typedNumber }: Speaker, initial = '') =>
+  numberField(rule, initial && typedNumber(initial), readPercent);
 
 type ValuesOf<Fields> = {
   [Name in keyof Fields]?: NonNullable<Fields[Name]> extends { value: Signal<infer T> } ? T : never;

@@ -1,32 +1,33 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
-import { SentencePipe } from './direction-pipes';
+import { Language } from './language';
+import type { Words } from '../../rules/words/message';
+import { ChangeDetectionStrategy, Component, input, inject } from '@angular/core';
 import type { FormScreen } from './form-screen';
 import { Page } from './page';
 
 @Component({
   selector: 'app-form-page',
-  imports: [Page, IonButton, SentencePipe],
+  imports: [Page],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'ion-page' },
   template: `
-    <app-page [heading]="heading()" [back]="screen().back" [problem]="screen().attempt.problem() | sentence">
+    <app-page [heading]="heading()" [back]="screen().back" [problem]="screen().attempt.problem()">
       <form class="column stack" novalidate (submit)="$event.preventDefault(); screen().submit()">
         <ng-content />
         <!-- Lets Enter save from any field. -->
-        <button type="submit" hidden>Save</button>
+        <button type="submit" hidden>{{ words.t('terms.button.save') }}</button>
       </form>
       <div footer class="cluster">
         <ng-content select="[beside-save]" />
         <!-- Keeping focus in the field stops its problem from appearing, and moving the button, mid-tap. -->
-        <ion-button class="grow" (mousedown)="$event.preventDefault()" (click)="screen().submit()">
-          {{ screen().attempt.busy() ? 'Saving…' : 'Save' }}
-        </ion-button>
+        <button class="button grow" type="button" (mousedown)="$event.preventDefault()" (click)="screen().submit()">
+          {{ words.t(screen().attempt.busy() ? 'shell.saving' : 'terms.button.save') }}
+        </button>
       </div>
     </app-page>
   `,
 })
 export class FormPage {
-  readonly heading = input.required<string>();
+  protected readonly words = inject(Language);
+  readonly heading = input.required<Words>();
   readonly screen = input.required<FormScreen>();
 }

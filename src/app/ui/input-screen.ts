@@ -1,3 +1,4 @@
+import { message } from '../../rules/words/message';
 import { afterNextRender, DestroyRef, Directive, effect, ElementRef, inject, Injector } from '@angular/core';
 import { Typing } from '../data/typing';
 import { Attempt } from './attempt';
@@ -36,12 +37,11 @@ export abstract class InputScreen {
 
   async mayLeave(): Promise<boolean> {
     if (!this.hasUnsavedInput()) return true;
-    const message = 'What you entered here has not been saved.';
     return this.dialogs.confirm({
-      header: 'Discard your changes?',
-      message,
-      confirm: 'Discard',
-      decline: 'Keep editing',
+      header: message('shell.leave.header'),
+      message: message('shell.leave.message'),
+      confirm: message('terms.button.discard'),
+      decline: message('shell.leave.stay'),
     });
   }
 

@@ -1,8 +1,12 @@
 import type { Row } from '../../rules/records/records';
-import { DEPARTMENTS, MENU_KINDS } from '../../rules/words/vocabulary';
+import { formatted, type Message, message } from '../../rules/words/message';
 
-export const aboutMenuItem = ({ kind, unitPrice, perPerson }: Row<'MenuItem'>): string =>
-  `${MENU_KINDS[kind]} · ${unitPrice} ${perPerson ? 'per person' : 'each'}`;
+export const aboutMenuItem = ({ kind, unitPrice: price, perPerson, category }: Row<'MenuItem'>): Message =>
+  formatted('dots', [
+    message(`terms.menuKind.${kind}`),
+    category === 'beverage' ? message('terms.category.beverage') : '',
+    message(perPerson ? 'shell.item.perPerson' : 'shell.item.each', { price }),
+  ]);
 
-export const aboutRequirementItem = ({ department, unitPrice }: Row<'RequirementItem'>): string =>
-  `${DEPARTMENTS[department]} · ${unitPrice}`;
+export const aboutRequirementItem = ({ department, unitPrice }: Row<'RequirementItem'>): Message =>
+  formatted('dots', [message(`terms.department.${department}`), formatted('amount', unitPrice)]);

@@ -18,12 +18,11 @@ function wantedLanguage(): LanguageCode {
 export class Language {
   private readonly shown = signal<LanguageCode>('en');
   private lastAsked: LanguageCode = 'en';
+  private readonly currency = signal<() => string>(() => '');
 
   readonly current = this.shown.asReadonly();
-  /** The hotel's, once it is known. */
-  readonly currency = signal('');
   readonly speaker = computed(() =>
-    speakerFor(this.current(), localeFor(this.current(), navigator.language), this.currency()),
+    speakerFor(this.current(), localeFor(this.current(), navigator.language), this.currency()()),
   );
 
   readonly t = this.following('t');
@@ -47,6 +46,11 @@ export class Language {
     addEventListener('storage', ({ key }) => {
       if (key === LANGUAGE_KEY) void this.restore();
     });
+  }
+
+  /** Takes the hotel's currency, which is known only once someone has signed in. */
+  followCurrency(currency: () => string): void {
+    this.currency.set(currency);
   }
 
   /** Rejects, and changes nothing, if the language's words cannot be fetched. */

@@ -1,14 +1,16 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { Language } from './language';
+import { ChangeDetectionStrategy, Component, input, inject } from '@angular/core';
 
 @Component({
   selector: 'app-not-held',
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'empty' },
   template: `
-    <h2>This {{ noun() }} is not on this device</h2>
-    <p>It may not have synced yet, or the server may have refused it.</p>
+    <h2>{{ words.t(noun() === 'event' ? 'shell.notHeld.event' : 'shell.notHeld.order') }}</h2>
+    <p>{{ words.t('shell.notHeld.why') }}</p>
   `,
 })
 export class NotHeld {
-  readonly noun = input.required<string>();
+  protected readonly words = inject(Language);
+  readonly noun = input.required<'event' | 'order'>();
 }

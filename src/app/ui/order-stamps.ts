@@ -1,24 +1,27 @@
+import { Language } from './language';
+import { message, type Words } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { ORDER_STATES, type OrderState } from '../../rules/orders/orders';
+import type { OrderState } from '../../rules/orders/orders';
 import { Hotel } from '../data/hotel';
 
 @Component({
   selector: 'app-order-stamps',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <span class="stamp" [class]="reworded()?.tone ?? shown()">{{ reworded()?.text ?? labels[shown()] }}</span>
+    <span class="stamp" [class]="reworded()?.tone ?? shown()">{{ words.say(label()) }}</span>
     @if (pending()) {
-      <span class="stamp caution">Pending sync</span>
+      <span class="stamp caution">{{ words.t('terms.pendingSync') }}</span>
     }
   `,
 })
 export class OrderStamps {
+  protected readonly words = inject(Language);
   readonly orderId = input.required<string>();
   readonly state = input.required<OrderState>();
-  readonly reworded = input<{ text: string; tone: string }>();
+  readonly reworded = input<{ text: Words; tone: string }>();
 
   private readonly hotel = inject(Hotel);
-  protected readonly labels = ORDER_STATES;
+  protected readonly label = computed(() => this.reworded()?.text ?? message(`terms.orderState.${this.shown()}`));
   protected readonly pending = computed(
     () => this.hotel.isPending(this.orderId()) || this.hotel.acknowledging().has(this.orderId()),
   );

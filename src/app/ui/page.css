@@ -2,6 +2,10 @@
   background: var(--ground);
 }
 
+:host(.desk) {
+  --column: 78rem;
+}
+
 ion-header {
   padding: var(--ion-safe-area-top) var(--ion-safe-area-right) 0 var(--ion-safe-area-left);
   border-bottom: var(--double-rule);

@@ -2,15 +2,15 @@
 <ion-header class="ion-no-border" role="none">
   <div class="bar" [class.wide]="fills()">
     @if (back(); as href) {
-      <ion-back-button [defaultHref]="href" aria-label="Back" />
+      <ion-back-button [defaultHref]="href" [attr.aria-label]="words.t('terms.button.back')" />
     }
-    <h1>{{ heading() }}</h1>
+    <h1>{{ words.say(heading()) }}</h1>
     @if (view.outbox.length > 0 || connection.offline()) {
       <a class="sync" routerLink="/unsent" [class.expected]="!connection.trouble()">
         @if (view.outbox.length > 0) {
-          <span class="stamp caution">Pending sync: {{ view.outbox.length }}</span>
+          <span class="stamp caution">{{ words.t('shell.sync.pending', { saves: view.outbox.length }) }}</span>
         } @else {
-          <span class="stamp">Offline</span>
+          <span class="stamp">{{ words.t('shell.sync.offline') }}</span>
         }
       </a>
     }
@@ -25,12 +25,12 @@
   @if ((hotel.property() || !needsProperty()) && !loading()) {
     <ng-content />
   } @else {
-    <p class="empty">Loading…</p>
+    <p class="empty">{{ words.t('shell.loading') }}</p>
   }
 </ion-content>
 <footer>
   @if (problem()) {
-    <p class="message danger" role="alert">{{ problem() }}</p>
+    <p class="message danger" role="alert">{{ words.say(problem()) }}</p>
   }
   <ng-content select="[footer]" />
 </footer>

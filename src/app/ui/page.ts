@@ -1,3 +1,5 @@
+import { Language } from './language';
+import type { Words } from '../../rules/words/message';
 import { afterNextRender, ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonBackButton } from '@ionic/angular/ion-back-button';
@@ -13,19 +15,22 @@ import { SyncBanners } from './sync-banners';
   selector: 'app-page',
   imports: [SyncBanners, IonHeader, IonContent, IonBackButton, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'ion-page' },
+  host: { class: 'ion-page', '[class.desk]': 'wide()' },
   templateUrl: './page.html',
   styleUrl: './page.css',
 })
 export class Page {
-  readonly heading = input.required<string>();
+  protected readonly words = inject(Language);
+  readonly heading = input.required<Words>();
   /** Where Back leads when the screen was opened by its address. Tabs have none. */
   readonly back = input<string>();
   /** For a screen that fills the window and does its own scrolling. */
   readonly fills = input(false);
+  /** For a screen that sets its content side by side where there is room. */
+  readonly wide = input(false);
   readonly loading = input(false);
   /** Why the footer's last action failed. */
-  readonly problem = input('');
+  readonly problem = input<Words>('');
   /** Times and amounts mean nothing until the property has arrived, so most screens wait for it. */
   readonly needsProperty = input(true);
 

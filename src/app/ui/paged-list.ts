@@ -1,3 +1,4 @@
+import { Language } from './language';
 import { NgTemplateOutlet } from '@angular/common';
 import {
   ChangeDetectionStrategy,
@@ -7,6 +8,7 @@ import {
   input,
   linkedSignal,
   TemplateRef,
+  inject,
 } from '@angular/core';
 import { WhenSeen } from './when-seen';
 
@@ -31,12 +33,13 @@ const MORE_ROWS = 20;
     </ul>
     @if (items().length - shown().length; as rest) {
       <button class="action" type="button" [appWhenSeen]="shown().length" (seen)="showMore()" (click)="showMore()">
-        Show more ({{ rest }})
+        {{ words.t('shell.showMore', { rest }) }}
       </button>
     }
   `,
 })
 export class PagedList<Item> {
+  protected readonly words = inject(Language);
   readonly items = input.required<readonly Item[]>();
   /** The list starts short again whenever this changes, as it does for a new search. */
   readonly query = input<unknown>();

@@ -1,4 +1,6 @@
-import { ChangeDetectionStrategy, Component, input, model } from '@angular/core';
+import { Language } from './language';
+import type { Words } from '../../rules/words/message';
+import { ChangeDetectionStrategy, Component, input, model, inject } from '@angular/core';
 
 let instances = 0;
 
@@ -11,13 +13,14 @@ let instances = 0;
     @for (choice of choices(); track choice.value) {
       <label>
         <input type="radio" [name]="name" [checked]="choice.value === value()" (change)="value.set(choice.value)" />
-        {{ choice.label }}
+        {{ words.say(choice.label) }}
       </label>
     }
   `,
 })
 export class Segments<Value> {
-  readonly choices = input.required<readonly { value: Value; label: string }[]>();
+  protected readonly words = inject(Language);
+  readonly choices = input.required<readonly { value: Value; label: Words }[]>();
   readonly value = model.required<Value>();
 
   protected readonly name = `segments-${++instances}`;

@@ -1,6 +1,6 @@
+import { Language } from './language';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { counted } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { inNativeShell } from '../device/shell';
@@ -16,47 +16,50 @@ import { UpdateOffer } from './update-offer';
     @let trouble = connection.trouble();
     @if (trouble && (trouble.kind === 'storage' || trouble.kind === 'server')) {
       <p class="message danger">
-        {{ trouble.message }}
+        {{ words.say(trouble.problem) }}
         @if (trouble.kind === 'storage') {
-          <button class="action" type="button" (click)="connection.reload()">Reload</button>
+          <button class="action" type="button" (click)="connection.reload()">
+            {{ words.t('shell.update.reload') }}
+          </button>
         }
       </p>
     }
     @if (safekeeping.cleared(); as cleared) {
       <p class="message" [class.danger]="cleared.lost > 0">
-        @if (cleared.lost > 0) {
-          The browser cleared this app’s storage, and
-          {{ counted(cleared.lost, 'unsent change was', 'unsent changes were') }} lost. Check your latest work, and
-          enter it again.
-        } @else {
-          The browser cleared this app’s storage. Your unsent work was put back.
-        }
-        <button class="action" type="button" (click)="safekeeping.acknowledgeClearing()">Dismiss</button>
+        {{
+          cleared.lost > 0 ? words.t('shell.storage.lost', { count: cleared.lost }) : words.t('shell.storage.putBack')
+        }}
+        <button class="action" type="button" (click)="safekeeping.acknowledgeClearing()">
+          {{ words.t('terms.button.dismiss') }}
+        </button>
       </p>
     }
     @if (view.refused.length; as count) {
       <p class="message danger">
-        {{ counted(count, 'change was', 'changes were') }} not saved.
-        <a class="action" routerLink="/unsent">See why</a>
+        {{ words.t('shell.sync.refused', { count }) }}
+        <a class="action" routerLink="/unsent">{{ words.t('shell.sync.seeWhy') }}</a>
       </p>
     }
     @if (atRisk()) {
-      <p class="message caution">This browser may clear unsent work. Keep the app open until it is sent.</p>
+      <p class="message caution">{{ words.t('shell.storage.atRisk') }}</p>
     }
     <app-update-offer (reload)="connection.reload()" />
     @if (view.downloaded !== null && (view.downloaded > 0 || connection.offline())) {
       <p class="message caution">
-        {{ connection.offline() ? 'Connect to finish downloading' : 'Downloading' }} the hotel’s records:
-        {{ view.downloaded }} so far.
+        {{
+          words.t(connection.offline() ? 'shell.sync.connectToDownload' : 'shell.sync.downloading', {
+            records: view.downloaded,
+          })
+        }}
       </p>
     }
   `,
 })
 export class SyncBanners {
+  protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   protected readonly connection = inject(Connection);
   protected readonly safekeeping = this.connection.safekeeping;
-  protected readonly counted = counted;
 
   /** A phone build's storage is the app's own, and is not evicted as a website's is. */
   protected readonly atRisk = computed(

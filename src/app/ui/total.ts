@@ -1,27 +1,26 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { TOTAL_NOTE } from '../../rules/money/money';
-import { Hotel } from '../data/hotel';
-import { AmountPipe } from './amount';
+import { message, type Words } from '../../rules/words/message';
+import { Language } from './language';
 
 @Component({
   selector: 'app-total',
-  imports: [AmountPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'total' },
   template: `
     <span>
-      <b>{{ label() }}</b>
-      <br />
-      <span class="muted">{{ weighted() ? 'weighted, ' : '' }}{{ note }}</span>
+      <b>{{ words.say(label()) }}</b>
+      @if (note()) {
+        <br />
+        <span class="muted">{{ words.say(note()) }}</span>
+      }
     </span>
-    <span class="amount">{{ amount() | amount }} {{ currency() }}</span>
+    <span class="amount">{{ words.money(amount()) }}</span>
   `,
 })
 export class Total {
-  readonly label = input.required<string>();
-  readonly amount = input.required<bigint>();
-  readonly weighted = input(false);
+  readonly label = input.required<Words>();
+  readonly amount = input.required<bigint | string>();
+  readonly note = input<Words>(message('shell.bill.beforeLevies'));
 
-  protected readonly currency = inject(Hotel).currency;
-  protected readonly note = TOTAL_NOTE;
+  protected readonly words = inject(Language);
 }

@@ -1,3 +1,4 @@
+import type { Speaker } from '../../rules/words/speaker';
 import type { Span, Today } from '../../rules/time/property-time';
 import { byStart } from '../../rules/records/records';
 
@@ -15,6 +16,6 @@ export const upcomingThenPast = <T extends Span>(items: readonly T[], today: Tod
     .concat(items.filter((item) => !isUpcoming(item, today)).sort((a, b) => byStart(b, a)));
 
 export const periodsAround =
-  (today: Today) =>
+  (today: Today, { t }: Pick<Speaker, 't'>) =>
   (item: Span): string =>
-    isUpcoming(item, today) ? 'Upcoming' : 'Past';
+    t(isUpcoming(item, today) ? 'shell.upcoming' : 'shell.past');

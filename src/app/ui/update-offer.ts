@@ -1,3 +1,4 @@
+import { Language } from './language';
 import { ChangeDetectionStrategy, Component, inject, output } from '@angular/core';
 import { NewVersion } from '../data/new-version';
 import { inNativeShell } from '../device/shell';
@@ -8,15 +9,13 @@ import { inNativeShell } from '../device/shell';
   template: `
     @if (version.needed() || version.ready()) {
       <p class="message" [class.caution]="version.needed()">
-        @if (!version.needed()) {
-          A new version of the app is ready.
-        } @else if (fromStore) {
-          This app is out of date. Update it to send your changes, which are kept until then.
-        } @else {
-          This app is out of date, and reloads before it sends anything more. Your work is kept.
-        }
+        {{
+          words.t(
+            !version.needed() ? 'shell.update.ready' : fromStore ? 'shell.update.fromStore' : 'shell.update.needed'
+          )
+        }}
         @if (version.ready()) {
-          <button class="action" type="button" (click)="reload.emit()">Reload</button>
+          <button class="action" type="button" (click)="reload.emit()">{{ words.t('shell.update.reload') }}</button>
         }
       </p>
     }
@@ -28,6 +27,7 @@ import { inNativeShell } from '../device/shell';
   `,
 })
 export class UpdateOffer {
+  protected readonly words = inject(Language);
   readonly reload = output();
 
   protected readonly version = inject(NewVersion);

@@ -1,56 +1,100 @@
-import { isClosed } from './event-status';
-import { formatSpan, overlaps, type Span } from '../time/property-time';
+import { LIMITS } from '../records/limits';
 import { findRow, type Lock, nameOf, type RecordSource } from '../records/record-source';
+import { byStart, rowsOf } from '../records/records';
+import { localSpanOf, overlaps, type Span } from '../time/property-time';
+import { distinct, type Message, message } from '../words/message';
 import type { StoredStatus } from '../words/vocabulary';
+import { isClosed } from './event-status';
+import { headCount } from './functions';
+import { setupCapacity, venuesSharing } from './rooms';
 
-type Placed = Span & { venueId: string };
+export type Placed = Span & { venueId: string };
+export type LockSource = Pick<RecordSource, 'wholeVenues' | 'locksStarting'>;
 
+const MINUTE_MS = 60_000;
 // 30 hours by the clock, and room for any clock change in between.
-const LONGEST_BLOCK_MS = 34 * 3_600_000;
+export const LONGEST_BLOCK_MINUTES = 34 * 60;
 
-/** Other events' locks that overlap these blocks. */
-function rivalLocks(source: RecordSource, eventId: string, blocks: readonly Placed[]): Lock[] {
+export const minutesLater = (instant: string, minutes: number): string =>
+  new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
+
+/** Other events' locks that overlap these blocks, in their venues or in any that share a part with them. */
+export function rivalLocks(source: LockSource, eventId: string, blocks: readonly Placed[]): Lock[] {
+  const wholes = blocks.length > 0 ? rowsOf(source.wholeVenues(), 'Venue') : [];
   return blocks.flatMap((block) => {
-    const window = { start: new Date(Date.parse(block.start) - LONGEST_BLOCK_MS).toISOString(), end: block.end };
-    return source
-      .locksStarting(block.venueId, window)
+    const window = { start: minutesLater(block.start, -LONGEST_BLOCK_MINUTES), end: block.end };
+    return venuesSharing(block.venueId, wholes)
+      .flatMap((venueId) => source.locksStarting(venueId, window))
       .filter((lock) => lock.eventId !== eventId && !isClosed(lock.status) && overlaps(lock, block));
   });
-}
-
-const describeLock = (source: RecordSource, lock: Lock, zone: string): string =>
-  `${nameOf(source, lock.venueId)} on ${formatSpan(lock, zone)}`;
-
-export function clashMessage(source: RecordSource, locks: readonly Lock[], zone: string): string {
-  const clashes = new Set(locks.map((lock) => `“${lock.eventName}” has ${describeLock(source, lock, zone)}`));
-  return `Venue already booked: ${[...clashes].join('; ')}.`;
 }
 
 export interface Booking {
   id: string;
   status: StoredStatus;
   pax: number;
-  blocks: readonly Placed[];
+  blocks: readonly (Placed & { pax: number | null; setupStyle: string })[];
 }
 
 /** The locks that stand in a booking's way. Only a definite has any. */
-export const clashesOf = (source: RecordSource, { id, status, blocks }: Omit<Booking, 'pax'>): Lock[] =>
-  status === 'definite' ? rivalLocks(source, id, blocks).filter((lock) => lock.status === 'definite') : [];
+export const clashesOf = (
+  source: LockSource,
+  { id, status, blocks }: Pick<Booking, 'id' | 'status'> & { blocks: readonly Placed[] },
+): Lock[] => (status === 'definite' ? rivalLocks(source, id, blocks).filter((lock) => lock.status === 'definite') : []);
 
-/** What people should know about a booking but which does not stop it: second options and venues over capacity. */
-export function bookingWarnings(source: RecordSource, booking: Booking, zone: string): string[] {
+const about = (source: RecordSource, lock: Lock, zone: string) => ({
+  event: lock.eventName,
+  venue: nameOf(source, lock.venueId),
+  when: localSpanOf(lock, zone),
+});
+
+export const clashMessage = (source: RecordSource, locks: readonly Lock[], zone: string): Message =>
+  message('rules.clash.refused', {
+    clashes: distinct(locks.toSorted(byStart).map((lock) => message('rules.clash.one', about(source, lock, zone)))),
+  });
+
+/** What people should know about a booking, but which does not stop it. */
+export function bookingWarnings(source: RecordSource, booking: Booking, zone: string): Message[] {
   if (isClosed(booking.status)) return [];
   const secondOptions = rivalLocks(source, booking.id, booking.blocks).flatMap((lock) => {
-    const other = `“${lock.eventName}” (${lock.status})`;
-    const place = describeLock(source, lock, zone);
-    if (booking.status !== 'definite') return `Second option: ${other} also has ${place}.`;
-    return lock.status === 'definite' ? [] : `Second option: ${other} waits behind this event for ${place}.`;
+    const other = { ...about(source, lock, zone), status: message(`terms.status.${lock.status}`) };
+    if (booking.status !== 'definite') return message('rules.warning.secondOption', other);
+    return lock.status === 'definite' ? [] : message('rules.warning.waitsBehind', other);
   });
-  const overCapacity = booking.blocks.flatMap((block) => {
-    const venue = findRow(source, 'Venue', block.venueId);
-    return venue && booking.pax > venue.capacity
-      ? `Over capacity: ${venue.name} holds ${venue.capacity}, and this event has ${booking.pax} pax.`
+  return distinct([
+    ...secondOptions,
+    ...booking.blocks.flatMap((block) => overCapacity(source, block, headCount(block, booking))),
+    ...booking.blocks.flatMap((block) => shortTurnarounds(source, booking.id, block, zone)),
+  ]);
+}
+
+function overCapacity(
+  source: RecordSource,
+  { venueId, setupStyle }: Booking['blocks'][number],
+  pax: number,
+): Message[] {
+  const venue = findRow(source, 'Venue', venueId);
+  if (!venue) return [];
+  const asSetUp = setupCapacity(venue, setupStyle);
+  const figures = { venue: venue.name, capacity: asSetUp ?? venue.capacity, pax };
+  if (pax <= figures.capacity) return [];
+  return [
+    asSetUp === undefined
+      ? message('rules.warning.overCapacity', figures)
+      : message('rules.warning.overSetupCapacity', { ...figures, setup: setupStyle }),
+  ];
+}
+
+function shortTurnarounds(source: RecordSource, eventId: string, block: Placed, zone: string): Message[] {
+  const minutesOf = (venueId: string) => findRow(source, 'Venue', venueId)?.turnaroundMinutes ?? 0;
+  const reach = LIMITS.turnaroundMinutes;
+  const around = { ...block, start: minutesLater(block.start, -reach), end: minutesLater(block.end, reach) };
+  return rivalLocks(source, eventId, [around]).flatMap((lock) => {
+    const [earlier, later] = lock.start < block.start ? [lock, block] : [block, lock];
+    const gap = Math.floor((Date.parse(later.start) - Date.parse(earlier.end)) / MINUTE_MS);
+    const needed = Math.max(minutesOf(block.venueId), minutesOf(lock.venueId));
+    return gap >= 0 && gap < needed
+      ? message('rules.warning.turnaround', { ...about(source, lock, zone), gap, needed })
       : [];
   });
-  return [...new Set([...secondOptions, ...overCapacity])];
 }

@@ -1,35 +1,39 @@
+import { type Message, message } from '../words/message';
 import { nameOf, type RecordSource } from '../records/record-source';
 import type { ReplacedMove } from '../records/records';
 import type { EventBrief } from '../records/summary';
-import { formatDate, formatLocalSpan, type Today } from '../time/property-time';
-import { type Booking, clashesOf, clashMessage } from './conflicts';
+import type { Today } from '../time/property-time';
+import { clashesOf, clashMessage, type Placed } from './conflicts';
 import { optionExpired } from './event-status';
 
 export interface Notice {
   /** Names the occurrence, so that dismissing one does not hide the next for the same event. */
   key: string;
   eventId: string;
-  text: string;
+  text: Message;
   clashGone?: boolean;
 }
 
 /** Tells of the clashes that the event has now, which may no longer be those that made it tentative. */
 export function reversionText(
   source: RecordSource,
-  event: Pick<Booking, 'id' | 'blocks'> & { name: string },
+  event: { id: string; name: string; blocks: readonly Placed[] },
   zone: string,
-): { text: string; clashGone: boolean } {
+): { text: Message; clashGone: boolean } {
   const clashes = clashesOf(source, { ...event, status: 'definite' });
-  const now = clashes.length > 0 ? clashMessage(source, clashes, zone) : 'Its rooms are free now.';
-  return {
-    text: `“${event.name}” was saved as definite but is now tentative. ${now}`,
-    clashGone: clashes.length === 0,
-  };
+  const { name } = event;
+  if (clashes.length === 0) return { text: message('rules.reverted.free', { name }), clashGone: true };
+  return { text: message('rules.reverted.clash', { name, clash: clashMessage(source, clashes, zone) }), clashGone: false };
 }
 
-export const replacedMoveText = (source: RecordSource, eventName: string, move: ReplacedMove): string =>
-  `${nameOf(source, move.movedBy)} had moved “${eventName}” to ${nameOf(source, move.venueId)} on ${formatLocalSpan(move)}. ` +
-  `${nameOf(source, move.savedBy)} had not seen that, and replaced it. Check the room and times.`;
+export const replacedMoveText = (source: RecordSource, name: string, move: ReplacedMove): Message =>
+  message('rules.replacedMove', {
+    name,
+    movedBy: nameOf(source, move.movedBy),
+    savedBy: nameOf(source, move.savedBy),
+    venue: nameOf(source, move.venueId),
+    when: { localStart: move.localStart, localEnd: move.localEnd },
+  });
 
 export function noticesFor(
   userId: string,
@@ -48,7 +52,7 @@ export function noticesFor(
       urgent.push({ key, eventId: id, text: replacedMoveText(source, name, move) });
     }
     if (ownerId === userId && optionDate && optionExpired(event, today)) {
-      const text = `Option expired: “${name}” was due a decision by ${formatDate(optionDate)}.`;
+      const text = message('rules.optionExpired', { name, date: optionDate });
       expired.push({ key: `${id} expired ${optionDate}`, eventId: id, text });
     }
   }

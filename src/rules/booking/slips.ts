@@ -1,5 +1,8 @@
+import { rowsOf } from '../records/records';
+import { distinct, type Message, message } from '../words/message';
+import { venuesSharing } from './rooms';
 import { nameOf, type RecordSource } from '../records/record-source';
-import { formatDate, formatLocalSpan, overlaps, type Times, type Today } from '../time/property-time';
+import { overlaps, type Times, type Today } from '../time/property-time';
 import type { StoredStatus } from '../words/vocabulary';
 import { isOption } from './event-status';
 
@@ -15,19 +18,21 @@ export function bookingSlips(
   source: RecordSource,
   { status, optionDate, blocks }: TypedBooking,
   today: Today,
-): string[] {
+): Message[] {
   const dateOf = ({ localStart }: Times) => localStart.slice(0, 10);
+  const wholes = rowsOf(source.wholeVenues(), 'Venue');
   const slips = blocks.flatMap((block, index) => {
-    const twice = blocks.slice(0, index).some((other) => other.venueId === block.venueId && overlaps(other, block));
+    const sharing = venuesSharing(block.venueId, wholes);
+    const twice = blocks.slice(0, index).some((other) => sharing.includes(other.venueId) && overlaps(other, block));
+    const when = { localStart: block.localStart, localEnd: block.localEnd };
     return [
-      ...(block.redated && dateOf(block) < today.date ? [`${formatDate(dateOf(block))} is in the past.`] : []),
-      ...(twice ? [`This event has ${nameOf(source, block.venueId)} twice on ${formatLocalSpan(block)}.`] : []),
+      ...(block.redated && dateOf(block) < today.date ? [message('rules.slip.past', { date: dateOf(block) })] : []),
+      ...(twice ? [message('rules.slip.twice', { venue: nameOf(source, block.venueId), when })] : []),
     ];
   });
   if (optionDate && isOption(status)) {
-    if (optionDate < today.date) slips.push(`The option date, ${formatDate(optionDate)}, has passed.`);
-    else if (blocks.some((block) => dateOf(block) < optionDate))
-      slips.push(`The option date, ${formatDate(optionDate)}, is after the event starts.`);
+    if (optionDate < today.date) slips.push(message('rules.slip.optionPassed', { date: optionDate }));
+    else if (blocks.some((block) => dateOf(block) < optionDate)) slips.push(message('rules.slip.optionLate', { date: optionDate }));
   }
-  return [...new Set(slips)];
+  return distinct(slips);
 }

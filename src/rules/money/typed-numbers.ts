@@ -1,8 +1,9 @@
 // Reads numbers as people type or paste them, in any script's digits and either decimal convention.
+import { type Message, message } from '../words/message';
 import { currencySigns } from './currency-signs';
 import { formatAmount } from './money';
 
-export type Reading<T> = { value: T } | { problem: string };
+export type Reading<T> = { value: T } | { problem: Message };
 
 // The groups are thousands (1,250,000) or lakhs (12,50,000), all with one separator. ٫ is the Arabic decimal mark.
 const NUMBER =
@@ -29,17 +30,16 @@ const plain = (typed: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-function readHundredths(text: string, example: string): Reading<bigint> {
-  if (/^[-−–]/.test(text)) return { problem: 'This cannot be negative.' };
+function readHundredths(text: string, notNumber: Message): Reading<bigint> {
+  if (/^[-−–]/.test(text)) return { problem: message('rules.number.negative') };
   const { whole = '', separator, mark, decimals = '' } = NUMBER.exec(text)?.groups ?? {};
   if (whole + decimals === '' || (mark && mark === separator))
-    return { problem: `Enter a number, such as ${example}.` };
-  if (/[1-9]/.test(decimals.slice(2))) return { problem: 'Use at most two decimals.' };
+    return { problem: notNumber };
+  if (/[1-9]/.test(decimals.slice(2))) return { problem: message('rules.number.decimals') };
   return { value: BigInt(whole.replace(/\D/g, '') + decimals.slice(0, 2).padEnd(2, '0')) };
 }
 
-const ambiguity = (text: string): string =>
-  `“${text}” is ambiguous: its mark could separate thousands or decimals. Type ${text.replace(/\D/, '')} if you mean thousands`;
+const readings = (text: string) => ({ text, thousands: text.replace(/\D/, '') });
 
 // A sign of letters takes the full stop after it, as in Rs.50. After a symbol, as in $.50, that is a decimal mark.
 const SIGNED =
@@ -53,19 +53,28 @@ export function readAmount(typed: string, currency: string): Reading<string> {
   const isOwn = (sign: string) => currencySigns(currency).some((own) => signKey(own) === signKey(sign));
   const foreign = [before, after].find((sign) => sign !== '' && !isOwn(sign));
   if (foreign && /\d/.test(text))
-    return { problem: `Prices here are in ${currency}. Enter a number in ${currency}, without “${foreign}”.` };
+    return { problem: message('rules.number.foreign', { currency, sign: foreign }) };
   if (AMBIGUOUS.test(text)) {
-    const otherwise = text.endsWith('0') ? text.slice(0, -1) : 'at most two decimals';
-    return { problem: `${ambiguity(text)}, or ${otherwise} if not.` };
+    return {
+      problem: text.endsWith('0')
+        ? message('rules.number.ambiguous', { ...readings(text), decimals: text.slice(0, -1) })
+        : message('rules.number.ambiguousAndLong', readings(text)),
+    };
   }
-  const reading = readHundredths(text, '42.50');
+  const reading = readHundredths(text, message('rules.number.notAmount', { example: '42.50' }));
   return 'value' in reading ? { value: formatAmount(reading.value) } : reading;
 }
 
 export function readCount(typed: string): Reading<number> {
   const text = plain(typed);
-  if (AMBIGUOUS.test(text)) return { problem: `${ambiguity(text)}.` };
-  const reading = readHundredths(text, '20');
+  if (AMBIGUOUS.test(text)) return { problem: message('rules.number.ambiguousCount', readings(text)) };
+  const reading = readHundredths(text, message('rules.number.notCount'));
   if ('problem' in reading) return reading;
-  return reading.value % 100n === 0n ? { value: Number(reading.value / 100n) } : { problem: 'Enter a whole number.' };
+  return reading.value % 100n === 0n ? { value: Number(reading.value / 100n) } : { problem: message('rules.number.notWhole') };
+}
+
+/** No rate reaches a thousand, so its one mark is always a decimal mark. */
+export function readPercent(typed: string): Reading<string> {
+  const text = plain(typed).replace(/^%|%$|٪/g, '').trim().replace(/[,٫]/, '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(text) ? { value: String(Number(text)) } : { problem: message('rules.field.percent') };
 }

@@ -1,13 +1,14 @@
+import { type Message, message } from '../words/message';
 import type { Order, Row } from '../records/records';
 import { type Department, DEPARTMENTS, keysOf, ORDER_STATUSES } from '../words/vocabulary';
 import type { OrderSnapshot } from './snapshot';
 
-export const NUMBER_PENDING = 'Number pending';
-export const REJECTION_NEEDS_COMMENT = 'Say why you are rejecting this order.';
-export const OWN_ORDER = 'You submitted this order, so another approver must decide on it.';
+export const NUMBER_PENDING = message('rules.order.numberPending');
+export const REJECTION_NEEDS_COMMENT = message('rules.order.needsComment');
+export const OWN_ORDER = message('rules.order.own');
 
-export const orderTitle = ({ number, revision }: Pick<Order, 'number' | 'revision'>): string =>
-  number === null ? `Revision ${revision}` : `${number} revision ${revision}`;
+export const orderTitle = ({ number, revision }: Pick<Order, 'number' | 'revision'>): Message =>
+  number === null ? message('rules.order.unnumbered', { revision }) : message('rules.order.title', { number, revision });
 
 /** A department that had an earlier revision gets this one too, or it would go on working from the old one. */
 export function recipientsOf(snapshot: OrderSnapshot, revisions: readonly Order[]): Department[] {

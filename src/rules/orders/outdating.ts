@@ -1,9 +1,10 @@
 // Which changes to an event make its orders untrue.
+import type { OrderFields } from './order-fields';
 import { NIL, v5 as digest } from 'uuid';
 import { bookingRows, type Difference } from '../records/differences';
 import { type BookingEntity, type ChangeKind, declarationOf } from '../records/entities';
 import type { EventFile } from '../records/event-file';
-import { DEFAULTS, type Input } from '../records/inputs';
+import { defaultsOf, type Input } from '../records/inputs';
 import { ascending, type Order, sameValue } from '../records/records';
 
 /** An order that 0.1.0 outdated has the cause `unknown`. */
@@ -15,10 +16,21 @@ export const outdatingCauses = (changed: readonly Difference[]): ChangeKind[] =>
     return was && is ? fields.flatMap((field) => declared.fields[field]?.outdates ?? []) : (declared.outdates ?? []);
   });
 
-export const outdatedBy = (order: Pick<Order, 'outdatedBy'>, causes: readonly OutdatingCause[]) => ({
-  outdated: true,
-  outdatedBy: [...new Set([...order.outdatedBy, ...causes])],
-});
+/** Whether the departments can go on working from an outdated order. */
+export const mayCarryOn = ({ outdatedBy, cancelled }: Pick<Order, 'outdatedBy' | 'cancelled'>): boolean =>
+  !cancelled && outdatedBy.every((cause) => cause === 'billing');
+
+/** The fields that mark an order after a change. A rejected one stays rejected. */
+export function marksAfter(
+  order: Order,
+  { causes, cancelled = order.cancelled }: { causes: readonly OutdatingCause[]; cancelled?: boolean },
+  { now, userId }: { now: string; userId: string | null },
+): Partial<OrderFields> {
+  if (order.status === 'rejected') return { cancelled };
+  const marks = { cancelled, outdated: true, outdatedBy: [...new Set([...order.outdatedBy, ...causes])] };
+  if (!order.outdated) return { ...marks, markedAt: now, outdatedByUser: userId };
+  return cancelled === order.cancelled && mayCarryOn(marks) === mayCarryOn(order) ? marks : { ...marks, markedAt: now };
+}
 
 export const awaitingApproval = ({ orders }: Pick<EventFile, 'orders'>): Order | undefined =>
   orders.find(({ status, outdated }) => status === 'submitted' && !outdated);
@@ -36,10 +48,11 @@ export const whatSenderSees = (file: EventFile): Seen => ({
 function contentDigest(file: EventFile): string {
   const values = Object.entries(bookingRows(file)).flatMap(([name, rows]: [string, { id: string }[]]) => {
     const entity = name as BookingEntity;
+    const defaults = defaultsOf(entity);
     const printed = Object.entries(declarationOf(entity).fields).filter(([, { outdates }]) => outdates);
     return rows.flatMap((row: Record<string, unknown> & { id: string }) =>
       printed
-        .filter(([field]) => !sameValue(row[field], DEFAULTS[entity][field]))
+        .filter(([field]) => !sameValue(row[field], defaults[field]))
         .map(([field]) => JSON.stringify([row.id, field, row[field]])),
     );
   });

@@ -1,8 +1,8 @@
+import { recorded } from '../history/entries';
 import { eventFile, wholeSpan } from '../records/event-file';
 import type { Stored } from '../records/records';
 import type { SaveContext } from '../save/saving';
-import { orderTitle } from './orders';
-import { outdatedBy } from './outdating';
+import { marksAfter } from './outdating';
 
 /** What a restore writes for one event. Nobody can know what followed the backup, so no order of it is to be trusted. */
 export function outdateAfterRestore(records: readonly Stored[], context: Pick<SaveContext, 'now' | 'newId'>): Stored[] {
@@ -10,20 +10,13 @@ export function outdateAfterRestore(records: readonly Stored[], context: Pick<Sa
   if (wholeSpan(blocks).end <= context.now) return [];
   return orders
     .filter(({ status }) => status !== 'rejected')
-    .flatMap(({ id, version, ...order }): Stored[] => [
-      { entity: 'EventOrder', id, version: version + 1, fields: { ...order, ...outdatedBy(order, ['restore']) } },
-      {
-        entity: 'HistoryEntry',
-        id: context.newId(),
-        version: 1,
-        fields: {
-          eventId: order.eventId,
-          userId: null,
-          at: context.now,
-          field: 'order',
-          oldValue: '',
-          newValue: `${orderTitle(order)} outdated, because the server was restored from a backup`,
-        },
-      },
-    ]);
+    .flatMap((order): Stored[] => {
+      const { id, version, ...fields } = order;
+      const marks = marksAfter(order, { causes: ['restore'] }, { now: context.now, userId: null });
+      const entry = recorded('order', { is: { number: order.number, revision: order.revision, step: 'restored' } });
+      return [
+        { entity: 'EventOrder', id, version: version + 1, fields: { ...fields, ...marks } },
+        { entity: 'HistoryEntry', id: context.newId(), version: 1, fields: { eventId: order.eventId, userId: null, at: context.now, ...entry } },
+      ];
+    });
 }

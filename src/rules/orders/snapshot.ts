@@ -1,22 +1,23 @@
 // What an order freezes: every name, clock time and amount that it prints.
-import { chargesOf, formatAmount, lineAmount, type PricedLine } from '../money/money';
+import { formatAmount, lineAmount, type PricedLine } from '../money/money';
+import { type Bill, billOf, type Rates } from '../money/rates';
 import type { EventFile } from '../records/event-file';
-import { nameOf, type RecordSource, requirementName } from '../records/record-source';
+import { findRow, lineName, nameOf, type RecordSource } from '../records/record-source';
 import type { Row } from '../records/records';
 import type { Times } from '../time/property-time';
 import type { Department, StoredStatus } from '../words/vocabulary';
 
-export const SNAPSHOT_FORMAT = 2;
+const SNAPSHOT_FORMAT = 3;
 
 interface FrozenPart {
   /** The block or line that it was taken from. Null in an order that 0.1.0 generated. */
   id: string | null;
 }
 
-export type FrozenBlock = FrozenPart & Times & { venueName: string; setupStyle: string; rentalPrice: string };
-export type FrozenLine = FrozenPart & PricedLine & { name: string; amount: string };
+export type FrozenBlock = FrozenPart & Times & Pick<Row<'VenueBlock'>, 'name' | 'pax' | 'setupStyle' | 'note' | 'rentalPrice'> & { venueName: string };
+export type FrozenLine = FrozenPart & PricedLine & Pick<Row<'EventMenuLine'>, 'blockId' | 'time' | 'note'> & { name: string; amount: string };
 
-export interface OrderSnapshot {
+export interface OrderSnapshot extends Bill {
   format: number;
   propertyName: string;
   currency: string;
@@ -30,10 +31,9 @@ export interface OrderSnapshot {
   billingNote: string;
   ownerName: string;
   blocks: FrozenBlock[];
-  menu: FrozenLine[];
-  requirements: (FrozenLine & { department: Department; note: string })[];
-  charges: { rental: string; menu: string; requirements: string };
-  total: string;
+  menu: (FrozenLine & Pick<Row<'MenuItem'>, 'category' | 'description'>)[];
+  requirements: (FrozenLine & { department: Department })[];
+  rates: Rates | null;
 }
 
 /** Who took a step, and when by the hotel's clock. */
@@ -44,23 +44,18 @@ export interface Signature {
 
 export type Signatures = { generated: Signature } & Partial<Record<'submitted' | 'approved' | 'rejected', Signature>>;
 
-export function frozenCharges(parts: Parameters<typeof chargesOf>[0]): Pick<OrderSnapshot, 'charges' | 'total'> {
-  const { rental, menu, requirements, total } = chargesOf(parts);
-  return {
-    charges: { rental: formatAmount(rental), menu: formatAmount(menu), requirements: formatAmount(requirements) },
-    total: formatAmount(total),
-  };
-}
-
 export function snapshotOf(
   source: RecordSource,
   property: Row<'Property'>,
   file: EventFile & { event: Row<'Event'> },
 ): OrderSnapshot {
-  const { name, status, pax, clientName, clientNote, billingNote, typeId, ownerId } = file.event;
-  const frozenLine = (line: PricedLine & { id: string }, lineName: string): FrozenLine => ({
+  const { name, status, pax, clientName, clientNote, billingNote, typeId, ownerId, rates } = file.event;
+  const frozenLine = (line: Row<'EventMenuLine'> | Row<'EventRequirement'>): FrozenLine => ({
     id: line.id,
-    name: lineName,
+    name: lineName(source, line),
+    blockId: line.blockId,
+    time: line.time,
+    note: line.note,
     quantity: line.quantity,
     unitPrice: line.unitPrice,
     amount: formatAmount(lineAmount(line)),
@@ -78,22 +73,26 @@ export function snapshotOf(
     clientNote,
     billingNote,
     ownerName: nameOf(source, ownerId),
-    blocks: file.blocks.map(({ id, venueId, start, end, localStart, localEnd, setupStyle, rentalPrice }) => ({
-      id,
-      venueName: nameOf(source, venueId),
-      start,
-      end,
-      localStart,
-      localEnd,
-      setupStyle,
-      rentalPrice,
+    blocks: file.blocks.map((block) => ({
+      id: block.id,
+      name: block.name,
+      venueName: nameOf(source, block.venueId),
+      start: block.start,
+      end: block.end,
+      localStart: block.localStart,
+      localEnd: block.localEnd,
+      pax: block.pax,
+      setupStyle: block.setupStyle,
+      note: block.note,
+      rentalPrice: block.rentalPrice,
     })),
-    menu: file.menu.map((line) => frozenLine(line, nameOf(source, line.menuItemId))),
-    requirements: file.requirements.map((line) => ({
-      ...frozenLine(line, requirementName(source, line)),
-      department: line.department,
-      note: line.note,
+    menu: file.menu.map((line) => ({
+      ...frozenLine(line),
+      category: line.category,
+      description: findRow(source, 'MenuItem', line.menuItemId)?.description ?? '',
     })),
-    ...frozenCharges(file),
+    requirements: file.requirements.map((line) => ({ ...frozenLine(line), department: line.department })),
+    rates,
+    ...billOf(file, rates, property.currency),
   };
 }

@@ -1,14 +1,14 @@
 import { formatAmount, lineAmount, type PricedLine } from '../money/money';
-import type { FieldsOf } from '../records/records';
+import { billOf } from '../money/rates';
 import type { Surroundings } from '../records/upgrade';
 import { anchored, firstReleaseClock, firstReleaseLocalTime } from '../time/property-time';
-import { frozenCharges, type Signatures } from './snapshot';
-
-type OrderFields = FieldsOf['EventOrder'];
+import type { OrderFields } from './order-fields';
+import type { OrderSnapshot, Signatures } from './snapshot';
 
 /** Returns the order itself if it needs nothing. */
 export function upgradeOrder(stored: OrderFields, surroundings: Surroundings): OrderFields {
-  const order = stored.snapshot.format === undefined ? toFormat2(stored, surroundings) : stored;
+  let order = stored.snapshot.format === undefined ? toFormat2(stored, surroundings) : stored;
+  if (order.snapshot.format === 2) order = { ...order, snapshot: toFormat3(order.snapshot) };
   const { snapshot } = order;
   const blocks = snapshot.blocks.map((block) => anchored(block, snapshot.timezone));
   return blocks.every((block, index) => block === snapshot.blocks[index])
@@ -40,7 +40,17 @@ function toFormat2(order: OrderFields, surroundings: Surroundings): OrderFields 
       blocks: snapshot.blocks.map((block) => ({ ...block, id: null, ...firstReleaseClock(block, zone) })),
       menu: snapshot.menu.map(frozen),
       requirements: snapshot.requirements.map(frozen),
-      charges: frozenCharges(snapshot).charges,
     },
   };
+}
+
+/** Before 0.2.0 no line had a function, all of the menu counted as food, and there were no rates. */
+function toFormat3(snapshot: OrderSnapshot): OrderSnapshot {
+  const wholeEvent = { blockId: null, time: null };
+  const parts = {
+    blocks: snapshot.blocks.map((block) => ({ ...block, name: '', pax: null, note: '' })),
+    menu: snapshot.menu.map((line) => ({ ...line, ...wholeEvent, note: '', category: 'food' as const, description: '' })),
+    requirements: snapshot.requirements.map((line) => ({ ...line, ...wholeEvent })),
+  };
+  return { ...snapshot, ...parts, format: 3, rates: null, ...billOf(parts, null, snapshot.currency) };
 }

@@ -1,7 +1,7 @@
 // Every entity that can be saved, and each of its fields, declared once. A field that a later release adds needs a
 // default: records stored before it then read as if they had it.
 import * as z from 'zod/mini';
-import { DEPARTMENTS, MENU_KINDS, ORDER_STATUSES, ROLES, STORED_STATUSES } from '../words/vocabulary';
+import { DEPARTMENTS, keysOf, MENU_CATEGORIES, MENU_KINDS, ORDER_STATUSES, ROLES, STORED_STATUSES } from '../words/vocabulary';
 import * as is from './field-rules';
 import { LIMITS } from './limits';
 
@@ -25,7 +25,7 @@ export interface FieldDeclaration {
 export interface EntityDeclaration {
   writers: Writer;
   fields: Record<string, FieldDeclaration>;
-  /** What the fields that only the rules set start as. */
+  /** What a field starts as if the rules set it, or take it from another record when a create leaves it out. */
   initial?: Record<string, unknown>;
   /** What it changes to add or remove one. */
   outdates?: ChangeKind[];
@@ -41,25 +41,35 @@ type Complete<E extends WritableEntity> = Omit<EntityDeclaration, 'fields'> & {
 
 const name = { rule: is.name };
 const active = { rule: z._default(is.flag, true) };
-const department = { rule: z._default(is.oneOf(DEPARTMENTS), 'none') };
-const quantity = is.count(99_999);
+const department = { rule: z._default(is.oneOf(keysOf(DEPARTMENTS)), 'none') };
+const pax = is.count(10_000);
 const partOfEvent = {
   eventId: { rule: is.id, refers: 'Event', outdates: null },
   deleted: { rule: z.optional(is.flag), outdates: null },
 } as const;
 
+const line = <Kind extends ChangeKind>(outdates: Kind) =>
+  ({
+    ...partOfEvent,
+    blockId: { rule: is.orNull(is.id), refers: 'VenueBlock', outdates },
+    time: { rule: is.orNull(is.clockTime), outdates },
+    quantity: { rule: is.count(99_999), outdates },
+    unitPrice: { rule: is.price, outdates: 'billing' },
+    note: { rule: is.orEmpty(is.note), outdates },
+  }) as const;
+
 /** Each entity follows those that it refers to, and a save's changes are applied in this order. */
 export const ENTITIES = {
   Property: {
     writers: 'admins',
-    fields: { name, currency: { rule: is.currency }, timezone: { rule: is.timezone } },
+    fields: { name, currency: { rule: is.currency }, timezone: { rule: is.timezone }, rates: { rule: is.orNull(is.rates) } },
   },
   User: {
     writers: 'admins',
     fields: {
       email: { rule: is.email },
       displayName: name,
-      role: { rule: is.oneOf(ROLES) },
+      role: { rule: is.oneOf(keysOf(ROLES)) },
       department,
       active,
       password: { rule: is.password },
@@ -72,6 +82,10 @@ export const ENTITIES = {
       name,
       capacity: { rule: is.count(99_999) },
       setupStyles: { rule: z._default(is.listOf(is.name, LIMITS.setupStyles), () => []) },
+      partIds: { rule: z._default(is.listOf(is.id, LIMITS.parts), () => []) },
+      capacities: { rule: z._default(is.byName(is.count(99_999), LIMITS.setupStyles), () => ({})) },
+      rentalPrice: { rule: z._default(is.price, '0.00') },
+      turnaroundMinutes: { rule: z._default(is.count(LIMITS.turnaroundMinutes, 0), 0) },
       active,
     },
   },
@@ -80,9 +94,11 @@ export const ENTITIES = {
     writers: 'admins',
     fields: {
       name,
-      kind: { rule: is.oneOf(MENU_KINDS) },
+      kind: { rule: is.oneOf(keysOf(MENU_KINDS)) },
       unitPrice: { rule: is.price },
       perPerson: { rule: z._default(is.flag, false) },
+      category: { rule: z._default(is.oneOf(MENU_CATEGORIES), 'food') },
+      description: { rule: is.orEmpty(is.note) },
       active,
     },
   },
@@ -94,13 +110,15 @@ export const ENTITIES = {
       clientName: { rule: is.orEmpty(is.shortText), outdates: 'notes' },
       clientNote: { rule: is.orEmpty(is.note), outdates: 'notes' },
       billingNote: { rule: is.orEmpty(is.note), outdates: 'billing' },
+      internalNote: { rule: is.orEmpty(is.note), outdates: null },
+      rates: { rule: z.optional(z.nullable(is.rates)), outdates: 'billing' },
       typeId: { rule: is.orNull(is.id), refers: 'EventType', outdates: 'notes' },
-      pax: { rule: is.count(10_000), outdates: 'pax' },
-      status: { rule: is.oneOf(STORED_STATUSES), outdates: 'status' },
+      pax: { rule: pax, outdates: 'pax' },
+      status: { rule: is.oneOf(keysOf(STORED_STATUSES)), outdates: 'status' },
       optionDate: { rule: is.orNull(is.date), outdates: null },
       ownerId: { rule: is.id, refers: 'User', outdates: null },
     },
-    initial: { reversion: null },
+    initial: { reversion: null, rates: null },
   },
   VenueBlock: {
     writers: 'bookers',
@@ -112,7 +130,10 @@ export const ENTITIES = {
       end: { rule: is.instant, outdates: null },
       localStart: { rule: z.optional(is.localTime), outdates: 'time' },
       localEnd: { rule: z.optional(is.localTime), outdates: 'time' },
+      name: { rule: is.orEmpty(is.shortText), outdates: 'notes' },
+      pax: { rule: is.orNull(pax), outdates: 'pax' },
       setupStyle: { rule: is.orEmpty(is.shortText), outdates: 'room' },
+      note: { rule: is.orEmpty(is.note), outdates: 'room' },
       rentalPrice: { rule: z._default(is.price, '0.00'), outdates: 'billing' },
     },
     initial: { lastMoves: {}, replacedMove: null },
@@ -121,23 +142,20 @@ export const ENTITIES = {
   EventMenuLine: {
     writers: 'bookers',
     fields: {
-      ...partOfEvent,
+      ...line('menu'),
       menuItemId: { rule: is.id, refers: 'MenuItem', outdates: 'menu' },
-      quantity: { rule: quantity, outdates: 'menu' },
-      unitPrice: { rule: is.price, outdates: 'billing' },
+      category: { rule: z.optional(is.oneOf(MENU_CATEGORIES)), outdates: 'billing' },
     },
+    initial: { category: 'food' },
     outdates: ['menu'],
   },
   EventRequirement: {
     writers: 'bookers',
     fields: {
-      ...partOfEvent,
+      ...line('requirements'),
       requirementItemId: { rule: is.orNull(is.id), refers: 'RequirementItem', outdates: 'requirements' },
       customName: { rule: is.orNull(is.name), outdates: 'requirements' },
-      quantity: { rule: quantity, outdates: 'requirements' },
-      unitPrice: { rule: is.price, outdates: 'billing' },
       department: { ...department, outdates: 'requirements' },
-      note: { rule: is.orEmpty(is.note), outdates: 'requirements' },
     },
     outdates: ['requirements'],
   },
@@ -146,9 +164,10 @@ export const ENTITIES = {
     fields: {
       eventId: { rule: is.id, refers: 'Event' },
       seen: { rule: z.optional(z.object({ content: is.id, latest: z.nullable(is.id), awaiting: is.flag })) },
-      status: { rule: z.optional(is.oneOf(ORDER_STATUSES)) },
+      status: { rule: z.optional(is.oneOf(keysOf(ORDER_STATUSES))) },
       comment: { rule: z.optional(z.nullable(is.note)) },
     },
+    initial: { markedAt: null, outdatedByUser: null },
   },
   Acknowledgement: { writers: 'operations', fields: { eventOrderId: { rule: is.id, refers: 'EventOrder' } } },
 } as const satisfies { [E in WritableEntity]: Complete<E> };

@@ -2,71 +2,89 @@
 import * as z from 'zod/mini';
 import { CURRENCIES } from '../money/currencies';
 import { DATE_RANGE_PROBLEM, isSupportedDate, zoneName } from '../time/property-time';
-import { keysOf } from '../words/vocabulary';
+import { type Message, message } from '../words/message';
 import { LIMITS } from './limits';
 
 export type FieldRule<T = unknown> = z.ZodMiniType<T>;
 
-export const REQUIRED = 'This is required.';
-export const string = z.string({ error: (issue) => (issue.input === undefined ? REQUIRED : 'This must be text.') });
-const upTo = (limit: number) =>
-  z.refine<string>(
-    (text) => text.length <= limit || Array.from(text).length <= limit,
-    `Use at most ${limit} characters.`,
-  );
+// Zod's errors are text, so a message travels through it as JSON.
+const says = (problem: Message): string => JSON.stringify(problem);
+export const problemIn = ({ message: text }: { message: string }): Message =>
+  text.startsWith('{') ? (JSON.parse(text) as Message) : message('rules.field.wrongKind');
+
+export const REQUIRED = message('rules.field.required');
+export const string = z.string({ error: (issue) => says(issue.input === undefined ? REQUIRED : message('rules.field.notText')) });
+const upTo = (most: number) =>
+  z.refine<string>((text) => text.length <= most || Array.from(text).length <= most, says(message('rules.field.tooLong', { most })));
 
 // U+2800 is the blank Braille cell.
 const SOMETHING_VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 export const shortText = string.check(z.trim(), upTo(LIMITS.nameLength));
-export const name = shortText.check(z.regex(SOMETHING_VISIBLE, REQUIRED));
+export const name = shortText.check(z.regex(SOMETHING_VISIBLE, says(REQUIRED)));
 export const note = string.check(upTo(LIMITS.noteLength));
-export const flag = z.boolean('This must be true or false.');
-export const id = string.check(z.minLength(1, REQUIRED));
-export const oneOf = <T extends object>(words: T) =>
-  z.enum(keysOf(words), `Choose one of: ${keysOf(words).join(', ')}.`);
+export const flag = z.boolean(says(message('rules.field.notFlag')));
+export const id = string.check(z.minLength(1, says(REQUIRED)));
+export const oneOf = <const T extends readonly string[]>(choices: T) => z.enum(choices, says(message('rules.field.oneOf', { choices })));
 
-/** The length is checked first, so that a huge list is refused before its items are looked at. */
+// Size is checked first, so that a huge list or table is refused before its items are looked at.
+const tooMany = (most: number) => says(message('rules.field.tooMany', { most }));
 export const listOf = <T>(item: FieldRule<T>, most: number) =>
-  z.pipe(z.array(z.unknown(), 'This must be a list.').check(z.maxLength(most, `List at most ${most}.`)), z.array(item));
+  z.pipe(z.array(z.unknown(), says(message('rules.field.notList'))).check(z.maxLength(most, tooMany(most))), z.array(item));
+export const byName = <T>(item: FieldRule<T>, most: number) =>
+  z.pipe(z.unknown().check(z.refine((table) => Object.keys(table ?? {}).length <= most, tooMany(most))), z.record(name, item));
 
-export function count(most: number) {
-  const problem = `Enter a whole number from 1 to ${most}.`;
-  return z.int(problem).check(z.gte(1, problem), z.lte(most, problem));
+export function count(most: number, least = 1) {
+  const problem = says(message('rules.field.range', { least, most }));
+  return z.int(problem).check(z.gte(least, problem), z.lte(most, problem));
 }
 
+const HIGHEST_PRICE = '9999999999.99';
 export const price = string.check(
-  z.regex(/^(0|[1-9]\d*)\.\d\d$/, 'Enter an amount of zero or more with two decimals, such as 50.00.'),
-  z.maxLength(13, 'The highest price allowed is 9999999999.99.'),
+  z.regex(/^(0|[1-9]\d*)\.\d\d$/, says(message('rules.field.price'))),
+  z.maxLength(HIGHEST_PRICE.length, says(message('rules.field.highestPrice', { most: HIGHEST_PRICE }))),
 );
-export const date = z.iso.date(DATE_RANGE_PROBLEM).check(z.refine(isSupportedDate, DATE_RANGE_PROBLEM));
+export const percent = string.check(z.regex(/^(100(\.0{1,3})?|[1-9]?\d(\.\d{1,3})?)$/, says(message('rules.field.percent'))));
+const levies = z._default(z.strictObject({ service: z._default(percent, '0'), tax: z._default(percent, '0') }), { service: '0', tax: '0' });
+export const rates = z.strictObject({
+  rental: levies,
+  food: levies,
+  beverage: levies,
+  other: levies,
+  serviceTaxed: z._default(flag, false),
+  taxIncluded: z._default(flag, false),
+});
+
+export const date = z.iso.date(says(DATE_RANGE_PROBLEM)).check(z.refine(isSupportedDate, says(DATE_RANGE_PROBLEM)));
+export const clockTime = string.check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, says(message('rules.field.clockTime'))));
 export const instant = z.pipe(
-  z.iso.datetime('This must be a UTC time, such as 2027-03-27T17:00:00.000Z.'),
+  z.iso.datetime(says(message('rules.field.instant'))),
   z.transform((text) => new Date(text).toISOString()),
 );
+const NOT_LOCAL_TIME = says(message('rules.field.localTime'));
+export const localTime = z.iso.datetime({ local: true, precision: -1, error: NOT_LOCAL_TIME }).check(z.length(16, NOT_LOCAL_TIME));
 
 export const normalEmail = (typed: string): string => typed.trim().toLowerCase();
 
 export const email = string.check(
   z.overwrite(normalEmail),
   upTo(LIMITS.nameLength),
-  z.regex(/^[^\s@]+@[^\s@]+$/, 'Enter an email address, such as name@example.com.'),
+  z.regex(/^[^\s@]+@[^\s@]+$/, says(message('rules.field.email'))),
 );
 export const currency = string.check(
   z.trim(),
   z.toUpperCase(),
-  z.refine((code) => CURRENCIES.includes(code), 'Choose an ISO 4217 currency code, such as EUR.'),
+  z.refine((code) => CURRENCIES.includes(code), says(message('rules.field.currency'))),
 );
 export const timezone = string.check(
   z.overwrite((typed) => zoneName(typed.trim()) ?? ''),
-  z.minLength(1, 'Choose a time zone, such as Europe/Berlin.'),
+  z.minLength(1, says(message('rules.field.timezone'))),
 );
-export const password = string.check(z.minLength(8, 'Use at least 8 characters.'), upTo(LIMITS.nameLength));
-
-const LOCAL_TIME_PROBLEM = 'This must be a time on the hotel’s clock, such as 2027-03-27T18:00.';
-export const localTime = z.iso
-  .datetime({ local: true, precision: -1, error: LOCAL_TIME_PROBLEM })
-  .check(z.length(16, LOCAL_TIME_PROBLEM));
+const SHORTEST_PASSWORD = 8;
+export const password = string.check(
+  z.minLength(SHORTEST_PASSWORD, says(message('rules.field.tooShort', { least: SHORTEST_PASSWORD }))),
+  upTo(LIMITS.nameLength),
+);
 
 export const orEmpty = (text: z.ZodMiniString<string>) => z._default(text, '');
 export const orNull = <T extends z.ZodMiniType>(rule: T) => z._default(z.nullable(rule), null);

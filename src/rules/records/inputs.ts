@@ -1,9 +1,10 @@
 // Reads what a device sends against the declarations of its entity.
+import { type Message, message } from '../words/message';
 import * as z from 'zod/mini';
 import type { Reading } from '../money/typed-numbers';
 import { fieldLabel } from '../words/vocabulary';
-import { ENTITIES, type WritableEntity } from './entities';
-import type { FieldRule } from './field-rules';
+import { declarationOf, ENTITIES, type WritableEntity } from './entities';
+import { type FieldRule, problemIn } from './field-rules';
 import { Refusal } from './refusal';
 
 export type { WritableEntity } from './entities';
@@ -28,16 +29,17 @@ export const isRecordId = (id: string): boolean => z.regexes.guid.test(id);
 
 export function against<T>(rule: FieldRule<T>, value: unknown): Reading<T> {
   const result = rule.safeParse(value);
-  return result.success ? { value: result.data } : { problem: result.error.issues[0]?.message ?? '' };
+  return result.success ? { value: result.data } : { problem: problemIn(result.error.issues[0] ?? result.error) };
 }
 
 export function readField<T>(field: string, rule: FieldRule<T>, value: unknown): T {
   const reading = against(rule, value);
-  if ('problem' in reading) throw new Refusal('invalid', `${fieldLabel(field)}: ${reading.problem}`);
+  if ('problem' in reading)
+    throw new Refusal('invalid', message('rules.field.labelled', { label: fieldLabel(field), text: reading.problem }));
   return reading.value;
 }
 
-export const emailTaken = (email: string): string => `Another user already has the email ${email}.`;
+export const emailTaken = (email: string): Message => message('rules.hotel.emailTaken', { email });
 
 /** Checks the fields of a change. A create also gets the default of each field that it leaves out. */
 export function readFields(
@@ -48,7 +50,7 @@ export function readFields(
   const rules: Record<string, FieldRule> = INPUTS[entity];
   const unknown = Object.keys(sent).find((field) => !Object.hasOwn(rules, field));
   if (unknown !== undefined)
-    throw new Refusal('invalid', `${entity} has no field “${unknown.slice(0, 50)}” that can be set.`);
+    throw new Refusal('invalid', message('rules.field.unknown', { entity, field: unknown.slice(0, 50) }));
   return Object.fromEntries(
     Object.entries(rules)
       .filter(([field]) => creating || field in sent)
@@ -57,11 +59,11 @@ export function readFields(
   );
 }
 
-/** The value of each field that a create may leave out. */
-export const DEFAULTS = mapValues<Record<string, FieldRule>, Record<string, unknown>>(INPUTS, (rules) =>
-  Object.fromEntries(
-    Object.entries(rules).flatMap(([field, rule]) =>
-      rule instanceof z.ZodMiniDefault ? [[field, rule.def.defaultValue]] : [],
-    ),
-  ),
-) as Record<WritableEntity, Record<string, unknown>>;
+/** What each field reads as until it is given a value. */
+export function defaultsOf(entity: WritableEntity): Record<string, unknown> {
+  const { fields, initial } = declarationOf(entity);
+  const declared = Object.entries(fields).flatMap(([field, { rule }]) =>
+    rule instanceof z.ZodMiniDefault ? [[field, rule.def.defaultValue] as const] : [],
+  );
+  return { ...Object.fromEntries(declared), ...initial };
+}

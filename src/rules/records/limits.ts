@@ -3,6 +3,8 @@ export const LIMITS = {
   nameLength: 200,
   noteLength: 5000,
   setupStyles: 50,
+  parts: 50,
+  turnaroundMinutes: 1440,
   /** In one save. */
   changes: 500,
   saveBytes: 1_000_000,

@@ -19,6 +19,8 @@ export interface RecordSource {
   ofEvent(eventId: string): Stored[];
   /** The users, or the entries of one catalogue. */
   entries(entity: Entity): Stored[];
+  /** The venues that are made of parts. */
+  wholeVenues(): Stored[];
   hasEvents(): boolean;
   /** At least every lock on the venue that starts within the window. The rules decide which of them overlap. */
   locksStarting(venueId: string, window: Span): Lock[];
@@ -40,10 +42,12 @@ export function nameOf(source: Pick<RecordSource, 'get'>, id: string | null): st
   return fields && 'name' in fields ? fields.name : '';
 }
 
-export const requirementName = (
-  source: RecordSource,
-  line: Pick<Row<'EventRequirement'>, 'customName' | 'requirementItemId'>,
-): string => line.customName ?? nameOf(source, line.requirementItemId);
+type NamedLine = Pick<Row<'EventMenuLine'>, 'menuItemId'> | Pick<Row<'EventRequirement'>, 'customName' | 'requirementItemId'>;
+
+export const lineName = (source: Pick<RecordSource, 'get'>, line: NamedLine): string =>
+  'menuItemId' in line ? nameOf(source, line.menuItemId) : (line.customName ?? nameOf(source, line.requirementItemId));
+
+export const isWholeVenue = (record: Stored): boolean => record.entity === 'Venue' && record.fields.partIds.length > 0;
 
 /** Records written over a source that stays as it is: a save in progress, or a device's unsent saves. */
 export class Overlay implements RecordSource {
@@ -96,6 +100,11 @@ export class Overlay implements RecordSource {
   entries(entity: Entity): Stored[] {
     const unchanged = this.base.entries(entity).filter((entry) => !this.written.has(entry.id));
     return [...unchanged, ...this.writtenOutsideEvents().filter((record) => record.entity === entity)];
+  }
+
+  wholeVenues(): Stored[] {
+    const unchanged = this.base.wholeVenues().filter((venue) => !this.written.has(venue.id));
+    return [...unchanged, ...this.writtenOutsideEvents().filter(isWholeVenue)];
   }
 
   hasEvents(): boolean {

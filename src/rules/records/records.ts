@@ -1,7 +1,7 @@
-import type { OutdatingCause } from '../orders/outdating';
-import type { OrderSnapshot, Signatures } from '../orders/snapshot';
+import type { Recorded } from '../history/entries';
+import type { OrderFields } from '../orders/order-fields';
 import type { LocalSpan, Span } from '../time/property-time';
-import type { Department, OrderStatus } from '../words/vocabulary';
+import type { Department } from '../words/vocabulary';
 import type { Input } from './inputs';
 
 interface InProperty {
@@ -41,40 +41,13 @@ export interface FieldsOf {
   EventType: Input<'EventType'> & InProperty;
   MenuItem: Input<'MenuItem'> & InProperty;
   RequirementItem: Input<'RequirementItem'> & InProperty;
-  Event: Input<'Event'> & InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
+  Event: Required<Input<'Event'>> & InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
   VenueBlock: Input<'VenueBlock'> & LocalSpan & Positioned & Moves;
-  EventMenuLine: Input<'EventMenuLine'> & Positioned;
+  EventMenuLine: Input<'EventMenuLine'> & Pick<Input<'MenuItem'>, 'category'> & Positioned;
   EventRequirement: Input<'EventRequirement'> & Positioned;
-  EventOrder: {
-    eventId: string;
-    /** Null on a device until the server has issued it. */
-    number: string | null;
-    revision: number;
-    snapshot: OrderSnapshot;
-    status: OrderStatus;
-    outdated: boolean;
-    outdatedBy: OutdatingCause[];
-    cancelled: boolean;
-    createdAt: string;
-    submittedBy: string | null;
-    submittedAt: string | null;
-    approvedBy: string | null;
-    approvedAt: string | null;
-    rejectedBy: string | null;
-    rejectedAt: string | null;
-    signatures: Signatures;
-    comment: string | null;
-    departments: Department[];
-  };
+  EventOrder: OrderFields;
   Acknowledgement: { eventId: string; eventOrderId: string; department: Department; userId: string; at: string };
-  HistoryEntry: {
-    eventId: string;
-    userId: string | null;
-    at: string;
-    field: string;
-    oldValue: string;
-    newValue: string;
-  };
+  HistoryEntry: Recorded & { eventId: string; userId: string | null; at: string };
 }
 
 export type Entity = keyof FieldsOf;

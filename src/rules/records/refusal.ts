@@ -1,3 +1,6 @@
+import { message, type Words } from '../words/message';
+import { ENGLISH } from '../words/speaker';
+
 export const HTTP_STATUS = {
   malformed: 400,
   bad_credentials: 401,
@@ -20,15 +23,15 @@ export const HTTP_STATUS = {
 
 export type RefusalCode = keyof typeof HTTP_STATUS;
 
-/** A request that is turned down for a reason. The message is a sentence for the user. */
+/** A request that is turned down for a reason. `problem` is for the user, and `message` is the same in English. */
 export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,
-    message: string,
+    readonly problem: Words,
   ) {
-    super(message);
+    super(ENGLISH.say(problem));
   }
 }
 
 export const tooLarge = (): Refusal =>
-  new Refusal('too_large', 'This is too much for one save: the limit is 1 MB. Save in smaller steps.');
+  new Refusal('too_large', message('rules.save.tooLarge'));

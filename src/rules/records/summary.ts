@@ -1,30 +1,20 @@
 // The little of an event that lists, the Diary and the forecast need, so that a device can keep every event in memory.
 import { type EventFile, wholeSpan } from './event-file';
-import { chargesOf } from '../money/money';
-import { awaitedDepartments, type OrderState, orderState } from '../orders/orders';
-import type { Span } from '../time/property-time';
-import type { Order, ReplacedMove, Row } from './records';
+import { totalOf } from '../money/money';
+import { type OrderBrief, orderBrief } from '../orders/order-brief';
+import type { Span, Times } from '../time/property-time';
+import type { ReplacedMove, Row } from './records';
 import { searchKey } from '../words/search';
-import type { Department } from '../words/vocabulary';
 
 export type EventBrief = Span &
   Pick<
     Row<'Event'>,
     'id' | 'name' | 'clientName' | 'typeId' | 'ownerId' | 'pax' | 'status' | 'optionDate' | 'reversion'
   > & {
-    blocks: (Span & { venueId: string })[];
+    blocks: (Times & Pick<Row<'VenueBlock'>, 'venueId' | 'pax'>)[];
     replacedMoves: ReplacedMove[];
     total: bigint;
     searchText: string;
-  };
-
-export type OrderBrief = Span &
-  Pick<Order, 'id' | 'eventId' | 'number' | 'revision' | 'status' | 'submittedBy' | 'comment'> & {
-    blocks: Span[];
-    eventName: string;
-    pax: number;
-    state: OrderState;
-    awaited: Department[];
   };
 
 export interface EventSummary {
@@ -50,29 +40,17 @@ export function summarize(id: string, file: EventFile): EventSummary {
     optionDate,
     reversion,
     ...wholeSpan(file.blocks),
-    blocks: file.blocks.map(({ venueId, start, end }) => ({ venueId, start, end })),
+    blocks: file.blocks.map(({ venueId, start, end, localStart, localEnd, pax }) => ({
+      venueId,
+      start,
+      end,
+      localStart,
+      localEnd,
+      pax,
+    })),
     replacedMoves: file.blocks.flatMap(({ replacedMove }) => replacedMove ?? []),
-    total: chargesOf(file).total,
+    total: totalOf(file),
     searchText: searchKey(`${name} ${clientName} ${[...new Set(file.orders.map(({ number }) => number))].join(' ')}`),
   };
   return { id, event, orders };
-}
-
-function orderBrief(order: Order, { acknowledgements }: EventFile): OrderBrief {
-  const { id, eventId, number, revision, status, submittedBy, comment, snapshot } = order;
-  return {
-    id,
-    eventId,
-    number,
-    revision,
-    status,
-    submittedBy,
-    comment,
-    ...wholeSpan(snapshot.blocks),
-    blocks: snapshot.blocks.map(({ start, end }) => ({ start, end })),
-    eventName: snapshot.name,
-    pax: snapshot.pax,
-    state: orderState(order, acknowledgements),
-    awaited: awaitedDepartments(order, acknowledgements),
-  };
 }

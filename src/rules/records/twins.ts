@@ -1,3 +1,5 @@
+import { type Message, message } from '../words/message';
+
 interface Entry {
   id: string;
   name: string;
@@ -25,4 +27,4 @@ export function twinOf<Other extends Entry>(
   return all.find((other) => other.active && other.id !== entry.id && nameKey(other.name) === key);
 }
 
-export const nameTaken = (name: string): string => `Another active entry already has the name “${name}”.`;
+export const nameTaken = (name: string): Message => message('rules.hotel.nameTaken', { name });

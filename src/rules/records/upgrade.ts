@@ -2,14 +2,14 @@
 // copies, so nothing has to be downloaded again. Every step leaves alone what is already up to date.
 import { upgradeOrder } from '../orders/upgrade-order';
 import { anchored, firstReleaseClock, type Span, ZONE_DATA_VERSION } from '../time/property-time';
-import { declarationOf, ENTITIES } from './entities';
-import { DEFAULTS } from './inputs';
+import { ENTITIES } from './entities';
+import { defaultsOf } from './inputs';
 import { findRow, nameOf, type RecordSource } from './record-source';
 import type { Change, Save, Stored } from './records';
 import { keysOf } from '../words/vocabulary';
 
 /** Rises when records, saves or a device's summaries change shape. */
-export const FORMAT = 2;
+export const FORMAT = 3;
 
 /** Stored data is upgraded when this has risen. It sorts as text. */
 export const EDITION = `${String(FORMAT).padStart(3, '0')} ${ZONE_DATA_VERSION}`;
@@ -26,7 +26,7 @@ export const surroundingsOf = (source: Pick<RecordSource, 'get'>, propertyId: st
 });
 
 const FILLED_IN = new Map<string, [string, unknown][]>(
-  keysOf(ENTITIES).map((entity) => [entity, Object.entries({ ...DEFAULTS[entity], ...declarationOf(entity).initial })]),
+  keysOf(ENTITIES).map((entity) => [entity, Object.entries(defaultsOf(entity))]),
 );
 
 /** Returns the record itself if it needs nothing. */

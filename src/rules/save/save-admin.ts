@@ -1,4 +1,5 @@
 // What must still hold for the property, its users and its catalogues once a save's changes are in.
+import { message } from '../words/message';
 import { emailTaken } from '../records/inputs';
 import { findRow } from '../records/record-source';
 import { nameTaken, twinOf } from '../records/twins';
@@ -9,7 +10,7 @@ import type { Saving } from './saving';
 export function checkProperty({ before, property }: Saving): void {
   const was = findRow(before, 'Property', property.id);
   if ((was?.currency !== property.currency || was.timezone !== property.timezone) && before.hasEvents()) {
-    throw new Refusal('invalid', 'This hotel has events, so its currency and time zone can no longer change.');
+    throw new Refusal('invalid', message('rules.hotel.fixed'));
   }
 }
 
@@ -24,8 +25,7 @@ export function checkTypedUnder({ context: { typedUnder }, property }: Saving, c
     return;
   throw new Refusal(
     'invalid',
-    `This was entered in ${typedUnder.currency} and ${typedUnder.timezone} time, but the hotel has since changed to ` +
-      `${property.currency} and ${property.timezone} time. Enter it again.`,
+    message('rules.hotel.typedUnderOther', { oldCurrency: typedUnder.currency, oldZone: typedUnder.timezone, currency: property.currency, zone: property.timezone }),
   );
 }
 
@@ -48,7 +48,7 @@ export function checkUsers({ before, after, context }: Saving): void {
   for (const user of changed) {
     const { id, email } = user;
     if (lacksDepartment(user) && !lacksDepartment(findRow(before, 'User', id)))
-      throw new Refusal('invalid', 'Operations staff receive the orders of one department. Choose it.');
+      throw new Refusal('invalid', message('rules.hotel.needsDepartment'));
     if (
       users.some((other) => other.id !== id && other.email === email) ||
       context.registry?.emailUsedElsewhere(email)
@@ -57,6 +57,6 @@ export function checkUsers({ before, after, context }: Saving): void {
     }
   }
   if (!users.some((user) => user.active && user.role === 'admin')) {
-    throw new Refusal('invalid', 'The hotel would be left without an active admin. Make someone else an admin first.');
+    throw new Refusal('invalid', message('rules.hotel.lastAdmin'));
   }
 }

@@ -1,4 +1,5 @@
 // Where and when a block is. Its venue and its times are saved apart, so that two people can each change one.
+import { message } from '../words/message';
 import type { FieldsOf, Row } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { anchored, localSpanOf, spanProblem, type Times } from '../time/property-time';
@@ -12,7 +13,7 @@ export function withTimes(sent: Partial<Block>, zone: string): Partial<Block> {
   if ([start, end, localStart, localEnd].every((time) => time === undefined)) return sent;
   // Merging one device's start with another's end could make a block that nobody chose.
   if (!start || !end || !localStart !== !localEnd)
-    throw new Refusal('invalid', 'To change a block’s times, send both its start and its end.');
+    throw new Refusal('invalid', message('rules.time.together'));
   const times: Times =
     localStart && localEnd
       ? anchored({ start, end, localStart, localEnd }, zone)

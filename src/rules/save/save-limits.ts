@@ -1,36 +1,25 @@
 // Refuses a save that would make an event too large, before any of its work is done.
+import { message } from '../words/message';
 import { LIMITS } from '../records/limits';
 import { findRow, type RecordSource } from '../records/record-source';
-import type { Change, Entity } from '../records/records';
+import type { Change } from '../records/records';
 import { Refusal } from '../records/refusal';
 
-const PER_EVENT: { entities: Entity[]; most: number; problem: string }[] = [
-  {
-    entities: ['VenueBlock'],
-    most: LIMITS.blocks,
-    problem: `An event holds at most ${LIMITS.blocks} venue blocks. Book the rest as another event.`,
-  },
-  {
-    entities: ['EventMenuLine', 'EventRequirement'],
-    most: LIMITS.lines,
-    problem: `An event holds at most ${LIMITS.lines} menu lines and requirements. Book the rest as another event.`,
-  },
-  {
-    entities: ['EventOrder'],
-    most: LIMITS.revisions,
-    problem: `An event’s order has at most ${LIMITS.revisions} revisions. Book what is still to come as another event.`,
-  },
-];
+const PER_EVENT = [
+  { entities: ['VenueBlock'], most: LIMITS.blocks, problem: 'rules.save.tooManyBlocks' },
+  { entities: ['EventMenuLine', 'EventRequirement'], most: LIMITS.lines, problem: 'rules.save.tooManyLines' },
+  { entities: ['EventOrder'], most: LIMITS.revisions, problem: 'rules.save.tooManyRevisions' },
+] as const;
 
 export function checkChangeCount(count: number): void {
   if (count > LIMITS.changes)
-    throw new Refusal('invalid', `One save holds at most ${LIMITS.changes} changes. Save in smaller steps.`);
+    throw new Refusal('invalid', message('rules.save.tooManyChanges', { most: LIMITS.changes }));
 }
 
 export function checkLimits(source: RecordSource, changes: readonly Change[]): void {
   const creates = changes.filter(({ version }) => version === 0);
   if (creates.filter(({ entity }) => entity === 'EventOrder').length > LIMITS.newOrders)
-    throw new Refusal('invalid', `One save generates at most ${LIMITS.newOrders} event orders.`);
+    throw new Refusal('invalid', message('rules.save.tooManyOrders', { most: LIMITS.newOrders }));
 
   const removed = new Set(changes.filter(({ fields }) => fields['deleted']).map(({ id }) => id));
   for (const eventId of new Set(creates.flatMap(({ fields }) => (fields['eventId'] as string | undefined) ?? []))) {
@@ -40,8 +29,8 @@ export function checkLimits(source: RecordSource, changes: readonly Change[]): v
       : [];
     for (const { entities, most, problem } of PER_EVENT) {
       const count = (records: { entity: string }[]) =>
-        records.filter(({ entity }) => entities.includes(entity as Entity)).length;
-      if (count(added) > 0 && count(added) + count(kept) > most) throw new Refusal('invalid', problem);
+        records.filter(({ entity }) => entities.some((limited) => limited === entity)).length;
+      if (count(added) > 0 && count(added) + count(kept) > most) throw new Refusal('invalid', message(problem, { most }));
     }
   }
 }

@@ -1,5 +1,9 @@
 // The steps of an event order: generate, submit, approve or reject, acknowledge.
-import { outdatedBy, type Seen, whatSenderSees } from '../orders/outdating';
+import { message } from '../words/message';
+import { recorded } from '../history/entries';
+import type { OrderStep } from '../history/values';
+import { differences } from '../records/differences';
+import { marksAfter, type OutdatingCause, outdatingCauses, type Seen, whatSenderSees } from '../orders/outdating';
 import { type Signature, snapshotOf } from '../orders/snapshot';
 import type { EventFile } from '../records/event-file';
 import { LIMITS } from '../records/limits';
@@ -7,7 +11,6 @@ import { isClosed } from '../booking/event-status';
 import type { Input } from '../records/inputs';
 import {
   acknowledgementBy,
-  departmentNames,
   orderTitle,
   OWN_ORDER,
   recipientsOf,
@@ -17,14 +20,14 @@ import { clockAt, localTimeAt } from '../time/property-time';
 import type { Change, Order } from '../records/records';
 import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
-import { DEPARTMENTS, type OrderStatus } from '../words/vocabulary';
+import type { OrderStatus } from '../words/vocabulary';
 
 export function generateOrder(saving: Saving, { id, fields }: Change): void {
   const { eventId, seen, ...rest } = fields as Input<'EventOrder'>;
-  if (Object.keys(rest).length > 0) throw new Refusal('invalid', 'A new event order names only its event.');
+  if (Object.keys(rest).length > 0) throw new Refusal('invalid', message('rules.order.namesOnlyEvent'));
   const event = saving.require('Event', eventId);
   if (isClosed(event.status))
-    throw new Refusal('bad_transition', `“${event.name}” is ${event.status}, so it gets no new event order.`);
+    throw new Refusal('bad_transition', message('rules.order.eventClosed', { name: event.name }));
 
   const file = saving.file(eventId);
   if (seen) requireSeen(file, seen, event.name);
@@ -32,7 +35,7 @@ export function generateOrder(saving: Saving, { id, fields }: Change): void {
   if (JSON.stringify([snapshot, ...file.orders.map((order) => order.snapshot)]).length > LIMITS.ordersLength)
     throw new Refusal(
       'invalid',
-      'An event’s revisions hold at most 20 MB of text. Shorten its notes, or book the rest as another event.',
+      message('rules.save.ordersTooLong'),
     );
   const latest = file.orders.at(-1);
   outdate(saving, file.orders, ['draft', 'submitted']);
@@ -45,6 +48,8 @@ export function generateOrder(saving: Saving, { id, fields }: Change): void {
     outdated: false,
     outdatedBy: [],
     cancelled: false,
+    markedAt: null,
+    outdatedByUser: null,
     createdAt: saving.context.now,
     submittedBy: null,
     submittedAt: null,
@@ -56,17 +61,14 @@ export function generateOrder(saving: Saving, { id, fields }: Change): void {
     comment: null,
     departments: [],
   });
-  logStep(saving, id, 'generated');
+  logStep(saving, id, { step: 'generated' });
 }
 
-function requireSeen(file: EventFile, seen: Seen, eventName: string): void {
+function requireSeen(file: EventFile, seen: Seen, name: string): void {
   const now = whatSenderSees(file);
-  const refuse = (cause: string) => {
-    throw new Refusal('outdated', `This order was not made, because ${cause}. Check the event, and generate it again.`);
-  };
-  if (now.content !== seen.content) refuse(`“${eventName}” changed after you previewed it`);
+  if (now.content !== seen.content) throw new Refusal('outdated', message('rules.order.eventChanged', { name }));
   if ((now.latest !== null && now.latest !== seen.latest) || (now.awaiting && !seen.awaiting))
-    refuse(`a colleague has generated or submitted a revision for “${eventName}” meanwhile`);
+    throw new Refusal('outdated', message('rules.order.colleagueRevised', { name }));
 }
 
 const signatureOf = ({ context: { actor, now }, property }: Saving): Signature => ({
@@ -84,26 +86,26 @@ function numberFor({ context, property }: Saving, latest: Order | undefined): st
 export function advanceOrder(saving: Saving, { id, fields }: Change): void {
   const order = saving.require('EventOrder', id);
   const { status, comment: typed, seen } = fields as Partial<Input<'EventOrder'>>;
-  if (seen) throw new Refusal('invalid', 'Only a new event order says what its sender has seen.');
+  if (seen) throw new Refusal('invalid', message('rules.order.seenOnlyWhenNew'));
   const comment = typed?.trim() ?? '';
   const { actor, now } = saving.context;
   if (status === 'rejected' && comment === '') throw new Refusal('invalid', REJECTION_NEEDS_COMMENT);
-  if (status !== 'rejected' && comment !== '') throw new Refusal('invalid', 'Only a rejection takes a comment.');
+  if (status !== 'rejected' && comment !== '') throw new Refusal('invalid', message('rules.order.commentOnlyOnRejection'));
   if (status === undefined || (status === order.status && comment === (order.comment ?? ''))) return;
   if (status === 'draft' || status === 'dispatched') {
-    throw new Refusal('bad_transition', 'An order can only be submitted, approved or rejected.');
+    throw new Refusal('bad_transition', message('rules.order.badStep'));
   }
   requireCurrent(order, status === 'submitted' ? 'draft' : 'submitted', status);
 
   const signatures = { ...order.signatures, [status]: signatureOf(saving) };
   if (status === 'submitted') {
     saving.patch('EventOrder', id, { status, submittedBy: actor.id, submittedAt: now, signatures });
-    logStep(saving, id, 'submitted for approval');
+    logStep(saving, id, { step: 'submitted' });
   } else if (order.submittedBy === actor.id) {
     throw new Refusal('own_order', OWN_ORDER);
   } else if (status === 'rejected') {
     saving.patch('EventOrder', id, { status, comment, rejectedBy: actor.id, rejectedAt: now, signatures });
-    logStep(saving, id, `rejected: ${comment}`);
+    logStep(saving, id, { step: 'rejected', comment });
   } else {
     const { orders } = saving.file(order.eventId);
     const departments = recipientsOf(order.snapshot, orders);
@@ -115,18 +117,18 @@ export function advanceOrder(saving: Saving, { id, fields }: Change): void {
       signatures,
       departments,
     });
-    logStep(saving, id, `approved and dispatched to ${departmentNames(departments)}`);
+    logStep(saving, id, { step: 'dispatched', departments });
   }
 }
 
 export function acknowledgeOrder(saving: Saving, { id, version, fields }: Change): void {
-  if (version > 0) throw new Refusal('invalid', 'An acknowledgement cannot be changed.');
+  if (version > 0) throw new Refusal('invalid', message('rules.order.acknowledgementFixed'));
   const order = saving.require('EventOrder', (fields as Input<'Acknowledgement'>).eventOrderId);
   const { department, id: userId } = saving.context.actor;
   if (order.status !== 'dispatched')
-    throw new Refusal('bad_transition', 'That order has not been dispatched, so it cannot be acknowledged.');
+    throw new Refusal('bad_transition', message('rules.order.notDispatched'));
   if (!order.departments.includes(department))
-    throw new Refusal('forbidden', 'That order was not dispatched to your department.');
+    throw new Refusal('forbidden', message('rules.order.otherDepartment'));
   requireCurrent(order, 'dispatched', 'acknowledged');
   if (acknowledgementBy(department, order, saving.file(order.eventId).acknowledgements)) return;
   saving.write('Acknowledgement', id, {
@@ -136,27 +138,34 @@ export function acknowledgeOrder(saving: Saving, { id, version, fields }: Change
     userId,
     at: saving.context.now,
   });
-  logStep(saving, order.id, `acknowledged for ${DEPARTMENTS[department]}`);
+  logStep(saving, order.id, { step: 'acknowledged', department });
 }
 
-function requireCurrent(order: Order, status: OrderStatus, step: string): void {
-  const refused = `${orderTitle(order)} cannot be ${step}`;
-  if (order.outdated) {
-    const cause = order.cancelled
-      ? 'its event was cancelled'
-      : 'it is outdated. The event has changed or has a newer revision';
-    throw new Refusal('outdated', `${refused}: ${cause}.`);
-  }
-  if (order.status !== status) throw new Refusal('bad_transition', `${refused}: its status is ${order.status}.`);
+function requireCurrent(order: Order, status: OrderStatus, step: 'submitted' | 'approved' | 'rejected' | 'acknowledged'): void {
+  if (!order.outdated && order.status === status) return;
+  const reason = order.outdated
+    ? message(order.cancelled ? 'rules.order.because.cancelled' : 'rules.order.because.outdated')
+    : message('rules.order.because.status', { status: message(`terms.orderState.${order.status}`) });
+  throw new Refusal(order.outdated ? 'outdated' : 'bad_transition', message(`rules.order.cannot.${step}`, { order: orderTitle(order), reason }));
+}
+
+/** Marks an event's orders after a save has changed the event. */
+export function markOrders(saving: Saving, eventId: string, before: EventFile): void {
+  if (before.orders.length === 0) return;
+  const causes = outdatingCauses(differences(before, saving.file(eventId)));
+  if (causes.length > 0) mark(saving, before.orders, { causes, cancelled: isClosed(saving.require('Event', eventId).status) });
 }
 
 function outdate(saving: Saving, orders: Order[], statuses: OrderStatus[]): void {
-  for (const order of orders) {
-    if (statuses.includes(order.status)) saving.patch('EventOrder', order.id, outdatedBy(order, ['revision']));
-  }
+  mark(saving, orders.filter(({ status }) => statuses.includes(status)), { causes: ['revision'] });
 }
 
-function logStep(saving: Saving, orderId: string, step: string): void {
-  const order = saving.require('EventOrder', orderId);
-  saving.log({ eventId: order.eventId, field: 'order', oldValue: '', newValue: `${orderTitle(order)} ${step}` });
+function mark(saving: Saving, orders: Order[], change: { causes: OutdatingCause[]; cancelled?: boolean }): void {
+  const { now, actor } = saving.context;
+  for (const order of orders) saving.patch('EventOrder', order.id, marksAfter(order, change, { now, userId: actor.id }));
+}
+
+function logStep(saving: Saving, orderId: string, step: OrderStep): void {
+  const { eventId, number, revision } = saving.require('EventOrder', orderId);
+  saving.log({ eventId, ...recorded('order', { is: { number, revision, ...step } }) });
 }

@@ -1,11 +1,12 @@
 // Creates or patches one record of the catalogues or of a booking, and checks it as merged.
+import { message } from '../words/message';
 import { findRow } from '../records/record-source';
 import { declarationOf } from '../records/entities';
 import type { FieldsOf } from '../records/records';
 import { Refusal } from '../records/refusal';
 import type { CheckedChange } from './save';
 import { noteMove, withTimes } from './save-blocks';
-import { nounOf, type Saving } from './saving';
+import type { Saving } from './saving';
 
 export function writeRecord(saving: Saving, change: CheckedChange): void {
   const { entity, id, version } = change;
@@ -19,17 +20,15 @@ export function writeRecord(saving: Saving, change: CheckedChange): void {
   const fields = entity === 'VenueBlock' ? withTimes(sent, saving.property.timezone) : sent;
 
   if (version === 0) {
-    if (deleted) throw new Refusal('invalid', `A new ${nounOf(entity)} cannot be created as removed.`);
+    if (deleted) throw new Refusal('invalid', message('rules.save.createdRemoved'));
     saving.write(entity, id, {
-      ...fields,
-      ...declared.initial,
-      ...serverFields(saving, change),
+      ...declared.initial, ...startingFields(saving, change), ...fields,
     } as FieldsOf[typeof entity]);
   } else if ('deleted' in saving.require(entity, id)) {
     if (!deleted)
       throw new Refusal(
         'deleted',
-        `Someone has removed a ${nounOf(entity)} that you changed. Remove it too, or add it again.`,
+        message('rules.save.removed'),
       );
     return;
   } else {
@@ -41,15 +40,17 @@ export function writeRecord(saving: Saving, change: CheckedChange): void {
   if (entity === 'EventRequirement') {
     const { requirementItemId, customName } = saving.require(entity, id);
     if (requirementItemId === null && customName === null)
-      throw new Refusal('invalid', 'A requirement needs a catalogue item or a name.');
+      throw new Refusal('invalid', message('rules.line.needsName'));
   }
 }
 
-function serverFields({ after, context }: Saving, { entity, fields }: CheckedChange): object {
-  const { propertyId } = context.actor;
-  if (entity === 'Property') throw new Refusal('forbidden', 'Properties are added on the server’s command line.');
-  if (entity === 'Event') return { propertyId, createdAt: context.now, updatedAt: context.now };
-  const eventId = fields['eventId'];
+/** What a new record gets from the moment and from other records, unless its create says otherwise. */
+function startingFields(saving: Saving, { entity, fields }: CheckedChange): object {
+  const { now, actor: { propertyId } } = saving.context;
+  if (entity === 'Property') throw new Refusal('forbidden', message('rules.hotel.addedByCommand'));
+  if (entity === 'Event') return { propertyId, createdAt: now, updatedAt: now, rates: saving.property.rates };
+  const { eventId, menuItemId } = fields;
   if (typeof eventId !== 'string') return { propertyId };
-  return { position: after.ofEvent(eventId).filter((record) => record.entity === entity).length };
+  const position = saving.after.ofEvent(eventId).filter((record) => record.entity === entity).length;
+  return typeof menuItemId === 'string' ? { position, category: saving.require('MenuItem', menuItemId).category } : { position };
 }

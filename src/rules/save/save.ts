@@ -1,8 +1,9 @@
 // Every change to a record goes through here twice: on the device for the screen, then on the server for good.
+import { type Message, message } from '../words/message';
 import { ENTITIES, isWritable, type WritableEntity } from '../records/entities';
 import { isRecordId, readFields } from '../records/inputs';
 import { authorize } from '../records/permissions';
-import type { RecordSource } from '../records/record-source';
+import type { Lock, RecordSource } from '../records/record-source';
 import type { Actor, Change, Stored } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { checkChangeCount, checkLimits } from './save-limits';
@@ -10,7 +11,8 @@ import { checkNames, checkProperty, checkTypedUnder, checkUsers } from './save-a
 import { settleEvents } from './save-events';
 import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
 import { writeRecord } from './save-record';
-import { missing, nounOf, type SaveContext, Saving } from './saving';
+import { checkParts, checkSharedRooms } from './save-venues';
+import { missing, type SaveContext, Saving } from './saving';
 import { keysOf } from '../words/vocabulary';
 
 const WRITE_ORDER = keysOf(ENTITIES);
@@ -19,9 +21,9 @@ export interface Outcome {
   /** Every record that the save created or changed, history included. */
   writes: Stored[];
   /** What the user should be told about effects that they did not ask for. */
-  notes: string[];
-  /** One message for each event that was asked to be definite and became tentative. A device refuses these saves. */
-  clashes: string[];
+  notes: Message[];
+  /** What stood in the way of events that were asked to be definite, and became tentative. A device refuses these saves. */
+  clashes: Lock[];
 }
 
 export type CheckedChange = Change & { entity: WritableEntity };
@@ -32,11 +34,11 @@ export function checkChanges(changes: readonly Change[], actor: Actor): CheckedC
   return changes.map((change) => {
     const { entity } = change;
     if (!isWritable(entity))
-      throw new Refusal('invalid', `“${entity.slice(0, 50)}” is not something that can be saved.`);
+      throw new Refusal('invalid', message('rules.save.unknownEntity', { entity: entity.slice(0, 50) }));
     authorize(actor, entity, change);
     const creating = change.version === 0;
     if (creating && !isRecordId(change.id))
-      throw new Refusal('invalid', `A new ${nounOf(entity)} needs a UUID as its id.`);
+      throw new Refusal('invalid', message('rules.save.needsUuid'));
     const sent = creating && entity === 'Event' ? { ownerId: actor.id, ...change.fields } : change.fields;
     return { ...change, entity, fields: readFields(entity, sent, creating) };
   });
@@ -57,7 +59,9 @@ export function applySave(source: RecordSource, changes: readonly Change[], cont
   checkProperty(saving);
   checkUsers(saving);
   checkNames(saving);
+  checkParts(saving);
   settleEvents(saving, edits);
+  checkSharedRooms(saving);
   // Order steps come last, so that they meet the event as this save leaves it.
   for (const change of checked.filter(isOrderStep)) applyChange(saving, change);
 
@@ -69,9 +73,9 @@ function applyChange(saving: Saving, change: CheckedChange): void {
   if (version > 0) {
     const held = saving.require(entity, id);
     if ('eventId' in held && 'eventId' in fields && fields['eventId'] !== held.eventId) {
-      throw new Refusal('invalid', `That ${nounOf(entity)} cannot move to another event.`);
+      throw new Refusal('invalid', message('rules.save.otherEvent'));
     }
-  } else if (saving.after.get(id)) throw new Refusal('exists', `That ${nounOf(entity)} has already been created.`);
+  } else if (saving.after.get(id)) throw new Refusal('exists', message('rules.save.exists'));
   else if (saving.context.registry?.belongsElsewhere(id)) throw missing(entity);
 
   if (entity === 'Acknowledgement') acknowledgeOrder(saving, change);

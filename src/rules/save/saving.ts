@@ -1,5 +1,6 @@
+import { type Message, message } from '../words/message';
 import { type EventFile, eventFile } from '../records/event-file';
-import { findRow, Overlay, type RecordSource } from '../records/record-source';
+import { findRow, type Lock, Overlay, type RecordSource } from '../records/record-source';
 import {
   type Actor,
   type Entity,
@@ -28,32 +29,14 @@ export interface SaveContext {
   typedUnder?: TypedUnder;
 }
 
-const NOUNS: Record<Entity, string> = {
-  Property: 'property',
-  User: 'user',
-  Venue: 'venue',
-  EventType: 'event type',
-  MenuItem: 'menu item',
-  RequirementItem: 'requirement item',
-  Event: 'event',
-  VenueBlock: 'venue block',
-  EventMenuLine: 'menu line',
-  EventRequirement: 'requirement',
-  EventOrder: 'event order',
-  Acknowledgement: 'acknowledgement',
-  HistoryEntry: 'history entry',
-};
-
-export const nounOf = (entity: Entity): string => NOUNS[entity];
-
 export const missing = (entity: Entity): Refusal =>
-  new Refusal('missing', `That ${nounOf(entity)} does not exist in this property.`);
+  new Refusal('missing', message('rules.save.missing', { kind: message(`terms.entity.${entity}`) }));
 
 /** One save in progress: the records as they stood before it, and as it has left them so far. */
 export class Saving {
   readonly after: Overlay;
-  readonly notes: string[] = [];
-  readonly clashes: string[] = [];
+  readonly notes: Message[] = [];
+  readonly clashes: Lock[] = [];
 
   constructor(
     readonly before: RecordSource,

@@ -1,5 +1,6 @@
 // Dates (YYYY-MM-DD) and clock times (HH:mm) are the property's; instants are UTC ISO strings, which sort as text.
 import moment from 'moment-timezone/moment-timezone.js';
+import { type Message, message } from '../words/message';
 import zones from './zones.json' with { type: 'json' };
 
 moment.tz.load(zones);
@@ -33,7 +34,7 @@ export const DAY_MS = 86_400_000;
 export const LATEST_END = '06:00';
 export const FIRST_DATE = '2015-01-01';
 export const LAST_DATE = '2040-12-31';
-export const DATE_RANGE_PROBLEM = 'Choose a date from 2015 to 2040.';
+export const DATE_RANGE_PROBLEM = message('rules.time.dateRange');
 
 export const isSupportedDate = (date: string): boolean =>
   date >= FIRST_DATE && date <= LAST_DATE && moment.utc(date, 'YYYY-MM-DD', true).isValid();
@@ -119,17 +120,17 @@ export const overlaps = (a: Span, b: Span): boolean => a.start < b.end && a.end 
 
 export interface SpanProblem {
   field: 'date' | 'startTime' | 'endTime';
-  message: string;
+  message: Message;
 }
 
 export function spanProblem(span: Span, zone: string): SpanProblem | undefined {
   const { date } = clockAt(span.start, zone);
   if (!isSupportedDate(date)) return { field: 'date', message: DATE_RANGE_PROBLEM };
-  if (span.end <= span.start) return { field: 'endTime', message: 'The end must be after the start.' };
+  if (span.end <= span.start) return { field: 'endTime', message: message('rules.time.endNotAfterStart') };
   if (span.end > instantAt(addDays(date, 1), LATEST_END, zone)) {
     return {
       field: 'endTime',
-      message: `A block must end by ${LATEST_END} the next day. Add another block for that day.`,
+      message: message('rules.time.endsTooLate', { latest: LATEST_END }),
     };
   }
   return undefined;
@@ -145,8 +146,8 @@ export const endsNextDay = ({ startTime, endTime }: TypedSpan): boolean => endTi
 
 export function readSpan(typed: TypedSpan, zone: string): Times | SpanProblem {
   if (!isSupportedDate(typed.date)) return { field: 'date', message: DATE_RANGE_PROBLEM };
-  if (!typed.startTime) return { field: 'startTime', message: 'Enter a start time.' };
-  if (!typed.endTime) return { field: 'endTime', message: 'Enter an end time.' };
+  if (!typed.startTime) return { field: 'startTime', message: message('rules.time.noStart') };
+  if (!typed.endTime) return { field: 'endTime', message: message('rules.time.noEnd') };
   const span = {
     start: instantAt(typed.date, typed.startTime, zone),
     end: instantAt(addDays(typed.date, endsNextDay(typed) ? 1 : 0), typed.endTime, zone),
@@ -156,7 +157,7 @@ export function readSpan(typed: TypedSpan, zone: string): Times | SpanProblem {
     ['endTime', span.end],
   ] as const) {
     if (clockAt(instant, zone).time !== typed[field]) {
-      return { field, message: `${typed[field]} does not exist that night, because the clocks go forward.` };
+      return { field, message: message('rules.time.skipped', { time: typed[field] }) };
     }
   }
   return spanProblem(span, zone) ?? { ...span, ...localSpanOf(span, zone) };

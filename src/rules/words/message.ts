@@ -1,10 +1,5 @@
+import type { LocalSpan } from '../time/property-time';
 import type { ByKey } from './catalogue';
-
-/** Two of the property's clock times, each as YYYY-MM-DDTHH:mm. */
-export interface LocalSpan {
-  localStart: string;
-  localEnd: string;
-}
 
 /** What each format takes, where a sentence says `{{name, format}}`. */
 export interface FormatValues {
@@ -53,3 +48,7 @@ export const formatted = <F extends Format>(format: F, value: FormatValues[F]): 
   key: FORMATTED,
   params: { format, value },
 });
+
+export const distinct = <Said extends Words>(list: readonly Said[]): Said[] => [
+  ...new Map(list.map((words) => [JSON.stringify(words), words])).values(),
+];

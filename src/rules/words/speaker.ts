@@ -1,7 +1,8 @@
+import type { LocalSpan } from '../time/property-time';
 import { formatAmount } from '../money/money';
 import type { ByKey } from './catalogue';
 import { type LanguageCode, sentenceFor } from './languages';
-import { type Format, FORMATTED, type FormatValues, type LocalSpan, type Param, type Words } from './message';
+import { type Format, FORMATTED, type FormatValues, type Param, type Words } from './message';
 import { type DateStyle, FIXED_NOTATION, localNotation, type Notation } from './notation';
 import { isWholeCurrency } from './whole-currencies';
 

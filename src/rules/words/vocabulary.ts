@@ -1,4 +1,6 @@
-// The values that travel on the wire, each with the word that people see for it.
+// The values that travel on the wire. The catalogues' `terms` have the word for each.
+import { terms } from './en/terms';
+import type { Words } from './message';
 
 export const ROLES = {
   sales: 'Sales manager',
@@ -37,51 +39,11 @@ export type OrderStatus = keyof typeof ORDER_STATUSES;
 
 export const MENU_KINDS = { package: 'Package', item: 'Item' } as const;
 
-const FIELD_LABELS: Record<string, string> = {
-  active: 'Active',
-  billingNote: 'Billing note',
-  block: 'Venue block',
-  capacity: 'Capacity',
-  clientName: 'Client name',
-  clientNote: 'Client contact note',
-  comment: 'Comment',
-  currency: 'Currency',
-  currentPassword: 'Current password',
-  customName: 'Item name',
-  department: 'Department',
-  displayName: 'Name',
-  email: 'Email',
-  end: 'End',
-  event: 'Event',
-  eventId: 'Event',
-  eventOrderId: 'Event order',
-  kind: 'Kind',
-  menu: 'Menu',
-  menuItemId: 'Menu item',
-  name: 'Name',
-  note: 'Note',
-  optionDate: 'Option date',
-  order: 'Event order',
-  ownerId: 'Owner',
-  password: 'Password',
-  pax: 'Pax',
-  perPerson: 'Priced per person',
-  quantity: 'Quantity',
-  rentalPrice: 'Rental price',
-  requirement: 'Requirement',
-  requirementItemId: 'Requirement item',
-  role: 'Role',
-  setupStyle: 'Setup style',
-  setupStyles: 'Setup styles',
-  start: 'Start',
-  status: 'Status',
-  timezone: 'Time zone',
-  typeId: 'Event type',
-  unitPrice: 'Unit price',
-  venueId: 'Venue',
-};
+export const MENU_CATEGORIES = ['food', 'beverage'] as const;
+export const CATEGORIES = ['rental', ...MENU_CATEGORIES, 'other'] as const;
+export type Category = (typeof CATEGORIES)[number];
 
-export const fieldLabel = (field: string): string => FIELD_LABELS[field] ?? field;
+export const fieldLabel = (field: string): Words => (Object.hasOwn(terms.field, field) ? { key: `terms.field.${field}` } : field);
 
 export const joined = (...parts: string[]): string => parts.filter((part) => part !== '').join(' · ');
 

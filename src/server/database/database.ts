@@ -1,3 +1,4 @@
+import type { Words } from '../../rules/words/message';
 import { randomBytes } from 'node:crypto';
 import { renameSync, rmSync } from 'node:fs';
 import type { RefusalCode } from '../../rules/records/refusal';
@@ -9,7 +10,7 @@ import { RecordStore } from './record-store';
 import { upgradeRecords } from './upgrade-records';
 
 /** What a save came to, kept so that repeating its id changes nothing. */
-export type KeptOutcome = { touched: string[] } | { error: RefusalCode; message: string };
+export type KeptOutcome = { touched: string[] } | { error: RefusalCode; message: Words };
 
 type Setting = 'signingSecret' | 'cursorKey' | 'backupTakenAt' | 'edition';
 

@@ -51,6 +51,16 @@ export class RecordStore implements RecordSource, Registry {
       .map(parseRecord);
   }
 
+  wholeVenues(): Stored[] {
+    return this.connection
+      .sql<string>(
+        `SELECT ${RECORD_JSON} FROM records INDEXED BY whole_venues WHERE property_id = ? AND entity = 'Venue' AND fields ->> 'partIds' <> '[]'`,
+      )
+      .pluck()
+      .all(this.propertyId)
+      .map(parseRecord);
+  }
+
   hasEvents(): boolean {
     return (
       this.connection.sql(`SELECT 1 FROM records WHERE property_id = ? AND entity = 'Event'`).get(this.propertyId) !==

@@ -71,4 +71,11 @@ export const MIGRATIONS = [
 
   DELETE FROM sessions WHERE user_id IN (SELECT id FROM records WHERE entity = 'User' AND NOT fields ->> 'active');
   `,
+  `
+  CREATE INDEX whole_venues ON records (property_id) WHERE entity = 'Venue' AND fields ->> 'partIds' <> '[]';
+
+  -- Setup now gets a copy of every dispatched order, so its devices download afresh.
+  UPDATE accounts SET cursor_key = hex(randomblob(16))
+    WHERE user_id IN (SELECT id FROM records WHERE entity = 'User' AND fields ->> 'department' = 'setup');
+  `,
 ];

@@ -1,3 +1,130 @@
 import { translation } from '../catalogue';
 
-export const shell = translation('de', 'shell', {});
+export const shell = translation('de', 'shell', {
+  app: 'Banquet',
+  tagline: 'Raumbelegung und Function Sheets',
+  tab: {
+    diary: 'Belegung',
+    events: 'Events',
+    approvals: 'Freigaben',
+    forecast: 'Forecast',
+    more: 'Mehr',
+  },
+  loading: 'Wird geladen…',
+  saving: 'Wird gespeichert…',
+  showMore: 'Mehr anzeigen ({{rest}})',
+  upcoming: 'Anstehend',
+  past: 'Vergangen',
+  choose: 'Auswählen…',
+  none: 'Keine Angabe',
+  incomplete: 'Das ist unvollständig oder existiert nicht. Prüfen Sie jeden Teil.',
+  leave: {
+    header: 'Änderungen verwerfen?',
+    message: 'Ihre Eingaben wurden noch nicht gespeichert.',
+    stay: 'Weiter bearbeiten',
+  },
+  notHeld: {
+    event: 'Diese Veranstaltung ist nicht auf diesem Gerät',
+    order: 'Dieses Function Sheet ist nicht auf diesem Gerät',
+    why: 'Vielleicht fehlt noch die Synchronisierung, oder der Server hat es abgelehnt.',
+  },
+  item: {
+    perPerson: '{{price, amount}} pro Person',
+    each: '{{price, amount}} pro Stück',
+  },
+  bill: {
+    menu: 'Speisen und Getränke',
+    beforeLevies: 'ohne Servicezuschlag und Steuer',
+    service: 'Servicezuschlag {{rate, percent}}',
+    tax: 'Steuer {{rate, percent}} auf {{base, amount}}',
+    includedTax: 'Enthaltene Steuer {{rate, percent}} in {{base, amount}}',
+  },
+  sync: {
+    offline: 'Offline',
+    pending: 'Nicht gesendet: {{saves}}',
+    unreachable:
+      'Dafür ist eine Verbindung nötig, und der Server ist nicht erreichbar. Versuchen Sie es später erneut.',
+    signedOut:
+      'Ihre Anmeldung ist beendet. Speichern Sie Ihre Eingaben: Sie werden nach der nächsten Anmeldung gesendet.',
+    serverOlder:
+      'Der Server ist älter als diese App. Ihre Änderungen bleiben erhalten und werden nach seinem Update gesendet.',
+    refused_one: '{{count}} Änderung wurde nicht gespeichert.',
+    refused_other: '{{count}} Änderungen wurden nicht gespeichert.',
+    seeWhy: 'Grund ansehen',
+    downloading: 'Die Daten des Hotels werden geladen: bisher {{records}}.',
+    connectToDownload: 'Verbinden Sie sich, um die Daten des Hotels fertig zu laden: bisher {{records}}.',
+  },
+  failure: '{{what}} ({{cause}})',
+  storage: {
+    failed:
+      'Dieses Gerät konnte die Änderung nicht speichern. Schaffen Sie Platz und versuchen Sie es erneut, oder laden Sie neu: Ihre Eingaben bleiben erhalten.',
+    lost_one:
+      'Der Browser hat den Speicher dieser App geleert, und {{count}} nicht gesendete Änderung ging verloren. Prüfen Sie Ihre letzte Arbeit und erfassen Sie sie erneut.',
+    lost_other:
+      'Der Browser hat den Speicher dieser App geleert, und {{count}} nicht gesendete Änderungen gingen verloren. Prüfen Sie Ihre letzte Arbeit und erfassen Sie sie erneut.',
+    putBack: 'Der Browser hat den Speicher dieser App geleert. Ihre nicht gesendete Arbeit wurde wiederhergestellt.',
+    atRisk: 'Dieser Browser kann nicht gesendete Arbeit löschen. Lassen Sie die App geöffnet, bis sie gesendet ist.',
+  },
+  update: {
+    ready: 'Eine neue Version der App ist bereit.',
+    fromStore:
+      'Diese App ist veraltet. Aktualisieren Sie sie, um Ihre Änderungen zu senden; bis dahin bleiben sie erhalten.',
+    needed: 'Diese App ist veraltet und lädt neu, bevor sie wieder etwas sendet. Ihre Arbeit bleibt erhalten.',
+    reload: 'Neu laden',
+  },
+  signIn: {
+    action: 'Anmelden',
+    busy: 'Anmeldung läuft…',
+    ended: 'Ihre Anmeldung ist beendet. Melden Sie sich erneut an.',
+    waiting_one:
+      '{{name}} hat auf diesem Gerät {{count}} nicht gesendete Änderung, die auf die nächste Anmeldung wartet.',
+    waiting_other:
+      '{{name}} hat auf diesem Gerät {{count}} nicht gesendete Änderungen, die auf die nächste Anmeldung warten.',
+    server: 'Serveradresse',
+    serverHint: 'Der Admin Ihres Hotels kennt sie.',
+    needsHttps: 'Die App braucht eine https://-Adresse, weil Telefone einfaches http blockieren.',
+    notAnAddress: 'Geben Sie die Adresse des Servers ein, etwa banquet.example.com.',
+    connect: 'Zum Anmelden ist eine Verbindung nötig',
+    connectAndCheck: 'Zum Anmelden ist eine Verbindung nötig. Prüfen Sie auch die Serveradresse.',
+  },
+  language: {
+    label: 'Sprache',
+    failed: 'Diese Sprache konnte nicht geladen werden. Verbinden Sie sich und versuchen Sie es erneut.',
+  },
+  more: {
+    profile: 'Profil',
+    hotel: 'Hotel',
+    setUp: 'Hotel einrichten',
+    import: 'Aus Tabelle importieren',
+    signOut: 'Abmelden',
+    unsent_one: '{{count}} Änderung hat den Server nicht erreicht',
+    unsent_other: '{{count}} Änderungen haben den Server nicht erreicht',
+    unsentStays:
+      'Nicht gesendete Arbeit bleibt auf diesem Gerät, bis Sie sich hier wieder anmelden. Vorher sieht sie niemand.',
+    stay: 'Angemeldet bleiben',
+  },
+  password: {
+    heading: 'Passwort ändern',
+    new: 'Neues Passwort',
+    again: 'Neues Passwort wiederholen',
+    hint: 'Mindestens 8 Zeichen.',
+    differs: 'Das weicht vom neuen Passwort oben ab.',
+    effect: 'Dafür ist eine Verbindung nötig. Auf Ihren anderen Geräten werden Sie abgemeldet.',
+    changed: 'Ihr Passwort wurde geändert',
+  },
+  unsent: {
+    heading: 'Nicht gesendet',
+    notSaved: 'Nicht gespeichert',
+    syncNow: 'Jetzt senden',
+    offline:
+      'Der Server ist nicht erreichbar. Arbeiten Sie weiter: Ihre Änderungen bleiben auf diesem Gerät und werden gesendet, sobald es geht.',
+    nothing: 'Nichts wartet auf den Versand.',
+    discard: 'Diese Änderung verwerfen?',
+    onlyCopy: 'Dies ist die einzige Kopie.',
+    keep: 'Behalten',
+  },
+  roleChanged: {
+    header: 'Ihre Rolle hat sich geändert',
+    message: 'Sie erlaubt diese Ansicht nicht mehr, daher wurden Ihre Eingaben dort nicht gespeichert.',
+  },
+});

@@ -1,6 +1,7 @@
 import { admin } from './admin';
 import { diary } from './diary';
 import { events } from './events';
+import { forms } from './forms';
 import { notices } from './notices';
 import { orders } from './orders';
 import { rules } from './rules';
@@ -8,4 +9,4 @@ import { sheets } from './sheets';
 import { shell } from './shell';
 import { terms } from './terms';
 
-export default { admin, diary, events, notices, orders, rules, sheets, shell, terms };
+export default { admin, diary, events, forms, notices, orders, rules, sheets, shell, terms };

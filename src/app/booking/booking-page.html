@@ -4,7 +4,7 @@
       <h2>Add a venue first</h2>
       @if (hotel.isAdmin()) {
         <p>A booking holds at least one room.</p>
-        <ion-button routerLink="/admin/venues/new">Add venue</ion-button>
+        <a class="button" routerLink="/admin/venues/new">Add venue</a>
       } @else {
         <p>A booking holds at least one room. Ask an admin to add the hotel’s rooms.</p>
       }
@@ -69,7 +69,7 @@
     @for (warning of warnings(); track warning) {
       <p class="message caution" role="status">{{ warning | sentence }}</p>
     }
-    <ion-button fill="outline" (click)="addBlock()">Add another venue or day</ion-button>
+    <button class="button outline" type="button" (click)="addBlock()">Add another venue or day</button>
 
     <div class="heading"><h2>Notes</h2></div>
     <app-field label="Client contact note" kind="note" [field]="form.clientNote" />

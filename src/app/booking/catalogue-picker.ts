@@ -1,3 +1,5 @@
+import type { Words } from '../../rules/words/message';
+import { PiecesPipe } from '../ui/direction-pipes';
 import {
   afterNextRender,
   ChangeDetectionStrategy,
@@ -15,14 +17,14 @@ import { PagedList } from '../ui/paged-list';
 export interface Offer {
   id: string;
   name: string;
-  about: string;
+  about: Words;
 }
 
 const SEARCHED_FROM = 8;
 
 @Component({
   selector: 'app-catalogue-picker',
-  imports: [PagedList],
+  imports: [PiecesPipe, PagedList],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <div class="heading"><h2>Add from the catalogue</h2></div>
@@ -46,7 +48,7 @@ const SEARCHED_FROM = 8;
           &ngsp;
           <span class="grow">
             <strong>{{ offer.name }}</strong>
-            <span class="muted">{{ offer.about }}</span>
+            <span class="muted">{{ offer.about | pieces }}</span>
             @if (times) {
               <span class="marks">
                 <span class="stamp good">On this event{{ times > 1 ? ' ' + times + ' times' : '' }}</span>

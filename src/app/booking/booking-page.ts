@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { changeTo } from '../../rules/records/changes';
 import { bookingWarnings, clashesOf, clashMessage } from '../../rules/booking/conflicts';
 import { bookingSlips } from '../../rules/booking/slips';
@@ -16,14 +15,14 @@ import { type CatalogueEntity, entryName, Hotel } from '../data/hotel';
 import { newTarget } from '../ui/new-target';
 import { SentencePipe } from '../ui/direction-pipes';
 import { type AnyField, countField, fieldsToSend, optionalField, textField } from '../ui/field';
-import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
+import { type Choice, FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
 import { Page } from '../ui/page';
 import { BlockDraft, type Place } from './block-draft';
 import { DraftList } from './draft-list';
-import { routedEvent } from './routed-event';
-import { SaveNotes } from './save-notes';
+import { routedEvent } from '../events/routed-event';
+import { SaveNotes } from '../events/save-notes';
 
 /** A deactivated entry leaves the picker, unless the field already has it. */
 const pickable = (rows: Row<CatalogueEntity>[], inUse: (string | null | undefined)[]): Choice[] =>
@@ -34,7 +33,7 @@ const datesOf = (blocks: LocalSpan[]): string =>
 
 @Component({
   selector: 'app-booking-page',
-  imports: [Page, FormPage, FieldInput, IonButton, RouterLink, SentencePipe],
+  imports: [Page, FormPage, FieldInput, RouterLink, SentencePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './booking-page.html',
 })
@@ -74,7 +73,7 @@ export class BookingPage extends FormScreen {
       [this.held?.ownerId],
     ),
   );
-  protected readonly statuses = choicesOf(OPEN_STATUSES);
+  protected readonly statuses = Object.entries(OPEN_STATUSES).map(([value, label]) => ({ value, label }));
   protected readonly statusIsOpen = this.statusOf(this.opened) in OPEN_STATUSES;
   protected readonly takesOption = computed(() => isOption(this.form.status.value() ?? 'hold'));
 
@@ -105,7 +104,11 @@ export class BookingPage extends FormScreen {
   private readonly slips = computed(() => bookingSlips(this.hotel.view().records, this.booking(), this.hotel.today()));
   protected readonly warnings = computed(() => [
     ...this.slips(),
-    ...bookingWarnings(this.hotel.view().records, this.booking(), this.hotel.zone()),
+    ...bookingWarnings(
+      this.hotel.view().records,
+      { ...this.booking(), blocks: this.booking().blocks.map((block) => ({ ...block, pax: null, setupStyle: '' })) },
+      this.hotel.zone(),
+    ),
   ]);
 
   private statusOf({ event, blocks }: EventFile): EventStatus {

@@ -77,7 +77,7 @@ export class BlockDraft implements Draft {
       startTime: requiredField(start.startTime),
       endTime: requiredField(start.endTime),
       setupStyle: textField(INPUTS.VenueBlock.setupStyle, opened?.setupStyle),
-      rentalPrice: amountField(INPUTS.VenueBlock.rentalPrice, hotel.currency(), opened?.rentalPrice),
+      rentalPrice: amountField(INPUTS.VenueBlock.rentalPrice, hotel.speaker(), opened?.rentalPrice),
     };
     for (const part of TIME_PARTS) {
       this.fields[part].alsoCheck = () => {

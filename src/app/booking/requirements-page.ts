@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
 import { INPUTS } from '../../rules/records/inputs';
 import type { Row } from '../../rules/records/records';
 import { DEPARTMENTS } from '../../rules/words/vocabulary';
@@ -7,14 +6,14 @@ import type { Hotel } from '../data/hotel';
 import { AmountPipe } from '../ui/amount';
 import { newTarget } from '../ui/new-target';
 import { amountField, countField, fieldsToSend, textField } from '../ui/field';
-import { choicesOf, FieldInput } from '../ui/field-input';
+import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { aboutRequirementItem } from '../ui/item-words';
 import { CataloguePicker } from './catalogue-picker';
 import { DraftList } from './draft-list';
 import { LinesScreen } from './lines-screen';
 
-type Requirement = Omit<Row<'EventRequirement'>, 'eventId' | 'position'>;
+type Requirement = Omit<Row<'EventRequirement'>, 'eventId' | 'position' | 'blockId' | 'time'>;
 
 function draftOf(line: Requirement, hotel: Hotel) {
   const { id, version, requirementItemId } = line;
@@ -23,7 +22,7 @@ function draftOf(line: Requirement, hotel: Hotel) {
   const fields = {
     ...(customName && { customName }),
     quantity: countField(rules.quantity, line.quantity),
-    unitPrice: amountField(rules.unitPrice, hotel.currency(), line.unitPrice),
+    unitPrice: amountField(rules.unitPrice, hotel.speaker(), line.unitPrice),
     department: textField(rules.department, line.department),
     note: textField(rules.note, line.note),
   };
@@ -41,7 +40,7 @@ function draftOf(line: Requirement, hotel: Hotel) {
 
 @Component({
   selector: 'app-requirements-page',
-  imports: [FormPage, FieldInput, CataloguePicker, IonButton, AmountPipe],
+  imports: [FormPage, FieldInput, CataloguePicker, AmountPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-form-page heading="Requirements" [screen]="this">
@@ -64,7 +63,7 @@ function draftOf(line: Requirement, hotel: Hotel) {
       } @empty {
         <p class="muted">Nothing yet. Add equipment, staging, flowers or anything else that the event needs.</p>
       }
-      <ion-button fill="outline" (click)="addCustom()">Add a custom item</ion-button>
+      <button class="button outline" type="button" (click)="addCustom()">Add a custom item</button>
       <app-catalogue-picker [offers]="offers()" [chosen]="chosen()" (picked)="add($event)" />
       <p beside-save class="subtotal" role="status">
         <span class="muted">Requirements</span>
@@ -90,7 +89,7 @@ function draftOf(line: Requirement, hotel: Hotel) {
 })
 export class RequirementsPage extends LinesScreen<ReturnType<typeof draftOf>> {
   protected readonly subject = 'requirements';
-  protected readonly departments = choicesOf(DEPARTMENTS);
+  protected readonly departments = Object.entries(DEPARTMENTS).map(([value, label]) => ({ value, label }));
   protected readonly lines = new DraftList(
     'EventRequirement',
     this.event.file().requirements.map((line) => draftOf(line, this.hotel)),

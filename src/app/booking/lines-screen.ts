@@ -5,7 +5,7 @@ import { Hotel } from '../data/hotel';
 import type { AnyField, Field } from '../ui/field';
 import { FormScreen } from '../ui/form-screen';
 import type { Draft, DraftList } from './draft-list';
-import { routedEvent } from './routed-event';
+import { routedEvent } from '../events/routed-event';
 
 export interface LineDraft extends Draft {
   name: string;

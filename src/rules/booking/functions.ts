@@ -1,0 +1,23 @@
+// A function is a venue block, with the lines that belong to it.
+import { addDays, clockOf, LATEST_END, type LocalSpan } from '../time/property-time';
+
+/** Undefined for a line of the whole event. With one block, those count as its own. */
+export function blockOf<Block extends { id: string | null }>(
+  { blockId }: { blockId: string | null },
+  blocks: readonly Block[],
+): Block | undefined {
+  if (blockId !== null) return blocks.find(({ id }) => id === blockId);
+  return blocks.length === 1 ? blocks[0] : undefined;
+}
+
+export const headCount = (block: { pax: number | null } | undefined, event: { pax: number }): number =>
+  block?.pax ?? event.pax;
+
+/** When a line's time falls, as YYYY-MM-DDTHH:mm: on its block's date, or in the night after if that is nearer the block. */
+export function lineTime(time: string, { localStart, localEnd }: LocalSpan): string {
+  const { date } = clockOf(localStart);
+  const [sameDay, nextDay] = [`${date}T${time}`, `${addDays(date, 1)}T${time}`];
+  const ms = (localTime: string) => Date.parse(`${localTime}Z`);
+  const distance = (localTime: string) => Math.max(ms(localStart) - ms(localTime), ms(localTime) - ms(localEnd), 0);
+  return time <= LATEST_END && distance(nextDay) < distance(sameDay) ? nextDay : sameDay;
+}

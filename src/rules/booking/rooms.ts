@@ -1,0 +1,20 @@
+// What a venue's parts, setups and turnaround mean for a booking.
+import type { Row } from '../records/records';
+import { nameKey } from '../records/twins';
+
+type Whole = Pick<Row<'Venue'>, 'id' | 'partIds'>;
+
+/** The venue and every other that shares a part with it. `wholes` are the venues that are made of parts. */
+export function venuesSharing(venueId: string, wholes: readonly Whole[]): string[] {
+  const parts = wholes.find(({ id }) => id === venueId)?.partIds ?? [venueId];
+  const others = wholes.filter(({ partIds }) => partIds.some((part) => parts.includes(part)));
+  return [...new Set([venueId, ...parts, ...others.map(({ id }) => id)])];
+}
+
+type Sized = Pick<Row<'Venue'>, 'capacity' | 'capacities'>;
+
+/** A block's setup is free text, so it is matched as names are. */
+export const setupCapacity = ({ capacities }: Sized, setupStyle: string): number | undefined =>
+  Object.entries(capacities).find(([style]) => nameKey(style) === nameKey(setupStyle))?.[1];
+
+export const capacityFor = (venue: Sized, setupStyle: string): number => setupCapacity(venue, setupStyle) ?? venue.capacity;

@@ -1,0 +1,66 @@
+// The little of an order that lists and notices need.
+import type { EventFile } from '../records/event-file';
+import { wholeSpan } from '../records/event-file';
+import type { Order } from '../records/records';
+import type { Span } from '../time/property-time';
+import type { Department } from '../words/vocabulary';
+import { awaitedDepartments, type OrderState, orderState } from './orders';
+import { mayCarryOn } from './outdating';
+
+export type OrderBrief = Span &
+  Pick<
+    Order,
+    | 'id'
+    | 'eventId'
+    | 'number'
+    | 'revision'
+    | 'status'
+    | 'submittedBy'
+    | 'comment'
+    | 'departments'
+    | 'markedAt'
+    | 'outdatedByUser'
+  > & {
+    blocks: Span[];
+    eventName: string;
+    pax: number;
+    state: OrderState;
+    /** False once anything but billing has outdated it. */
+    carryOn: boolean;
+    awaited: Department[];
+  };
+
+export function orderBrief(order: Order, { acknowledgements }: EventFile): OrderBrief {
+  const {
+    id,
+    eventId,
+    number,
+    revision,
+    status,
+    submittedBy,
+    comment,
+    departments,
+    markedAt,
+    outdatedByUser,
+    snapshot,
+  } = order;
+  return {
+    id,
+    eventId,
+    number,
+    revision,
+    status,
+    submittedBy,
+    comment,
+    departments,
+    markedAt,
+    outdatedByUser,
+    ...wholeSpan(snapshot.blocks),
+    blocks: snapshot.blocks.map(({ start, end }) => ({ start, end })),
+    eventName: snapshot.name,
+    pax: snapshot.pax,
+    state: orderState(order, acknowledgements),
+    carryOn: mayCarryOn(order),
+    awaited: awaitedDepartments(order, acknowledgements),
+  };
+}

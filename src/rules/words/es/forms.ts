@@ -1,0 +1,3 @@
+import { translation } from '../catalogue';
+
+export const forms = translation('es', 'forms', {});
