@@ -109,11 +109,19 @@ export class Phone {
     for (const [label, value] of Object.entries(values)) {
       const field = this.field(label, within);
       const kind = await field.evaluate((element) => element.type ?? element.role);
-      if (kind === 'select-one') await field.selectOption({ label: value });
+      if (kind === 'select-one') await this.choose(field, value);
       else if (kind === 'radiogroup') await this.press(field.getByRole('radio', { name: value }));
       else if (kind === 'checkbox') await this.setChecked(field, value);
       else await field.fill(value);
     }
+  }
+
+  /** An option may go on to say more, as a venue's does. */
+  async choose(select, label) {
+    await expect(select).toContainText(label);
+    const texts = (await select.locator('option').allTextContents()).map((text) => text.trim());
+    const index = texts.includes(label) ? texts.indexOf(label) : texts.findIndex((text) => text.startsWith(label));
+    await select.selectOption({ index });
   }
 
   async setChecked(box, checked) {
