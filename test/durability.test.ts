@@ -1,4 +1,5 @@
 // The built server as a real process: raced, killed, starved and restored.
+import { inEnglish } from './support/in-english';
 import { once } from 'node:events';
 import { copyFileSync, mkdirSync } from 'node:fs';
 import { connect } from 'node:net';
@@ -37,6 +38,25 @@ test('16 simultaneous definite saves leave exactly one definite, on 100 slots of
       .map(({ name }) => name)
       .sort(),
   ).toEqual(Array.from({ length: 100 }, (_, index) => `Slot ${index}`).sort());
+});
+
+test('so do 16 that are spread over a ballroom and the rooms that share its middle part', async () => {
+  const { hotel, sales } = await start('parts');
+  const venue = (name, ...parts) => create('Venue', { name, capacity: 99, partIds: parts.map(({ id }) => id) });
+  const [left, middle, right] = ['Left', 'Middle', 'Right'].map((name) => venue(name));
+  const rivals = [
+    middle,
+    venue('Whole', left, middle, right),
+    venue('West', left, middle),
+    venue('East', middle, right),
+  ];
+  await (await hotel.as('admin')).save(left, right, ...rivals);
+  for (let index = 0; index < 100; index++)
+    await sixteen((_, turn) =>
+      sales.save(...booking(rivals[(turn + index) % 4], slot(index), { name: `Slot ${index}` })),
+    );
+  const definites = (await sales.all('Event')).filter(({ fields }) => fields.status === 'definite');
+  expect([definites.length, new Set(definites.map(({ fields }) => fields.name)).size]).toEqual([100, 100]);
 });
 
 test('killing the server mid-load loses no confirmed save and leaves none in part', async () => {
@@ -161,8 +181,8 @@ test('after a restore, devices sign in again, converge on the restored data and 
   expect(records[lost[0].id]).toBeUndefined();
   expect(records[firstOrder.id].fields.number).toMatch(/-0001$/);
   expect(records[laterOrder.id].fields.number).toMatch(/-100\d$/);
-  expect((await tabletAgain.view()).refused).toMatchObject([
-    { details: ['Pax: 88'], message: 'That event does not exist in this property.' },
+  expect(inEnglish((await tabletAgain.view()).refused)).toMatchObject([
+    { details: ['Pax: 88'], message: 'Event not found in this property.' },
   ]);
 
   await restored.stop();

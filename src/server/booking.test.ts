@@ -71,7 +71,7 @@ describe('conflicts', () => {
     await book('2027-03-20 18:00-22:00', { name: 'Evening' });
     const later = await book('2027-03-20 09:00-23:00');
     expect((await sales.read(later)).reversion.reason).toMatch(
-      /“Morning” has .*10:00–12:00; “Evening” has .*18:00–22:00\.$/,
+      /“Morning” has .*10:00–12:00, “Evening” has .*18:00–22:00\.$/,
     );
     await sales.save(patch(later, { pax: 5 }));
     expect((await sales.read(later)).reversion).not.toBeNull();

@@ -11,7 +11,7 @@ export { create, patch };
 export function when(text) {
   const [date, startTime, endTime] = text.split(/ |(?<=:\d\d)-/);
   const span = readSpan({ date, startTime, endTime }, ZONE);
-  if ('message' in span) throw new Error(span.message);
+  if ('message' in span) throw new Error(span.message.key);
   return { start: span.start, end: span.end };
 }
 

@@ -1,4 +1,5 @@
 // Work that was done offline, and arrives after the hotel has moved on.
+import { inEnglish } from '../../../test/support/in-english';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { booking, create, gala, patch, when, ZONE } from '../../../test/support/changes';
 import { openTab, signInOf } from '../../../test/support/device';
@@ -30,7 +31,7 @@ async function booked() {
 async function noticesOf({ id }) {
   const { summaries, records } = await tab.view();
   const events = summaries.flatMap(({ event }) => event ?? []);
-  return noticesFor(id, events, { source: records, zone: ZONE, today: todayAt(server.clock.now, ZONE) });
+  return inEnglish(noticesFor(id, events, { source: records, zone: ZONE, today: todayAt(server.clock.now, ZONE) }));
 }
 
 describe('an order that is generated and submitted offline', () => {
@@ -50,7 +51,7 @@ describe('an order that is generated and submitted offline', () => {
     await meanwhile(parts);
     await tab.sync.run();
 
-    expect((await tab.view()).refused[0]?.message).toEqual(refusal && expect.stringMatching(refusal));
+    expect(inEnglish((await tab.view()).refused[0]?.message)).toEqual(refusal && expect.stringMatching(refusal));
     expect((await colleague.read(order))?.status).toBe(refusal ? undefined : 'submitted');
     expect((await colleague.all('EventOrder')).filter(({ fields }) => fields.outdatedBy.includes('revision'))).toEqual(
       [],
@@ -65,7 +66,7 @@ test.each([{ currency: 'JPY' }, { timezone: 'Asia/Tokyo' }])(
     await tab.save(parts[0], ...parts);
     await (await hotel.as('admin')).save(patch(hotel.property, fields));
     await tab.sync.run();
-    const [{ message, details }] = (await tab.view()).refused;
+    const [{ message, details }] = inEnglish((await tab.view()).refused);
     expect(message).toMatch(/entered in EUR and Europe\/Berlin time/);
     expect(details).toContainEqual(expect.stringContaining('18:00–22:00'));
     expect(await colleague.all('Event')).toEqual([]);

@@ -1,3 +1,4 @@
+import { inEnglish } from '../../../test/support/in-english';
 import { expect, test } from 'vitest';
 import { readServerAddress } from './server-address';
 
@@ -11,6 +12,6 @@ test.each([' Banquet.Example.com ', 'https://banquet.example.com/', 'HTTPS://ban
 test.each(['', 'my hotel', 'ann@example.com', 'ftp://example.com', 'http://example.com'])(
   '“%s” gets a message',
   (typed) => {
-    expect(readServerAddress(typed)).toEqual({ problem: expect.stringMatching(/address/) });
+    expect(inEnglish(readServerAddress(typed))).toEqual({ problem: expect.stringMatching(/address/) });
   },
 );

@@ -1,9 +1,10 @@
+import { inEnglish } from '../../../test/support/in-english';
 import { expect, test } from 'vitest';
 import { ZONE } from '../../../test/support/changes';
 import { readSpan, todayAt } from '../time/property-time';
 import { bookingSlips } from './slips';
 
-const source = new Map([['salon', { fields: { name: 'Salon' } }]]);
+const source = { get: () => ({ fields: { name: 'Salon' } }), wholeVenues: () => [] };
 const block = (date, redated = true) => ({
   venueId: 'salon',
   redated,
@@ -23,5 +24,5 @@ test.each([
   ],
 ])('likely slip %#', (typed, slips) => {
   const booking = { status: 'hold', optionDate: null, blocks: [block('2027-03-20')], ...typed };
-  expect(bookingSlips(source, booking, todayAt('2027-01-05T12:00:00.000Z', ZONE))).toEqual(slips);
+  expect(inEnglish(bookingSlips(source, booking, todayAt('2027-01-05T12:00:00.000Z', ZONE)))).toEqual(slips);
 });

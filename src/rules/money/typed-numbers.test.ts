@@ -1,7 +1,8 @@
+import { inEnglish } from '../../../test/support/in-english';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatAmount } from './money';
-import { readAmount, readCount } from './typed-numbers';
+import { readAmount, readCount, readPercent } from './typed-numbers';
 
 test.each([
   ['42,50', '42.50'],
@@ -51,7 +52,7 @@ test.each([
   ['1e3', /Enter a number/],
   ['.', /Enter a number/],
 ])('the amount %s is turned down, saying why', (typed, problem) => {
-  expect(readAmount(typed, 'EUR')).toEqual({ problem: expect.stringMatching(problem) });
+  expect(inEnglish(readAmount(typed, 'EUR'))).toEqual({ problem: expect.stringMatching(problem) });
 });
 
 test.each([
@@ -70,7 +71,7 @@ test.each([
   '%s is 1250.00 in a hotel that charges in %s, and is turned down in one that charges in pounds',
   (typed, currency) => {
     expect(readAmount(typed, currency)).toEqual({ value: '1250.00' });
-    expect(readAmount(typed, 'GBP')).toEqual({ problem: expect.stringContaining('in GBP') });
+    expect(inEnglish(readAmount(typed, 'GBP'))).toEqual({ problem: expect.stringContaining('in GBP') });
   },
 );
 
@@ -97,6 +98,16 @@ test('an amount reads back as each locale writes it', () => {
 test('a count is a whole number', () => {
   expect(readCount(' 1 200 ')).toEqual({ value: 1200 });
   expect(readCount('٢٠٠')).toEqual({ value: 200 });
-  expect(readCount('2.5')).toEqual({ problem: 'Enter a whole number.' });
-  expect(readCount('1.500')).toEqual({ problem: expect.stringContaining('ambiguous') });
+  expect(inEnglish(readCount('2.5'))).toEqual({ problem: 'Enter a whole number.' });
+  expect(inEnglish(readCount('1.500'))).toEqual({ problem: expect.stringContaining('ambiguous') });
+});
+
+test.each([
+  ['7,3', { value: '7.3' }],
+  [' 8.875 %', { value: '8.875' }],
+  ['18.0', { value: '18' }],
+  ['١٥', { value: '15' }],
+  ['-1', { problem: expect.stringContaining('from 0 to 100') }],
+])('the rate %s reads as %o', (typed, reading) => {
+  expect(inEnglish(readPercent(typed))).toEqual(reading);
 });

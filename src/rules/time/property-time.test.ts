@@ -1,9 +1,11 @@
+import { ENGLISH } from '../words/speaker';
+import { inEnglish } from '../../../test/support/in-english';
 import { readFileSync } from 'node:fs';
 import moment from 'moment-timezone/moment-timezone.js';
 import { describe, expect, test } from 'vitest';
-import { clockAt, formatSpan, mondayOf, overlaps, readSpan, todayAt } from './property-time';
+import { clockAt, mondayOf, overlaps, readSpan, todayAt } from './property-time';
 
-const berlin = (date, startTime, endTime) => readSpan({ date, startTime, endTime }, 'Europe/Berlin');
+const berlin = (date, startTime, endTime) => inEnglish(readSpan({ date, startTime, endTime }, 'Europe/Berlin'));
 const hoursOf = ({ start, end }) => (Date.parse(end) - Date.parse(start)) / 3_600_000;
 
 describe('typed times', () => {
@@ -15,7 +17,7 @@ describe('typed times', () => {
       localStart: '2027-03-20T18:00',
       localEnd: '2027-03-21T02:00',
     });
-    expect(formatSpan(span, 'Europe/Berlin')).toBe('Sat 20 Mar 2027, 18:00–02:00 next day');
+    expect(ENGLISH.span(span)).toBe('Sat 20 Mar 2027, 18:00–02:00 next day');
   });
 
   test('a block ends by 30:00 by the clock, however long that night is', () => {
