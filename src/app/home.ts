@@ -6,9 +6,9 @@ import { IonTabButton } from '@ionic/angular/ion-tab-button';
 import { IonTabs } from '@ionic/angular/ion-tabs';
 import { NavController } from '@ionic/angular/nav-controller';
 import { barChartOutline, calendarOutline, ellipsisHorizontal, fileTrayOutline, readerOutline } from 'ionicons/icons';
+import { type NoticeTab, tabOf } from '../rules/notices/notice';
 import { mayBook } from '../rules/records/permissions';
 import { Hotel } from './data/hotel';
-import { waitingFor } from './orders/order-lists';
 
 @Component({
   selector: 'app-home',
@@ -92,13 +92,17 @@ export class Home {
   protected readonly tabs = computed(() => {
     const { hotel } = this;
     const books = mayBook(hotel.me().role);
-    const [notices, orders] = hotel.complete()
-      ? [hotel.notices(), waitingFor(hotel.me(), hotel.view().summaries, hotel.today())]
-      : [];
+    const count = (tab: NoticeTab) => hotel.notices().filter(({ kind }) => tabOf(kind) === tab).length;
     const tabs = [
       { path: 'diary', label: 'shell.tab.diary', icon: calendarOutline, shown: books, waiting: 0 },
-      { path: 'events', label: 'shell.tab.events', icon: readerOutline, shown: books, waiting: notices?.length },
-      { path: 'approvals', label: 'shell.tab.approvals', icon: fileTrayOutline, shown: true, waiting: orders?.length },
+      { path: 'events', label: 'shell.tab.events', icon: readerOutline, shown: books, waiting: count('events') },
+      {
+        path: 'approvals',
+        label: 'shell.tab.approvals',
+        icon: fileTrayOutline,
+        shown: true,
+        waiting: count('approvals'),
+      },
       { path: 'forecast', label: 'shell.tab.forecast', icon: barChartOutline, shown: books, waiting: 0 },
       { path: 'more', label: 'shell.tab.more', icon: ellipsisHorizontal, shown: true, waiting: 0 },
     ] as const;

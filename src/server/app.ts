@@ -11,6 +11,7 @@ import { FORMAT } from '../rules/records/upgrade';
 import { authRoutes } from './auth';
 import type { Database } from './database/database';
 import { isFullDisk } from './database/full-disk';
+import { dismissalRoutes } from './notices/dismissals';
 import { guardPasswords } from './password-guard';
 import { syncRoutes } from './sync';
 
@@ -67,6 +68,7 @@ export async function createApp({
     });
     authRoutes(api, services);
     syncRoutes(api, services, pageSize);
+    dismissalRoutes(api, services);
     done();
   });
 

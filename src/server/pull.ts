@@ -22,6 +22,8 @@ interface Position {
 export interface Holding {
   cursor: string;
   marks: string[];
+  /** How far it has heard of the user's dismissals, if it follows them. */
+  dismissedUpTo?: number;
 }
 
 const CURSOR = /^(\w+)(?:-(\w+))?\.(\d{1,15})(?:\.([\w-]*)\.(\d{1,15}))?$/;
@@ -48,7 +50,7 @@ function* recordsAfter(
 export function pullPage(
   database: Database,
   { user, cursorKey }: Account,
-  { cursor, marks }: Holding,
+  { cursor, marks, dismissedUpTo }: Holding,
   mostRecords: number,
 ): Buffer {
   const { epochs } = database;
@@ -76,6 +78,8 @@ export function pullPage(
     if (seesAll || mayPull(user, parseRecord(row.json), store)) page.write(sent++ === 0 ? row.json : `,${row.json}`);
   }
   const next = writeCursor(more ? position : { seq: position.seq }, key, epochs);
-  page.write(`],"cursor":"${next}","more":${more},"reset":${reset}}`);
+  page.write(`],"cursor":"${next}","more":${more},"reset":${reset}`);
+  const dismissed = dismissedUpTo === undefined ? undefined : database.dismissals.after(user.id, dismissedUpTo);
+  page.write(dismissed ? `,"dismissed":${JSON.stringify(dismissed)}}` : '}');
   return page.bytes();
 }

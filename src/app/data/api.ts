@@ -1,5 +1,6 @@
 import { ENGLISH } from '../../rules/words/speaker';
 import { message, type Words } from '../../rules/words/message';
+import type { Dismissals } from '../../rules/notices/notice';
 import type { Actor, Page, Save, Stored } from '../../rules/records/records';
 import { FORMAT } from '../../rules/records/upgrade';
 import { Refusal, type RefusalCode } from '../../rules/records/refusal';
@@ -49,6 +50,8 @@ export interface ServerNews {
   format: number;
   time: string;
 }
+
+export type PulledPage = Page & { dismissed?: Dismissals };
 
 export interface SignIn {
   server: string;
@@ -104,8 +107,20 @@ export class Api {
     private readonly heard?: (news: ServerNews) => void,
   ) {}
 
-  async pull({ cursor, marks }: { cursor: string; marks: string[] }): Promise<Page> {
-    const query = new URLSearchParams({ since: cursor, ...(marks.length > 0 && { saved: marks.join() }) });
+  async pull({
+    cursor,
+    marks,
+    dismissedUpTo,
+  }: {
+    cursor: string;
+    marks: string[];
+    dismissedUpTo: number;
+  }): Promise<PulledPage> {
+    const query = new URLSearchParams({
+      since: cursor,
+      dismissed: String(dismissedUpTo),
+      ...(marks.length > 0 && { saved: marks.join() }),
+    });
     return (await this.authorized<Page>({ method: 'GET', url: `${this.signIn.server}/sync?${query}` }, 'cursor')).reply;
   }
 
@@ -123,9 +138,17 @@ export class Api {
     return { save, records: reply.records, mark: header('mark') };
   }
 
+  async dismiss(keys: string[]): Promise<void> {
+    await this.post<{ upTo: number }>('dismissals', { keys }, 'upTo');
+  }
+
   /** Without a connection the device just forgets its token, and the server lets it expire. */
   async logOut(): Promise<void> {
     await this.transport(this.sessionRequest('logout')).catch(() => undefined);
+  }
+
+  private async post<Reply>(path: string, body: object, proof: keyof Reply & string): Promise<Reply> {
+    return (await this.authorized<Reply>({ method: 'POST', url: `${this.signIn.server}/${path}`, body }, proof)).reply;
   }
 
   private sessionRequest(route: 'refresh' | 'logout'): ApiRequest {

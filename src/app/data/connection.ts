@@ -133,7 +133,10 @@ export class Connection {
   }
 
   dismiss(noticeKeys: string[]): void {
-    this.database.dismiss(noticeKeys).catch((error: unknown) => this.failed(error));
+    this.database.dismiss(noticeKeys).then(
+      () => this.syncNow(),
+      (error: unknown) => this.failed(error),
+    );
   }
 
   forgetRefused(saveId: string): void {

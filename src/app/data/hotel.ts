@@ -2,7 +2,7 @@ import { Language } from '../ui/language';
 import { computed, inject, Injectable, type Signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { type EventFile, eventFile } from '../../rules/records/event-file';
-import { noticesFor } from '../../rules/booking/notices';
+import { noticesFor } from '../../rules/notices/notices';
 import { mayAdminister } from '../../rules/records/permissions';
 import { addDays, type Span, todayAt } from '../../rules/time/property-time';
 import { findRow, nameOf } from '../../rules/records/record-source';
@@ -55,12 +55,14 @@ export class Hotel {
       .summaries.map(({ event }) => event)
       .filter((event) => event !== undefined),
   );
-  readonly notices = computed(() =>
-    noticesFor(this.me().id, this.events(), {
-      source: this.view().records,
-      today: this.today(),
-      zone: this.zone(),
-    }).filter(({ key }) => !this.view().dismissed.has(key)),
+  /** Empty until every event is in memory. */
+  readonly notices = computed(
+    () => {
+      const { complete, summaries, records, dismissed } = this.view();
+      const around = { source: records, today: this.today(), zone: this.zone() };
+      return complete ? noticesFor(this.me(), summaries, around).filter(({ key }) => !dismissed.has(key)) : [];
+    },
+    { equal: sameValue },
   );
   /** The orders that have an unsent acknowledgement. */
   readonly acknowledging = computed(

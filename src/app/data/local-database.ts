@@ -1,8 +1,8 @@
 import { Dexie, type DexieOptions, type Table } from 'dexie';
-import type { Page, Stored } from '../../rules/records/records';
+import type { Stored } from '../../rules/records/records';
 import { EDITION, FORMAT, type Surroundings, surroundingsOf, upgradeRecord } from '../../rules/records/upgrade';
 import type { Span } from '../../rules/time/property-time';
-import type { SignIn } from './api';
+import type { PulledPage, SignIn } from './api';
 import { type Answer, type QueuedSave, type RefusedSave, type Unsent, upgradeQueuedSave } from './queued-save';
 import { byFile, CATALOGUE, merged, storedSummary, type StoredSummary, weekOf } from './stored-files';
 
@@ -10,6 +10,8 @@ export interface SyncState {
   cursor: string;
   /** The server's marks for the saves that it has confirmed since the last pull. */
   marks: string[];
+  /** How far this device has heard of the user's dismissals. */
+  dismissedUpTo: number;
   /** Rises with every write, so that each tab can ask what has changed since it last looked. */
   stamp: number;
   resets: number;
@@ -24,6 +26,7 @@ export interface SyncState {
 const NEVER_SYNCED: SyncState = {
   cursor: '',
   marks: [],
+  dismissedUpTo: 0,
   stamp: 0,
   resets: 0,
   downloaded: 0,
@@ -49,7 +52,10 @@ export class LocalDatabase extends Dexie {
   declare summaries: Table<StoredSummary, string>;
   declare outbox: Table<QueuedSave, number>;
   declare refused: Table<RefusedSave, number>;
-  declare dismissed: Table<{ key: string }, string>;
+  /** A dismissal is `shared` once the server has it. */
+  declare dismissed: Table<{ key: string; shared?: true }, string>;
+  /** The notices that this device has raised a notification for. */
+  declare raised: Table<true, string>;
   declare state: Table<SyncState, 'sync'>;
   private readonly propertyId: string;
 
@@ -63,6 +69,7 @@ export class LocalDatabase extends Dexie {
       outbox: '++, &saveId',
       refused: '++, &saveId',
       dismissed: 'key',
+      raised: '',
       state: '',
     });
   }
@@ -139,12 +146,14 @@ export class LocalDatabase extends Dexie {
   }
 
   /** The page is dropped if another tab has moved the cursor since it was asked for. */
-  storePage(page: Page, asked: Pick<SyncState, 'cursor' | 'marks'>): Promise<void> {
+  storePage(page: PulledPage, asked: Pick<SyncState, 'cursor' | 'marks'>): Promise<void> {
     return this.change(async (state) => {
       const nothingNew = page.cursor === asked.cursor && state.downloaded === null && asked.marks.length === 0;
-      if (state.cursor !== asked.cursor || nothingNew) return false;
+      if (state.cursor !== asked.cursor || (nothingNew && !page.dismissed)) return false;
       if (page.reset) await this.dropRecords(state);
       if (!page.more) state.marks = state.marks.filter((mark) => !asked.marks.includes(mark));
+      if (page.dismissed) await this.dismissed.bulkPut(page.dismissed.keys.map((key) => ({ key, shared: true })));
+      state.dismissedUpTo = page.dismissed?.upTo ?? state.dismissedUpTo;
       state.cursor = page.cursor;
       state.downloaded = page.more ? (state.downloaded ?? 0) + page.records.length : null;
       return this.storeRecords(page.records, state.stamp);
@@ -157,6 +166,18 @@ export class LocalDatabase extends Dexie {
 
   dismiss(keys: string[]): Promise<void> {
     return this.change(() => this.dismissed.bulkPut(keys.map((key) => ({ key }))));
+  }
+
+  unsharedDismissals(most: number): Promise<string[]> {
+    return this.dismissed
+      .filter(({ shared }) => !shared)
+      .limit(most)
+      .primaryKeys();
+  }
+
+  /** Screens show nothing of this, so the stamp stays as it is. */
+  async markShared(keys: string[]): Promise<void> {
+    await this.dismissed.bulkPut(keys.map((key) => ({ key, shared: true })));
   }
 
   /** Deletes all but the unsent work, closes for good, and says how many saves are left. */
@@ -172,7 +193,7 @@ export class LocalDatabase extends Dexie {
   }
 
   private async dropRecords(state: SyncState): Promise<void> {
-    await Promise.all([this.files.clear(), this.summaries.clear()]);
+    await Promise.all([this.files.clear(), this.summaries.clear(), this.raised.clear()]);
     Object.assign(state, { cursor: '', marks: [], downloaded: 0, resets: state.resets + 1 });
   }
 

@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { booking, create, gala, patch, when, ZONE } from '../../../test/support/changes';
 import { openTab, signInOf } from '../../../test/support/device';
 import { startServer } from '../../../test/support/server';
-import { noticesFor } from '../../rules/booking/notices';
+import { noticesFor } from '../../rules/notices/notices';
 import { whatSenderSees } from '../../rules/orders/outdating';
 import { eventFile } from '../../rules/records/event-file';
 import { todayAt } from '../../rules/time/property-time';
@@ -28,10 +28,11 @@ async function booked() {
   return parts;
 }
 
-async function noticesOf({ id }) {
+async function noticesOf(user) {
   const { summaries, records } = await tab.view();
-  const events = summaries.flatMap(({ event }) => event ?? []);
-  return inEnglish(noticesFor(id, events, { source: records, zone: ZONE, today: todayAt(server.clock.now, ZONE) }));
+  return inEnglish(
+    noticesFor(user, summaries, { source: records, zone: ZONE, today: todayAt(server.clock.now, ZONE) }),
+  );
 }
 
 describe('an order that is generated and submitted offline', () => {

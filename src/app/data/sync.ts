@@ -1,4 +1,5 @@
 import { Refusal } from '../../rules/records/refusal';
+import { KEYS_PER_REQUEST } from '../../rules/notices/notice';
 import { type Api, OtherRelease } from './api';
 import type { LocalDatabase } from './local-database';
 import type { Answer } from './queued-save';
@@ -25,6 +26,17 @@ export class Sync {
         await this.pull();
       }
     }
+    await this.shareDismissals();
+  }
+
+  /** Dismissals are not unsent work, so a failure to send them is no trouble: the next run tries again. */
+  private async shareDismissals(): Promise<void> {
+    const keys = await this.database.unsharedDismissals(KEYS_PER_REQUEST);
+    if (keys.length > 0)
+      await this.api.dismiss(keys).then(
+        () => this.database.markShared(keys),
+        () => undefined,
+      );
   }
 
   /** Sends one round of saves, and says whether any are left. */
@@ -52,7 +64,8 @@ export class Sync {
     let page = await this.api.pull(asked);
     while (page.more) {
       // The next page downloads while this one is stored.
-      const ahead = { ...asked, cursor: page.cursor, marks: page.reset ? [] : asked.marks };
+      const dismissedUpTo = page.dismissed?.upTo ?? asked.dismissedUpTo;
+      const ahead = { ...asked, dismissedUpTo, cursor: page.cursor, marks: page.reset ? [] : asked.marks };
       const [, next] = await Promise.all([this.database.storePage(page, asked), this.api.pull(ahead)]);
       const state = await this.database.syncState();
       [asked, page] = state.cursor === ahead.cursor ? [ahead, next] : [state, await this.api.pull(state)];

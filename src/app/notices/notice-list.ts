@@ -1,60 +1,122 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { type NoticeTab, tabOf } from '../../rules/notices/notice';
 import { changeTo } from '../../rules/records/changes';
+import { message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Attempt } from '../ui/attempt';
-import { SentencePipe } from '../ui/direction-pipes';
+import { Language } from '../ui/language';
 
-const SHOWN = 3;
+const SHOWN_AT_FIRST = 2;
+const SHOWN_PER_TAP = 20;
 
+/** One tab's notices, but for the orders that its list already shows as waiting. */
 @Component({
   selector: 'app-notice-list',
-  imports: [RouterLink, SentencePipe],
+  imports: [RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <section class="stack" aria-label="Notices">
-      @for (notice of shown(); track notice.key) {
-        <p class="message caution">
-          <a [routerLink]="['/event', notice.eventId]">{{ notice.text | sentence }}</a>
-          @if (notice.clashGone) {
-            <button class="action" type="button" (click)="makeDefinite(notice.eventId)">Make definite</button>
-          }
-          <button class="action" type="button" (click)="connection.dismiss([notice.key])">Dismiss</button>
-        </p>
-      }
-      @if (notices().length - shown().length; as rest) {
-        <p class="message">
-          {{ rest }} more after these.
-          <button class="action" type="button" (click)="dismissAll()">Dismiss all</button>
-        </p>
-      }
-      @if (attempt.problem(); as problem) {
-        <p class="message danger" role="alert">{{ problem }}</p>
-      }
-    </section>
+    @if (notices().length > 0) {
+      <section [attr.aria-label]="words.t('notices.heading')">
+        @for (notice of shown(); track notice.key) {
+          <div class="message" [class]="notice.tone">
+            <a [routerLink]="notice.path">
+              <span>{{ words.say(notice.text) }}</span>
+            </a>
+            @if (notice.clashGone) {
+              <button class="action" type="button" (click)="makeDefinite(notice.eventId)">
+                {{ words.t('notices.makeDefinite') }}
+              </button>
+            }
+            <button class="action" type="button" (click)="connection.dismiss([notice.key])">
+              {{ words.t('terms.button.dismiss') }}
+            </button>
+          </div>
+        }
+        @if (notices().length > firstCount) {
+          <div class="rest">
+            @if (notices().length - shown().length; as rest) {
+              <button class="action" type="button" (click)="showMore()">
+                {{ words.t('shell.showMore', { rest }) }}
+              </button>
+            }
+            <button class="action all" type="button" (click)="dismissAll()">{{ words.t('notices.dismissAll') }}</button>
+          </div>
+        }
+        @if (attempt.problem(); as problem) {
+          <p class="message danger" role="alert">{{ words.say(problem) }}</p>
+        }
+      </section>
+    }
   `,
   styles: `
+    :host,
     section {
+      display: grid;
+      grid-template-columns: minmax(0, 1fr);
       gap: 0.25rem;
     }
-    .message {
+    :host:not(:has(section, .message)) {
+      display: none;
+    }
+    div.message {
       flex-wrap: wrap;
       justify-content: end;
+      gap: 0 0.5rem;
+      padding-block: 0.25rem;
+      font-size: 0.875rem;
     }
     a {
-      flex: 1 1 12rem;
+      display: flex;
+      flex: 1 1 9rem;
+      align-items: center;
+      min-height: var(--target);
       color: inherit;
       text-decoration: none;
+    }
+    a:active {
+      text-decoration: underline;
+    }
+    /* A rejection's comment can be long, and the order shows all of it. */
+    span {
+      display: -webkit-box;
+      overflow: hidden;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 8;
+    }
+    .rest {
+      display: flex;
+      flex-wrap: wrap;
+    }
+    .all {
+      margin-left: auto;
     }
   `,
 })
 export class NoticeList {
+  readonly tab = input<NoticeTab>('events');
+
+  protected readonly words = inject(Language);
   protected readonly connection = inject(Connection);
   private readonly hotel = inject(Hotel);
   protected readonly attempt = new Attempt();
-  protected readonly notices = this.hotel.notices;
-  protected readonly shown = computed(() => this.notices().slice(0, SHOWN));
+  protected readonly firstCount = SHOWN_AT_FIRST;
+  private readonly count = signal(SHOWN_AT_FIRST);
+
+  protected readonly notices = computed(() =>
+    this.hotel.notices().flatMap(({ text, ...notice }) => {
+      if (!text || tabOf(notice.kind) !== this.tab()) return [];
+      const { kind } = notice;
+      const tone = kind === 'dispatched' ? '' : kind === 'cancelled' || kind === 'rejected' ? 'danger' : 'caution';
+      return { ...notice, text, tone };
+    }),
+  );
+  protected readonly shown = computed(() => this.notices().slice(0, this.count()));
+
+  protected showMore(): void {
+    this.count.update((count) => count + SHOWN_PER_TAP);
+  }
 
   protected makeDefinite(eventId: string): Promise<void> {
     return this.attempt.run(async () => {
@@ -62,7 +124,7 @@ export class NoticeList {
       const { event } = this.hotel.file(eventId)();
       if (!event) return;
       const changes = changeTo('Event', event, { status: 'definite' });
-      await this.connection.save({ title: `Make definite: “${event.name}”`, changes });
+      await this.connection.save({ title: message('notices.makingDefinite', { name: event.name }), changes });
     });
   }
 

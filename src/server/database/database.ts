@@ -5,6 +5,7 @@ import type { RefusalCode } from '../../rules/records/refusal';
 import { EDITION } from '../../rules/records/upgrade';
 import { AccountStore } from './account-store';
 import { Connection, NEWER_RELEASE } from './connection';
+import { DismissalStore } from './dismissal-store';
 import { Epochs } from './epochs';
 import { RecordStore } from './record-store';
 import { upgradeRecords } from './upgrade-records';
@@ -16,6 +17,7 @@ type Setting = 'signingSecret' | 'cursorKey' | 'backupTakenAt' | 'edition';
 
 export class Database extends Connection {
   readonly accounts = new AccountStore(this);
+  readonly dismissals = new DismissalStore(this);
   readonly epochs = new Epochs(this);
 
   /** Do not `upgrade` beside a live server. It may be of the last release, and would go on writing the old format. */

@@ -77,5 +77,13 @@ export const MIGRATIONS = [
   -- Setup now gets a copy of every dispatched order, so its devices download afresh.
   UPDATE accounts SET cursor_key = hex(randomblob(16))
     WHERE user_id IN (SELECT id FROM records WHERE entity = 'User' AND fields ->> 'department' = 'setup');
+
+  CREATE TABLE dismissals (
+    user_id TEXT NOT NULL,
+    key TEXT NOT NULL,
+    at INTEGER NOT NULL,
+    PRIMARY KEY (user_id, key)
+  ) STRICT;
+  CREATE INDEX dismissals_by_time ON dismissals (user_id, at);
   `,
 ];

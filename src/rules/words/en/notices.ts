@@ -1,1 +1,62 @@
-export const notices = {} as const;
+export const notices = {
+  heading: 'Notices',
+  makeDefinite: 'Make definite',
+  makingDefinite: 'Make definite: “{{name}}”',
+  dismissAll: 'Dismiss all',
+  text: {
+    rejected: 'Your order for “{{name}}” on {{date, day}} was rejected: {{comment}}',
+    withdrawn: 'Your order for “{{name}}” on {{date, day}} became outdated before approval. Submit a new revision.',
+    withdrawnReplaced:
+      'Your order for “{{name}}” on {{date, day}} became outdated before approval. A colleague has submitted a new revision.',
+    withdrawnCancelled: '“{{name}}” on {{date, day}} was cancelled before your order was approved.',
+    cancelled: '“{{name}}” on {{date, day}} is cancelled.',
+    outdated: '“{{name}}” on {{date, day}} has changed. Wait for the new order.',
+    carryOn: '“{{name}}” on {{date, day}}: only the billing has changed. Carry on.',
+    copy: 'For your information: the order for “{{name}}” on {{date, day}}.',
+  },
+  headline: {
+    reverted: 'Made tentative: the venue was already booked',
+    replaced: 'Move replaced: check the room and times',
+    expired: 'Option expired',
+    submitted: 'Order to approve',
+    rejected: 'Your order was rejected',
+    withdrawn: 'Your order can no longer be approved',
+    cancelled: 'Event cancelled',
+    outdated: 'Outdated: do not work from this order',
+    carryOn: 'Only the billing has changed: carry on',
+    dispatched: 'New order to acknowledge',
+    copy: 'New order, for your information',
+  },
+  many_one: '{{count}} new notice',
+  many_other: '{{count}} new notices',
+  openToRead: 'Open the app to read them.',
+  title: '({{count}}) Banquet',
+  settings: {
+    heading: 'Notifications',
+    on: 'Notify me on this device',
+    about: 'Notify me about',
+    off: 'Notices always show in the app. A notification shows no prices or notes.',
+    pushed: 'You are notified even while the app is closed.',
+    openOnly:
+      'For now you are notified only while the app is open, because this browser’s push service could not be set up.',
+    native: 'You are notified while the app is open.',
+    nativeWithOptions: 'You are notified while the app is open, and of expired options even while it is closed.',
+    unsupported:
+      'This browser cannot show notifications here. They need an https:// address, and on an iPhone or iPad the app must be on the Home Screen.',
+    denied:
+      'Notifications are blocked. Allow them for this app in the browser’s or the phone’s settings, and then turn them on here.',
+  },
+  blocked: 'Notifications are blocked. Allow them to hear of changes.',
+  kind: {
+    reverted: 'Bookings made tentative',
+    replaced: 'Moves replaced',
+    expired: 'Expired options',
+    submitted: 'Orders to approve',
+    rejected: 'My orders rejected',
+    withdrawn: 'My orders outdated before approval',
+    cancelled: 'Cancelled events',
+    outdated: 'Outdated orders',
+    dispatched: 'New orders',
+  },
+  badEndpoint: 'The endpoint must be an https address of a browser’s push service, on port 443.',
+} as const;

@@ -1,0 +1,34 @@
+import { isClosed, optionExpired } from '../booking/event-status';
+import { replacedMoveText, reversionText } from '../booking/notices';
+import type { EventBrief } from '../records/summary';
+import { formatted, type Message, message } from '../words/message';
+import type { Around, Notice } from './notice';
+
+export function eventNotices(userId: string, event: EventBrief, { source, today, zone }: Around): Notice[] {
+  if (event.end <= today.start || isClosed(event.status)) return [];
+  const { id, name, ownerId, reversion, optionDate } = event;
+  const notices: Notice[] = [];
+  const tell = (kind: 'reverted' | 'replaced' | 'expired', occurrence: string, said: { text: Message }) => {
+    const next = event.blocks.find(({ end }) => end > today.start);
+    notices.push({
+      key: `${id} ${kind} ${occurrence}`,
+      kind,
+      eventId: id,
+      path: `/event/${id}`,
+      start: next?.start ?? '',
+      headline: message(`notices.headline.${kind}`),
+      subject: formatted('dots', [name, formatted('day', next?.localStart ?? '')]),
+      ...said,
+    });
+  };
+
+  if (reversion && (ownerId === userId || reversion.savedBy === userId))
+    tell('reverted', reversion.at, reversionText(source, event, zone));
+  for (const move of event.replacedMoves) {
+    if (move.savedBy === userId || move.movedBy === userId)
+      tell('replaced', `${move.venueId} ${move.localStart} ${move.at}`, { text: replacedMoveText(source, name, move) });
+  }
+  if (ownerId === userId && optionDate && optionExpired(event, today))
+    tell('expired', optionDate, { text: message('rules.optionExpired', { name, date: optionDate }) });
+  return notices;
+}
