@@ -4,11 +4,11 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { formatAmount } from '../rules/money/money';
 import { LANGUAGE_CODES, localeFor } from '../rules/words/languages';
 import { ENGLISH, speakerFor } from '../rules/words/speaker';
-import { loadLexicon } from './lexicon';
-import { describeProblem, readRows } from './read-rows';
-import { sheetOf } from './sheet';
-import { assignColumn, openTable } from './table';
-import { writeCsv, writeXlsx } from './write';
+import { loadLexicon } from './read/lexicon';
+import { describeProblem, readRows } from './read/read-rows';
+import { sheetOf } from './export/sheet';
+import { assignColumn, openTable } from './read/table';
+import { writeCsv, writeXlsx } from './export/write';
 
 beforeAll(loadLexicon);
 

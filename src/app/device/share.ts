@@ -23,7 +23,7 @@ export async function deleteSharedFiles(): Promise<void> {
   // One that cannot be deleted now is tried again the next time.
   await Promise.allSettled(
     files
-      .filter(({ name }) => name.endsWith('.pdf'))
+      .filter(({ name }) => /\.(pdf|xlsx)$/.test(name))
       .map(({ name }) => Filesystem.deleteFile({ path: name, directory: Directory.Cache })),
   );
 }

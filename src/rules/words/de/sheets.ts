@@ -122,4 +122,9 @@ export const sheets = translation('de', 'sheets', {
     point: 'Dezimalpunkt: 1,250.00',
     comma: 'Dezimalkomma: 1.250,00',
   },
+  export: {
+    lastDate: 'Letztes Datum',
+    amount: 'Betrag',
+    lines: 'Positionen',
+  },
 });

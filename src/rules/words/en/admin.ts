@@ -1,1 +1,6 @@
-export const admin = {} as const;
+export const admin = {
+  export: {
+    busy: 'Exporting…',
+    failed: 'The spreadsheet could not be exported. Try again.',
+  },
+} as const;

@@ -119,4 +119,9 @@ export const sheets = {
     point: 'Decimal point: 1,250.00',
     comma: 'Decimal comma: 1.250,00',
   },
+  export: {
+    lastDate: 'Last date',
+    amount: 'Amount',
+    lines: 'Lines',
+  },
 } as const;

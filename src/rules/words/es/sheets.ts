@@ -121,4 +121,9 @@ export const sheets = translation('es', 'sheets', {
     point: 'Punto decimal: 1,250.00',
     comma: 'Coma decimal: 1.250,00',
   },
+  export: {
+    lastDate: 'Última fecha',
+    amount: 'Importe',
+    lines: 'Líneas',
+  },
 });

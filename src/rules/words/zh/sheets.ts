@@ -114,4 +114,9 @@ export const sheets = translation('zh', 'sheets', {
     point: '小数点为句点：1,250.00',
     comma: '小数点为逗号：1.250,00',
   },
+  export: {
+    lastDate: '最后日期',
+    amount: '金额',
+    lines: '明细',
+  },
 });

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
-import { message } from '../rules/words/message';
+import { message } from '../../rules/words/message';
 import {
   type Cell,
   columnLetters,

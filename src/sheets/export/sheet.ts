@@ -1,7 +1,7 @@
 // A table to be written, in neither format yet.
-import type { PlainKey } from '../rules/words/catalogue';
-import { message, type Words } from '../rules/words/message';
-import { CHOICES, type Column, fieldsOf, type Kind, setupStyleOf, titleOf, typeOf, type Values } from './columns';
+import type { PlainKey } from '../../rules/words/catalogue';
+import { message, type Words } from '../../rules/words/message';
+import { CHOICES, type Column, fieldsOf, type Kind, setupStyleOf, titleOf, typeOf, type Values } from '../columns';
 
 /** Null is empty, and a number is a count. */
 export type SheetCell = Words | number | null | { amount: string } | { date: string } | { time: string };
@@ -12,10 +12,12 @@ export interface Sheet {
   rows: SheetCell[][];
 }
 
+export const yesOrNo = (flag: boolean): SheetCell => message(flag ? 'terms.yes' : 'terms.no');
+
 function cellOf(column: Column, value: unknown): SheetCell {
   if (value === null || value === undefined) return null;
   if (typeof value === 'number') return value;
-  if (typeof value === 'boolean') return message(value ? 'terms.yes' : 'terms.no');
+  if (typeof value === 'boolean') return yesOrNo(value);
   if (Array.isArray(value)) return value.join(' + ');
   const [type, text] = [typeOf(column), value as string];
   if (type === 'amount') return { amount: text };

@@ -1,4 +1,4 @@
-import { type Column, type Field, fieldsOf, type Kind } from './columns';
+import { type Column, type Field, fieldsOf, type Kind } from '../columns';
 import { type Cell, LIMITS, textOf } from './grid';
 import { wordKey, wordsFor } from './lexicon';
 

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import writeXlsxFile, { type Cell } from 'write-excel-file/universal';
-import type { Speaker } from '../rules/words/speaker';
-import { isWholeCurrency } from '../rules/words/whole-currencies';
-import { NEEDS_GUARD } from './formula-guard';
+import type { Speaker } from '../../rules/words/speaker';
+import { isWholeCurrency } from '../../rules/words/whole-currencies';
+import { NEEDS_GUARD } from '../formula-guard';
 import type { Sheet, SheetCell } from './sheet';
 
 const WIDTHS = { least: 12, most: 50, rowsMeasured: 200 };
@@ -24,6 +24,7 @@ export function writeCsv({ headers, rows }: Sheet, speaker: Speaker): Blob {
 }
 
 function xlsxCell(cell: SheetCell, speaker: Speaker): Cell {
+  if (cell === '') return null;
   // In a workbook _x0041_ stands for "A", unless its underscore is escaped in the same way.
   if (typeof cell === 'string') return cell.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
   if (cell === null || typeof cell === 'number') return cell;

@@ -1,4 +1,4 @@
-import { readAmount } from '../rules/money/typed-numbers';
+import { readAmount } from '../../rules/money/typed-numbers';
 import { plainly, type Sense } from './conventions';
 import { type Cell, textOf } from './grid';
 

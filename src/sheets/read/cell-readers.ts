@@ -1,6 +1,6 @@
-import type { PlainKey } from '../rules/words/catalogue';
-import { type Message, message } from '../rules/words/message';
-import { CHOICES, type ChoiceType, type ValueType } from './columns';
+import type { PlainKey } from '../../rules/words/catalogue';
+import { type Message, message } from '../../rules/words/message';
+import { CHOICES, type ChoiceType, type ValueType } from '../columns';
 import { plainly, type Sense, type Topic } from './conventions';
 import { senseDate } from './dates';
 import { type Cell, textOf } from './grid';

@@ -1,0 +1,47 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { message, type Words } from '../../rules/words/message';
+import type { Sheet } from '../../sheets/export/sheet';
+import { Hotel } from '../data/hotel';
+import { Attempt } from '../ui/attempt';
+import { Dialogs } from '../ui/dialogs';
+import { Language } from '../ui/language';
+
+/** Shares or downloads a workbook, which is named after its first sheet. The libraries are fetched at the first tap. */
+@Component({
+  selector: 'app-export-button',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <button class="action" type="button" [disabled]="disabled()" [attr.aria-busy]="attempt.busy()" (click)="share()">
+      {{ attempt.busy() ? words.t('admin.export.busy') : words.say(label()) }}
+    </button>
+  `,
+  styles: `
+    button:disabled {
+      opacity: 0.5;
+    }
+  `,
+})
+export class ExportButton {
+  protected readonly words = inject(Language);
+  private readonly hotel = inject(Hotel);
+  private readonly dialogs = inject(Dialogs);
+  readonly sheets = input.required<() => Promise<[Sheet, ...Sheet[]]>>();
+  readonly label = input<Words>(message('terms.button.export'));
+  readonly disabled = input(false);
+
+  protected readonly attempt = new Attempt();
+
+  protected async share(): Promise<void> {
+    await this.attempt.run(async () => {
+      const [sheets, { writeXlsx }, { shareFile }] = await Promise.all([
+        this.sheets()(),
+        import('../../sheets/export/write'),
+        import('../device/share'),
+      ]);
+      const workbook = await writeXlsx(sheets, this.words.speaker());
+      const name = `${this.words.say(sheets[0].name)} ${this.hotel.today().date}.xlsx`;
+      await shareFile(new File([workbook], name, { type: workbook.type }));
+    }, message('admin.export.failed'));
+    if (this.attempt.problem()) await this.dialogs.tell(this.label(), this.attempt.problem());
+  }
+}
