@@ -3,41 +3,50 @@ import { changeTo } from '../../rules/records/changes';
 import { CURRENCIES } from '../../rules/money/currencies';
 import { INPUTS } from '../../rules/records/inputs';
 import { zoneName, zoneNames } from '../../rules/time/property-time';
+import { message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { RatesDraft } from '../events/rates/rates-draft';
+import { RatesEditor } from '../events/rates/rates-editor';
 import { type AnyField, fieldsToSend, textField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
-
-const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
+import { Language } from '../ui/language';
 
 @Component({
   selector: 'app-property-page',
-  imports: [FormPage, FieldInput],
+  imports: [FormPage, FieldInput, RatesEditor],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-form-page [heading]="unnamed ? 'Set up your hotel' : 'Property'" [screen]="this">
-      <app-field label="Hotel name" hint="It heads every event order." [field]="form.name" />
-      <app-field label="Currency" kind="select" [field]="form.currency" [choices]="currencies" />
+    <app-form-page [heading]="words.t(unnamed ? 'events.property.setUp' : 'terms.entity.Property')" [screen]="this">
       <app-field
-        label="Time zone"
+        [label]="words.t('events.property.name')"
+        [hint]="words.t('events.property.nameHint')"
+        [field]="form.name"
+      />
+      <app-field
         kind="select"
+        [label]="words.t('terms.field.currency')"
+        [field]="form.currency"
+        [choices]="currencies()"
+      />
+      <app-field
+        kind="select"
+        [label]="words.t('terms.field.timezone')"
+        [hint]="words.t('events.property.zoneHint')"
         [field]="form.timezone"
         [choices]="zones"
-        hint="Every time in the app is the hotel’s, wherever the phone is."
       />
-      <p class="message">
-        {{
-          fixed()
-            ? 'The currency and time zone are fixed, because events exist.'
-            : 'The currency and time zone are fixed once the first event is booked.'
-        }}
-      </p>
+      <p class="message">{{ words.t(fixed() ? 'events.property.fixed' : 'events.property.willBeFixed') }}</p>
+      @if (!unnamed) {
+        <app-rates-editor [draft]="rates" [hint]="words.t('events.rates.hotelHint')" />
+      }
     </app-form-page>
   `,
 })
 export class PropertyPage extends FormScreen {
+  protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
   private readonly held = this.hotel.property();
@@ -55,17 +64,17 @@ export class PropertyPage extends FormScreen {
     currency: textField(INPUTS.Property.currency, this.start?.currency),
     timezone: textField(INPUTS.Property.timezone, this.start?.timezone),
   };
+  protected readonly rates = new RatesDraft(this.held?.rates ?? null, this.words.speaker());
 
-  protected readonly currencies = [
-    { value: '', label: 'Choose…' },
+  protected readonly currencies = computed(() => {
+    const names = new Intl.DisplayNames(this.words.speaker().locale, { type: 'currency' });
     // A hotel keeps a currency that has since been withdrawn.
-    ...[...new Set([...CURRENCIES, this.start?.currency ?? ''])]
-      .filter((code) => code !== '')
-      .map((code) => ({
-        value: code,
-        label: `${code} · ${currencyNames.of(code)}`,
-      })),
-  ];
+    const codes = [...new Set([...CURRENCIES, this.start?.currency ?? ''])].filter((code) => code !== '');
+    return [
+      { value: '', label: message('shell.choose') },
+      ...codes.map((code) => ({ value: code, label: `${code} · ${names.of(code)}` })),
+    ];
+  });
   // The rest are abbreviations and old aliases, some of which ignore summer time.
   protected readonly zones = zoneNames()
     .filter(
@@ -88,11 +97,13 @@ export class PropertyPage extends FormScreen {
   }
 
   protected fields(): AnyField[] {
-    return Object.values(this.inputs());
+    return [...Object.values(this.inputs()), ...this.rates.fields()];
   }
 
   protected save(): Promise<unknown> {
-    const changes = this.held ? changeTo('Property', this.held, fieldsToSend(this.inputs(), this.unnamed)) : [];
-    return this.connection.save({ title: 'Edit the property', changes });
+    const rates = this.rates.changed() && { rates: this.rates.value() };
+    const fields = { ...fieldsToSend(this.inputs(), this.unnamed), ...rates };
+    const changes = this.held ? changeTo('Property', this.held, fields) : [];
+    return this.connection.save({ title: message('events.property.title'), changes });
   }
 }

@@ -1,22 +1,22 @@
-<app-page heading="Events" [loading]="!hotel.complete()">
-  <a beside-heading class="action new" routerLink="/book" aria-label="New booking">
-    <ion-icon [icon]="addIcon" aria-hidden="true" />
+<app-page [heading]="words.t('shell.tab.events')" [wide]="atDesk()" [loading]="!hotel.complete()">
+  <a beside-heading class="action new" routerLink="/book" [attr.aria-label]="words.t('events.list.new')">
+    <svg viewBox="0 0 20 20" width="20" height="20" aria-hidden="true">
+      <path d="M10 3v14M3 10h14" stroke="currentColor" stroke-width="2" />
+    </svg>
   </a>
   <div class="column stack">
-    @if (hotel.notices().length > 0) {
-      <app-notice-list />
-    }
+    <app-notice-list />
     @if (hotel.events().length === 0) {
-      <p class="empty">No events. Tap + to create one.</p>
+      <p class="empty">{{ words.t('events.list.empty') }}</p>
     } @else {
       <div class="cluster">
         <input
           #search
           class="input grow"
           type="search"
-          aria-label="Search events"
-          placeholder="Event, client or order number"
           dir="auto"
+          [attr.aria-label]="words.t('events.list.search')"
+          [placeholder]="words.t('events.list.searchHint')"
           [attr.value]="query()"
           (input)="query.set(search.value)"
         />
@@ -26,35 +26,57 @@
           [attr.aria-expanded]="filtersOpen()"
           (click)="filtersOpen.set(!filtersOpen())"
         >
-          Filters{{ filtersInUse() ? ' (' + filtersInUse() + ')' : '' }}
+          {{
+            filtersInUse()
+              ? words.t('events.list.filtersInUse', { used: filtersInUse() })
+              : words.t('events.list.filters')
+          }}
         </button>
       </div>
       @if (filtersOpen()) {
         <div class="pair">
-          <app-field label="Status" kind="select" [field]="filters.status" [choices]="statuses" />
-          <app-field label="Event type" kind="select" [field]="filters.typeId" [choices]="types()" />
-          <app-field label="From" kind="date" [field]="filters.from" />
-          <app-field label="To" kind="date" [field]="filters.to" />
-          <app-field label="Owner" kind="select" [field]="filters.ownerId" [choices]="owners()" />
-          <button class="action at-foot" type="button" (click)="clearFilters()">Clear filters</button>
+          <app-field
+            kind="select"
+            [label]="words.t('terms.field.status')"
+            [field]="filters.status"
+            [choices]="statuses"
+          />
+          <app-field
+            kind="select"
+            [label]="words.t('terms.field.typeId')"
+            [field]="filters.typeId"
+            [choices]="types()"
+          />
+          <app-field kind="date" [label]="words.t('events.list.from')" [field]="filters.from" />
+          <app-field kind="date" [label]="words.t('events.list.to')" [field]="filters.to" />
+          <app-field
+            kind="select"
+            [label]="words.t('terms.field.ownerId')"
+            [field]="filters.ownerId"
+            [choices]="owners()"
+          />
+          <button class="action at-foot" type="button" (click)="clearFilters()">
+            {{ words.t('events.list.clear') }}
+          </button>
         </div>
       }
       <div>
-        <p role="status" [class]="backwards() ? 'message danger' : 'muted'">
-          @if (backwards()) {
-            The From date is after the To date. Change one of them.
-          } @else if (found().length > 0) {
-            {{ counted(found().length, 'event') }} · expected revenue in
-            {{ hotel.currency() }}
-          } @else {
-            No events match. Change the search or clear the filters.
-          }
-        </p>
-        <app-paged-list [items]="found()" [query]="criteria()" [groupOf]="periods()">
-          <ng-template let-row>
-            <app-event-row [event]="row.event" [amount]="row.event.total" [dated]="row.start" />
-          </ng-template>
-        </app-paged-list>
+        <div class="cluster">
+          <div class="tally" role="status" [class]="backwards() ? 'message danger' : 'muted'">
+            @for (line of tally(); track $index) {
+              <p>{{ words.say(line) }}</p>
+            }
+          </div>
+        </div>
+        @if (!atDesk()) {
+          <app-paged-list [items]="found()" [query]="criteria()" [groupOf]="periods()">
+            <ng-template let-row>
+              <app-event-row [event]="row.event" [amount]="row.event.total" [dated]="row.start" />
+            </ng-template>
+          </app-paged-list>
+        } @else if (found().length > 0) {
+          <app-event-table [rows]="found()" [query]="criteria()" [(sorting)]="sorting" />
+        }
       </div>
     }
   </div>

@@ -1,25 +1,30 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
 import { RouterLink } from '@angular/router';
-import { IonIcon } from '@ionic/angular/ion-icon';
-import { add } from 'ionicons/icons';
+import { fromEvent, map } from 'rxjs';
 import { mayBook } from '../../rules/records/permissions';
-import { counted, EVENT_STATUSES } from '../../rules/words/vocabulary';
+import { message } from '../../rules/words/message';
+import { EVENT_STATUSES, keysOf } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
+import { NoticeList } from '../notices/notice-list';
 import { EventRow } from '../ui/event-row';
 import { Field } from '../ui/field';
-import { type Choice, FieldInput } from '../ui/field-input';
+import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
+import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { periodsAround, upcomingThenPast } from '../ui/upcoming';
-import { eventsBetween, eventTest, isBackwards } from './event-filter';
-import { NoticeList } from '../notices/notice-list';
+import { sortedBy, type Sorting } from './list/event-columns';
+import { eventsBetween, eventTest, isBackwards } from './list/event-filter';
+import { EventTable } from './list/event-table';
+import { listedTotal } from './list/listed-total';
 
 const filterField = () => new Field('', (value) => ({ value }));
-const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: 'Any' }, ...choices];
+const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: message('events.list.any') }, ...choices];
 
 @Component({
   selector: 'app-events-page',
-  imports: [Page, PagedList, EventRow, FieldInput, NoticeList, RouterLink, IonIcon],
+  imports: [Page, PagedList, EventRow, FieldInput, NoticeList, RouterLink, EventTable],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './events-page.html',
   styles: `
@@ -27,12 +32,19 @@ const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: 'Any' }, ...
       background: var(--ink);
       color: var(--ground);
     }
+    .tally {
+      flex: 1 1 10rem;
+    }
   `,
 })
 export class EventsPage {
   protected readonly hotel = inject(Hotel);
-  protected readonly addIcon = add;
-  protected readonly counted = counted;
+  protected readonly words = inject(Language);
+  private readonly desk = matchMedia('(min-width: 64rem)');
+  protected readonly atDesk = toSignal(fromEvent(this.desk, 'change').pipe(map(() => this.desk.matches)), {
+    initialValue: this.desk.matches,
+  });
+  protected readonly sorting = signal<Sorting | undefined>(undefined);
   protected readonly query = signal('');
   protected readonly filtersOpen = signal(false);
   protected readonly filters = {
@@ -46,7 +58,7 @@ export class EventsPage {
     () => Object.values(this.filters).filter((field) => field.typed() !== '').length,
   );
 
-  protected readonly statuses = orAny(Object.entries(EVENT_STATUSES).map(([value, label]) => ({ value, label })));
+  protected readonly statuses = orAny(choicesOf(keysOf(EVENT_STATUSES), (status) => message(`terms.status.${status}`)));
   protected readonly types = computed(() =>
     orAny(this.hotel.eventTypes().map(({ id, name }) => ({ value: id, label: name }))),
   );
@@ -71,9 +83,21 @@ export class EventsPage {
   // Sorted apart from the search, so that a keystroke only filters.
   private readonly sorted = computed(() => {
     const clock = { zone: this.hotel.zone(), today: this.hotel.today() };
-    return upcomingThenPast(eventsBetween(this.hotel.events(), this.dates(), clock), clock.today);
+    const rows = upcomingThenPast(eventsBetween(this.hotel.events(), this.dates(), clock), clock.today);
+    const sorting = this.atDesk() && this.sorting();
+    if (!sorting) return rows;
+    const nameOf = (id: string | null) => this.hotel.nameOf(id);
+    return sortedBy(rows, sorting, { nameOf, today: clock.today, locale: this.words.speaker().locale });
   });
   protected readonly found = computed(() => this.sorted().filter(this.test()));
+  protected readonly listed = computed(() => this.found().map(({ event }) => event));
+  protected readonly tally = computed(() => {
+    const count = this.found().length;
+    if (this.backwards()) return [message('events.list.backwards')];
+    // A total of only some events would be wrong.
+    if (this.hotel.view().downloaded !== null) return [message('events.list.soFar', { count })];
+    return count > 0 ? listedTotal(this.listed()) : [message('events.list.noMatch')];
+  });
   protected readonly periods = computed(() => periodsAround(this.hotel.today(), this.hotel.speaker()));
 
   protected clearFilters(): void {

@@ -1,17 +1,17 @@
-import type { Words } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { entryInWords } from '../../rules/history/in-words';
-import { formatInstant } from '../../rules/time/property-time';
 import { ascending, rowsOf } from '../../rules/records/records';
+import { localTimeAt } from '../../rules/time/property-time';
+import { message, type Words } from '../../rules/words/message';
 import { Hotel } from '../data/hotel';
-import { PiecesPipe } from '../ui/direction-pipes';
+import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { routedEvent } from './routed-event';
 
 interface Step {
   key: string;
-  who: string;
+  who: Words;
   when: string;
   pending: boolean;
   entries: { label: Words; was: Words; is: Words }[];
@@ -19,10 +19,10 @@ interface Step {
 
 @Component({
   selector: 'app-history-page',
-  imports: [Page, PagedList, PiecesPipe],
+  imports: [Page, PagedList],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-page heading="Booking history" [back]="event.url">
+    <app-page [heading]="words.t('events.history.heading')" [back]="event.url">
       <!-- Focusable, so that a page without controls can be scrolled by keyboard. -->
       <div class="column" tabindex="0">
         <div class="heading">
@@ -32,22 +32,22 @@ interface Step {
           <ng-template let-step>
             <div class="step">
               <p class="cluster">
-                <b>{{ step.who }}</b>
-                <span class="muted">{{ step.when }}</span>
+                <b>{{ words.say(step.who) }}</b>
+                <span class="muted">{{ words.dateTime(step.when) }}</span>
                 @if (step.pending) {
-                  <span class="stamp caution">Pending sync</span>
+                  <span class="stamp caution">{{ words.t('terms.pendingSync') }}</span>
                 }
               </p>
               @for (entry of step.entries; track $index) {
                 <p class="entry">
-                  <span class="label muted">{{ entry.label | pieces }}</span>
+                  <span class="label muted">{{ words.say(entry.label) }}</span>
                   @if (entry.was) {
-                    <del>{{ entry.was | pieces }}</del>
+                    <del>{{ words.say(entry.was) }}</del>
                   }
                   @if (entry.was && entry.is) {
                     <span>&ngsp;→&ngsp;</span>
                   }
-                  <ins>{{ entry.is | pieces }}</ins>
+                  <ins>{{ words.say(entry.is) }}</ins>
                 </p>
               }
             </div>
@@ -88,6 +88,7 @@ interface Step {
   `,
 })
 export class HistoryPage {
+  protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   protected readonly event = routedEvent();
 
@@ -99,12 +100,12 @@ export class HistoryPage {
       const { at, userId } = entry;
       const key = `${at} ${userId}`;
       if (steps.at(-1)?.key !== key) {
-        const server = entry.field === 'order' ? 'Restore' : 'Conflict check';
+        const server = message(entry.field === 'order' ? 'events.history.restore' : 'events.history.conflictCheck');
         const who = userId === null ? server : this.hotel.nameOf(userId);
         steps.push({
           key,
           who,
-          when: formatInstant(at, this.hotel.zone()),
+          when: localTimeAt(at, this.hotel.zone()),
           pending: this.hotel.isPending(entry.id),
           entries: [],
         });

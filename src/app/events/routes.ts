@@ -4,8 +4,11 @@ import { formRoute } from '../guards';
 export const bookingPage = () => import('../booking/booking-page').then((file) => file.BookingPage);
 
 export const EVENT_SCREENS: Routes = [
-  { path: '', loadComponent: () => import('./event-page').then((file) => file.EventPage) },
+  { path: '', loadComponent: () => import('./detail/event-page').then((file) => file.EventPage) },
   { path: 'history', loadComponent: () => import('./history-page').then((file) => file.HistoryPage) },
+  formRoute('move', () => import('./dates/move-page').then((file) => file.MovePage), 'eventId'),
+  formRoute('copy', () => import('./dates/copy-page').then((file) => file.CopyPage), 'eventId'),
+  formRoute('rates', () => import('./rates/rates-page').then((file) => file.RatesPage), 'eventId'),
   formRoute('edit', bookingPage, 'eventId'),
   formRoute('menu', () => import('../booking/menu-page').then((file) => file.MenuPage), 'eventId'),
   formRoute(

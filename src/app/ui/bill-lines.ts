@@ -1,7 +1,15 @@
 import type { Bill } from '../../rules/money/rates';
 import { formatted, message, type Words } from '../../rules/words/message';
 import { formatAmount, toHundredths } from '../../rules/money/money';
+import { CATEGORIES, type Category } from '../../rules/words/vocabulary';
 import type { Fact } from './facts';
+
+export const CATEGORY_LABELS = {
+  rental: 'terms.category.rental',
+  food: 'terms.category.food',
+  beverage: 'terms.category.beverage',
+  other: 'terms.entities.EventRequirement',
+} as const satisfies Record<Category, string>;
 
 const line = (label: Words, amount: string): Fact => ({ label, value: formatted('amount', amount) });
 
@@ -10,20 +18,17 @@ export function billLines(
   bill: Bill,
   hasRates: boolean,
 ): { lines: Fact[]; due: { label: Words; note: Words; amount: string } } {
-  const { rental, food, beverage, other } = bill.net;
-  const menu = hasRates
-    ? [line(message('terms.category.food'), food), line(message('terms.category.beverage'), beverage)]
-    : [line(message('shell.bill.menu'), formatAmount(toHundredths(food) + toHundredths(beverage)))];
-  const parts = [
-    line(message('terms.category.rental'), rental),
-    ...menu,
-    line(message('terms.entities.EventRequirement'), other),
-  ];
+  const part = (category: Category) => line(message(CATEGORY_LABELS[category]), bill.net[category]);
   const total = message('terms.field.total');
-  if (!hasRates)
-    return { lines: parts, due: { label: total, note: message('shell.bill.beforeLevies'), amount: bill.total } };
+  if (!hasRates) {
+    const menu = formatAmount(toHundredths(bill.net.food) + toHundredths(bill.net.beverage));
+    return {
+      lines: [part('rental'), line(message('shell.bill.menu'), menu), part('other')],
+      due: { label: total, note: message('shell.bill.beforeLevies'), amount: bill.total },
+    };
+  }
   const lines = [
-    ...parts,
+    ...CATEGORIES.map(part),
     line(total, bill.total),
     ...bill.services.map(({ rate, amount }) => line(message('shell.bill.service', { rate }), amount)),
     ...bill.taxes.map(({ rate, base, amount }) =>

@@ -1,8 +1,8 @@
-import { shownStatus } from '../../rules/booking/event-status';
-import { addDays, isSupportedDate, type Span, startOfDay, type Today } from '../../rules/time/property-time';
-import { matcher } from '../../rules/words/search';
-import type { EventBrief } from '../../rules/records/summary';
-import { datingBlock } from '../ui/upcoming';
+import { shownStatus } from '../../../rules/booking/event-status';
+import { addDays, isSupportedDate, type Span, startOfDay, type Today } from '../../../rules/time/property-time';
+import { matcher } from '../../../rules/words/search';
+import type { EventBrief } from '../../../rules/records/summary';
+import { datingBlock } from '../../ui/upcoming';
 
 /** An empty value lets everything through. */
 export type EventFilter = Record<'status' | 'typeId' | 'ownerId', string>;

@@ -1,0 +1,59 @@
+import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
+import { wholeSpan } from '../../../rules/records/event-file';
+import { Hotel } from '../../data/hotel';
+import { Language } from '../../ui/language';
+import type { PlannedCopy } from './copy-plan';
+
+/** The dates of weekly copies, each of which can be unticked. */
+@Component({
+  selector: 'app-copy-list',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @for (copy of copies(); track copy.date) {
+      <label class="row">
+        <input type="checkbox" [checked]="copy.wanted" [disabled]="!!copy.problem" (change)="toggled.emit(copy.date)" />
+        <span class="grow">
+          <strong>{{ words.date(copy.date) }}</strong>
+          @if (copy.problem; as problem) {
+            <span class="muted problem">{{ words.say(problem) }}</span>
+          } @else {
+            @for (warning of copy.warnings; track $index) {
+              <span class="muted warning">{{ words.say(warning) }}</span>
+            } @empty {
+              <span class="muted">{{ words.t(isChecked(copy) ? 'events.dates.free' : 'events.dates.unchecked') }}</span>
+            }
+          }
+        </span>
+      </label>
+    }
+  `,
+  styles: `
+    input {
+      flex: none;
+      width: 1.5rem;
+      height: 1.5rem;
+      margin: 0;
+      accent-color: var(--ink);
+    }
+    .problem {
+      color: var(--danger);
+    }
+    .warning {
+      margin-top: 0.25rem;
+      padding: 0.25rem 0.5rem;
+      background: var(--caution-wash);
+      color: var(--caution);
+    }
+  `,
+})
+export class CopyList {
+  readonly copies = input.required<PlannedCopy[]>();
+  readonly toggled = output<string>();
+
+  protected readonly words = inject(Language);
+  private readonly hotel = inject(Hotel);
+
+  protected isChecked({ blocks }: PlannedCopy): boolean {
+    return this.hotel.covers(wholeSpan(blocks));
+  }
+}

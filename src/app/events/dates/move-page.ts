@@ -1,0 +1,121 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { clashesOf, clashMessage } from '../../../rules/booking/conflicts';
+import { isClosed, shownStatus } from '../../../rules/booking/event-status';
+import { dateWarnings, firstDate, moveChanges, shiftedTo } from '../../../rules/booking/move';
+import { type EventFile, wholeSpan } from '../../../rules/records/event-file';
+import { sameValue } from '../../../rules/records/records';
+import { message } from '../../../rules/words/message';
+import { Connection } from '../../data/connection';
+import { Hotel } from '../../data/hotel';
+import { type AnyField, requiredField } from '../../ui/field';
+import { FieldInput } from '../../ui/field-input';
+import { FormPage } from '../../ui/form-page';
+import { FormScreen } from '../../ui/form-screen';
+import { Language } from '../../ui/language';
+import { routedEvent } from '../routed-event';
+import { SaveNotes } from '../save-notes';
+import { NewDates } from './new-dates';
+import { previewUntil } from './preview';
+
+const placesOf = ({ blocks }: EventFile) =>
+  blocks.map(({ venueId, localStart, localEnd }) => [venueId, localStart, localEnd]);
+
+/** Moves the event as the device holds it now, so a function that a colleague has just added goes too. */
+@Component({
+  selector: 'app-move-page',
+  imports: [FormPage, FieldInput, NewDates],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @let move = preview();
+    <app-form-page [heading]="words.t('events.move.heading')" [screen]="this">
+      <div class="heading">
+        <h2>{{ hotel.nameOf(routed.id) }}</h2>
+      </div>
+      <app-field kind="date" [label]="words.t('events.move.date')" [hint]="move.hint" [field]="date" />
+      @if (move.changedMeanwhile) {
+        <p class="message caution" role="status">{{ words.t('events.move.changedMeanwhile') }}</p>
+      }
+      @if (move.outcome; as to) {
+        <app-new-dates [blocks]="to.blocks" [clash]="to.clash" [warnings]="to.warnings" [holdsRooms]="to.holdsRooms" />
+        @if (to.outdatesOrder) {
+          <p class="message">{{ words.t('events.order.willOutdate') }}</p>
+        }
+      }
+    </app-form-page>
+  `,
+})
+export class MovePage extends FormScreen {
+  protected readonly words = inject(Language);
+  protected readonly hotel = inject(Hotel);
+  private readonly connection = inject(Connection);
+  private readonly saveNotes = inject(SaveNotes);
+  protected readonly routed = routedEvent();
+  private readonly opened = this.routed.file();
+  readonly back = this.routed.url;
+
+  protected readonly date = requiredField(firstDate(this.opened.blocks));
+
+  protected readonly preview = previewUntil(
+    () => this.attempt.busy() || this.saved,
+    () => {
+      const file = this.routed.file();
+      const from = firstDate(file.blocks);
+      return {
+        from,
+        hint: message(file.blocks.length > 1 ? 'events.move.hintMany' : 'events.move.hint', { date: from }),
+        changedMeanwhile: !sameValue(placesOf(file), placesOf(this.opened)),
+        ...this.judge(file),
+      };
+    },
+  );
+
+  constructor() {
+    super();
+    this.date.alsoCheck = () => this.preview().problem;
+  }
+
+  private judge({ event, blocks, orders }: EventFile) {
+    if (!event) return { problem: message('shell.notHeld.event') };
+    if (this.date.typed() === firstDate(blocks)) return { problem: message('events.move.sameDate') };
+    const [{ records }, zone] = [this.hotel.view(), this.hotel.zone()];
+    const shifted = shiftedTo(blocks, this.date.typed(), zone);
+    if ('problem' in shifted) return { problem: shifted.problem };
+    const clashes = clashesOf(records, { ...event, ...shifted });
+    const outcome = {
+      ...shifted,
+      clash: clashes.length > 0 ? clashMessage(records, clashes, zone) : '',
+      warnings: dateWarnings(records, event, shifted.blocks, { today: this.hotel.today(), zone }),
+      holdsRooms: !isClosed(event.status),
+      outdatesOrder: orders.some(({ outdated, status }) => !outdated && status !== 'rejected'),
+    };
+    return { outcome };
+  }
+
+  protected fields(): AnyField[] {
+    return [this.date];
+  }
+
+  protected override async mayProceed(): Promise<boolean> {
+    const { event, blocks } = this.routed.file();
+    if (!event || shownStatus({ ...event, ...wholeSpan(blocks) }, this.hotel.today()) !== 'completed') return true;
+    const confirmed = await this.dialogs.confirm({
+      header: message('events.move.completed.header'),
+      message: message('events.move.completed.message'),
+      confirm: message('events.move.completed.confirm'),
+      decline: message('shell.leave.stay'),
+    });
+    // The event may have changed while the question was open.
+    return confirmed && !this.showProblems();
+  }
+
+  protected async save(): Promise<void> {
+    const { from, outcome } = this.preview();
+    const [eventId, to] = [this.routed.id, this.date.typed()];
+    await this.connection.save({
+      eventId,
+      title: message('events.move.title', { name: this.hotel.nameOf(eventId), date: to }),
+      changes: moveChanges(outcome?.blocks ?? []),
+    });
+    this.saveNotes.latest.set({ eventId, notes: [message('events.move.done', { from, to })] });
+  }
+}

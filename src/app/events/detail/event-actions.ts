@@ -1,0 +1,106 @@
+import { computed, inject, Injectable } from '@angular/core';
+import { Router } from '@angular/router';
+import { isClosed, nextStatuses, shownStatus } from '../../../rules/booking/event-status';
+import { awaitingApproval, whatSenderSees } from '../../../rules/orders/outdating';
+import { changeTo } from '../../../rules/records/changes';
+import { wholeSpan } from '../../../rules/records/event-file';
+import type { Order, Row } from '../../../rules/records/records';
+import { message } from '../../../rules/words/message';
+import type { StoredStatus } from '../../../rules/words/vocabulary';
+import { Connection } from '../../data/connection';
+import { Hotel } from '../../data/hotel';
+import { Attempt } from '../../ui/attempt';
+import { Dialogs } from '../../ui/dialogs';
+import { newTarget } from '../../ui/new-target';
+import { ratesSave } from '../rates/rates-save';
+import { routedEvent } from '../routed-event';
+
+/** What can be done on an event's screen. Its parts share one, so that one action runs at a time. */
+@Injectable()
+export class EventActions {
+  private readonly hotel = inject(Hotel);
+  private readonly connection = inject(Connection);
+  private readonly dialogs = inject(Dialogs);
+  private readonly router = inject(Router);
+  readonly routed = routedEvent();
+  readonly attempt = new Attempt();
+
+  readonly event = computed(() => {
+    const { event, blocks } = this.routed.file();
+    return event && { ...event, ...wholeSpan(blocks) };
+  });
+  readonly closed = computed(() => isClosed(this.event()?.status ?? 'hold'));
+  readonly nextStatuses = computed(() => {
+    const event = this.event();
+    return event ? nextStatuses(shownStatus(event, this.hotel.today())) : [];
+  });
+  readonly currentOrder = computed(() =>
+    this.routed.file().orders.findLast(({ outdated, status }) => !outdated && status !== 'rejected'),
+  );
+
+  changeStatus(event: Row<'Event'>, to?: StoredStatus): Promise<void> {
+    return this.attempt.run(async () => {
+      const status = to ?? (this.closed() ? 'hold' : await this.chooseStatus());
+      if (!status) return;
+      await this.connection.save({
+        eventId: event.id,
+        title: message('events.status.title', { action: message(`events.status.make.${status}`), name: event.name }),
+        changes: changeTo('Event', event, { status }),
+      });
+    });
+  }
+
+  takeHotelRates(event: Row<'Event'>): Promise<void> {
+    return this.attempt.run(() => this.connection.save(ratesSave(event, this.hotel.property()?.rates ?? null)));
+  }
+
+  generateOrder({ id: eventId, name }: Row<'Event'>): Promise<void> {
+    return this.attempt.run(async () => {
+      const file = this.routed.file();
+      const awaiting = awaitingApproval(file);
+      if (awaiting && !(await this.mayWithdraw(awaiting))) return;
+      const order = newTarget();
+      await this.connection.save({
+        eventId,
+        title: message('events.order.title', { name }),
+        changes: changeTo('EventOrder', order, { eventId, seen: whatSenderSees(file) }),
+      });
+      await this.openOrder(order.id);
+    });
+  }
+
+  openOrder(orderId: string): Promise<boolean> {
+    return this.router.navigate(['/order', this.routed.id, orderId]);
+  }
+
+  private async chooseStatus(): Promise<StoredStatus | undefined> {
+    const status = await this.dialogs.choose(
+      message('events.status.change'),
+      this.nextStatuses().map((value) => ({
+        value,
+        text: message(`events.status.make.${value}`),
+        destructive: isClosed(value),
+      })),
+    );
+    if (status !== 'cancelled' && status !== 'lost') return status;
+    const confirmed = await this.dialogs.confirm({
+      header: message(`events.status.ask.${status}`),
+      message: message('events.status.released'),
+      confirm: message(`events.status.make.${status}`),
+      decline: message('events.status.keep'),
+    });
+    return confirmed ? status : undefined;
+  }
+
+  private mayWithdraw({ revision, submittedBy }: Order): Promise<boolean> {
+    return this.dialogs.confirm({
+      header: message('events.order.withdraw.header', { revision }),
+      message:
+        submittedBy === this.hotel.me().id
+          ? message('events.order.withdraw.yours')
+          : message('events.order.withdraw.theirs', { sender: this.hotel.nameOf(submittedBy) }),
+      confirm: message('events.order.withdraw.confirm'),
+      decline: message('events.order.withdraw.decline'),
+    });
+  }
+}

@@ -1,0 +1,81 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { bookingWarnings } from '../../../rules/booking/conflicts';
+import { replacedMoveText, reversionText } from '../../../rules/booking/notices';
+import type { EventFile } from '../../../rules/records/event-file';
+import type { Row } from '../../../rules/records/records';
+import { Hotel } from '../../data/hotel';
+import { Language } from '../../ui/language';
+import { SaveNotes } from '../save-notes';
+import { EventActions } from './event-actions';
+
+/** What whoever opens the event should know first. */
+@Component({
+  selector: 'app-event-messages',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (reversion(); as reverted) {
+      <p class="message" [class]="reverted.clashGone ? 'caution' : 'danger'">
+        {{ words.say(reverted.text) }}
+        @if (reverted.clashGone) {
+          <button class="action" type="button" (click)="actions.changeStatus(event(), 'definite')">
+            {{ words.t('events.status.make.definite') }}
+          </button>
+        }
+      </p>
+    }
+    @if (needsRevision()) {
+      <p class="message danger">{{ words.t('events.order.needsRevision') }}</p>
+    }
+    @for (note of notes(); track $index) {
+      <p class="message" role="status">{{ words.say(note) }}</p>
+    }
+    @for (warning of warnings(); track $index) {
+      <p class="message caution" role="status">{{ words.say(warning) }}</p>
+    }
+  `,
+  styles: `
+    :host {
+      display: contents;
+    }
+    .message {
+      flex-wrap: wrap;
+    }
+  `,
+})
+export class EventMessages {
+  readonly event = input.required<Row<'Event'>>();
+  readonly file = input.required<EventFile>();
+
+  protected readonly words = inject(Language);
+  protected readonly actions = inject(EventActions);
+  private readonly hotel = inject(Hotel);
+  private readonly saveNotes = inject(SaveNotes).latest;
+  private readonly booking = computed(() => ({ ...this.event(), blocks: this.file().blocks }));
+
+  protected readonly notes = computed(() =>
+    this.saveNotes().eventId === this.event().id ? this.saveNotes().notes : [],
+  );
+
+  // It may call the rooms free, so it waits until every other event is known.
+  protected readonly reversion = computed(
+    () =>
+      this.event().reversion &&
+      this.hotel.complete() &&
+      reversionText(this.hotel.view().records, this.booking(), this.hotel.zone()),
+  );
+
+  /** The departments are still holding an order that no longer describes the event. */
+  protected readonly needsRevision = computed(
+    () => !this.actions.closed() && this.file().orders.findLast(({ status }) => status === 'dispatched')?.outdated,
+  );
+
+  protected readonly warnings = computed(() => {
+    const [booking, { records }] = [this.booking(), this.hotel.view()];
+    return [
+      ...booking.blocks.flatMap(({ replacedMove }) =>
+        replacedMove ? replacedMoveText(records, booking.name, replacedMove) : [],
+      ),
+      ...bookingWarnings(records, booking, this.hotel.zone()),
+    ];
+  });
+}

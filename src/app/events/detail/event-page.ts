@@ -1,0 +1,66 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { EventStamps } from '../../ui/event-stamps';
+import { Language } from '../../ui/language';
+import { NotHeld } from '../../ui/not-held';
+import { Page } from '../../ui/page';
+import { SaveNotes } from '../save-notes';
+import { EventActions } from './event-actions';
+import { EventMessages } from './event-messages';
+import { EventOrders } from './event-orders';
+import { EventRevenue } from './event-revenue';
+import { EventSchedule } from './event-schedule';
+import { EventSummary } from './event-summary';
+
+@Component({
+  selector: 'app-event-page',
+  imports: [
+    Page,
+    RouterLink,
+    NotHeld,
+    EventStamps,
+    EventMessages,
+    EventSummary,
+    EventSchedule,
+    EventRevenue,
+    EventOrders,
+  ],
+  providers: [EventActions],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './event-page.html',
+  styles: `
+    .sections,
+    .sections > div {
+      display: grid;
+      grid-template-columns: minmax(0, 1fr);
+      gap: 1.25rem 3rem;
+      align-content: start;
+      align-items: start;
+    }
+    .sections {
+      margin-top: 1rem;
+    }
+    @media (min-width: 64rem) {
+      .sections {
+        grid-template: auto 1fr / minmax(0, 2fr) minmax(0, 3fr);
+      }
+      app-event-schedule {
+        grid-area: 1 / 2 / span 2;
+      }
+      [footer] {
+        justify-self: end;
+        min-width: 30rem;
+      }
+    }
+  `,
+})
+export class EventPage {
+  protected readonly words = inject(Language);
+  protected readonly actions = inject(EventActions);
+  private readonly saveNotes = inject(SaveNotes).latest;
+
+  ionViewDidLeave(): void {
+    if (this.saveNotes().eventId === this.actions.routed.id) this.saveNotes.set({ eventId: '', notes: [] });
+    this.actions.attempt.problem.set('');
+  }
+}

@@ -1,0 +1,38 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { billOf } from '../../../rules/money/rates';
+import type { EventFile } from '../../../rules/records/event-file';
+import type { Row } from '../../../rules/records/records';
+import { Hotel } from '../../data/hotel';
+import { BillView } from '../../ui/bill-view';
+import { Language } from '../../ui/language';
+import { EventActions } from './event-actions';
+
+@Component({
+  selector: 'app-event-revenue',
+  imports: [RouterLink, BillView],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <div class="heading">
+      <h3>{{ words.t('events.detail.revenue') }}</h3>
+      @if (event().rates) {
+        <a class="action" [routerLink]="actions.routed.url + '/rates'">{{ words.t('events.rates.edit') }}</a>
+      } @else if (hotel.property()?.rates) {
+        <button class="action" type="button" (click)="actions.takeHotelRates(event())">
+          {{ words.t('events.rates.useHotels') }}
+        </button>
+      }
+    </div>
+    <app-bill [bill]="bill()" [hasRates]="!!event().rates" />
+  `,
+  styleUrl: './section.css',
+})
+export class EventRevenue {
+  readonly event = input.required<Row<'Event'>>();
+  readonly file = input.required<EventFile>();
+
+  protected readonly words = inject(Language);
+  protected readonly actions = inject(EventActions);
+  protected readonly hotel = inject(Hotel);
+  protected readonly bill = computed(() => billOf(this.file(), this.event().rates, this.hotel.currency()));
+}

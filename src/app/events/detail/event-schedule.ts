@@ -1,0 +1,107 @@
+import { afterRenderEffect, ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import type { EventFile } from '../../../rules/records/event-file';
+import type { Row } from '../../../rules/records/records';
+import { Hotel } from '../../data/hotel';
+import { afterPaint } from '../../ui/after-paint';
+import { Language } from '../../ui/language';
+import { functionEntry, lineEntry } from './schedule-entry';
+import { scheduleRows } from './schedule-rows';
+
+const FIRST_ROWS = 16;
+const ROWS_PER_FRAME = 40;
+
+/** An event's functions and lines. A screenful is drawn at once, and the rest over the next frames. */
+@Component({
+  selector: 'app-event-schedule',
+  imports: [RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { '[class.by-day]': 'file().blocks.length > 1' },
+  template: `
+    @for (row of shown(); track $index) {
+      @switch (row.kind) {
+        @case ('section') {
+          <div class="heading">
+            <h3>{{ words.say(row.text) }}</h3>
+            @for (edit of row.edits; track edit.path) {
+              <a class="action" [routerLink]="['/event', event().id, edit.path]">{{ words.say(edit.label) }}</a>
+            }
+          </div>
+        }
+        @case ('day') {
+          <h4>{{ words.say(row.text) }}</h4>
+        }
+        @case ('empty') {
+          <p class="row muted">{{ words.say(row.text) }}</p>
+        }
+        @default {
+          <p class="row" [class]="row.kind">
+            <span class="grow">
+              <strong>{{ row.title }}</strong>
+              <span class="muted">{{ row.about }}</span>
+              <span class="muted as-typed">{{ row.note }}</span>
+            </span>
+            <span class="amount">{{ row.amount }}</span>
+          </p>
+        }
+      }
+    }
+  `,
+  styleUrl: './section.css',
+  styles: `
+    .row {
+      flex-wrap: wrap;
+      row-gap: 0;
+    }
+    .grow {
+      flex-basis: 8rem;
+    }
+    .amount {
+      margin-left: auto;
+    }
+    .as-typed {
+      font-style: italic;
+      text-align: left;
+    }
+    h4 {
+      margin: 0.75rem 0 0;
+      padding: 0.375rem 0.5rem;
+      background: var(--pressed);
+      font: 600 1rem var(--serif);
+    }
+    :host(.by-day) .line {
+      padding-left: 1rem;
+      font-size: 0.9375rem;
+    }
+    :host(.by-day) .line strong {
+      font-weight: 400;
+    }
+  `,
+})
+export class EventSchedule {
+  readonly event = input.required<Row<'Event'>>();
+  readonly file = input.required<EventFile>();
+
+  protected readonly words = inject(Language);
+  private readonly hotel = inject(Hotel);
+  private readonly limit = signal(FIRST_ROWS);
+  private readonly rows = computed(() => scheduleRows(this.file()));
+
+  protected readonly shown = computed(() => {
+    const [{ records }, speaker] = [this.hotel.view(), this.words.speaker()];
+    const within = { event: this.event(), alone: this.file().blocks.length === 1 };
+    return this.rows()
+      .slice(0, this.limit())
+      .map((row) => {
+        if (row.kind === 'function') return { kind: row.kind, ...functionEntry(row.block, within, records, speaker) };
+        return row.kind === 'line' ? { kind: row.kind, ...lineEntry(row.line, records, speaker) } : row;
+      });
+  });
+
+  constructor() {
+    afterRenderEffect(() => {
+      const limit = this.limit();
+      if (limit < this.rows().length) afterPaint(() => this.limit.set(limit + ROWS_PER_FRAME));
+    });
+  }
+}

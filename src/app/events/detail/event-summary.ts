@@ -1,0 +1,65 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { isOption } from '../../../rules/booking/event-status';
+import { firstDate } from '../../../rules/booking/move';
+import type { Row } from '../../../rules/records/records';
+import { formatted, message } from '../../../rules/words/message';
+import { Hotel } from '../../data/hotel';
+import { Facts, filledIn } from '../../ui/facts';
+import { Language } from '../../ui/language';
+import { EventActions } from './event-actions';
+
+@Component({
+  selector: 'app-event-summary',
+  imports: [RouterLink, Facts],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @let url = actions.routed.url;
+    <div class="heading">
+      <h3>{{ words.t('events.detail.summary') }}</h3>
+      <a class="action" [routerLink]="url + '/edit'">{{ words.t('events.detail.editBooking') }}</a>
+    </div>
+    <app-facts [facts]="facts()" />
+    <p class="cluster">
+      <a class="action" [routerLink]="url + '/move'">{{ words.t('events.move.action') }}</a>
+      <a class="action" [routerLink]="url + '/copy'">{{ words.t('events.copy.action') }}</a>
+    </p>
+  `,
+  styleUrl: './section.css',
+  styles: `
+    .cluster {
+      justify-content: end;
+      gap: 0 1rem;
+    }
+  `,
+})
+export class EventSummary {
+  readonly event = input.required<Row<'Event'>>();
+  readonly blocks = input.required<Row<'VenueBlock'>[]>();
+
+  protected readonly words = inject(Language);
+  protected readonly actions = inject(EventActions);
+  private readonly hotel = inject(Hotel);
+
+  protected readonly facts = computed(() => {
+    const event = this.event();
+    const [first, last] = [firstDate(this.blocks()), firstDate(this.blocks().slice(-1))];
+    return filledIn([
+      {
+        label: message('terms.field.date'),
+        value: first === last ? formatted('date', first) : message('events.detail.dates', { first, last }),
+      },
+      { label: message('events.detail.client'), value: event.clientName },
+      { label: message('events.detail.contact'), value: event.clientNote },
+      { label: message('events.detail.type'), value: this.hotel.nameOf(event.typeId) },
+      { label: message('terms.field.pax'), value: this.words.number(event.pax) },
+      {
+        label: message('terms.field.optionDate'),
+        value: event.optionDate && isOption(event.status) ? formatted('date', event.optionDate) : '',
+      },
+      { label: message('terms.field.ownerId'), value: this.hotel.nameOf(event.ownerId) },
+      { label: message('events.detail.billing'), value: event.billingNote },
+      { label: message('events.detail.internal'), value: event.internalNote },
+    ]);
+  });
+}

@@ -1,0 +1,40 @@
+// The words of a function's or a line's row.
+import { headCount } from '../../../rules/booking/functions';
+import { lineAmount } from '../../../rules/money/money';
+import { lineName, nameOf, type RecordSource } from '../../../rules/records/record-source';
+import type { Row } from '../../../rules/records/records';
+import type { Speaker } from '../../../rules/words/speaker';
+import type { Line } from './schedule-rows';
+
+export type ScheduleEntry = Record<'title' | 'about' | 'note' | 'amount', string>;
+
+export function functionEntry(
+  block: Row<'VenueBlock'>,
+  { event, alone }: { event: Row<'Event'>; alone: boolean },
+  source: RecordSource,
+  words: Speaker,
+): ScheduleEntry {
+  const room = words.list([nameOf(source, block.venueId), block.setupStyle], 'dots');
+  // The only function's head count is in the summary, unless it has its own.
+  const pax = alone && block.pax === null ? '' : words.t('terms.pax', { count: headCount(block, event) });
+  return {
+    title: block.name || room,
+    about: words.list([alone ? words.span(block) : words.hours(block), block.name && room, pax], 'dots'),
+    note: block.note,
+    amount: alone || block.rentalPrice !== '0.00' ? words.amount(block.rentalPrice) : '',
+  };
+}
+
+export const lineEntry = (line: Line, source: RecordSource, words: Speaker): ScheduleEntry => ({
+  title: lineName(source, line),
+  about: words.list(
+    [
+      line.time ? words.time(line.time) : '',
+      words.t('rules.history.priced', { quantity: line.quantity, price: line.unitPrice }),
+      'department' in line ? words.t(`terms.department.${line.department}`) : '',
+    ],
+    'dots',
+  ),
+  note: line.note,
+  amount: words.amount(lineAmount(line)),
+});

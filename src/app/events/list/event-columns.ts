@@ -1,0 +1,58 @@
+// The columns of the Events table, and the order that each gives.
+import { shownStatus } from '../../../rules/booking/event-status';
+import type { Today } from '../../../rules/time/property-time';
+import { EVENT_STATUSES, keysOf } from '../../../rules/words/vocabulary';
+import type { DatedEvent } from './event-filter';
+
+interface Surroundings {
+  nameOf: (id: string | null) => string;
+  today: Today;
+  locale: string;
+}
+
+type SortKey = string | number | bigint;
+
+const STATUS_ORDER = keysOf(EVENT_STATUSES);
+
+export const COLUMNS = {
+  date: { label: 'terms.field.date', keyOf: ({ start }) => Date.parse(start) },
+  name: { label: 'terms.field.event', keyOf: ({ event }) => event.name },
+  client: { label: 'events.detail.client', keyOf: ({ event }) => event.clientName },
+  type: { label: 'events.detail.type', keyOf: ({ event }, { nameOf }) => nameOf(event.typeId) },
+  owner: { label: 'terms.field.ownerId', keyOf: ({ event }, { nameOf }) => nameOf(event.ownerId) },
+  pax: { label: 'terms.field.pax', keyOf: ({ event }) => event.pax },
+  status: {
+    label: 'terms.field.status',
+    keyOf: ({ event }, { today }) => STATUS_ORDER.indexOf(shownStatus(event, today)),
+  },
+  revenue: { label: 'events.list.revenue', keyOf: ({ event }) => event.total },
+} as const satisfies Record<string, { label: string; keyOf: (row: DatedEvent, around: Surroundings) => SortKey }>;
+
+export type Column = keyof typeof COLUMNS;
+
+export interface Sorting {
+  column: Column;
+  direction: 'ascending' | 'descending';
+}
+
+/** A heading sorts up, then down, and then gives the list its usual order back. */
+export function sortingAfter(column: Column, was: Sorting | undefined): Sorting | undefined {
+  if (was?.column !== column) return { column, direction: 'ascending' };
+  return was.direction === 'ascending' ? { column, direction: 'descending' } : undefined;
+}
+
+/** Empty cells come last either way, and equal ones keep their order. */
+export function sortedBy(
+  rows: readonly DatedEvent[],
+  { column, direction }: Sorting,
+  around: Surroundings,
+): DatedEvent[] {
+  const collator = new Intl.Collator(around.locale, { numeric: true });
+  const sign = direction === 'ascending' ? 1 : -1;
+  const compare = (a: SortKey, b: SortKey) =>
+    typeof a === 'string' && typeof b === 'string' ? collator.compare(a, b) : Number(a > b) - Number(a < b);
+  return rows
+    .map((row) => ({ row, key: COLUMNS[column].keyOf(row, around) }))
+    .sort((a, b) => Number(a.key === '') - Number(b.key === '') || sign * compare(a.key, b.key))
+    .map(({ row }) => row);
+}

@@ -1,0 +1,96 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { totalOf } from '../../../rules/money/money';
+import { billOf } from '../../../rules/money/rates';
+import type { EventFile } from '../../../rules/records/event-file';
+import type { Words } from '../../../rules/words/message';
+import { Hotel } from '../../data/hotel';
+import { CATEGORY_LABELS } from '../../ui/bill-lines';
+import { BillView } from '../../ui/bill-view';
+import { FieldInput } from '../../ui/field-input';
+import { Language } from '../../ui/language';
+import type { RatesDraft } from './rates-draft';
+
+const EXAMPLE = {
+  blocks: [{ rentalPrice: '1000.00' }],
+  menu: [
+    { category: 'food', quantity: 1, unitPrice: '4000.00' },
+    { category: 'beverage', quantity: 1, unitPrice: '2000.00' },
+  ],
+  requirements: [{ quantity: 1, unitPrice: '500.00' }],
+} as const;
+
+/** The inputs for service charge and tax, over a bill that follows the typing. */
+@Component({
+  selector: 'app-rates-editor',
+  imports: [FieldInput, BillView],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    <app-field kind="flag" [label]="words.t('events.rates.charged')" [hint]="hint()" [field]="draft().charged" />
+    @if (draft().charged.typed()) {
+      @for (row of draft().levies; track row.category) {
+        @let name = words.t(labels[row.category]);
+        <div class="levies" role="group" [attr.aria-label]="name">
+          <b aria-hidden="true">{{ name }}</b>
+          <div>
+            <app-field kind="amount" [label]="words.t('events.rates.service')" [field]="row.service" />
+            <app-field kind="amount" [label]="words.t('events.rates.tax')" [field]="row.tax" />
+          </div>
+        </div>
+      }
+      <div>
+        <app-field kind="flag" [label]="words.t('terms.field.serviceTaxed')" [field]="draft().serviceTaxed" />
+        <app-field kind="flag" [label]="words.t('terms.field.taxIncluded')" [field]="draft().taxIncluded" />
+      </div>
+    }
+    @if (draft().charged.typed() || priced()) {
+      <div>
+        <div class="heading">
+          <h2>{{ words.t(priced() ? 'events.rates.thisEvent' : 'events.rates.example') }}</h2>
+        </div>
+        @if (bill(); as bill) {
+          <app-bill [bill]="bill" [hasRates]="draft().charged.typed()" />
+        } @else {
+          <p class="row muted">{{ words.t('events.rates.unreadable') }}</p>
+        }
+      </div>
+    }
+  `,
+  styles: `
+    .levies {
+      display: flex;
+      flex-wrap: wrap;
+      column-gap: 0.5rem;
+    }
+    b {
+      flex: 1 1 6.25rem;
+      align-self: center;
+      font-weight: 600;
+    }
+    .levies > div {
+      display: grid;
+      flex: 4 1 11rem;
+      grid-template-columns: 1fr 1fr;
+      gap: 0.5rem;
+    }
+  `,
+})
+export class RatesEditor {
+  readonly draft = input.required<RatesDraft>();
+  readonly hint = input.required<Words>();
+  /** The event whose own figures are the example, once it has any. */
+  readonly file = input<EventFile>();
+
+  protected readonly words = inject(Language);
+  protected readonly labels = CATEGORY_LABELS;
+  private readonly hotel = inject(Hotel);
+
+  protected readonly priced = computed(() => {
+    const file = this.file();
+    return file && totalOf(file) > 0n ? file : undefined;
+  });
+  protected readonly bill = computed(() => {
+    const rates = this.draft().value();
+    return rates === undefined ? undefined : billOf(this.priced() ?? EXAMPLE, rates, this.hotel.currency());
+  });
+}

@@ -1,0 +1,54 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { sameValue } from '../../../rules/records/records';
+import { Connection } from '../../data/connection';
+import { Hotel } from '../../data/hotel';
+import type { AnyField } from '../../ui/field';
+import { FormPage } from '../../ui/form-page';
+import { FormScreen } from '../../ui/form-screen';
+import { Language } from '../../ui/language';
+import { routedEvent } from '../routed-event';
+import { RatesDraft } from './rates-draft';
+import { RatesEditor } from './rates-editor';
+import { ratesSave } from './rates-save';
+
+/** One event's own rates, as for a client who is exempt from tax. */
+@Component({
+  selector: 'app-rates-page',
+  imports: [FormPage, RatesEditor],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-form-page [heading]="words.t('events.rates.heading')" [screen]="this">
+      <div class="heading">
+        <h2>{{ hotel.nameOf(routed.id) }}</h2>
+      </div>
+      <app-rates-editor [draft]="draft" [hint]="words.t('events.rates.eventHint')" [file]="routed.file()" />
+      @if (hotelsIfOther(); as rates) {
+        <button class="button outline" type="button" (click)="draft.fillIn(rates)">
+          {{ words.t('events.rates.useHotels') }}
+        </button>
+      }
+    </app-form-page>
+  `,
+})
+export class RatesPage extends FormScreen {
+  protected readonly words = inject(Language);
+  protected readonly hotel = inject(Hotel);
+  private readonly connection = inject(Connection);
+  protected readonly routed = routedEvent();
+  private readonly held = this.routed.file().event;
+  readonly back = this.routed.url;
+
+  protected readonly draft = new RatesDraft(this.held?.rates ?? null, this.words.speaker());
+  protected readonly hotelsIfOther = computed(() => {
+    const rates = this.hotel.property()?.rates;
+    return sameValue(rates, this.draft.value()) ? undefined : rates;
+  });
+
+  protected fields(): AnyField[] {
+    return this.draft.fields();
+  }
+
+  protected async save(): Promise<void> {
+    if (this.held && this.draft.changed()) await this.connection.save(ratesSave(this.held, this.draft.value() ?? null));
+  }
+}
