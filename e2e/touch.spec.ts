@@ -98,7 +98,7 @@ test('an item added far down a catalogue says so under the finger, and is added 
     expect((await row.boundingBox()).y).toBeCloseTo(y, -1);
     await sales.press(row);
     await expect(row).toContainText('On this event 2 times');
-    await sales.sees(/^4\.00 EUR/);
+    await sales.sees(/^EUR\s4\.00/);
     await sales.submit({});
   }
 });

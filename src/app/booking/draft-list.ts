@@ -10,6 +10,8 @@ export interface Draft extends Target {
   toSend(): { [E in PartEntity]: FieldsToSend<E> }[PartEntity];
 }
 
+export const anyProblem = (fields: AnyField[]): boolean => fields.some((field) => field.problem());
+
 /** An event's blocks or lines while they are being edited. */
 export class DraftList<D extends Draft> {
   readonly drafts;
@@ -21,8 +23,8 @@ export class DraftList<D extends Draft> {
     this.drafts = signal(initial);
   }
 
-  add(draft: D): void {
-    this.drafts.update((drafts) => [...drafts, draft]);
+  add(...added: D[]): void {
+    this.drafts.update((drafts) => [...drafts, ...added]);
   }
 
   remove(draft: D): void {
@@ -40,10 +42,14 @@ export class DraftList<D extends Draft> {
     );
   }
 
+  /** The stored ones that saving would remove. */
+  removed(): D[] {
+    return this.initial.filter((draft) => draft.version > 0 && !this.drafts().includes(draft));
+  }
+
   changes(eventId: string): Change[] {
-    const removed = this.initial.filter((draft) => draft.version > 0 && !this.drafts().includes(draft));
     return [
-      ...removed.flatMap((draft) => changeTo(this.entity, draft, { deleted: true })),
+      ...this.removed().flatMap((draft) => changeTo(this.entity, draft, { deleted: true })),
       ...this.drafts().flatMap((draft) =>
         changeTo(this.entity, draft, { ...draft.toSend(), ...(draft.version === 0 && { eventId }) }),
       ),

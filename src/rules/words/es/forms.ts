@@ -1,3 +1,101 @@
 import { translation } from '../catalogue';
 
-export const forms = translation('es', 'forms', {});
+export const forms = translation('es', 'forms', {
+  booking: {
+    new: 'Nueva reserva',
+    edit: 'Editar reserva',
+    name: 'Nombre del evento',
+    saveNew: 'Reservar «{{name}}»',
+    saveEdit: 'Editar «{{name}}»',
+  },
+  noVenue: {
+    heading: 'Añada primero un salón',
+    admin: 'Una reserva ocupa al menos un salón.',
+    others: 'Una reserva ocupa al menos un salón. Pida a un administrador que añada los salones del hotel.',
+    add: 'Añadir salón',
+  },
+  notes: {
+    heading: 'Notas',
+    prints: 'Se imprime en la orden de servicio.',
+    printsOnQuote: 'Se imprime en la orden de servicio y en el presupuesto.',
+    private: 'Nunca se imprime ni se envía a operaciones.',
+    internal: 'Nota que no se imprime',
+  },
+  redate: {
+    header: '¿Cambiar la fecha de un evento finalizado?',
+    message: 'Ya se ha celebrado, y sus ingresos van con su fecha. Para repetirlo, cópielo.',
+    confirm: 'Cambiar fecha',
+  },
+  venue: {
+    free: 'libre',
+    optioned: 'con opción',
+    taken: 'ocupado',
+    holds: 'aforo {{capacity}}',
+    tooSmall: 'insuficiente ({{capacity}})',
+  },
+  block: {
+    rental: 'Alquiler ({{currency}})',
+    nextDay: 'Termina al día siguiente.',
+    more: 'Detalles de la función',
+    paxHint: 'Si se deja vacío, los pax del evento.',
+    moved: 'Alguien ha movido esta reserva desde que abrió el formulario. Solo se aplica lo que usted cambie.',
+    movedTo:
+      'Alguien ha movido esta reserva desde que abrió el formulario. Solo se aplica lo que usted cambie. Al guardar quedará en «{{venue}}» el {{when, span}}.',
+    timedLines: 'El horario de «{{name}}» ha cambiado. Revise estas horas: {{lines, commas}}.',
+    timedLine: '{{item}} ({{time, time}})',
+    timeOf: 'Hora de {{item}}',
+  },
+  schedule: {
+    add: 'Añadir otro salón u otro día',
+    untitled: 'Nueva función',
+    undated: 'Sin fecha',
+    faulty: 'Incompleta',
+    lines_one: '{{count}} línea',
+    lines_other: '{{count}} líneas',
+    duplicate: 'Duplicar',
+  },
+  repeat: {
+    function: 'Repetir los días siguientes',
+    day: 'Repetir este día',
+    days_one: '{{count}} día más, el {{last, day}}',
+    days_other: '{{count}} días más, hasta el {{last, day}}',
+    nothing: 'Esos días ya tienen esto en el mismo salón y a la misma hora.',
+  },
+  remove: {
+    header_one: '«{{name}}» tiene {{count}} línea de menú o requerimiento. ¿Qué se hace con ella?',
+    header_other: '«{{name}}» tiene {{count}} líneas de menú o requerimientos. ¿Qué se hace con ellas?',
+    too: 'Quitar con la función',
+    moveTo: 'Mover a {{function}}',
+    toWholeEvent: 'Conservar para todo el evento',
+  },
+  notAdded: 'No se ha añadido nada',
+  menu: {
+    empty: 'Aún no hay nada. Añada paquetes o artículos abajo.',
+    more: 'Precio, hora y nota',
+    save: 'Editar el menú de «{{name}}»',
+  },
+  requirements: {
+    empty: 'Aún no hay nada. Añada equipos, tarimas, flores o cualquier otra cosa que el evento necesite.',
+    more: 'Indicar una hora',
+    save: 'Editar los requerimientos de «{{name}}»',
+  },
+  line: {
+    selected: 'Seleccionado',
+    details: 'Detalles',
+    priced: '{{price, amount}} por unidad, {{amount, amount}} en total',
+    nextDay: 'Pasada la medianoche, el {{date, day}}.',
+    custom: 'Artículo personalizado',
+    addCustom: 'Añadir un artículo personalizado',
+    which: '¿Para qué funciones?',
+    tick: 'Cada una que marque recibe su propia línea.',
+  },
+  catalogue: {
+    heading: 'Añadir del catálogo',
+    search: 'Buscar en el catálogo',
+    again: 'Añadir otro',
+    once: 'En este evento',
+    times: '{{times}} veces en este evento',
+    noMatch: 'Nada coincide con esa búsqueda.',
+    empty: 'El catálogo está vacío. Un administrador lo rellena en Más.',
+  },
+});

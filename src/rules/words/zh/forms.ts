@@ -1,3 +1,97 @@
 import { translation } from '../catalogue';
 
-export const forms = translation('zh', 'forms', {});
+export const forms = translation('zh', 'forms', {
+  booking: {
+    new: '新建预订',
+    edit: '编辑预订',
+    name: '活动名称',
+    saveNew: '预订“{{name}}”',
+    saveEdit: '编辑“{{name}}”',
+  },
+  noVenue: {
+    heading: '请先添加场地',
+    admin: '每个预订至少占用一个场地。',
+    others: '每个预订至少占用一个场地。请管理员添加酒店的场地。',
+    add: '添加场地',
+  },
+  notes: {
+    heading: '备注',
+    prints: '会打印在宴会通知单上。',
+    printsOnQuote: '会打印在宴会通知单和报价单上。',
+    private: '不会打印，也不会发送给运营部门。',
+    internal: '不打印的备注',
+  },
+  redate: {
+    header: '要更改已结束活动的日期吗？',
+    message: '该活动已举办，其收入随日期计算。如需再次举办，请复制该活动。',
+    confirm: '更改日期',
+  },
+  venue: {
+    free: '空闲',
+    optioned: '已有预留',
+    taken: '已占用',
+    holds: '可容纳 {{capacity}} 人',
+    tooSmall: '容量不足（{{capacity}} 人）',
+  },
+  block: {
+    rental: '场地租金（{{currency}}）',
+    nextDay: '次日结束。',
+    more: '场次详情',
+    paxHint: '留空则使用活动人数。',
+    moved: '您打开表单后，有人调整了此场地预订。只会应用您修改的部分。',
+    movedTo: '您打开表单后，有人调整了此场地预订。只会应用您修改的部分。保存后为“{{venue}}”，{{when, span}}。',
+    timedLines: '“{{name}}”的时段已更改。请核对以下时间：{{lines, commas}}。',
+    timedLine: '{{item}}（{{time, time}}）',
+    timeOf: '{{item}}的时间',
+  },
+  schedule: {
+    add: '添加其他场地或日期',
+    untitled: '新场次',
+    undated: '未定日期',
+    faulty: '未填完',
+    lines_other: '{{count}} 项明细',
+    duplicate: '复制',
+  },
+  repeat: {
+    function: '在之后几天重复',
+    day: '重复这一天',
+    days_other: '再重复 {{count}} 天，至{{last, day}}',
+    nothing: '这些日期在同一场地、同一时间已有此安排。',
+  },
+  remove: {
+    header_other: '“{{name}}”有 {{count}} 项菜单明细或需求。要如何处理？',
+    too: '随场次一并移除',
+    moveTo: '移至{{function}}',
+    toWholeEvent: '保留给整个活动',
+  },
+  notAdded: '未添加任何内容',
+  menu: {
+    empty: '暂无内容。请在下方添加套餐或单品。',
+    more: '价格、时间和备注',
+    save: '编辑“{{name}}”的菜单',
+  },
+  requirements: {
+    empty: '暂无内容。请添加设备、舞台、鲜花或活动所需的其他项目。',
+    more: '设置时间',
+    save: '编辑“{{name}}”的需求',
+  },
+  line: {
+    selected: '已选',
+    details: '详情',
+    priced: '单价 {{price, amount}}，共 {{amount, amount}}',
+    nextDay: '午夜之后，即{{date, day}}。',
+    custom: '自定义项目',
+    addCustom: '添加自定义项目',
+    which: '用于哪些场次？',
+    tick: '每勾选一个场次，就添加一项明细。',
+  },
+  catalogue: {
+    heading: '从目录添加',
+    search: '搜索目录',
+    again: '再次添加',
+    once: '已添加',
+    times: '已添加 {{times}} 次',
+    noMatch: '没有符合搜索条件的项目。',
+    empty: '目录为空。管理员可在“更多”中添加。',
+  },
+});

@@ -1,0 +1,31 @@
+import type { Row } from '../../rules/records/records';
+import { formatted, message, type Words } from '../../rules/words/message';
+import { clockOf, type LocalSpan } from '../../rules/time/property-time';
+import { DEPARTMENTS, keysOf } from '../../rules/words/vocabulary';
+import { type CatalogueEntity, entryName } from '../data/hotel';
+import { type Choice, choicesOf } from '../ui/field-input';
+
+/** A deactivated entry leaves the picker, unless the field already has it. */
+export const pickable = <Entry extends Row<CatalogueEntity>>(
+  rows: Entry[],
+  inUse: (string | null | undefined)[] = [],
+) => rows.filter((row) => row.active || inUse.includes(row.id));
+
+export const choiceOf = (row: Row<CatalogueEntity>): Choice => ({ value: row.id, label: entryName(row) });
+
+/** Tells a function from the event's others. */
+export const functionLabel = (name: string, venue: string, when: LocalSpan | undefined): Words =>
+  formatted('dots', [
+    ...(when
+      ? [
+          formatted('day', clockOf(when.localStart).date),
+          formatted('hours', { localStart: when.localStart, localEnd: when.localEnd }),
+        ]
+      : []),
+    name,
+    venue,
+  ]);
+
+export const DEPARTMENT_CHOICES = choicesOf(keysOf(DEPARTMENTS), (department) =>
+  message(`terms.department.${department}`),
+);

@@ -1,0 +1,116 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { headCount } from '../../../rules/booking/functions';
+import type { EventFile } from '../../../rules/records/event-file';
+import { clockOf } from '../../../rules/time/property-time';
+import { Hotel } from '../../data/hotel';
+import { FieldInput } from '../../ui/field-input';
+import { Language } from '../../ui/language';
+import { DEPARTMENT_CHOICES } from '../choices';
+import type { Batch } from './batch';
+import { placeKeeper } from './place-keeper';
+
+/** Asks which of an event's functions an item is for. */
+@Component({
+  selector: 'app-batch-panel',
+  imports: [FieldInput],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack', role: 'group', '[attr.aria-label]': "words.t('forms.line.which')" },
+  template: `
+    @let fields = batch().pattern.fields;
+    <div #shared class="pair" (input)="keepInPlace(shared)">
+      @if (fields.customName && fields.department) {
+        <app-field [label]="words.t('terms.field.customName')" [field]="fields.customName" />
+        <app-field kind="amount" [label]="words.t('terms.field.unitPrice')" [field]="fields.unitPrice" />
+        <app-field
+          kind="select"
+          [label]="words.t('terms.field.department')"
+          [field]="fields.department"
+          [choices]="departments"
+        />
+      }
+      <app-field kind="time" [label]="words.t('terms.field.time')" [field]="fields.time" />
+    </div>
+    <div>
+      <h3>{{ words.t('forms.line.which') }}</h3>
+      <p class="muted">{{ words.t('forms.line.tick') }}</p>
+      @for (option of options(); track option.blockId) {
+        @if (option.day && option.day !== options()[$index - 1]?.day) {
+          <p class="day" aria-hidden="true">{{ option.day }}</p>
+        }
+        <label #row class="row">
+          <input
+            type="checkbox"
+            [checked]="!!batch().lineFor(option.blockId)"
+            [attr.aria-label]="words.list([option.day, option.title, option.about], 'dots')"
+            (change)="tick(option.blockId, row, $event)"
+          />
+          <span class="grow">
+            <strong>{{ option.title }}</strong>
+            <span class="muted">{{ option.about }}</span>
+          </span>
+        </label>
+      }
+    </div>
+    <button class="button outline" type="button" (click)="done.emit()">{{ words.t('terms.button.done') }}</button>
+  `,
+  styles: `
+    :host {
+      margin-block: 0.5rem;
+      padding-left: 0.625rem;
+      border-left: 3px solid var(--ink);
+    }
+    h3 {
+      font-size: 1rem;
+    }
+    .day {
+      margin-top: 0.75rem;
+      border-bottom: 1px solid var(--ink);
+      font-weight: 600;
+    }
+    .row {
+      padding-block: 0.25rem;
+    }
+    [type='checkbox'] {
+      flex: none;
+      width: 1.5rem;
+      height: 1.5rem;
+      margin: 0;
+      accent-color: var(--ink);
+    }
+  `,
+})
+export class BatchPanel {
+  readonly batch = input.required<Batch>();
+  readonly file = input.required<EventFile>();
+  readonly toggled = output<string | null>();
+  readonly done = output();
+
+  protected readonly words = inject(Language);
+  private readonly hotel = inject(Hotel);
+  protected readonly keepInPlace = placeKeeper();
+  protected readonly departments = DEPARTMENT_CHOICES;
+
+  protected readonly options = computed(() => {
+    const { words } = this;
+    const { event, blocks } = this.file();
+    const paxOf = (block?: { pax: number | null }) =>
+      event ? words.t('terms.pax', { count: headCount(block, event) }) : '';
+    const functions = blocks.map((block) => {
+      const venue = this.hotel.nameOf(block.venueId);
+      return {
+        blockId: block.id,
+        day: words.date(clockOf(block.localStart).date),
+        title: block.name || venue,
+        about: words.list([words.hours(block), block.name && venue, paxOf(block)], 'dots'),
+      };
+    });
+    return [{ blockId: null, day: '', title: words.t('terms.wholeEvent'), about: paxOf() }, ...functions];
+  });
+
+  protected tick(blockId: string | null, row: HTMLElement, { target }: Event): void {
+    this.keepInPlace(row);
+    this.toggled.emit(blockId);
+    // A limit may have kept the line from being added.
+    (target as HTMLInputElement).checked = !!this.batch().lineFor(blockId);
+  }
+}

@@ -1,0 +1,69 @@
+import { NgTemplateOutlet } from '@angular/common';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { lineTime } from '../../../rules/booking/functions';
+import { formatAmount } from '../../../rules/money/money';
+import { findRow } from '../../../rules/records/record-source';
+import { clockOf } from '../../../rules/time/property-time';
+import { message } from '../../../rules/words/message';
+import { Hotel } from '../../data/hotel';
+import { type Choice, FieldInput } from '../../ui/field-input';
+import { Language } from '../../ui/language';
+import { DEPARTMENT_CHOICES } from '../choices';
+import { Disclosure } from '../disclosure';
+import type { LineDraft } from './line-draft';
+
+/** One line's inputs. A requirement of a plain booking shows its price, department and note; the rest open on demand. */
+@Component({
+  selector: 'app-line-fields',
+  imports: [FieldInput, Disclosure, NgTemplateOutlet],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { role: 'group', '[id]': 'line().id', '[attr.aria-label]': 'words.say(title())' },
+  templateUrl: './line-fields.html',
+  styleUrl: './line-fields.css',
+})
+export class LineFields {
+  readonly line = input.required<LineDraft>();
+  readonly functions = input.required<Choice[]>();
+  readonly several = input.required<boolean>();
+  readonly removed = output();
+  readonly moved = output();
+
+  protected readonly words = inject(Language);
+  private readonly hotel = inject(Hotel);
+  protected readonly departments = DEPARTMENT_CHOICES;
+
+  protected readonly title = computed(() => this.line().fields.customName?.value() ?? this.line().name);
+  protected readonly description = computed(
+    () => findRow(this.hotel.view().records, 'MenuItem', this.line().itemId)?.description,
+  );
+  protected readonly priced = computed(() => {
+    const price = this.line().fields.unitPrice.value();
+    return price ? message('forms.line.priced', { price, amount: formatAmount(this.line().amount()) }) : '';
+  });
+
+  protected readonly spelledOut = computed(() => !!this.line().fields.department && !this.several());
+  protected readonly tucked = computed(() => {
+    const { quantity: _quantity, ...others } = this.line().fields;
+    return this.spelledOut() ? [others.time, others.blockId] : Object.values(others);
+  });
+  /** Among many lines, a time and note are told in words, which keeps the list short. */
+  protected readonly filled = computed(() => {
+    const { time, note } = this.line().fields;
+    return !this.several() && (time.typed() !== '' || (!this.spelledOut() && note.typed() !== ''));
+  });
+  protected readonly inBrief = computed(() => {
+    const { time, department, note } = this.line().fields;
+    const [at, by] = [time.value(), department?.value()];
+    return this.words.list(
+      [at ? this.words.time(at) : '', by ? message(`terms.department.${by}`) : '', note.typed().trim()],
+      'dots',
+    );
+  });
+
+  protected readonly timeHint = computed(() => {
+    const [time, block] = [this.line().fields.time.value(), this.line().block()];
+    if (!time || !block) return '';
+    const { date } = clockOf(lineTime(time, block));
+    return date === clockOf(block.localStart).date ? '' : message('forms.line.nextDay', { date });
+  });
+}

@@ -1,0 +1,140 @@
+import { NgTemplateOutlet } from '@angular/common';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ActivatedRoute } from '@angular/router';
+import { sum } from '../../../rules/money/money';
+import type { Row } from '../../../rules/records/records';
+import { message } from '../../../rules/words/message';
+import { Connection } from '../../data/connection';
+import { Hotel } from '../../data/hotel';
+import { routedEvent } from '../../events/routed-event';
+import { SaveNotes } from '../../events/save-notes';
+import type { AnyField } from '../../ui/field';
+import type { Choice } from '../../ui/field-input';
+import { FormPage } from '../../ui/form-page';
+import { FormScreen } from '../../ui/form-screen';
+import { Language } from '../../ui/language';
+import { functionLabel } from '../choices';
+import { DraftList } from '../draft-list';
+import { limitPassed } from '../limit-passed';
+import { Batch } from './batch';
+import { BatchPanel } from './batch-panel';
+import { CataloguePicker } from './catalogue-picker';
+import { LineDraft, type LineItem } from './line-draft';
+import { LineFields } from './line-fields';
+import { LINE_KINDS } from './line-kinds';
+
+const WHOLE_EVENT: Choice = { value: '', label: message('terms.wholeEvent') };
+
+/** An event's menu or its requirements: priced lines by function, a running subtotal and one save. */
+@Component({
+  selector: 'app-lines-page',
+  imports: [FormPage, LineFields, CataloguePicker, BatchPanel, NgTemplateOutlet],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './lines-page.html',
+  styles: `
+    .heading h2 {
+      padding-block: 0.25rem;
+      font-size: 1rem;
+    }
+  `,
+})
+export class LinesPage extends FormScreen {
+  protected readonly words = inject(Language);
+  private readonly hotel = inject(Hotel);
+  private readonly connection = inject(Connection);
+  private readonly saveNotes = inject(SaveNotes);
+  private readonly event = routedEvent();
+  protected readonly file = this.event.file;
+  readonly back = this.event.url;
+
+  protected readonly part = inject(ActivatedRoute).routeConfig?.path as keyof typeof LINE_KINDS;
+  protected readonly kind = LINE_KINDS[this.part];
+  protected readonly lines = new DraftList(
+    this.kind.entity,
+    this.file()[this.part].map((line) => new LineDraft(line, this.file, this.hotel)),
+  );
+  /** The item whose functions are being chosen. */
+  protected readonly batch = signal<Batch | undefined>(undefined);
+
+  protected readonly offers = computed(() => this.kind.offers(this.hotel));
+  protected readonly chosen = computed(() => this.lines.drafts().map(({ itemId }) => itemId));
+  protected readonly subtotal = computed(() => sum(this.lines.drafts().map((line) => line.amount())));
+  protected readonly several = computed(() => this.file().blocks.length > 1);
+  protected readonly functions = computed(() => [
+    WHOLE_EVENT,
+    ...this.file().blocks.map((block) => this.choiceOf(block)),
+  ]);
+  protected readonly groups = computed(() => {
+    const lines = this.lines.drafts();
+    const groups = this.several()
+      ? this.functions().map((choice) => ({
+          ...choice,
+          lines: lines.filter((line) => (line.block()?.id ?? '') === choice.value),
+        }))
+      : [{ value: '', label: message('forms.line.selected'), lines }];
+    return groups.filter((group) => group.lines.length > 0);
+  });
+
+  private choiceOf(block: Row<'VenueBlock'>): Choice {
+    return { value: block.id, label: functionLabel(block.name, this.hotel.nameOf(block.venueId), block) };
+  }
+
+  protected add(item: LineItem, itemId: string | null): void {
+    const newLine = (blockId: string | null) => LineDraft.adding(item, blockId, this.file, this.hotel);
+    if (this.batch()?.pattern.itemId === itemId) this.batch.set(undefined);
+    else if (this.several()) {
+      this.batch.set(new Batch(this.lines, newLine));
+      if (itemId === null) this.focus('app-batch-panel input');
+    } else if (this.hasRoom()) {
+      const line = newLine(null);
+      this.lines.add(line);
+      if (itemId === null) this.focus(`[id="${line.id}"] .name input`);
+    }
+  }
+
+  protected toggle(batch: Batch, blockId: string | null): void {
+    const line = batch.lineFor(blockId);
+    if (line) this.lines.remove(line);
+    else if (this.hasRoom()) batch.addFor(blockId);
+  }
+
+  protected finish({ pattern }: Batch): void {
+    pattern.fields.time.control.markAsTouched();
+    if (pattern.fields.time.problem()) return this.focus('app-batch-panel [aria-invalid="true"]');
+    this.batch.set(undefined);
+    this.focus(`[id="${pattern.itemId ?? 'add-custom'}"]`);
+  }
+
+  /** A line that is given another function is drawn anew under that one's heading. */
+  protected follow(line: LineDraft): void {
+    this.focus(`[id="${line.id}"] app-disclosure button`);
+  }
+
+  private hasRoom(): boolean {
+    const others = this.file()[this.part === 'menu' ? 'requirements' : 'menu'];
+    const problem = limitPassed({
+      lines: others.length + this.lines.drafts().length + 1,
+      changes: this.lines.changes(this.event.id).length + 1,
+    });
+    if (problem) void this.dialogs.tell(message('forms.notAdded'), problem);
+    return !problem;
+  }
+
+  protected fields(): AnyField[] {
+    return [...this.lines.fields(), ...(this.batch()?.fields() ?? [])];
+  }
+
+  protected override changed(): boolean {
+    return super.changed() || this.lines.addedOrRemoved();
+  }
+
+  protected async save(): Promise<void> {
+    const eventId = this.event.id;
+    const notes = await this.connection.save({
+      eventId,
+      title: message(`forms.${this.part}.save`, { name: this.hotel.nameOf(eventId) }),
+      changes: this.lines.changes(eventId),
+    });
+    this.saveNotes.latest.set({ eventId, notes });
+  }
+}

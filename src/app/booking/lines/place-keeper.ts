@@ -1,0 +1,13 @@
+import { afterNextRender, inject, Injector } from '@angular/core';
+
+/** New lines appear above the catalogue, and would push what was tapped from under the finger. */
+export function placeKeeper(): (element: Element) => void {
+  const injector = inject(Injector);
+  return (element) => {
+    const { top } = element.getBoundingClientRect();
+    afterNextRender(
+      () => void element.closest('ion-content')?.scrollByPoint(0, element.getBoundingClientRect().top - top, 0),
+      { injector },
+    );
+  };
+}

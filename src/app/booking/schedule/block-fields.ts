@@ -1,0 +1,59 @@
+import { NgTemplateOutlet } from '@angular/common';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { Hotel } from '../../data/hotel';
+import { FieldInput } from '../../ui/field-input';
+import { Language } from '../../ui/language';
+import { pickable } from '../choices';
+import { Disclosure } from '../disclosure';
+import type { BlockDraft } from './block-draft';
+import type { ScheduleDraft } from './schedule-draft';
+import { venueChoices } from './venue-choices';
+
+/** One function's inputs. The times come before the venue, whose list depends on them. */
+@Component({
+  selector: 'app-block-fields',
+  imports: [FieldInput, Disclosure, NgTemplateOutlet],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  templateUrl: './block-fields.html',
+  styles: `
+    .pair {
+      align-items: start;
+    }
+    app-disclosure {
+      align-self: end;
+    }
+  `,
+})
+export class BlockFields {
+  readonly block = input.required<BlockDraft>();
+  readonly schedule = input.required<ScheduleDraft>();
+
+  protected readonly words = inject(Language);
+  protected readonly hotel = inject(Hotel);
+
+  private readonly headCount = computed(() => this.schedule().headCountOf(this.block()));
+  protected readonly venues = computed(() =>
+    venueChoices(this.hotel, this.block(), this.schedule().event().id, this.headCount()),
+  );
+  /** The chosen venue's, or any venue's until one is chosen. */
+  protected readonly setupStyles = computed(() => {
+    const { venueId } = this.block().place();
+    const venues = venueId ? this.hotel.venues().filter(({ id }) => id === venueId) : pickable(this.hotel.venues());
+    return [...new Set(venues.flatMap(({ setupStyles, capacities }) => [...setupStyles, ...Object.keys(capacities)]))];
+  });
+
+  protected readonly details = computed(() => {
+    const { name, pax, note } = this.block().fields;
+    return [name, pax, note];
+  });
+  protected readonly hasDetails = computed(() => this.details().some((field) => field.typed() !== ''));
+
+  protected readonly timedLines = computed(() =>
+    this.schedule()
+      .lines.of(this.block().id)
+      .flatMap(({ id, name, time }) =>
+        time && (this.block().hoursChanged() || time.changed() || time.problem()) ? { id, name, time } : [],
+      ),
+  );
+}

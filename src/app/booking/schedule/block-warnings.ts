@@ -1,0 +1,58 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { bookingWarnings, clashesOf, clashMessage } from '../../../rules/booking/conflicts';
+import { type Message, message } from '../../../rules/words/message';
+import { Hotel } from '../../data/hotel';
+import { Language } from '../../ui/language';
+import type { BlockDraft } from './block-draft';
+import type { ScheduleDraft } from './schedule-draft';
+
+/** What stands in one function's way, and what to know about it before saving. */
+@Component({
+  selector: 'app-block-warnings',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (clash(); as clash) {
+      <p class="message danger" role="status">{{ words.say(clash) }}</p>
+    }
+    @for (warning of warnings(); track $index) {
+      <p class="message caution" role="status">{{ words.say(warning) }}</p>
+    }
+  `,
+  styles: `
+    .message {
+      margin-top: 0.5rem;
+    }
+  `,
+})
+export class BlockWarnings {
+  readonly block = input.required<BlockDraft>();
+  readonly schedule = input.required<ScheduleDraft>();
+  /** While the form's own save lands, a move is not a colleague's. */
+  readonly saving = input.required<boolean>();
+
+  protected readonly words = inject(Language);
+  private readonly hotel = inject(Hotel);
+
+  private readonly booking = computed(() => {
+    const placement = this.block().placement();
+    return { ...this.schedule().event(), blocks: placement ? [placement] : [] };
+  });
+  protected readonly clash = computed(() => {
+    const { records } = this.hotel.view();
+    const clashes = clashesOf(records, this.booking());
+    return clashes.length > 0 ? clashMessage(records, clashes, this.hotel.zone()) : undefined;
+  });
+  protected readonly warnings = computed(() => [
+    ...this.colleaguesMove(),
+    ...this.schedule().timesToCheck(this.block()),
+    ...bookingWarnings(this.hotel.view().records, this.booking(), this.hotel.zone()),
+  ]);
+
+  /** The inputs keep what they opened with, so a colleague's move has to be told. */
+  private colleaguesMove(): Message[] {
+    const block = this.block();
+    if (block.changedElsewhere().length === 0 || this.saving()) return [];
+    const when = block.placement();
+    return [when ? message('forms.block.movedTo', { venue: block.venueName(), when }) : message('forms.block.moved')];
+  }
+}
