@@ -1,3 +1,10 @@
 import { translation } from '../catalogue';
 
-export const orders = translation('de', 'orders', {});
+export const orders = translation('de', 'orders', {
+  daySheet: {
+    title: 'Tagesübersicht',
+    day: 'Tag',
+    week: 'Woche',
+  },
+  shareFailed: 'Das PDF konnte nicht geteilt werden.',
+});

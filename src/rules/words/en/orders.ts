@@ -1,1 +1,8 @@
-export const orders = {} as const;
+export const orders = {
+  daySheet: {
+    title: 'Day sheet',
+    day: 'Day',
+    week: 'Week',
+  },
+  shareFailed: 'The PDF could not be shared.',
+} as const;
