@@ -34,6 +34,11 @@ export const ROUTES: Routes = [
     children: [
       { path: '', component: Home, children: TABS },
       { path: 'book', ...only(mayBook), children: [formRoute('', bookingPage)] },
+      {
+        path: 'find',
+        ...only(mayBook),
+        loadComponent: () => import('./diary/find-room-page').then((file) => file.FindRoomPage),
+      },
       { path: 'event/:eventId', ...only(mayBook, openEvent), children: EVENT_SCREENS },
       {
         path: 'order/:eventId/:orderId',

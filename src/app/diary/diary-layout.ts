@@ -1,39 +1,48 @@
-// Places blocks on the Diary's grid. All times here are the property's clock.
+// What holds each venue, and where that goes on the Diary's grids. All times here are the property's clock.
 import { isClosed, optionExpired, shownStatus } from '../../rules/booking/event-status';
+import { headCount } from '../../rules/booking/functions';
+import { venuesSharing } from '../../rules/booking/rooms';
+import { ascending, type Row } from '../../rules/records/records';
+import type { EventBrief } from '../../rules/records/summary';
 import {
   addDays,
-  clockAt,
-  type ClockTime,
   instantAt,
   LATEST_END,
+  type LocalSpan,
   overlaps,
   type Span,
   startOfDay,
   type Today,
 } from '../../rules/time/property-time';
-import { ascending, type Row } from '../../rules/records/records';
-import type { EventBrief } from '../../rules/records/summary';
-import { EVENT_STATUSES, type EventStatus } from '../../rules/words/vocabulary';
+import type { EventStatus } from '../../rules/words/vocabulary';
 
-export const HOURS_SHOWN = 30;
-/** Shorter blocks are drawn this long, so that they can be tapped. */
-const SHORTEST_DRAWN_HOURS = 0.75;
-const STACKING: EventStatus[] = ['completed', 'definite', 'tentative', 'hold'];
+type Venue = Row<'Venue'>;
 
-export interface DiaryBlock {
+export interface DiaryBlock extends LocalSpan {
   eventId: string;
   name: string;
   status: EventStatus;
-  label: string;
-  hours: string;
-  start: ClockTime;
-  end: ClockTime;
+  expired: boolean;
+  pax: number;
+  /** The name of the venue that is booked, if it only shares a part with this row's. */
+  through?: string;
 }
 
-export interface VenueRow {
-  venue: Row<'Venue'>;
-  /** Definite first, then by start. */
+export interface ListedVenue {
+  venue: Venue;
+  isPart: boolean;
+}
+
+export interface VenueRow extends ListedVenue {
+  /** By start. */
   blocks: DiaryBlock[];
+}
+
+/** Where a tap on free space asks for a booking. */
+export interface Slot {
+  venue: string;
+  date: string;
+  start?: string;
 }
 
 export const weekSpan = (monday: string, zone: string): Span => ({
@@ -46,63 +55,67 @@ export const daySpan = (date: string, zone: string): Span => ({
   end: instantAt(addDays(date, 1), LATEST_END, zone),
 });
 
-/** A deactivated venue keeps its row for as long as something holds it. */
+/** Keeps the order, but gathers venues that share parts where their first whole stands: wholes by size, then parts. */
+export function listVenues(venues: readonly Venue[]): ListedVenue[] {
+  const wholes = venues.filter(({ partIds }) => partIds.length > 0);
+  const partIds = new Set(wholes.flatMap((whole) => whole.partIds));
+  const withFamily = (whole: Venue): Venue[] => {
+    const family = new Set([whole.id]);
+    for (const id of family) for (const other of venuesSharing(id, wholes)) family.add(other);
+    return venues.filter(({ id }) => family.has(id)).sort((a, b) => b.partIds.length - a.partIds.length);
+  };
+  const gathered = venues.flatMap((venue) => {
+    if (partIds.has(venue.id)) return [];
+    return venue.partIds.length > 0 ? withFamily(venue) : venue;
+  });
+  return [...new Set(gathered)].map((venue) => ({ venue, isPart: partIds.has(venue.id) }));
+}
+
+/** A deactivated venue keeps its row for as long as it is booked itself. */
 export function venueRows(
-  venues: Row<'Venue'>[],
-  events: EventBrief[],
+  listed: readonly ListedVenue[],
+  events: readonly EventBrief[],
   span: Span,
-  clock: { zone: string; today: Today },
+  today: Today,
 ): VenueRow[] {
-  const rows = new Map(venues.map((venue) => [venue.id, { venue, blocks: [] as DiaryBlock[] }]));
+  const wholes = listed.map(({ venue }) => venue).filter(({ partIds }) => partIds.length > 0);
+  const rows = new Map(listed.map(({ venue, isPart }) => [venue.id, { venue, isPart, blocks: [] as DiaryBlock[] }]));
   for (const event of events) {
     if (!overlaps(event, span) || isClosed(event.status)) continue;
-    const status = shownStatus(event, clock.today);
-    const label = EVENT_STATUSES[status] + (optionExpired(event, clock.today) ? ', option expired' : '');
     for (const block of event.blocks.filter((candidate) => overlaps(candidate, span))) {
-      const [start, end] = [clockAt(block.start, clock.zone), clockAt(block.end, clock.zone)];
-      rows.get(block.venueId)?.blocks.push({
-        eventId: event.id,
-        name: event.name,
-        status,
-        label,
-        hours: `${start.time}–${end.time}`,
-        start,
-        end,
-      });
+      for (const venueId of venuesSharing(block.venueId, wholes)) {
+        rows.get(venueId)?.blocks.push({
+          eventId: event.id,
+          name: event.name,
+          status: shownStatus(event, today),
+          expired: optionExpired(event, today),
+          pax: headCount(block, event),
+          localStart: block.localStart,
+          localEnd: block.localEnd,
+          through: venueId === block.venueId ? undefined : rows.get(block.venueId)?.venue.name,
+        });
+      }
     }
   }
-  const order = (block: DiaryBlock) =>
-    `${STACKING.indexOf(block.status)}${block.start.date}${block.start.time}${block.eventId}`;
-  for (const { blocks } of rows.values()) blocks.sort((a, b) => ascending(order(a), order(b)));
-  return [...rows.values()].filter(({ venue, blocks }) => venue.active || blocks.length > 0);
+  for (const { blocks } of rows.values())
+    blocks.sort((a, b) => ascending(a.localStart, b.localStart) || ascending(a.eventId, b.eventId));
+  return [...rows.values()].filter(({ venue, blocks }) => venue.active || blocks.some(({ through }) => !through));
 }
 
-/** A block that runs past midnight shows on both days. */
-export const blocksOn = (blocks: DiaryBlock[], date: string): DiaryBlock[] =>
-  blocks.flatMap((block) => {
-    if (block.start.date === date) return block;
-    return block.end.date === date && block.end.time > '00:00' ? { ...block, hours: `until ${block.end.time}` } : [];
-  });
+export const startsBefore = ({ localStart }: LocalSpan, date: string): boolean => localStart < date;
 
-export interface PlacedBlock {
-  block: DiaryBlock;
-  lane: number;
-  /** Hours from the start of the day. */
-  from: number;
-  to: number;
-}
-
-/** Gives each block the first lane in which it covers no other. */
-export function placeInLanes(blocks: DiaryBlock[], date: string): PlacedBlock[] {
-  const hoursInto = ({ date: day, time }: ClockTime) => (Date.parse(`${day}T${time}Z`) - Date.parse(date)) / 3_600_000;
-  const placed: PlacedBlock[] = [];
+/** One block for each event that holds the room on the date, from its first start to its last end, at its most guests. */
+export function eventsOn(blocks: readonly DiaryBlock[], date: string): DiaryBlock[] {
+  const merged: DiaryBlock[] = [];
   for (const block of blocks) {
-    const from = Math.min(Math.max(hoursInto(block.start), 0), HOURS_SHOWN - SHORTEST_DRAWN_HOURS);
-    const to = Math.min(Math.max(hoursInto(block.end), from + SHORTEST_DRAWN_HOURS), HOURS_SHOWN);
-    const taken = new Set(placed.filter((other) => other.from < to && other.to > from).map(({ lane }) => lane));
-    let lane = 0;
-    while (taken.has(lane)) lane++;
-    placed.push({ block, lane, from, to });
+    if (block.localStart > `${date}T24` || block.localEnd <= `${date}T00:00`) continue;
+    const earlier = merged.find(
+      (other) => other.eventId === block.eventId && other.through === block.through && !startsBefore(other, date),
+    );
+    if (earlier) {
+      earlier.pax = Math.max(earlier.pax, block.pax);
+      if (block.localEnd > earlier.localEnd) earlier.localEnd = block.localEnd;
+    } else merged.push({ ...block });
   }
-  return placed;
+  return merged;
 }

@@ -8,9 +8,8 @@ export interface Bar {
   byStatus: Map<StoredStatus, bigint>;
 }
 
-const compact = new Intl.NumberFormat('en', { notation: 'compact', maximumFractionDigits: 1 });
-
-export function drawBars(canvas: HTMLCanvasElement, bars: Bar[], picked: (index: number) => void): Chart {
+export function drawBars(canvas: HTMLCanvasElement, bars: Bar[], locale: string, picked: (index: number) => void): Chart {
+  const compact = new Intl.NumberFormat(locale, { notation: 'compact', maximumFractionDigits: 1 });
   const theme = getComputedStyle(document.documentElement);
   const colour = (token: string) => theme.getPropertyValue(`--${token}`);
   const ticks = { color: colour('muted'), font: { family: colour('ion-font-family'), size: 11 } };

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { Hotel } from '../data/hotel';
-import { AmountPipe } from '../ui/amount';
+import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { Total } from '../ui/total';
 import { Forecast } from './forecast';
@@ -9,10 +9,17 @@ import { ForecastChart } from './forecast-chart';
 
 @Component({
   selector: 'app-forecast-page',
-  imports: [Page, ForecastChart, RouterLink, AmountPipe, Total],
+  imports: [Page, ForecastChart, RouterLink, Total],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './forecast-page.html',
   styles: `
+    .month {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: baseline;
+      justify-content: space-between;
+      column-gap: 0.75rem;
+    }
     .in-column {
       min-width: 5.75rem;
       text-align: end;
@@ -20,6 +27,7 @@ import { ForecastChart } from './forecast-chart';
   `,
 })
 export class ForecastPage {
+  protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   protected readonly forecast = inject(Forecast);
   private readonly router = inject(Router);

@@ -2,24 +2,23 @@ import { computed, inject, Injectable } from '@angular/core';
 import { shownStatus } from '../../rules/booking/event-status';
 import { forecastMonths, splitBy, WEIGHT_PERCENT, weightedTotal } from '../../rules/money/forecast';
 import { sum } from '../../rules/money/money';
-import { formatDate } from '../../rules/time/property-time';
-import { counted, EVENT_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
+import { Language } from '../ui/language';
 
 /** The figures of the Forecast and of its months' screens. */
 @Injectable({ providedIn: 'root' })
 export class Forecast {
   private readonly hotel = inject(Hotel);
+  private readonly words = inject(Language);
 
   readonly months = computed(() =>
     forecastMonths(this.hotel.events(), this.hotel.today(), this.hotel.zone()).map(({ date, events }) => ({
       events,
       byStatus: splitBy(events, ({ status }) => status),
-      count: counted(events.length, 'event'),
       total: weightedTotal(events),
       url: `/month/${date.slice(0, 7)}`,
-      name: formatDate(date, 'MMMM YYYY'),
-      label: formatDate(date, 'MMM'),
+      name: this.words.date(date, 'fullMonthYear'),
+      label: this.words.date(date, 'month'),
     })),
   );
   private readonly events = computed(() => this.months().flatMap(({ events }) => events));
@@ -32,15 +31,14 @@ export class Forecast {
       .filter((status) => status !== 'completed' || totals.has(status))
       .map((status) => ({
         status,
-        label: EVENT_STATUSES[status],
-        weight: WEIGHT_PERCENT[status === 'completed' ? 'definite' : status],
+        weight: String(WEIGHT_PERCENT[status === 'completed' ? 'definite' : status]),
         total: totals.get(status) ?? 0n,
       }));
   });
 
   readonly byType = computed(() =>
     [...splitBy(this.events(), ({ typeId }) => typeId)]
-      .map(([typeId, total]) => ({ typeId, label: this.hotel.nameOf(typeId) || 'No type', total }))
+      .map(([typeId, total]) => ({ typeId, label: this.hotel.nameOf(typeId) || this.words.t('diary.forecast.noType'), total }))
       .sort((a, b) => Number(b.total - a.total)),
   );
 }

@@ -4,6 +4,7 @@ import { weightedAmount } from '../../rules/money/forecast';
 import { byStart } from '../../rules/records/records';
 import { Hotel } from '../data/hotel';
 import { EventRow } from '../ui/event-row';
+import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { Total } from '../ui/total';
@@ -14,24 +15,25 @@ import { Forecast } from './forecast';
   imports: [Page, PagedList, EventRow, Total],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-page [heading]="month()?.name ?? 'Forecast'" back="/forecast" [loading]="!hotel.complete()">
+    <app-page [heading]="month()?.name ?? words.t('shell.tab.forecast')" back="/forecast" [loading]="!hotel.complete()">
       @if (month(); as month) {
         <div class="column">
-          <app-total label="Month’s forecast" [amount]="month.total" />
+          <app-total [label]="words.t('diary.forecast.month')" [note]="words.t('diary.forecast.weighted')" [amount]="month.total" />
           <app-paged-list [items]="events()">
             <ng-template let-event><app-event-row [event]="event" [amount]="weightedAmount(event)" /></ng-template>
           </app-paged-list>
           @if (events().length === 0) {
-            <p class="empty">Nothing is booked in this month yet.</p>
+            <p class="empty">{{ words.t('diary.forecast.noneInMonth') }}</p>
           }
         </div>
       } @else {
-        <p class="empty">The forecast covers this month and the next eleven.</p>
+        <p class="empty">{{ words.t('diary.forecast.reach') }}</p>
       }
     </app-page>
   `,
 })
 export class MonthPage {
+  protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   private readonly forecast = inject(Forecast);
   private readonly url = `/month/${inject(ActivatedRoute).snapshot.paramMap.get('month')}`;

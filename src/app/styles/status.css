@@ -68,7 +68,14 @@ app-order-stamps {
   }
 }
 
-/* Booking statuses differ in pattern as well as in colour. */
+/* Booking statuses differ in pattern as well as in colour. Stripes keep to a band at the edge, clear of the words. */
+.stamp,
+.block {
+  --band: 5px;
+  --stripes: repeating-linear-gradient(135deg, var(--on-light) 0 1.5px, var(--tentative) 1.5px 4px) 0 0 / var(--band)
+    100% no-repeat;
+}
+
 :is(.stamp, .block).hold {
   border: 1px dashed var(--hold-edge);
   background: var(--hold);
@@ -77,7 +84,7 @@ app-order-stamps {
 
 :is(.stamp, .block).tentative {
   border: 1px solid var(--tentative);
-  background: var(--tentative) repeating-linear-gradient(135deg, transparent 0 6px, rgb(255 255 255 / 30%) 6px 9px);
+  background: var(--stripes) var(--tentative);
   color: var(--on-light);
 }
 
@@ -85,4 +92,25 @@ app-order-stamps {
   border: 1px solid var(--definite);
   background: var(--definite);
   color: #fff;
+}
+
+.stamp:is(.tentative, .shade) {
+  padding-left: calc(var(--band) + 0.3125rem);
+}
+
+/* A room that is held through another keeps only the edge of that booking's look. */
+:is(.stamp, .block).shade {
+  background: var(--hairline);
+  color: var(--ink);
+  font-style: italic;
+
+  &.tentative {
+    border-color: var(--hairline);
+    background: var(--stripes) var(--hairline);
+  }
+
+  &:is(.definite, .completed) {
+    border-color: var(--hairline);
+    box-shadow: inset var(--band) 0 var(--definite);
+  }
 }

@@ -1,0 +1,18 @@
+import type { Speaker } from '../../rules/words/speaker';
+import { type DiaryBlock, startsBefore } from './diary-layout';
+
+/** How a block reads on one of its days. The label says in words all that colour and pattern show. */
+export function blockWords(block: DiaryBlock, date: string, { t, hours, list }: Speaker) {
+  const when = startsBefore(block, date) ? t('diary.until', { time: block.localEnd }) : hours(block);
+  const pax = t('terms.pax', { count: block.pax });
+  const status = t(`terms.status.${block.status}`);
+  const held = block.through ? t('diary.heldThrough', { venue: block.through }) : '';
+  return {
+    title: block.through ? t('diary.via', { venue: block.through }) : block.name,
+    when,
+    pax,
+    status,
+    label: list([held, block.name, when, pax, status, block.expired ? t('terms.optionExpired') : ''], 'commas'),
+    look: `block ${block.through ? 'shade ' : ''}${block.status}`,
+  };
+}

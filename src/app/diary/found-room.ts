@@ -1,0 +1,65 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { availabilityOf, type Candidate, type RoomSearch } from '../../rules/booking/find-room';
+import type { Lock } from '../../rules/records/record-source';
+import { localSpanOf } from '../../rules/time/property-time';
+import { Hotel } from '../data/hotel';
+import { Language } from '../ui/language';
+
+const STAMPS = {
+  free: { look: 'good', label: 'diary.find.state.free' },
+  optioned: { look: 'caution', label: 'diary.find.state.optioned' },
+  taken: { look: 'danger', label: 'diary.find.state.taken' },
+} as const;
+
+/** One venue on one date, as a link to its booking. */
+@Component({
+  selector: 'app-found-room',
+  imports: [RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @let found = availability();
+    <a class="row" routerLink="/book" [queryParams]="booking()">
+      <span class="grow">
+        <span>
+          <strong>{{ candidate().venue.name }}</strong>
+          &ngsp;<span class="muted amount">{{ words.t('diary.find.holds', { capacity: candidate().capacity }) }}</span>
+        </span>
+        @for (reason of found.reasons; track $index) {
+          <span class="muted">{{ reason }}</span>
+        }
+      </span>
+      @if (found.stamp; as stamp) {
+        <span class="stamp" [class]="stamp.look">{{ words.t(stamp.label) }}</span>
+      }
+    </a>
+  `,
+})
+export class FoundRoom {
+  readonly candidate = input.required<Candidate>();
+  readonly search = input.required<RoomSearch>();
+
+  protected readonly words = inject(Language);
+  private readonly hotel = inject(Hotel);
+
+  protected readonly availability = computed(() => {
+    const found = availabilityOf(this.hotel.view().records, this.candidate(), this.search(), this.hotel.zone());
+    return 'problem' in found
+      ? { stamp: undefined, reasons: [this.words.say(found.problem)] }
+      : { stamp: STAMPS[found.state], reasons: found.locks.map((lock) => this.describe(lock)) };
+  });
+
+  protected readonly booking = computed(() => {
+    const { venue, date } = this.candidate();
+    const { startTime, endTime, pax, setup } = this.search();
+    return { venue: venue.id, date, start: startTime, end: endTime, pax, setup: setup || undefined };
+  });
+
+  private describe(lock: Lock): string {
+    const { t, list, hours } = this.words;
+    const own = lock.venueId === this.candidate().venue.id;
+    const through = own ? '' : t('diary.via', { venue: this.hotel.nameOf(lock.venueId) });
+    const when = hours(localSpanOf(lock, this.hotel.zone()));
+    return list([lock.eventName, t(`terms.status.${lock.status}`), when, through], 'dots');
+  }
+}

@@ -1,0 +1,75 @@
+/* The ruled lines that the week and the day share. */
+:host {
+  --venue: 5.125rem;
+  --venue-size: 0.8125rem;
+  display: block;
+
+  @media (min-width: 40rem) {
+    --venue: 8rem;
+  }
+
+  @media (min-width: 64rem) {
+    --venue: 11rem;
+    --venue-size: 0.9375rem;
+  }
+}
+
+.line {
+  display: grid;
+  min-height: var(--target);
+  background: var(--paper);
+}
+
+.line > * {
+  min-width: 0;
+  border-bottom: 1px solid var(--hairline);
+}
+
+.top {
+  position: sticky;
+  top: 0;
+  z-index: 3;
+  background: var(--ground);
+
+  > * {
+    border-bottom-color: var(--ink);
+  }
+}
+
+.venue {
+  position: sticky;
+  left: 0;
+  z-index: 2;
+  display: grid;
+  align-content: center;
+  padding: 1px 2px 1px 0.5rem;
+  border-right: 1px solid var(--ink);
+  background: var(--ground);
+
+  @media (min-width: 64rem) {
+    padding-left: var(--gutter);
+  }
+}
+
+.top .venue {
+  color: var(--muted);
+  font-size: 0.75rem;
+}
+
+button {
+  padding: 0;
+  font: inherit;
+  text-align: start;
+
+  &:focus-visible {
+    outline-offset: -2px;
+  }
+}
+
+.free {
+  background: none;
+
+  &:active {
+    background-color: var(--pressed);
+  }
+}

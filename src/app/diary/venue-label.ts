@@ -1,0 +1,37 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import type { Row } from '../../rules/records/records';
+import { Language } from '../ui/language';
+
+@Component({
+  selector: 'app-venue-label',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'venue', '[class.part]': 'isPart()' },
+  template: `
+    <b>{{ venue().name }}</b>
+    {{ venue().active ? words.t('terms.pax', { count: venue().capacity }) : words.t('diary.inactive') }}
+  `,
+  styles: `
+    :host {
+      color: var(--muted);
+      font-size: 0.6875rem;
+      line-height: 1.1;
+      overflow-wrap: anywhere;
+    }
+    :host(.part) {
+      box-shadow: inset 3px 0 var(--edge);
+    }
+    b {
+      color: var(--ink);
+      font: 600 var(--venue-size) / 1.05 var(--serif);
+      hyphens: auto;
+      hyphenate-limit-chars: 11;
+      text-align: left;
+      unicode-bidi: plaintext;
+    }
+  `,
+})
+export class VenueLabel {
+  protected readonly words = inject(Language);
+  readonly venue = input.required<Row<'Venue'>>();
+  readonly isPart = input.required<boolean>();
+}

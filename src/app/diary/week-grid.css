@@ -1,0 +1,174 @@
+:host {
+  min-width: calc(var(--venue) + 7 * 2.1rem);
+}
+
+.line {
+  grid-template-columns: var(--venue) repeat(7, minmax(0, 1fr));
+}
+
+.head {
+  border-right: 1px solid var(--hairline);
+  background: none;
+  color: var(--muted);
+  font-size: 0.6875rem;
+  line-height: 1.15;
+  text-align: center;
+
+  b {
+    display: block;
+    color: var(--ink);
+    font: 600 1.125rem/1.1 var(--serif);
+  }
+
+  &:active {
+    background: var(--pressed);
+  }
+
+  &[aria-current],
+  &[aria-current] b {
+    background: var(--ink);
+    color: var(--ground);
+  }
+}
+
+.cell {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  align-items: stretch;
+  gap: 1px;
+  padding: 1px;
+  border-right: 1px solid var(--hairline);
+  background: none;
+
+  /* Saturday and Sunday. */
+  &:nth-last-child(-n + 2) {
+    background-color: color-mix(in srgb, var(--pressed) 35%, transparent);
+  }
+
+  &:is(button):active,
+  .block:active {
+    opacity: 0.6;
+  }
+}
+
+.free:active {
+  background-color: var(--pressed);
+}
+
+.free:is(:hover, :focus-visible)::after {
+  content: '+';
+  margin: auto;
+  color: var(--muted);
+}
+
+.block {
+  display: flex;
+  flex-direction: column;
+  padding-inline: 2px 0;
+  font-size: 0.625rem;
+  line-height: 0.6875rem;
+  white-space: nowrap;
+
+  &:is(.tentative, .shade) {
+    padding-left: calc(var(--band) + 1px);
+  }
+
+  &.evening {
+    margin-top: auto;
+
+    ~ * {
+      margin-top: 0;
+    }
+  }
+
+  b {
+    max-width: 100%;
+    overflow: hidden;
+    font-weight: 600;
+    text-align: left;
+    unicode-bidi: plaintext;
+  }
+
+  &.expired b::before {
+    content: '! ';
+    font-weight: 900;
+  }
+
+  /* A lone mark has room for its time, and takes a tap anywhere in its cell. */
+  &:only-child {
+    padding-block: 1px;
+
+    &::before {
+      content: attr(data-time);
+      max-width: 100%;
+      overflow: hidden;
+    }
+
+    &::after {
+      content: '';
+      position: absolute;
+      inset: 0;
+    }
+  }
+}
+
+@media (min-width: 64rem) {
+  .head {
+    font-size: 0.8125rem;
+
+    b {
+      display: inline;
+    }
+  }
+
+  .block {
+    flex-direction: row;
+    gap: 0 0.25rem;
+    padding-inline: 0.25rem;
+    font-size: 0.6875rem;
+
+    &:is(.tentative, .shade) {
+      padding-left: calc(var(--band) + 0.25rem);
+    }
+
+    &::before {
+      content: attr(data-time);
+    }
+
+    &::after {
+      content: attr(data-pax);
+    }
+
+    b {
+      flex: 1;
+      text-overflow: ellipsis;
+    }
+
+    &:only-child {
+      flex: 1;
+      flex-wrap: wrap;
+      align-content: center;
+      margin: 0;
+      line-height: 1rem;
+
+      b {
+        flex-basis: 100%;
+        order: -1;
+        font-size: 0.8125rem;
+      }
+
+      &::after {
+        content: '· ' attr(data-pax);
+        position: static;
+      }
+    }
+
+    /* Two marks share the cell's height. */
+    &:not(:only-child) {
+      flex: 1;
+      align-items: center;
+      margin: 0;
+    }
+  }
+}

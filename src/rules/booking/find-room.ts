@@ -1,0 +1,69 @@
+// Which venues could take a function, and what stands in its way in each.
+import type { Lock } from '../records/record-source';
+import { byStart, type Row } from '../records/records';
+import { addDays, addMonths, readSpan } from '../time/property-time';
+import { type Message, message } from '../words/message';
+import { type LockSource, rivalLocks } from './conflicts';
+import { capacityFor } from './rooms';
+
+export interface RoomSearch {
+  pax: number;
+  /** Empty for any. */
+  setup: string;
+  from: string;
+  to: string;
+  /** Monday is 0. None means every day. */
+  weekdays: readonly number[];
+  startTime: string;
+  endTime: string;
+}
+
+export interface Candidate {
+  date: string;
+  venue: Row<'Venue'>;
+  capacity: number;
+}
+
+export type Availability =
+  | { state: 'free' | 'optioned' | 'taken'; locks: Lock[] }
+  /** The hours do not exist on that date. */
+  | { problem: Message };
+
+export const lastSearchable = (from: string): string => addMonths(from, 12);
+
+export function rangeProblem({ from, to }: Pick<RoomSearch, 'from' | 'to'>): Message | undefined {
+  if (to < from) return message('diary.find.backwards');
+  return to > lastSearchable(from) ? message('diary.find.tooLong') : undefined;
+}
+
+/** The active venues with their capacity in that setup, smallest first. */
+export const roomsBySize = (venues: readonly Row<'Venue'>[], setup: string): Omit<Candidate, 'date'>[] =>
+  venues
+    .filter(({ active }) => active)
+    .map((venue) => ({ venue, capacity: capacityFor(venue, setup) }))
+    .sort((a, b) => a.capacity - b.capacity);
+
+/** Each date's venues that are big enough. Judging one is left to `availabilityOf`, so that only those in sight cost time. */
+export function candidatesFor(venues: readonly Row<'Venue'>[], search: RoomSearch): Candidate[] {
+  const rooms = roomsBySize(venues, search.setup).filter(({ capacity }) => capacity >= search.pax);
+  const candidates: Candidate[] = [];
+  for (let date = search.from; date <= search.to; date = addDays(date, 1)) {
+    const weekday = (new Date(date).getUTCDay() + 6) % 7;
+    if (search.weekdays.length > 0 && !search.weekdays.includes(weekday)) continue;
+    for (const { venue, capacity } of rooms) candidates.push({ date, venue, capacity });
+  }
+  return candidates;
+}
+
+export function availabilityOf(
+  source: LockSource,
+  { date, venue }: Candidate,
+  { startTime, endTime }: Pick<RoomSearch, 'startTime' | 'endTime'>,
+  zone: string,
+): Availability {
+  const span = readSpan({ date, startTime, endTime }, zone);
+  if ('message' in span) return { problem: span.message };
+  const locks = rivalLocks(source, '', [{ start: span.start, end: span.end, venueId: venue.id }]).sort(byStart);
+  if (locks.length === 0) return { state: 'free', locks };
+  return { state: locks.some(({ status }) => status === 'definite') ? 'taken' : 'optioned', locks };
+}
