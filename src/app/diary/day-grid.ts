@@ -51,18 +51,19 @@ export class DayGrid {
   private readonly hoursPerRem = computed(() => this.hourCount() / this.widthInRem());
   protected readonly step = computed(() => [1, 3].find((hours) => hours >= TICK_REM * this.hoursPerRem()) ?? 6);
   protected readonly ticks = computed(() =>
-    Array.from({ length: Math.ceil(this.hourCount() / this.step()) }, (_, index) =>
+    Array.from({ length: Math.floor(this.hourCount() / this.step()) }, (_, index) =>
       this.words.time(timeAtHour(this.shown().from + index * this.step())),
     ),
   );
 
   protected readonly lines = computed(() => {
     const [date, speaker] = [this.date(), this.words.speaker()];
+    const captionHours = Math.max(CAPTION_REM * this.hoursPerRem(), this.hourCount() / 5);
     const day = speaker.date(date, 'day');
     return this.rows()
       .slice(0, this.drawn())
       .map(({ venue, isPart, blocks }) => {
-        const placed = placeInLanes(blocks, date, this.shown(), CAPTION_REM * this.hoursPerRem());
+        const placed = placeInLanes(blocks, date, this.shown(), captionHours);
         return {
           venue,
           isPart,

@@ -1,55 +1,100 @@
 import { expect, test } from 'vitest';
 import { when, ZONE } from '../../../test/support/changes';
-import { todayAt } from '../../rules/time/property-time';
-import { blocksOn, daySpan, placeInLanes, venueRows, weekSpan } from './diary-layout';
+import { localSpanOf, todayAt } from '../../rules/time/property-time';
+import { hoursShown, placeInLanes } from './day-layout';
+import { daySpan, eventsOn, listVenues, venueRows, weekSpan } from './diary-layout';
 
-const clock = { zone: ZONE, today: todayAt('2027-01-05T12:00:00.000Z', ZONE) };
-const ballroom = { id: 'ballroom', active: true };
-const event = (name, status, time) => ({
+const today = todayAt('2027-01-05T12:00:00.000Z', ZONE);
+const venue = (id, ...partIds) => ({ id, name: id, partIds, active: true });
+const block = (time, venueId = 'Hall', pax = null) => ({
+  venueId,
+  pax,
+  ...when(time),
+  ...localSpanOf(when(time), ZONE),
+});
+const event = (name, status, ...blocks) => ({
   id: name,
   name,
   status,
+  pax: 100,
   optionDate: null,
-  ...when(time),
-  blocks: [{ venueId: 'ballroom', ...when(time) }],
+  start: blocks[0].start,
+  end: blocks.at(-1).end,
+  blocks,
 });
-const blocksIn = (span, ...events) => venueRows([ballroom], events, span, clock)[0].blocks;
+const rowsOf = (venues, span, ...events) => venueRows(listVenues(venues), events, span, today);
+const blocksIn = (span, ...events) => rowsOf([venue('Hall')], span, ...events)[0].blocks;
+const DATE = '2027-03-20';
 
 test('a block past midnight shows on both days, also across weeks; one that ends at midnight does not', () => {
   const events = [
-    event('Late', 'definite', '2027-03-21 18:00-02:00'),
-    event('Prompt', 'hold', '2027-03-21 18:00-00:00'),
+    event('Late', 'definite', block('2027-03-21 18:00-02:00')),
+    event('Prompt', 'hold', block('2027-03-21 18:00-00:00')),
   ];
-  expect(blocksOn(blocksIn(weekSpan('2027-03-15', ZONE), ...events), '2027-03-21')).toHaveLength(2);
-  expect(blocksOn(blocksIn(weekSpan('2027-03-22', ZONE), ...events), '2027-03-22')).toMatchObject([
-    { name: 'Late', hours: 'until 02:00' },
+  const namesOn = (monday, date) => eventsOn(blocksIn(weekSpan(monday, ZONE), ...events), date).map(({ name }) => name);
+  expect(namesOn('2027-03-15', '2027-03-20')).toEqual([]);
+  expect(namesOn('2027-03-15', '2027-03-21')).toEqual(['Late', 'Prompt']);
+  expect(namesOn('2027-03-22', '2027-03-22')).toEqual(['Late']);
+});
+
+test('an event’s functions in one room make one mark a day, apart from what is left of the night before', () => {
+  const functions = [
+    block('2027-03-19 20:00-01:00'),
+    block(`${DATE} 09:00-12:00`, 'Hall', 30),
+    block(`${DATE} 14:00-17:00`, 'Hall', 80),
+  ];
+  expect(eventsOn(blocksIn(daySpan(DATE, ZONE), event('Summit', 'hold', ...functions)), DATE)).toMatchObject([
+    { localEnd: `${DATE}T01:00`, pax: 100 },
+    { localStart: `${DATE}T09:00`, localEnd: `${DATE}T17:00`, pax: 80 },
   ]);
 });
 
-test('overlapping options stack under the definite, and cancelled events hold nothing', () => {
+test('the day widens to its blocks, options stack under the definite, and cancelled events hold nothing', () => {
   const blocks = blocksIn(
-    daySpan('2027-03-20', ZONE),
-    event('Hold', 'hold', '2027-03-20 17:00-23:00'),
-    event('Option', 'tentative', '2027-03-20 20:00-23:00'),
-    event('Wedding', 'definite', '2027-03-20 18:00-02:00'),
-    event('Lunch', 'hold', '2027-03-20 12:00-14:30'),
-    event('Gone', 'cancelled', '2027-03-20 18:00-22:00'),
+    daySpan(DATE, ZONE),
+    event('Hold', 'hold', block(`${DATE} 17:00-23:00`)),
+    event('Wedding', 'definite', block(`${DATE} 18:00-02:00`)),
+    event('Breakfast', 'hold', block(`${DATE} 05:30-07:00`)),
+    event('Nightcap', 'definite', block('2027-03-21 02:00-05:00')),
+    event('Gone', 'cancelled', block(`${DATE} 01:00-22:00`)),
   );
-  expect(placeInLanes(blocks, '2027-03-20').map(({ block, lane, from, to }) => [block.name, lane, from, to])).toEqual([
-    ['Wedding', 0, 18, 26],
-    ['Option', 1, 20, 23],
-    ['Lunch', 0, 12, 14.5],
-    ['Hold', 2, 17, 23],
+  const shown = hoursShown(blocks, DATE);
+  expect([hoursShown([], DATE), shown]).toEqual([
+    { from: 6, to: 24 },
+    { from: 3, to: 27 },
+  ]);
+  expect(
+    placeInLanes(blocks, DATE, shown, 4).map(({ block, lane, bar, box }) => [
+      block.name,
+      lane,
+      bar.to,
+      box.from,
+      box.to,
+    ]),
+  ).toEqual([
+    ['Wedding', 0, 26, 18, 26],
+    ['Nightcap', 1, 27, 23, 27],
+    ['Breakfast', 0, 7, 5.5, 9.5],
+    ['Hold', 1, 23, 17, 23],
   ]);
 });
 
-test('a deactivated venue keeps its row only while something holds it', () => {
-  const rows = (monday) =>
-    venueRows(
-      [{ ...ballroom, active: false }],
-      [event('Gala', 'hold', '2027-03-20 18:00-22:00')],
-      weekSpan(monday, ZONE),
-      clock,
-    );
+test('wholes stand with their parts, and a booking shades exactly the rooms that share a part with it', () => {
+  const venues = [
+    ...['A', 'Atrium', 'B', 'C'].map((id) => venue(id)),
+    venue('East', 'A', 'B'),
+    venue('Foyer'),
+    venue('Grand', 'A', 'B', 'C'),
+    venue('West', 'B', 'C'),
+  ];
+  const rows = rowsOf(venues, daySpan(DATE, ZONE), event('Gala', 'definite', block(`${DATE} 18:00-22:00`, 'East')));
+  expect(
+    rows.map(({ venue, blocks }) => [venue.id, ...blocks.map(({ through }) => through ?? 'itself')].join()),
+  ).toEqual(['Atrium', 'Grand,East', 'East,itself', 'West,East', 'A,East', 'B,East', 'C', 'Foyer']);
+});
+
+test('a deactivated venue keeps its row only while it is booked', () => {
+  const gala = event('Gala', 'hold', block(`${DATE} 18:00-22:00`));
+  const rows = (monday) => rowsOf([{ ...venue('Hall'), active: false }], weekSpan(monday, ZONE), gala);
   expect([rows('2027-03-15').length, rows('2027-03-22').length]).toEqual([1, 0]);
 });

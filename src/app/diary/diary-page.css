@@ -14,7 +14,7 @@
 }
 
 app-date-jump {
-  flex: 1 1 7rem;
+  flex: 1 1 5.5rem;
   min-width: 0;
   max-width: 11rem;
 }

@@ -30,7 +30,9 @@
         ></button>
         <button class="action" type="button" (click)="jumpTo(hotel.today().date)">{{ words.t('diary.today') }}</button>
         <a class="button outline find" routerLink="/find" [attr.aria-label]="words.t('diary.find.heading')">
-          <svg viewBox="0 0 16 16" aria-hidden="true"><path d="M10.5 10.5 15 15M12 6.5a5.5 5.5 0 1 0-11 0 5.5 5.5 0 0 0 11 0" /></svg>
+          <svg viewBox="0 0 16 16" aria-hidden="true">
+            <path d="M10.5 10.5 15 15M12 6.5a5.5 5.5 0 1 0-11 0 5.5 5.5 0 0 0 11 0" />
+          </svg>
           <span>{{ words.t('diary.find.heading') }}</span>
         </a>
       </div>

@@ -11,10 +11,19 @@ fieldset {
   padding: 0;
   border: 0;
 
-  label {
-    min-width: var(--target);
-    padding: 0;
+  .segments label {
+    min-width: 2.375rem;
   }
+}
+
+/* The form has to leave room for its answer, so its choices are set closer than elsewhere. */
+:host ::ng-deep .segments label {
+  padding: 0 0.25rem;
+  font-size: 0.8125rem;
+}
+
+.lead {
+  grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
 }
 
 legend {

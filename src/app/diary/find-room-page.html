@@ -1,14 +1,16 @@
 <app-page [heading]="words.t('diary.find.heading')" back="/diary" [wide]="true">
   <div class="column">
     <div class="stack" role="search">
-      <div class="pair">
+      <div class="pair lead">
         <app-field kind="count" [label]="words.t('terms.field.pax')" [field]="form.pax" />
         <app-field kind="select" [label]="words.t('diary.find.dates')" [field]="form.dates" [choices]="dates()" />
-        @if (form.dates.typed() === 'other') {
+      </div>
+      @if (form.dates.typed() === 'other') {
+        <div class="pair">
           <app-field kind="date" [label]="words.t('diary.find.from')" [field]="form.from" />
           <app-field kind="date" [label]="words.t('diary.find.to')" [field]="form.to" />
-        }
-      </div>
+        </div>
+      }
       @if (setups().length > 1) {
         <app-field
           kind="segments"

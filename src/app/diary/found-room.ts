@@ -23,7 +23,8 @@ const STAMPS = {
       <span class="grow">
         <span>
           <strong>{{ candidate().venue.name }}</strong>
-          &ngsp;<span class="muted amount">{{ words.t('diary.find.holds', { capacity: candidate().capacity }) }}</span>
+          &ngsp;
+          <span class="muted amount">{{ words.t('diary.find.holds', { capacity: candidate().capacity }) }}</span>
         </span>
         @for (reason of found.reasons; track $index) {
           <span class="muted">{{ reason }}</span>

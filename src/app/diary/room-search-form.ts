@@ -66,6 +66,8 @@ export class RoomSearchForm {
   });
 
   toggleWeekday(weekday: number): void {
-    this.weekdays.update((days) => (days.includes(weekday) ? days.filter((day) => day !== weekday) : [...days, weekday]));
+    this.weekdays.update((days) =>
+      days.includes(weekday) ? days.filter((day) => day !== weekday) : [...days, weekday],
+    );
   }
 }

@@ -65,7 +65,7 @@
 .block {
   display: flex;
   flex-direction: column;
-  padding-inline: 2px 0;
+  padding-inline: 1px;
   font-size: 0.625rem;
   line-height: 0.6875rem;
   white-space: nowrap;
@@ -109,6 +109,21 @@
       content: '';
       position: absolute;
       inset: 0;
+    }
+  }
+}
+
+/* Which room it is held through matters more than when. */
+@media (max-width: 63.99rem) {
+  .shade:only-child {
+    white-space: normal;
+
+    &::before {
+      content: none;
+    }
+
+    b {
+      max-height: 2lh;
     }
   }
 }
@@ -164,7 +179,7 @@
       }
     }
 
-    /* Two marks share the cell's height. */
+    /* Several marks share the cell's height. */
     &:not(:only-child) {
       flex: 1;
       align-items: center;

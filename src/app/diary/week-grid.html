@@ -28,7 +28,7 @@
         <button class="cell" type="button" [attr.aria-label]="cell.crowded" (click)="openDay.emit(cell.date)">
           @for (mark of cell.marks; track $index) {
             <span [class]="mark.look" [attr.data-time]="mark.time" [attr.data-pax]="mark.pax">
-              <b>{{ mark.title }}</b>
+              <b>{{ mark.slimTitle }}</b>
             </span>
           }
         </button>

@@ -60,10 +60,11 @@ export class WeekGrid {
     return {
       eventId: block.eventId,
       title,
+      slimTitle: block.through ? `↳${block.through}` : title,
       label,
       time: overnight ? `–${this.words.time(block.localEnd)}` : this.words.time(block.localStart),
       pax,
-      look: look + (evening ? ' evening' : '') + (overnight ? ' overnight' : '') + (block.expired ? ' expired' : ''),
+      look: look + (evening ? ' evening' : '') + (block.expired ? ' expired' : ''),
     };
   }
 }

@@ -8,7 +8,12 @@ export interface Bar {
   byStatus: Map<StoredStatus, bigint>;
 }
 
-export function drawBars(canvas: HTMLCanvasElement, bars: Bar[], locale: string, picked: (index: number) => void): Chart {
+export function drawBars(
+  canvas: HTMLCanvasElement,
+  bars: Bar[],
+  locale: string,
+  picked: (index: number) => void,
+): Chart {
   const compact = new Intl.NumberFormat(locale, { notation: 'compact', maximumFractionDigits: 1 });
   const theme = getComputedStyle(document.documentElement);
   const colour = (token: string) => theme.getPropertyValue(`--${token}`);

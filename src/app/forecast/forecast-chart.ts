@@ -45,7 +45,9 @@ export class ForecastChart {
     afterRenderEffect((onCleanup) => {
       if (!this.figuresShown()) return;
       this.schemeChange();
-      const chart = drawBars(this.canvas().nativeElement, this.bars(), this.words.speaker().locale, (index) => this.picked.emit(index));
+      const chart = drawBars(this.canvas().nativeElement, this.bars(), this.words.speaker().locale, (index) =>
+        this.picked.emit(index),
+      );
       onCleanup(() => chart.destroy());
     });
   }

@@ -1,11 +1,17 @@
 <app-page [heading]="words.t('shell.tab.forecast')" [loading]="!hotel.complete()">
   <div class="column">
     <div class="stack">
-      <app-total [label]="words.t('diary.forecast.year')" [note]="words.t('diary.forecast.weighted')" [amount]="forecast.total()" />
+      <app-total
+        [label]="words.t('diary.forecast.year')"
+        [note]="words.t('diary.forecast.weighted')"
+        [amount]="forecast.total()"
+      />
       <app-forecast-chart [bars]="forecast.months()" (picked)="openMonth($event)" />
     </div>
 
-    <div class="heading"><h2>{{ words.t('diary.forecast.byStatus') }}</h2></div>
+    <div class="heading">
+      <h2>{{ words.t('diary.forecast.byStatus') }}</h2>
+    </div>
     @for (part of forecast.byStatus(); track part.status) {
       <p class="row">
         <span class="stamp" [class]="part.status">{{ words.t(`terms.status.${part.status}`) }}</span>
@@ -14,7 +20,9 @@
       </p>
     }
 
-    <div class="heading"><h2>{{ words.t('diary.forecast.byMonth') }}</h2></div>
+    <div class="heading">
+      <h2>{{ words.t('diary.forecast.byMonth') }}</h2>
+    </div>
     @for (month of forecast.months(); track month.url) {
       <a class="row" [routerLink]="month.url">
         <span class="grow month">
@@ -25,7 +33,9 @@
       </a>
     }
 
-    <div class="heading"><h2>{{ words.t('diary.forecast.byType') }}</h2></div>
+    <div class="heading">
+      <h2>{{ words.t('diary.forecast.byType') }}</h2>
+    </div>
     @for (part of forecast.byType(); track part.typeId) {
       <p class="row">
         <span class="grow">{{ part.label }}</span>

@@ -38,7 +38,11 @@ export class Forecast {
 
   readonly byType = computed(() =>
     [...splitBy(this.events(), ({ typeId }) => typeId)]
-      .map(([typeId, total]) => ({ typeId, label: this.hotel.nameOf(typeId) || this.words.t('diary.forecast.noType'), total }))
+      .map(([typeId, total]) => ({
+        typeId,
+        label: this.hotel.nameOf(typeId) || this.words.t('diary.forecast.noType'),
+        total,
+      }))
       .sort((a, b) => Number(b.total - a.total)),
   );
 }

@@ -18,7 +18,11 @@ import { Forecast } from './forecast';
     <app-page [heading]="month()?.name ?? words.t('shell.tab.forecast')" back="/forecast" [loading]="!hotel.complete()">
       @if (month(); as month) {
         <div class="column">
-          <app-total [label]="words.t('diary.forecast.month')" [note]="words.t('diary.forecast.weighted')" [amount]="month.total" />
+          <app-total
+            [label]="words.t('diary.forecast.month')"
+            [note]="words.t('diary.forecast.weighted')"
+            [amount]="month.total"
+          />
           <app-paged-list [items]="events()">
             <ng-template let-event><app-event-row [event]="event" [amount]="weightedAmount(event)" /></ng-template>
           </app-paged-list>

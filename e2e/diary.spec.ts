@@ -1,0 +1,200 @@
+import { addDays, addMonths, mondayOf } from '../src/rules/time/property-time';
+import { speakerFor } from '../src/rules/words/speaker';
+import { booking, create, gala } from '../test/support/changes';
+import { DAY, EVENING, expect, MONTH, test, TODAY } from './support/fixtures';
+
+const words = speakerFor('en', 'en-GB');
+const DESK = { viewport: { width: 1280, height: 800 }, hasTouch: false };
+const MONDAY = mondayOf(DAY);
+const on = (day) => addDays(MONDAY, day);
+
+async function goTo(phone, date) {
+  await phone.tap(/^Go to date/);
+  await phone.fill({ 'Go to date': date });
+  await phone.field('Go to date').blur();
+}
+
+const show = (phone, view) => phone.fill({ 'Diary shows': view });
+const rowsOf = (phone) => phone.page.locator('app-diary-page').getByRole('group');
+
+test('the week shows seven days of ten rooms on a phone and fourteen at a desk, and further rooms as it is scrolled', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const venues = Array.from({ length: 45 }, (_, index) => create('Venue', { name: `Suite ${index}`, capacity: 10 }));
+  const bookings = venues.flatMap((venue) => [
+    ...booking(venue, `${on(6)} 09:00-10:00`),
+    ...booking(venue, `${on(6)} 18:00-22:00`, { status: 'hold' }),
+  ]);
+  await (await hotel.as('admin')).save(...venues, ...bookings);
+  for (const [options, rooms] of [
+    [{}, 10],
+    [DESK, 14],
+  ]) {
+    const sales = await phoneOf('sales', options);
+    await goTo(sales, DAY);
+    await expect(rowsOf(sales).nth(2).locator('.block')).toHaveCount(2);
+    for (const row of [0, rooms - 1]) await expect(rowsOf(sales).nth(row)).toBeInViewport({ ratio: 1 });
+    await expect(sales.button(words.date(on(6), 'day'))).toBeInViewport({ ratio: 1 });
+
+    await expect(rowsOf(sales)).toHaveCount(16);
+    await sales.button('More venues').dispatchEvent('click');
+    await expect(rowsOf(sales)).toHaveCount(32);
+    await sales.button('More venues').scrollIntoViewIfNeeded();
+    await expect(sales.group('Suite 44').locator('.block')).toHaveCount(2);
+  }
+});
+
+test('a mark opens its booking, a crowded cell its day, and the day has every booking in sight', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const api = await hotel.as('sales');
+  await api.save(
+    ...booking(hotel.ballroom, `${on(2)} 18:00-02:00`, { name: 'Wedding' }),
+    ...booking(hotel.ballroom, `${on(2)} 05:00-05:30`, { name: 'Run', pax: 12, status: 'tentative' }),
+  );
+  const sales = await phoneOf('sales');
+  await goTo(sales, on(-7));
+  await sales.tap('Next week');
+  await sales.tap('Wedding, until 02:00, 200 pax, Definite');
+  await sales.isOn('Event');
+  await sales.back('Diary');
+
+  await sales.tap(/Run.*Tentative.*Wedding.*Definite/);
+  await expect(sales.page.getByRole('radio', { name: 'Day' })).toBeChecked();
+  const wedding = sales.button('Wedding, 18:00–02:00 next day, 200 pax, Definite');
+  for (const mark of [wedding, sales.button(/^Run/)]) await expect(mark).toBeInViewport({ ratio: 0.99 });
+  await expect(wedding).toContainText('200 pax');
+  const [bar, eighteen] = [await wedding.locator('.block').boundingBox(), await sales.text(/^18:00$/).boundingBox()];
+  const hour = eighteen.width / 3;
+  expect([(bar.x - eighteen.x) / hour, bar.width / hour]).toEqual([expect.closeTo(0, 0), expect.closeTo(8, 0)]);
+
+  const salon = await sales.group('Salon B').boundingBox();
+  await sales.page.touchscreen.tap(eighteen.x + hour * 1.5, salon.y + 20);
+  await expect(sales.field('Venue')).toHaveValue(hotel.salon.id);
+  await expect(sales.field('Date')).toHaveValue(on(2));
+  await expect(sales.field('Start')).toHaveValue('19:00');
+});
+
+test('a room that is held through another says through which, and cannot be taken for free', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const whole = create('Venue', { name: 'Whole floor', capacity: 360, partIds: [hotel.ballroom.id, hotel.salon.id] });
+  await (await hotel.as('admin')).save(whole, ...booking(hotel.salon, EVENING));
+  const sales = await phoneOf('sales', DESK);
+  await goTo(sales, DAY);
+  await expect(rowsOf(sales)).toContainText(['Whole floor', 'Ballroom A', 'Salon B']);
+  const day = words.date(DAY, 'day');
+  await expect(sales.button(`Book Ballroom A on ${day}`)).toBeVisible();
+  await expect(sales.button(`Book Whole floor on ${day}`)).toBeHidden();
+  for (const view of ['Week', 'Day']) {
+    await show(sales, view);
+    await expect(sales.group('Whole floor').getByRole('button', { name: /^Held through Salon B/ })).toContainText(
+      'via Salon B',
+    );
+  }
+  await sales.tap(/^Held through Salon B, Spring gala/);
+  await sales.isOn('Event');
+});
+
+test('a banquet for 180 on a Saturday in June is found and held offline in ten taps', async ({ hotel, phoneOf }) => {
+  const june = addMonths(`${TODAY.slice(0, 4)}-06-01`, 12);
+  const saturday = addDays(mondayOf(addDays(june, 1)), 5);
+  const room = (name, Banquet) =>
+    create('Venue', { name, capacity: 400, setupStyles: ['Banquet'], capacities: { Banquet } });
+  const [hall, garden] = [room('Hall', 200), room('Garden', 250)];
+  const api = await hotel.as('admin');
+  await api.save(
+    ...[hall, garden, room('Theatre', 170)],
+    ...booking(hall, `${saturday} 23:00-02:00`, { name: 'Ball' }),
+    ...booking(garden, `${saturday} 12:00-19:00`, { name: 'Fair', status: 'hold' }),
+  );
+  const sales = await phoneOf('sales');
+  await sales.sees('Garden');
+  await sales.hears(() => api.save(create('EventType', { name: 'Last to arrive' })), 'Last to arrive');
+  await sales.page.waitForLoadState('networkidle');
+  await sales.goOffline();
+
+  let taps = 0;
+  const tap = (control) => (taps++, sales.press(control));
+  await tap(sales.link('Find a room'));
+  await tap(sales.field('Pax'));
+  await sales.page.keyboard.type('180');
+  // One tap opens the list, and one picks from it.
+  taps += 2;
+  await sales.fill({ Dates: words.date(june, 'fullMonthYear') });
+  for (const choice of ['Banquet', 'Sat', 'Evening']) await tap(sales.field(choice));
+  await expect(sales.page.locator('app-find-room-page h2').first()).toHaveText(words.date(saturday, 'full'));
+  const found = sales.page.locator('app-found-room');
+  for (const [index, text] of [
+    /Hall.*Ball.*Taken/,
+    /Garden.*Fair.*Optioned/,
+    /Ballroom A.*Free/,
+    /Hall.*Free/,
+  ].entries())
+    await expect(found.nth(index)).toHaveText(text);
+  await tap(found.nth(2));
+  await tap(sales.field('Event name'));
+  await sales.page.keyboard.type('June dinner');
+  await tap(sales.button('Save'));
+  await sales.isOn('Event');
+  expect(taps).toBeLessThanOrEqual(10);
+
+  await sales.back('Find a room');
+  await expect(found.nth(2)).toHaveText(/June dinner · Hold.*Optioned/);
+  await sales.goOnline();
+  await sales.synced();
+  expect((await api.all('Event')).at(-1).fields).toMatchObject({ name: 'June dinner', pax: 180, status: 'hold' });
+  expect((await api.all('VenueBlock')).at(-1).fields).toMatchObject({
+    venueId: hotel.ballroom.id,
+    localStart: `${saturday}T18:00`,
+    localEnd: `${addDays(saturday, 1)}T00:00`,
+    setupStyle: 'Banquet',
+  });
+});
+
+test('Find a room says what is wrong with a search, and lists nothing for it', async ({ phoneOf }) => {
+  const sales = await phoneOf('sales');
+  await sales.follow('Find a room');
+  await sales.fill({ Pax: '301' });
+  await sales.sees('No room is big enough. The largest holds 300.');
+  await sales.fill({ Pax: '100', Dates: 'Other dates…', Hours: 'Other' });
+  const right = { From: '2027-03-27', To: '2027-03-27', Start: '18:00', End: '02:30' };
+  for (const [label, value, problem] of [
+    ['To', '2027-03-26', /before the From date/],
+    ['To', '2028-03-28', /at most a year/],
+    ['End', '07:00', /by 06:00/],
+  ]) {
+    await sales.fill({ ...right, [label]: value });
+    await sales.field(label).blur();
+    await expect(sales.field(label)).toHaveAccessibleDescription(problem);
+    await expect(sales.page.locator('app-found-room')).toHaveCount(0);
+  }
+  await sales.fill(right);
+  await expect(sales.page.locator('app-found-room')).toHaveText([/Ballroom A.*02:30 does not exist/]);
+  await sales.doesNotSee(/^Free$/);
+});
+
+test('the Forecast says that it is weighted, its chart follows a change, and a tapped bar opens its month', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const sales = await phoneOf('sales');
+  await sales.tab('Forecast');
+  const chart = sales.page.getByRole('img', { name: 'Weighted revenue by month' });
+  await expect(chart).toHaveAttribute('width');
+  const hasDefiniteGreen = () =>
+    chart.evaluate((canvas) => {
+      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      return data.join().includes('27,110,60,255');
+    });
+  expect(await hasDefiniteGreen()).toBe(false);
+  await (await hotel.as('sales')).save(...gala(hotel, EVENING));
+  await expect.poll(hasDefiniteGreen).toBe(true);
+  await sales.sees(/Next 12 months\s*weighted by status.*EUR\s12,300.00/);
+  await chart.tap({ position: { x: 70, y: 100 } });
+  await sales.isOn(MONTH);
+  await sales.sees(/Month’s forecast\s*weighted by status.*EUR\s12,300.00/);
+});
