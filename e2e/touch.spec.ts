@@ -57,9 +57,10 @@ test('quick taps that are meant all count: on a stepper, elsewhere, and by keybo
   const [event, room] = booking(hotel.ballroom, EVENING);
   await (await hotel.as('sales')).save(event, room, ...[1, 2, 3, 4].map((count) => menuLine(event, hotel.cake, count)));
   const sales = await phoneOf('sales');
+  await sales.tap(/^Go to date/);
   await sales.fill({ 'Go to date': '2030-01-01' });
   await sales.button('Next week').click({ clickCount: 3 });
-  await expect(sales.field('Go to date')).toHaveValue('2030-01-22');
+  await expect(sales.button(/^Tue,? 22 Jan$/)).toBeVisible();
 
   await sales.openEvent('Spring gala');
   await sales.follow('Edit menu');
