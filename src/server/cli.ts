@@ -3,14 +3,17 @@ import { existsSync, mkdirSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { Command, InvalidArgumentError } from 'commander';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { version } from '../../package.json';
 import { type Input, readFields } from '../rules/records/inputs';
+import { type Kind, KINDS } from '../sheets/columns';
+import { ANSWERS } from '../sheets/read/conventions';
 import { createApp } from './app';
 import { Database } from './database/database';
 import { generatePassword } from './passwords';
 import { addProperty, resetPassword, UNNAMED_PROPERTY } from './properties';
 import { takeOverFromBackup } from './restore';
+import { EXPORT_KINDS, exportFile, type ExportKind, importFile, type ImportOptions } from './sheet-commands';
 
 const FIRST_ADMIN = 'admin@example.com';
 const SHUTDOWN_GRACE_MS = 2000;
@@ -34,7 +37,13 @@ function openDatabase(folder: string, { create = false, upgrade = false } = {}):
   const file = join(folder, 'banquet.db');
   if (create) mkdirSync(folder, { recursive: true });
   else if (!existsSync(file)) throw new Error(`There is no database at ${resolve(file)}. Name its folder with --data.`);
-  return new Database(file, { upgrade });
+  // A new database has nothing to upgrade, and is marked as being of this release.
+  return new Database(file, { upgrade: upgrade || !existsSync(file) });
+}
+
+async function withDatabase(folder: string, work: (database: Database) => Promise<void>): Promise<void> {
+  const database = openDatabase(folder);
+  await work(database).finally(() => database.close());
 }
 
 function readPort(text: string): number {
@@ -118,5 +127,24 @@ command('backup', 'write a consistent copy of the database')
     database.close();
     console.log(`Backed up to ${resolve(to)}`);
   });
+
+command('import', 'add and update records from an .xlsx or CSV file')
+  .addArgument(new Argument('<kind>', 'what the file lists').choices(KINDS))
+  .argument('<file>', 'the file to read')
+  .requiredOption('--email <email>', 'an admin of the property')
+  .option('--dry-run', 'print the preview, and write nothing')
+  .addOption(new Option('--dates <order>', 'for a column that does not settle it').choices(ANSWERS.dates))
+  .addOption(new Option('--decimal <mark>', 'for a column that does not settle it').choices(ANSWERS.decimal))
+  .action((kind: Kind, file: string, options: ImportOptions & { data: string }) =>
+    withDatabase(options.data, (database) => importFile(database, kind, file, options)),
+  );
+
+command('export', 'write a catalogue, or every event, function or line, to a spreadsheet')
+  .addArgument(new Argument('<kind>', 'what to list').choices(EXPORT_KINDS))
+  .requiredOption('--email <email>', 'an admin of the property')
+  .requiredOption('--to <file>', 'the .xlsx or .csv file to create')
+  .action((kind: ExportKind, options: { data: string; email: string; to: string }) =>
+    withDatabase(options.data, (database) => exportFile(database, kind, options)),
+  );
 
 await program.parseAsync().catch((error: Error) => program.error(`banquet: ${error.message}`));

@@ -5,9 +5,11 @@ import { formatAmount } from '../rules/money/money';
 import { LANGUAGE_CODES, localeFor } from '../rules/words/languages';
 import { ENGLISH, speakerFor } from '../rules/words/speaker';
 import { loadLexicon } from './read/lexicon';
-import { describeProblem, readRows } from './read/read-rows';
+import { describeProblem } from './read/problems';
+import { readRows } from './read/read-rows';
 import { sheetOf } from './export/sheet';
-import { assignColumn, openTable } from './read/table';
+import { assignColumn } from './read/assign-column';
+import { openTable } from './read/table';
 import { writeCsv, writeXlsx } from './export/write';
 
 beforeAll(loadLexicon);

@@ -1,49 +1,68 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { message } from '../../rules/words/message';
+import type { Sheet } from '../../sheets/export/sheet';
 import { entryName, Hotel } from '../data/hotel';
-import { PiecesPipe } from '../ui/direction-pipes';
+import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
+import { ExportButton } from './export-button';
 import { routedCatalogue } from './routed-catalogue';
 
 @Component({
   selector: 'app-catalogue-page',
-  imports: [Page, PagedList, RouterLink, PiecesPipe],
+  imports: [Page, PagedList, RouterLink, ExportButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-page [heading]="catalogue.title" back="/more">
+    <app-page [heading]="heading" back="/more">
       <div class="column">
+        @if (sheets && entries().length > 0) {
+          <div class="heading">
+            <span class="muted">{{ words.t('admin.list.count', { count: entries().length }) }}</span>
+            <app-export-button [sheets]="sheets" />
+          </div>
+        }
         <app-paged-list [items]="entries()">
           <ng-template let-entry>
             <a class="row" [routerLink]="[catalogue.url, entry.id]">
               <span class="grow">
                 <strong>{{ entry.name }}</strong>
-                <span class="muted">{{ entry.about | pieces }}</span>
+                <span class="muted">{{ words.say(entry.about) }}</span>
               </span>
               @if (!entry.active) {
-                <span class="stamp">Inactive</span>
+                <span class="stamp">{{ words.t('admin.list.inactive') }}</span>
               }
               @if (hotel.isPending(entry.id)) {
-                <span class="stamp caution">Pending sync</span>
+                <span class="stamp caution">{{ words.t('terms.pendingSync') }}</span>
               }
             </a>
           </ng-template>
         </app-paged-list>
         @if (entries().length === 0) {
-          <p class="empty">No {{ catalogue.noun }}s yet. Add the first one below.</p>
+          <p class="empty">{{ words.t('admin.list.empty') }}</p>
         }
       </div>
-      <a class="button wide" footer [routerLink]="[catalogue.url, 'new']">Add {{ catalogue.noun }}</a>
+      <a class="button wide" footer [routerLink]="[catalogue.url, 'new']">{{ words.say(add) }}</a>
     </app-page>
   `,
 })
 export class CataloguePage {
   protected readonly hotel = inject(Hotel);
+  protected readonly words = inject(Language);
   protected readonly catalogue = routedCatalogue();
+  protected readonly heading = message(`terms.entities.${this.catalogue.entity}`);
+  protected readonly add = message(`admin.add.${this.catalogue.entity}`);
+  protected readonly sheets =
+    this.catalogue.sheet && (() => Promise.resolve<[Sheet]>([this.catalogue.sheet?.(this.hotel) as Sheet]));
   protected readonly entries = computed(() =>
     this.catalogue
       .rows(this.hotel)
-      .map((row) => ({ id: row.id, active: row.active, name: entryName(row), about: this.catalogue.about(row) }))
+      .map((row) => ({
+        id: row.id,
+        active: row.active,
+        name: entryName(row),
+        about: this.catalogue.about(row, this.hotel),
+      }))
       .sort((a, b) => Number(b.active) - Number(a.active)),
   );
 }

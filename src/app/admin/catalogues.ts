@@ -1,33 +1,44 @@
 // What an admin can list and edit, declared once for the list screen and the entry form.
-import type { Words } from '../../rules/words/message';
+import { setupCapacity } from '../../rules/booking/rooms';
 import { emailTaken, INPUTS } from '../../rules/records/inputs';
 import { mayAcknowledge } from '../../rules/records/permissions';
 import type { Row } from '../../rules/records/records';
 import { nameTaken, twinOf } from '../../rules/records/twins';
-import { DEPARTMENTS, joined, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
-import { type CatalogueEntity, type Hotel } from '../data/hotel';
+import { formatted, message, type Words } from '../../rules/words/message';
+import { DEPARTMENTS, keysOf, MENU_CATEGORIES, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
+import { eventTypeSheet, menuSheet, requirementSheet, venueSheet } from '../../sheets/export/catalogue-sheets';
+import type { Sheet } from '../../sheets/export/sheet';
+import type { CatalogueEntity, Hotel } from '../data/hotel';
 import { amountField, countField, exactField, type Field, flagField, listField, textField } from '../ui/field';
-import { type Choice, type FieldKind } from '../ui/field-input';
+import { type Choice, choicesOf, type FieldKind } from '../ui/field-input';
 import { aboutMenuItem, aboutRequirementItem } from '../ui/item-words';
+import { type Parts, partsField } from './parts-input';
+import { SetupCapacities } from './setup-capacities';
 
-export interface EntryInput {
+interface PlainInput {
   field: Field | Field<boolean, boolean>;
   kind?: FieldKind;
-  label?: string;
-  hint?: string;
+  label?: Words;
+  hint?: Words;
   choices?: Choice[];
   autocomplete?: string;
+}
+
+export type EntryInput = (PlainInput | ({ kind: 'parts' } & Parts) | { kind: 'capacities'; field: SetupCapacities }) & {
   /** A hidden input is neither checked nor sent. */
   hidden?: () => boolean;
-}
+  /** Goes behind the disclosure. */
+  further?: true;
+};
 
 export interface Catalogue<E extends CatalogueEntity = CatalogueEntity> {
   entity: E;
-  title: string;
-  noun: string;
   rows(hotel: Hotel): Row<E>[];
-  about(row: Row<E>): Words;
+  about(row: Row<E>, hotel: Hotel): Words;
   inputs(held: Row<E> | undefined, entry: EntryContext): Record<string, EntryInput>;
+  /** The disclosure, which starts open where its inputs are in use. */
+  further?: { label: Words; inUse(held: Row<E> | undefined, hotel: Hotel): boolean };
+  sheet?(hotel: Hotel): Sheet;
 }
 
 /** What an entry's checks need beside its own inputs. */
@@ -40,7 +51,7 @@ export interface EntryContext {
 
 type Named = Row<Exclude<CatalogueEntity, 'User'>>;
 
-function nameInput(rows: () => Named[], held: Named | undefined, { id, active }: EntryContext): EntryInput {
+function nameInput(rows: () => Named[], held: Named | undefined, { id, active }: EntryContext) {
   const field = textField(INPUTS.Venue.name, held?.name);
   field.alsoCheck = () => {
     const latest = rows().find((row) => row.id === id);
@@ -51,27 +62,62 @@ function nameInput(rows: () => Named[], held: Named | undefined, { id, active }:
   return { field };
 }
 
+const DEPARTMENT_CHOICES = choicesOf(keysOf(DEPARTMENTS), (department) => message(`terms.department.${department}`));
+
 const venues: Catalogue<'Venue'> = {
   entity: 'Venue',
-  title: 'Venues',
-  noun: 'venue',
   rows: (hotel) => hotel.venues(),
-  about: ({ capacity, setupStyles }) => joined(`${capacity} pax`, ...setupStyles),
-  inputs: (held, entry) => ({
-    name: nameInput(entry.hotel.venues, held, entry),
-    capacity: { field: countField(INPUTS.Venue.capacity, held?.capacity), kind: 'count' },
-    setupStyles: {
-      field: listField(INPUTS.Venue.setupStyles, held?.setupStyles),
-      kind: 'note',
-      hint: 'One a line, or with commas: Banquet, Theatre.',
-    },
-  }),
+  about: ({ capacity, partIds, setupStyles, capacities }, hotel) =>
+    formatted('dots', [
+      message('terms.pax', { count: capacity }),
+      partIds.map((id) => hotel.nameOf(id)).join(' + '),
+      ...setupStyles.map((style) => {
+        const pax = setupCapacity({ capacity, capacities }, style);
+        return pax === undefined ? style : message('admin.venue.setup', { style, pax });
+      }),
+    ]),
+  inputs(held, entry) {
+    const name = nameInput(entry.hotel.venues, held, entry);
+    const setupStyles = listField(INPUTS.Venue.setupStyles, held?.setupStyles);
+    const { rentalPrice = '0.00', turnaroundMinutes = 0 } = held ?? {};
+    return {
+      name,
+      capacity: { field: countField(INPUTS.Venue.capacity, held?.capacity), kind: 'count' },
+      setupStyles: { field: setupStyles, kind: 'note', hint: message('admin.venue.stylesHint') },
+      capacities: { field: new SetupCapacities(setupStyles, held), kind: 'capacities', further: true },
+      rentalPrice: {
+        field: amountField(INPUTS.Venue.rentalPrice, entry.hotel.speaker(), rentalPrice === '0.00' ? '' : rentalPrice),
+        kind: 'amount',
+        label: message('admin.venue.rental'),
+        hint: message('admin.venue.rentalHint'),
+        further: true,
+      },
+      turnaroundMinutes: {
+        field: countField(INPUTS.Venue.turnaroundMinutes, turnaroundMinutes || null),
+        kind: 'count',
+        hint: message('admin.venue.turnaroundHint'),
+        further: true,
+      },
+      partIds: {
+        field: partsField(entry.hotel, entry.id, name.field.typed, held?.partIds),
+        venueId: entry.id,
+        kind: 'parts',
+        further: true,
+      },
+    };
+  },
+  further: {
+    label: message('admin.venue.further'),
+    inUse: (held) =>
+      !!held &&
+      (held.partIds.length + Object.keys(held.capacities).length + held.turnaroundMinutes > 0 ||
+        held.rentalPrice !== '0.00'),
+  },
+  sheet: (hotel) => venueSheet(hotel.venues(), hotel.view().records),
 };
 
 const menuItems: Catalogue<'MenuItem'> = {
   entity: 'MenuItem',
-  title: 'Menu items',
-  noun: 'menu item',
   rows: (hotel) => hotel.menuItems(),
   about: aboutMenuItem,
   inputs: (held, entry) => ({
@@ -79,25 +125,40 @@ const menuItems: Catalogue<'MenuItem'> = {
     kind: {
       field: textField(INPUTS.MenuItem.kind, held?.kind ?? 'package'),
       kind: 'segments',
-      choices: Object.entries(MENU_KINDS).map(([value, label]) => ({ value, label })),
+      choices: choicesOf(keysOf(MENU_KINDS), (kind) => message(`terms.menuKind.${kind}`)),
     },
     unitPrice: {
       field: amountField(INPUTS.MenuItem.unitPrice, entry.hotel.speaker(), held?.unitPrice),
       kind: 'amount',
-      hint: 'Events keep the price that they were given.',
+      hint: message('admin.item.priceHint'),
     },
-    perPerson: {
-      field: flagField(held?.perPerson ?? true),
-      kind: 'flag',
-      hint: 'Its quantity follows the event’s pax.',
+    perPerson: { field: flagField(held?.perPerson ?? true), kind: 'flag', hint: message('admin.item.perPersonHint') },
+    category: {
+      field: textField(INPUTS.MenuItem.category, held?.category ?? 'food'),
+      kind: 'segments',
+      choices: choicesOf(MENU_CATEGORIES, (category) => message(`terms.category.${category}`)),
+      hint: message('admin.item.categoryHint'),
+      further: true,
+    },
+    description: {
+      field: textField(INPUTS.MenuItem.description, held?.description),
+      kind: 'note',
+      hint: message('admin.item.descriptionHint'),
+      further: true,
     },
   }),
+  further: {
+    label: message('admin.item.further'),
+    // Where rates are set, a drink that is left as food is taxed wrongly.
+    inUse: (_held, hotel) =>
+      !!hotel.property()?.rates ||
+      hotel.menuItems().some((item) => item.category !== 'food' || item.description !== ''),
+  },
+  sheet: (hotel) => menuSheet(hotel.menuItems()),
 };
 
 const requirementItems: Catalogue<'RequirementItem'> = {
   entity: 'RequirementItem',
-  title: 'Requirement items',
-  noun: 'requirement item',
   rows: (hotel) => hotel.requirementItems(),
   about: aboutRequirementItem,
   inputs: (held, entry) => ({
@@ -109,27 +170,26 @@ const requirementItems: Catalogue<'RequirementItem'> = {
     department: {
       field: textField(INPUTS.RequirementItem.department, held?.department ?? 'none'),
       kind: 'select',
-      choices: Object.entries(DEPARTMENTS).map(([value, label]) => ({ value, label })),
-      hint: 'Orders with this item are dispatched to it.',
+      choices: DEPARTMENT_CHOICES,
+      hint: message('admin.item.departmentHint'),
     },
   }),
+  sheet: (hotel) => requirementSheet(hotel.requirementItems()),
 };
 
 const eventTypes: Catalogue<'EventType'> = {
   entity: 'EventType',
-  title: 'Event types',
-  noun: 'event type',
   rows: (hotel) => hotel.eventTypes(),
   about: () => '',
   inputs: (held, entry) => ({ name: nameInput(entry.hotel.eventTypes, held, entry) }),
+  sheet: (hotel) => eventTypeSheet(hotel.eventTypes()),
 };
 
 const users: Catalogue<'User'> = {
   entity: 'User',
-  title: 'Users',
-  noun: 'user',
   rows: (hotel) => hotel.users(),
-  about: ({ role, department, email }) => `${mayAcknowledge(role) ? DEPARTMENTS[department] : ROLES[role]} · ${email}`,
+  about: ({ role, department, email }) =>
+    formatted('dots', [message(mayAcknowledge(role) ? `terms.department.${department}` : `terms.role.${role}`), email]),
   inputs(held, { hotel, id }) {
     const email = textField(INPUTS.User.email, held?.email);
     email.alsoCheck = () => {
@@ -138,24 +198,27 @@ const users: Catalogue<'User'> = {
     };
     const role = textField(INPUTS.User.role, held?.role ?? 'sales');
     const department = textField(INPUTS.User.department, held?.department ?? 'none');
-    department.alsoCheck = () =>
-      department.value() === 'none' ? 'Operations staff receive the orders of one department. Choose it.' : undefined;
+    department.alsoCheck = () => (department.value() === 'none' ? message('rules.hotel.needsDepartment') : undefined);
     const password = exactField(INPUTS.User.password, { optional: held !== undefined });
     return {
       displayName: { field: textField(INPUTS.User.displayName, held?.displayName) },
       email: { field: email, kind: 'email' },
-      role: { field: role, kind: 'select', choices: Object.entries(ROLES).map(([value, label]) => ({ value, label })) },
+      role: {
+        field: role,
+        kind: 'select',
+        choices: choicesOf(keysOf(ROLES), (value) => message(`terms.role.${value}`)),
+      },
       department: {
         field: department,
         kind: 'select',
-        choices: Object.entries(DEPARTMENTS).map(([value, label]) => ({ value, label })),
+        choices: DEPARTMENT_CHOICES,
         hidden: () => role.value() !== 'operations',
       },
       password: {
         field: password,
         kind: 'password',
-        label: held ? 'New password' : 'Password',
-        hint: `${held ? 'Leave it empty to keep the present one' : 'At least 8 characters'}. Setting one needs a connection.`,
+        label: message(held ? 'shell.password.new' : 'terms.field.password'),
+        hint: message(held ? 'admin.user.keepPassword' : 'admin.user.firstPassword'),
         autocomplete: 'new-password',
         // One's own is changed under More, which asks for the current one.
         hidden: () => held?.id === hotel.me().id,

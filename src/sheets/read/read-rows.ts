@@ -1,24 +1,13 @@
 // From a table's cells to values. Whether the hotel can take them is for the write path to say.
 import { addDays } from '../../rules/time/property-time';
-import { type Message, message, type Words } from '../../rules/words/message';
+import { type Message, message } from '../../rules/words/message';
 import { readerFor } from './cell-readers';
 import { type Column, type Kind, neededBy, setupStyleOf, titleOf, typeOf, type Values } from '../columns';
 import { type Answers, type Convention, shownBy, type Topic } from './conventions';
 import { type Cell, type GridRow, isFilled, textOf } from './grid';
+import type { Problem, Question } from './problems';
 import type { Heading, Table } from './table';
 import { readClock } from './times';
-
-export interface Problem {
-  row?: number;
-  /** The column's header, as the file has it. */
-  header?: string;
-  message: Words;
-}
-
-/** Asked about the first cell of a column that reads two ways. */
-export interface Question extends Problem {
-  topic: Topic;
-}
 
 export interface Reading<K extends Kind> {
   /** Those that have no problem and wait on no question. */
@@ -44,13 +33,6 @@ const DASH = /^[-–—]$/;
 const LONGEST_VALUE = 60;
 
 const quoted = (cell: Cell) => textOf(cell).replace(new RegExp(`^(.{${LONGEST_VALUE}}).+`, 'su'), '$1…');
-
-export function describeProblem({ row, header, message: problem }: Problem): Words {
-  if (row === undefined) return problem;
-  return header === undefined
-    ? message('sheets.table.atRow', { row: String(row), problem })
-    : message('sheets.table.atCell', { row: String(row), column: header, problem });
-}
 
 function columnProblems({ kind, rows }: Table, known: KnownHeading[]): Message[] {
   const columns = known.map(({ column }) => column);

@@ -102,12 +102,3 @@ export async function openTable<K extends Kind>(kind: K, bytes: Uint8Array, file
   if (rows.length > LIMITS.rows) return tooManyCells();
   return { kind, headings: headingsOf(header.cells, header.columns, rows), width: header.cells.length, rows, notes };
 }
-
-/** The table with one heading standing for a column, which no other then does; or for none. */
-export const assignColumn = <K extends Kind>(table: Table<K>, index: number, column: Column | undefined): Table<K> => ({
-  ...table,
-  headings: table.headings.map((heading) => {
-    if (heading.index === index) return { ...heading, column };
-    return heading.column === column ? { ...heading, column: undefined } : heading;
-  }),
-});

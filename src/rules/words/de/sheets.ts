@@ -127,4 +127,22 @@ export const sheets = translation('de', 'sheets', {
     amount: 'Betrag',
     lines: 'Positionen',
   },
+  plan: {
+    saveEntries: 'Import von {{names, commas}}',
+    saveEvent: 'Import von „{{name}}“',
+    twice: 'Zeile {{row}} hat denselben Namen. Behalten Sie eine der beiden.',
+    changed: '{{label}}: {{was}} → {{is}}',
+    unknownPart: '„{{name}}“ ist kein Raum dieser Datei oder des Hotels. Schreiben Sie Teilräume wie A + B.',
+    unknownVenue: 'Das Hotel hat keinen Raum „{{name}}“. Korrigieren Sie den Namen oder legen Sie den Raum zuerst an.',
+    disagrees:
+      'Dies weicht von Zeile {{row}} ab, die zur selben Veranstaltung gehört. Gleichen Sie beide an oder vergeben Sie je eine eigene Referenz.',
+    otherPax:
+      'Dies weicht von Zeile {{row}} ab, die zur selben Veranstaltung gehört. Eine eigene Personenzahl gehört unter „Personen im Programmpunkt“.',
+    newTypes: 'Diese Veranstaltungsarten sind neu und werden mit angelegt: {{names, commas}}.',
+    unknownOwners:
+      'Diese Zuständigen sind keine E-Mail-Adresse von jemandem, der hier bucht. Ihre Veranstaltungen werden Ihnen zugeordnet: {{names, commas}}.',
+    demoted: '„{{name}}“ wird als Option übernommen. {{clash}}',
+    repeats:
+      'Diese Zeilen wiederholen Raum und Zeit ihrer Veranstaltung und werden ein zweites Mal gebucht: {{rows, commas}}.',
+  },
 });

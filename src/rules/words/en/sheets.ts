@@ -124,4 +124,21 @@ export const sheets = {
     amount: 'Amount',
     lines: 'Lines',
   },
+  plan: {
+    saveEntries: 'Import of {{names, commas}}',
+    saveEvent: 'Import of “{{name}}”',
+    twice: 'Row {{row}} has this name too. Keep one of them.',
+    changed: '{{label}}: {{was}} → {{is}}',
+    unknownPart: '“{{name}}” is not a venue of this file or of the hotel. Write parts like A + B.',
+    unknownVenue: 'The hotel has no venue “{{name}}”. Correct the name, or add the venue first.',
+    disagrees:
+      'This differs from row {{row}}, which is the same event. Make them agree, or give each its own Reference.',
+    otherPax:
+      'This differs from row {{row}}, which is the same event. A function’s own head count goes under “Function pax”.',
+    newTypes: 'These event types are new, and are added too: {{names, commas}}.',
+    unknownOwners:
+      'These owners are not the email of anyone who books here, so their events become yours: {{names, commas}}.',
+    demoted: '“{{name}}” comes in as tentative. {{clash}}',
+    repeats: 'These rows repeat a venue and hours of their event, and are booked a second time: {{rows, commas}}.',
+  },
 } as const;

@@ -126,4 +126,21 @@ export const sheets = translation('es', 'sheets', {
     amount: 'Importe',
     lines: 'Líneas',
   },
+  plan: {
+    saveEntries: 'Importación de {{names, commas}}',
+    saveEvent: 'Importación de «{{name}}»',
+    twice: 'La fila {{row}} también tiene este nombre. Conserve solo una.',
+    changed: '{{label}}: {{was}} → {{is}}',
+    unknownPart: '«{{name}}» no es un salón de este archivo ni del hotel. Escriba las secciones como A + B.',
+    unknownVenue: 'El hotel no tiene ningún salón «{{name}}». Corrija el nombre o añada antes el salón.',
+    disagrees:
+      'Esto difiere de la fila {{row}}, que es el mismo evento. Iguálelas o dé a cada una su propia Referencia.',
+    otherPax:
+      'Esto difiere de la fila {{row}}, que es el mismo evento. Los asistentes de una función van en «Pax de la función».',
+    newTypes: 'Estos tipos de evento son nuevos y también se añaden: {{names, commas}}.',
+    unknownOwners:
+      'Estos responsables no son el correo de nadie que reserve aquí, así que sus eventos pasan a usted: {{names, commas}}.',
+    demoted: '«{{name}}» entra como tentativo. {{clash}}',
+    repeats: 'Estas filas repiten un salón y un horario de su evento, y se reservan por segunda vez: {{rows, commas}}.',
+  },
 });

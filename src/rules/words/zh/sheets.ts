@@ -119,4 +119,18 @@ export const sheets = translation('zh', 'sheets', {
     amount: '金额',
     lines: '明细',
   },
+  plan: {
+    saveEntries: '导入{{names, commas}}',
+    saveEvent: '导入“{{name}}”',
+    twice: '第 {{row}} 行也使用了此名称，请只保留一行。',
+    changed: '{{label}}：{{was}} → {{is}}',
+    unknownPart: '“{{name}}”不是此文件或酒店中的场地。组成场地请写成 A + B。',
+    unknownVenue: '酒店没有名为“{{name}}”的场地。请更正名称，或先添加该场地。',
+    disagrees: '此处与同一活动的第 {{row}} 行不一致。请改为一致，或分别填写不同的编号。',
+    otherPax: '此处与同一活动的第 {{row}} 行不一致。场次自己的人数请填在“场次人数”列。',
+    newTypes: '以下活动类型是新的，将一并添加：{{names, commas}}。',
+    unknownOwners: '以下负责人不是本酒店可预订用户的邮箱，其活动将归您负责：{{names, commas}}。',
+    demoted: '“{{name}}”将以暂定状态导入。{{clash}}',
+    repeats: '以下各行与其活动已有的场地和时间重复，将再次预订：{{rows, commas}}。',
+  },
 });

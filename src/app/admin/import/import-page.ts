@@ -1,0 +1,152 @@
+import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, resource, signal } from '@angular/core';
+import { sameValue } from '../../../rules/records/records';
+import { Refusal } from '../../../rules/records/refusal';
+import { message } from '../../../rules/words/message';
+import { type Kind, KINDS, neededBy, titleOf } from '../../../sheets/columns';
+import { type Sheet, sheetOf } from '../../../sheets/export/sheet';
+import type { Preview } from '../../../sheets/import/preview';
+import { ANSWERS, type Answers, type Convention, type Topic } from '../../../sheets/read/conventions';
+import { describeProblem, type Question } from '../../../sheets/read/problems';
+import type { Table } from '../../../sheets/read/table';
+import { Clock } from '../../data/clock';
+import { Connection } from '../../data/connection';
+import { Hotel } from '../../data/hotel';
+import { newId } from '../../data/ids';
+import { problemOf } from '../../data/problems';
+import { afterPaint } from '../../ui/after-paint';
+import { Attempt } from '../../ui/attempt';
+import { Language } from '../../ui/language';
+import { Page } from '../../ui/page';
+import { Segments } from '../../ui/segments';
+import { ExportButton } from '../export-button';
+import { breather } from './breather';
+import { ColumnPicker } from './column-picker';
+import { PreviewView } from './preview-view';
+import { ProgressView, type Queued } from './progress-view';
+
+async function tableIn(kind: Kind, file: File): Promise<Table> {
+  const { openTable, sizeProblem } = await import('../../../sheets/read/table');
+  const problem = sizeProblem(file.size);
+  const table = problem ? { problem } : await openTable(kind, new Uint8Array(await file.arrayBuffer()), file.name);
+  if ('problem' in table) throw new Refusal('invalid', table.problem);
+  return table;
+}
+
+/** What the admin agreed to, which leaves out the ids that each planning draws anew. */
+const gistOf = ({ entries, problems, demoted }: Preview) => [entries, problems, demoted];
+
+@Component({
+  selector: 'app-import-page',
+  imports: [Page, Segments, ExportButton, ColumnPicker, PreviewView, ProgressView],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './import-page.html',
+})
+export class ImportPage {
+  protected readonly words = inject(Language);
+  private readonly hotel = inject(Hotel);
+  private readonly connection = inject(Connection);
+  private readonly clock = inject(Clock);
+
+  protected readonly kinds = KINDS.map((value) => ({ value, label: message(`sheets.kind.${value}`) }));
+  protected readonly kind = signal<Kind>('venues');
+  protected readonly file = signal<File | undefined>(undefined);
+  protected readonly about = computed(() => message(`admin.import.about.${this.kind()}`));
+  protected readonly needed = computed(() => neededBy(this.kind()).map(titleOf));
+  protected readonly attempt = new Attempt();
+  protected readonly queued = signal<Queued | undefined>(undefined);
+
+  protected readonly opened = resource({
+    params: () => this.file() && { kind: this.kind(), file: this.file() as File },
+    loader: ({ params }) => tableIn(params.kind, params.file),
+  });
+  protected readonly asRead = computed(() => (this.opened.hasValue() ? this.opened.value() : undefined));
+  protected readonly table = linkedSignal(this.asRead);
+  protected readonly answers = linkedSignal({ source: this.asRead, computation: (): Answers => ({}) });
+
+  /** Skips and clashes can be told only against every event. */
+  private readonly holdsAll = computed(() => this.hotel.complete() && this.hotel.view().downloaded === null);
+  private readonly planned = resource({
+    params: () =>
+      (this.holdsAll() && this.table() && { table: this.table() as Table, answers: this.answers() }) || undefined,
+    loader: ({ params, abortSignal }) => this.plan(params.table, params.answers, abortSignal),
+  });
+  protected readonly preview = computed(() => (this.planned.hasValue() ? this.planned.value().preview : undefined));
+
+  /** One question on each topic. It stays once answered, so that the answer can be changed. */
+  protected readonly questions = linkedSignal<{ table?: Table; asked?: Question[] }, Question[]>({
+    source: () => ({ table: this.asRead(), asked: this.preview()?.questions }),
+    computation: ({ table, asked = [] }, previous) =>
+      [...(previous && previous.source.table === table ? previous.value : []), ...asked].filter(
+        ({ topic }, at, all) => all.findIndex((question) => question.topic === topic) === at,
+      ),
+  });
+
+  protected readonly failure = computed(() => {
+    const error = this.opened.error() ?? this.planned.error();
+    return error && problemOf(error, message('admin.import.unreadable'));
+  });
+
+  protected readonly status = computed(() => {
+    const preview = this.preview();
+    if (!preview) return this.holdsAll() ? 'admin.import.reading' : 'admin.import.waiting';
+    if (preview.questions.length > 0) return 'admin.import.answer';
+    if (preview.problems.length > 0) return 'admin.import.mend';
+    return preview.saves.length > 0 ? 'admin.import.ready' : 'admin.import.nothing';
+  });
+
+  protected readonly describe = describeProblem;
+  protected readonly choices = {
+    dates: ANSWERS.dates.map((value) => ({ value, label: message(`sheets.answer.${value}`) })),
+    decimal: ANSWERS.decimal.map((value) => ({ value, label: message(`sheets.answer.${value}`) })),
+  };
+
+  protected readonly template = (): Promise<[Sheet]> => {
+    const held = this.hotel.venues().flatMap(({ setupStyles }) => setupStyles);
+    const styles =
+      held.length > 0 ? held : [this.words.t('admin.import.banquet'), this.words.t('admin.import.theatre')];
+    return Promise.resolve([sheetOf(this.kind(), [], this.kind() === 'venues' ? styles : [])]);
+  };
+
+  protected pick(input: HTMLInputElement): void {
+    const file = input.files?.[0];
+    // Without this, picking the same file again after mending it would go unnoticed.
+    input.value = '';
+    if (!file) return;
+    this.attempt.problem.set('');
+    this.file.set(file);
+  }
+
+  protected answer(topic: Topic, convention: Convention | undefined): void {
+    this.answers.update((answers) => ({ ...answers, [topic]: convention }));
+  }
+
+  /** The saves are queued all at once or not at all. From there the outbox sends them, wherever the user goes. */
+  protected confirm(): Promise<void> {
+    return this.attempt.run(async () => {
+      const [table, shown] = [this.table(), this.planned.hasValue() ? this.planned.value() : undefined];
+      if (!table || !shown) return;
+      await new Promise<void>(afterPaint);
+      const isCurrent = shown.summaries === this.hotel.view().summaries;
+      const latest = isCurrent ? shown : await this.plan(table, this.answers(), new AbortController().signal);
+      if (!isCurrent && !sameValue(gistOf(shown.preview), gistOf(latest.preview))) {
+        this.planned.set(latest);
+        throw new Refusal('outdated', message('admin.import.changed'));
+      }
+      const { saves } = latest.preview;
+      const refusedBefore = new Set(this.hotel.view().refused.map(({ saveId }) => saveId));
+      await this.connection.save(...saves);
+      this.queued.set({ ids: new Set(saves.map(({ changes }) => changes[0]?.id)), refusedBefore });
+      this.file.set(undefined);
+    });
+  }
+
+  private async plan(table: Table, answers: Answers, wanted: AbortSignal) {
+    const { previewImport } = await import('../../../sheets/import/preview');
+    const { records: source, me: actor, summaries } = this.hotel.view();
+    const [events, now] = [this.hotel.events(), this.clock.now().toISOString()];
+    return {
+      summaries,
+      preview: await previewImport(table, answers, { source, events, actor, now, newId, pause: breather(wanted) }),
+    };
+  }
+}

@@ -1,0 +1,76 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal } from '@angular/core';
+import { message } from '../../../rules/words/message';
+import { keysOf } from '../../../rules/words/vocabulary';
+import type { Entry } from '../../../sheets/import/plan';
+import type { Preview } from '../../../sheets/import/preview';
+import { describeProblem } from '../../../sheets/read/problems';
+import { Language } from '../../ui/language';
+import { PagedList } from '../../ui/paged-list';
+import { Segments } from '../../ui/segments';
+
+/** The preview's lists, one at a time, starting with the one that matters most. */
+@Component({
+  selector: 'app-preview-view',
+  imports: [PagedList, Segments],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    @for (note of preview().notes; track $index) {
+      <p class="message">{{ words.say(note) }}</p>
+    }
+    @if (tabs().length > 0) {
+      <app-segments [attr.aria-label]="words.t('admin.import.preview')" [choices]="tabs()" [(value)]="tab" />
+    }
+    @let shown = tab();
+    @if (shown === 'problems' || shown === 'demoted') {
+      <app-paged-list [items]="lists()[shown]" [query]="shown">
+        <ng-template let-problem>
+          <p class="message" [class]="shown === 'problems' ? 'danger' : 'caution'">
+            {{ words.say(describe(problem)) }}
+          </p>
+        </ng-template>
+      </app-paged-list>
+    } @else if (shown) {
+      <app-paged-list [items]="lists()[shown]" [query]="shown">
+        <ng-template let-entry>
+          <div class="row">
+            <span class="grow">
+              <strong>{{ entry.name }}</strong>
+              @for (line of entry.details; track $index) {
+                <span class="muted">{{ words.say(line) }}</span>
+              }
+            </span>
+            <span class="stamp">{{ words.t('admin.import.row', { row: '' + entry.row }) }}</span>
+          </div>
+        </ng-template>
+      </app-paged-list>
+    }
+  `,
+  styles: `
+    li .message {
+      margin-bottom: 0.375rem;
+    }
+
+    .row {
+      align-items: baseline;
+    }
+  `,
+})
+export class PreviewView {
+  protected readonly words = inject(Language);
+  readonly preview = input.required<Preview>();
+
+  protected readonly describe = describeProblem;
+  protected readonly lists = computed(() => {
+    const { problems, demoted, entries } = this.preview();
+    const to = (outcome: Entry['outcome']) => entries.filter((entry) => entry.outcome === outcome);
+    return { problems, demoted, add: to('add'), update: to('update'), skip: to('skip') };
+  });
+  protected readonly tabs = computed(() =>
+    keysOf(this.lists())
+      .map((value) => ({ value, rows: this.lists()[value].length }))
+      .filter(({ rows }) => rows > 0)
+      .map(({ value, rows }) => ({ value, label: message(`admin.import.list.${value}`, { rows }) })),
+  );
+  protected readonly tab = linkedSignal(() => this.tabs()[0]?.value);
+}

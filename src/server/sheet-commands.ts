@@ -1,0 +1,159 @@
+// What `banquet import` and `banquet export` do with a database.
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { basename, dirname, extname, resolve } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import { type EventFile, eventFile, wholeSpan } from '../rules/records/event-file';
+import { normalEmail } from '../rules/records/inputs';
+import { mayAdminister } from '../rules/records/permissions';
+import { findRow } from '../rules/records/record-source';
+import { type Actor, byStart, rowsOf } from '../rules/records/records';
+import { Refusal } from '../rules/records/refusal';
+import { EDITION } from '../rules/records/upgrade';
+import { todayAt } from '../rules/time/property-time';
+import { message, type Words } from '../rules/words/message';
+import { ENGLISH } from '../rules/words/speaker';
+import { type Kind, KINDS } from '../sheets/columns';
+import { menuSheet, requirementSheet, venueSheet } from '../sheets/export/catalogue-sheets';
+import { EVENT_TABLES, eventSheets, type EventTable } from '../sheets/export/event-sheets';
+import type { Sheet } from '../sheets/export/sheet';
+import { writeCsv, writeXlsx } from '../sheets/export/write';
+import { type KnownEvent, OUTCOMES, type PlannedSave } from '../sheets/import/plan';
+import { type Preview, previewImport } from '../sheets/import/preview';
+import { ANSWERS, type Answers } from '../sheets/read/conventions';
+import { describeProblem } from '../sheets/read/problems';
+import { openTable, sizeProblem } from '../sheets/read/table';
+import { writeChanges } from './commit';
+import type { Database } from './database/database';
+import { eventIdsIn } from './database/event-ids';
+
+export type ExportKind = Kind | EventTable;
+export const EXPORT_KINDS = [...new Set([...KINDS, ...EVENT_TABLES])];
+
+/** A live server waits for the write lock and tries again every so often, so the lock is held briefly and then left. */
+const TURNS = { writingMs: 100, restingMs: 30 };
+
+/** The admin's property. */
+function hotelOf(database: Database, email: string) {
+  if (database.setting('edition') < EDITION)
+    throw new Error('This database is from an older release. Start this release’s server once to upgrade it.');
+  const actor = database.accounts.byEmail(normalEmail(email))?.user;
+  if (!actor) throw new Refusal('missing', message('rules.server.noSuchUser', { email }));
+  if (!actor.active || !mayAdminister(actor.role)) throw new Error(`${actor.email} is not an active admin.`);
+  const source = database.records(actor.propertyId);
+  const property = findRow(source, 'Property', actor.propertyId);
+  // Until then its currency and zone are stand-ins, which the first event would fix for good.
+  if (!property?.name) throw new Error('This hotel is not set up yet. Sign in, and choose its currency and time zone.');
+  function* files(): Iterable<EventFile> {
+    for (const id of eventIdsIn(database, source.propertyId)) yield eventFile(source.ofEvent(id));
+  }
+  return { actor, source, property, files };
+}
+
+function* knownEvents(files: Iterable<EventFile>): Iterable<KnownEvent> {
+  for (const { event, blocks } of files) if (event) yield { ...event, blocks };
+}
+
+function printPreview({ entries, notes, demoted, questions, problems }: Preview): void {
+  const print = (label: string, words: Words) => console.log(`${label}: ${ENGLISH.say(words).replaceAll('\n', ' / ')}`);
+  for (const { row, outcome, name, details } of entries) {
+    console.log(`Row ${row}: ${outcome} “${name}”`);
+    for (const detail of details) console.log(`  ${ENGLISH.say(detail).replaceAll('\n', ' / ')}`);
+  }
+  for (const note of notes) print('Note', note);
+  for (const event of demoted) print('Tentative', describeProblem(event));
+  for (const problem of problems) print('Problem', describeProblem(problem));
+  for (const question of questions) {
+    const options = ANSWERS[question.topic].map((answer) => `--${question.topic} ${answer}`);
+    print('Problem', `${ENGLISH.say(describeProblem(question))} Give ${options.join(' or ')}.`);
+  }
+  const counts = OUTCOMES.map(
+    (outcome) => `${entries.filter((entry) => entry.outcome === outcome).length} to ${outcome}`,
+  );
+  const stops = problems.length + questions.length;
+  console.log(`${counts.join(', ')}, ${stops} ${stops === 1 ? 'problem' : 'problems'}.`);
+}
+
+/** Someone may have saved since the preview, so a save can still be refused or made tentative. Counts the refused. */
+async function writeSaves(database: Database, actor: Actor, saves: PlannedSave[]): Promise<number> {
+  const waiting = saves.toReversed();
+  let refused = 0;
+  function write({ title, changes }: PlannedSave): void {
+    try {
+      const writes = database.transaction(() => writeChanges(database, actor, changes, new Date()));
+      for (const { name, reversion } of rowsOf(writes, 'Event'))
+        if (reversion) console.log(`Tentative: ${ENGLISH.t('sheets.plan.demoted', { name, clash: reversion.reason })}`);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      console.error(`Not saved: ${ENGLISH.say(title)}. ${error.message}`);
+      refused++;
+    }
+  }
+  while (waiting.length > 0) {
+    database.transaction(() => {
+      const until = performance.now() + TURNS.writingMs;
+      while (waiting.length > 0 && performance.now() < until) write(waiting.pop() as PlannedSave);
+    });
+    await setTimeout(TURNS.restingMs);
+  }
+  return refused;
+}
+
+/** Exiting at once could cut off a long preview that is still on its way into a pipe. */
+function fail(why: string): void {
+  console.error(`banquet: ${why}`);
+  process.exitCode = 1;
+}
+
+export interface ImportOptions extends Answers {
+  email: string;
+  dryRun?: boolean;
+}
+
+export async function importFile(database: Database, kind: Kind, file: string, options: ImportOptions): Promise<void> {
+  const { actor, source, files } = hotelOf(database, options.email);
+  if (!existsSync(file) || statSync(file).isDirectory()) throw new Error(`There is no file at ${resolve(file)}.`);
+  const problem = sizeProblem(statSync(file).size);
+  const table = problem ? { problem } : await openTable(kind, readFileSync(file), basename(file));
+  if ('problem' in table) throw new Refusal('invalid', table.problem);
+
+  const now = new Date().toISOString();
+  const preview = await previewImport(table, options, {
+    source,
+    events: knownEvents(files()),
+    actor,
+    now,
+    newId: randomUUID,
+  });
+  printPreview(preview);
+  if (preview.problems.length + preview.questions.length > 0)
+    return fail('Nothing was written. Mend the problems above, and run it again.');
+  if (options.dryRun) return console.log('This was a dry run, so nothing was written.');
+  if ((await writeSaves(database, actor, preview.saves)) > 0)
+    return fail('The hotel changed meanwhile, and part of the file was not saved. Run it again to finish.');
+  console.log(preview.saves.length > 0 ? 'Imported.' : 'Nothing needed to be written.');
+}
+
+async function sheetFor(kind: ExportKind, { source, property, files }: ReturnType<typeof hotelOf>): Promise<Sheet> {
+  const entries = <E extends 'Venue' | 'MenuItem' | 'RequirementItem'>(entity: E) =>
+    rowsOf(source.entries(entity), entity).sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+  if (kind === 'venues') return venueSheet(entries('Venue'), source);
+  if (kind === 'menu') return menuSheet(entries('MenuItem'));
+  if (kind === 'requirements') return requirementSheet(entries('RequirementItem'));
+  // Orders are most of a file's size, and no table has them.
+  const byDate = Array.from(files(), (file) => ({ ...file, ...wholeSpan(file.blocks), orders: [] })).sort(byStart);
+  const today = todayAt(new Date().toISOString(), property.timezone);
+  return (await eventSheets(byDate, { source, currency: property.currency, today }))[kind];
+}
+
+export async function exportFile(database: Database, kind: ExportKind, { email, to }: { email: string; to: string }) {
+  const ending = extname(to).toLowerCase();
+  if (ending !== '.xlsx' && ending !== '.csv') throw new Error('The file’s name must end in .xlsx or .csv.');
+  if (existsSync(to)) throw new Error(`${resolve(to)} already exists. Choose a new file name.`);
+  const hotel = hotelOf(database, email);
+  const [sheet, speaker] = [await sheetFor(kind, hotel), ENGLISH.inCurrency(hotel.property.currency)];
+  const blob = ending === '.xlsx' ? await writeXlsx([sheet], speaker) : writeCsv(sheet, speaker);
+  mkdirSync(dirname(to), { recursive: true });
+  writeFileSync(to, new Uint8Array(await blob.arrayBuffer()));
+  console.log(`Exported ${sheet.rows.length} ${sheet.rows.length === 1 ? 'row' : 'rows'} to ${resolve(to)}`);
+}

@@ -1,0 +1,36 @@
+// Catalogue entries travel several to a save, because every save of one reads the whole catalogue.
+import type { Change } from '../../rules/records/records';
+import { Refusal } from '../../rules/records/refusal';
+import { message } from '../../rules/words/message';
+import type { Column } from '../columns';
+import type { Planning } from './plan';
+
+/** So many stay within a save's size, even with the longest descriptions. */
+const ENTRIES_PER_SAVE = 40;
+
+export interface EntryChange {
+  row: number;
+  name: string;
+  change: Change;
+}
+
+/** A save that the rules refuse is tried entry by entry, to find the rows at fault. Their problem goes to `column`. */
+export async function planEntrySaves(planning: Planning, entries: EntryChange[], column?: Column): Promise<void> {
+  function plan(batch: EntryChange[]): void {
+    const changes = batch.map(({ change }) => change);
+    const outcome = planning.rehearse(changes);
+    if (!(outcome instanceof Refusal)) {
+      const title = message('sheets.plan.saveEntries', { names: batch.map(({ name }) => name) });
+      return planning.keep({ title, changes }, outcome);
+    }
+    for (const entry of batch) {
+      if (batch.length > 1) plan([entry]);
+      else planning.refuse(entry.row, column, outcome.problem);
+    }
+  }
+
+  for (let first = 0; first < entries.length; first += ENTRIES_PER_SAVE) {
+    await planning.hotel.pause?.();
+    plan(entries.slice(first, first + ENTRIES_PER_SAVE));
+  }
+}
