@@ -1,81 +1,103 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { mayAcknowledge, mayApprove } from '../../rules/records/permissions';
-import { DEPARTMENTS } from '../../rules/words/vocabulary';
+import { message } from '../../rules/words/message';
+import { Clock } from '../data/clock';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { NoticeList } from '../notices/notice-list';
+import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { Segments } from '../ui/segments';
-import { datingBlock, periodsAround, upcomingThenPast } from '../ui/upcoming';
+import { DayPicker } from './day-picker';
+import { DaySheetView } from './day-sheet-view';
+import { dayHeading, type InboxEntry, inboxOf } from './inbox';
 import { dispatchedOrders, submissionsOf, waitingFor } from './order-lists';
 import { OrderRow } from './order-row';
+import { departmentName } from './sheet';
 
-const LISTS = {
-  waiting: { label: 'To approve', empty: 'No orders are waiting for your approval.' },
-  submitted: {
-    label: 'Sent by me',
-    empty: 'Orders that you submit for approval appear here. Generate one from its event.',
-  },
-  dispatched: { label: 'Dispatched', empty: 'No orders have been dispatched yet. Approved orders appear here.' },
-};
-type List = keyof typeof LISTS;
+type List = 'waiting' | 'submitted' | 'dispatched' | 'inbox';
+type Shown = List | 'daySheet';
 
 @Component({
   selector: 'app-approvals-page',
-  imports: [Page, PagedList, OrderRow, Segments],
+  imports: [Page, PagedList, OrderRow, Segments, DayPicker, DaySheetView, NoticeList],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-page heading="Approvals" [loading]="!hotel.complete()">
+    @let list = shown();
+    <app-page [heading]="words.t('shell.tab.approvals')" [loading]="!hotel.complete()">
       <div class="column stack">
-        @if (offered().length > 1) {
-          <app-segments
-            aria-label="Orders shown"
-            [choices]="choices()"
-            [value]="list()"
-            (valueChange)="chosen.set($event)"
-          />
-        } @else {
-          <p class="muted">Orders for {{ departments[hotel.me().department] }}</p>
-          @if (offline()) {
-            <p class="message caution">Offline: these orders may have changed since this device last synced.</p>
-          }
+        <app-notice-list tab="approvals" />
+        <app-segments
+          [attr.aria-label]="words.t('orders.listShown')"
+          [choices]="choices()"
+          [value]="list"
+          (valueChange)="chosen.set($event)"
+        />
+        @if (forOperations() && offline()) {
+          <p class="message caution">{{ words.t('orders.offlineInbox') }}</p>
         }
-        <app-paged-list [items]="orders()" [query]="list()" [groupOf]="periods()">
-          <ng-template let-order>
-            <app-order-row [order]="order" />
-          </ng-template>
-        </app-paged-list>
-        @if (orders().length === 0) {
-          <p class="empty">{{ lists[list()].empty }}</p>
+        @if (list === 'daySheet') {
+          <app-day-picker [(date)]="date" [span]="span()" />
+          <app-day-sheet [date]="date()" [(span)]="span" />
+        } @else {
+          @if (forOperations()) {
+            <p class="muted">{{ words.t('orders.ordersFor', { department: department() }) }}</p>
+          }
+          <app-paged-list [items]="entries()" [query]="list" [groupOf]="headings()">
+            <ng-template let-entry>
+              <app-order-row [entry]="entry" [dated]="entry.past || !byDay()" />
+            </ng-template>
+          </app-paged-list>
+          @if (entries().length === 0) {
+            <p class="empty">{{ words.t(emptyKeys[list]) }}</p>
+          }
         }
       </div>
     </app-page>
   `,
 })
 export class ApprovalsPage {
+  protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   protected readonly offline = inject(Connection).offline;
-  protected readonly lists = LISTS;
-  protected readonly departments = DEPARTMENTS;
-  protected readonly chosen = signal<List | undefined>(undefined);
+  private readonly now = inject(Clock).ticks;
+  protected readonly emptyKeys = {
+    waiting: 'orders.empty.waiting',
+    submitted: 'orders.empty.submitted',
+    dispatched: 'orders.empty.dispatched',
+    inbox: 'orders.empty.dispatched',
+  } as const;
 
-  protected readonly offered = computed((): [List, ...List[]] => {
-    const { role } = this.hotel.me();
-    if (mayAcknowledge(role)) return ['dispatched'];
-    return mayApprove(role) ? ['waiting', 'submitted', 'dispatched'] : ['submitted', 'dispatched'];
-  });
-  protected readonly choices = computed(() => this.offered().map((value) => ({ value, label: LISTS[value].label })));
-  protected readonly list = computed(() => this.offered().find((list) => list === this.chosen()) ?? this.offered()[0]);
+  protected readonly forOperations = computed(() => mayAcknowledge(this.hotel.me().role));
+  protected readonly department = computed(() => departmentName(this.hotel.me().department));
+  protected readonly chosen = signal<Shown | undefined>(undefined);
+  /** A tablet that stays on in the kitchen turns to each new day. */
+  protected readonly date = linkedSignal(() => this.hotel.today().date);
+  protected readonly span = signal<'day' | 'week'>('day');
 
-  protected readonly orders = computed(() => {
-    const [me, { summaries }, today] = [this.hotel.me(), this.hotel.view(), this.hotel.today()];
-    const pick = {
-      waiting: () => waitingFor(me, summaries, today),
-      submitted: () => submissionsOf(me, summaries),
-      dispatched: () => dispatchedOrders(summaries),
-    };
-    const dated = pick[this.list()]().map((order) => Object.assign({}, order, datingBlock(order.blocks, today)));
-    return upcomingThenPast(dated, today);
+  private readonly offered = computed((): [Shown, ...Shown[]] => {
+    if (this.forOperations()) return ['inbox', 'daySheet'];
+    return mayApprove(this.hotel.me().role) ? ['waiting', 'submitted', 'dispatched'] : ['submitted', 'dispatched'];
   });
-  protected readonly periods = computed(() => periodsAround(this.hotel.today(), this.hotel.speaker()));
+  protected readonly choices = computed(() =>
+    this.offered().map((value) => ({
+      value,
+      label: message(value === 'daySheet' ? 'orders.daySheet.title' : `orders.list.${value}`),
+    })),
+  );
+  protected readonly shown = computed(() => this.offered().find((list) => list === this.chosen()) ?? this.offered()[0]);
+  protected readonly byDay = computed(() => this.shown() === 'inbox');
+
+  private readonly orders = computed(() => {
+    const [list, me, { summaries }] = [this.shown(), this.hotel.me(), this.hotel.view()];
+    if (list === 'waiting') return waitingFor(me, summaries, this.hotel.today());
+    return list === 'submitted' ? submissionsOf(me, summaries) : dispatchedOrders(summaries);
+  });
+  protected readonly entries = computed(() => inboxOf(this.orders(), this.now().toISOString(), this.hotel.zone()));
+  protected readonly headings = computed(() => {
+    const [byDay, today, speaker] = [this.byDay(), this.hotel.today().date, this.words.speaker()];
+    return (entry: InboxEntry) =>
+      byDay ? dayHeading(entry, today, speaker) : speaker.t(entry.past ? 'shell.past' : 'shell.upcoming');
+  });
 }

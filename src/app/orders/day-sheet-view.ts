@@ -1,19 +1,130 @@
-import { ChangeDetectionStrategy, Component, input, model } from '@angular/core';
-import { message } from '../../rules/words/message';
+import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
+import { toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { switchMap } from 'rxjs';
+import type { EventFile } from '../../rules/records/event-file';
+import { mayAcknowledge } from '../../rules/records/permissions';
+import { addDays, localTimeAt, mondayOf, startOfDay } from '../../rules/time/property-time';
+import { message, type Words } from '../../rules/words/message';
+import { Clock } from '../data/clock';
+import { Connection } from '../data/connection';
+import { Hotel } from '../data/hotel';
+import { problemOf } from '../data/problems';
+import { Attempt } from '../ui/attempt';
+import { Language } from '../ui/language';
 import { Segments } from '../ui/segments';
+import { daySheet, isOnDaySheet } from './day-sheet';
+import { shareSheet } from './share-sheet';
+import type { Sheet } from './sheet';
+import { SheetView } from './sheet-view';
+
+const sameItems = <T>(a: T[] | undefined, b: T[] | undefined): boolean =>
+  a?.length === b?.length && (a ?? []).every((item, index) => item === b?.[index]);
 
 @Component({
   selector: 'app-day-sheet',
-  imports: [Segments],
+  imports: [Segments, SheetView],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  template: `<app-segments [choices]="spans" [(value)]="span" />`,
+  host: { class: 'stack' },
+  template: `
+    <div class="cluster">
+      <app-segments
+        class="spans"
+        [attr.aria-label]="words.t('orders.daySheet.shows')"
+        [choices]="spans"
+        [(value)]="span"
+      />
+      <button class="button outline" type="button" [disabled]="!sheet()" (click)="share()">
+        {{ words.t('terms.button.sharePdf') }}
+      </button>
+    </div>
+    @if (attempt.problem() || read()?.problem; as problem) {
+      <p class="message danger" role="alert">{{ words.say(problem) }}</p>
+    }
+    @if (sheet(); as sheet) {
+      <app-sheet-view [sheet]="sheet" />
+    } @else if (!read()?.problem) {
+      <p class="empty">{{ words.t('shell.loading') }}</p>
+    }
+  `,
+  styles: `
+    .spans {
+      flex: auto;
+    }
+  `,
 })
 export class DaySheetView {
   readonly date = input.required<string>();
   readonly span = model<'day' | 'week'>('day');
 
+  protected readonly words = inject(Language);
+  private readonly hotel = inject(Hotel);
+  private readonly connection = inject(Connection);
+  private readonly clock = inject(Clock);
+  protected readonly attempt = new Attempt();
   protected readonly spans = (['day', 'week'] as const).map((value) => ({
     value,
     label: message(`orders.daySheet.${value}`),
   }));
+
+  private readonly department = computed(() => {
+    const { role, department } = this.hotel.me();
+    return mayAcknowledge(role) ? department : undefined;
+  });
+  private readonly first = computed(() => (this.span() === 'day' ? this.date() : mondayOf(this.date())));
+  private readonly dates = computed(() =>
+    Array.from({ length: this.span() === 'day' ? 1 : 7 }, (_, days) => addDays(this.first(), days)),
+  );
+
+  /** An event's summary is replaced whenever its file changes, so the files are read again only then. */
+  private readonly summaries = computed(
+    () => {
+      const [zone, forOperations] = [this.hotel.zone(), this.department() !== undefined];
+      const days = {
+        start: startOfDay(this.first(), zone),
+        end: startOfDay(addDays(this.first(), this.dates().length), zone),
+      };
+      if (!(forOperations ? this.hotel.complete() : this.hotel.covers(days))) return undefined;
+      return this.hotel.view().summaries.filter((summary) => isOnDaySheet(summary, days, forOperations));
+    },
+    { equal: sameItems },
+  );
+
+  protected readonly read = toSignal(
+    toObservable(computed(() => ({ dates: this.dates(), summaries: this.summaries() }))).pipe(
+      switchMap(async ({ dates, summaries }): Promise<{ dates: string[]; files?: EventFile[]; problem?: Words }> => {
+        try {
+          return { dates, files: summaries && (await this.connection.store.filesOf(summaries.map(({ id }) => id))) };
+        } catch (error) {
+          return { dates, problem: problemOf(error, message('orders.daySheet.unreadable')) };
+        }
+      }),
+    ),
+  );
+
+  protected readonly sheet = computed(() => this.sheetNow());
+
+  protected share(): Promise<void> {
+    return this.attempt.run(async () => {
+      const sheet = this.sheetNow();
+      if (sheet) await shareSheet(sheet, this.words.speaker());
+    }, message('orders.shareFailed'));
+  }
+
+  private sheetNow(): Sheet | undefined {
+    const { hotel } = this;
+    const { dates, files } = this.read() ?? {};
+    if (!dates || !files) return undefined;
+    return daySheet(
+      {
+        dates,
+        files,
+        department: this.department(),
+        hotelName: hotel.property()?.name ?? '',
+        now: localTimeAt(this.clock.now().toISOString(), hotel.zone()),
+        nameOf: (id) => hotel.nameOf(id),
+        isPending: (id) => hotel.isPending(id),
+      },
+      this.words.speaker(),
+    );
+  }
 }

@@ -1,5 +1,6 @@
 // Which orders each role finds under Approvals.
 import type { OrderBrief } from '../../rules/orders/order-brief';
+import { lastDispatched } from '../../rules/orders/orders';
 import { mayAcknowledge, mayApprove } from '../../rules/records/permissions';
 import type { Today } from '../../rules/time/property-time';
 import type { Actor } from '../../rules/records/records';
@@ -8,7 +9,7 @@ import { isUpcoming } from '../ui/upcoming';
 
 /** One order per event: its latest dispatched revision, outdated or not, until the next replaces it. */
 export const dispatchedOrders = (summaries: readonly EventSummary[]): OrderBrief[] =>
-  summaries.flatMap(({ orders }) => orders.findLast(({ status }) => status === 'dispatched') ?? []);
+  summaries.flatMap(({ orders }) => lastDispatched(orders) ?? []);
 
 /** One order per event: the latest that this user submitted. */
 export const submissionsOf = (me: Actor, summaries: readonly EventSummary[]): OrderBrief[] =>

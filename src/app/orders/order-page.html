@@ -1,39 +1,54 @@
 @let view = shown();
-<app-page heading="Event order" back="/approvals" [problem]="attempt.problem()">
+<app-page [heading]="words.t('terms.entity.EventOrder')" back="/approvals" [problem]="attempt.problem()">
   <!-- Pinned, so that someone reading far down the order sees it become outdated. -->
-  @if (view && view.sheet.caution) {
-    <p pinned class="message" [class]="view.order.outdated || view.state === 'rejected' ? 'danger' : 'caution'">
-      {{ view.sheet.caution }}.
+  @if (view && view.caution) {
+    <p pinned class="message" [class]="view.caution.tone">
+      {{ view.caution.text }}
       @if (view.newer; as newer) {
         <a class="action" [routerLink]="['/order', newer.eventId, newer.id]" [replaceUrl]="true">
-          Open revision {{ newer.revision }}
+          {{ words.t('orders.openRevision', { revision: newer.revision }) }}
         </a>
       }
     </p>
   }
   @if (view) {
     <div class="column stack">
-      <div class="cluster" role="status">
-        <app-order-stamps [orderId]="view.order.id" [state]="view.state" />
-        <span class="grow"></span>
-        @if (books()) {
-          <a class="action" [routerLink]="['/event', view.order.eventId]">Open event</a>
+      <div class="cluster">
+        <span class="cluster" role="status">
+          <app-order-stamps [orderId]="view.order.id" [state]="view.state" />
+        </span>
+        @if (department()) {
+          <app-segments [attr.aria-label]="words.t('orders.shows')" [choices]="extents()" [(value)]="ownWork" />
+        } @else {
+          <a class="action" [routerLink]="['/event', view.order.eventId]">{{ words.t('orders.openEvent') }}</a>
         }
       </div>
+      @if (view.forInformation) {
+        <p class="message">{{ words.t('orders.forInformation') }}</p>
+      }
       @if (view.order.comment) {
         <p class="message">
-          <span class="grow as-typed">“{{ view.order.comment }}”</span>
+          <q class="grow as-typed">{{ view.order.comment }}</q>
         </p>
       }
-      @if (connection.offline() && !view.sheet.caution) {
-        <p class="message caution">Offline: this order may have changed since this device last synced.</p>
+      @if (connection.offline() && view.caution?.tone !== 'danger' && view.order.status === 'dispatched') {
+        <p class="message caution">{{ words.t('orders.offlineOrder') }}</p>
       }
-      @if (view.receipts.length > 0) {
-        <app-facts role="group" aria-label="Acknowledgements" [facts]="view.receipts" />
+      @if (view.receipts.length > 0 && !department()) {
+        <app-facts role="group" [attr.aria-label]="words.t('orders.acknowledgements')" [facts]="view.receipts" />
       }
       <app-sheet-view [sheet]="view.sheet" />
+      <!-- A department's work comes first. -->
+      @if (department()) {
+        <app-facts role="group" [attr.aria-label]="words.t('orders.acknowledgements')" [facts]="view.receipts" />
+      }
       @if (step() === 'decide' && !ownSubmission()) {
-        <app-field label="Comment" kind="note" hint="Needed to reject: say what must change." [field]="comment" />
+        <app-field
+          [label]="words.t('terms.field.comment')"
+          kind="note"
+          [hint]="words.t('orders.commentHint')"
+          [field]="comment"
+        />
       }
     </div>
   } @else {
@@ -42,15 +57,17 @@
   @if (view) {
     <div footer class="stack">
       @if (step() === 'decide' && ownSubmission()) {
-        <p class="muted">{{ ownOrder }}</p>
+        <p class="muted">{{ words.t('rules.order.own') }}</p>
       }
       <div class="cluster">
         <button class="button outline" type="button" [class.grow]="!step()" (click)="share(view.sheet)">
-          Share PDF
+          {{ words.t('terms.button.sharePdf') }}
         </button>
         @switch (step()) {
           @case ('submit') {
-            <button class="button grow" type="button" (click)="submit(view.order)">Submit for approval</button>
+            <button class="button grow" type="button" (click)="submit(view.order)">
+              {{ words.t('orders.submit') }}
+            </button>
           }
           @case ('decide') {
             <button
@@ -59,14 +76,16 @@
               [disabled]="ownSubmission()"
               (click)="reject(view.order)"
             >
-              Reject
+              {{ words.t('terms.button.reject') }}
             </button>
             <button class="button grow" type="button" [disabled]="ownSubmission()" (click)="approve(view.order)">
-              Approve
+              {{ words.t('terms.button.approve') }}
             </button>
           }
           @case ('acknowledge') {
-            <button class="button grow" type="button" (click)="acknowledge(view.order)">Acknowledge</button>
+            <button class="button grow" type="button" (click)="acknowledge(view.order)">
+              {{ words.t('terms.button.acknowledge') }}
+            </button>
           }
         }
       </div>

@@ -1,4 +1,3 @@
-import { ENGLISH } from '../../rules/words/speaker';
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { changeTo } from '../../rules/records/changes';
@@ -8,13 +7,13 @@ import {
   awaitedDepartments,
   orderState,
   orderTitle,
-  OWN_ORDER,
+  recipientsOf,
   REJECTION_NEEDS_COMMENT,
 } from '../../rules/orders/orders';
 import { mayAcknowledge, mayApprove, mayBook } from '../../rules/records/permissions';
 import type { Change, Order } from '../../rules/records/records';
 import { localTimeAt } from '../../rules/time/property-time';
-import { DEPARTMENTS } from '../../rules/words/vocabulary';
+import { message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { buzzApproved } from '../device/haptics';
@@ -26,47 +25,75 @@ import { InputScreen } from '../ui/input-screen';
 import { NotHeld } from '../ui/not-held';
 import { OrderStamps } from '../ui/order-stamps';
 import { Page } from '../ui/page';
-import { type OrderSheet, orderSheet, signed } from './order-sheet';
+import { Language } from '../ui/language';
+import { Segments } from '../ui/segments';
+import { cautionFor } from './order-caution';
+import { orderSheet, signed } from './order-sheet';
+import { shareSheet } from './share-sheet';
+import { departmentName, type Sheet } from './sheet';
 import { SheetView } from './sheet-view';
 
 @Component({
   selector: 'app-order-page',
-  imports: [Page, SheetView, OrderStamps, FieldInput, RouterLink, Facts, NotHeld],
+  imports: [Page, SheetView, OrderStamps, FieldInput, RouterLink, Facts, NotHeld, Segments],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './order-page.html',
+  styles: `
+    [role='status'] {
+      margin-right: auto;
+    }
+  `,
 })
 export class OrderPage extends InputScreen {
+  protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
   protected readonly connection = inject(Connection);
   private readonly address = inject(ActivatedRoute).snapshot.paramMap;
   private readonly file = this.hotel.file(this.address.get('eventId') ?? '');
   protected readonly comment = textField(INPUTS.EventOrder.comment);
-  protected readonly ownOrder = ENGLISH.say(OWN_ORDER);
   private readonly rejecting = signal(false);
+
+  /** Only for operations, who open on their own work. */
+  protected readonly department = computed(() => {
+    const { role, department } = this.hotel.me();
+    return mayAcknowledge(role) ? department : undefined;
+  });
+  protected readonly ownWork = signal(true);
+  protected readonly extents = computed(() => [
+    { value: true, label: departmentName(this.hotel.me().department) },
+    { value: false, label: message('orders.wholeOrder') },
+  ]);
 
   protected readonly shown = computed(() => {
     const { orders, acknowledgements } = this.file();
     const order = orders.find(({ id }) => id === this.address.get('orderId'));
     if (!order) return undefined;
+    const [speaker, unsent, own] = [this.words.speaker(), this.hotel.isPending(order.id), this.department()];
+    const onItsWay = !order.outdated && (order.status === 'draft' || order.status === 'submitted');
+    const recipients = onItsWay ? recipientsOf(order.snapshot, orders) : [];
     const receipts = order.departments.map((department) => {
       const given = acknowledgementBy(department, order, acknowledgements);
       const signature = given && {
         name: this.hotel.nameOf(given.userId),
         at: localTimeAt(given.at, this.hotel.zone()),
       };
-      return { label: DEPARTMENTS[department], value: signed(signature) || 'Not yet acknowledged' };
+      return {
+        label: departmentName(department),
+        value: signed(signature, speaker) || message('orders.notAcknowledged'),
+      };
     });
     return {
       order,
       receipts,
       awaited: awaitedDepartments(order, acknowledgements),
       state: orderState(order, acknowledgements),
-      sheet: orderSheet(order, this.hotel.isPending(order.id)),
+      caution: cautionFor(order, unsent, speaker),
+      forInformation: own !== undefined && !order.departments.includes(own),
+      sheet: orderSheet(order, speaker, { unsent, recipients, department: own, ownWork: this.ownWork() }),
       newer: orders.findLast(({ revision }) => revision > order.revision),
     };
   });
 
-  protected readonly books = computed(() => mayBook(this.hotel.me().role));
   protected readonly ownSubmission = computed(() => this.shown()?.order.submittedBy === this.hotel.me().id);
 
   /** The step that this user can take now, if any. */
@@ -88,19 +115,19 @@ export class OrderPage extends InputScreen {
   }
 
   protected submit(order: Order): Promise<void> {
-    return this.attempt.run(() => this.send('Submit', order, changeTo('EventOrder', order, { status: 'submitted' })));
+    return this.attempt.run(() => this.send('submit', order, changeTo('EventOrder', order, { status: 'submitted' })));
   }
 
   protected approve(order: Order): Promise<void> {
     return this.attempt.run(async () => {
       const question = {
-        header: 'Approve without your comment?',
-        message: 'Only a rejection carries a comment.',
-        confirm: 'Approve',
-        decline: 'Go back',
+        header: message('orders.dropComment.header'),
+        message: message('orders.dropComment.message'),
+        confirm: message('terms.button.approve'),
+        decline: message('orders.dropComment.decline'),
       };
       if (this.comment.changed() && !(await this.dialogs.confirm(question))) return;
-      await this.send('Approve', order, changeTo('EventOrder', order, { status: 'approved' }));
+      await this.send('approve', order, changeTo('EventOrder', order, { status: 'approved' }));
       buzzApproved();
     });
   }
@@ -109,27 +136,28 @@ export class OrderPage extends InputScreen {
     this.rejecting.set(true);
     if (this.showProblems()) return;
     await this.attempt.run(() =>
-      this.send('Reject', order, changeTo('EventOrder', order, { status: 'rejected', comment: this.comment.value() })),
+      this.send('reject', order, changeTo('EventOrder', order, { status: 'rejected', comment: this.comment.value() })),
     );
   }
 
   protected acknowledge(order: Order): Promise<void> {
     return this.attempt.run(() =>
-      this.send('Acknowledge', order, changeTo('Acknowledgement', newTarget(), { eventOrderId: order.id })),
+      this.send('acknowledge', order, changeTo('Acknowledgement', newTarget(), { eventOrderId: order.id })),
     );
   }
 
-  protected share(sheet: OrderSheet): Promise<void> {
-    return this.attempt.run(async () => {
-      const [{ orderPdf }, { shareFile }] = await Promise.all([import('./order-pdf'), import('../device/share')]);
-      await shareFile(orderPdf(sheet));
-    }, 'The PDF could not be shared.');
+  protected share(sheet: Sheet): Promise<void> {
+    return this.attempt.run(() => shareSheet(sheet, this.words.speaker()), message('orders.shareFailed'));
   }
 
-  private send(verb: string, order: Order, changes: Change[]): Promise<unknown> {
+  private send(
+    verb: 'submit' | 'approve' | 'reject' | 'acknowledge',
+    order: Order,
+    changes: Change[],
+  ): Promise<unknown> {
     return this.connection.save({
       eventId: order.eventId,
-      title: `${verb} ${ENGLISH.say(orderTitle(order))} of “${order.snapshot.name}”`,
+      title: message(`orders.save.${verb}`, { order: orderTitle(order), name: order.snapshot.name }),
       changes,
     });
   }

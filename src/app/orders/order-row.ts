@@ -1,27 +1,35 @@
-import { ENGLISH } from '../../rules/words/speaker';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { departmentNames, NUMBER_PENDING } from '../../rules/orders/orders';
+import { NUMBER_PENDING } from '../../rules/orders/orders';
 import { mayAcknowledge } from '../../rules/records/permissions';
-import type { OrderBrief } from '../../rules/orders/order-brief';
+import { localTimeAt } from '../../rules/time/property-time';
+import { formatted, message } from '../../rules/words/message';
 import { Hotel } from '../data/hotel';
 import { DateMark } from '../ui/date-mark';
-import { isolated } from '../ui/direction';
+import { Language } from '../ui/language';
 import { OrderStamps } from '../ui/order-stamps';
+import type { InboxEntry } from './inbox';
+import { newDatesInWords } from './order-caution';
+import { departmentList } from './sheet';
 
 @Component({
   selector: 'app-order-row',
   imports: [RouterLink, DateMark, OrderStamps],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    @let brief = order();
+    @let brief = entry().order;
     <a class="row" [routerLink]="['/order', brief.eventId, brief.id]">
-      <app-date-mark [instant]="brief.start" />
+      @if (dated() && entry().block; as block) {
+        <app-date-mark [instant]="block.start" />
+      } @else {
+        <b class="time">{{ time() }}</b>
+      }
       <span class="grow">
         <strong>{{ brief.eventName }}</strong>
-        <span class="muted">
-          {{ brief.number ?? numberPending }} · Revision {{ brief.revision }} · {{ brief.pax }} pax
-        </span>
+        <span class="where">{{ where() }}</span>
+        @if (newDates(); as dates) {
+          <b class="where">{{ dates }}</b>
+        }
         <span class="muted marks">
           <app-order-stamps [orderId]="brief.id" [state]="brief.state" [reworded]="inboxStamp()" />
           {{ remark() }}
@@ -29,26 +37,65 @@ import { OrderStamps } from '../ui/order-stamps';
       </span>
     </a>
   `,
+  styles: `
+    .time {
+      flex: none;
+      width: 3.75rem;
+      font: 600 1.125rem/1.15 var(--serif);
+      text-align: center;
+    }
+    .where {
+      font-size: 0.875rem;
+    }
+  `,
 })
 export class OrderRow {
-  readonly order = input.required<OrderBrief>();
+  readonly entry = input.required<InboxEntry>();
+  /** For a row that no heading dates. */
+  readonly dated = input(false);
 
-  protected readonly hotel = inject(Hotel);
-  protected readonly numberPending = ENGLISH.say(NUMBER_PENDING);
+  private readonly hotel = inject(Hotel);
+  private readonly words = inject(Language);
+  private readonly forOperations = computed(() => mayAcknowledge(this.hotel.me().role));
+
+  protected readonly time = computed(() => {
+    const { block } = this.entry();
+    return block ? this.words.time(localTimeAt(block.start, this.hotel.zone())) : '';
+  });
+  protected readonly where = computed(() => {
+    const { order, block } = this.entry();
+    const pax = message('terms.pax', { count: block?.pax ?? order.pax });
+    return this.words.list([this.dated() ? this.time() : '', block?.name ?? '', block?.venueName ?? '', pax], 'dots');
+  });
+  protected readonly newDates = computed(() => {
+    const { newDates, state } = this.entry().order;
+    return newDates && state !== 'cancelled' ? newDatesInWords(newDates, this.words.speaker()) : '';
+  });
+
   /** A department reads an order's state as what it has to do. */
   protected readonly inboxStamp = computed(() => {
-    const [{ role, department }, { state, awaited }] = [this.hotel.me(), this.order()];
-    if (!mayAcknowledge(role)) return undefined;
-    if (state === 'outdated') return { text: 'Outdated: changes pending', tone: 'danger' };
-    if (state !== 'dispatched') return undefined;
-    return awaited.includes(department)
-      ? { text: 'To acknowledge', tone: 'caution' }
-      : { text: 'Acknowledged', tone: 'good' };
+    const [{ department }, { state, awaited, departments, carryOn }] = [this.hotel.me(), this.entry().order];
+    if (!this.forOperations() || state === 'cancelled') return undefined;
+    if (state === 'outdated') {
+      return carryOn
+        ? { text: message('orders.inbox.carryOn'), tone: 'caution' }
+        : { text: message('orders.inbox.outdated'), tone: 'danger' };
+    }
+    if (!departments.includes(department)) return { text: message('orders.inbox.forInformation'), tone: 'plain' };
+    if (awaited.includes(department)) return { text: message('orders.inbox.toAcknowledge'), tone: 'caution' };
+    return state === 'dispatched' ? { text: message('orders.inbox.acknowledged'), tone: 'good' } : undefined;
   });
+
   protected readonly remark = computed(() => {
-    const { state, awaited, submittedBy, comment } = this.order();
-    if (state === 'submitted') return `by ${isolated(this.hotel.nameOf(submittedBy))}`;
-    if (state === 'rejected') return isolated(comment ?? '');
-    return state === 'dispatched' ? `Waiting for ${departmentNames(awaited)}` : '';
+    const { state, awaited, submittedBy, comment, number, revision } = this.entry().order;
+    const edition = message('rules.order.unnumbered', { revision });
+    if (this.forOperations()) return this.words.say(edition);
+    const news = {
+      submitted: () => message('orders.submittedBy', { name: this.hotel.nameOf(submittedBy) }),
+      rejected: () => comment ?? '',
+      dispatched: () => message('orders.waitingFor', { departments: departmentList(awaited) }),
+    };
+    const said = state in news ? news[state as keyof typeof news]() : '';
+    return this.words.say(formatted('dots', [said, number ?? NUMBER_PENDING, edition]));
   });
 }

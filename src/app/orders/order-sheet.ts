@@ -1,140 +1,185 @@
-// The event order as words and tables. The preview and the PDF both draw this, so they cannot disagree.
-import { ENGLISH } from '../../rules/words/speaker';
-import { departmentNames, NUMBER_PENDING } from '../../rules/orders/orders';
-import type { FrozenBlock, FrozenLine, Signature } from '../../rules/orders/snapshot';
-import { addDays, clockOf, formatDate, formatLocalHours, formatLocalTime } from '../../rules/time/property-time';
+// The event order: what changed, then the work, then the money.
+import { sum, toHundredths } from '../../rules/money/money';
+import { altersWork } from '../../rules/orders/order-changes';
+import { datesOf, NUMBER_PENDING } from '../../rules/orders/orders';
+import { type OrderSnapshot, type Signature, workLines } from '../../rules/orders/snapshot';
 import type { Order } from '../../rules/records/records';
-import { DEPARTMENTS, EVENT_STATUSES, keysOf } from '../../rules/words/vocabulary';
-import { billLines } from '../ui/bill-lines';
-import { isolated } from '../ui/direction';
+import { formatted } from '../../rules/words/message';
+import type { Speaker } from '../../rules/words/speaker';
+import { type Department, DEPARTMENTS, keysOf } from '../../rules/words/vocabulary';
+import { changeParts } from './change-parts';
+import { cautionFor, whyOutdated } from './order-caution';
+import {
+  byDay,
+  chargesParts,
+  functionPart,
+  linesOf,
+  priceCells,
+  priceColumns,
+  rentalOf,
+  workColumns,
+  workRow,
+} from './schedule-parts';
+import {
+  datesInWords,
+  departmentList,
+  departmentName,
+  factsPart,
+  grouped,
+  section,
+  type Sheet,
+  type SheetPart,
+  textPart,
+} from './sheet';
 
-export type Fact = { label: string; value: string };
-const filledIn = (facts: Fact[]) => facts.filter(({ value }) => value !== '');
-
-interface SheetColumn {
-  label: string;
-  /** The column's share of the width. */
-  share: number;
-  figures?: boolean;
+export interface Reading {
+  /** This device has a step of the order still to send. */
+  unsent?: boolean;
+  /** Where an order that is still on its way will go. */
+  recipients?: Department[];
+  /** The reader's, whose changes come first. */
+  department?: Department;
+  /** Leaves out the other departments' lines, and the prices. */
+  ownWork?: boolean;
 }
 
-export interface SheetTable {
-  title: string;
-  columns: SheetColumn[];
-  rows: { cells: string[]; note?: string }[];
-}
-
-export interface OrderSheet {
-  propertyName: string;
-  number: string;
-  revision: string;
-  /** Empty only for an order that is dispatched and current, the only kind to cook from. */
-  caution: string;
-  eventName: string;
-  date: string;
-  facts: Fact[];
-  tables: SheetTable[];
-  charges: Fact[];
-  total: Fact;
-  billingNote: string;
-  signatures: Fact[];
-}
-
-const LINE_COLUMNS = [
-  { label: 'Qty', share: 0.09, figures: true },
-  { label: 'Item', share: 0.59 },
-  { label: 'Price', share: 0.15, figures: true },
-  { label: 'Amount', share: 0.17, figures: true },
+const GROUPS = [
+  { kind: 'menu', department: 'kitchen' } as const,
+  ...keysOf(DEPARTMENTS).map((department) => ({ kind: 'requirements', department }) as const),
 ];
 
-const lineCells = ({ quantity, name, unitPrice, amount }: FrozenLine) => [String(quantity), name, unitPrice, amount];
+export const signed = (signature: Signature | undefined, { list }: Speaker): string =>
+  signature ? list([signature.name, formatted('dateTime', signature.at)], 'commas') : '';
 
-export const signed = (signature?: Signature): string =>
-  signature ? `${isolated(signature.name)}, ${formatLocalTime(signature.at)}` : '';
-
-/** Only days that follow each other read as a stretch. */
-function datesInWords(blocks: readonly FrozenBlock[]): string {
-  const dates = [...new Set(blocks.map(({ localStart }) => clockOf(localStart).date))];
-  const inWords = (date: string) => formatDate(date, 'dddd D MMMM YYYY');
-  const lasts = dates.filter((date) => !dates.includes(addDays(date, 1)));
-  return dates
-    .filter((date) => !dates.includes(addDays(date, -1)))
-    .map((first, index) => [...new Set([first, lasts[index] ?? first])].map(inWords).join(' to '))
-    .join('; ');
+/** The word that marks each added or changed function and line, by its id. */
+function marksOf({ changes }: Order, { t }: Speaker): Map<string | null | undefined, string> {
+  return new Map(
+    changes?.list
+      .filter(altersWork)
+      .flatMap(({ step, line, place }) =>
+        step === 'removed' ? [] : [[(line ?? place)?.id, t(`orders.mark.${step}`)] as const],
+      ),
+  );
 }
 
-function cautionFor(order: Order, unsent: boolean): string {
-  if (order.cancelled) return 'Cancelled: this event is not taking place';
-  if (order.outdatedBy.includes('restore')) return 'Outdated by a restore from backup: do not work from this order';
-  if (order.outdated) return 'Outdated: do not work from this order';
-  if (order.status === 'dispatched') return unsent ? 'Approved, pending sync: not yet dispatched' : '';
-  if (order.status === 'submitted') return 'Submitted: not yet approved';
-  return order.status === 'rejected' ? 'Rejected: do not work from this order' : 'Draft: not yet approved';
-}
-
-function tablesOf({ snapshot }: Order): SheetTable[] {
-  const schedule = {
-    title: 'Schedule',
-    columns: [
-      { label: 'When', share: 0.34 },
-      { label: 'Venue and setup', share: 0.45 },
-      { label: 'Rental', share: 0.21, figures: true },
-    ],
-    rows: snapshot.blocks.map((block) => ({
-      cells: [
-        `${formatDate(clockOf(block.localStart).date, 'ddd D MMM')}\n${formatLocalHours(block)}`,
-        `${block.venueName}\n${block.setupStyle}`.trim(),
-        block.rentalPrice,
-      ],
-    })),
-  };
-  const menu = {
-    title: 'Menu: Kitchen',
-    columns: LINE_COLUMNS,
-    rows: snapshot.menu.map((line) => ({ cells: lineCells(line) })),
-  };
-  const requirements = keysOf(DEPARTMENTS).map((department) => ({
-    title: `Requirements: ${DEPARTMENTS[department]}`,
-    columns: LINE_COLUMNS,
-    rows: snapshot.requirements
-      .filter((line) => line.department === department)
-      .map((line) => ({ cells: lineCells(line), note: line.note })),
+function workParts(order: Order, only: Department | undefined, speaker: Speaker): SheetPart[] {
+  const { snapshot } = order;
+  const { t } = speaker;
+  const lines = workLines(snapshot).filter(({ department }) => !only || department === only);
+  const timed = lines.some(({ time }) => time);
+  const marks = marksOf(order, speaker);
+  const groups = GROUPS.map((group) => ({
+    ...group,
+    title: t(`orders.group.${group.kind}`, { department: departmentName(group.department) }),
   }));
-  return [schedule, menu, ...requirements].filter(({ rows }) => rows.length > 0);
+  const work = byDay(snapshot, speaker, (block) => {
+    const own = linesOf(block, lines, snapshot);
+    const tables = groups.flatMap(({ kind, department, title }): SheetPart[] => {
+      const rows = own
+        .filter((line) => line.kind === kind && line.department === department)
+        .map((line) => Object.assign(workRow(line, timed, speaker), { mark: marks.get(line.id) }));
+      return rows.length > 0 ? [{ kind: 'table', title, columns: workColumns(timed), rows }] : [];
+    });
+    if (!block) return tables;
+    const [part, mark] = [functionPart(block, snapshot, speaker), marks.get(block.id)];
+    if (block.note) part.details.push(block.note);
+    if (mark) part.stamps.push({ text: mark, tone: 'caution' });
+    return [part, ...tables];
+  });
+  // The rooms themselves are Setup's work.
+  const idle = only && only !== 'setup' && lines.length === 0;
+  return idle ? [...textPart(t('orders.noLinesFor', { department: departmentName(only) }), 'plain'), ...work] : work;
 }
 
-/** `unsent` says that this device has a step of the order still to send. */
-export function orderSheet(order: Order, unsent: boolean): OrderSheet {
-  const { snapshot, signatures } = order;
+/** An item has one row for each of its prices, however many functions it is in. */
+function priceParts(snapshot: OrderSnapshot, speaker: Speaker): SheetPart[] {
+  const lines = [
+    ...snapshot.blocks.flatMap((block) => rentalOf(block, speaker)),
+    ...snapshot.menu,
+    ...snapshot.requirements,
+  ];
+  const rows = grouped(lines, ({ name, unitPrice }) => `${unitPrice} ${name}`).map((same) => {
+    const quantity = same.reduce((total, line) => total + line.quantity, 0);
+    const amount = sum(same.map((line) => toHundredths(line.amount)));
+    return { cells: priceCells({ name: same[0].name, unitPrice: same[0].unitPrice, quantity, amount }, speaker) };
+  });
+  const title = speaker.t('orders.prices');
+  return section(
+    title,
+    rows.length > 0 ? [{ kind: 'table', title, untitled: true, columns: priceColumns(speaker), rows }] : [],
+  );
+}
+
+function eventFacts({ snapshot, cancelled }: Order, recipients: Department[], { t, say, number }: Speaker): SheetPart {
+  const copied = recipients.length > 0 && !recipients.includes('setup');
+  const departments = departmentList(recipients);
+  return factsPart([
+    { label: t('orders.fact.client'), value: snapshot.clientName },
+    { label: t('orders.fact.contact'), value: snapshot.clientNote },
+    { label: t('terms.field.pax'), value: number(snapshot.pax), strong: true },
+    { label: t('terms.field.ownerId'), value: snapshot.ownerName },
+    { label: t('terms.field.typeId'), value: snapshot.typeName },
+    { label: t('orders.fact.status'), value: t(`terms.status.${cancelled ? 'cancelled' : snapshot.status}`) },
+    { label: t('orders.fact.goesTo'), value: copied ? t('orders.withCopy', { departments }) : say(departments) },
+  ]);
+}
+
+function signOff(
+  { signatures, comment, departments, outdated }: Order,
+  unsent: boolean,
+  speaker: Speaker,
+): SheetPart[] {
+  const { t, say, dateTime } = speaker;
+  const steps = ['submitted', 'approved', 'rejected'] as const;
+  return section(t('orders.signOff'), [
+    factsPart([
+      { label: t('orders.fact.generated'), value: dateTime(signatures.generated.at) },
+      ...steps.map((step) => ({ label: t(`terms.orderState.${step}`), value: signed(signatures[step], speaker) })),
+      { label: t('terms.field.comment'), value: comment ?? '' },
+      { label: t('orders.fact.sentTo'), value: unsent && !outdated ? '' : say(departmentList(departments)) },
+    ]),
+  ]);
+}
+
+export function orderSheet(order: Order, reader: Speaker, reading: Reading = {}): Sheet {
+  const { unsent = false, recipients = [], department, ownWork } = reading;
+  const { snapshot } = order;
+  const speaker = reader.inCurrency(snapshot.currency);
+  const { t } = speaker;
+  const only = ownWork ? department : undefined;
+  const [number, revision] = [
+    order.number ?? speaker.say(NUMBER_PENDING),
+    t('rules.order.unnumbered', { revision: order.revision }),
+  ];
+  const caution = cautionFor(order, unsent, speaker);
+  const changes = changeParts(order.changes, department, speaker);
+  const [facts, work] = [eventFacts(order, recipients, speaker), workParts(order, only, speaker)];
   return {
-    propertyName: snapshot.propertyName,
-    number: order.number ?? ENGLISH.say(NUMBER_PENDING),
-    revision: `Revision ${order.revision}`,
-    caution: cautionFor(order, unsent),
-    eventName: snapshot.name,
-    date: datesInWords(snapshot.blocks),
-    facts: filledIn([
-      { label: 'Client', value: snapshot.clientName },
-      { label: 'Contact', value: snapshot.clientNote },
-      { label: 'Pax', value: String(snapshot.pax) },
-      { label: 'Owner', value: snapshot.ownerName },
-      { label: 'Event type', value: snapshot.typeName },
-      { label: 'Event status', value: EVENT_STATUSES[order.cancelled ? 'cancelled' : snapshot.status] },
-    ]),
-    tables: tablesOf(order),
-    charges: billLines(snapshot, false).lines.map(({ label, value }) => ({
-      label: ENGLISH.say(label),
-      value: ENGLISH.say(value),
-    })),
-    total: { label: `Total before service charge and tax`, value: `${snapshot.total} ${snapshot.currency}` },
-    billingNote: snapshot.billingNote,
-    signatures: filledIn([
-      { label: 'Generated', value: formatLocalTime(signatures.generated.at) },
-      { label: 'Submitted', value: signed(signatures.submitted) },
-      { label: 'Approved', value: signed(signatures.approved) },
-      { label: 'Rejected', value: signed(signatures.rejected) },
-      { label: 'Comment', value: order.comment ?? '' },
-      { label: 'Sent to', value: unsent && !order.outdated ? '' : departmentNames(order.departments) },
-    ]),
+    label: only ? t('orders.labelFor', { department: departmentName(only) }) : t('terms.entity.EventOrder'),
+    number,
+    revision,
+    caution: caution?.text ?? '',
+    subject: snapshot.name,
+    fileName: `${number} ${revision.toLowerCase()}`,
+    parts: [
+      {
+        kind: 'title',
+        hotel: snapshot.propertyName,
+        name: snapshot.name,
+        dates: datesInWords(datesOf(snapshot.blocks), speaker),
+      },
+      ...textPart(whyOutdated(order, speaker), caution?.tone),
+      ...changes.first,
+      ...(only
+        ? [...work, ...section(t('terms.field.event'), [facts]), ...changes.rest]
+        : [
+            ...changes.rest,
+            ...(order.changes ? section(t('terms.field.event'), [facts]) : [facts]),
+            ...work,
+            ...priceParts(snapshot, speaker),
+            ...chargesParts(snapshot, speaker),
+          ]),
+      ...signOff(order, unsent, speaker),
+    ],
   };
 }

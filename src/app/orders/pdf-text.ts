@@ -1,7 +1,8 @@
 // Sets any script in a PDF with no font download. Western European lines are real text in a built-in font.
 // Built-in fonts garble everything else, so other lines are drawn by the device on a canvas and placed as pictures.
+import { encode } from 'fast-png';
 import type { jsPDF } from 'jspdf';
-import { runsRightToLeft } from '../ui/direction';
+import { runsRightToLeft } from '../../rules/words/direction';
 
 export interface TextStyle {
   size: number;
@@ -10,20 +11,44 @@ export interface TextStyle {
 }
 
 export const LINE_HEIGHT = 1.35;
-const PIXELS_PER_POINT = 4;
-const BUILT_IN_CHARACTERS = /^[\x20-\x7e\xa0-\xff€‚„…‘’“”•–—™ŒœŠšŽžŸ]*$/;
+const PIXELS_PER_POINT = 5;
+/** The built-in fonts have no arrow, so it is drawn, and its line stays text. */
+const ARROW = '→';
+const BUILT_IN_CHARACTERS = /^[\x20-\x7e\xa0-\xff€‚„…‘’“”•–—™ŒœŠšŽžŸ→]*$/;
 /** Starts each line of a right-to-left paragraph, since a line that opens with a Latin word still runs that way. */
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
+/** One bit for each pixel prints as sharply as grey would, in a tenth of the size. */
+function blackAndWhite({ width, height, data }: ImageData): Uint8Array {
+  const rowBytes = Math.ceil(width / 8);
+  const bits = new Uint8Array(rowBytes * height).fill(255);
+  for (let y = 0; y < height; y++)
+    for (let x = 0; x < width; x++)
+      if ((data[(y * width + x) * 4 + 1] as number) < 150)
+        (bits[y * rowBytes + (x >> 3)] as number) &= ~(128 >> (x & 7));
+  return encode({ width, height, data: bits, depth: 1, channels: 1 });
+}
+
 export class PdfText {
-  private readonly pen = document.createElement('canvas').getContext('2d') as CanvasRenderingContext2D;
+  private readonly pen = document
+    .createElement('canvas')
+    .getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;
   private readonly words = new Intl.Segmenter(undefined, { granularity: 'word' });
   private readonly letters = new Intl.Segmenter(undefined, { granularity: 'grapheme' });
 
-  constructor(private readonly pdf: jsPDF) {}
+  constructor(
+    private readonly pdf: jsPDF,
+    locale: string,
+  ) {
+    // Chinese and Japanese draw some of the same characters differently.
+    this.pen.canvas.lang = locale;
+  }
 
   width(line: string, style: TextStyle): number {
-    if (BUILT_IN_CHARACTERS.test(line)) return this.useBuiltInFont(style).getTextWidth(line);
+    if (BUILT_IN_CHARACTERS.test(line)) {
+      const pieces = line.split(ARROW);
+      return this.useBuiltInFont(style).getTextWidth(pieces.join('')) + (pieces.length - 1) * style.size;
+    }
     this.useDeviceFont(style);
     return this.pen.measureText(line).width / PIXELS_PER_POINT;
   }
@@ -41,13 +66,32 @@ export class PdfText {
 
   /** `top` is the top of the line's box. */
   draw(line: string, left: number, top: number, style: TextStyle): void {
-    const baseline = style.size;
-    if (BUILT_IN_CHARACTERS.test(line)) {
-      this.useBuiltInFont(style)
-        .setTextColor(0)
-        .text(line, left, top + baseline);
-      return;
-    }
+    if (BUILT_IN_CHARACTERS.test(line)) this.drawText(line, left, top + style.size, style);
+    else this.drawPicture(line, left, top, style);
+  }
+
+  private drawText(line: string, left: number, baseline: number, style: TextStyle): void {
+    const { size } = style;
+    const pdf = this.useBuiltInFont(style).setTextColor(0);
+    let x = left;
+    line.split(ARROW).forEach((piece, index) => {
+      if (index > 0) {
+        const [tip, y, barb] = [x + size * 0.9, baseline - size * 0.33, size * 0.2];
+        pdf
+          .setDrawColor(0)
+          .setFillColor(0, 0, 0)
+          .setLineWidth(size / 14);
+        pdf
+          .line(x + size * 0.1, y, tip - barb, y)
+          .triangle(tip, y, tip - 2 * barb, y - barb, tip - 2 * barb, y + barb, 'F');
+        x += size;
+      }
+      if (piece) pdf.text(piece, x, baseline);
+      x += pdf.getTextWidth(piece);
+    });
+  }
+
+  private drawPicture(line: string, left: number, top: number, style: TextStyle): void {
     const { canvas } = this.pen;
     const [width, height] = [this.width(line, style) + 1, style.size * LINE_HEIGHT];
     canvas.width = Math.ceil(width * PIXELS_PER_POINT);
@@ -58,8 +102,10 @@ export class PdfText {
     this.pen.fillStyle = '#000';
     this.pen.direction = line.startsWith(RIGHT_TO_LEFT_MARK) ? 'rtl' : 'ltr';
     this.pen.textAlign = 'left';
-    this.pen.fillText(line, 0, baseline * PIXELS_PER_POINT);
-    this.pdf.addImage(canvas.toDataURL('image/jpeg', 0.85), 'JPEG', left, top, width, height);
+    this.pen.fillText(line, 0, style.size * PIXELS_PER_POINT);
+    const picture = blackAndWhite(this.pen.getImageData(0, 0, canvas.width, canvas.height));
+    // A line that comes again is stored once, under this name.
+    this.pdf.addImage(picture, 'PNG', left, top, width, height, `${this.pen.font} ${line}`, 'FAST');
   }
 
   private lines(paragraph: string, fits: (line: string) => boolean): string[] {

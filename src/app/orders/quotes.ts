@@ -1,11 +1,27 @@
 import { inject, Injectable } from '@angular/core';
+import { snapshotOf } from '../../rules/orders/snapshot';
+import { Refusal } from '../../rules/records/refusal';
+import { message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
+import { Hotel } from '../data/hotel';
+import { shareSheet } from './share-sheet';
 
 @Injectable({ providedIn: 'root' })
 export class Quotes {
   private readonly connection = inject(Connection);
+  private readonly hotel = inject(Hotel);
 
+  /** Shares the event as it stands, unsent changes included. */
   async share(eventId: string): Promise<void> {
-    await this.connection.store.open(eventId);
+    const { hotel } = this;
+    const [{ quoteSheet }, [file]] = await Promise.all([
+      import('./quote-sheet'),
+      this.connection.store.filesOf([eventId]),
+    ]);
+    const [event, property] = [file?.event, hotel.property()];
+    if (!file || !event || !property) throw new Refusal('missing', message('shell.notHeld.event'));
+    const snapshot = snapshotOf(hotel.view().records, property, { ...file, event });
+    const dates = { optionDate: event.optionDate, today: hotel.today().date };
+    await shareSheet(quoteSheet(snapshot, dates, hotel.speaker()), hotel.speaker());
   }
 }

@@ -3,6 +3,7 @@ article {
   padding: clamp(0.75rem, 3vw, 2rem);
   border: 1px solid var(--hairline);
   background: var(--paper);
+  overflow-wrap: anywhere;
 }
 
 .masthead {
@@ -11,71 +12,150 @@ article {
   align-items: baseline;
   justify-content: space-between;
   gap: 0 1rem;
-  padding-bottom: 0.5rem;
+  padding-bottom: 0.25rem;
   border-bottom: var(--double-rule);
 
   h2 {
-    font-size: 1.75rem;
+    font-size: 1.375rem;
   }
 }
 
 .name,
-.hotel {
+.hotel,
+.detail {
   text-align: left;
 }
 
 .name {
-  margin-top: 0.75rem;
+  margin-top: 0.5rem;
   font-size: 1.375rem;
 }
 
-.date {
+.dates {
   margin: 0.125rem 0 0.375rem;
-  font-weight: 600;
+  font-size: 0.9375rem;
+}
+
+.heading {
+  min-height: 2.25rem;
+  margin-top: 0.875rem;
+
+  &:first-child {
+    margin-top: 0;
+  }
+}
+
+.text {
+  display: block;
+  margin-top: 0.5rem;
+}
+
+.strong {
+  font-weight: 700;
+}
+
+.function {
+  margin-top: 0.5rem;
+  padding: 0.375rem 0.5rem;
+  border-bottom: 0;
+  background: var(--ground);
+
+  h3 {
+    font: inherit;
+    font-weight: 700;
+  }
+}
+
+.hours {
+  margin-right: 0.25rem;
+}
+
+.detail {
+  font-size: 0.9375rem;
+}
+
+.stamp {
+  white-space: normal;
 }
 
 table {
   width: 100%;
-  font-size: 0.875rem;
+  font-size: 0.9375rem;
 }
 
-tbody {
-  border-bottom: 1px solid var(--hairline);
-}
-
-th,
-td {
-  padding: 0.4375rem 0.25rem;
-  text-align: left;
-  unicode-bidi: plaintext;
-  vertical-align: top;
-  white-space: pre-line;
-}
-
-td:not(.figures, :empty) {
-  min-width: 5.5rem;
-}
-
+caption,
 th {
-  padding-bottom: 0;
+  padding: 0.375rem 0.25rem 0;
   color: var(--muted);
   font-size: 0.75rem;
   font-weight: 600;
+  text-align: left;
 }
 
-.figures {
-  padding-left: 0.5rem;
-  text-align: right;
+td {
+  padding: 0.375rem 0.25rem;
+  vertical-align: baseline;
+}
+
+tbody tr + tr {
+  border-top: 1px solid var(--hairline);
+}
+
+/* A function's further changes stay under its name. */
+tbody tr:has(.is-place:empty) {
+  border-top: 0;
+
+  td {
+    padding-top: 0;
+  }
+}
+
+.marked {
+  background: var(--caution-wash);
+}
+
+.is-place {
+  width: 36%;
+  color: var(--muted);
+  font-size: 0.8125rem;
+  white-space: pre-line;
+}
+
+.is-time,
+.is-count,
+.is-amount {
+  width: 1%;
   white-space: nowrap;
 }
 
-.figures:first-child {
-  padding-right: 0.625rem;
+.is-time {
+  min-width: 3rem;
+}
+
+.is-count,
+.is-amount {
+  text-align: right;
+}
+
+td.is-count {
+  min-width: 2.5rem;
   font-weight: 700;
 }
 
+.is-amount {
+  padding-left: 0.5rem;
+}
+
+td.is-amount {
+  font-size: 0.875rem;
+}
+
+td.is-text {
+  min-width: 5rem;
+  white-space: pre-line;
+}
+
 .note {
-  padding-top: 0;
+  font-size: 0.875rem;
   font-style: italic;
-  text-align: start;
 }

@@ -1,66 +1,108 @@
-@let order = sheet();
-<!-- Focusable, so that an order can be scrolled by keyboard. -->
-<article tabindex="0">
-  <p class="hotel muted" dir="auto">{{ order.propertyName }}</p>
-  <div class="masthead">
-    <h2>{{ order.number }}</h2>
-    <b>{{ order.revision }}</b>
-  </div>
-  <h3 class="name" dir="auto">{{ order.eventName }}</h3>
-  <p class="date">{{ order.date }}</p>
-  <app-facts [facts]="order.facts" />
-
-  @for (table of order.tables; track table.title) {
-    <div class="heading">
-      <h3>{{ table.title }}</h3>
-    </div>
-    <table [attr.aria-label]="table.title">
-      <thead>
-        <tr>
-          @for (column of table.columns; track column.label) {
-            <th scope="col" [class.figures]="column.figures" [style.width.%]="column.share * 100">
-              {{ column.label }}
-            </th>
-          }
-        </tr>
-      </thead>
-      @for (row of table.rows; track $index) {
-        <tbody>
-          <tr>
-            @for (cell of row.cells; track $index) {
-              <td [class.figures]="table.columns[$index]?.figures">{{ cell }}</td>
-            }
-          </tr>
-          @if (row.note) {
-            <tr>
-              <td></td>
-              <td class="note" colspan="3">{{ row.note }}</td>
-            </tr>
-          }
-        </tbody>
+<!-- Focusable, so that a sheet can be scrolled by keyboard. -->
+<article tabindex="0" [attr.aria-busy]="shown().more">
+  @for (part of shown().parts; track $index) {
+    @switch (part.kind) {
+      @case ('title') {
+        <p class="hotel muted" dir="auto">{{ part.hotel }}</p>
+        <div class="masthead">
+          <h2>{{ sheet().number }}</h2>
+          <b>{{ sheet().revision }}</b>
+        </div>
+        <h2 class="name" dir="auto">{{ part.name }}</h2>
+        <p class="dates">{{ part.dates }}</p>
       }
-    </table>
+      @case ('heading') {
+        <div class="heading">
+          <h2>{{ part.text }}</h2>
+        </div>
+      }
+      @case ('text') {
+        <p class="text as-typed" [class.message]="part.tone" [class]="part.tone ?? ''">{{ part.text }}</p>
+      }
+      @case ('facts') {
+        <dl class="facts">
+          @for (fact of part.facts; track $index) {
+            <dt>{{ fact.label }}</dt>
+            <dd [class.strong]="fact.strong">{{ fact.value }}</dd>
+          }
+        </dl>
+      }
+      @case ('function') {
+        <ng-template #body>
+          <div class="grow">
+            <h3>
+              <span class="hours">{{ part.hours }}</span>
+              &ngsp;
+              <bdi>{{ part.title }}</bdi>
+            </h3>
+            @for (detail of part.details; track $index) {
+              <p class="as-typed detail">{{ detail }}</p>
+            }
+            @if (part.stamps.length > 0) {
+              <p class="marks">
+                @for (stamp of part.stamps; track $index) {
+                  <span class="stamp" [class]="stamp.tone">{{ stamp.text }}</span>
+                }
+              </p>
+            }
+          </div>
+        </ng-template>
+        @if (part.link) {
+          <a class="row function" [routerLink]="part.link"><ng-container [ngTemplateOutlet]="body" /></a>
+        } @else {
+          <div class="row function"><ng-container [ngTemplateOutlet]="body" /></div>
+        }
+      }
+      @case ('table') {
+        <table [attr.aria-label]="part.title">
+          @if (!part.untitled) {
+            <caption>{{ part.title }}</caption>
+          }
+          @if (part.columns[0]?.label) {
+            <thead>
+              <tr>
+                @for (column of part.columns; track $index) {
+                  <th scope="col" [class]="'is-' + column.kind">{{ column.label }}</th>
+                }
+              </tr>
+            </thead>
+          }
+          <tbody>
+            @for (row of part.rows; track $index) {
+              <tr [class.marked]="row.mark">
+                @for (column of part.columns; track $index) {
+                  @if (column.kind === 'text') {
+                    <td class="is-text">
+                      <bdi>{{ row.cells[$index] }}</bdi>
+                      @if (row.mark) {
+                        &ngsp;
+                        <span class="stamp caution">{{ row.mark }}</span>
+                      }
+                      @for (note of row.notes; track $index) {
+                        <p class="note as-typed">{{ note }}</p>
+                      }
+                    </td>
+                  } @else {
+                    <td [class]="'is-' + column.kind" [textContent]="row.cells[$index]"></td>
+                  }
+                }
+              </tr>
+            }
+          </tbody>
+        </table>
+      }
+      @case ('bill') {
+        @for (line of part.lines; track $index) {
+          <p class="row">
+            <span class="grow">{{ line.label }}</span>
+            <span class="amount">{{ line.value }}</span>
+          </p>
+        }
+        <p class="total">
+          <span>{{ part.due.label }}</span>
+          <span class="amount">{{ part.due.value }}</span>
+        </p>
+      }
+    }
   }
-
-  <div class="heading"><h3>Charges</h3></div>
-  @for (charge of order.charges; track charge.label) {
-    <p class="row">
-      <span class="grow">{{ charge.label }}</span>
-      <span class="amount">{{ charge.value }}</span>
-    </p>
-  }
-  <p class="total">
-    <span>{{ order.total.label }}</span>
-    <span class="amount">{{ order.total.value }}</span>
-  </p>
-
-  @if (order.billingNote) {
-    <div class="heading"><h3>Billing note</h3></div>
-    <p class="row">
-      <span class="grow as-typed">{{ order.billingNote }}</span>
-    </p>
-  }
-
-  <div class="heading"><h3>Sign-off</h3></div>
-  <app-facts [facts]="order.signatures" />
 </article>

@@ -7,6 +7,9 @@ import type { Department } from '../words/vocabulary';
 import { awaitedDepartments, type OrderState, orderState } from './orders';
 import { mayCarryOn } from './outdating';
 
+/** A device holds thousands, so a name and a head count are there only if the function has its own. */
+export type BriefBlock = Span & { venueName: string; name?: string; pax?: number };
+
 export type OrderBrief = Span &
   Pick<
     Order,
@@ -21,7 +24,9 @@ export type OrderBrief = Span &
     | 'markedAt'
     | 'outdatedByUser'
   > & {
-    blocks: Span[];
+    blocks: BriefBlock[];
+    /** Only if the event has moved to other dates. */
+    newDates?: string[];
     eventName: string;
     pax: number;
     state: OrderState;
@@ -56,7 +61,14 @@ export function orderBrief(order: Order, { acknowledgements }: EventFile): Order
     markedAt,
     outdatedByUser,
     ...wholeSpan(snapshot.blocks),
-    blocks: snapshot.blocks.map(({ start, end }) => ({ start, end })),
+    blocks: snapshot.blocks.map(({ start, end, venueName, name, pax }) => ({
+      start,
+      end,
+      venueName,
+      ...(name && { name }),
+      ...(pax !== null && { pax }),
+    })),
+    ...(order.newDates.length > 0 && { newDates: order.newDates }),
     eventName: snapshot.name,
     pax: snapshot.pax,
     state: orderState(order, acknowledgements),

@@ -1,4 +1,5 @@
 import type { Department, OrderStatus } from '../words/vocabulary';
+import type { OrderChanges } from './order-changes';
 import type { OutdatingCause } from './outdating';
 import type { OrderSnapshot, Signatures } from './snapshot';
 
@@ -8,9 +9,13 @@ export interface OrderFields {
   number: string | null;
   revision: number;
   snapshot: OrderSnapshot;
+  /** Null if no revision had been dispatched before it, or if a release before 0.2.0 generated it. */
+  changes: OrderChanges | null;
   status: OrderStatus;
   outdated: boolean;
   outdatedBy: OutdatingCause[];
+  /** The dates that the event has now, if they are not the snapshot's. Operations hold no event to read them from. */
+  newDates: string[];
   cancelled: boolean;
   /** When it was last outdated, cancelled or reinstated, or stopped being safe to carry on with. */
   markedAt: string | null;

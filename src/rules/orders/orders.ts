@@ -1,6 +1,7 @@
 import { type Message, message } from '../words/message';
 import type { Order, Row } from '../records/records';
-import { type Department, DEPARTMENTS, keysOf, ORDER_STATUSES } from '../words/vocabulary';
+import { type Department, DEPARTMENTS, keysOf, type OrderStatus } from '../words/vocabulary';
+import type { LocalSpan } from '../time/property-time';
 import type { OrderSnapshot } from './snapshot';
 
 export const NUMBER_PENDING = message('rules.order.numberPending');
@@ -8,7 +9,9 @@ export const REJECTION_NEEDS_COMMENT = message('rules.order.needsComment');
 export const OWN_ORDER = message('rules.order.own');
 
 export const orderTitle = ({ number, revision }: Pick<Order, 'number' | 'revision'>): Message =>
-  number === null ? message('rules.order.unnumbered', { revision }) : message('rules.order.title', { number, revision });
+  number === null
+    ? message('rules.order.unnumbered', { revision })
+    : message('rules.order.title', { number, revision });
 
 /** A department that had an earlier revision gets this one too, or it would go on working from the old one. */
 export function recipientsOf(snapshot: OrderSnapshot, revisions: readonly Order[]): Department[] {
@@ -21,8 +24,14 @@ export function recipientsOf(snapshot: OrderSnapshot, revisions: readonly Order[
   return recipients.length > 0 ? recipients : ['setup'];
 }
 
-export const departmentNames = (departments: readonly Department[]): string =>
-  departments.map((department) => DEPARTMENTS[department]).join(', ');
+/** The dates on which some blocks start. */
+export const datesOf = (blocks: readonly LocalSpan[]): string[] => [
+  ...new Set(blocks.map(({ localStart }) => localStart.slice(0, 10))),
+];
+
+/** The revision that the departments have, outdated or not, until the next replaces it. */
+export const lastDispatched = <T extends Pick<Order, 'status'>>(revisions: readonly T[]): T | undefined =>
+  revisions.findLast(({ status }) => status === 'dispatched');
 
 type Acknowledgement = Row<'Acknowledgement'>;
 
@@ -36,13 +45,7 @@ export const acknowledgementBy = (
 export const awaitedDepartments = (order: Order, acknowledgements: readonly Acknowledgement[]): Department[] =>
   order.departments.filter((department) => !acknowledgementBy(department, order, acknowledgements));
 
-export const ORDER_STATES = {
-  ...ORDER_STATUSES,
-  acknowledged: 'Fully acknowledged',
-  outdated: 'Outdated',
-  cancelled: 'Cancelled',
-} as const;
-export type OrderState = keyof typeof ORDER_STATES;
+export type OrderState = OrderStatus | 'acknowledged' | 'outdated' | 'cancelled';
 
 export function orderState(order: Order, acknowledgements: readonly Acknowledgement[]): OrderState {
   if (order.cancelled) return 'cancelled';

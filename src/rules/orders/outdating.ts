@@ -6,6 +6,8 @@ import { type BookingEntity, type ChangeKind, declarationOf } from '../records/e
 import type { EventFile } from '../records/event-file';
 import { defaultsOf, type Input } from '../records/inputs';
 import { ascending, type Order, sameValue } from '../records/records';
+import type { LocalSpan } from '../time/property-time';
+import { datesOf } from './orders';
 
 /** An order that 0.1.0 outdated has the cause `unknown`. */
 export type OutdatingCause = ChangeKind | 'revision' | 'restore' | 'unknown';
@@ -20,14 +22,31 @@ export const outdatingCauses = (changed: readonly Difference[]): ChangeKind[] =>
 export const mayCarryOn = ({ outdatedBy, cancelled }: Pick<Order, 'outdatedBy' | 'cancelled'>): boolean =>
   !cancelled && outdatedBy.every((cause) => cause === 'billing');
 
+export interface EventChange {
+  causes: readonly OutdatingCause[];
+  cancelled?: boolean;
+  /** As they are after the change. */
+  blocks?: readonly LocalSpan[];
+}
+
+function newDatesOf({ snapshot }: Order, blocks: readonly LocalSpan[]): string[] {
+  const dates = datesOf(blocks);
+  return sameValue(dates, datesOf(snapshot.blocks)) ? [] : dates;
+}
+
 /** The fields that mark an order after a change. A rejected one stays rejected. */
 export function marksAfter(
   order: Order,
-  { causes, cancelled = order.cancelled }: { causes: readonly OutdatingCause[]; cancelled?: boolean },
+  { causes, cancelled = order.cancelled, blocks }: EventChange,
   { now, userId }: { now: string; userId: string | null },
 ): Partial<OrderFields> {
   if (order.status === 'rejected') return { cancelled };
-  const marks = { cancelled, outdated: true, outdatedBy: [...new Set([...order.outdatedBy, ...causes])] };
+  const marks = {
+    cancelled,
+    outdated: true,
+    outdatedBy: [...new Set([...order.outdatedBy, ...causes])],
+    newDates: blocks ? newDatesOf(order, blocks) : order.newDates,
+  };
   if (!order.outdated) return { ...marks, markedAt: now, outdatedByUser: userId };
   return cancelled === order.cancelled && mayCarryOn(marks) === mayCarryOn(order) ? marks : { ...marks, markedAt: now };
 }

@@ -14,8 +14,12 @@ interface FrozenPart {
   id: string | null;
 }
 
-export type FrozenBlock = FrozenPart & Times & Pick<Row<'VenueBlock'>, 'name' | 'pax' | 'setupStyle' | 'note' | 'rentalPrice'> & { venueName: string };
-export type FrozenLine = FrozenPart & PricedLine & Pick<Row<'EventMenuLine'>, 'blockId' | 'time' | 'note'> & { name: string; amount: string };
+export type FrozenBlock = FrozenPart &
+  Times &
+  Pick<Row<'VenueBlock'>, 'name' | 'pax' | 'setupStyle' | 'note' | 'rentalPrice'> & { venueName: string };
+export type FrozenLine = FrozenPart &
+  PricedLine &
+  Pick<Row<'EventMenuLine'>, 'blockId' | 'time' | 'note'> & { name: string; amount: string };
 
 export interface OrderSnapshot extends Bill {
   format: number;
@@ -35,6 +39,14 @@ export interface OrderSnapshot extends Bill {
   requirements: (FrozenLine & { department: Department })[];
   rates: Rates | null;
 }
+
+/** A menu line or a requirement, with the department whose work it is. */
+export type WorkLine = FrozenLine & { kind: 'menu' | 'requirements'; department: Department; description: string };
+
+export const workLines = ({ menu, requirements }: OrderSnapshot): WorkLine[] => [
+  ...menu.map((line) => Object.assign({ kind: 'menu', department: 'kitchen' } as const, line)),
+  ...requirements.map((line) => Object.assign({ kind: 'requirements', description: '' } as const, line)),
+];
 
 /** Who took a step, and when by the hotel's clock. */
 export interface Signature {

@@ -9,6 +9,7 @@ import type { OrderSnapshot, Signatures } from './snapshot';
 export function upgradeOrder(stored: OrderFields, surroundings: Surroundings): OrderFields {
   let order = stored.snapshot.format === undefined ? toFormat2(stored, surroundings) : stored;
   if (order.snapshot.format === 2) order = { ...order, snapshot: toFormat3(order.snapshot) };
+  if (!Object.hasOwn(order, 'changes')) order = { ...order, changes: null, newDates: [] };
   const { snapshot } = order;
   const blocks = snapshot.blocks.map((block) => anchored(block, snapshot.timezone));
   return blocks.every((block, index) => block === snapshot.blocks[index])
@@ -49,7 +50,13 @@ function toFormat3(snapshot: OrderSnapshot): OrderSnapshot {
   const wholeEvent = { blockId: null, time: null };
   const parts = {
     blocks: snapshot.blocks.map((block) => ({ ...block, name: '', pax: null, note: '' })),
-    menu: snapshot.menu.map((line) => ({ ...line, ...wholeEvent, note: '', category: 'food' as const, description: '' })),
+    menu: snapshot.menu.map((line) => ({
+      ...line,
+      ...wholeEvent,
+      note: '',
+      category: 'food' as const,
+      description: '',
+    })),
     requirements: snapshot.requirements.map((line) => ({ ...line, ...wholeEvent })),
   };
   return { ...snapshot, ...parts, format: 3, rates: null, ...billOf(parts, null, snapshot.currency) };

@@ -3,7 +3,8 @@ import { message } from '../words/message';
 import { recorded } from '../history/entries';
 import type { OrderStep } from '../history/values';
 import { differences } from '../records/differences';
-import { marksAfter, type OutdatingCause, outdatingCauses, type Seen, whatSenderSees } from '../orders/outdating';
+import { type EventChange, marksAfter, outdatingCauses, type Seen, whatSenderSees } from '../orders/outdating';
+import { changesBetween } from '../orders/order-changes';
 import { type Signature, snapshotOf } from '../orders/snapshot';
 import type { EventFile } from '../records/event-file';
 import { LIMITS } from '../records/limits';
@@ -11,6 +12,7 @@ import { isClosed } from '../booking/event-status';
 import type { Input } from '../records/inputs';
 import {
   acknowledgementBy,
+  lastDispatched,
   orderTitle,
   OWN_ORDER,
   recipientsOf,
@@ -32,11 +34,13 @@ export function generateOrder(saving: Saving, { id, fields }: Change): void {
   const file = saving.file(eventId);
   if (seen) requireSeen(file, seen, event.name);
   const snapshot = snapshotOf(saving.after, saving.property, { ...file, event });
-  if (JSON.stringify([snapshot, ...file.orders.map((order) => order.snapshot)]).length > LIMITS.ordersLength)
-    throw new Refusal(
-      'invalid',
-      message('rules.save.ordersTooLong'),
-    );
+  const dispatched = lastDispatched(file.orders);
+  const changes = dispatched
+    ? { since: dispatched.revision, list: changesBetween(dispatched.snapshot, snapshot) }
+    : null;
+  const frozen = [{ snapshot, changes }, ...file.orders].map((order) => [order.snapshot, order.changes]);
+  if (JSON.stringify(frozen).length > LIMITS.ordersLength)
+    throw new Refusal('invalid', message('rules.save.ordersTooLong'));
   const latest = file.orders.at(-1);
   outdate(saving, file.orders, ['draft', 'submitted']);
   saving.write('EventOrder', id, {
@@ -44,9 +48,11 @@ export function generateOrder(saving: Saving, { id, fields }: Change): void {
     number: numberFor(saving, latest),
     revision: (latest?.revision ?? 0) + 1,
     snapshot,
+    changes,
     status: 'draft',
     outdated: false,
     outdatedBy: [],
+    newDates: [],
     cancelled: false,
     markedAt: null,
     outdatedByUser: null,
@@ -90,7 +96,8 @@ export function advanceOrder(saving: Saving, { id, fields }: Change): void {
   const comment = typed?.trim() ?? '';
   const { actor, now } = saving.context;
   if (status === 'rejected' && comment === '') throw new Refusal('invalid', REJECTION_NEEDS_COMMENT);
-  if (status !== 'rejected' && comment !== '') throw new Refusal('invalid', message('rules.order.commentOnlyOnRejection'));
+  if (status !== 'rejected' && comment !== '')
+    throw new Refusal('invalid', message('rules.order.commentOnlyOnRejection'));
   if (status === undefined || (status === order.status && comment === (order.comment ?? ''))) return;
   if (status === 'draft' || status === 'dispatched') {
     throw new Refusal('bad_transition', message('rules.order.badStep'));
@@ -125,10 +132,8 @@ export function acknowledgeOrder(saving: Saving, { id, version, fields }: Change
   if (version > 0) throw new Refusal('invalid', message('rules.order.acknowledgementFixed'));
   const order = saving.require('EventOrder', (fields as Input<'Acknowledgement'>).eventOrderId);
   const { department, id: userId } = saving.context.actor;
-  if (order.status !== 'dispatched')
-    throw new Refusal('bad_transition', message('rules.order.notDispatched'));
-  if (!order.departments.includes(department))
-    throw new Refusal('forbidden', message('rules.order.otherDepartment'));
+  if (order.status !== 'dispatched') throw new Refusal('bad_transition', message('rules.order.notDispatched'));
+  if (!order.departments.includes(department)) throw new Refusal('forbidden', message('rules.order.otherDepartment'));
   requireCurrent(order, 'dispatched', 'acknowledged');
   if (acknowledgementBy(department, order, saving.file(order.eventId).acknowledgements)) return;
   saving.write('Acknowledgement', id, {
@@ -141,28 +146,42 @@ export function acknowledgeOrder(saving: Saving, { id, version, fields }: Change
   logStep(saving, order.id, { step: 'acknowledged', department });
 }
 
-function requireCurrent(order: Order, status: OrderStatus, step: 'submitted' | 'approved' | 'rejected' | 'acknowledged'): void {
+function requireCurrent(
+  order: Order,
+  status: OrderStatus,
+  step: 'submitted' | 'approved' | 'rejected' | 'acknowledged',
+): void {
   if (!order.outdated && order.status === status) return;
   const reason = order.outdated
     ? message(order.cancelled ? 'rules.order.because.cancelled' : 'rules.order.because.outdated')
     : message('rules.order.because.status', { status: message(`terms.orderState.${order.status}`) });
-  throw new Refusal(order.outdated ? 'outdated' : 'bad_transition', message(`rules.order.cannot.${step}`, { order: orderTitle(order), reason }));
+  throw new Refusal(
+    order.outdated ? 'outdated' : 'bad_transition',
+    message(`rules.order.cannot.${step}`, { order: orderTitle(order), reason }),
+  );
 }
 
 /** Marks an event's orders after a save has changed the event. */
 export function markOrders(saving: Saving, eventId: string, before: EventFile): void {
   if (before.orders.length === 0) return;
-  const causes = outdatingCauses(differences(before, saving.file(eventId)));
-  if (causes.length > 0) mark(saving, before.orders, { causes, cancelled: isClosed(saving.require('Event', eventId).status) });
+  const after = saving.file(eventId);
+  const causes = outdatingCauses(differences(before, after));
+  const cancelled = isClosed(saving.require('Event', eventId).status);
+  if (causes.length > 0) mark(saving, before.orders, { causes, cancelled, blocks: after.blocks });
 }
 
 function outdate(saving: Saving, orders: Order[], statuses: OrderStatus[]): void {
-  mark(saving, orders.filter(({ status }) => statuses.includes(status)), { causes: ['revision'] });
+  mark(
+    saving,
+    orders.filter(({ status }) => statuses.includes(status)),
+    { causes: ['revision'] },
+  );
 }
 
-function mark(saving: Saving, orders: Order[], change: { causes: OutdatingCause[]; cancelled?: boolean }): void {
+function mark(saving: Saving, orders: Order[], change: EventChange): void {
   const { now, actor } = saving.context;
-  for (const order of orders) saving.patch('EventOrder', order.id, marksAfter(order, change, { now, userId: actor.id }));
+  for (const order of orders)
+    saving.patch('EventOrder', order.id, marksAfter(order, change, { now, userId: actor.id }));
 }
 
 function logStep(saving: Saving, orderId: string, step: OrderStep): void {

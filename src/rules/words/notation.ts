@@ -1,4 +1,5 @@
 // How figures, dates and lists are written: as a locale does it, or in the one fixed form that programs read.
+import { isolated } from './direction';
 
 const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
@@ -43,8 +44,6 @@ const dateFormat = (locale: string, style: DateStyle) =>
 const listFormat = (locale: string, type: Intl.ListFormatType) =>
   kept(`${locale} ${type}`, () => new Intl.ListFormat(locale, { type }));
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
-
 export function localNotation(locale: string): Notation {
   // Engines differ on where they put a narrow space, and a PDF's built-in fonts have none.
   const figure = (name: string, options: Intl.NumberFormatOptions, digits: string) =>
@@ -67,7 +66,7 @@ export function localNotation(locale: string): Notation {
         .format(Date.parse(`1970-01-01T${time}Z`))
         .replaceAll('\u202f', ' '),
     list: (items, type) => listFormat(locale, type).format(items),
-    isolate: (text) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text),
+    isolate: isolated,
   };
 }
 

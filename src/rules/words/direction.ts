@@ -11,13 +11,6 @@ export const isolated = (text: string): string =>
       : line,
   );
 
-/** For a list that was joined by " · ", such as a line of history. */
-export const piecesIsolated = (text: string): string => text.split(' · ').map(isolated).join(' · ');
-
-/** For a sentence that quotes names. */
-export const quotesIsolated = (sentence: string): string =>
-  sentence.replace(/“([^“”]+)”/g, (_quote, name: string) => `“${isolated(name)}”`);
-
 /** A paragraph runs the way of its first letter, leaving aside the pieces that are set apart. */
 export const runsRightToLeft = (paragraph: string): boolean =>
   RIGHT_TO_LEFT.test(/\p{L}/u.exec(paragraph.replace(ISOLATED, ''))?.[0] ?? '');

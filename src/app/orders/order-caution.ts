@@ -1,0 +1,50 @@
+// Why an order is not one to work from.
+import type { OrderState } from '../../rules/orders/orders';
+import { mayCarryOn, type OutdatingCause } from '../../rules/orders/outdating';
+import type { ChangeKind } from '../../rules/records/entities';
+import type { Order } from '../../rules/records/records';
+import { message } from '../../rules/words/message';
+import type { Speaker } from '../../rules/words/speaker';
+import { datesInWords, type Stamp, type Tone } from './sheet';
+
+const KINDS: ChangeKind[] = ['time', 'room', 'pax', 'menu', 'requirements', 'status', 'notes', 'billing'];
+const OTHER_CAUSES = ['restore', 'revision', 'unknown'] as const satisfies OutdatingCause[];
+
+/** Undefined only for an order that is dispatched and current. `unsent` says that this device has a step of it to send. */
+export function cautionFor(order: Order, unsent: boolean, { t }: Speaker): Stamp | undefined {
+  const caution = (text: string, tone: Tone = 'caution') => ({ text, tone });
+  if (order.cancelled) return caution(t('orders.caution.cancelled'), 'danger');
+  if (order.outdated) {
+    return order.status === 'dispatched' && mayCarryOn(order)
+      ? caution(t('orders.caution.carryOn'))
+      : caution(t('orders.caution.outdated'), 'danger');
+  }
+  if (order.status === 'dispatched') return unsent ? caution(t('orders.caution.unsent')) : undefined;
+  if (order.status === 'rejected') return caution(t('orders.caution.rejected'), 'danger');
+  return caution(t(order.status === 'draft' ? 'orders.caution.draft' : 'orders.caution.submitted'));
+}
+
+export const newDatesInWords = (dates: readonly string[], speaker: Speaker): string =>
+  speaker.t('orders.why.newDates', { count: dates.length, dates: datesInWords(dates, speaker, 'date') });
+
+/** A sentence to a line. */
+export function whyOutdated({ outdatedBy, newDates, cancelled }: Order, speaker: Speaker): string {
+  if (cancelled) return '';
+  const kinds = KINDS.filter((kind) => outdatedBy.includes(kind)).map((kind) => message(`orders.why.kind.${kind}`));
+  return [
+    ...(newDates.length > 0 ? [newDatesInWords(newDates, speaker)] : []),
+    ...(kinds.length > 0 ? [speaker.t('orders.why.changed', { kinds })] : []),
+    ...OTHER_CAUSES.filter((cause) => outdatedBy.includes(cause)).map((cause) => speaker.t(`orders.why.${cause}`)),
+  ].join('\n');
+}
+
+export const STATE_TONES: Record<OrderState, Tone> = {
+  draft: 'plain',
+  submitted: 'caution',
+  approved: 'plain',
+  rejected: 'danger',
+  dispatched: 'good',
+  acknowledged: 'good',
+  outdated: 'danger',
+  cancelled: 'danger',
+};

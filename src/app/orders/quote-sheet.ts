@@ -1,0 +1,56 @@
+// The client's quote. It names each thing that it prints, so that no note meant for staff can slip in.
+import { datesOf } from '../../rules/orders/orders';
+import { type OrderSnapshot, workLines } from '../../rules/orders/snapshot';
+import { formatted } from '../../rules/words/message';
+import type { Speaker } from '../../rules/words/speaker';
+import { byDay, chargesParts, functionPart, linesOf, priceCells, priceColumns, rentalOf } from './schedule-parts';
+import { datesInWords, factsPart, type Sheet, type SheetPart } from './sheet';
+
+export function quoteSheet(
+  snapshot: OrderSnapshot,
+  { optionDate, today }: { optionDate: string | null; today: string },
+  speaker: Speaker,
+): Sheet {
+  const { t, date, list } = speaker;
+  const [lines, dates] = [workLines(snapshot), datesOf(snapshot.blocks)];
+  const schedule = byDay(snapshot, speaker, (block): SheetPart[] => {
+    const rows = [
+      ...(block ? rentalOf(block, speaker) : []).map((rental) => ({ cells: priceCells(rental, speaker) })),
+      ...linesOf(block, lines, snapshot).map((line) => ({
+        cells: priceCells(
+          { ...line, name: list([line.name, line.time ? formatted('time', line.time) : ''], 'commas') },
+          speaker,
+        ),
+        notes: line.description ? [line.description] : [],
+      })),
+    ];
+    const table = {
+      kind: 'table',
+      title: t('orders.prices'),
+      untitled: true,
+      columns: priceColumns(speaker),
+      rows,
+    } as const;
+    return [...(block ? [functionPart(block, snapshot, speaker)] : []), ...(rows.length > 0 ? [table] : [])];
+  });
+  const optioned = snapshot.status === 'hold' || snapshot.status === 'tentative';
+  return {
+    label: date(today),
+    number: t('orders.quote'),
+    revision: '',
+    caution: '',
+    subject: snapshot.name,
+    fileName: `${t('orders.quote')} ${dates[0]}`,
+    parts: [
+      { kind: 'title', hotel: snapshot.propertyName, name: snapshot.name, dates: datesInWords(dates, speaker) },
+      factsPart([
+        { label: t('orders.fact.client'), value: snapshot.clientName },
+        { label: t('terms.field.pax'), value: speaker.number(snapshot.pax) },
+        { label: t('orders.fact.preparedBy'), value: snapshot.ownerName },
+        { label: t('terms.field.optionDate'), value: optioned ? date(optionDate ?? '', 'full') : '', strong: true },
+      ]),
+      ...schedule,
+      ...chargesParts(snapshot, speaker),
+    ],
+  };
+}

@@ -1,0 +1,112 @@
+// What an order, a quote and a day sheet have in common: functions with their lines, and charges.
+import { blockOf, headCount, lineTime } from '../../rules/booking/functions';
+import { type FrozenBlock, type OrderSnapshot, type WorkLine } from '../../rules/orders/snapshot';
+import { ascending } from '../../rules/records/records';
+import { message } from '../../rules/words/message';
+import type { Speaker } from '../../rules/words/speaker';
+import { billLines } from '../ui/bill-lines';
+import {
+  grouped,
+  section,
+  type SheetColumn,
+  type SheetFunction,
+  type SheetPart,
+  type SheetRow,
+  textPart,
+} from './sheet';
+
+/** Lines with no time come first, as they are wanted from the start. */
+function inTimeOrder(lines: readonly WorkLine[], block: FrozenBlock | undefined): WorkLine[] {
+  const when = ({ time }: WorkLine) => (time && block ? lineTime(time, block) : (time ?? ''));
+  return lines
+    .map((line) => ({ line, at: when(line) }))
+    .sort((a, b) => ascending(a.at, b.at))
+    .map(({ line }) => line);
+}
+
+/** A function's lines in time order, or with no function, the whole event's. */
+export const linesOf = (block: FrozenBlock | undefined, lines: readonly WorkLine[], { blocks }: OrderSnapshot) =>
+  inTimeOrder(
+    lines.filter((line) => (line.blockId === null ? blockOf(line, blocks) === block : line.blockId === block?.id)),
+    block,
+  );
+
+export const functionPart = (
+  block: Omit<FrozenBlock, 'id'>,
+  event: { pax: number },
+  { hours, list }: Speaker,
+): SheetFunction => ({
+  kind: 'function',
+  hours: hours(block),
+  title: block.name || block.venueName,
+  details: [
+    list(
+      [block.name && block.venueName, block.setupStyle, message('terms.pax', { count: headCount(block, event) })],
+      'dots',
+    ),
+  ],
+  stamps: [],
+});
+
+/** Day by day and function by function, and then what belongs to the whole event. */
+export const byDay = (
+  { blocks }: OrderSnapshot,
+  { t, date }: Speaker,
+  partsOf: (block: FrozenBlock | undefined) => SheetPart[],
+): SheetPart[] => [
+  ...grouped(blocks, ({ localStart }) => localStart.slice(0, 10)).flatMap((day) =>
+    section(date(day[0].localStart, 'full'), day.flatMap(partsOf)),
+  ),
+  ...section(t('terms.wholeEvent'), partsOf(undefined)),
+];
+
+export const workColumns = (timed: boolean): SheetColumn[] => [
+  ...(timed ? [{ kind: 'time' } as const] : []),
+  { kind: 'count' },
+  { kind: 'text' },
+];
+
+export const workRow = (line: WorkLine, timed: boolean, { time, number }: Speaker): SheetRow => ({
+  cells: [...(timed ? [time(line.time ?? '')] : []), number(line.quantity), line.name],
+  notes: [line.note, line.description].filter(Boolean),
+});
+
+export const priceColumns = ({ t }: Speaker): SheetColumn[] => [
+  { kind: 'count', label: t('orders.column.quantity') },
+  { kind: 'text', label: t('orders.column.item') },
+  { kind: 'amount', label: t('orders.column.price') },
+  { kind: 'amount', label: t('orders.column.amount') },
+];
+
+export interface Priced {
+  name: string;
+  quantity: number;
+  unitPrice: string;
+  amount: string | bigint;
+}
+
+export const priceCells = (line: Priced, { number, amount }: Speaker): string[] => [
+  number(line.quantity),
+  line.name,
+  amount(line.unitPrice),
+  amount(line.amount),
+];
+
+/** Nothing for a room that is free of charge. */
+export const rentalOf = ({ venueName, rentalPrice }: FrozenBlock, { t }: Speaker): (Priced & { amount: string })[] =>
+  rentalPrice === '0.00'
+    ? []
+    : [{ name: t('orders.rental', { venue: venueName }), quantity: 1, unitPrice: rentalPrice, amount: rentalPrice }];
+
+export function chargesParts(snapshot: OrderSnapshot, { t, say, money }: Speaker): SheetPart[] {
+  const { lines, due } = billLines(snapshot, snapshot.rates !== null);
+  return [
+    { kind: 'heading', text: t('orders.charges') },
+    {
+      kind: 'bill',
+      lines: lines.map(({ label, value }) => ({ label: say(label), value: say(value) })),
+      due: { label: due.note ? t('orders.totalBeforeLevies') : say(due.label), value: money(due.amount) },
+    },
+    ...section(t('terms.field.billingNote'), textPart(snapshot.billingNote)),
+  ];
+}

@@ -1,0 +1,169 @@
+// Lays a sheet out on the reader's size of paper.
+import { jsPDF } from 'jspdf';
+import { autoTable, type CellDef, type CellHookData } from 'jspdf-autotable';
+import type { Speaker } from '../../rules/words/speaker';
+import { BODY, type Cell, type Grid, gridOf, HEADING, SMALL } from './pdf-grids';
+import { LINE_HEIGHT, PdfText, type TextStyle } from './pdf-text';
+import type { Sheet } from './sheet';
+
+const MARGIN = { top: 92, bottom: 56, left: 44, right: 44 };
+const PADDING = 4;
+
+type WrappedCell = CellDef & Cell & { height: number };
+type WrappedGrid = Omit<Grid, 'widths' | 'head' | 'body'> & {
+  widths: number[];
+  head: WrappedCell[][];
+  body: WrappedCell[][];
+};
+
+const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
+const heightOf = (rows: WrappedCell[][]): number =>
+  sum(rows.map((row) => Math.max(...row.map(({ height }) => height))));
+const paddingAbove = ({ tight }: Cell): number => (tight ? 1.5 : 3);
+
+class SheetPdf {
+  readonly pdf: jsPDF;
+  private readonly text: PdfText;
+  private readonly width: number;
+  private readonly height: number;
+  private top = MARGIN.top;
+  /** By page, the day and function that it carries on with, since pages get parted in a kitchen. */
+  private readonly carriedOver = new Map<number, string>();
+
+  constructor(
+    private readonly sheet: Sheet,
+    private readonly speaker: Speaker,
+  ) {
+    this.pdf = new jsPDF({ unit: 'pt', format: speaker.paper, compress: true }).setLineHeightFactor(LINE_HEIGHT);
+    this.pdf.setProperties({ title: sheet.fileName });
+    this.text = new PdfText(this.pdf, speaker.locale);
+    this.width = this.pdf.internal.pageSize.getWidth() - MARGIN.left - MARGIN.right;
+    this.height = this.pdf.internal.pageSize.getHeight();
+    this.drawParts();
+    this.frameEveryPage();
+  }
+
+  private drawParts(): void {
+    const { parts } = this.sheet;
+    const measure = (cells: Cell[]) =>
+      Math.ceil(Math.max(0, ...cells.map(({ text, style = BODY }) => this.text.width(text, style)))) + 2 * PADDING + 1;
+    const grids = parts.map((part, index) => this.wrappedGrid(gridOf(part, parts[index + 1], measure)));
+    let within: string[] = [];
+    grids.forEach((grid, index) => {
+      const part = parts[index];
+      if (part?.kind === 'heading') within = [];
+      if (part?.kind === 'function') within = within.slice(0, 1);
+      const pagesBefore = this.pdf.getNumberOfPages();
+      this.makeRoom(grid.gap ?? 0, this.openingOf(grids, index));
+      this.draw(grid);
+      for (let page = pagesBefore + 1; page <= this.pdf.getNumberOfPages(); page++)
+        if (within.length > 0) this.carriedOver.set(page, this.speaker.t('orders.continued', { within }));
+      if (part?.kind === 'heading') within = [part.text];
+      if (part?.kind === 'function') within = [...within, part.hours, part.title];
+    });
+  }
+
+  /** The height of what has to share a page with the start of a grid. */
+  private openingOf(grids: WrappedGrid[], index: number): number {
+    const grid = grids[index];
+    if (!grid) return 0;
+    const own = heightOf([...grid.head, ...(grid.unbroken ? grid.body : grid.body.slice(0, 1))]);
+    return grid.leads ? own + (grids[index + 1]?.gap ?? 0) + this.openingOf(grids, index + 1) : own;
+  }
+
+  /** What no page could hold is split anyway, so it needs room only for its first lines. */
+  private makeRoom(gap: number, opening: number): void {
+    if (this.top === MARGIN.top) return;
+    const bottom = this.height - MARGIN.bottom;
+    this.top += gap;
+    if (this.top + (opening < bottom - MARGIN.top ? opening + 1 : 100) <= bottom) return;
+    this.pdf.addPage();
+    this.top = MARGIN.top;
+  }
+
+  /** AutoTable sizes rows and breaks pages; the lines are wrapped and drawn here, because it knows only built-in fonts. */
+  private draw({ widths, head, body }: WrappedGrid): void {
+    let lines: string[] = [];
+    autoTable(this.pdf, {
+      theme: 'plain',
+      startY: this.top,
+      margin: MARGIN,
+      rowPageBreak: 'avoid',
+      styles: { overflow: 'visible', lineColor: 110 },
+      columnStyles: Object.fromEntries(widths.map((cellWidth, column) => [column, { cellWidth }])),
+      head,
+      body,
+      willDrawCell: ({ cell }) => {
+        [lines, cell.text] = [cell.text, []];
+      },
+      didDrawCell: (data) => {
+        this.drawLines(data, lines);
+        // A heading is drawn again on each page that its table reaches.
+        data.cell.text = lines;
+        this.top = data.cell.y + data.row.height;
+      },
+    });
+  }
+
+  private wrappedGrid(grid: Grid): WrappedGrid {
+    const rest = this.width - sum(grid.widths.map((width) => width ?? 0));
+    const widths = grid.widths.map((width) => width ?? rest);
+    const wrapped = (rows: Cell[][] = []) =>
+      rows.map((row) => row.map((cell, column) => this.wrappedCell(cell, widths.slice(column))));
+    return { ...grid, widths, head: wrapped(grid.head), body: wrapped(grid.body) };
+  }
+
+  private wrappedCell(cell: Cell, widthsOnward: number[]): WrappedCell {
+    const { style = BODY, span = 1, rule = 0.2 } = cell;
+    const lines = this.text.wrap(cell.text, sum(widthsOnward.slice(0, span)) - 2 * PADDING, style);
+    const vertical = paddingAbove(cell);
+    return {
+      ...cell,
+      content: lines.join('\n'),
+      height: lines.length * style.size * LINE_HEIGHT + 2 * vertical,
+      colSpan: span,
+      styles: { fontSize: style.size, lineWidth: { bottom: rule }, cellPadding: { vertical, horizontal: PADDING } },
+    };
+  }
+
+  private drawLines({ cell }: CellHookData, lines: string[]): void {
+    const raw = cell.raw as Cell;
+    const { style = BODY, right } = raw;
+    lines.forEach((line, index) => {
+      const left = right ? cell.x + cell.width - PADDING - this.text.width(line, style) : cell.x + PADDING;
+      this.text.draw(line, left, cell.y + paddingAbove(raw) + index * style.size * LINE_HEIGHT, style);
+    });
+  }
+
+  private frameEveryPage(): void {
+    const { label, number, revision, caution, subject } = this.sheet;
+    const [left, right] = [MARGIN.left + PADDING, MARGIN.left + this.width - PADDING];
+    const drawRight = (line: string, top: number, style: TextStyle) =>
+      this.text.draw(line, right - this.text.width(line, style), top, style);
+    const drawCut = (text: string, top: number, width: number) => {
+      const [line, cut] = this.text.wrap(text, width, SMALL);
+      this.text.draw(`${line}${cut ? '…' : ''}`, left, top, SMALL);
+    };
+    const warning = { size: 9.5, bold: true };
+    const title = [`${number}  ${revision}`.trim(), { ...HEADING, size: 18 }] as const;
+    const beside = Math.max(this.text.width(...title), this.text.width(label.toUpperCase(), SMALL));
+    const warnings = this.text.wrap(caution.toUpperCase(), this.width - beside - 24, warning);
+    const pages = this.pdf.getNumberOfPages();
+    for (let page = 1; page <= pages; page++) {
+      this.pdf.setPage(page);
+      this.text.draw(label.toUpperCase(), left, 30, SMALL);
+      this.text.draw(title[0], left, 42, title[1]);
+      warnings.forEach((line, index) => drawRight(line, 29 + index * warning.size * LINE_HEIGHT, warning));
+      this.pdf.setDrawColor(0).setLineWidth(0.6);
+      for (const y of [70, 72.5]) this.pdf.line(MARGIN.left, y, MARGIN.left + this.width, y);
+      drawCut(this.carriedOver.get(page) ?? '', 77, this.width - 20);
+      drawCut(subject, this.height - 42, this.width - 110);
+      drawRight(this.speaker.t('orders.page', { page, pages }), this.height - 42, SMALL);
+    }
+  }
+}
+
+export function sheetPdf(sheet: Sheet, speaker: Speaker): File {
+  const bytes = new SheetPdf(sheet, speaker).pdf.output('arraybuffer');
+  return new File([bytes], `${sheet.fileName.replaceAll(' ', '-')}.pdf`, { type: 'application/pdf' });
+}
