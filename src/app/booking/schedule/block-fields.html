@@ -27,6 +27,8 @@
     [hint]="block().nextDay() ? words.t('forms.block.nextDay') : ''"
   />
 </div>
+<app-field kind="select" [label]="words.t('terms.field.venueId')" [field]="fields.venueId" [choices]="venues()" />
+<ng-content select="app-block-warnings" />
 @if (timedLines().length > 0) {
 <div class="pair">
   @for (line of timedLines(); track line.id) {
@@ -34,7 +36,6 @@
   }
 </div>
 }
-<app-field kind="select" [label]="words.t('terms.field.venueId')" [field]="fields.venueId" [choices]="venues()" />
 <div class="pair">
   <app-field
     kind="amount"

@@ -37,7 +37,7 @@ export const forms = translation('de', 'forms', {
   block: {
     rental: 'Raummiete ({{currency}})',
     nextDay: 'Endet am Folgetag.',
-    more: 'Details zum Programmpunkt',
+    more: 'Mehr Details',
     paxHint: 'Leer: wie die Veranstaltung.',
     moved:
       'Jemand hat diese Raumbuchung verschoben, seit Sie das Formular geöffnet haben. Nur Ihre Änderungen werden übernommen.',

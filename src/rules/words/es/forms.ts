@@ -36,7 +36,7 @@ export const forms = translation('es', 'forms', {
   block: {
     rental: 'Alquiler ({{currency}})',
     nextDay: 'Termina al día siguiente.',
-    more: 'Detalles de la función',
+    more: 'Más detalles',
     paxHint: 'Si se deja vacío, los pax del evento.',
     moved: 'Alguien ha movido esta reserva desde que abrió el formulario. Solo se aplica lo que usted cambie.',
     movedTo:
