@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { DEPARTMENTS, ROLES } from '../src/rules/words/vocabulary';
+import { ENGLISH } from '../src/rules/words/speaker';
 import { createApp } from '../src/server/app';
 import { Database } from '../src/server/database/database';
 import { generatePassword } from '../src/server/passwords';
@@ -24,6 +24,7 @@ await fillSampleHotel(database, {
   // Busy around today, and thinning out over the year ahead.
   dayOf: (dice) => (dice.chance(0.2) ? dice.between(-7, 16) : dice.between(17, dice.between(200, 360))),
   hasOrder: ({ day, definite }, dice) => definite && day < 14 && dice.chance(0.85),
+  congresses: [{ name: 'Orbis Medical congress', day: 0, days: 3 }],
   password,
   seed: 7,
 });
@@ -35,6 +36,8 @@ for (const { login, role, department } of [
   { login: 'admin', role: 'admin', department: undefined } as const,
   ...STAFF,
 ]) {
-  console.log(`  ${(department ? DEPARTMENTS[department] : ROLES[role]).padEnd(22)}${emailOf(login)}`);
+  console.log(
+    `  ${ENGLISH.t(department ? `terms.department.${department}` : `terms.role.${role}`).padEnd(22)}${emailOf(login)}`,
+  );
 }
 console.log(`\nPassword for all: ${password}\nBanquet is running at ${address}`);

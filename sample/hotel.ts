@@ -1,12 +1,23 @@
 // Fills a database with an invented hotel, through the real rules and in the order in which its staff would have worked.
-import { addDays, DAY_MS, readSpan, type Span, todayAt } from '../src/rules/time/property-time';
+import { addDays, DAY_MS, todayAt } from '../src/rules/time/property-time';
 import { type Actor, type Change, rowsOf } from '../src/rules/records/records';
 import { writeChanges } from '../src/server/commit';
 import type { Database } from '../src/server/database/database';
 import { hashPassword } from '../src/server/passwords';
 import { addProperty } from '../src/server/properties';
-import { EVENT_KINDS, MENU, PROPERTY, REQUIREMENTS, SETUP_STYLES, STAFF, VENUES } from './catalogue';
-import { create, patch } from './changes';
+import {
+  BALLROOM_PARTS,
+  EVENT_KINDS,
+  MENU,
+  PROPERTY,
+  RATES,
+  REQUIREMENTS,
+  SETUP_STYLES,
+  STAFF,
+  VENUES,
+} from './catalogue';
+import { create, patch, timesOn } from './changes';
+import { congress } from './congress';
 import { Dice } from './dice';
 
 export interface SampleOptions {
@@ -16,6 +27,8 @@ export interface SampleOptions {
   dayOf(dice: Dice): number;
   /** Whether an event gets an order. */
   hasOrder(event: { day: number; definite: boolean }, dice: Dice): boolean;
+  /** Each congress is dispatched, changed and dispatched again. `day` is counted from today. */
+  congresses: { name: string; day: number; days: number }[];
   password: string;
   seed: number;
 }
@@ -30,16 +43,33 @@ export async function fillSampleHotel(database: Database, options: SampleOptions
   const hash = await hashPassword(options.password);
   database.transaction(() => {
     hotel.open(hash);
+    for (const { name, day, days } of options.congresses) hotel.planCongress(name, day, days);
     for (let count = 0; count < options.events; count++) hotel.planEvent();
     hotel.work();
   });
 }
+
+const venueOf = ({ name, capacity, rental }: (typeof VENUES)[number], partIds: string[] = []): Change =>
+  create('Venue', {
+    name,
+    capacity,
+    partIds,
+    setupStyles: Object.keys(SETUP_STYLES),
+    capacities: Object.fromEntries(
+      Object.entries(SETUP_STYLES).flatMap(([style, share]) =>
+        share < 1 ? [[style, Math.round(capacity * share)]] : [],
+      ),
+    ),
+    rentalPrice: `${rental}.00`,
+    turnaroundMinutes: capacity > 200 ? 30 : 0,
+  });
 
 class SampleHotel {
   private readonly now = new Date();
   private readonly today = todayAt(this.now.toISOString(), ZONE).date;
   private readonly dice;
   private readonly venues;
+  private readonly ballroomParts = BALLROOM_PARTS.map((part) => venueOf(part));
   private readonly types = new Map(EVENT_KINDS.map(({ type }) => [type, create('EventType', { name: type })]));
   private readonly menu = MENU.map((item) => create('MenuItem', item));
   private readonly requirements = REQUIREMENTS.map(({ note, ...item }) => ({
@@ -61,10 +91,13 @@ class SampleHotel {
     );
     this.venues = wings
       .flatMap((wing) =>
-        VENUES.map(({ name, capacity, rental }) => ({
+        VENUES.map(({ name, capacity, rental }, index) => ({
           capacity,
           rental,
-          change: create('Venue', { name: name + wing, capacity, setupStyles: SETUP_STYLES }),
+          change: venueOf(
+            { name: name + wing, capacity, rental },
+            index === 0 && !wing ? this.ballroomParts.map(({ id }) => id) : [],
+          ),
         })),
       )
       .slice(0, options.venues);
@@ -74,14 +107,47 @@ class SampleHotel {
     const users = STAFF.map(({ login, ...user }) =>
       create('User', { ...user, email: emailOf(login), password: this.options.password }),
     );
-    const catalogue = [
+    const rates = patch({ entity: 'Property', id: this.admin.propertyId }, { rates: RATES });
+    this.staff = rowsOf(
+      writeChanges(this.database, this.admin, [rates, ...users, ...this.catalogue()], this.now),
+      'User',
+    );
+    for (const { id } of this.staff) this.database.accounts.setPassword(id, passwordHash);
+  }
+
+  private catalogue(): Change[] {
+    return [
+      ...this.ballroomParts,
       ...this.venues.map(({ change }) => change),
       ...this.types.values(),
       ...this.menu,
       ...this.requirements.map(({ change }) => change),
     ];
-    this.staff = rowsOf(writeChanges(this.database, this.admin, [...users, ...catalogue], this.now), 'User');
-    for (const { id } of this.staff) this.database.accounts.setPassword(id, passwordHash);
+  }
+
+  planCongress(name: string, day: number, days: number): void {
+    const firstDate = addDays(this.today, day);
+    const named = (wanted: string) => this.catalogue().find(({ fields }) => fields['name'] === wanted) as Change;
+    const { eventId, booking, revision } = congress(name, firstDate, days, named);
+    for (const venue of ['Grand Ballroom', 'Salon Mozart', 'Library']) {
+      for (let later = 0; later < days; later++)
+        for (const evening of [false, true])
+          this.taken.add(`${named(venue).id} ${addDays(firstDate, later)} ${evening}`);
+    }
+    const [sales, approver] = ['sales', 'approver'].map(
+      (role) => this.staff.find((user) => user.role === role) as Actor,
+    ) as [Actor, Actor];
+    for (const [daysAgo, changes] of [
+      [12, booking],
+      [2, revision],
+    ] as const) {
+      const at = inOfficeHours(Date.parse(this.today) - (daysAgo - 0.2) * DAY_MS);
+      const order = create('EventOrder', { eventId });
+      this.steps.push(
+        { at, actor: sales, changes: [...changes, order, patch(order, { status: 'submitted' })] },
+        { at: at + 3_600_000, actor: approver, changes: [patch(order, { status: 'approved' })] },
+      );
+    }
   }
 
   planEvent(): void {
@@ -108,11 +174,12 @@ class SampleHotel {
       status: definite || dice.chance(0.6) ? 'tentative' : 'hold',
       optionDate: addDays(date, -dice.between(1, 4)),
     });
-    const blocks = kind.hours.map(([startTime, endTime, setupStyle], index) =>
+    const blocks = kind.hours.map(([startTime, endTime, setupStyle, name], index) =>
       create('VenueBlock', {
         eventId: event.id,
         venueId: rooms[index]?.change.id,
-        ...span(date, startTime, endTime),
+        ...timesOn(date, startTime, endTime),
+        name,
         setupStyle,
         rentalPrice: `${rooms[index]?.rental}.00`,
       }),
@@ -125,20 +192,23 @@ class SampleHotel {
     const step = (progress: number, changes: Change[], actor = owner) =>
       this.steps.push({ at: inOfficeHours(last - lead * (1 - progress)), actor, changes });
     step(0, [event, ...blocks]);
-    step(0.2, this.lines(event.id, kind, pax));
+    step(0.2, this.lines(event.id, blocks, kind, pax));
     if (dice.chance(0.3)) step(0.4, [patch(event, { pax: pax + 5 })]);
     if (definite) step(0.5, [patch(event, { status: 'definite' })]);
     if (this.options.hasOrder({ day, definite }, dice)) this.planOrder(event.id, day, kind, step);
     if (!definite && day < 0) step(0.999, [patch(event, { status: dice.pick(['lost', 'cancelled']) })]);
   }
 
-  private lines(eventId: string, kind: (typeof EVENT_KINDS)[number], pax: number): Change[] {
+  private lines(eventId: string, blocks: Change[], kind: (typeof EVENT_KINDS)[number], pax: number): Change[] {
     const among = <T>(items: T[], positions: readonly number[]) =>
       items.filter((_, index) => positions.includes(index));
+    const main = blocks[kind.evening ? 1 : 0]?.id;
     return [
-      ...among(this.menu, kind.menu).map(({ id, fields }) =>
+      ...among(this.menu, kind.menu).map(({ id, fields }, index) =>
         create('EventMenuLine', {
           eventId,
+          blockId: blocks[kind.served[index]?.[0] ?? 0]?.id,
+          time: kind.served[index]?.[1],
           menuItemId: id,
           quantity: fields['perPerson'] ? pax : Math.ceil(pax / 12),
           unitPrice: fields['unitPrice'],
@@ -147,6 +217,7 @@ class SampleHotel {
       ...among(this.requirements, kind.requirements).map(({ note, change: { id, fields } }) =>
         create('EventRequirement', {
           eventId,
+          blockId: main,
           requirementItemId: id,
           quantity: this.dice.between(1, 2),
           unitPrice: fields['unitPrice'],
@@ -186,9 +257,3 @@ class SampleHotel {
 
 /** Squeezes each day into its working hours, which keeps steps in their order. */
 const inOfficeHours = (time: number): number => time - (time % DAY_MS) * 0.625 + DAY_MS * 0.3;
-
-/** An end that a clock change skips moves an hour earlier. */
-function span(date: string, startTime: string, endTime: string): Span {
-  const read = readSpan({ date, startTime, endTime }, ZONE);
-  return 'start' in read ? read : span(date, startTime, '01:00');
-}

@@ -4,12 +4,21 @@ import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 import { build } from 'esbuild';
+import { joinIntoOneScript } from './one-script.js';
 
 const FIRST_TAB_BUDGET = 320_000;
 
-execFileSync(process.execPath, ['node_modules/@angular/cli/bin/ng.js', 'build', '--no-progress'], {
-  stdio: ['ignore', 'ignore', 'inherit'],
-});
+const run = (...command) => execFileSync(process.execPath, command, { stdio: ['ignore', 'ignore', 'inherit'] });
+
+run('node_modules/@angular/cli/bin/ng.js', 'build', '--no-progress');
+const script = await joinIntoOneScript('dist/app', JSON.parse(readFileSync('dist/stats.json', 'utf8')).outputs);
+rmSync('dist/stats.json');
+
+const worker = ['scripts/worker-preamble.js', 'node_modules/@angular/service-worker/ngsw-worker.js'].map((file) =>
+  readFileSync(file, 'utf8'),
+);
+writeFileSync('dist/app/ngsw-worker.js', `const APP_SCRIPT = '${script}';\n${worker.join('\n')}`);
+run('node_modules/@angular/service-worker/ngsw-config.js', 'dist/app', 'ngsw-config.json', '/');
 
 const compress = promisify(brotliCompress);
 await Promise.all(
@@ -18,14 +27,7 @@ await Promise.all(
     .map(async (name) => writeFileSync(`dist/app/${name}.br`, await compress(readFileSync(`dist/app/${name}`)))),
 );
 
-// The Diary is imported statically, so the first tab needs main and whatever main imports statically.
-const { outputs } = JSON.parse(readFileSync('dist/stats.json', 'utf8'));
-rmSync('dist/stats.json');
-const firstTab = new Set(Object.keys(outputs).filter((name) => /^main-.*\.js$/.test(name)));
-for (const name of firstTab) {
-  for (const { path, kind } of outputs[name].imports) if (kind === 'import-statement') firstTab.add(path);
-}
-const size = [...firstTab].reduce((total, name) => total + statSync(`dist/app/${name}.br`).size, 0);
+const { size } = statSync(`dist/app/${script}.br`);
 console.error(
   `JavaScript to the first tab: ${Math.round(size / 1000)} kB with brotli, of ${FIRST_TAB_BUDGET / 1000} kB allowed.`,
 );

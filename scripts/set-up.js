@@ -29,6 +29,6 @@ if (process.env.npm_lifecycle_event !== 'prepare') {
 }
 unlessDone(
   'dist/.built',
-  ['src', 'public', 'scripts/build.js', 'package.json', 'package-lock.json', 'angular.json', 'ngsw-config.json'],
+  ['src', 'public', 'scripts', 'package.json', 'package-lock.json', 'angular.json', 'ngsw-config.json'],
   'node scripts/build.js',
 );
