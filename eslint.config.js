@@ -48,7 +48,7 @@ export default defineConfig(
   zone('src/app/device/**/*.ts', SERVER, STORAGE),
   zone('src/server/**/*.ts', { regex: '/app/', message: 'The server shares only the rules with the app.' }),
   zone('src/rules/**/*.ts', {
-    regex: '^(?!\\.\\.?/|zod/|moment-timezone/|uuid$|i18next$)|/(app|server)/',
+    regex: '^(?!\\.\\.?/|zod/|moment$|uuid$)|/(app|server)/',
     message: 'The rules are pure: they import only zod, moment-timezone, i18next and uuid.',
   }),
   {

@@ -151,7 +151,7 @@ export class Phone {
 
   async openEvent(name) {
     await this.tab('Events');
-    await this.press(this.page.locator('app-event-row').getByRole('link', { name }));
+    await this.press(this.page.locator('app-event-row, app-event-table').getByRole('link', { name }));
     await this.isOn('Event');
   }
 

@@ -34,7 +34,9 @@ const holding =
   ({ paramMap }) => {
     const hotel = inject(Hotel);
     const id = parameter && paramMap.get(parameter);
-    return (!!hotel.property() && (!id || !!hotel.view().records.get(id))) || inject(Router).parseUrl('/');
+    const { records, isWhole } = hotel.view();
+    const isHeld = !id || (!!records.get(id) && (parameter !== 'eventId' || isWhole(id)));
+    return (!!hotel.property() && isHeld) || inject(Router).parseUrl('/');
   };
 
 /** Someone whose role has lost the screen could not save it, and so is not offered to stay. */

@@ -1,13 +1,18 @@
 import { createHash } from 'node:crypto';
 import { mayBook, mayPull } from '../rules/records/permissions';
+import { addDays, isSupportedDate } from '../rules/time/property-time';
 import { ByteWriter } from './byte-writer';
 import type { Account } from './database/account-store';
 import type { Database } from './database/database';
 import type { Epochs } from './database/epochs';
-import { parseRecord, type RecordStore } from './database/record-store';
+import { parseRecord, type Place, type RecordStore } from './database/record-store';
 import { FIRST_EPOCH } from './database/schema';
 
 const PAGE_BYTES = 4_000_000;
+const DAYS_BACK = 31;
+/** A block that starts this many days before a date can still reach into it, in some zone. */
+const DAYS_OF_REACH = 3;
+const OUTSET: Place = { eventId: '', seq: 0 };
 
 /**
  * A device has every record up to `seq`, unless it is still on its first download, which has then come as far as `place`.
@@ -15,7 +20,9 @@ const PAGE_BYTES = 4_000_000;
  */
 interface Position {
   seq: number;
-  place?: { eventId: string; seq: number };
+  place?: Place;
+  /** Set while the download is at its first stage: the rooms held from this date on, which is all that booking needs. */
+  upcomingFrom?: string;
 }
 
 /** What a device says that it holds: the records up to its cursor, and the replies to the saves with these marks. */
@@ -24,33 +31,48 @@ export interface Holding {
   marks: string[];
   /** How far it has heard of the user's dismissals, if it follows them. */
   dismissedUpTo?: number;
+  /** The present time, if it wants a fresh download to begin with the upcoming bookings. */
+  upcomingAt?: Date;
 }
 
-const CURSOR = /^(\w+)(?:-(\w+))?\.(\d{1,15})(?:\.([\w-]*)\.(\d{1,15}))?$/;
+const CURSOR =
+  /^(\w+)(?:-(\w+))?\.(\d{1,15})(?:\.([\w-]*)\.(\d{1,15})(?:\.(\d{1,15})(?:\.(20\d\d-[01]\d-[0-3]\d))?)?)?$/;
 
 function readCursor(cursor: string, key: string, epochs: Epochs): Position | undefined {
-  const [, givenKey, epoch = FIRST_EPOCH, seq, eventId, placeSeq] = CURSOR.exec(cursor) ?? [];
-  if (givenKey !== key || !epochs.hasReached(`${epoch}.${seq}`)) return undefined;
-  return { seq: Number(seq), place: eventId === undefined ? undefined : { eventId, seq: Number(placeSeq) } };
+  const [, givenKey, epoch = FIRST_EPOCH, newest, eventId, placeSeq, seq = newest, upcomingFrom] =
+    CURSOR.exec(cursor) ?? [];
+  if (givenKey !== key || !epochs.hasReached(`${epoch}.${newest}`) || (upcomingFrom && !isSupportedDate(upcomingFrom)))
+    return undefined;
+  return {
+    seq: Number(seq),
+    place: eventId === undefined ? undefined : { eventId, seq: Number(placeSeq) },
+    upcomingFrom,
+  };
 }
 
-const writeCursor = ({ seq, place }: Position, key: string, epochs: Epochs): string =>
-  `${key}-${epochs.markAt(seq)}${place ? `.${place.eventId}.${place.seq}` : ''}`;
+/** A download sends records as they stand, so its cursor is marked with the newest change that it may have sent. */
+const writeCursor = ({ seq, place, upcomingFrom }: Position, key: string, markAt: (seq?: number) => string): string =>
+  `${key}-${place ? [markAt(), place.eventId, place.seq, seq, ...(upcomingFrom ? [upcomingFrom] : [])].join('.') : markAt(seq)}`;
 
 function* recordsAfter(
   store: RecordStore,
-  { seq, place }: Position,
+  { seq, place, upcomingFrom }: Position,
   forOperations: boolean,
 ): Iterable<Position & { json: string }> {
-  if (place) for (const row of store.byEventAfter(place, seq)) yield { seq, place: row, json: row.json };
-  yield* store.changedAfter(seq, forOperations);
+  if (place) {
+    const rows = upcomingFrom
+      ? store.upcomingAfter(place, addDays(upcomingFrom, -DAYS_OF_REACH))
+      : store.byEventAfter(place);
+    for (const row of rows) yield { seq, place: row, upcomingFrom, json: row.json };
+  }
+  if (!upcomingFrom) yield* store.changedAfter(seq, forOperations);
 }
 
 /** The next page of records, as JSON. */
 export function pullPage(
   database: Database,
   { user, cursorKey }: Account,
-  { cursor, marks, dismissedUpTo }: Holding,
+  { cursor, marks, dismissedUpTo, upcomingAt }: Holding,
   mostRecords: number,
 ): Buffer {
   const { epochs } = database;
@@ -60,7 +82,8 @@ export function pullPage(
   const key = createHash('sha256').update(database.setting('cursorKey')).update(cursorKey).digest('hex').slice(0, 24);
   const given = readCursor(cursor, key, epochs);
   const reset = !given || !marks.every((mark) => epochs.hasReached(mark));
-  const beginning = seesAll ? { seq: store.lastSeq(), place: { eventId: '', seq: 0 } } : { seq: 0 };
+  const upcomingFrom = upcomingAt && addDays(upcomingAt.toISOString(), -DAYS_BACK);
+  const beginning = seesAll ? { seq: store.lastSeq(), place: OUTSET, upcomingFrom } : { seq: 0 };
 
   const page = new ByteWriter();
   let position: Position = reset ? beginning : given;
@@ -77,8 +100,11 @@ export function pullPage(
     scanned.bytes += row.json.length;
     if (seesAll || mayPull(user, parseRecord(row.json), store)) page.write(sent++ === 0 ? row.json : `,${row.json}`);
   }
-  const next = writeCursor(more ? position : { seq: position.seq }, key, epochs);
-  page.write(`],"cursor":"${next}","more":${more},"reset":${reset}`);
+  const heldFrom = more ? undefined : position.upcomingFrom;
+  if (!more) position = { seq: position.seq, place: heldFrom ? OUTSET : undefined };
+  const next = writeCursor(position, key, (seq = store.lastSeq()) => epochs.markAt(seq));
+  page.write(`],"cursor":"${next}","more":${!!position.place || more},"reset":${reset}`);
+  if (heldFrom) page.write(`,"heldFrom":"${heldFrom}"`);
   const dismissed = dismissedUpTo === undefined ? undefined : database.dismissals.after(user.id, dismissedUpTo);
   page.write(dismissed ? `,"dismissed":${JSON.stringify(dismissed)}}` : '}');
   return page.bytes();

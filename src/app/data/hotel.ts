@@ -75,7 +75,7 @@ export class Hotel {
 
   /** Whether every event in the span is in memory yet. */
   covers(span: Span): boolean {
-    return this.complete() || (span.start >= this.firstSpan.start && span.end <= this.firstSpan.end);
+    return this.view().covers(span);
   }
 
   /** The event must have been opened, which the guard of each event route does. */

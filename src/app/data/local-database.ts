@@ -4,7 +4,7 @@ import { EDITION, FORMAT, type Surroundings, surroundingsOf, upgradeRecord } fro
 import type { Span } from '../../rules/time/property-time';
 import type { PulledPage, SignIn } from './api';
 import { type Answer, type QueuedSave, type RefusedSave, type Unsent, upgradeQueuedSave } from './queued-save';
-import { byFile, CATALOGUE, merged, storedSummary, type StoredSummary, weekOf } from './stored-files';
+import { byFile, CATALOGUE, fileIdOf, merged, storedSummary, type StoredSummary, weekOf } from './stored-files';
 
 export interface SyncState {
   cursor: string;
@@ -17,6 +17,9 @@ export interface SyncState {
   resets: number;
   /** Records received since the last reset, until the server has no more; then null. */
   downloaded: number | null;
+  /** During that download: the date from which every block is here, and the file that the last page may have cut short. */
+  heldFrom: string | null;
+  cutShort: string | null;
   /** Whatever was written up to this stamp is of this edition. An older tab may have written since. */
   upgraded: { edition: string; stamp: number };
   /** When the first write was made, which tells a database from one that the browser has cleared and begun again. */
@@ -30,6 +33,8 @@ const NEVER_SYNCED: SyncState = {
   stamp: 0,
   resets: 0,
   downloaded: 0,
+  heldFrom: null,
+  cutShort: null,
   upgraded: { edition: '', stamp: 0 },
   begunAt: 0,
 };
@@ -155,7 +160,10 @@ export class LocalDatabase extends Dexie {
       if (page.dismissed) await this.dismissed.bulkPut(page.dismissed.keys.map((key) => ({ key, shared: true })));
       state.dismissedUpTo = page.dismissed?.upTo ?? state.dismissedUpTo;
       state.cursor = page.cursor;
-      state.downloaded = page.more ? (state.downloaded ?? 0) + page.records.length : null;
+      // Catching up on many changes takes several pages too, but leaves the device usable meanwhile.
+      state.downloaded = page.more && state.downloaded !== null ? state.downloaded + page.records.length : null;
+      state.heldFrom = page.heldFrom ?? state.heldFrom;
+      state.cutShort = page.records.slice(-1).map(fileIdOf)[0] ?? null;
       return this.storeRecords(page.records, state.stamp);
     });
   }
@@ -194,7 +202,7 @@ export class LocalDatabase extends Dexie {
 
   private async dropRecords(state: SyncState): Promise<void> {
     await Promise.all([this.files.clear(), this.summaries.clear(), this.raised.clear()]);
-    Object.assign(state, { cursor: '', marks: [], downloaded: 0, resets: state.resets + 1 });
+    Object.assign(state, { cursor: '', marks: [], downloaded: 0, heldFrom: null, resets: state.resets + 1 });
   }
 
   private async surroundings(arriving: Stored[] = []): Promise<Surroundings> {

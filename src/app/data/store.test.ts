@@ -1,7 +1,7 @@
 import { Dexie } from 'dexie';
 import { IDBKeyRange } from 'fake-indexeddb';
 import { beforeEach, expect, test } from 'vitest';
-import { booking, patch } from '../../../test/support/changes';
+import { booking, gala, patch, when } from '../../../test/support/changes';
 import { overHttp } from '../../../test/support/client';
 import { byId, openTab, signInOf } from '../../../test/support/device';
 import { startServer } from '../../../test/support/server';
@@ -40,6 +40,36 @@ test('a page that changes many events adds to their files', async () => {
 test('a launch loads every summary, however many there are', async () => {
   await onServer(bookings(1100));
   expect(await eventsOf(await openTab(signInOf(sales), { disk: tab.disk }))).toHaveLength(1100);
+});
+
+test('a first download begins with the upcoming rooms, vouches only for what has come, and gives way to a save', async () => {
+  const [[upcoming], [past]] = await onServer([
+    gala(hotel, '2027-03-20 18:00-22:00'),
+    gala(hotel, '2026-06-20 18:00-22:00'),
+  ]);
+  const [march, june] = [when('2027-03-20 10:00-11:00'), when('2026-06-20 10:00-11:00')];
+  const fresh = await openTab(signInOf(sales));
+  expect((await fresh.view()).covers(march)).toBe(false);
+  expect(await fresh.sync.pull(async () => true)).toBe(true);
+
+  const [[own, room]] = bookings(1);
+  await fresh.save(own, own, room);
+  await fresh.store.open(upcoming.id);
+  const known = ({ complete, covers, isWhole }) => [
+    complete,
+    covers(march),
+    covers(june),
+    isWhole(upcoming.id),
+    isWhole(own.id),
+  ];
+  expect(known(await fresh.view())).toEqual([false, true, false, false, true]);
+  expect((await eventsOf(fresh)).map(({ id }) => id)).not.toContain(past.id);
+  const rival = booking(hotel.ballroom, '2027-03-20 20:00-23:00');
+  await expect(fresh.save(rival[0], ...rival)).rejects.toThrow('Venue already booked');
+
+  await fresh.sync.run();
+  expect(known(await fresh.view())).toEqual([true, true, true, true, true]);
+  expect(byId(await fresh.records())).toEqual(byId(await sales.all()));
 });
 
 test('a block that began the day before is a clash, on every day of the week', async () => {

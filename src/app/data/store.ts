@@ -23,8 +23,10 @@ const FILES_KEPT_OPEN = 8;
 /** Redrawing for every page of a first download would slow the download. */
 function littleMoreDownloaded(was: SyncState, is: SyncState): boolean {
   const more = (is.downloaded ?? 0) - (was.downloaded ?? 0);
-  return was.resets === is.resets && more > 0 && more < RECORDS_PER_REDRAW;
+  return was.resets === is.resets && was.heldFrom === is.heldFrom && more > 0 && more < RECORDS_PER_REDRAW;
 }
+
+const isCreation = ({ entity, fields }: Stored): boolean => entity === 'HistoryEntry' && fields.field === 'event';
 
 /** What the screens show: the server's records with the outbox replayed over them. */
 export interface View extends Unsent {
@@ -33,8 +35,12 @@ export interface View extends Unsent {
   records: RecordSource;
   catalogue: Stored[];
   summaries: EventSummary[];
-  /** False while only the summaries of the first span are in memory. */
+  /** False while only the summaries of the first span are in memory, and until the first download is over. */
   complete: boolean;
+  /** Whether every block in the span is in memory yet. */
+  covers: (span: Span) => boolean;
+  /** Whether an opened event has all of its records yet. */
+  isWhole: (eventId: string) => boolean;
   /** The records and events that unsent saves have changed. */
   pending: Pick<ReadonlySet<string>, 'has'>;
   dismissed: ReadonlySet<string>;
@@ -52,7 +58,8 @@ export class Store {
   private queued = new Map<number, QueuedSave>();
   private local = { outbox: [] as QueuedSave[], refused: [] as RefusedSave[], dismissed: new Set<string>() };
   private opened: string[] = [];
-  private complete = false;
+  private firstSpan: Span = { start: '', end: '' };
+  private allRead = false;
   private loading: Promise<void> | undefined;
   private turn: Promise<unknown> = Promise.resolve();
 
@@ -79,6 +86,7 @@ export class Store {
 
   /** Reads just enough to draw the Diary for one span, so that launch does not wait for every event. */
   start(firstSpan: Span): Promise<void> {
+    this.firstSpan = firstSpan;
     return this.inTurn(() => this.read({ firstSpan }));
   }
 
@@ -143,7 +151,7 @@ export class Store {
     });
     const last = batch[SUMMARIES_PER_READ - 1];
     if (last) return this.readSummariesAfter(last.id);
-    this.complete = true;
+    this.allRead = true;
     this.view$.next(this.buildView());
   }
 
@@ -213,6 +221,8 @@ export class Store {
 
   private buildView(): View {
     const { records, summaries } = this.replay;
+    const { allRead, firstSpan } = this;
+    const { downloaded = 0, heldFrom, cutShort } = this.seen ?? {};
     const stored = this.held.files.get(CATALOGUE) ?? [];
     const unsent = records.writtenOutsideEvents();
     return {
@@ -222,9 +232,14 @@ export class Store {
       summaries: Array.from(this.held.summaries.values())
         .filter(({ id }) => !summaries.has(id))
         .concat(Array.from(summaries.values())),
-      complete: this.complete,
+      complete: allRead && downloaded === null,
+      covers: ({ start, end }) =>
+        (allRead || (start >= firstSpan.start && end <= firstSpan.end)) &&
+        (downloaded === null || (!!heldFrom && start >= heldFrom)),
+      // The upcoming bookings come without their history, so its first entry shows that the rest has followed.
+      isWhole: (id) => downloaded === null || (id !== cutShort && records.ofEvent(id).some(isCreation)),
       pending: { has: (id) => records.written.has(id) || summaries.has(id) },
-      downloaded: this.seen ? this.seen.downloaded : 0,
+      downloaded,
       ...this.local,
     };
   }

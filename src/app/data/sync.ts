@@ -19,12 +19,12 @@ export class Sync {
     await this.database.catchUp();
     if (this.database.isNewerThanApp) throw new OtherRelease();
     for (let more = true; more;) {
-      try {
-        more = await this.sendOldest();
-      } finally {
-        // Neither a long outbox nor a save that the server keeps failing on may stop a kitchen from hearing of changes.
+      // Neither a long outbox nor a save that the server keeps failing on may stop a kitchen from hearing of changes.
+      const unsent = await this.sendOldest().catch(async (error: unknown) => {
         await this.pull();
-      }
+        throw error;
+      });
+      more = (await this.pull(() => this.hasUnsent())) || unsent;
     }
     await this.shareDismissals();
   }
@@ -56,10 +56,15 @@ export class Sync {
     } finally {
       if (answers.length > 0) await this.database.settle(answers, resets);
     }
+    return this.hasUnsent();
+  }
+
+  private async hasUnsent(): Promise<boolean> {
     return (await this.database.oldestSaves(1)).saves.length > 0;
   }
 
-  async pull(): Promise<void> {
+  /** Says whether it gave way before the last page, as a long download does to a save. */
+  async pull(givesWay?: () => Promise<boolean>): Promise<boolean> {
     let asked = await this.database.syncState();
     let page = await this.api.pull(asked);
     while (page.more) {
@@ -67,9 +72,11 @@ export class Sync {
       const dismissedUpTo = page.dismissed?.upTo ?? asked.dismissedUpTo;
       const ahead = { ...asked, dismissedUpTo, cursor: page.cursor, marks: page.reset ? [] : asked.marks };
       const [, next] = await Promise.all([this.database.storePage(page, asked), this.api.pull(ahead)]);
+      if (await givesWay?.()) return true;
       const state = await this.database.syncState();
       [asked, page] = state.cursor === ahead.cursor ? [ahead, next] : [state, await this.api.pull(state)];
     }
     await this.database.storePage(page, asked);
+    return false;
   }
 }

@@ -3,7 +3,6 @@ import { Language } from '../ui/language';
 import { message } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
-import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Unreachable } from '../data/api';
 import { Session } from '../data/session';
@@ -17,10 +16,10 @@ import { readServerAddress } from './server-address';
 
 @Component({
   selector: 'app-sign-in-page',
-  imports: [LanguagePicker, UpdateOffer, IonContent, FieldInput],
+  imports: [LanguagePicker, UpdateOffer, FieldInput],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <ion-content>
+    <div class="content">
       <form class="column stack" novalidate (submit)="$event.preventDefault(); signIn()">
         <header>
           <img src="icon.svg" alt="" width="64" height="64" />
@@ -60,7 +59,7 @@ import { readServerAddress } from './server-address';
         </button>
         <app-language-picker />
       </form>
-    </ion-content>
+    </div>
   `,
   styles: `
     form {

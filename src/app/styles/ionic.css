@@ -1,6 +1,5 @@
 /* Ionic's dialogs in the theme's shapes. */
 
-ion-back-button::part(native):focus-visible,
 ion-tab-button::part(native):focus-visible {
   outline: 2px solid var(--ink);
   outline-offset: -2px;
@@ -29,4 +28,9 @@ html ion-action-sheet[class] {
 
 ion-action-sheet .action-sheet-destructive.action-sheet-button {
   color: var(--danger);
+}
+
+/* Ionic ignores taps on a screen until it has slid into place. Second taps are judged in double-taps.ts instead. */
+ion-router-outlet > .ion-page[style*='z-index: 101'] {
+  pointer-events: auto !important;
 }

@@ -1,5 +1,18 @@
 /* How a screen is set out, and its text. */
 
+/* The part of a screen that scrolls. */
+.ion-page > .content {
+  position: relative;
+  flex: 1;
+  overflow: hidden auto;
+  overscroll-behavior: contain;
+  contain: strict;
+
+  &.fills {
+    overflow: hidden;
+  }
+}
+
 .column {
   max-width: var(--column);
   margin-inline: auto;

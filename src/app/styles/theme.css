@@ -78,6 +78,8 @@
 }
 
 body {
+  background: var(--ground);
+  color: var(--ink);
   line-height: 1.35;
   font-variant-numeric: tabular-nums;
 }

@@ -6,7 +6,7 @@
   --column: 78rem;
 }
 
-ion-header {
+header {
   padding: var(--ion-safe-area-top) var(--ion-safe-area-right) 0 var(--ion-safe-area-left);
   border-bottom: var(--double-rule);
 }
@@ -36,12 +36,15 @@ h1 {
   white-space: nowrap;
 }
 
-ion-back-button {
-  --color: var(--ink);
-  --border-radius: 2px;
-  --min-width: var(--target);
-  --min-height: var(--target);
+.back {
   margin-inline: -0.75rem -0.375rem;
+
+  svg {
+    width: 1.5rem;
+    fill: none;
+    stroke: currentColor;
+    stroke-width: 2;
+  }
 }
 
 .sync {

@@ -1,8 +1,10 @@
 @let view = hotel.view();
-<ion-header class="ion-no-border" role="none">
+<header role="none">
   <div class="bar" [class.wide]="fills()">
     @if (back(); as href) {
-      <ion-back-button [defaultHref]="href" [attr.aria-label]="words.t('terms.button.back')" />
+      <button class="action back" type="button" [attr.aria-label]="words.t('terms.button.back')" (click)="goBack(href)">
+        <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M20 12H5m6-7-7 7 7 7" /></svg>
+      </button>
     }
     <h1>{{ words.say(heading()) }}</h1>
     @if (view.outbox.length > 0 || connection.offline()) {
@@ -20,17 +22,19 @@
     <app-sync-banners />
     <ng-content select="[pinned]" />
   </div>
-</ion-header>
-<ion-content [scrollY]="!fills()">
-  @if ((hotel.property() || !needsProperty()) && !loading()) {
+</header>
+<div class="content" [class.fills]="fills()">
+  @if (ready()) {
     <ng-content />
   } @else {
     <p class="empty">{{ words.t('shell.loading') }}</p>
   }
-</ion-content>
+</div>
 <footer>
   @if (problem()) {
     <p class="message danger" role="alert">{{ words.say(problem()) }}</p>
   }
-  <ng-content select="[footer]" />
+  @if (ready()) {
+    <ng-content select="[footer]" />
+  }
 </footer>

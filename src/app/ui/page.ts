@@ -1,10 +1,9 @@
 import { Language } from './language';
 import type { Words } from '../../rules/words/message';
-import { afterNextRender, ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { RouterLink } from '@angular/router';
-import { IonBackButton } from '@ionic/angular/ion-back-button';
-import { IonContent } from '@ionic/angular/ion-content';
-import { IonHeader } from '@ionic/angular/ion-header';
+import { afterNextRender, ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ActivatedRoute, RouterLink } from '@angular/router';
+import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { NavController } from '@ionic/angular/nav-controller';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { afterPaint } from './after-paint';
@@ -13,7 +12,7 @@ import { SyncBanners } from './sync-banners';
 /** The frame of every signed-in screen. It keeps unsent work and sync trouble in sight wherever the user is. */
 @Component({
   selector: 'app-page',
-  imports: [SyncBanners, IonHeader, IonContent, IonBackButton, RouterLink],
+  imports: [SyncBanners, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'ion-page', '[class.desk]': 'wide()' },
   templateUrl: './page.html',
@@ -36,9 +35,26 @@ export class Page {
 
   protected readonly hotel = inject(Hotel);
   protected readonly connection = inject(Connection);
+  private readonly outlet = inject(IonRouterOutlet);
+  private readonly navigation = inject(NavController);
+  private readonly eventId = inject(ActivatedRoute).snapshot.paramMap.get('eventId');
+
+  /** An event's screens wait for all of its records, or they would show a total that is too low. */
+  protected readonly ready = computed(
+    () =>
+      (!!this.hotel.property() || !this.needsProperty()) &&
+      !this.loading() &&
+      (!this.eventId || this.hotel.view().isWhole(this.eventId)),
+  );
 
   constructor() {
     // The rest of the events are read only once the first screen has been painted.
     afterNextRender(() => afterPaint(() => this.connection.loadAll()));
+  }
+
+  protected goBack(otherwise: string): void {
+    if (!this.outlet.canGoBack()) return void this.navigation.navigateBack(otherwise);
+    this.navigation.setDirection('back');
+    void this.outlet.pop();
   }
 }

@@ -91,6 +91,8 @@ export interface Page {
   cursor: string;
   more: boolean;
   reset: boolean;
+  /** On the page that completes the upcoming bookings: the date from which the device now has every block. */
+  heldFrom?: string;
 }
 
 /** The event that a record belongs to; undefined for the property, its users and its catalogues. */

@@ -1,9 +1,10 @@
-import moment from 'moment-timezone/moment-timezone.js';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { upgradeRecord, upgradeSave } from './upgrade';
 
 // As if this zone had been 8 hours behind UTC in 0.1.0, and were 7 behind now.
-moment.tz.add(['0.1.0/Test/Coast|PST|80|0|', 'Test/Coast|MST|70|0|']);
+vi.mock('../time/zones.json', () => ({
+  default: { version: '', links: [], zones: ['0.1.0/Test/Coast|PST|80|0|', 'Test/Coast|MST|70|0|'] },
+}));
 const surroundings = { property: { currency: 'CAD', timezone: 'Test/Coast' }, nameOf: () => '' };
 const instants = { start: '2027-12-11T02:00:00.000Z', end: '2027-12-11T06:00:00.000Z' };
 const clock = { localStart: '2027-12-10T18:00', localEnd: '2027-12-10T22:00' };

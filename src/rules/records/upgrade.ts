@@ -1,7 +1,8 @@
 // Brings what an earlier release stored up to this one. The server and each device run the same steps on their own
 // copies, so nothing has to be downloaded again. Every step leaves alone what is already up to date.
+import { ZONE_DATA_VERSION } from '../time/zones';
 import { upgradeOrder } from '../orders/upgrade-order';
-import { anchored, firstReleaseClock, type Span, ZONE_DATA_VERSION } from '../time/property-time';
+import { anchored, firstReleaseClock, type Span } from '../time/property-time';
 import { ENTITIES } from './entities';
 import { defaultsOf } from './inputs';
 import { findRow, nameOf, type RecordSource } from './record-source';

@@ -2,7 +2,7 @@
 import { message } from '../words/message';
 import { emailTaken } from '../records/inputs';
 import { findRow } from '../records/record-source';
-import { nameTaken, twinOf } from '../records/twins';
+import { nameKey, nameTaken, twinOf } from '../records/twins';
 import { type Change, type Row, rowsOf } from '../records/records';
 import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
@@ -25,16 +25,26 @@ export function checkTypedUnder({ context: { typedUnder }, property }: Saving, c
     return;
   throw new Refusal(
     'invalid',
-    message('rules.hotel.typedUnderOther', { oldCurrency: typedUnder.currency, oldZone: typedUnder.timezone, currency: property.currency, zone: property.timezone }),
+    message('rules.hotel.typedUnderOther', {
+      oldCurrency: typedUnder.currency,
+      oldZone: typedUnder.timezone,
+      currency: property.currency,
+      zone: property.timezone,
+    }),
   );
 }
 
 export function checkNames({ before, after }: Saving): void {
   for (const entity of ['Venue', 'EventType', 'MenuItem', 'RequirementItem'] as const) {
     const changed = rowsOf(after.writtenOutsideEvents(), entity);
-    const all = changed.length > 0 ? rowsOf(after.entries(entity), entity) : [];
+    if (changed.length === 0) continue;
+    const byName = new Map<string, Row<typeof entity>[]>();
+    for (const entry of rowsOf(after.entries(entity), entity)) {
+      const key = nameKey(entry.name);
+      byName.set(key, [...(byName.get(key) ?? []), entry]);
+    }
     for (const entry of changed) {
-      const twin = twinOf(entry, findRow(before, entity, entry.id), all);
+      const twin = twinOf(entry, findRow(before, entity, entry.id), byName.get(nameKey(entry.name)) ?? []);
       if (twin) throw new Refusal('invalid', nameTaken(twin.name));
     }
   }

@@ -1,9 +1,9 @@
 import { ENGLISH } from '../words/speaker';
 import { inEnglish } from '../../../test/support/in-english';
 import { readFileSync } from 'node:fs';
-import moment from 'moment-timezone/moment-timezone.js';
+import moment from 'moment-timezone';
 import { describe, expect, test } from 'vitest';
-import { clockAt, mondayOf, overlaps, readSpan, todayAt } from './property-time';
+import { clockAt, instantAt, mondayOf, overlaps, readSpan, todayAt } from './property-time';
 
 const berlin = (date, startTime, endTime) => inEnglish(readSpan({ date, startTime, endTime }, 'Europe/Berlin'));
 const hoursOf = ({ start, end }) => (Date.parse(end) - Date.parse(start)) / 3_600_000;
@@ -89,5 +89,29 @@ test('the cut zone data agrees with the full data, for every zone and alias', ()
     }
   }
   expect(zones.size).toBeGreaterThan(500);
+  expect(wrong).toEqual([]);
+});
+
+test('around every clock change, a time means the instant that moment-timezone makes of it', () => {
+  const wrong = [];
+  for (const zone of [
+    'Europe/Berlin',
+    'America/Santiago',
+    'America/Vancouver',
+    'Australia/Lord_Howe',
+    'Africa/Casablanca',
+    'Asia/Beirut',
+  ]) {
+    for (const change of moment.tz
+      .zone(zone)
+      .untils.filter((time) => time > Date.UTC(2015, 0) && time < Date.UTC(2041, 0))) {
+      const before = moment.tz(change - 1, zone).utcOffset();
+      for (let minutes = -90; minutes <= 90; minutes += 30) {
+        const local = new Date(change + (before + minutes) * 60_000).toISOString().slice(0, 16);
+        if (instantAt(...local.split('T'), zone) !== moment.tz(local, zone).toISOString())
+          wrong.push(`${zone} ${local}`);
+      }
+    }
+  }
   expect(wrong).toEqual([]);
 });

@@ -1,11 +1,7 @@
 // Dates (YYYY-MM-DD) and clock times (HH:mm) are the property's; instants are UTC ISO strings, which sort as text.
-import moment from 'moment-timezone/moment-timezone.js';
+import moment from 'moment';
 import { type Message, message } from '../words/message';
-import zones from './zones.json' with { type: 'json' };
-
-moment.tz.load(zones);
-
-export const ZONE_DATA_VERSION = zones.version;
+import { aheadAt, aheadWhenClockReads, allZoneNames, isZone } from './zones';
 
 /** A zone whose rules have changed since 0.1.0 is also held as it was then, under this prefix. */
 const FIRST_RELEASE = '0.1.0/';
@@ -37,9 +33,12 @@ export const LAST_DATE = '2040-12-31';
 export const DATE_RANGE_PROBLEM = message('rules.time.dateRange');
 
 export const isSupportedDate = (date: string): boolean =>
-  date >= FIRST_DATE && date <= LAST_DATE && moment.utc(date, 'YYYY-MM-DD', true).isValid();
+  date >= FIRST_DATE &&
+  date <= LAST_DATE &&
+  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(date) &&
+  addDays(date, 0) === date;
 
-export const zoneNames = (): string[] => moment.tz.names().filter((name) => !name.startsWith(FIRST_RELEASE));
+export const zoneNames = (): string[] => allZoneNames().filter((name) => !name.startsWith(FIRST_RELEASE));
 
 /** The zone's own spelling of its name, or undefined if there is no such zone. */
 export const zoneName = (name: string): string | undefined =>
@@ -47,8 +46,7 @@ export const zoneName = (name: string): string | undefined =>
 
 export function localTimeAt(instant: string, zone: string): string {
   const time = Date.parse(instant);
-  // Shifting by the offset is many times faster than building a moment, and lists call this for every row.
-  return new Date(time - (moment.tz.zone(zone)?.utcOffset(time) ?? 0) * 60_000).toISOString().slice(0, 16);
+  return new Date(time + aheadAt(time, zone)).toISOString().slice(0, 16);
 }
 
 export const clockOf = (localTime: string): ClockTime => ({ date: localTime.slice(0, 10), time: localTime.slice(11) });
@@ -61,14 +59,16 @@ export const localSpanOf = ({ start, end }: Span, zone: string): LocalSpan => ({
 });
 
 // 0.1.0 stored only instants, so what its users agreed is what its own zone rules made of them.
-const asInFirstRelease = (zone: string): string => (moment.tz.zone(FIRST_RELEASE + zone) ? FIRST_RELEASE + zone : zone);
+const asInFirstRelease = (zone: string): string => (isZone(FIRST_RELEASE + zone) ? FIRST_RELEASE + zone : zone);
 export const firstReleaseClock = (span: Span, zone: string): LocalSpan => localSpanOf(span, asInFirstRelease(zone));
 export const firstReleaseLocalTime = (instant: string, zone: string): string =>
   localTimeAt(instant, asInFirstRelease(zone));
 
 /** A repeated time means the first; a skipped one moves forward. */
-export const instantAt = (date: string, time: string, zone: string): string =>
-  moment.tz(`${date}T${time}`, moment.ISO_8601, zone).toISOString();
+export function instantAt(date: string, time: string, zone: string): string {
+  const clock = Date.parse(`${date}T${time}Z`);
+  return new Date(clock - aheadWhenClockReads(clock, zone)).toISOString();
+}
 
 /** Moves the instants to the clock times under today's zone rules. Returns `times` itself if they are there already. */
 export function anchored<T extends Times>(times: T, zone: string): T {
@@ -83,10 +83,14 @@ export const startOfDay = (date: string, zone: string): string => instantAt(date
 export const addDays = (date: string, days: number): string =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
-export const addMonths = (date: string, months: number): string =>
-  moment.utc(date).add(months, 'months').format('YYYY-MM-DD');
+/** For a day that every month has. */
+export function addMonths(date: string, months: number): string {
+  const moved = new Date(date);
+  moved.setUTCMonth(moved.getUTCMonth() + months);
+  return moved.toISOString().slice(0, 10);
+}
 
-export const mondayOf = (date: string): string => moment.utc(date).startOf('isoWeek').format('YYYY-MM-DD');
+export const mondayOf = (date: string): string => addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
 
 export const formatDate = (date: string, pattern = 'ddd D MMM YYYY'): string =>
   moment.utc(Date.parse(date)).format(pattern);

@@ -1,4 +1,3 @@
-import { createInstance } from 'i18next';
 import type { Catalogue } from './catalogue';
 import en from './en';
 
@@ -16,30 +15,30 @@ const CATALOGUES: Record<LanguageCode, () => Promise<{ default: Record<keyof typ
   zh: () => import('./zh'),
 };
 
-const i18next = createInstance();
-void i18next.init({
-  resources: { en: { translation: en } },
-  initAsync: false,
-  fallbackLng: false,
-  nsSeparator: false,
-  interpolation: { escapeValue: false },
-});
+type Sentences = Map<string, string>;
+
+function flattened(catalogue: Catalogue, prefix = '', sentences: Sentences = new Map()): Sentences {
+  for (const [name, entry] of Object.entries(catalogue)) {
+    if (typeof entry === 'string') sentences.set(prefix + name, entry);
+    else flattened(entry, `${prefix}${name}.`, sentences);
+  }
+  return sentences;
+}
+
+const loaded = new Map<LanguageCode, Sentences>([['en', flattened(en)]]);
+const pluralRules: Partial<Record<LanguageCode, Intl.PluralRules>> = {};
 
 export async function loadLanguage(language: LanguageCode): Promise<void> {
-  i18next.addResourceBundle(language, 'translation', (await CATALOGUES[language]()).default);
+  if (!loaded.has(language)) loaded.set(language, flattened((await CATALOGUES[language]()).default));
 }
 
 /** A key's sentence with its slots still empty, in the plural form for the count. Undefined for an unknown key. */
 export function sentenceFor(language: LanguageCode, key: string, count?: number): string | undefined {
+  const sentences = loaded.get(language);
+  const form = () =>
+    count === undefined ? 'other' : (pluralRules[language] ??= new Intl.PluralRules(language)).select(count);
   // Spanish has a form "many", for millions, which reads as "other" does.
-  const found: unknown = i18next.t([key, `${key}_other`], {
-    lng: language,
-    count,
-    skipInterpolation: true,
-    returnObjects: true,
-    defaultValue: '',
-  });
-  return typeof found === 'string' && found !== '' && found !== key ? found : undefined;
+  return sentences?.get(key) ?? sentences?.get(`${key}_${form()}`) ?? sentences?.get(`${key}_other`);
 }
 
 /** The first of a device's preferred locales that is in one of our languages. */
@@ -48,6 +47,7 @@ export const preferredLanguage = (deviceLocales: readonly string[]): LanguageCod
 
 /** The language with the device's region. Chinese names its script, or Taiwan's region would make it Traditional. */
 export function localeFor(language: LanguageCode, deviceLocale: string): string {
-  const { region } = new Intl.Locale(deviceLocale).maximize();
-  return new Intl.Locale(language === 'zh' ? 'zh-Hans' : language, { region }).toString();
+  // Intl.Locale is slow on first use, and most devices name their region.
+  const region = /^\w+-([A-Z]{2})$/.exec(deviceLocale)?.[1] ?? new Intl.Locale(deviceLocale).maximize().region;
+  return [language === 'zh' ? 'zh-Hans' : language, region].filter(Boolean).join('-');
 }

@@ -42,21 +42,13 @@ export interface Speaker {
 const SLOT = /\{\{(\w+)(?:, (\w+))?\}\}/g;
 
 function speakerOf(language: LanguageCode, locale: string, currency: string, notation: Notation): Speaker {
-  // Templates ask for their labels again at every redraw.
-  const labels = new Map<string, string>();
-
-  function t(key: string, params?: object): string {
-    if (params) return word(key, params as Record<string, Param>);
-    if (!labels.has(key)) labels.set(key, word(key, {}));
-    return labels.get(key) as string;
-  }
-
-  function word(key: string, params: Record<string, Param>): string {
+  function t(key: string, given: object = {}): string {
+    const params = given as Record<string, Param>;
     if (key === FORMATTED) return fill(params['value'], params['format'] as string);
     const count = params['count'];
     const sentence = sentenceFor(language, key, typeof count === 'number' ? count : undefined);
     if (sentence === undefined) return list([key, ...Object.values(params).map((value) => fill(value))], 'dots');
-    // One pass, where i18next's own would mistake a "{{name}}" that a user typed for the next slot.
+    // One pass, so that a "{{name}}" that a user typed is not taken for the next slot.
     return sentence.replace(SLOT, (_, name: string, format?: string) => fill(params[name], format));
   }
 

@@ -9,6 +9,11 @@ import { FOR_OPERATIONS } from './schema';
 // Records are built as JSON in SQL, so that a page is sent without being parsed. Ids and entities need no escaping.
 const RECORD_JSON = `'{"entity":"' || entity || '","id":"' || id || '","version":' || version || ',"fields":' || fields || '}'`;
 
+export interface Place {
+  eventId: string;
+  seq: number;
+}
+
 interface PulledRow {
   seq: number;
   json: string;
@@ -141,14 +146,31 @@ export class RecordStore implements RecordSource, Registry {
       .iterate(this.propertyId, seq);
   }
 
-  /** The records that last changed at or before `upToSeq`: the catalogues first, and then event by event. */
-  byEventAfter(place: { eventId: string; seq: number }, upToSeq: number): Iterable<PulledRow & { eventId: string }> {
+  /** The catalogues first, and then event by event. */
+  byEventAfter(place: Place): Iterable<PulledRow & Place> {
     return this.connection
-      .sql<PulledRow & { eventId: string }>(
+      .sql<PulledRow & Place>(
         `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_file
-         WHERE property_id = ? AND (event_id, seq) > (?, ?) AND seq <= ? ORDER BY event_id, seq`,
+         WHERE property_id = ? AND (event_id, seq) > (?, ?) ORDER BY event_id, seq`,
       )
-      .iterate(this.propertyId, place.eventId, place.seq, upToSeq);
+      .iterate(this.propertyId, place.eventId, place.seq);
+  }
+
+  /** In the same order, the catalogues and just the own record and blocks of each event with a block from `date` on. */
+  upcomingAfter(place: Place, date: string): Iterable<PulledRow & Place> {
+    return this.connection
+      .sql<PulledRow & Place>(
+        `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_event
+         WHERE event_id IN (
+             SELECT '' UNION
+             SELECT event_id FROM records INDEXED BY blocks_by_venue
+             WHERE entity = 'VenueBlock' AND fields ->> 'start' >= :date AND event_id >= :eventId AND fields ->> 'venueId' IN (
+               SELECT id FROM records INDEXED BY records_by_file WHERE property_id = :propertyId AND event_id = ''))
+           AND entity <> 'HistoryEntry' AND (event_id = '' OR entity IN ('Event', 'VenueBlock'))
+           AND property_id = :propertyId AND (event_id, seq) > (:eventId, :seq)
+         ORDER BY event_id, seq`,
+      )
+      .iterate({ propertyId: this.propertyId, eventId: place.eventId, seq: place.seq, date });
   }
 
   takeOrderNumber(year: number, step = 1): number {
