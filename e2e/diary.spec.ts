@@ -77,10 +77,7 @@ test('a mark opens its booking, a crowded cell its day, and the day has every bo
   await expect(sales.field('Start')).toHaveValue('19:00');
 });
 
-test('a room that is held through another says through which, and cannot be taken for free', async ({
-  hotel,
-  phoneOf,
-}) => {
+test('a room that is held through another says through which', async ({ hotel, phoneOf }) => {
   const whole = create('Venue', { name: 'Whole floor', capacity: 360, partIds: [hotel.ballroom.id, hotel.salon.id] });
   await (await hotel.as('admin')).save(whole, ...booking(hotel.salon, EVENING));
   const sales = await phoneOf('sales', DESK);
@@ -99,6 +96,17 @@ test('a room that is held through another says through which, and cannot be take
   await sales.isOn('Event');
 });
 
+test('the day sheet follows the Diary’s date controls', async ({ hotel, phoneOf }) => {
+  await (await hotel.as('sales')).save(...gala(hotel, EVENING));
+  const sales = await phoneOf('sales');
+  await show(sales, 'Sheet');
+  await goTo(sales, addDays(DAY, -1));
+  const sheet = sales.page.locator('app-day-sheet');
+  await expect(sheet).not.toContainText('Spring gala');
+  await sales.tap('Next day');
+  await expect(sheet).toContainText('Spring gala');
+});
+
 test('a banquet for 180 on a Saturday in June is found and held offline in ten taps', async ({ hotel, phoneOf }) => {
   const june = addMonths(`${TODAY.slice(0, 4)}-06-01`, 12);
   const saturday = addDays(mondayOf(addDays(june, 1)), 5);
@@ -111,11 +119,10 @@ test('a banquet for 180 on a Saturday in June is found and held offline in ten t
     ...booking(hall, `${saturday} 23:00-02:00`, { name: 'Ball' }),
     ...booking(garden, `${saturday} 12:00-19:00`, { name: 'Fair', status: 'hold' }),
   );
-  const sales = await phoneOf('sales');
-  await sales.sees('Garden');
-  await sales.hears(() => api.save(create('EventType', { name: 'Last to arrive' })), 'Last to arrive');
-  await sales.page.waitForLoadState('networkidle');
+  const sales = await phoneOf('sales', { serviceWorkers: 'allow' });
+  await sales.install();
   await sales.goOffline();
+  await sales.page.reload();
 
   let taps = 0;
   const tap = (control) => (taps++, sales.press(control));

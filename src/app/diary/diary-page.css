@@ -75,11 +75,6 @@ app-date-jump {
   contain: strict;
 }
 
-/* Keeps the end of the list out of sight until the rows above it are there. */
-.coming {
-  height: 200%;
-}
-
 .more {
   position: sticky;
   left: 0.5rem;

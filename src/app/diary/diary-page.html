@@ -39,7 +39,13 @@
 
       <div class="scroller">
         @if (view() === 'sheet') {
-          <!-- sheet -->
+          <div class="column">
+            @defer (on immediate) {
+              <app-day-sheet [date]="date()" [(span)]="sheetSpan" />
+            } @error {
+              <p class="empty">{{ words.t('shell.sync.unreachable') }}</p>
+            }
+          </div>
         } @else if (loading()) {
           <p class="empty">{{ words.t('shell.loading') }}</p>
         } @else {
@@ -52,17 +58,13 @@
               (openDay)="showDay($event)"
             />
           } @else {
-            @defer (on immediate) {
-              <app-day-grid
-                [date]="date()"
-                [rows]="rows()"
-                [drawn]="drawn()"
-                (book)="book($event)"
-                (openEvent)="openEvent($event)"
-              />
-            } @placeholder {
-              <div class="coming"></div>
-            }
+            <app-day-grid
+              [date]="date()"
+              [rows]="rows()"
+              [drawn]="drawn()"
+              (book)="book($event)"
+              (openEvent)="openEvent($event)"
+            />
           }
           @if (rows().length > drawn()) {
             <button

@@ -4,6 +4,7 @@ import { addDays, isSupportedDate, mondayOf } from '../../rules/time/property-ti
 import { message } from '../../rules/words/message';
 import { keysOf, OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
+import { DaySheetView } from '../orders/day-sheet-view';
 import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { Segments } from '../ui/segments';
@@ -19,7 +20,7 @@ const VENUES_AT_A_TIME = 16;
 
 @Component({
   selector: 'app-diary-page',
-  imports: [Page, WhenSeen, RouterLink, Segments, DateJump, WeekGrid, DayGrid],
+  imports: [Page, WhenSeen, RouterLink, Segments, DateJump, WeekGrid, DayGrid, DaySheetView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './diary-page.html',
   styleUrl: './diary-page.css',
