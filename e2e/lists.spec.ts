@@ -1,29 +1,66 @@
-import { addDays, formatDate } from '../src/rules/time/property-time';
-import { block, booking, create } from '../test/support/changes';
+import { addDays } from '../src/rules/time/property-time';
+import { speakerFor } from '../src/rules/words/speaker';
+import { block, booking } from '../test/support/changes';
 import { DAY, expect, test, TODAY } from './support/fixtures';
 
-test('long lists and a long Diary grow when their end is tapped or scrolled to', async ({ hotel, phoneOf }) => {
-  const venues = Array.from({ length: 45 }, (_, index) => create('Venue', { name: `Suite ${index}`, capacity: 10 }));
-  await (await hotel.as('admin')).save(...venues, ...venues.flatMap((venue) => booking(venue, `${DAY} 09:00-10:00`)));
-  // So low that neither end is in sight at first.
-  const sales = await phoneOf('sales', { viewport: { width: 390, height: 400 } });
-  for (const [tab, more, rows, counts] of [
-    ['Diary', 'More venues', sales.page.getByRole('group'), [6, 12, 18]],
-    ['Events', /^Show more/, sales.page.locator('app-event-row'), [10, 30, 45]],
+const { date } = speakerFor('en', 'en-GB');
+
+test('a long list and a long table grow when their end is tapped or scrolled to', async ({ hotel, phoneOf }) => {
+  const events = Array.from({ length: 45 }, (_, day) => booking(hotel.salon, `${addDays(DAY, day)} 09:00-10:00`));
+  await (await hotel.as('sales')).save(...events.flat());
+  const sales = await phoneOf('sales');
+  for (const [width, rows, counts] of [
+    [390, sales.page.locator('app-event-row'), [10, 30, 45]],
+    [1280, sales.page.getByRole('rowheader'), [14, 44, 45]],
   ]) {
-    await sales.tab(tab);
+    // So low that the end is not in sight at first.
+    await sales.page.setViewportSize({ width, height: 400 });
+    await sales.page.goto('/events');
     await expect(rows).toHaveCount(counts[0]);
-    await sales.button(more).dispatchEvent('click');
+    await sales.button(/^Show more/).dispatchEvent('click');
     await expect(rows).toHaveCount(counts[1]);
-    await sales.button(more).scrollIntoViewIfNeeded();
+    await sales.button(/^Show more/).scrollIntoViewIfNeeded();
     await expect(rows).toHaveCount(counts[2]);
   }
 });
 
-test('the Events and Approvals lists go by an event’s blocks, not by the days between them', async ({
-  hotel,
-  phoneOf,
-}) => {
+test('the table sorts by keyboard, and the total follows the filters', async ({ hotel, phoneOf }) => {
+  const event = (day, fields) => booking(hotel.salon, `${addDays(DAY, day)} 09:00-10:00`, fields);
+  await (
+    await hotel.as('sales')
+  ).save(
+    ...event(0, { name: 'Zoo day', rentalPrice: '900.00' }),
+    ...event(1, { name: 'Élan 10', rentalPrice: '10000.00', clientName: 'Beta' }),
+    ...event(2, { name: 'Élan 9', rentalPrice: '2000.50', clientName: 'acme', status: 'lost' }),
+  );
+  const sales = await phoneOf('sales', { viewport: { width: 1280, height: 800 } });
+  await sales.tab('Events');
+  await sales.sees(/3 events · expected revenue EUR\s12,900.50/);
+  await sales.sees(/EUR\s10,900.00 without those cancelled or lost/);
+  for (const [column, direction, names] of [
+    ['Event', 'ascending', ['Élan 9', 'Élan 10', 'Zoo day']],
+    ['Client', 'ascending', ['Élan 9', 'Élan 10', 'Zoo day']],
+    ['Client', 'descending', ['Élan 10', 'Élan 9', 'Zoo day']],
+    ['Client', undefined, ['Zoo day', 'Élan 10', 'Élan 9']],
+    ['Expected revenue', 'ascending', ['Zoo day', 'Élan 9', 'Élan 10']],
+  ]) {
+    await sales.button(column).press('Enter');
+    await expect(sales.page.getByRole('rowheader')).toHaveText(names);
+    await expect(sales.page.locator(direction ? `[aria-sort=${direction}]` : '[aria-sort]')).toHaveText(
+      direction ? [column] : [],
+    );
+  }
+  await sales.fill({ 'Search events': 'elan' });
+  await expect(sales.page.getByRole('rowheader')).toHaveText(['Élan 9', 'Élan 10']);
+  await sales.tap('Filters');
+  await sales.fill({ Status: 'Definite' });
+  await sales.sees(/1 event · expected revenue EUR\s10,000.00/);
+  await sales.doesNotSee('without those');
+  await sales.press(sales.page.getByRole('row', { name: 'Beta' }));
+  await sales.isOn('Event');
+});
+
+test('the Events list goes by an event’s blocks, not by the days between them', async ({ hotel, phoneOf }) => {
   const [series, first] = booking(hotel.ballroom, `${addDays(TODAY, -3)} 09:00-10:00`, { name: 'Series' });
   const last = addDays(DAY, 5);
   await (
@@ -34,14 +71,13 @@ test('the Events and Approvals lists go by an event’s blocks, not by the days 
     block(series, hotel.ballroom, `${last} 09:00-10:00`),
     ...booking(hotel.salon, `${DAY} 09:00-10:00`, { name: 'Lunch' }),
   );
-  await hotel.submitted(series);
   const sales = await phoneOf('sales');
   const listed = (...names) => expect(sales.page.locator('app-event-row strong')).toHaveText(names);
-  await sales.tab('Approvals');
-  await expect(sales.link('Series')).toContainText(formatDate(last, 'ddd D MMM YYYY'));
   await sales.tab('Events');
   await listed('Lunch', 'Series');
-  await expect(sales.link('Series')).toContainText(formatDate(last, 'ddd D MMM YYYY'));
+  await expect(sales.link('Series')).toContainText(
+    `${date(last, 'weekday')} ${Number(last.slice(8))} ${date(last, 'monthYear')}`,
+  );
   await sales.tap('Filters');
   await sales.fill({ From: DAY, To: addDays(DAY, 1) });
   await listed('Lunch');

@@ -67,6 +67,7 @@
               <p>{{ words.say(line) }}</p>
             }
           </div>
+          <app-export-events [events]="listed()" />
         </div>
         @if (!atDesk()) {
           <app-paged-list [items]="found()" [query]="criteria()" [groupOf]="periods()">

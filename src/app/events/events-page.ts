@@ -5,6 +5,7 @@ import { fromEvent, map } from 'rxjs';
 import { mayBook } from '../../rules/records/permissions';
 import { message } from '../../rules/words/message';
 import { EVENT_STATUSES, keysOf } from '../../rules/words/vocabulary';
+import { ExportEvents } from '../admin/export-events';
 import { Hotel } from '../data/hotel';
 import { NoticeList } from '../notices/notice-list';
 import { EventRow } from '../ui/event-row';
@@ -24,7 +25,7 @@ const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: message('eve
 
 @Component({
   selector: 'app-events-page',
-  imports: [Page, PagedList, EventRow, FieldInput, NoticeList, RouterLink, EventTable],
+  imports: [Page, PagedList, EventRow, FieldInput, NoticeList, RouterLink, EventTable, ExportEvents],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './events-page.html',
   styles: `

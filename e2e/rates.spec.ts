@@ -1,0 +1,90 @@
+import { booking, menuLine, patch } from '../test/support/changes';
+import { bookGala } from './support/events';
+import { EVENING, expect, test } from './support/fixtures';
+
+const CHARGED = 'Add service charge and tax';
+
+async function typeRates(phone, { flags = {}, ...categories }) {
+  await phone.fill({ [CHARGED]: true, ...flags });
+  for (const [category, [service, tax]] of Object.entries(categories))
+    await phone.fill({ 'Service (%)': service, 'Tax (%)': tax }, phone.group(category));
+}
+
+const bill = (phone) => expect(phone.page.locator('app-bill').filter({ visible: true }));
+
+for (const { currency = 'EUR', rental = '0.00', food, rates, figures } of [
+  { food: '4680.00', rates: { Food: ['18', '7,3'] }, figures: ['842.40', '341.64', '5,864.04'] },
+  {
+    food: '4680.00',
+    rates: { Food: ['18 %', '7.3'], flags: { 'Service charge is taxed': true } },
+    figures: ['842.40', '403.14', '5,925.54'],
+  },
+  {
+    rental: '1000.00',
+    food: '4280.00',
+    rates: { 'Venue rental': ['', '19'], Food: ['', '7'], flags: { 'Prices include tax': true } },
+    figures: ['159.66', '280.00', '5,280.00'],
+  },
+  {
+    currency: 'JPY',
+    food: '12345.00',
+    rates: { Food: ['13', '10'], flags: { 'Service charge is taxed': true } },
+    figures: ['1,605', '1,395', '15,345'],
+  },
+]) {
+  test(`the hotel’s rates make ${figures[2]} ${currency} payable`, async ({ hotel, phoneOf }) => {
+    const server = await hotel.as('admin');
+    await server.save(patch(hotel.property, { currency }));
+    const admin = await phoneOf('admin');
+    await admin.tab('More');
+    await admin.follow('Property');
+    await typeRates(admin, rates);
+    await admin.submit({}, 'More');
+    await expect.poll(async () => (await server.read(hotel.property)).rates).not.toBeNull();
+
+    const [event, room] = booking(hotel.ballroom, EVENING, { rentalPrice: rental });
+    await server.save(event, room, menuLine(event, { ...hotel.cake, fields: { unitPrice: food } }, 1));
+    await admin.openEvent('Spring gala');
+    const inOrder = new RegExp(
+      `${figures[0]}(?!\\.)[^]*${figures[1]}(?!\\.)[^]*Payable\\s*${currency}\\s${figures[2]}(?!\\.)`,
+    );
+    await bill(admin).toContainText(inOrder);
+  });
+}
+
+test('an older event is offered the hotel’s rates, which it can then change and clear', async ({ hotel, phoneOf }) => {
+  const event = await bookGala(hotel);
+  const admin = await phoneOf('admin');
+  await admin.tab('More');
+  await admin.follow('Property');
+  await typeRates(admin, { Food: ['10', '101'] });
+  await admin.sees('Correct the rates above');
+  await admin.tap('Save');
+  await expect(admin.field('Tax (%)', admin.group('Food'))).toHaveAccessibleDescription(/from 0 to 100/);
+  await typeRates(admin, { Food: ['10', '20'] });
+  await bill(admin).toContainText(
+    /Service charge 10%\s*400.00\s*Tax 20% on 4,000.00\s*800.00\s*Payable\s*EUR\s8,700.00/,
+  );
+  await admin.submit({}, 'More');
+
+  await admin.openEvent('Spring gala');
+  await bill(admin).toContainText(/before service charge and tax\s*EUR\s12,300.00/);
+  await admin.tap('Use the hotel’s rates');
+  await bill(admin).toContainText(/Payable\s*EUR\s15,300.00/);
+  await admin.follow('Edit rates');
+  await typeRates(admin, { Food: ['10', ''] });
+  await bill(admin).toContainText(/Payable\s*EUR\s13,300.00/);
+  await admin.submit({});
+  await bill(admin).toContainText(/Payable\s*EUR\s13,300.00/);
+
+  await admin.follow('Edit rates');
+  await admin.tap('Use the hotel’s rates');
+  await expect(admin.field('Tax (%)', admin.group('Food'))).toHaveValue('20');
+  await admin.submit({ [CHARGED]: false });
+  await bill(admin).toContainText('before service charge and tax');
+  const server = await hotel.as('sales');
+  await expect
+    .poll(() => server.history(event))
+    .toContainEqual(expect.objectContaining({ field: 'rates', newValue: '' }));
+  expect((await server.read(hotel.property)).rates.food.tax).toBe('20');
+});
