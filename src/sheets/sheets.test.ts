@@ -73,6 +73,16 @@ describe('files', () => {
     ['Käse €', '4be473652080', 'windows-1252'],
     ['Salón Añil', '53616cf36e2041f1696c', 'windows-1252'],
     ['Großer Saal', '47726fdf6572205361616c', 'windows-1252'],
+    [
+      'Sala Łazienki i Sala Różana z nagłośnieniem',
+      '53616c6120a3617a69656e6b6920692053616c612052f3bf616e61207a206e6167b36f9c6e69656e69656d',
+      'windows-1250',
+    ],
+    [
+      'Svíčková na smetaně a žampiony na přestávku',
+      '5376ede86b6f76e1206e6120736d6574616eec2061209e616d70696f6e79206e612070f8657374e1766b75',
+      'windows-1250',
+    ],
     ['宴会厅', 'd1e7bbe1ccfc', 'GB18030'],
     ['牡丹厅', 'c4b5b5a4ccfc', 'GB18030'],
     ['Чай с лимоном', 'd7e0e920f120ebe8eceeedeeec', 'windows-1251'],
