@@ -48,6 +48,6 @@ test('an event of one room is plain, and a congress reads by day, function and t
     'Whole event',
     ...extras,
   ]);
-  await sales.sees(/Gala\s*19:00–02:00 next day · Salon B · Banquet · 50 pax\s*Dance floor/);
+  await sales.sees(/Gala\s*19:00–02:00 next day · 50 pax\s*Salon B · Banquet\s*Dance floor/);
   await sales.sees(/Beef\s*19:45 · 50 × 42.50.*Two nut allergies\s*2,125.00/);
 });

@@ -35,8 +35,8 @@ test('the table sorts by keyboard, and the total follows the filters', async ({ 
   );
   const sales = await phoneOf('sales', { viewport: { width: 1280, height: 800 } });
   await sales.tab('Events');
-  await sales.sees(/3 events · expected revenue EUR\s12,900.50/);
-  await sales.sees(/EUR\s10,900.00 without those cancelled or lost/);
+  await sales.sees(/3 events · EUR\s12,900.50/);
+  await sales.sees(/EUR\s10,900.00 without cancelled and lost/);
   for (const [column, direction, names] of [
     ['Event', 'ascending', ['Élan 9', 'Élan 10', 'Zoo day']],
     ['Client', 'ascending', ['Élan 9', 'Élan 10', 'Zoo day']],
@@ -54,8 +54,8 @@ test('the table sorts by keyboard, and the total follows the filters', async ({ 
   await expect(sales.page.getByRole('rowheader')).toHaveText(['Élan 9', 'Élan 10']);
   await sales.tap('Filters');
   await sales.fill({ Status: 'Definite' });
-  await sales.sees(/1 event · expected revenue EUR\s10,000.00/);
-  await sales.doesNotSee('without those');
+  await sales.sees(/1 event · EUR\s10,000.00/);
+  await sales.doesNotSee('without cancelled');
   await sales.press(sales.page.getByRole('row', { name: 'Beta' }));
   await sales.isOn('Event');
 });

@@ -97,7 +97,7 @@ test('weekly copies are made once each, offline too, and each month’s total ca
   await sales.back('Events');
   await sales.tap('Filters');
   await sales.fill({ From: '2038-02-01', To: '2038-02-28' });
-  await sales.sees(/4 events · expected revenue EUR\s3,952.00/);
+  await sales.sees(/4 events · EUR\s3,952.00/);
   await sales.fill({ From: '2038-03-01', To: '2038-03-31' });
-  await sales.sees(/5 events · expected revenue EUR\s4,940.00/);
+  await sales.sees(/5 events · EUR\s4,940.00/);
 });

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { extractText } from 'unpdf';
 import { booking, menuLine, patch } from '../test/support/changes';
 import { bookGala } from './support/events';
 import { EVENING, expect, test } from './support/fixtures';
@@ -8,6 +10,11 @@ async function typeRates(phone, { flags = {}, ...categories }) {
   await phone.fill({ [CHARGED]: true, ...flags });
   for (const [category, [service, tax]] of Object.entries(categories))
     await phone.fill({ 'Service (%)': service, 'Tax (%)': tax }, phone.group(category));
+}
+
+async function quoteText(phone) {
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Share quote')]);
+  return (await extractText(new Uint8Array(readFileSync(await download.path())))).text.join();
 }
 
 const bill = (phone) => expect(phone.page.locator('app-bill').filter({ visible: true }));
@@ -49,6 +56,10 @@ for (const { currency = 'EUR', rental = '0.00', food, rates, figures } of [
       `${figures[0]}(?!\\.)[^]*${figures[1]}(?!\\.)[^]*Payable\\s*${currency}\\s${figures[2]}(?!\\.)`,
     );
     await bill(admin).toContainText(inOrder);
+    expect(await quoteText(admin)).toMatch(inOrder);
+    await admin.tap('Generate event order');
+    await admin.isOn('Event order');
+    expect((await admin.sharePdf()).pages.join()).toMatch(inOrder);
   });
 }
 

@@ -2,6 +2,7 @@ import type { Routes } from '@angular/router';
 import { formRoute } from '../guards';
 
 export const bookingPage = () => import('../booking/booking-page').then((file) => file.BookingPage);
+const linesPage = () => import('../booking/lines/lines-page').then((file) => file.LinesPage);
 
 export const EVENT_SCREENS: Routes = [
   { path: '', loadComponent: () => import('./detail/event-page').then((file) => file.EventPage) },
@@ -10,10 +11,6 @@ export const EVENT_SCREENS: Routes = [
   formRoute('copy', () => import('./dates/copy-page').then((file) => file.CopyPage), 'eventId'),
   formRoute('rates', () => import('./rates/rates-page').then((file) => file.RatesPage), 'eventId'),
   formRoute('edit', bookingPage, 'eventId'),
-  formRoute('menu', () => import('../booking/menu-page').then((file) => file.MenuPage), 'eventId'),
-  formRoute(
-    'requirements',
-    () => import('../booking/requirements-page').then((file) => file.RequirementsPage),
-    'eventId',
-  ),
+  formRoute('menu', linesPage, 'eventId'),
+  formRoute('requirements', linesPage, 'eventId'),
 ];

@@ -16,6 +16,11 @@ import { Hotel } from '../data/hotel';
       <span class="stamp caution">{{ words.t('terms.pendingSync') }}</span>
     }
   `,
+  styles: `
+    .stamp {
+      white-space: normal;
+    }
+  `,
 })
 export class EventStamps {
   protected readonly words = inject(Language);

@@ -9,6 +9,7 @@ import { message } from '../../../rules/words/message';
 import type { StoredStatus } from '../../../rules/words/vocabulary';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
+import { Quotes } from '../../orders/quotes';
 import { Attempt } from '../../ui/attempt';
 import { Dialogs } from '../../ui/dialogs';
 import { newTarget } from '../../ui/new-target';
@@ -21,6 +22,7 @@ export class EventActions {
   private readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
   private readonly dialogs = inject(Dialogs);
+  private readonly quotes = inject(Quotes);
   private readonly router = inject(Router);
   readonly routed = routedEvent();
   readonly attempt = new Attempt();
@@ -52,6 +54,10 @@ export class EventActions {
 
   takeHotelRates(event: Row<'Event'>): Promise<void> {
     return this.attempt.run(() => this.connection.save(ratesSave(event, this.hotel.property()?.rates ?? null)));
+  }
+
+  shareQuote(): Promise<void> {
+    return this.attempt.run(() => this.quotes.share(this.routed.id), message('orders.shareFailed'));
   }
 
   generateOrder({ id: eventId, name }: Row<'Event'>): Promise<void> {

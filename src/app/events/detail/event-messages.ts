@@ -37,8 +37,9 @@ import { EventActions } from './event-actions';
     :host {
       display: contents;
     }
-    .message {
-      flex-wrap: wrap;
+    .action {
+      flex: 0 0 auto;
+      max-width: 45%;
     }
   `,
 })

@@ -29,15 +29,15 @@
   } @if (event) {
   <div footer class="cluster">
     @if (actions.nextStatuses().length > 0) {
-    <button class="button outline" type="button" [class.grow]="actions.closed()" (click)="actions.changeStatus(event)">
+    <button class="button outline" type="button" (click)="actions.changeStatus(event)">
       {{ words.t(actions.closed() ? 'events.status.reinstate' : 'events.status.change') }}
     </button>
     } @if (actions.currentOrder(); as order) {
-    <button class="button grow" type="button" (click)="actions.openOrder(order.id)">
+    <button class="button" type="button" (click)="actions.openOrder(order.id)">
       {{ words.t('events.order.open') }}
     </button>
     } @else if (!actions.closed()) {
-    <button class="button grow" type="button" (click)="actions.generateOrder(event)">
+    <button class="button" type="button" (click)="actions.generateOrder(event)">
       {{ words.t('events.order.generate') }}
     </button>
     }

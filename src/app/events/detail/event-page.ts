@@ -40,6 +40,12 @@ import { EventSummary } from './event-summary';
     .sections {
       margin-top: 1rem;
     }
+    .button {
+      flex: 9 1 auto;
+    }
+    .button.outline {
+      flex-grow: 1;
+    }
     @media (min-width: 64rem) {
       .sections {
         grid-template: auto 1fr / minmax(0, 2fr) minmax(0, 3fr);

@@ -39,7 +39,12 @@ const ROWS_PER_FRAME = 40;
             <span class="grow">
               <strong>{{ row.title }}</strong>
               <span class="muted">{{ row.about }}</span>
-              <span class="muted as-typed">{{ row.note }}</span>
+              @if (row.place) {
+                <span class="muted">{{ row.place }}</span>
+              }
+              @if (row.note) {
+                <span class="muted as-typed">{{ row.note }}</span>
+              }
             </span>
             <span class="amount">{{ row.amount }}</span>
           </p>

@@ -23,6 +23,11 @@ import { EventActions } from './event-actions';
     <p class="cluster">
       <a class="action" [routerLink]="url + '/move'">{{ words.t('events.move.action') }}</a>
       <a class="action" [routerLink]="url + '/copy'">{{ words.t('events.copy.action') }}</a>
+      @if (!actions.closed()) {
+        <button class="action" type="button" (click)="actions.shareQuote()">
+          {{ words.t('events.detail.shareQuote') }}
+        </button>
+      }
     </p>
   `,
   styleUrl: './section.css',

@@ -6,7 +6,7 @@ import type { Row } from '../../../rules/records/records';
 import type { Speaker } from '../../../rules/words/speaker';
 import type { Line } from './schedule-rows';
 
-export type ScheduleEntry = Record<'title' | 'about' | 'note' | 'amount', string>;
+export type ScheduleEntry = Record<'title' | 'about' | 'place' | 'note' | 'amount', string>;
 
 export function functionEntry(
   block: Row<'VenueBlock'>,
@@ -19,7 +19,8 @@ export function functionEntry(
   const pax = alone && block.pax === null ? '' : words.t('terms.pax', { count: headCount(block, event) });
   return {
     title: block.name || room,
-    about: words.list([alone ? words.span(block) : words.hours(block), block.name && room, pax], 'dots'),
+    about: words.list([alone ? words.span(block) : words.hours(block), pax], 'dots'),
+    place: block.name && room,
     note: block.note,
     amount: alone || block.rentalPrice !== '0.00' ? words.amount(block.rentalPrice) : '',
   };
@@ -35,6 +36,7 @@ export const lineEntry = (line: Line, source: RecordSource, words: Speaker): Sch
     ],
     'dots',
   ),
+  place: '',
   note: line.note,
   amount: words.amount(lineAmount(line)),
 });

@@ -23,21 +23,20 @@ thead th {
   background: var(--ground);
 }
 
-thead .date {
-  width: 10rem;
+thead :is(.date, .client) {
+  width: 14%;
 }
 
 thead .name {
-  width: 20%;
+  width: 19%;
 }
 
 thead .pax {
-  width: 6rem;
+  width: 8%;
 }
 
-thead .status,
-thead .revenue {
-  width: 9.75rem;
+thead :is(.status, .revenue) {
+  width: 13%;
 }
 
 .pax,

@@ -28,19 +28,21 @@ const EXAMPLE = {
   template: `
     <app-field kind="flag" [label]="words.t('events.rates.charged')" [hint]="hint()" [field]="draft().charged" />
     @if (draft().charged.typed()) {
-      @for (row of draft().levies; track row.category) {
-        @let name = words.t(labels[row.category]);
-        <div class="levies" role="group" [attr.aria-label]="name">
-          <b aria-hidden="true">{{ name }}</b>
-          <div>
-            <app-field kind="amount" [label]="words.t('events.rates.service')" [field]="row.service" />
-            <app-field kind="amount" [label]="words.t('events.rates.tax')" [field]="row.tax" />
+      <div class="stack">
+        @for (row of draft().levies; track row.category) {
+          @let name = words.t(labels[row.category]);
+          <div class="levies" role="group" [attr.aria-label]="name">
+            <b aria-hidden="true">{{ name }}</b>
+            <div>
+              <app-field kind="amount" [label]="words.t('events.rates.service')" [field]="row.service" />
+              <app-field kind="amount" [label]="words.t('events.rates.tax')" [field]="row.tax" />
+            </div>
           </div>
+        }
+        <div>
+          <app-field kind="flag" [label]="words.t('terms.field.serviceTaxed')" [field]="draft().serviceTaxed" />
+          <app-field kind="flag" [label]="words.t('terms.field.taxIncluded')" [field]="draft().taxIncluded" />
         </div>
-      }
-      <div>
-        <app-field kind="flag" [label]="words.t('terms.field.serviceTaxed')" [field]="draft().serviceTaxed" />
-        <app-field kind="flag" [label]="words.t('terms.field.taxIncluded')" [field]="draft().taxIncluded" />
       </div>
     }
     @if (draft().charged.typed() || priced()) {
@@ -57,6 +59,16 @@ const EXAMPLE = {
     }
   `,
   styles: `
+    @media (min-width: 46rem) {
+      :host {
+        grid-template-columns: repeat(auto-fit, minmax(20rem, 1fr));
+        column-gap: 2rem;
+        align-items: start;
+      }
+      :host > app-field {
+        grid-column: 1 / -1;
+      }
+    }
     .levies {
       display: flex;
       flex-wrap: wrap;

@@ -14,10 +14,9 @@ export const events = translation('zh', 'events', {
     contact: '联系方式',
     type: '类型',
     billing: '结账',
-    dates: '{{first, date}} 至 {{last, date}}',
+    dates: '{{first, date}} 至 {{last, day}}',
     internal: '内部备注（不打印）',
     shareQuote: '分享报价单',
-    quoteFailed: '无法生成报价单，请重试。',
   },
   status: {
     change: '更改状态',
@@ -140,7 +139,7 @@ export const events = translation('zh', 'events', {
     noMatch: '没有匹配的活动。请更改搜索或清除筛选。',
     found_other: '{{count}} 个活动 · 预计收入 {{total, money}}',
     soFar_other: '目前 {{count}} 个活动',
-    standing: '不含已取消和已流失的活动为 {{total, money}}',
+    standing: '不含已取消和已流失：{{total, money}}',
     revenue: '预计收入',
   },
 });

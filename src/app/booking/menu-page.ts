@@ -1,1 +1,0 @@
-export { LinesPage as MenuPage } from './lines/lines-page';

@@ -1,1 +1,0 @@
-export { LinesPage as RequirementsPage } from './lines/lines-page';
