@@ -91,7 +91,7 @@ export class ApprovalsPage {
 
   private readonly orders = computed(() => {
     const [list, me, { summaries }] = [this.shown(), this.hotel.me(), this.hotel.view()];
-    if (list === 'waiting') return waitingFor(me, summaries, this.hotel.today());
+    if (list === 'waiting') return waitingFor(me, summaries);
     return list === 'submitted' ? submissionsOf(me, summaries) : dispatchedOrders(summaries);
   });
   protected readonly entries = computed(() => inboxOf(this.orders(), this.now().toISOString(), this.hotel.zone()));

@@ -1,5 +1,6 @@
 // What changed since the last dispatched revision, as its reader has it.
 import {
+  altersWork,
   type ChangedField,
   type ChangedValue,
   concerns,
@@ -13,13 +14,13 @@ import type { PlainKey } from '../../rules/words/catalogue';
 import { formatted, message, type Words } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
 import type { Department, StoredStatus } from '../../rules/words/vocabulary';
-import { departmentName, section, type SheetPart, textPart } from './sheet';
+import { departmentName, grouped, section, type SheetPart, textPart } from './sheet';
 
 const asTyped = (value: string): Words => value;
 const asAmount = (value: string): Words => formatted('amount', value);
 const asCount = (value: number): Words => message('orders.changes.figure', { value });
 const asPlace = ({ name, venueName, localStart }: Place): Words =>
-  formatted('commas', [name || venueName, formatted('day', localStart), formatted('time', localStart)]);
+  formatted('dots', [formatted('day', localStart), formatted('time', localStart), name || venueName]);
 
 const FIELDS: Record<ChangedField, [label: PlainKey, inWords: (value: never) => Words]> = {
   pax: ['terms.field.pax', asCount],
@@ -58,31 +59,38 @@ function editInWords({ field, was, is }: Edit): { field: Words; was: Words; is: 
 
 function changeInWords(change: OrderChange, { t }: Speaker): string {
   const { line, place } = change;
-  const item = line && formatted('commas', [line.name, line.time ? formatted('time', line.time) : '']);
   if (change.step === 'changed') {
     const { field, was, is } = editInWords(change);
-    if (!item) return t('orders.changes.edit', { what: field, was, is });
-    if (change.field === 'quantity') return t('orders.changes.edit', { what: item, was, is });
-    return t('orders.changes.lineEdit', { item: change.field === 'time' ? line.name : item, field, was, is });
+    return line && change.field !== 'quantity'
+      ? t('orders.changes.lineEdit', { item: line.name, field, was, is })
+      : t('orders.changes.edit', { what: line?.name ?? field, was, is });
   }
-  if (item) return t(`orders.changes.${change.step}Line`, { quantity: line.quantity, item });
-  const what = formatted('dots', place ? [place.name, place.venueName, formatted('hours', place)] : []);
+  if (line) return t(`orders.changes.${change.step}Line`, { quantity: line.quantity, item: line.name });
+  const what = formatted('dots', place ? [place.venueName, formatted('hours', place)] : []);
   return t(`orders.changes.${change.step}Function`, { what });
 }
 
-function changeTable(title: string, changes: OrderChange[], speaker: Speaker): SheetPart[] {
-  const { t, date, time } = speaker;
-  const places = changes.map(({ place, line }) => {
-    if (!place) return t(line ? 'terms.wholeEvent' : 'terms.field.event');
-    return `${date(place.localStart, 'day')} ${time(place.localStart)}\n${place.name || place.venueName}`;
-  });
-  const rows = changes.map((change, index) => ({
-    cells: [places[index] === places[index - 1] ? '' : (places[index] ?? ''), changeInWords(change, speaker)],
-    notes: change.step === 'added' && change.line?.note ? [change.line.note] : [],
-  }));
-  return rows.length > 0
-    ? [{ kind: 'table', title, untitled: true, columns: [{ kind: 'place' }, { kind: 'text' }], rows }]
-    : [];
+/** A table for each function. Changes to prices and the like follow those to the work. */
+function changeTables(changes: OrderChange[], speaker: Speaker): SheetPart[] {
+  const { t, say, time } = speaker;
+  const inOrder = [...changes.filter(altersWork), ...changes.filter((change) => !altersWork(change))];
+  return grouped(inOrder, (change) => JSON.stringify([altersWork(change), change.place ?? !change.line])).map(
+    (same) => {
+      const [{ place, line }] = same;
+      const timed = same.some((change) => change.line?.time);
+      const title = altersWork(same[0]) ? 'terms.field.event' : 'orders.changes.office';
+      return {
+        kind: 'table',
+        title: place ? say(asPlace(place)) : t(line ? 'terms.wholeEvent' : title),
+        columns: timed ? [{ kind: 'time' }, { kind: 'text' }] : [{ kind: 'text' }],
+        rows: same.map((change) => ({
+          cells: [...(timed ? [time(change.line?.time ?? '')] : []), changeInWords(change, speaker)],
+          notes: change.step === 'added' && change.line?.note ? [change.line.note] : [],
+          strong: change.step !== 'changed',
+        })),
+      };
+    },
+  );
 }
 
 /** A department has its own changes `first`, and the `rest` apart. Anyone else has them all first. */
@@ -95,13 +103,13 @@ export function changeParts(
   const { t } = speaker;
   const isOwn = (change: OrderChange) => !department || concerns(department, change);
   const [heading, others] = [t('orders.changes.since', { revision: changes.since }), t('orders.changes.others')];
-  const own = changeTable(heading, changes.list.filter(isOwn), speaker);
+  const own = changeTables(changes.list.filter(isOwn), speaker);
   const nothing = department
     ? t('orders.changes.noneFor', { department: departmentName(department) })
     : t('orders.changes.none');
   const rest = changes.list.filter((change) => !isOwn(change));
   return {
     first: section(heading, own.length > 0 ? own : textPart(nothing, 'good')),
-    rest: section(others, changeTable(others, rest, speaker)),
+    rest: section(others, changeTables(rest, speaker)),
   };
 }

@@ -60,7 +60,9 @@ const onDate = <Entry extends { block: Booked }>(date: string, entries: Entry[])
   entries
     .filter(({ block }) => block.localStart.startsWith(date))
     .sort(
-      (a, b) => ascending(a.block.localStart, b.block.localStart) || ascending(a.block.venueName, b.block.venueName),
+      (a, b) =>
+        ascending(a.block.localStart, b.block.localStart) ||
+        ascending(a.block.name || a.block.venueName, b.block.name || b.block.venueName),
     );
 
 /** The revision that the departments have, and any later one that is on its way. */
@@ -137,7 +139,8 @@ function departmentDays(department: Department, files: EventFile[], speaker: Spe
   /** A function with its lines, or with no block, the whole event's lines. */
   function partsOf({ order, lines, stamp }: (typeof held)[number], block?: FrozenBlock): SheetPart[] {
     const { snapshot, newDates, cancelled } = order;
-    const rows = linesOf(block, lines, snapshot).map((line) => workRow(line, timed, speaker));
+    const mark = mayCarryOn(order) ? undefined : t('terms.orderState.outdated');
+    const rows = linesOf(block, lines, snapshot).map((line) => Object.assign(workRow(line, timed, speaker), { mark }));
     if (!block && rows.length === 0) return [];
     const head = block
       ? functionOf(snapshot, block, speaker)

@@ -27,6 +27,9 @@ import { departmentList } from './sheet';
       <span class="grow">
         <strong>{{ brief.eventName }}</strong>
         <span class="where">{{ where() }}</span>
+        @if (later(); as functions) {
+          <span class="muted">{{ functions }}</span>
+        }
         @if (newDates(); as dates) {
           <b class="where">{{ dates }}</b>
         }
@@ -66,6 +69,16 @@ export class OrderRow {
     const { order, block } = this.entry();
     const pax = message('terms.pax', { count: block?.pax ?? order.pax });
     return this.words.list([this.dated() ? this.time() : '', block?.name ?? '', block?.venueName ?? '', pax], 'dots');
+  });
+  /** The rest of that day, or a morning's meeting would hide the evening's dinner. */
+  protected readonly later = computed(() => {
+    const { order, block, date } = this.entry();
+    if (!block || this.dated()) return '';
+    const functions = order.blocks.slice(order.blocks.indexOf(block) + 1).flatMap(({ start, name, venueName }) => {
+      const time = localTimeAt(start, this.hotel.zone());
+      return time.startsWith(date) ? message('orders.inbox.function', { time, name: name ?? venueName }) : [];
+    });
+    return functions.length > 0 ? this.words.t('orders.inbox.later', { functions }) : '';
   });
   protected readonly newDates = computed(() => {
     const { newDates, state } = this.entry().order;

@@ -33,17 +33,16 @@ export interface Grid {
 /** The width of a column that holds these cells unwrapped. */
 export type Measure = (cells: Cell[]) => number;
 
-const LEAST_WIDTHS: Record<SheetColumn['kind'], number> = { place: 170, time: 54, count: 42, text: 0, amount: 76 };
+const LEAST_WIDTHS: Record<SheetColumn['kind'], number> = { time: 54, count: 42, text: 0, amount: 76 };
 
 function tableGrid({ title, untitled, columns, rows }: SheetTable, measure: Measure): Grid {
   const right = columns.map(({ kind }) => kind === 'count' || kind === 'amount');
   const marked = rows.some(({ mark }) => mark);
-  const body = rows.map(({ cells, notes = [], mark = '' }): Cell[] => [
+  const body = rows.map(({ cells, notes = [], mark = '', strong }): Cell[] => [
     ...columns.map(({ kind }, index): Cell => {
       const text = cells[index] ?? '';
-      if (kind === 'place') return { text: text.replace('\n', '  '), style: SMALL };
       // A note shares its item's cell, so that a page break cannot part them.
-      if (kind === 'text') return { text: [text, ...notes].join('\n') };
+      if (kind === 'text') return { text: [text, ...notes].join('\n'), style: strong ? STRONG : BODY };
       return { text, right: right[index], style: kind === 'count' ? STRONG : BODY };
     }),
     ...(marked ? [{ text: mark.toUpperCase(), right: true, style: SMALL_STRONG }] : []),
@@ -59,9 +58,7 @@ function tableGrid({ title, untitled, columns, rows }: SheetTable, measure: Meas
   return {
     widths: kinds.map((kind, index) => {
       if (kind === 'text') return undefined;
-      return kind === 'place'
-        ? LEAST_WIDTHS.place
-        : Math.max(LEAST_WIDTHS[kind], measure([...body, labels].flatMap((row) => row[index] ?? [])));
+      return Math.max(LEAST_WIDTHS[kind], measure([...body, labels].flatMap((row) => row[index] ?? [])));
     }),
     head: [
       ...(untitled ? [] : [[{ text: title, span: kinds.length, style: SMALL_STRONG, rule: 0, tight: true }]]),

@@ -18,7 +18,7 @@ export function quoteSheet(
       ...(block ? rentalOf(block, speaker) : []).map((rental) => ({ cells: priceCells(rental, speaker) })),
       ...linesOf(block, lines, snapshot).map((line) => ({
         cells: priceCells(
-          { ...line, name: list([line.name, line.time ? formatted('time', line.time) : ''], 'commas') },
+          { ...line, name: list([line.name, line.time ? formatted('time', line.time) : ''], 'dots') },
           speaker,
         ),
         notes: line.description ? [line.description] : [],

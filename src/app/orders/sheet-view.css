@@ -1,4 +1,5 @@
 article {
+  container-type: inline-size;
   overflow-x: auto;
   padding: clamp(0.75rem, 3vw, 2rem);
   border: 1px solid var(--hairline);
@@ -54,6 +55,14 @@ article {
   font-weight: 700;
 }
 
+.facts {
+  grid-template-columns: minmax(min-content, 28%) minmax(50%, 1fr);
+
+  dt {
+    overflow-wrap: break-word;
+  }
+}
+
 .function {
   margin-top: 0.5rem;
   padding: 0.375rem 0.5rem;
@@ -87,13 +96,13 @@ caption,
 th {
   padding: 0.375rem 0.25rem 0;
   color: var(--muted);
-  font-size: 0.75rem;
+  font-size: 0.8125rem;
   font-weight: 600;
   text-align: left;
 }
 
 td {
-  padding: 0.375rem 0.25rem;
+  padding: 0.3125rem 0.25rem;
   vertical-align: baseline;
 }
 
@@ -101,24 +110,8 @@ tbody tr + tr {
   border-top: 1px solid var(--hairline);
 }
 
-/* A function's further changes stay under its name. */
-tbody tr:has(.is-place:empty) {
-  border-top: 0;
-
-  td {
-    padding-top: 0;
-  }
-}
-
 .marked {
   background: var(--caution-wash);
-}
-
-.is-place {
-  width: 36%;
-  color: var(--muted);
-  font-size: 0.8125rem;
-  white-space: pre-line;
 }
 
 .is-time,
@@ -158,4 +151,25 @@ td.is-text {
 .note {
   font-size: 0.875rem;
   font-style: italic;
+}
+
+/* With no room for four columns, a priced item has a line to itself. */
+@container (width < 20rem) {
+  tr:has(.is-amount) {
+    display: grid;
+    grid-template-columns: auto 1fr 1fr;
+
+    > * {
+      width: auto;
+    }
+
+    .is-text {
+      grid-area: 1 / 1 / auto / -1;
+      padding-bottom: 0;
+    }
+
+    .is-count {
+      text-align: left;
+    }
+  }
 }

@@ -69,7 +69,7 @@
           }
           <tbody>
             @for (row of part.rows; track $index) {
-              <tr [class.marked]="row.mark">
+              <tr [class.marked]="row.mark" [class.strong]="row.strong">
                 @for (column of part.columns; track $index) {
                   @if (column.kind === 'text') {
                     <td class="is-text">

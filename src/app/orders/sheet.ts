@@ -20,7 +20,7 @@ export interface SheetFact {
 
 export interface SheetColumn {
   /** Only the `text` column wraps, and it takes the width that the others leave. */
-  kind: 'place' | 'time' | 'count' | 'text' | 'amount';
+  kind: 'time' | 'count' | 'text' | 'amount';
   label?: string;
 }
 
@@ -29,6 +29,7 @@ export interface SheetRow {
   cells: string[];
   notes?: string[];
   mark?: string;
+  strong?: boolean;
 }
 
 export interface SheetTable {

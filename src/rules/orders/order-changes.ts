@@ -1,6 +1,6 @@
 // How a revision differs from the last dispatched one. It is kept in the order as values, because a department that
 // is new to the event holds no earlier revision, and each reader has their own language.
-import { blockOf, headCount } from '../booking/functions';
+import { blockOf, headCount, lineTime } from '../booking/functions';
 import { ascending, sameValue } from '../records/records';
 import type { LocalSpan } from '../time/property-time';
 import type { Department } from '../words/vocabulary';
@@ -116,7 +116,12 @@ export function changesBetween(earlier: OrderSnapshot, later: OrderSnapshot): Or
   ];
   const ofLines = lineChanges(earlier, later, (block) => successors.get(block) ?? block);
   const ofEvent = edits([...EVENT_FIELDS, ...(earlier.rates || later.rates ? LEVY_FIELDS : [])], earlier, later);
-  const rank = ({ place }: OrderChange) => (place ? `0 ${place.localStart} ${place.venueName} ${place.id}` : '1');
+  const rank = ({ place, line }: OrderChange) => {
+    const time = line?.time ?? '';
+    return place
+      ? `0 ${place.localStart} ${place.venueName} ${place.id} ${time && lineTime(time, place)}`
+      : `1 ${time}`;
+  };
   return [
     ...ofEvent.map((change) => ({ ...change, place: null })),
     ...[...ofFunctions, ...ofLines].sort((a, b) => ascending(rank(a), rank(b))),

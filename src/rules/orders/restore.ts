@@ -16,7 +16,12 @@ export function outdateAfterRestore(records: readonly Stored[], context: Pick<Sa
       const entry = recorded('order', { is: { number: order.number, revision: order.revision, step: 'restored' } });
       return [
         { entity: 'EventOrder', id, version: version + 1, fields: { ...fields, ...marks } },
-        { entity: 'HistoryEntry', id: context.newId(), version: 1, fields: { eventId: order.eventId, userId: null, at: context.now, ...entry } },
+        {
+          entity: 'HistoryEntry',
+          id: context.newId(),
+          version: 1,
+          fields: { eventId: order.eventId, userId: null, at: context.now, ...entry },
+        },
       ];
     });
 }

@@ -69,6 +69,7 @@ export const orders = translation('de', 'orders', {
     removedLine: 'Entfällt: {{quantity}} × {{item}}',
     addedFunction: 'Neuer Programmpunkt: {{what}}',
     removedFunction: 'Programmpunkt entfällt: {{what}}',
+    office: 'Kunde und Kosten',
   },
   caution: {
     cancelled: 'Storniert: Die Veranstaltung findet nicht statt',
@@ -105,6 +106,8 @@ export const orders = translation('de', 'orders', {
     forInformation: 'Zur Kenntnis',
     outdated: 'Veraltet: Änderung folgt',
     carryOn: 'Veraltet: weiterarbeiten',
+    function: '{{time, time}} {{name}}',
+    later: 'Danach: {{functions, commas}}',
   },
   list: {
     waiting: 'Freizugeben',

@@ -67,6 +67,7 @@ export const orders = {
     removedLine: 'Removed: {{quantity}} × {{item}}',
     addedFunction: 'Function added: {{what}}',
     removedFunction: 'Function removed: {{what}}',
+    office: 'Client and charges',
   },
   caution: {
     cancelled: 'Cancelled: this event is not taking place',
@@ -103,6 +104,8 @@ export const orders = {
     forInformation: 'For information',
     outdated: 'Outdated: changes pending',
     carryOn: 'Outdated: carry on',
+    function: '{{time, time}} {{name}}',
+    later: 'Then {{functions, commas}}',
   },
   list: {
     waiting: 'To approve',

@@ -69,6 +69,7 @@ export const orders = translation('es', 'orders', {
     removedLine: 'Se elimina: {{quantity}} × {{item}}',
     addedFunction: 'Función añadida: {{what}}',
     removedFunction: 'Función eliminada: {{what}}',
+    office: 'Cliente y cargos',
   },
   caution: {
     cancelled: 'Cancelada: este evento no se celebra',
@@ -105,6 +106,8 @@ export const orders = translation('es', 'orders', {
     forInformation: 'Informativa',
     outdated: 'Cambios pendientes',
     carryOn: 'Desactualizada: siga',
+    function: '{{time, time}} {{name}}',
+    later: 'Después: {{functions, commas}}',
   },
   list: {
     waiting: 'Por aprobar',

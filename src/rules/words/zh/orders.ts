@@ -69,6 +69,7 @@ export const orders = translation('zh', 'orders', {
     removedLine: '取消：{{quantity}} × {{item}}',
     addedFunction: '新增场次：{{what}}',
     removedFunction: '取消场次：{{what}}',
+    office: '客户与费用',
   },
   caution: {
     cancelled: '已取消：此活动不再举行',
@@ -104,6 +105,8 @@ export const orders = translation('zh', 'orders', {
     forInformation: '仅供知悉',
     outdated: '已失效：等待新版本',
     carryOn: '已失效：可继续执行',
+    function: '{{time, time}} {{name}}',
+    later: '随后：{{functions, commas}}',
   },
   list: {
     waiting: '待批准',
