@@ -8,6 +8,7 @@ const config: CapacitorConfig = {
   loggingBehavior: 'none',
   // The oldest that the app is built for.
   android: { minWebViewVersion: 111 },
+  plugins: { LocalNotifications: { smallIcon: 'ic_stat_banquet', iconColor: '#1b2a47' } },
 };
 
 export default config;

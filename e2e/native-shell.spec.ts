@@ -1,9 +1,27 @@
 // The app's side of the Capacitor plugins, against a stand-in for the native bridge. No native code runs here.
+import { addDays, startOfDay } from '../src/rules/time/property-time';
+import { patch, ZONE } from '../test/support/changes';
 import { bookGala } from './support/events';
 import { DAY, expect, FIRST_NUMBER, test } from './support/fixtures';
 
 function standInForAndroid() {
+  // Kept over a reload, as the phone keeps them.
+  const held = () => JSON.parse(sessionStorage.notifications ?? '[]');
+  const hold = (list) => void (sessionStorage.notifications = JSON.stringify(list));
+  const notifications = {
+    checkPermissions: () => ({ display: sessionStorage.permission ?? 'prompt' }),
+    requestPermissions: () => ({ display: (sessionStorage.permission = 'granted') }),
+    schedule: ({ notifications }) =>
+      hold([
+        ...held(),
+        ...notifications.map((one) => ({ ...one, schedule: one.schedule && { at: one.schedule.at.getTime() } })),
+      ]),
+    cancel: ({ notifications }) => hold(held().filter(({ id }) => !notifications.some((one) => one.id === id))),
+    cancelAll: () => hold(held().filter(({ schedule }) => !schedule)),
+    removeAllDeliveredNotifications: () => hold(held().filter(({ schedule }) => schedule)),
+  };
   const methods = {
+    LocalNotifications: [...Object.keys(notifications), 'addListener'],
     App: ['minimizeApp'],
     Filesystem: ['writeFile', 'readdir', 'deleteFile'],
     Haptics: ['notification'],
@@ -16,9 +34,11 @@ function standInForAndroid() {
   window.Capacitor = {
     PluginHeaders: Object.entries(methods).map(([name, list]) => ({
       name,
-      methods: list.map((method) => ({ name: method, rtype: 'promise' })),
+      methods: list.map((method) => ({ name: method, rtype: method === 'addListener' ? 'callback' : 'promise' })),
     })),
+    nativeCallback: (_plugin, _method, _options, listener) => void (window.tapNotification = listener),
     async nativePromise(plugin, method, options) {
+      if (plugin === 'LocalNotifications') return notifications[method](options);
       if (method === 'readdir') return { files: [...window.cache].map((name) => ({ name })) };
       if (method === 'deleteFile') return void window.cache.delete(options.path);
       if (method === 'writeFile') window.cache.add(options.path);
@@ -28,12 +48,7 @@ function standInForAndroid() {
   };
 }
 
-test('the native shell asks for the server, and uses haptics, the share sheet, the status bar and Back', async ({
-  server,
-  hotel,
-  newPhone,
-}) => {
-  await hotel.submitted(await bookGala(hotel));
+async function inShell(newPhone, server) {
   const phone = await newPhone({ baseURL: 'https://localhost', bypassCSP: true });
   const { page } = phone;
   // Both the shell's origin and the hotel's address are answered by the local server.
@@ -49,6 +64,17 @@ test('the native shell asks for the server, and uses haptics, the share sheet, t
     }),
   );
   await page.addInitScript(standInForAndroid);
+  return phone;
+}
+
+test('the native shell asks for the server, and uses haptics, the share sheet, the status bar and Back', async ({
+  server,
+  hotel,
+  newPhone,
+}) => {
+  await hotel.submitted(await bookGala(hotel));
+  const phone = await inShell(newPhone, server);
+  const { page } = phone;
   const lastCall = () => expect.poll(() => page.evaluate(() => window.calls.at(-1)));
   const pressBack = () => page.evaluate(() => document.dispatchEvent(new Event('backbutton')));
 
@@ -88,5 +114,42 @@ test('the native shell asks for the server, and uses haptics, the share sheet, t
   ];
   expect(heading.y).toBeGreaterThanOrEqual(47);
   expect(tab.y + tab.height).toBeLessThanOrEqual(844 - 34);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('the native shell notifies, schedules an option’s expiry ahead, and takes all back at sign-out', async ({
+  server,
+  hotel,
+  newPhone,
+}) => {
+  const optionDate = addDays(DAY, -3);
+  const [event, sales] = [await bookGala(hotel, { status: 'hold', optionDate }), await hotel.as('sales')];
+  const order = await hotel.submitted(event);
+  const phone = await inShell(newPhone, server);
+  const { page } = phone;
+  const held = () => expect.poll(() => page.evaluate(() => JSON.parse(sessionStorage.notifications ?? '[]')));
+  const expiry = (date) => ({
+    title: 'Option expired',
+    isExactNotification: false,
+    // The app corrects for the device's clock, by a few milliseconds here.
+    schedule: { at: expect.closeTo(Date.parse(startOfDay(addDays(date, 1), ZONE)), -3) },
+  });
+  await phone.signIn(hotel.email('sales'), { 'Server address': 'hotel.example' });
+  await phone.tab('More');
+  expect(await page.evaluate(() => sessionStorage.permission)).toBeUndefined();
+  await phone.press(phone.field('Notify me on this device'));
+  await held().toMatchObject([expiry(optionDate)]);
+  await sales.save(patch(event, { optionDate: addDays(optionDate, 1) }));
+  await held().toMatchObject([expiry(addDays(optionDate, 1))]);
+
+  await (await hotel.as('approver')).save(patch(order, { status: 'rejected', comment: 'Add wine' }));
+  await held().toMatchObject([{}, { title: 'Your order was rejected', body: expect.not.stringContaining('wine') }]);
+  await page.evaluate(() => window.tapNotification({ notification: JSON.parse(sessionStorage.notifications)[1] }));
+  await phone.isOn('Event order');
+  await phone.back('More');
+
+  await phone.tap('Sign out');
+  await expect(phone.button('Sign in')).toBeVisible();
+  await held().toEqual([]);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -1,13 +1,18 @@
-import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, Injector, viewChild } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import { ActivationEnd, NavigationSkipped, Router } from '@angular/router';
+import { ActivationEnd, NavigationEnd, NavigationSkipped, Router } from '@angular/router';
 import { Config } from '@ionic/angular/config';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
+import { delay, filter, switchMap, take } from 'rxjs';
+import { Session } from './data/session';
 import { inNativeShell } from './device/shell';
 import { dropDoubleTaps } from './ui/double-taps';
+
+/** Long enough for the first screen to have been drawn. */
+const LAUNCH_MS = 800;
 
 @Component({
   selector: 'app-root',
@@ -22,6 +27,7 @@ export class Root {
 
   constructor() {
     dropDoubleTaps();
+    this.watchNoticesAfterLaunch();
     const platform = inject(Platform);
     if (inNativeShell()) {
       void import('./device/native-chrome').then(({ setUpNativeChrome }) =>
@@ -40,5 +46,18 @@ export class Root {
           this.outlet().swipeGesture = swipes && !event.snapshot.routeConfig?.canDeactivate;
         }
       });
+  }
+
+  private watchNoticesAfterLaunch(): void {
+    const [session, injector] = [inject(Session), inject(Injector)];
+    inject(Router)
+      .events.pipe(
+        filter((event) => event instanceof NavigationEnd && !!session.current),
+        take(1),
+        // A phone build may have been launched by a tap on a notification, whose subject is then to open at once.
+        delay(inNativeShell() ? 0 : LAUNCH_MS),
+        switchMap(() => import('./notices/notice-watch')),
+      )
+      .subscribe({ next: ({ NoticeWatch }) => injector.get(NoticeWatch), error: console.warn });
   }
 }

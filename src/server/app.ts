@@ -12,6 +12,8 @@ import { authRoutes } from './auth';
 import type { Database } from './database/database';
 import { isFullDisk } from './database/full-disk';
 import { dismissalRoutes } from './notices/dismissals';
+import { pushRoutes } from './notices/push-routes';
+import { type PushOptions, PushSender } from './notices/push-sender';
 import { guardPasswords } from './password-guard';
 import { syncRoutes } from './sync';
 
@@ -29,6 +31,7 @@ export interface AppOptions {
   /** How long a request may take to arrive. */
   requestTimeoutMs?: number;
   now?: () => Date;
+  push?: PushOptions;
 }
 
 export async function createApp({
@@ -38,6 +41,7 @@ export async function createApp({
   pageSize = 5000,
   requestTimeoutMs = 60_000,
   now = () => new Date(),
+  push = {},
 }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: 1024 * 1024,
@@ -58,6 +62,8 @@ export async function createApp({
   await app.register(jwt, { secret: database.setting('signingSecret') });
 
   const services = { database, now, checkPassword: await guardPasswords(app) };
+  const sender = new PushSender(database, now, push, (error) => app.log.error(error));
+  app.addHook('preClose', () => sender.stop());
   await app.register((api, _options, done) => {
     api.addHook('onRequest', async (_request, reply) => {
       void reply.headers({
@@ -69,6 +75,7 @@ export async function createApp({
     authRoutes(api, services);
     syncRoutes(api, services, pageSize);
     dismissalRoutes(api, services);
+    pushRoutes(api, services, sender);
     done();
   });
 

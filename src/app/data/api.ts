@@ -1,6 +1,7 @@
 import { ENGLISH } from '../../rules/words/speaker';
 import { message, type Words } from '../../rules/words/message';
 import type { Dismissals } from '../../rules/notices/notice';
+import type { Claim, PushRequest } from '../../rules/notices/notifications';
 import type { Actor, Page, Save, Stored } from '../../rules/records/records';
 import { FORMAT } from '../../rules/records/upgrade';
 import { Refusal, type RefusalCode } from '../../rules/records/refusal';
@@ -140,6 +141,23 @@ export class Api {
 
   async dismiss(keys: string[]): Promise<void> {
     await this.post<{ upTo: number }>('dismissals', { keys }, 'upTo');
+  }
+
+  async pushKey(): Promise<string> {
+    const request = { method: 'GET', url: `${this.signIn.server}/push/key` } as const;
+    return (await this.authorized<{ publicKey: string }>(request, 'publicKey')).reply.publicKey;
+  }
+
+  async subscribe(subscription: PushRequest): Promise<void> {
+    await this.post<{ subscribed: true }>('push/subscribe', subscription, 'subscribed');
+  }
+
+  async unsubscribe(): Promise<void> {
+    await this.post<{ subscribed: false }>('push/unsubscribe', {}, 'subscribed');
+  }
+
+  claim(keys: string[]): Promise<Claim> {
+    return this.post<Claim>('push/claim', { keys }, 'granted');
   }
 
   /** Without a connection the device just forgets its token, and the server lets it expire. */

@@ -1,6 +1,6 @@
 import type { Message } from '../../rules/words/message';
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { filter, fromEvent, merge, retry, Subject, Subscription, tap } from 'rxjs';
+import { filter, fromEvent, interval, merge, retry, Subject, Subscription, tap } from 'rxjs';
 import { type Change, sameValue, type Save } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
 import { FORMAT } from '../../rules/records/upgrade';
@@ -14,6 +14,7 @@ import { NewVersion } from './new-version';
 import type { SaveRequest } from './prepare-saves';
 import { type Trouble, troubleOf } from './problems';
 import type { QueuedSave } from './queued-save';
+import { RaisedNotices } from './raised-notices';
 import { Safekeeping } from './safekeeping';
 import { Session } from './session';
 import { Store } from './store';
@@ -24,6 +25,8 @@ import { noteWaitingWork } from './unsent-marks';
 
 const STORAGE_RETRY_MS = 3000;
 const SIGN_OUT_WAIT_MS = 3000;
+/** A tab in the background still shows a count in its title, and raises notifications. */
+const HIDDEN_POLL_MS = 30_000;
 
 /** The signed-in user's local database, kept in step with the server. Inject it only behind the sign-in guard. */
 @Injectable({ providedIn: 'root' })
@@ -33,7 +36,7 @@ export class Connection {
   private readonly clock = inject(Clock);
   private readonly newVersion = inject(NewVersion);
   private readonly signIn = this.session.current as SignIn;
-  private readonly api = new Api(inject(TRANSPORT), this.signIn, (news) => this.heard(news));
+  readonly api = new Api(inject(TRANSPORT), this.signIn, (news) => this.heard(news));
   private readonly database = new LocalDatabase(this.signIn);
   private readonly saved = new Subject<void>();
   private readonly running = new Subscription();
@@ -43,6 +46,8 @@ export class Connection {
   private unstored: QueuedSave[] = [];
   readonly store = new Store(this.database, this.signIn.user, this.clock.now);
   readonly safekeeping = new Safekeeping(this.signIn, this.database, this.store);
+  readonly raised = new RaisedNotices(this.database);
+  readonly ended = signal(false);
   /** Why the last sync failed, if it did. */
   private readonly syncTrouble = signal<Trouble | undefined>(undefined, { equal: sameValue });
   /** Why the last save could not be stored. A sync that had nothing to write does not clear it. */
@@ -59,6 +64,7 @@ export class Connection {
       fromEvent(window, 'online'),
       fromEvent(window, 'offline'),
       fromEvent(document, 'visibilitychange').pipe(filter(visible)),
+      interval(HIDDEN_POLL_MS).pipe(filter(() => !visible())),
     );
     try {
       await this.store.start(firstSpan);
@@ -145,12 +151,14 @@ export class Connection {
 
   signOut(reason: 'signed-out' | 'expired' = 'signed-out'): Promise<void> {
     this.running.unsubscribe();
+    this.ended.set(true);
+    const silence = import('../device/notifications').then(({ notifications }) => notifications.stop());
     const patience = new Promise((resolve) => setTimeout(resolve, SIGN_OUT_WAIT_MS));
     const signIn = { ...this.signIn, user: this.store.view$.value.me };
     return this.session.end(reason, () =>
       Promise.all([
         this.database.keepOnlyUnsent().then((count) => noteWaitingWork(signIn, count)),
-        Promise.race([this.api.logOut(), patience]),
+        Promise.race([Promise.allSettled([this.api.logOut(), silence]), patience]),
       ]),
     );
   }

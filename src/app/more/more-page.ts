@@ -9,10 +9,11 @@ import { Hotel } from '../data/hotel';
 import { Dialogs } from '../ui/dialogs';
 import { Facts } from '../ui/facts';
 import { Page } from '../ui/page';
+import { NotificationSwitches } from './notification-switches';
 
 @Component({
   selector: 'app-more-page',
-  imports: [LanguagePicker, Page, RouterLink, Facts],
+  imports: [LanguagePicker, NotificationSwitches, Page, RouterLink, Facts],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="words.t('shell.tab.more')" [needsProperty]="false">
@@ -25,6 +26,7 @@ import { Page } from '../ui/page';
           <span class="grow">{{ words.t('shell.password.heading') }}</span>
         </a>
         <app-language-picker />
+        <app-notification-switches />
 
         @if (hotel.isAdmin()) {
           <div class="heading">

@@ -7,6 +7,7 @@ import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Attempt } from '../ui/attempt';
 import { Language } from '../ui/language';
+import { BlockedBanner } from './blocked-banner';
 
 const SHOWN_AT_FIRST = 2;
 const SHOWN_PER_TAP = 20;
@@ -14,7 +15,7 @@ const SHOWN_PER_TAP = 20;
 /** One tab's notices, but for the orders that its list already shows as waiting. */
 @Component({
   selector: 'app-notice-list',
-  imports: [RouterLink],
+  imports: [BlockedBanner, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (notices().length > 0) {
@@ -49,7 +50,11 @@ const SHOWN_PER_TAP = 20;
         }
       </section>
     }
+    @if (tab() === 'approvals') {
+      <app-blocked-banner />
+    }
   `,
+  styleUrl: './notice.css',
   styles: `
     :host,
     section {
@@ -59,24 +64,6 @@ const SHOWN_PER_TAP = 20;
     }
     :host:not(:has(section, .message)) {
       display: none;
-    }
-    div.message {
-      flex-wrap: wrap;
-      justify-content: end;
-      gap: 0 0.5rem;
-      padding-block: 0.25rem;
-      font-size: 0.875rem;
-    }
-    a {
-      display: flex;
-      flex: 1 1 9rem;
-      align-items: center;
-      min-height: var(--target);
-      color: inherit;
-      text-decoration: none;
-    }
-    a:active {
-      text-decoration: underline;
     }
     /* A rejection's comment can be long, and the order shows all of it. */
     span {

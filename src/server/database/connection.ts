@@ -11,6 +11,7 @@ function open(file: string, locking: 'NORMAL' | 'EXCLUSIVE'): Sqlite.Database {
     sqlite.pragma('journal_mode = WAL');
     // NORMAL can lose confirmed saves on power loss.
     sqlite.pragma('synchronous = FULL');
+    sqlite.pragma('foreign_keys = ON');
     return sqlite;
   } catch (error) {
     sqlite.close();

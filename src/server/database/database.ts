@@ -7,17 +7,19 @@ import { AccountStore } from './account-store';
 import { Connection, NEWER_RELEASE } from './connection';
 import { DismissalStore } from './dismissal-store';
 import { Epochs } from './epochs';
+import { PushStore } from './push-store';
 import { RecordStore } from './record-store';
 import { upgradeRecords } from './upgrade-records';
 
 /** What a save came to, kept so that repeating its id changes nothing. */
 export type KeptOutcome = { touched: string[] } | { error: RefusalCode; message: Words };
 
-type Setting = 'signingSecret' | 'cursorKey' | 'backupTakenAt' | 'edition';
+type Setting = 'signingSecret' | 'cursorKey' | 'backupTakenAt' | 'edition' | 'pushKeys';
 
 export class Database extends Connection {
   readonly accounts = new AccountStore(this);
   readonly dismissals = new DismissalStore(this);
+  readonly pushes = new PushStore(this);
   readonly epochs = new Epochs(this);
 
   /** Do not `upgrade` beside a live server. It may be of the last release, and would go on writing the old format. */

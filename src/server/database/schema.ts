@@ -85,5 +85,26 @@ export const MIGRATIONS = [
     PRIMARY KEY (user_id, key)
   ) STRICT;
   CREATE INDEX dismissals_by_time ON dismissals (user_id, at);
+
+  -- A subscription ends with its sign-in. seq, date and cursor_key say how far its notices have been looked for.
+  CREATE TABLE subscriptions (
+    session_id TEXT PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+    endpoint TEXT NOT NULL UNIQUE,
+    target TEXT NOT NULL,
+    seq INTEGER NOT NULL DEFAULT 0,
+    date TEXT NOT NULL DEFAULT '',
+    cursor_key TEXT NOT NULL DEFAULT ''
+  ) STRICT;
+
+  CREATE TABLE pushes (
+    session_id TEXT NOT NULL REFERENCES subscriptions ON DELETE CASCADE,
+    key TEXT NOT NULL,
+    event_id TEXT NOT NULL,
+    state TEXT NOT NULL,
+    attempts INTEGER NOT NULL DEFAULT 0,
+    due_at INTEGER NOT NULL DEFAULT 0,
+    PRIMARY KEY (session_id, key)
+  ) STRICT;
+  CREATE INDEX queued_pushes ON pushes (session_id, due_at) WHERE state = 'queued';
   `,
 ];

@@ -42,7 +42,7 @@ export const notices = translation('de', 'notices', {
     pushed: 'Sie werden auch bei geschlossener App benachrichtigt.',
     openOnly:
       'Vorerst werden Sie nur bei geöffneter App benachrichtigt, weil der Push-Dienst dieses Browsers nicht eingerichtet werden konnte.',
-    native: 'Sie werden benachrichtigt, solange die App geöffnet ist.',
+    whileOpen: 'Sie werden benachrichtigt, solange die App geöffnet ist.',
     nativeWithOptions:
       'Sie werden benachrichtigt, solange die App geöffnet ist, bei abgelaufenen Optionen auch danach.',
     unsupported:
@@ -63,4 +63,5 @@ export const notices = translation('de', 'notices', {
     dispatched: 'Neuen Function Sheets',
   },
   badEndpoint: 'Der Endpunkt muss eine https-Adresse des Push-Dienstes eines Browsers sein, auf Port 443.',
+  notNow: 'Nicht jetzt',
 });

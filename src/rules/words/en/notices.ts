@@ -39,7 +39,7 @@ export const notices = {
     pushed: 'You are notified even while the app is closed.',
     openOnly:
       'For now you are notified only while the app is open, because this browser’s push service could not be set up.',
-    native: 'You are notified while the app is open.',
+    whileOpen: 'You are notified while the app is open.',
     nativeWithOptions: 'You are notified while the app is open, and of expired options even while it is closed.',
     unsupported:
       'This browser cannot show notifications here. They need an https:// address, and on an iPhone or iPad the app must be on the Home Screen.',
@@ -59,4 +59,5 @@ export const notices = {
     dispatched: 'New orders',
   },
   badEndpoint: 'The endpoint must be an https address of a browser’s push service, on port 443.',
+  notNow: 'Not now',
 } as const;

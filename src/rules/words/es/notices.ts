@@ -42,7 +42,7 @@ export const notices = translation('es', 'notices', {
     pushed: 'Recibirá notificaciones aunque la aplicación esté cerrada.',
     openOnly:
       'Por ahora solo recibirá notificaciones con la aplicación abierta, porque no se pudo configurar el servicio push de este navegador.',
-    native: 'Recibirá notificaciones mientras la aplicación esté abierta.',
+    whileOpen: 'Recibirá notificaciones mientras la aplicación esté abierta.',
     nativeWithOptions:
       'Recibirá notificaciones mientras la aplicación esté abierta, y de las opciones vencidas aunque esté cerrada.',
     unsupported:
@@ -63,4 +63,5 @@ export const notices = translation('es', 'notices', {
     dispatched: 'Órdenes nuevas',
   },
   badEndpoint: 'El destino debe ser una dirección https del servicio push de un navegador, en el puerto 443.',
+  notNow: 'Ahora no',
 });

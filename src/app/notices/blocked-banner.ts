@@ -1,0 +1,30 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { Language } from '../ui/language';
+import { NotificationSettings } from './notification-settings';
+
+@Component({
+  selector: 'app-blocked-banner',
+  imports: [RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (settings.suggestsEnabling()) {
+      <p class="message">
+        <a routerLink="/more">{{ words.t('notices.blocked') }}</a>
+        <button class="action" type="button" (click)="settings.change({ bannerDismissed: true })">
+          {{ words.t('notices.notNow') }}
+        </button>
+      </p>
+    }
+  `,
+  styleUrl: './notice.css',
+  styles: `
+    :host {
+      display: contents;
+    }
+  `,
+})
+export class BlockedBanner {
+  protected readonly words = inject(Language);
+  protected readonly settings = inject(NotificationSettings);
+}

@@ -1,0 +1,21 @@
+/* A line that leads somewhere, with its buttons beside it or, where there is no room, below. */
+.message {
+  flex-wrap: wrap;
+  justify-content: end;
+  gap: 0 0.5rem;
+  padding-block: 0.25rem;
+  font-size: 0.875rem;
+}
+
+a {
+  display: flex;
+  flex: 1 1 9rem;
+  align-items: center;
+  min-height: var(--target);
+  color: inherit;
+  text-decoration: none;
+
+  &:active {
+    text-decoration: underline;
+  }
+}

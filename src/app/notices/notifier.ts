@@ -1,0 +1,92 @@
+import { computed, effect, inject, Injectable, untracked } from '@angular/core';
+import { NavController } from '@ionic/angular/nav-controller';
+import { comingExpiries } from '../../rules/notices/expiries';
+import { KEYS_PER_REQUEST } from '../../rules/notices/notice';
+import { notificationsFor } from '../../rules/notices/notifications';
+import { sameValue } from '../../rules/records/records';
+import { Clock } from '../data/clock';
+import { Connection } from '../data/connection';
+import { Hotel } from '../data/hotel';
+import { keysDueBy, onNotificationTap, scheduleAhead } from '../device/native-notifications';
+import { notifications } from '../device/notifications';
+import { inNativeShell } from '../device/shell';
+import { NotificationSettings } from './notification-settings';
+import { oneAtATime } from './one-at-a-time';
+
+/** Raises a notification on this device for each new notice, once. */
+@Injectable({ providedIn: 'root' })
+export class Notifier {
+  private readonly hotel = inject(Hotel);
+  private readonly clock = inject(Clock);
+  private readonly connection = inject(Connection);
+  private readonly settings = inject(NotificationSettings);
+  private readonly inTurn = oneAtATime();
+
+  private readonly ready = computed(
+    () => this.settings.on() && this.hotel.complete() && this.hotel.view().downloaded === null,
+  );
+
+  constructor() {
+    effect(() => {
+      if (!this.ready()) return;
+      this.hotel.notices();
+      // What the server was pushing, or could not be asked about, is asked about again.
+      this.clock.ticks();
+      this.connection.offline();
+      untracked(() => this.inTurn(() => this.raiseNews()));
+    });
+    if (!inNativeShell()) return;
+    const navigation = inject(NavController);
+    onNotificationTap((path) => void navigation.navigateForward(path));
+    this.scheduleExpiries();
+  }
+
+  private async raiseNews(): Promise<void> {
+    if (!this.ready()) return;
+    const { raised, api } = this.connection;
+    const notices = this.hotel.notices();
+    if (inNativeShell()) await raised.take(keysDueBy(Date.now()));
+    const news = (await raised.newsAmong(notices.map(({ key }) => key))).slice(0, KEYS_PER_REQUEST);
+    if (news.length === 0) return;
+    // The server knows what it has pushed, and pushes nothing that it has granted.
+    const { granted, pushed } = this.settings.pushed() ? await api.claim(news) : { granted: news, pushed: [] };
+    await raised.take(pushed);
+    const taken = new Set(await raised.take(granted));
+    const wanted = notices.filter(({ key, kind }) => taken.has(key) && !this.settings.muted().includes(kind));
+    if (wanted.length > 0 && this.ready()) await notifications.show(notificationsFor(wanted, this.hotel.speaker()));
+  }
+
+  /** A phone build gets no push, so the phone itself is left to tell of options that expire while the app is closed. */
+  private scheduleExpiries(): void {
+    const { hotel } = this;
+    const plan = computed(
+      () => {
+        if (!this.ready()) return undefined;
+        if (this.settings.muted().includes('expired')) return [];
+        const { records, dismissed } = hotel.view();
+        const around = { source: records, today: hotel.today(), zone: hotel.zone() };
+        return comingExpiries(hotel.me().id, hotel.events(), around).flatMap(([instant, notices]) =>
+          notificationsFor(
+            notices.filter(({ key }) => !dismissed.has(key)),
+            hotel.speaker(),
+          ).map((notification) => ({ ...notification, at: Date.parse(instant) })),
+        );
+      },
+      { equal: sameValue },
+    );
+    effect(() => {
+      const wanted = plan();
+      if (!wanted) return;
+      this.inTurn(async () => {
+        const now = Date.now();
+        const deviceAhead = now - this.clock.now().getTime();
+        await this.connection.raised.take(keysDueBy(now));
+        if (this.ready())
+          await scheduleAhead(
+            wanted.map((one) => ({ ...one, at: one.at + deviceAhead })),
+            now,
+          );
+      });
+    });
+  }
+}

@@ -1,0 +1,74 @@
+import { ECDH } from 'node:crypto';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod/mini';
+import { NOTICE_KINDS } from '../../rules/notices/notice';
+import { Refusal } from '../../rules/records/refusal';
+import { LANGUAGE_CODES } from '../../rules/words/languages';
+import { message } from '../../rules/words/message';
+import { accountOf, type Services, sessionOf } from '../auth';
+import { readBody } from '../request-body';
+import { NOTICE_KEYS } from './dismissals';
+import type { PushSender } from './push-sender';
+import { isPushService, pushKeys } from './push-service';
+
+/** For a caller that is not a page served over https. Push services insist on some address. */
+const UNKNOWN_ORIGIN = 'https://banquet.invalid';
+
+const readableBy = (read: (text: string) => unknown) =>
+  z.refine<string>((text) => {
+    try {
+      read(text);
+      return true;
+    } catch {
+      return false;
+    }
+  });
+
+const SUBSCRIPTION = z.object({
+  endpoint: z.string().check(z.maxLength(2000)),
+  keys: z.object({
+    p256dh: z.string().check(
+      z.regex(/^[\w-]{87}=?$/),
+      readableBy((key) => ECDH.convertKey(key, 'prime256v1', 'base64url')),
+    ),
+    auth: z.string().check(z.regex(/^[\w-]{22}(==)?$/)),
+  }),
+  language: z.enum(LANGUAGE_CODES),
+  locale: z.string().check(
+    z.maxLength(50),
+    readableBy((locale) => Intl.getCanonicalLocales(locale)),
+  ),
+  muted: z.array(z.enum(NOTICE_KINDS)).check(z.maxLength(NOTICE_KINDS.length)),
+});
+
+export function pushRoutes(app: FastifyInstance, { database }: Services, sender: PushSender): void {
+  function sessionIdOf(request: FastifyRequest): string {
+    const session = sessionOf(request);
+    accountOf(database, session);
+    return session.id;
+  }
+
+  app.get('/push/key', (request) => {
+    sessionIdOf(request);
+    return { publicKey: pushKeys(database).publicKey };
+  });
+
+  app.post('/push/subscribe', async (request) => {
+    const sessionId = sessionIdOf(request);
+    const subscription = readBody(SUBSCRIPTION, request.body);
+    if (!isPushService(subscription.endpoint)) throw new Refusal('invalid', message('notices.badEndpoint'));
+    const { origin = '' } = request.headers;
+    const isPage = origin.startsWith('https://') && URL.canParse(origin);
+    database.pushes.subscribe(sessionId, { ...subscription, origin: isPage ? origin : UNKNOWN_ORIGIN });
+    // Whatever happens after this reply is news.
+    await sender.look();
+    return { subscribed: true };
+  });
+
+  app.post('/push/unsubscribe', (request) => {
+    database.pushes.unsubscribe(sessionIdOf(request));
+    return { subscribed: false };
+  });
+
+  app.post('/push/claim', (request) => sender.claim(sessionIdOf(request), readBody(NOTICE_KEYS, request.body).keys));
+}

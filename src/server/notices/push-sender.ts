@@ -1,0 +1,136 @@
+import type { Agent } from 'node:https';
+import { setTimeout } from 'node:timers/promises';
+import { type Claim, type DeviceNotification, notificationsFor } from '../../rules/notices/notifications';
+import { loadLanguage } from '../../rules/words/languages';
+import { speakerFor } from '../../rules/words/speaker';
+import type { Database } from '../database/database';
+import type { QueuedPush, Subscription } from '../database/push-store';
+import { NoticeReader } from './notice-reader';
+import { push, pushKeys } from './push-service';
+import { queuePushes } from './queue-pushes';
+
+export interface PushOptions {
+  /** Makes the connections to the push services. */
+  agent?: Agent;
+  lookEveryMs?: number;
+  timeoutMs?: number;
+}
+
+/** While more keep coming, a device's notices are held for this many looks, so that a burst can become one. */
+const MOST_LOOKS_HELD = 6;
+/** With the waits below, about a day. */
+const MOST_ATTEMPTS = 30;
+const waitAfter = (attempts: number) => Math.min(10_000 * 2 ** attempts, 3_600_000);
+const STOP_GRACE_MS = 1000;
+
+/** Works through the queue of pushes beside the API. Each device has its own turn, so a slow service holds up no other. */
+export class PushSender {
+  private readonly timer: NodeJS.Timeout;
+  private turn: Promise<void> = Promise.resolve();
+  private looksWaiting = 0;
+  private looksHeld = new Map<string, number>();
+  private readonly sending = new Map<string, Promise<void>>();
+  /** The notices that are on their way to each sign-in. */
+  private readonly onTheWay = new Map<string, string[]>();
+  private state: 'running' | 'stopping' | 'stopped' = 'running';
+
+  constructor(
+    private readonly database: Database,
+    private readonly now: () => Date,
+    private readonly options: PushOptions,
+    private readonly report: (error: unknown) => void,
+  ) {
+    this.timer = setInterval(() => this.looksWaiting === 0 && void this.look(), options.lookEveryMs ?? 500).unref();
+  }
+
+  /** Resolves once what is new is queued. It does not wait for anything to be sent. */
+  look(): Promise<void> {
+    this.looksWaiting += 1;
+    return (this.turn = this.turn
+      .then(async () => {
+        if (this.state === 'running') this.startSending(await queuePushes(this.database, this.now()));
+      })
+      .catch(this.report)
+      .finally(() => (this.looksWaiting -= 1)));
+  }
+
+  /** Hands notices over to the open app, unless a push has told of them or is doing so. */
+  claim(sessionId: string, keys: readonly string[]): Claim {
+    const { pushes } = this.database;
+    return this.database.transaction(() => {
+      const pushed = keys.filter((key) => pushes.stateOf(sessionId, key) === 'pushed');
+      const granted = keys.filter((key) => !pushed.includes(key) && !this.onTheWay.get(sessionId)?.includes(key));
+      for (const key of granted) pushes.add(sessionId, { key, eventId: '' }, 'claimed');
+      pushes.mark(sessionId, granted, 'claimed');
+      return { granted, pushed };
+    });
+  }
+
+  /** A push that is still unanswered stays queued. */
+  async stop(): Promise<void> {
+    this.state = 'stopping';
+    clearInterval(this.timer);
+    await this.turn;
+    await Promise.race([Promise.all(this.sending.values()), setTimeout(STOP_GRACE_MS, undefined, { ref: false })]);
+    this.state = 'stopped';
+  }
+
+  private startSending(justQueued: ReadonlySet<string>): void {
+    this.looksHeld = new Map([...justQueued].map((id) => [id, (this.looksHeld.get(id) ?? 0) + 1]));
+    for (const subscription of this.database.pushes.subscriptions(this.now())) {
+      const { sessionId } = subscription;
+      if ((this.looksHeld.get(sessionId) ?? 0) % MOST_LOOKS_HELD !== 0 || this.sending.has(sessionId)) continue;
+      if (this.database.pushes.due(sessionId, this.now()).length === 0) continue;
+      const sent = this.sendAllDue(subscription).catch(this.report);
+      this.sending.set(
+        sessionId,
+        sent.finally(() => this.sending.delete(sessionId)),
+      );
+    }
+  }
+
+  /** The queue is read again for each push, because a sign-out, a claim or a change may have come in between. */
+  private async sendAllDue(subscription: Subscription): Promise<void> {
+    await loadLanguage(subscription.target.language);
+    while (this.state === 'running') {
+      const due = this.database.pushes.due(subscription.sessionId, this.now());
+      const [notification] = this.worthSending(subscription, due);
+      if (!notification) return;
+      const attempts = due.filter(({ key }) => notification.keys.includes(key)).map(({ attempts }) => attempts);
+      await this.send(subscription, notification, Math.min(...attempts));
+    }
+  }
+
+  /** Takes off the queue whatever has been dealt with, dismissed, switched off or tried too often. */
+  private worthSending({ sessionId, userId, target }: Subscription, due: QueuedPush[]): DeviceNotification[] {
+    const { database } = this;
+    const user = database.accounts.byId(userId)?.user;
+    if (!user || due.length === 0) return [];
+    const keys = new Set(due.filter(({ attempts }) => attempts < MOST_ATTEMPTS).map(({ key }) => key));
+    const notices = new NoticeReader(database.records(user.propertyId), this.now())
+      .noticesOf(user, [...new Set(due.map(({ eventId }) => eventId))])
+      .filter(
+        ({ key, kind }) => keys.has(key) && !target.muted.includes(kind) && !database.dismissals.has(userId, key),
+      );
+    const kept = new Set(notices.map(({ key }) => key));
+    const skipped = due.map(({ key }) => key).filter((key) => !kept.has(key));
+    if (skipped.length > 0) database.pushes.mark(sessionId, skipped, 'skipped');
+    return notificationsFor(notices, speakerFor(target.language, target.locale));
+  }
+
+  private async send({ sessionId, target }: Subscription, notification: DeviceNotification, attempts: number) {
+    const { pushes } = this.database;
+    const { agent, timeoutMs = 10_000 } = this.options;
+    // Counted first, so that a crash or a full disk cannot repeat a push without end.
+    pushes.countAttempt(sessionId, notification.keys, this.now().getTime() + timeoutMs + waitAfter(attempts));
+    this.onTheWay.set(sessionId, notification.keys);
+    try {
+      const delivery = await push(target, notification, { keys: pushKeys(this.database), agent, timeoutMs });
+      if (this.state === 'stopped' || delivery === 'failed') return;
+      if (delivery === 'unsubscribed') pushes.dropEndpoint(target.endpoint);
+      else pushes.mark(sessionId, notification.keys, delivery === 'accepted' ? 'pushed' : 'skipped');
+    } finally {
+      this.onTheWay.delete(sessionId);
+    }
+  }
+}

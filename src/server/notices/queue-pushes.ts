@@ -1,0 +1,67 @@
+import { setImmediate } from 'node:timers/promises';
+import { LONGEST_BLOCK_MINUTES, minutesLater } from '../../rules/booking/conflicts';
+import type { Notice } from '../../rules/notices/notice';
+import type { Account } from '../database/account-store';
+import type { Database } from '../database/database';
+import type { Subscription } from '../database/push-store';
+import { NoticeReader } from './notice-reader';
+
+/** Saves get their turn between the steps. */
+const EVENTS_PER_STEP = 25;
+
+/**
+ * Queues the notices that each subscription has not had, and says which sign-ins got any. It follows the records and
+ * not the saves, so a save does no work for it, and what was written before a restart or by a command is found too.
+ */
+export async function queuePushes(database: Database, now: Date): Promise<Set<string>> {
+  const readers = new Map<string, NoticeReader>();
+  const writes: (() => string[])[] = [];
+  for (const subscription of database.pushes.subscriptions(now)) {
+    const account = database.accounts.byId(subscription.userId);
+    if (!account) continue;
+    const { propertyId } = account.user;
+    const reader = readers.get(propertyId) ?? new NoticeReader(database.records(propertyId), now);
+    readers.set(propertyId, reader);
+    const write = await look(database, subscription, account, reader);
+    if (write) writes.push(write);
+  }
+  return new Set(writes.length > 0 ? database.transaction(() => writes.flatMap((write) => write())) : []);
+}
+
+/** Returns how to store what it found, or nothing if neither the records nor the day have changed. */
+async function look(
+  { pushes }: Database,
+  subscription: Subscription,
+  { user, cursorKey }: Account,
+  reader: NoticeReader,
+) {
+  const { seq, around } = reader;
+  const { sessionId } = subscription;
+  // What stood before a subscription, or before a change of role, is no news.
+  const isFirst = subscription.cursorKey !== cursorKey;
+  const looksAtAll = isFirst || subscription.date !== around.today.date;
+  if (!looksAtAll && subscription.seq === seq) return undefined;
+
+  const earliestStart = minutesLater(around.today.start, -LONGEST_BLOCK_MINUTES);
+  const eventIds = [
+    ...new Set([
+      ...(looksAtAll ? pushes.eventsStartingAfter(user.propertyId, earliestStart) : []),
+      ...(isFirst ? [] : pushes.eventsChangedAfter(user.propertyId, subscription.seq)),
+    ]),
+  ];
+  const notices: Notice[] = [];
+  while (eventIds.length > 0) {
+    notices.push(...reader.noticesOf(user, eventIds.splice(0, EVENTS_PER_STEP)));
+    await setImmediate();
+  }
+  return () => {
+    if (looksAtAll)
+      pushes.keepOnly(
+        sessionId,
+        notices.map(({ key }) => key),
+      );
+    const added = notices.filter((notice) => pushes.add(sessionId, notice, isFirst ? 'skipped' : 'queued'));
+    pushes.advance(sessionId, { seq, date: around.today.date, cursorKey });
+    return added.length > 0 && !isFirst ? [sessionId] : [];
+  };
+}
