@@ -58,8 +58,10 @@ test('the preview asks, takes a picked column, follows a colleague, and imports 
   const file = (room) => `Event;Status;Heads;Room;Date;Start;End\nQuiz;Definite;40;${room};03/04/2031;9.00;1 PM`;
   for (const room of ['Attic', 'Salon B']) {
     await chooseFile(admin, 'Bookings', file(room));
-    await admin.sees('The file needs a column for “Pax”.');
-    await admin.fill({ Heads: 'Pax' });
+    if (room === 'Attic') {
+      await admin.sees('The file needs a column for “Pax”.');
+      await admin.fill({ Heads: 'Pax' });
+    }
     await admin.press(admin.page.getByRole('radio', { name: 'Day first' }));
     await admin.sees(
       room === 'Attic' ? 'Row 2, column “Room”: The hotel has no venue “Attic”' : /3 Apr 2031, 0?9:00–13:00/,

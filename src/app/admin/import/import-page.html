@@ -29,7 +29,7 @@
       (valueChange)="answer(question.topic, $event)"
     />
     } @if (table(); as current) {
-    <app-column-picker [table]="current" [recognised]="asRead()?.headings ?? []" (tableChange)="table.set($event)" />
+    <app-column-picker [table]="current" [recognised]="asRead()?.headings ?? []" (tableChange)="assigned.set($event)" />
     } @if (preview(); as shown) {
     <app-preview-view [preview]="shown" />
     } } @else {

@@ -32,6 +32,8 @@ async function tableIn(kind: Kind, file: File): Promise<Table> {
   return table;
 }
 
+const layoutOf = ({ kind, headings }: Table) => [kind, headings.map(({ index, header }) => [index, header])];
+
 /** What the admin agreed to, which leaves out the ids that each planning draws anew. */
 const gistOf = ({ entries, problems, demoted }: Preview) => [entries, problems, demoted];
 
@@ -60,7 +62,14 @@ export class ImportPage {
     loader: ({ params }) => tableIn(params.kind, params.file),
   });
   protected readonly asRead = computed(() => (this.opened.hasValue() ? this.opened.value() : undefined));
-  protected readonly table = linkedSignal(this.asRead);
+  /** The last table whose columns the admin picked. They hold for its file when that is mended and chosen again. */
+  protected readonly assigned = signal<Table | undefined>(undefined);
+  protected readonly table = computed(() => {
+    const [table, assigned] = [this.asRead(), this.assigned()];
+    return table && assigned && sameValue(layoutOf(table), layoutOf(assigned))
+      ? { ...table, headings: assigned.headings }
+      : table;
+  });
   protected readonly answers = linkedSignal({ source: this.asRead, computation: (): Answers => ({}) });
 
   /** Skips and clashes can be told only against every event. */
@@ -90,6 +99,9 @@ export class ImportPage {
     const preview = this.preview();
     if (!preview) return this.holdsAll() ? 'admin.import.reading' : 'admin.import.waiting';
     if (preview.questions.length > 0) return 'admin.import.answer';
+    const columns = this.table()?.headings.map(({ column }) => column) ?? [];
+    if (columns.includes(undefined) && !neededBy(this.kind()).every((field) => columns.includes(field)))
+      return 'admin.import.assign';
     if (preview.problems.length > 0) return 'admin.import.mend';
     return preview.saves.length > 0 ? 'admin.import.ready' : 'admin.import.nothing';
   });

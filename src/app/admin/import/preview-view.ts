@@ -18,8 +18,10 @@ import { Segments } from '../../ui/segments';
     @for (note of preview().notes; track $index) {
       <p class="message">{{ words.say(note) }}</p>
     }
-    @if (tabs().length > 0) {
+    @if (tabs().length > 1) {
       <app-segments [attr.aria-label]="words.t('admin.import.preview')" [choices]="tabs()" [(value)]="tab" />
+    } @else if (tabs()[0]; as only) {
+      <h2 class="divider">{{ words.say(only.label) }}</h2>
     }
     @let shown = tab();
     @if (shown === 'problems' || shown === 'demoted') {

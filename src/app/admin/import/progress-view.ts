@@ -23,6 +23,7 @@ export interface Queued {
     @if (waiting() > 0) {
       <p role="status">{{ words.t(connection.offline() ? 'admin.import.offline' : 'admin.import.sending') }}</p>
       <progress [attr.aria-label]="words.t('admin.import.progress')" [max]="all" [value]="all - waiting()"></progress>
+      <p class="muted">{{ words.t('admin.import.sent', { share: percentSent() }) }}</p>
     } @else if (refused() > 0) {
       <p class="message danger" role="alert">
         {{ words.t('admin.import.partly') }}
@@ -49,5 +50,8 @@ export class ProgressView {
   private readonly isOurs = ({ saveId, changes }: QueuedSave) =>
     this.queued().ids.has(changes[0]?.id) && !this.queued().refusedBefore.has(saveId);
   protected readonly waiting = computed(() => this.view().outbox.filter(this.isOurs).length);
+  protected readonly percentSent = computed(() =>
+    String(Math.floor(100 - (100 * this.waiting()) / this.queued().ids.size)),
+  );
   protected readonly refused = computed(() => this.view().refused.filter(this.isOurs).length);
 }

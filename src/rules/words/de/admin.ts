@@ -104,5 +104,7 @@ export const admin = translation('de', 'admin', {
     partly:
       'Der Server hat einen Teil des Imports abgelehnt. Importieren Sie die Datei erneut, um den Rest zu ergänzen.',
     finished: 'Der Import ist abgeschlossen, und alles ist auf dem Server.',
+    sent: '{{share, percent}} gesendet',
+    assign: 'Eine nötige Spalte wurde nicht gefunden. Ordnen Sie sie unten zu oder ergänzen Sie sie in der Datei.',
   },
 });

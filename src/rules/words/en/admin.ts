@@ -98,5 +98,7 @@ export const admin = {
     offline: 'The import is saved on this device, and is sent when the server can be reached.',
     partly: 'The server refused part of the import. Import the file again to add what is missing.',
     finished: 'The import is finished, and all of it is on the server.',
+    sent: '{{share, percent}} sent',
+    assign: 'A needed column was not found. Say below which one it is, or add it to the file.',
   },
 } as const;

@@ -102,5 +102,7 @@ export const admin = translation('es', 'admin', {
     offline: 'La importación está guardada en este dispositivo y se enviará cuando haya conexión con el servidor.',
     partly: 'El servidor rechazó parte de la importación. Importe el archivo de nuevo para añadir lo que falta.',
     finished: 'La importación ha terminado y todo está en el servidor.',
+    sent: '{{share, percent}} enviado',
+    assign: 'No se encontró una columna necesaria. Indique abajo cuál es, o añádala al archivo.',
   },
 });

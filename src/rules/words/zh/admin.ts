@@ -97,5 +97,7 @@ export const admin = translation('zh', 'admin', {
     offline: '导入内容已保存在此设备上，连接到服务器后将自动发送。',
     partly: '服务器拒绝了部分导入内容。请再次导入该文件以补全。',
     finished: '导入完成，全部内容已保存到服务器。',
+    sent: '已发送 {{share, percent}}',
+    assign: '未找到必需的列。请在下方指定，或在文件中添加该列。',
   },
 });
