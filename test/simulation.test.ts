@@ -1,14 +1,16 @@
-// For a long run: SIMULATION_SEEDS=1000 npx vitest run simulation
+// For a long run: SIMULATION_SEEDS=1000 SIMULATION_FIRST_SEED=1 npx vitest run simulation
 import { copyFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ACTIONS } from './simulation/actions';
 import { World } from './simulation/world';
+import { create } from './support/changes';
 import { signInOf } from './support/device';
 import { scratchFolder, startServer } from './support/server';
 
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 25);
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const WEIGHTS = {
   act: 10,
   actOnline: 8,
@@ -37,9 +39,12 @@ test(
   { timeout: SEEDS * 10_000 },
   async () => {
     const hotel = await template.openHotel();
+    hotel.terrace = create('Venue', { name: 'Terrace', capacity: 80 });
+    hotel.suite = create('Venue', { name: 'Suite', capacity: 360, partIds: [hotel.ballroom.id, hotel.salon.id] });
+    await (await hotel.as('admin')).save(hotel.terrace, hotel.suite);
     const signIn = async (login) => ({ ...signInOf(await hotel.as(login)), server: '' });
-    const [approver, director, sales, kitchen] = await Promise.all(
-      ['approver', 'director', 'sales', 'kitchen'].map(signIn),
+    const [approver, director, admin, kitchen] = await Promise.all(
+      ['approver', 'director', 'admin', 'kitchen'].map(signIn),
     );
     template.database.sql('VACUUM INTO ?').run(join(folder, 'start.db'));
 
@@ -49,12 +54,12 @@ test(
       const file = join(folder, 'run.db');
       rmSync(file, { force: true });
       copyFileSync(join(folder, 'start.db'), file);
-      await new World(file, hotel, [approver, director, thirdIsKitchen ? kitchen : sales], tally).play(script);
+      await new World(file, hotel, [approver, director, thirdIsKitchen ? kitchen : admin], tally).play(script);
     });
-    for (let seed = 1; seed <= SEEDS; seed++) await fc.assert(holds, { seed, numRuns: 1 });
+    for (let seed = FIRST_SEED; seed < FIRST_SEED + SEEDS; seed++) await fc.assert(holds, { seed, numRuns: 1, endOnFailure: true });
 
     console.log(`${SEEDS} seeds:`, tally);
     // A run in which nothing went wrong would prove nothing.
-    expect(Object.values(tally).filter((count) => count > 0)).toHaveLength(11);
+    expect(Object.values(tally).filter((count) => count > 0)).toHaveLength(13);
   },
 );

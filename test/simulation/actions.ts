@@ -1,8 +1,15 @@
 // What a user might do next, given what their screen shows. Few rooms and days, so that they collide often.
+import { randomUUID } from 'node:crypto';
+import { copyChanges } from '../../src/rules/booking/copy';
+import { moveChanges, shiftedTo } from '../../src/rules/booking/move';
+import { whatSenderSees } from '../../src/rules/orders/outdating';
 import { eventFile } from '../../src/rules/records/event-file';
-import { acknowledgement, booking, menuLine, orderFor, patch, when } from '../support/changes';
+import { acknowledgement, block, booking, create, menuLine, patch, when, ZONE } from '../support/changes';
 
-export const ACTIONS = ['book', 'book', 'edit', 'move', 'status', 'order', 'order', 'order', 'order', 'order'];
+export const ACTIONS = [
+  ...['book', 'book', 'edit', 'place', 'status', 'move', 'copy', 'divide', 'addFunction', 'serve', 'dropFunction'],
+  ...Array(7).fill('order'),
+];
 
 const among = (items, choice) => items[choice % items.length];
 const time = (choice) =>
@@ -10,7 +17,7 @@ const time = (choice) =>
 
 /** `label` is unique to the save, so that history tells how often it was applied. */
 export async function nextSave({ store, view }, { action, choice }, { hotel, label }) {
-  const venue = among([hotel.ballroom, hotel.salon], choice >> 4);
+  const venue = among([hotel.ballroom, hotel.salon, hotel.suite, hotel.terrace], choice >> 3);
   const { summaries, me } = await view();
   if (me.role === 'operations') {
     const order = among(
@@ -21,8 +28,15 @@ export async function nextSave({ store, view }, { action, choice }, { hotel, lab
     );
     return order && { eventId: order.eventId, changes: [acknowledgement(order)] };
   }
+  if (action === 'divide' && me.role === 'admin') {
+    const parts = among(
+      [[], [hotel.ballroom, hotel.salon], [hotel.salon, hotel.terrace], [hotel.terrace, hotel.ballroom]],
+      choice,
+    );
+    return { changes: [patch(hotel.suite, { partIds: parts.map(({ id }) => id) })] };
+  }
   const known = summaries.flatMap(({ event }) => event ?? []).sort((a, b) => a.clientName.localeCompare(b.clientName));
-  if (action === 'book' || known.length === 0) {
+  if (action === 'book' || action === 'divide' || known.length === 0) {
     const [event, room] = booking(venue, time(choice), {
       name: label,
       clientName: label,
@@ -33,24 +47,50 @@ export async function nextSave({ store, view }, { action, choice }, { hotel, lab
 
   const event = { entity: 'Event', id: among(known.slice(0, 3), choice >> 6).id };
   await store.open(event.id);
-  const { blocks, orders } = eventFile((await view()).records.ofEvent(event.id));
+  const { records } = await view();
+  const file = eventFile(records.ofEvent(event.id));
+  if (!file.event) return undefined;
+  const someBlock = { entity: 'VenueBlock', ...among(file.blocks, choice >> 2) };
+  const dinnerIn = ({ id }) => create('EventMenuLine', { ...menuLine(event, hotel.dinner, 30).fields, blockId: id });
+  const shifted = () => shiftedTo(file.blocks, `2027-03-${20 + (choice % 3)}`, ZONE).blocks;
+  const renamed = patch(event, { name: label });
   const changes = {
     edit: () => [patch(event, { name: label, pax: 100 + (choice % 3) }), menuLine(event, hotel.cake, 1)],
-    move: () => [
-      patch(event, { name: label }),
-      patch({ entity: 'VenueBlock', id: blocks[0].id }, { venueId: venue.id, ...when(time(choice)) }),
-    ],
+    place: () => [renamed, patch(someBlock, among([{ venueId: venue.id }, when(time(choice))], choice >> 5))],
     status: () => [patch(event, { name: label, status: among(['definite', 'definite', 'hold', 'cancelled'], choice) })],
-    order: () => nextOrderStep(event, orders.at(-1), choice),
+    move: () => [renamed, ...moveChanges(shifted() ?? [])],
+    copy: () =>
+      copyChanges(
+        records,
+        { ...file, event: { ...file.event, name: label, clientName: label }, blocks: shifted() ?? [] },
+        randomUUID,
+      ),
+    addFunction() {
+      const added = block(event, venue, time(choice), { pax: 30 });
+      return [renamed, added, dinnerIn(added)];
+    },
+    serve: () => [renamed, dinnerIn(someBlock)],
+    dropFunction() {
+      const heir = file.blocks.find(({ id }) => id !== someBlock.id);
+      const fate = heir && choice % 2 ? { blockId: heir.id } : { deleted: true };
+      const lines = file.menu.filter(({ blockId }) => blockId === someBlock.id);
+      return [
+        renamed,
+        patch(someBlock, { deleted: true }),
+        ...lines.map(({ id }) => patch({ entity: 'EventMenuLine', id }, fate)),
+      ];
+    },
+    order: () => nextOrderStep(file, choice),
   }[action]();
   return { eventId: event.id, changes };
 }
 
-function nextOrderStep(event, latest, choice) {
+function nextOrderStep(file, choice) {
+  const latest = file.orders.at(-1);
   const order = { entity: 'EventOrder', id: latest?.id };
   if (latest?.status === 'draft' && !latest.outdated) return [patch(order, { status: 'submitted' })];
   if (latest?.status === 'submitted' && !latest.outdated)
     return [patch(order, choice % 7 ? { status: 'approved' } : { status: 'rejected', comment: 'No' })];
-  const next = orderFor(event);
+  const next = create('EventOrder', { eventId: file.event.id, seen: whatSenderSees(file) });
   return choice % 2 ? [next] : [next, patch(next, { status: 'submitted' })];
 }

@@ -128,8 +128,9 @@ export class World {
     });
     if (before) {
       this.saves.get(body.saveId).answers.push(reply.statusCode);
-      checkServer(this.records());
-      checkApprovals(before, this.records());
+      const after = this.records();
+      checkServer(after);
+      checkApprovals(before, after);
     }
     return { status: reply.statusCode, body: reply.json(), headers: new Map(Object.entries(reply.headers)) };
   }
@@ -158,6 +159,11 @@ export class World {
     this.count(
       'reverted bookings',
       records.filter(({ entity, fields }) => entity === 'HistoryEntry' && fields.userId === null).length,
+    );
+    this.count('changes of parts', records.find(({ id }) => id === this.hotel.suite.id).version - 1);
+    this.count(
+      'removed functions',
+      records.filter(({ entity, fields }) => entity === 'VenueBlock' && fields.deleted).length,
     );
     this.count('dispatched orders', records.filter(({ fields }) => fields.status === 'dispatched').length);
   }
@@ -192,6 +198,6 @@ export class World {
   }
 }
 
-// Every event here has a menu, so every dispatched order goes to the kitchen.
+// Every event here keeps a menu, so every dispatched order goes to the kitchen.
 const isForKitchen = ({ entity, fields }) =>
   ['Property', 'User', 'Acknowledgement'].includes(entity) || fields.status === 'dispatched';
