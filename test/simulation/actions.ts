@@ -8,7 +8,8 @@ import { acknowledgement, block, booking, create, menuLine, patch, when, ZONE } 
 
 export const ACTIONS = [
   ...['book', 'book', 'edit', 'place', 'status', 'move', 'copy', 'divide', 'addFunction', 'serve', 'dropFunction'],
-  ...Array(7).fill('order'),
+  ...['divide', 'divide', 'addFunction', 'dropFunction'],
+  ...Array(10).fill('order'),
 ];
 
 const among = (items, choice) => items[choice % items.length];
