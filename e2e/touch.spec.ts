@@ -24,7 +24,7 @@ test('text that a keyboard is still composing is searched for, asked about and s
   await approver.openOrder('Spring gala');
   await approver.compose('Comment', '너무 비쌈');
   await approver.tap('Reject');
-  await approver.sees('“너무 비쌈”');
+  await expect(approver.page.locator('q')).toHaveText('너무 비쌈');
 });
 
 for (const [gap, reducedMotion] of [
@@ -87,7 +87,7 @@ test('an item added far down a catalogue says so under the finger, and is added 
   const sales = await phoneOf('sales');
   await sales.openEvent('Spring gala');
   // As in Safari, which does not hold the scroll position when something is added above it.
-  await sales.page.addStyleTag({ content: 'ion-content::part(scroll) { overflow-anchor: none }' });
+  await sales.page.addStyleTag({ content: '.content { overflow-anchor: none }' });
   for (const screen of ['Edit menu', 'Edit requirements']) {
     await sales.follow(screen);
     await sales.button(/^Show more/).scrollIntoViewIfNeeded();

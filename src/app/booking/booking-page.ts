@@ -1,4 +1,4 @@
-import { afterNextRender, ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { isOption, shownStatus } from '../../rules/booking/event-status';
 import { bookingSlips } from '../../rules/booking/slips';
@@ -38,6 +38,7 @@ const datesOf = (blocks: LocalSpan[]): string =>
   imports: [Page, FormPage, FieldInput, Disclosure, ScheduleEditor, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './booking-page.html',
+  styleUrl: './wide-selects.css',
   styles: `
     .message {
       margin-top: 0.5rem;
@@ -123,9 +124,8 @@ export class BookingPage extends FormScreen {
   /** The first fields are shown at once. The rest, with their costly date inputs, follow in the next frame. */
   protected readonly painted = signal(false);
 
-  constructor() {
-    super();
-    afterNextRender(() => afterPaint(() => this.painted.set(true)));
+  ionViewWillEnter(): void {
+    afterPaint(() => this.painted.set(true));
   }
 
   private statusOf({ event, blocks }: EventFile): EventStatus {

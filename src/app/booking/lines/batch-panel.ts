@@ -1,8 +1,9 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, ElementRef, inject, input, output } from '@angular/core';
 import { headCount } from '../../../rules/booking/functions';
 import type { EventFile } from '../../../rules/records/event-file';
 import { clockOf } from '../../../rules/time/property-time';
 import { Hotel } from '../../data/hotel';
+import { afterPaint } from '../../ui/after-paint';
 import { FieldInput } from '../../ui/field-input';
 import { Language } from '../../ui/language';
 import { DEPARTMENT_CHOICES } from '../choices';
@@ -19,7 +20,7 @@ import { placeKeeper } from './place-keeper';
     @let fields = batch().pattern.fields;
     <div #shared class="pair" (input)="keepInPlace(shared)">
       @if (fields.customName && fields.department) {
-        <app-field [label]="words.t('terms.field.customName')" [field]="fields.customName" />
+        <app-field class="whole" [label]="words.t('terms.field.customName')" [field]="fields.customName" />
         <app-field kind="amount" [label]="words.t('terms.field.unitPrice')" [field]="fields.unitPrice" />
         <app-field
           kind="select"
@@ -53,10 +54,12 @@ import { placeKeeper } from './place-keeper';
     </div>
     <button class="button outline" type="button" (click)="done.emit()">{{ words.t('terms.button.done') }}</button>
   `,
+  styleUrl: '../wide-selects.css',
   styles: `
     :host {
-      margin-block: 0.5rem;
-      padding-left: 0.625rem;
+      margin: 0.5rem 0 0.5rem calc(-0.5rem - 3px);
+      padding-left: 0.5rem;
+      scroll-margin-top: 6rem;
       border-left: 3px solid var(--ink);
     }
     h3 {
@@ -106,6 +109,11 @@ export class BatchPanel {
     });
     return [{ blockId: null, day: '', title: words.t('terms.wholeEvent'), about: paxOf() }, ...functions];
   });
+
+  constructor() {
+    const panel = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    afterPaint(() => panel.scrollIntoView({ block: 'nearest' }));
+  }
 
   protected tick(blockId: string | null, row: HTMLElement, { target }: Event): void {
     this.keepInPlace(row);

@@ -30,7 +30,3 @@
     margin-bottom: 0.875rem;
   }
 }
-
-.whole {
-  grid-column: 1 / -1;
-}

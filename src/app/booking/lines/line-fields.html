@@ -4,25 +4,25 @@
     <strong>{{ words.say(title()) }}</strong>
     <span class="muted">{{ words.say(priced()) }}</span>
     @if (several() && inBrief()) {
-    <span class="as-typed">{{ inBrief() }}</span>
+      <span class="as-typed">{{ inBrief() }}</span>
     } @else if (!several() && description()) {
-    <span class="muted as-typed">{{ description() }}</span>
+      <span class="muted as-typed">{{ description() }}</span>
     }
   </span>
   <app-field kind="count" [label]="words.t('terms.field.quantity')" [field]="fields.quantity" />
 </div>
 <ng-template #terms>
   @if (fields.customName) {
-  <app-field class="whole name" [label]="words.t('terms.field.customName')" [field]="fields.customName" />
+    <app-field class="whole name" [label]="words.t('terms.field.customName')" [field]="fields.customName" />
   }
   <app-field kind="amount" [label]="words.t('terms.field.unitPrice')" [field]="fields.unitPrice" />
   @if (fields.department) {
-  <app-field
-    kind="select"
-    [label]="words.t('terms.field.department')"
-    [field]="fields.department"
-    [choices]="departments"
-  />
+    <app-field
+      kind="select"
+      [label]="words.t('terms.field.department')"
+      [field]="fields.department"
+      [choices]="departments"
+    />
   }
 </ng-template>
 <ng-template #note>
@@ -35,10 +35,10 @@
   />
 </ng-template>
 @if (spelledOut()) {
-<div class="pair">
-  <ng-container [ngTemplateOutlet]="terms" />
-  <ng-container [ngTemplateOutlet]="note" />
-</div>
+  <div class="pair">
+    <ng-container [ngTemplateOutlet]="terms" />
+    <ng-container [ngTemplateOutlet]="note" />
+  </div>
 }
 <div class="cluster">
   <app-disclosure
@@ -50,19 +50,19 @@
   <button class="action" type="button" (click)="removed.emit()">{{ words.t('terms.button.remove') }}</button>
 </div>
 @if (more.open()) {
-<div class="pair">
-  @if (several() || fields.blockId.problem()) {
-  <app-field
-    class="whole"
-    kind="select"
-    [label]="words.t('terms.field.blockId')"
-    [field]="fields.blockId"
-    [choices]="functions()"
-    (change)="moved.emit()"
-  />
-  }
-  <ng-container [ngTemplateOutlet]="spelledOut() ? null : terms" />
-  <app-field kind="time" [label]="words.t('terms.field.time')" [field]="fields.time" [hint]="timeHint()" />
-  <ng-container [ngTemplateOutlet]="spelledOut() ? null : note" />
-</div>
+  <div class="pair">
+    @if (several() || fields.blockId.problem()) {
+      <app-field
+        class="whole"
+        kind="select"
+        [label]="words.t('terms.field.blockId')"
+        [field]="fields.blockId"
+        [choices]="functions()"
+        (change)="moved.emit()"
+      />
+    }
+    <ng-container [ngTemplateOutlet]="spelledOut() ? null : terms" />
+    <app-field kind="time" [label]="words.t('terms.field.time')" [field]="fields.time" [hint]="timeHint()" />
+    <ng-container [ngTemplateOutlet]="spelledOut() ? null : note" />
+  </div>
 }

@@ -19,7 +19,7 @@ import type { LineDraft } from './line-draft';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { role: 'group', '[id]': 'line().id', '[attr.aria-label]': 'words.say(title())' },
   templateUrl: './line-fields.html',
-  styleUrl: './line-fields.css',
+  styleUrls: ['./line-fields.css', '../wide-selects.css'],
 })
 export class LineFields {
   readonly line = input.required<LineDraft>();

@@ -1,33 +1,38 @@
 <app-form-page [heading]="kind.heading" [screen]="this">
   <ng-template #question>
     @if (batch(); as batch) {
-    <app-batch-panel [batch]="batch" [file]="file()" (toggled)="toggle(batch, $event)" (done)="finish(batch)" />
+      <app-batch-panel [batch]="batch" [file]="file()" (toggled)="toggle(batch, $event)" (done)="finish(batch)" />
     }
   </ng-template>
   <div>
-    @for (group of groups(); track group.value) {
-    <div class="heading">
-      <h2>{{ words.say(group.label) }}</h2>
-    </div>
-    @for (line of group.lines; track line.id) {
-    <app-line-fields
-      [line]="line"
-      [functions]="functions()"
-      [several]="several()"
-      (removed)="lines.remove(line)"
-      (moved)="follow(line)"
-    />
-    } } @empty {
-    <p class="muted">{{ words.t(part === 'menu' ? 'forms.menu.empty' : 'forms.requirements.empty') }}</p>
+    @for (group of groups(); track group.id) {
+      <div class="heading">
+        <h2>
+          {{ words.say(group.title) }}
+          <span class="muted">{{ words.say(group.about) }}</span>
+        </h2>
+      </div>
+      @for (line of group.lines; track line.id) {
+        <app-line-fields
+          [line]="line"
+          [functions]="functions()"
+          [several]="several()"
+          (removed)="lines.remove(line)"
+          (moved)="follow(line)"
+        />
+      }
+    } @empty {
+      <p class="muted">{{ words.t(part === 'menu' ? 'forms.menu.empty' : 'forms.requirements.empty') }}</p>
     }
   </div>
   @if (kind.custom; as custom) {
-  <button id="add-custom" class="button outline" type="button" (click)="add(custom, null)">
-    {{ words.t('forms.line.addCustom') }}
-  </button>
-  @if (batch()?.pattern?.itemId === null) {
-  <ng-container [ngTemplateOutlet]="question" />
-  } }
+    <button id="add-custom" class="button outline" type="button" (click)="add(custom, null)">
+      {{ words.t('forms.line.addCustom') }}
+    </button>
+    @if (batch()?.pattern?.itemId === null) {
+      <ng-container [ngTemplateOutlet]="question" />
+    }
+  }
   <app-catalogue-picker
     [offers]="offers()"
     [chosen]="chosen()"

@@ -32,9 +32,11 @@ const WHOLE_EVENT: Choice = { value: '', label: message('terms.wholeEvent') };
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './lines-page.html',
   styles: `
-    .heading h2 {
-      padding-block: 0.25rem;
-      font-size: 1rem;
+    h2 .muted {
+      display: block;
+      padding-bottom: 0.25rem;
+      font-family: var(--ion-font-family);
+      font-weight: 400;
     }
   `,
 })
@@ -66,12 +68,17 @@ export class LinesPage extends FormScreen {
   ]);
   protected readonly groups = computed(() => {
     const lines = this.lines.drafts();
+    const linesOf = (blockId?: string) => lines.filter((line) => line.block()?.id === blockId);
     const groups = this.several()
-      ? this.functions().map((choice) => ({
-          ...choice,
-          lines: lines.filter((line) => (line.block()?.id ?? '') === choice.value),
-        }))
-      : [{ value: '', label: message('forms.line.selected'), lines }];
+      ? [
+          { id: '', title: WHOLE_EVENT.label, about: '', lines: linesOf() },
+          ...this.file().blocks.map((block) => {
+            const venue = this.hotel.nameOf(block.venueId);
+            const about = functionLabel('', block.name && venue, block);
+            return { id: block.id, title: block.name || venue, about, lines: linesOf(block.id) };
+          }),
+        ]
+      : [{ id: '', title: message('forms.line.selected'), about: '', lines }];
     return groups.filter((group) => group.lines.length > 0);
   });
 

@@ -5,9 +5,8 @@ export function placeKeeper(): (element: Element) => void {
   const injector = inject(Injector);
   return (element) => {
     const { top } = element.getBoundingClientRect();
-    afterNextRender(
-      () => void element.closest('ion-content')?.scrollByPoint(0, element.getBoundingClientRect().top - top, 0),
-      { injector },
-    );
+    afterNextRender(() => element.closest('.content')?.scrollBy(0, element.getBoundingClientRect().top - top), {
+      injector,
+    });
   };
 }

@@ -12,7 +12,7 @@
 </ng-template>
 
 @if (schedule().several()) {
-<ng-container [ngTemplateOutlet]="identity" />
+  <ng-container [ngTemplateOutlet]="identity" />
 }
 <div class="pair">
   <app-field kind="date" [label]="words.t('terms.field.date')" [field]="fields.date" />
@@ -30,11 +30,11 @@
 <app-field kind="select" [label]="words.t('terms.field.venueId')" [field]="fields.venueId" [choices]="venues()" />
 <ng-content select="app-block-warnings" />
 @if (timedLines().length > 0) {
-<div class="pair">
-  @for (line of timedLines(); track line.id) {
-  <app-field kind="time" [label]="words.t('forms.block.timeOf', { item: line.name })" [field]="line.time" />
-  }
-</div>
+  <div class="pair">
+    @for (line of timedLines(); track line.id) {
+      <app-field kind="time" [label]="words.t('forms.block.timeOf', { item: line.name })" [field]="line.time" />
+    }
+  </div>
 }
 <div class="pair">
   <app-field
@@ -51,13 +51,14 @@
   />
 </div>
 @if (more.open() && !schedule().several()) {
-<ng-container [ngTemplateOutlet]="identity" />
-} @if (more.open() || schedule().several()) {
-<app-field
-  kind="note"
-  [label]="words.t('terms.field.setupNote')"
-  [field]="fields.note"
-  [hint]="words.t('forms.notes.prints')"
-/>
-<ng-content />
+  <ng-container [ngTemplateOutlet]="identity" />
+}
+@if (more.open() || schedule().several()) {
+  <app-field
+    kind="note"
+    [label]="words.t('terms.field.setupNote')"
+    [field]="fields.note"
+    [hint]="words.t('forms.notes.prints')"
+  />
+  <ng-content />
 }

@@ -31,6 +31,10 @@ import type { ScheduleDraft } from './schedule-draft';
       padding-block: 0.25rem;
       border: 0;
     }
+    /* Centring it then leaves room for the inputs below. */
+    [aria-expanded='true'] {
+      scroll-margin-bottom: 60vh;
+    }
     .grow {
       flex-basis: 9rem;
     }

@@ -19,8 +19,12 @@ import type { ScheduleDraft } from './schedule-draft';
     }
   `,
   styles: `
-    .message {
-      margin-top: 0.5rem;
+    :host {
+      display: grid;
+      gap: 0.5rem;
+    }
+    :host(:not(:has(p))) {
+      display: none;
     }
   `,
 })

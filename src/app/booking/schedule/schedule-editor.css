@@ -13,7 +13,8 @@
   border-bottom: 1px solid var(--hairline);
 
   &.open {
-    padding-left: 0.625rem;
+    margin-left: calc(-0.5rem - 3px);
+    padding-left: 0.5rem;
     border-left: 3px solid var(--ink);
   }
 }
@@ -22,8 +23,13 @@ app-block-row {
   display: block;
 }
 
+.open app-block-row {
+  margin-bottom: 0.5rem;
+}
+
 .cluster {
-  gap: 0 0.5rem;
+  justify-content: space-between;
+  gap: 0;
 }
 
 .action {
