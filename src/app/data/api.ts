@@ -119,6 +119,7 @@ export class Api {
   }): Promise<PulledPage> {
     const query = new URLSearchParams({
       since: cursor,
+      upcoming: '',
       dismissed: String(dismissedUpTo),
       ...(marks.length > 0 && { saved: marks.join() }),
     });
