@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { when, ZONE } from '../../../test/support/changes';
-import { localSpanOf, todayAt } from '../../rules/time/property-time';
+import { addDays, localSpanOf, mondayOf, todayAt } from '../../rules/time/property-time';
 import { hoursShown, placeInLanes } from './day-layout';
-import { daySpan, eventsOn, listVenues, venueRows, weekSpan } from './diary-layout';
+import { daySpan, eventsOn, listVenues, seasonOf, seasonSpan, venueRows, weekSpan } from './diary-layout';
 
 const today = todayAt('2027-01-05T12:00:00.000Z', ZONE);
 const venue = (id, ...partIds) => ({ id, name: id, partIds, active: true });
@@ -91,6 +91,15 @@ test('wholes stand with their parts, and a booking shades exactly the rooms that
   expect(
     rows.map(({ venue, blocks }) => [venue.id, ...blocks.map(({ through }) => through ?? 'itself')].join()),
   ).toEqual(['Atrium', 'Grand,East', 'East,itself', 'West,East', 'A,East', 'B,East', 'C', 'Foyer']);
+});
+
+test('a date’s season takes in its whole week and day, in the farthest zones too', () => {
+  for (let date = '2027-01-01'; date < '2027-05-01'; date = addDays(date, 1)) {
+    const season = seasonSpan(seasonOf(date));
+    for (const zone of ['Pacific/Kiritimati', 'Pacific/Pago_Pago'])
+      for (const { start, end } of [weekSpan(mondayOf(date), zone), daySpan(date, zone)])
+        expect([season.start <= start, end <= season.end]).toEqual([true, true]);
+  }
 });
 
 test('a deactivated venue keeps its row only while it is booked', () => {

@@ -6,6 +6,7 @@ import { ascending, type Row } from '../../rules/records/records';
 import type { EventBrief } from '../../rules/records/summary';
 import {
   addDays,
+  DAY_MS,
   instantAt,
   LATEST_END,
   type LocalSpan,
@@ -53,6 +54,17 @@ export const weekSpan = (monday: string, zone: string): Span => ({
 export const daySpan = (date: string, zone: string): Span => ({
   start: startOfDay(date, zone),
   end: instantAt(addDays(date, 1), LATEST_END, zone),
+});
+
+const SEASON_DAYS = 91;
+
+/** The first date of the quarter year, or so, that a date is in. */
+export const seasonOf = (date: string): string => addDays(date, -((Date.parse(date) / DAY_MS) % SEASON_DAYS));
+
+/** Takes in every week and day that touches the season, in any zone. */
+export const seasonSpan = (first: string): Span => ({
+  start: addDays(first, -8),
+  end: addDays(first, SEASON_DAYS + 9),
 });
 
 /** Keeps the order, but gathers venues that share parts where their first whole stands: wholes by size, then parts. */

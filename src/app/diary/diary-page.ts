@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import { addDays, isSupportedDate, mondayOf } from '../../rules/time/property-time';
+import { addDays, isSupportedDate, mondayOf, overlaps } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
 import { keysOf, OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
@@ -11,7 +11,7 @@ import { Segments } from '../ui/segments';
 import { WhenSeen } from '../ui/when-seen';
 import { DateJump } from './date-jump';
 import { DayGrid } from './day-grid';
-import { daySpan, listVenues, type Slot, venueRows, weekSpan } from './diary-layout';
+import { daySpan, listVenues, seasonOf, seasonSpan, type Slot, venueRows, weekSpan } from './diary-layout';
 import { WeekGrid } from './week-grid';
 
 const VIEWS = ['day', 'week', 'sheet'] as const;
@@ -57,9 +57,13 @@ export class DiaryPage {
   protected readonly loading = computed(() => !this.hotel.covers(this.span()));
   private readonly venues = computed(() => listVenues(this.hotel.venues()));
   protected readonly divisible = computed(() => this.venues().some(({ isPart }) => isPart));
-  protected readonly rows = computed(() =>
-    venueRows(this.venues(), this.hotel.events(), this.span(), this.hotel.today()),
-  );
+  private readonly season = computed(() => seasonOf(this.date()));
+  /** Spares most turns of the week a pass over all of the hotel's events. */
+  private readonly nearby = computed(() => {
+    const span = seasonSpan(this.season());
+    return this.hotel.events().filter((event) => overlaps(event, span));
+  });
+  protected readonly rows = computed(() => venueRows(this.venues(), this.nearby(), this.span(), this.hotel.today()));
 
   /** Venues are drawn as they are scrolled to, so that a large hotel's week turns as quickly as a small one's. */
   protected readonly drawn = signal(VENUES_AT_A_TIME);

@@ -32,34 +32,47 @@
 }
 
 .cell {
-  position: relative;
   display: flex;
   flex-direction: column;
-  align-items: stretch;
   gap: 1px;
-  padding: 1px;
-  border-right: 1px solid var(--hairline);
-  background: none;
+  box-shadow: inset -1px 0 var(--hairline);
 
   /* Saturday and Sunday. */
   &:nth-last-child(-n + 2) {
     background-color: color-mix(in srgb, var(--pressed) 35%, transparent);
   }
 
-  &:is(button):active,
-  .block:active {
-    opacity: 0.6;
+  > .free {
+    flex: 1;
+    margin-bottom: -1px;
+  }
+
+  &:not(.held) > .free:is(:hover, :focus-visible)::after {
+    content: '+';
+    display: block;
+    color: var(--muted);
+    text-align: center;
+  }
+
+  &.held {
+    position: relative;
+    padding: 1px 2px 1px 1px;
+
+    > .free {
+      position: absolute;
+      inset: 0;
+      width: 100%;
+      opacity: 0.5;
+    }
+  }
+
+  > [hidden] {
+    display: none;
   }
 }
 
-.free:active {
-  background-color: var(--pressed);
-}
-
-.free:is(:hover, :focus-visible)::after {
-  content: '+';
-  margin: auto;
-  color: var(--muted);
+.block:active {
+  opacity: 0.6;
 }
 
 .block {
@@ -96,7 +109,7 @@
   }
 
   /* A lone mark has room for its time, and takes a tap anywhere in its cell. */
-  &:only-child {
+  &.lone {
     padding-block: 1px;
 
     &::before {
@@ -115,7 +128,7 @@
 
 /* Which room it is held through matters more than when. */
 @media (max-width: 63.99rem) {
-  .shade:only-child {
+  .shade.lone {
     white-space: normal;
 
     &::before {
@@ -160,7 +173,7 @@
       text-overflow: ellipsis;
     }
 
-    &:only-child {
+    &.lone {
       flex: 1;
       flex-wrap: wrap;
       align-content: center;
@@ -180,7 +193,7 @@
     }
 
     /* Several marks share the cell's height. */
-    &:not(:only-child) {
+    &:not(.lone) {
       flex: 1;
       align-items: center;
       margin: 0;

@@ -17,38 +17,31 @@
   <div class="line" role="group" [attr.aria-label]="line.venue.name">
     <app-venue-label [venue]="line.venue" [isPart]="line.isPart" />
     @for (cell of line.cells; track $index) {
-      @if (cell.free) {
+      <!-- A cell keeps its elements from week to week, because replacing them is most of the cost of a turn. -->
+      <div class="cell" [class.held]="cell.marks.length > 0">
         <button
-          class="cell free"
+          class="free"
           type="button"
-          [attr.aria-label]="cell.free"
-          (click)="book.emit({ venue: line.venue.id, date: cell.date })"
+          [hidden]="!cell.label"
+          [attr.aria-label]="cell.label"
+          (click)="cell.crowded ? openDay.emit(cell.date) : book.emit({ venue: line.venue.id, date: cell.date })"
         ></button>
-      } @else if (cell.crowded) {
-        <button class="cell" type="button" [attr.aria-label]="cell.crowded" (click)="openDay.emit(cell.date)">
-          @for (mark of cell.marks; track $index) {
-            <span [class]="mark.look" [attr.data-time]="mark.time" [attr.data-pax]="mark.pax">
-              <b>{{ mark.slimTitle }}</b>
-            </span>
-          }
-        </button>
-      } @else {
-        <div class="cell">
-          @for (mark of cell.marks; track $index) {
-            <button
-              type="button"
-              [class]="mark.look"
-              [title]="mark.label"
-              [attr.aria-label]="mark.label"
-              [attr.data-time]="mark.time"
-              [attr.data-pax]="mark.pax"
-              (click)="openEvent.emit(mark.eventId)"
-            >
-              <b>{{ mark.title }}</b>
-            </button>
-          }
-        </div>
-      }
+        @for (mark of cell.marks; track $index) {
+          <button
+            type="button"
+            [attr.class]="mark.look"
+            [disabled]="cell.crowded"
+            [attr.aria-hidden]="cell.crowded || null"
+            [attr.title]="byFinger ? null : mark.label"
+            [attr.aria-label]="mark.label"
+            [attr.data-time]="mark.time"
+            [attr.data-pax]="mark.pax"
+            (click)="openEvent.emit(mark.eventId)"
+          >
+            <b>{{ mark.title }}</b>
+          </button>
+        }
+      </div>
     }
   </div>
 }

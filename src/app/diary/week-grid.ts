@@ -25,7 +25,7 @@ export class WeekGrid {
   protected readonly words = inject(Language);
   protected readonly today = inject(Hotel).today;
   /** A finger cannot pick one of several marks in a cell, so the whole cell leads to its day. */
-  private readonly byFinger = matchMedia('(pointer: coarse)').matches;
+  protected readonly byFinger = matchMedia('(pointer: coarse)').matches;
 
   protected readonly days = computed(() =>
     Array.from({ length: 7 }, (_, index) => addDays(this.monday(), index)).map((date) => ({
@@ -41,30 +41,32 @@ export class WeekGrid {
       venue,
       isPart,
       cells: this.days().map(({ date, label: day }) => {
-        const marks = eventsOn(blocks, date).map((block) => this.markOf(block, date));
-        return {
-          date,
-          marks,
-          free: marks.length === 0 && venue.active && t('diary.book', { venue: venue.name, day }),
-          crowded:
-            marks.length > 1 && this.byFinger && t('diary.crowded', { day, bookings: marks.map(({ label }) => label) }),
-        };
+        const marks = eventsOn(blocks, date).map((block, _, all) => this.markOf(block, date, all.length === 1));
+        if (marks.length === 0)
+          return {
+            date,
+            marks,
+            crowded: false,
+            label: venue.active ? t('diary.book', { venue: venue.name, day }) : null,
+          };
+        const crowded = marks.length > 1 && this.byFinger;
+        const label = crowded ? t('diary.crowded', { day, bookings: marks.map((mark) => mark.label) }) : null;
+        return { date, marks, crowded, label };
       }),
     }));
   });
 
-  private markOf(block: DiaryBlock, date: string) {
+  private markOf(block: DiaryBlock, date: string, lone: boolean) {
     const { title, pax, label, look } = blockWords(block, date, this.words.speaker());
     const overnight = startsBefore(block, date);
     const evening = block.localStart >= `${date}T${EVENING}`;
     return {
       eventId: block.eventId,
-      title,
-      slimTitle: block.through ? `↳${block.through}` : title,
+      title: block.through && !lone ? `↳${block.through}` : title,
       label,
       time: overnight ? `–${this.words.time(block.localEnd)}` : this.words.time(block.localStart),
       pax,
-      look: look + (evening ? ' evening' : '') + (block.expired ? ' expired' : ''),
+      look: [look, lone && 'lone', evening && 'evening', block.expired && 'expired'].filter(Boolean).join(' '),
     };
   }
 }
