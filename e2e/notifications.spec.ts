@@ -33,6 +33,7 @@ const test = base.extend({
 
 /** Gives the page this subscription, or none, and counts what the page itself shows and asks. */
 function standInForPush(subscription) {
+  if (location.href === 'about:blank') return;
   const held = { toJSON: () => subscription, unsubscribe: async () => (localStorage.unsubscribed = true) };
   PushManager.prototype.subscribe = async () => (subscription ? held : Promise.reject(new Error('No push service')));
   PushManager.prototype.getSubscription = async () => subscription && held;
@@ -76,7 +77,7 @@ test('a change and a cancellation badge the kitchen until they are dismissed, on
 
   await sales.save(patch(event, { pax: 300 }));
   await expect(notices(phone)).toContainText('has changed');
-  await expect(phone.page.getByRole('tab', { name: 'Approvals' })).toContainText('1');
+  await expect(phone.page.getByRole('tab', { name: 'Approvals 1' })).toBeVisible();
   await expect(notices(tablet)).toContainText('has changed');
   await phone.goOffline();
   await phone.tap('Dismiss');

@@ -23,7 +23,7 @@ const SHOWN_PER_TAP = 20;
         @for (notice of shown(); track notice.key) {
           <div class="message" [class]="notice.tone">
             <a [routerLink]="notice.path">
-              <span>{{ words.say(notice.text) }}</span>
+              <span [class.comment]="notice.kind === 'rejected'">{{ words.say(notice.text) }}</span>
             </a>
             @if (notice.clashGone) {
               <button class="action" type="button" (click)="makeDefinite(notice.eventId)">
@@ -66,7 +66,7 @@ const SHOWN_PER_TAP = 20;
       display: none;
     }
     /* A rejection's comment can be long, and the order shows all of it. */
-    span {
+    .comment {
       display: -webkit-box;
       overflow: hidden;
       -webkit-box-orient: vertical;
@@ -94,8 +94,7 @@ export class NoticeList {
   protected readonly notices = computed(() =>
     this.hotel.notices().flatMap(({ text, ...notice }) => {
       if (!text || tabOf(notice.kind) !== this.tab()) return [];
-      const { kind } = notice;
-      const tone = kind === 'dispatched' ? '' : kind === 'cancelled' || kind === 'rejected' ? 'danger' : 'caution';
+      const tone = notice.forInformation ? '' : this.tab() === 'approvals' ? 'danger' : 'caution';
       return { ...notice, text, tone };
     }),
   );

@@ -21,10 +21,10 @@ export class NoticeWatch {
       document.title = count > 0 ? words.t('notices.title', { count }) : words.t('shell.app');
     });
 
-    // A copy for information asks only to be read.
+    // Opening its order deals with a notice that is only for information.
     effect(() => {
       router.lastSuccessfulNavigation();
-      const read = hotel.notices().find(({ kind, text, path }) => kind === 'dispatched' && text && path === router.url);
+      const read = hotel.notices().find(({ forInformation, path }) => forInformation && path === router.url);
       if (read) connection.dismiss([read.key]);
     });
   }

@@ -9,7 +9,7 @@
 
 a {
   display: flex;
-  flex: 1 1 9rem;
+  flex: 1 1 12rem;
   align-items: center;
   min-height: var(--target);
   color: inherit;

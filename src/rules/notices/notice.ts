@@ -4,7 +4,7 @@ import type { Today } from '../time/property-time';
 import type { Message } from '../words/message';
 import { keysOf, type Role } from '../words/vocabulary';
 
-/** Each kind's tab, and the roles that can get it. Notices are listed in this order. */
+/** Each kind's tab, and the roles that can get it. */
 const KINDS = {
   reverted: { tab: 'events', concerns: mayBook },
   replaced: { tab: 'events', concerns: mayBook },
@@ -39,6 +39,8 @@ export interface Notice {
   /** For a lock screen, so with no price or note. */
   headline: Message;
   subject: Message;
+  /** Asks only to be read: Setup's copy, or a change of billing alone. */
+  forInformation?: boolean;
   clashGone?: boolean;
 }
 

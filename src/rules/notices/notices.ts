@@ -2,8 +2,10 @@ import { mayBook } from '../records/permissions';
 import { type Actor, ascending } from '../records/records';
 import type { EventSummary } from '../records/summary';
 import { eventNotices } from './event-notices';
-import { type Around, type Notice, NOTICE_KINDS } from './notice';
+import type { Around, Notice } from './notice';
 import { orderNotices } from './order-notices';
+
+const canWait = ({ kind, forInformation = false }: Notice) => forInformation || kind === 'expired';
 
 /** What one user is to be told: for the badges, for a device's notifications and for the server's pushes alike. */
 export function noticesFor(me: Actor, summaries: readonly EventSummary[], around: Around): Notice[] {
@@ -12,7 +14,5 @@ export function noticesFor(me: Actor, summaries: readonly EventSummary[], around
     if (event && mayBook(me.role)) notices.push(...eventNotices(me.id, event, around));
     if (orders.length > 0) notices.push(...orderNotices(me, orders, around));
   }
-  return notices.sort(
-    (a, b) => NOTICE_KINDS.indexOf(a.kind) - NOTICE_KINDS.indexOf(b.kind) || ascending(a.start, b.start),
-  );
+  return notices.sort((a, b) => Number(canWait(a)) - Number(canWait(b)) || ascending(a.start, b.start));
 }

@@ -14,6 +14,7 @@ interface News {
   /** For what can happen to one order more than once. */
   occurrence?: string;
   headline?: Message;
+  forInformation?: boolean;
   text?: (about: { name: string; date: string }) => Message;
 }
 
@@ -25,7 +26,7 @@ export function orderNotices(me: Actor, orders: readonly OrderBrief[], { today, 
   return news.flatMap((item) => {
     // An approval is still owed after the event, and its list shows that until it is given.
     if (!item || (item.order.end <= today.start && item.kind !== 'submitted')) return [];
-    const { order, kind, occurrence, headline = message(`notices.headline.${kind}`), text } = item;
+    const { order, kind, occurrence, forInformation, headline = message(`notices.headline.${kind}`), text } = item;
     const { start } = order.blocks.find(({ end }) => end > today.start) ?? order;
     const about = { name: order.eventName, date: clockAt(start, zone).date };
     return {
@@ -36,6 +37,7 @@ export function orderNotices(me: Actor, orders: readonly OrderBrief[], { today, 
       start,
       text: text?.(about),
       headline,
+      forInformation,
       subject: formatted('dots', [about.name, formatted('day', about.date), orderTitle(order)]),
     };
   });
@@ -70,6 +72,7 @@ function forDepartment(department: Department, orders: readonly OrderBrief[]): N
     return {
       order,
       kind: order.state,
+      forInformation: order.carryOn,
       occurrence: `${order.markedAt ?? 'unmarked'}${order.carryOn ? ' billing' : ''}`,
       headline: message(`notices.headline.${said}`),
       text: (about) => message(`notices.text.${said}`, about),
@@ -78,5 +81,11 @@ function forDepartment(department: Department, orders: readonly OrderBrief[]): N
   if (order.awaited.includes(department)) return { order, kind: 'dispatched' };
   if (order.departments.includes(department)) return undefined;
   const headline = message('notices.headline.copy');
-  return { order, kind: 'dispatched', headline, text: (about) => message('notices.text.copy', about) };
+  return {
+    order,
+    kind: 'dispatched',
+    headline,
+    forInformation: true,
+    text: (about) => message('notices.text.copy', about),
+  };
 }
