@@ -42,6 +42,10 @@ test('the week shows seven days of ten rooms on a phone and fourteen at a desk, 
     await expect(rowsOf(sales)).toHaveCount(32);
     await sales.button('More venues').scrollIntoViewIfNeeded();
     await expect(sales.group('Suite 44').locator('.block')).toHaveCount(2);
+    if (options === DESK) continue;
+
+    await sales.press(sales.group('Suite 40').getByRole('button', { name: /Definite.*Hold/ }));
+    await expect(sales.page.locator('app-day-grid').getByRole('group', { name: 'Suite 40' })).toBeInViewport();
   }
 });
 

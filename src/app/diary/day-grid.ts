@@ -1,4 +1,5 @@
 import {
+  afterNextRender,
   ChangeDetectionStrategy,
   Component,
   computed,
@@ -6,9 +7,11 @@ import {
   type ElementRef,
   inject,
   input,
+  model,
   output,
   signal,
   viewChild,
+  viewChildren,
 } from '@angular/core';
 import { addDays, timeAtHour } from '../../rules/time/property-time';
 import { Language } from '../ui/language';
@@ -34,11 +37,14 @@ export class DayGrid {
   readonly rows = input.required<VenueRow[]>();
   /** The hours go by all rows, so that they stay as they are when more are drawn. */
   readonly drawn = input.required<number>();
+  /** The venue to bring into sight, once. */
+  readonly opensAt = model<string>();
   readonly book = output<Slot>();
   readonly openEvent = output<string>();
 
   protected readonly words = inject(Language);
   private readonly ruler = viewChild.required<ElementRef<HTMLElement>>('ruler');
+  private readonly drawnLines = viewChildren<ElementRef<HTMLElement>>('drawnLine');
   private readonly widthInRem = signal(CAPTION_REM * 2);
 
   protected readonly shown = computed(() =>
@@ -75,6 +81,11 @@ export class DayGrid {
   });
 
   constructor() {
+    afterNextRender(() => {
+      const index = this.lines().findIndex(({ venue }) => venue.id === this.opensAt());
+      this.drawnLines()[index]?.nativeElement.scrollIntoView({ block: 'center' });
+      this.opensAt.set(undefined);
+    });
     effect((onCleanup) => {
       const ruler = this.ruler().nativeElement;
       const observer = new ResizeObserver(() => {

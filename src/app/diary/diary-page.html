@@ -62,6 +62,7 @@
               [date]="date()"
               [rows]="rows()"
               [drawn]="drawn()"
+              [(opensAt)]="askedVenue"
               (book)="book($event)"
               (openEvent)="openEvent($event)"
             />

@@ -69,6 +69,8 @@ export class DiaryPage {
   protected readonly drawn = signal(VENUES_AT_A_TIME);
   protected readonly drawnRows = computed(() => this.rows().slice(0, this.drawn()));
 
+  protected readonly askedVenue = signal<string | undefined>(undefined);
+
   protected drawMoreVenues(): void {
     this.drawn.update((count) => count + VENUES_AT_A_TIME);
   }
@@ -82,7 +84,8 @@ export class DiaryPage {
     this.chosenDate.set(date === this.hotel.today().date ? undefined : date);
   }
 
-  protected showDay(date: string): void {
+  protected showDay({ date, venue }: { date: string; venue?: string }): void {
+    this.askedVenue.set(venue);
     this.jumpTo(date);
     this.view.set('day');
   }

@@ -6,7 +6,7 @@
       type="button"
       [attr.aria-label]="day.label"
       [attr.aria-current]="day.date === today().date ? 'date' : null"
-      (click)="openDay.emit(day.date)"
+      (click)="openDay.emit({ date: day.date })"
     >
       {{ day.weekday }}
       <b>{{ +day.date.slice(8) }}</b>
@@ -24,7 +24,7 @@
           type="button"
           [hidden]="!cell.label"
           [attr.aria-label]="cell.label"
-          (click)="cell.crowded ? openDay.emit(cell.date) : book.emit({ venue: line.venue.id, date: cell.date })"
+          (click)="(cell.crowded ? openDay : book).emit({ venue: line.venue.id, date: cell.date })"
         ></button>
         @for (mark of cell.marks; track $index) {
           <button

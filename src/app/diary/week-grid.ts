@@ -20,7 +20,7 @@ export class WeekGrid {
   readonly rows = input.required<VenueRow[]>();
   readonly book = output<Slot>();
   readonly openEvent = output<string>();
-  readonly openDay = output<string>();
+  readonly openDay = output<{ date: string; venue?: string }>();
 
   protected readonly words = inject(Language);
   protected readonly today = inject(Hotel).today;
