@@ -31,7 +31,7 @@
   }
 }
 
-ion-header .message {
+app-page > header .message {
   padding-inline: max(var(--gutter), (100% - var(--column)) / 2 + var(--gutter));
 }
 
