@@ -38,7 +38,14 @@ test('a hotel moves in from its spreadsheets, and the same files then change not
   }
   expect(await (await hotel.as('sales')).all('Event')).toHaveLength(400);
 
+  // A workbook of this size is packed and unpacked in a worker, which the page's security policy has to allow.
   await admin.back('More');
+  await admin.tab('Events');
+  const { bytes } = await download(admin, 'Export');
+  await admin.page.goto('/admin/import');
+  await chooseFile(admin, 'Bookings', bytes, 'events.xlsx');
+  await admin.sees('Already there: 400');
+
   await admin.page.goto('/book');
   await admin.fill({ 'Event name': 'Rival', Pax: '50', Status: 'Definite', Date: DAY, Start: '20:00', End: '23:00' });
   const venue = admin.field('Venue');
@@ -89,7 +96,7 @@ test('the listed events, a catalogue and a template download as workbooks', asyn
   await admin.tab('Events');
   await admin.fill({ 'Search events': 'gala' });
   await admin.doesNotSee('Quiz');
-  const { bytes, sheets } = await download(admin, 'Export');
+  const { sheets } = await download(admin, 'Export');
   expect(sheets.Events.slice(1)).toEqual([
     expect.arrayContaining(['Spring gala', '=1+1', new Date(DAY), 2000, 10000, 300, 12300]),
   ]);
@@ -103,6 +110,4 @@ test('the listed events, a catalogue and a template download as workbooks', asyn
   expect((await download(admin, 'Download a template')).sheets.Venues).toEqual([
     expect.arrayContaining(['Name', 'Capacity', 'Setup: Banquet']),
   ]);
-  await chooseFile(admin, 'Bookings', bytes, 'events.xlsx');
-  await admin.sees('Already there: 1');
 });

@@ -6,6 +6,7 @@ import { entryName, Hotel } from '../data/hotel';
 import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
+import type { Catalogue } from './catalogues';
 import { ExportButton } from './export-button';
 import { routedCatalogue } from './routed-catalogue';
 
@@ -52,8 +53,7 @@ export class CataloguePage {
   protected readonly catalogue = routedCatalogue();
   protected readonly heading = message(`terms.entities.${this.catalogue.entity}`);
   protected readonly add = message(`admin.add.${this.catalogue.entity}`);
-  protected readonly sheets =
-    this.catalogue.sheet && (() => Promise.resolve<[Sheet]>([this.catalogue.sheet?.(this.hotel) as Sheet]));
+  protected readonly sheets = this.sheetsFrom(this.catalogue.sheet);
   protected readonly entries = computed(() =>
     this.catalogue
       .rows(this.hotel)
@@ -65,4 +65,8 @@ export class CataloguePage {
       }))
       .sort((a, b) => Number(b.active) - Number(a.active)),
   );
+
+  private sheetsFrom(sheet: Catalogue['sheet']) {
+    return sheet && (() => Promise.resolve<[Sheet]>([sheet(this.hotel)]));
+  }
 }

@@ -38,7 +38,7 @@ export interface Catalogue<E extends CatalogueEntity = CatalogueEntity> {
   inputs(held: Row<E> | undefined, entry: EntryContext): Record<string, EntryInput>;
   /** The disclosure, which starts open where its inputs are in use. */
   further?: { label: Words; inUse(held: Row<E> | undefined, hotel: Hotel): boolean };
-  sheet?(hotel: Hotel): Sheet;
+  sheet?: (hotel: Hotel) => Sheet;
 }
 
 /** What an entry's checks need beside its own inputs. */

@@ -1,3 +1,4 @@
+import { readAmount } from '../../rules/money/typed-numbers';
 import type { PlainKey } from '../../rules/words/catalogue';
 import { type Message, message } from '../../rules/words/message';
 import { CHOICES, type ChoiceType, type ValueType } from '../columns';
@@ -44,6 +45,12 @@ const COUNT: CellReader = {
   topic: 'decimal',
 };
 
+function amountProblem(value: string, currency: string): Message {
+  const reading = readAmount(value, currency);
+  const isForeign = 'problem' in reading && reading.problem.key === 'rules.number.foreign';
+  return isForeign ? reading.problem : message('sheets.cell.notAmount', { value });
+}
+
 export function readerFor(type: ValueType, currency: string): CellReader {
   switch (type) {
     case 'line':
@@ -57,7 +64,7 @@ export function readerFor(type: ValueType, currency: string): CellReader {
     case 'amount':
       return {
         sense: (cell) => senseAmount(cell, currency),
-        problem: (value) => message('sheets.cell.notAmount', { value }),
+        problem: (value) => amountProblem(value, currency),
         topic: 'decimal',
       };
     case 'date':
