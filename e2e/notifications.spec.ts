@@ -138,7 +138,7 @@ test('a push with the page closed shows a notification, once, and a tap opens th
   const phone = await notified(newPhone, hotel.email('kitchen'), browser.subscription);
   const context = phone.page.context();
   await Promise.all([
-    phone.page.waitForResponse('**/push/subscribe'),
+    phone.page.waitForResponse((reply) => reply.request().postData()?.includes('"language":"es"')),
     phone.page.getByLabel('Language').selectOption('es'),
   ]);
   const blank = await context.newPage();

@@ -57,7 +57,8 @@ test('an outdated order’s notice gives way to its replacement’s, and none ou
     ['dispatched'],
     [expect.stringContaining('Option expired')],
   ]);
-  const tabs = [await tabOf('kitchen'), await tabOf('sales')];
+  await hotel.submitted(event);
+  const tabs = [await tabOf('kitchen'), await tabOf('sales'), await tabOf('approver')];
   for (const { me, summaries, around } of await Promise.all(tabs.map(synced)))
     expect(noticesFor(me, summaries, { ...around, today: todayAt('2027-03-21T12:00:00Z', ZONE) })).toEqual([]);
 });

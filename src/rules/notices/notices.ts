@@ -1,6 +1,7 @@
 import { mayBook } from '../records/permissions';
 import { type Actor, ascending } from '../records/records';
 import type { EventSummary } from '../records/summary';
+import type { Span } from '../time/property-time';
 import { eventNotices } from './event-notices';
 import type { Around, Notice } from './notice';
 import { orderNotices } from './order-notices';
@@ -10,9 +11,10 @@ const canWait = ({ kind, forInformation = false }: Notice) => forInformation || 
 /** What one user is to be told: for the badges, for a device's notifications and for the server's pushes alike. */
 export function noticesFor(me: Actor, summaries: readonly EventSummary[], around: Around): Notice[] {
   const notices: Notice[] = [];
+  const isAhead = ({ end }: Span) => end > around.today.start;
   for (const { event, orders } of summaries) {
-    if (event && mayBook(me.role)) notices.push(...eventNotices(me.id, event, around));
-    if (orders.length > 0) notices.push(...orderNotices(me, orders, around));
+    if (event && isAhead(event) && mayBook(me.role)) notices.push(...eventNotices(me.id, event, around));
+    if (orders.some(isAhead)) notices.push(...orderNotices(me, orders, around));
   }
   return notices.sort((a, b) => Number(canWait(a)) - Number(canWait(b)) || ascending(a.start, b.start));
 }

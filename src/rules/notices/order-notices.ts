@@ -24,8 +24,7 @@ export function orderNotices(me: Actor, orders: readonly OrderBrief[], { today, 
     ? [forDepartment(me.department, orders)]
     : [forApprover(me, orders), forSender(me.id, orders)];
   return news.flatMap((item) => {
-    // An approval is still owed after the event, and its list shows that until it is given.
-    if (!item || (item.order.end <= today.start && item.kind !== 'submitted')) return [];
+    if (!item || item.order.end <= today.start) return [];
     const { order, kind, occurrence, forInformation, headline = message(`notices.headline.${kind}`), text } = item;
     const { start } = order.blocks.find(({ end }) => end > today.start) ?? order;
     const about = { name: order.eventName, date: clockAt(start, zone).date };
