@@ -1,4 +1,5 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { extractText } from 'unpdf';
 import { addDays } from '../src/rules/time/property-time';
 import { block, booking, create, menuLine, requirement } from '../test/support/changes';
 import { DAY, EVENING, expect, FIRST_NUMBER, test } from './support/fixtures';
@@ -54,7 +55,7 @@ test('a two-day conference prints its work by department, then its prices, on th
     '15,000.00',
     '9,000.00',
     '400 Cake 75.00 30,000.00',
-    'EUR.61,850.00',
+    'EUR 61,850.00',
     'Invoice head office',
   ];
   expect(pages.join('\n')).toMatch(new RegExp(inOrder.join('.*'), 's'));
@@ -98,7 +99,7 @@ test('an order for “Łódź 婚宴” with 60 lines and a long note loses noth
   for (const { fields } of lines) expect(text).toContain(fields.customName);
   expect(text.match(/word\d+/g)).toEqual([...words.slice(0, 90), ...words]);
   // Other scripts are pictures; had they been set in a built-in font, they would come out as stray characters.
-  expect(text).toMatch(/^[\n -~–·\xa0]*$/);
+  expect(text).toMatch(/^[\n -~–·]*$/);
   expect(bytes.toString('latin1').match(/\/Subtype \/Image/g).length).toBeGreaterThanOrEqual(scripts.length + 3);
   expect(bytes.length).toBeLessThan(150_000);
 });
@@ -124,4 +125,23 @@ test('the highest price stays on one line, a heading stays with its long note, a
   expect(pagesWith('Requirements: ')).toEqual([expect.stringMatching(/Step 0.*Step 41/s)]);
   expect(pagesWith('9,999,999,999.99 999,989,999,999,000.01')).toHaveLength(1);
   expect(pagesWith('Billing note')).toEqual([expect.stringContaining('Term 0')]);
+});
+
+test('a quote needs no order, and holds the prices and none of the staff’s notes', async ({ hotel, phoneOf }) => {
+  const food = { service: '18', tax: '7.3' };
+  const rates = { rental: food, food, beverage: food, other: food, serviceTaxed: false, taxIncluded: false };
+  const notes = { internalNote: 'Pays late', clientNote: 'Call Jo', billingNote: 'Due in 30 days' };
+  const [event, room] = booking(hotel.ballroom, EVENING, { status: 'tentative', optionDate: DAY, rates, ...notes });
+  const dinner = menuLine(event, hotel.dinner, 90);
+  Object.assign(dinner.fields, { unitPrice: '52.00', note: 'No nuts' });
+  await (await hotel.as('sales')).save(event, room, dinner);
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  const [download] = await Promise.all([sales.page.waitForEvent('download'), sales.tap('Share quote')]);
+  expect(download.suggestedFilename()).toBe(`Quote-${DAY}.pdf`);
+  const { text } = await extractText(new Uint8Array(readFileSync(await download.path())), { mergePages: true });
+  expect(text).toMatch(
+    /Option date.*90 Gala dinner 52.00 4,680.00.*842.40.*341.64.*Payable EUR 5,864.04.*Due in 30 days/s,
+  );
+  expect(text).not.toMatch(/Pays late|Call Jo|No nuts|Kitchen/);
 });

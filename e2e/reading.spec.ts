@@ -29,7 +29,7 @@ test('each piece of text keeps its own direction, on screen and on paper', async
   });
   const note = 'نحتاج HDMI للعرض';
   await (await hotel.as('sales')).save(event, room, menuLine(event, dish, 120), requirement(event, { note }));
-  const sales = await phoneOf('sales', { viewport: { width: 1280, height: 800 } });
+  const sales = await phoneOf('sales', { viewport: { width: 1000, height: 800 } });
   await sales.tab('Events');
   await expectLeftToRight(sales.link('Spring gala'), 'شركة', '200', 'pax');
   await sales.openEvent('Spring gala');

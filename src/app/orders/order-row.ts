@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import { NUMBER_PENDING } from '../../rules/orders/orders';
 import { mayAcknowledge } from '../../rules/records/permissions';
 import { localTimeAt } from '../../rules/time/property-time';
-import { formatted, message } from '../../rules/words/message';
+import { message } from '../../rules/words/message';
 import { Hotel } from '../data/hotel';
 import { DateMark } from '../ui/date-mark';
 import { Language } from '../ui/language';
@@ -33,6 +33,9 @@ import { departmentList } from './sheet';
         @if (newDates(); as dates) {
           <b class="where">{{ dates }}</b>
         }
+        @if (!forOperations()) {
+          <span class="muted">{{ edition() }}</span>
+        }
         <span class="muted marks">
           <app-order-stamps [orderId]="brief.id" [state]="brief.state" [reworded]="inboxStamp()" />
           {{ remark() }}
@@ -59,7 +62,7 @@ export class OrderRow {
 
   private readonly hotel = inject(Hotel);
   private readonly words = inject(Language);
-  private readonly forOperations = computed(() => mayAcknowledge(this.hotel.me().role));
+  protected readonly forOperations = computed(() => mayAcknowledge(this.hotel.me().role));
 
   protected readonly time = computed(() => {
     const { block } = this.entry();
@@ -78,7 +81,8 @@ export class OrderRow {
       const time = localTimeAt(start, this.hotel.zone());
       return time.startsWith(date) ? message('orders.inbox.function', { time, name: name ?? venueName }) : [];
     });
-    return functions.length > 0 ? this.words.t('orders.inbox.later', { functions }) : '';
+    const few = functions.length > 4 ? [...functions.slice(0, 2), '…', ...functions.slice(-1)] : functions;
+    return few.length > 0 ? this.words.t('orders.inbox.later', { functions: few }) : '';
   });
   protected readonly newDates = computed(() => {
     const { newDates, state } = this.entry().order;
@@ -99,16 +103,15 @@ export class OrderRow {
     return state === 'dispatched' ? { text: message('orders.inbox.acknowledged'), tone: 'good' } : undefined;
   });
 
+  protected readonly edition = computed(() => {
+    const { number, revision } = this.entry().order;
+    return this.words.list([number ?? NUMBER_PENDING, message('rules.order.unnumbered', { revision })], 'dots');
+  });
   protected readonly remark = computed(() => {
-    const { state, awaited, submittedBy, comment, number, revision } = this.entry().order;
-    const edition = message('rules.order.unnumbered', { revision });
-    if (this.forOperations()) return this.words.say(edition);
-    const news = {
-      submitted: () => message('orders.submittedBy', { name: this.hotel.nameOf(submittedBy) }),
-      rejected: () => comment ?? '',
-      dispatched: () => message('orders.waitingFor', { departments: departmentList(awaited) }),
-    };
-    const said = state in news ? news[state as keyof typeof news]() : '';
-    return this.words.say(formatted('dots', [said, number ?? NUMBER_PENDING, edition]));
+    const [{ t, list }, { state, awaited, submittedBy, comment, revision }] = [this.words, this.entry().order];
+    if (this.forOperations()) return t('rules.order.unnumbered', { revision });
+    if (state === 'submitted') return t('orders.submittedBy', { name: this.hotel.nameOf(submittedBy) });
+    if (state === 'rejected') return list([comment ?? '']);
+    return state === 'dispatched' ? t('orders.waitingFor', { departments: departmentList(awaited) }) : '';
   });
 }

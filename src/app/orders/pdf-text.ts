@@ -12,11 +12,12 @@ export interface TextStyle {
 
 export const LINE_HEIGHT = 1.35;
 const PIXELS_PER_POINT = 5;
-/** The built-in fonts have no arrow, so it is drawn, and its line stays text. */
-const ARROW = '→';
 const BUILT_IN_CHARACTERS = /^[\x20-\x7e\xa0-\xff€‚„…‘’“”•–—™ŒœŠšŽžŸ→]*$/;
 /** Starts each line of a right-to-left paragraph, since a line that opens with a Latin word still runs that way. */
 const RIGHT_TO_LEFT_MARK = '\u200f';
+
+/** The built-in fonts have no arrow, so that is drawn and its line stays text. They also mismeasure a no-break space. */
+const betweenArrows = (line: string): string[] => line.replaceAll('\u00a0', ' ').split('→');
 
 /** One bit for each pixel prints as sharply as grey would, in a tenth of the size. */
 function blackAndWhite({ width, height, data }: ImageData): Uint8Array {
@@ -46,7 +47,7 @@ export class PdfText {
 
   width(line: string, style: TextStyle): number {
     if (BUILT_IN_CHARACTERS.test(line)) {
-      const pieces = line.split(ARROW);
+      const pieces = betweenArrows(line);
       return this.useBuiltInFont(style).getTextWidth(pieces.join('')) + (pieces.length - 1) * style.size;
     }
     this.useDeviceFont(style);
@@ -74,7 +75,7 @@ export class PdfText {
     const { size } = style;
     const pdf = this.useBuiltInFont(style).setTextColor(0);
     let x = left;
-    line.split(ARROW).forEach((piece, index) => {
+    betweenArrows(line).forEach((piece, index) => {
       if (index > 0) {
         const [tip, y, barb] = [x + size * 0.9, baseline - size * 0.33, size * 0.2];
         pdf

@@ -158,6 +158,7 @@ td.is-text {
   tr:has(.is-amount) {
     display: grid;
     grid-template-columns: auto 1fr 1fr;
+    align-items: baseline;
 
     > * {
       width: auto;
