@@ -1,4 +1,4 @@
-<app-page [heading]="words.t('shell.tab.events')" [wide]="atDesk()" [loading]="!hotel.complete()">
+<app-page [heading]="words.t('shell.tab.events')" [wide]="atDesk()" [loading]="loading()">
   <a beside-heading class="action new" routerLink="/book" [attr.aria-label]="words.t('events.list.new')">
     <svg viewBox="0 0 20 20" width="20" height="20" aria-hidden="true">
       <path d="M10 3v14M3 10h14" stroke="currentColor" stroke-width="2" />

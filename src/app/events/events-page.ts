@@ -46,6 +46,10 @@ export class EventsPage {
     initialValue: this.desk.matches,
   });
   protected readonly sorting = signal<Sorting | undefined>(undefined);
+  /** A first download can take a while, so its events are listed as they arrive. */
+  protected readonly loading = computed(
+    () => !this.hotel.complete() && (this.hotel.view().downloaded === null || this.hotel.events().length === 0),
+  );
   protected readonly query = signal('');
   protected readonly filtersOpen = signal(false);
   protected readonly filters = {
@@ -96,7 +100,7 @@ export class EventsPage {
     const count = this.found().length;
     if (this.backwards()) return [message('events.list.backwards')];
     // A total of only some events would be wrong.
-    if (this.hotel.view().downloaded !== null) return [message('events.list.soFar', { count })];
+    if (!this.hotel.complete()) return [message('events.list.soFar', { count })];
     return count > 0 ? listedTotal(this.listed()) : [message('events.list.noMatch')];
   });
   protected readonly periods = computed(() => periodsAround(this.hotel.today(), this.hotel.speaker()));
