@@ -5,14 +5,14 @@ import { type DiaryBlock, startsBefore } from './diary-layout';
 export function blockWords(block: DiaryBlock, date: string, { t, hours, list }: Speaker) {
   const when = startsBefore(block, date) ? t('diary.until', { time: block.localEnd }) : hours(block);
   const pax = t('terms.pax', { count: block.pax });
-  const status = t(`terms.status.${block.status}`);
-  const held = block.through ? t('diary.heldThrough', { venue: block.through }) : '';
+  const status = list([t(`terms.status.${block.status}`), block.expired ? t('terms.optionExpired') : ''], 'commas');
+  const via = block.through ? t('diary.via', { venue: block.through }) : '';
   return {
-    title: block.through ? t('diary.via', { venue: block.through }) : block.name,
+    title: via || block.name,
     when,
     pax,
     status,
-    label: list([held, block.name, when, pax, status, block.expired ? t('terms.optionExpired') : ''], 'commas'),
+    label: list([via, block.name, when, pax, status], 'commas'),
     look: `block ${block.through ? 'shade ' : ''}${block.status}`,
   };
 }

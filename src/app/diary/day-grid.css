@@ -47,6 +47,8 @@
     top: calc(var(--lane) * var(--lane-height) + 3px);
     left: calc(100% * (var(--left) - var(--first)) / var(--hours));
     z-index: 2;
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
     width: calc(100% * (var(--right) - var(--left)) / var(--hours));
     height: calc(var(--lane-height) - 2px);
     background: none;
@@ -88,6 +90,7 @@
 .block {
   display: flex;
   flex-wrap: wrap;
+  order: -1;
   width: calc(100% * (var(--to) - var(--from)) / (var(--right) - var(--left)) - 1px);
   min-width: 0.5rem;
   height: 1rem;

@@ -22,7 +22,6 @@
         <button
           type="button"
           [title]="mark.label"
-          [attr.aria-label]="mark.label"
           [class.to-the-end]="mark.box.from < mark.bar.from"
           [style.--lane]="mark.lane"
           [style.--left]="mark.box.from"
@@ -31,11 +30,11 @@
           [style.--to]="mark.bar.to"
           (click)="openEvent.emit(mark.block.eventId)"
         >
-          <span [class]="mark.look">
-            <span>{{ mark.block.expired ? words.t('terms.optionExpired') : mark.status }}</span>
-          </span>
           <b>{{ mark.block.through ? words.list([mark.title, mark.block.name], 'dots') : mark.title }}</b>
           <small>{{ words.list([mark.pax, mark.when], 'dots') }}</small>
+          <span [class]="mark.look">
+            <span>{{ mark.status }}</span>
+          </span>
         </button>
       }
     </div>

@@ -14,7 +14,12 @@
   line-height: 1.15;
   text-align: center;
 
-  b {
+  &::before {
+    content: attr(data-weekday) ' ';
+  }
+
+  &::after {
+    content: attr(data-day);
     display: block;
     color: var(--ink);
     font: 600 1.125rem/1.1 var(--serif);
@@ -25,7 +30,7 @@
   }
 
   &[aria-current],
-  &[aria-current] b {
+  &[aria-current]::after {
     background: var(--ink);
     color: var(--ground);
   }
@@ -145,7 +150,7 @@
   .head {
     font-size: 0.8125rem;
 
-    b {
+    &::after {
       display: inline;
     }
   }

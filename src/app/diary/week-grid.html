@@ -6,11 +6,10 @@
       type="button"
       [attr.aria-label]="day.label"
       [attr.aria-current]="day.date === today().date ? 'date' : null"
+      [attr.data-weekday]="day.weekday"
+      [attr.data-day]="+day.date.slice(8)"
       (click)="openDay.emit({ date: day.date })"
-    >
-      {{ day.weekday }}
-      <b>{{ +day.date.slice(8) }}</b>
-    </button>
+    ></button>
   }
 </div>
 @for (line of lines(); track line.venue.id) {

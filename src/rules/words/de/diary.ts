@@ -23,7 +23,6 @@ export const diary = translation('de', 'diary', {
   crowded: '{{day}}: {{bookings, dots}}',
   until: 'bis {{time, time}}',
   via: 'über {{venue}}',
-  heldThrough: 'Belegt über {{venue}}',
   shared: 'Geteilter Raum',
   inactive: 'Inaktiv',
   moreVenues: 'Weitere Räume',

@@ -21,7 +21,6 @@ export const diary = {
   crowded: '{{day}}: {{bookings, dots}}',
   until: 'until {{time, time}}',
   via: 'via {{venue}}',
-  heldThrough: 'Held through {{venue}}',
   shared: 'Shared room',
   inactive: 'Inactive',
   moreVenues: 'More venues',

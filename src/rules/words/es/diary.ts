@@ -23,7 +23,6 @@ export const diary = translation('es', 'diary', {
   crowded: '{{day}}: {{bookings, dots}}',
   until: 'hasta {{time, time}}',
   via: 'por {{venue}}',
-  heldThrough: 'Ocupado a través de {{venue}}',
   shared: 'Salón compartido',
   inactive: 'Inactivo',
   moreVenues: 'Más salones',

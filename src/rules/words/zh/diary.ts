@@ -23,7 +23,6 @@ export const diary = translation('zh', 'diary', {
   crowded: '{{day}}：{{bookings, dots}}',
   until: '至{{time, time}}',
   via: '因{{venue}}',
-  heldThrough: '因{{venue}}而被占用',
   shared: '共用场地',
   inactive: '已停用',
   moreVenues: '更多场地',
