@@ -174,3 +174,19 @@ td.is-text {
     }
   }
 }
+
+/* At a large text size, an item goes under its time and quantity. */
+@container (width < 15rem) {
+  tr:has(.is-time) {
+    display: flex;
+    flex-wrap: wrap;
+
+    > * {
+      width: auto;
+    }
+
+    .is-text {
+      flex: 100%;
+    }
+  }
+}

@@ -4,7 +4,7 @@ import { RouterLink } from '@angular/router';
 import { afterPaint } from '../ui/after-paint';
 import type { Sheet, SheetPart } from './sheet';
 
-const FIRST_ROWS = 24;
+const FIRST_ROWS = 20;
 const MORE_ROWS = 80;
 
 /** Draws a screenful at once, and the rest in steps, so that a long sheet opens as quickly as a short one. */
