@@ -105,7 +105,7 @@ test('an approval queued offline, for an order outdated meanwhile, is refused an
   await approver.follow('See why');
   await approver.isOn('Unsent work');
   await approver.page.reload();
-  await approver.sees(`${FIRST_NUMBER} revision 1 cannot be approved: it is outdated`);
+  await approver.sees(`${FIRST_NUMBER} revision 1 cannot be approved. It is outdated`);
   expect(await (await hotel.as('kitchen')).all('EventOrder')).toEqual([]);
   await approver.tap('Discard');
   await approver.answer('Discard');

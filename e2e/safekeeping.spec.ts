@@ -113,7 +113,7 @@ test('a clock that is a year fast is corrected by the server’s, and today foll
   await phone.page.clock.install({ time: Date.now() + 365 * DAY_MS });
   await phone.signIn(hotel.email('sales'));
   await phone.tab('Forecast');
-  await expect(phone.link(MONTH)).toContainText('12300.00');
+  await expect(phone.link(MONTH)).toContainText('12,300.00');
   await phone.page.route('**/{sync,auth}*/**', (route) => route.abort());
   await phone.page.route('**/sync?*', (route) => route.abort());
   await phone.page.reload();

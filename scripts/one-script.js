@@ -6,13 +6,13 @@ import { build } from 'esbuild';
 
 /** Large, and seldom used. These stay modules, and are fetched when they are first asked for. */
 const LOADED_ON_DEMAND =
-  /node_modules\/(jspdf|chart\.js|papaparse|(read|write)-excel-file)|words\/(es|de|zh)\//;
+  /node_modules\/(jspdf|chart\.js|papaparse|(read|write)-excel-file)|words\/(es|de|zh)\/|sheets\/(import\/preview|export\/event-sheets)/;
 
 const SHARED = 'banquetChunks';
 
 /** `chunks` are the outputs of Angular's stats.json. Returns the script's name. */
 export async function joinIntoOneScript(folder, chunks) {
-  const names = Object.keys(chunks).filter((name) => name.endsWith('.js'));
+  const names = Object.keys(chunks).filter((name) => name.endsWith('.js') && !name.startsWith('worker-'));
   const main = names.find((name) => name.startsWith('main-'));
   const importsOf = (name, kind) =>
     chunks[name].imports.filter((to) => to.kind === kind && to.path in chunks).map(({ path }) => path);
@@ -83,6 +83,7 @@ export async function joinIntoOneScript(folder, chunks) {
     },
     entryNames: 'main-[hash]',
     format: 'iife',
+    define: { 'import.meta.url': 'document.baseURI' },
     banner: { js: '"use strict";' },
     plugins: [
       resolving(({ path }) =>

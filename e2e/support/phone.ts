@@ -2,13 +2,23 @@ import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { extractText } from 'unpdf';
 import { DOUBLE_TAP } from '../../src/app/ui/double-taps';
+import { loadLanguage } from '../../src/rules/words/languages';
+import { speakerFor } from '../../src/rules/words/speaker';
 import { PASSWORD } from '../../test/support/changes';
 
 /** Drives the app as a person does: by the words on the screen that is showing. */
 export class Phone {
   private lastTap = { x: 0, y: 0, at: 0 };
 
+  private t = speakerFor('en', 'en-GB').t;
+
   constructor(readonly page) {}
+
+  /** For a phone in another language. Returns what words a key in it. */
+  async speak(language) {
+    await loadLanguage(language);
+    return (this.t = speakerFor(language, language).t);
+  }
 
   text(words) {
     return this.page.getByText(words).filter({ visible: true }).first();
@@ -20,6 +30,10 @@ export class Phone {
 
   link(name) {
     return this.page.getByRole('link', { name }).first();
+  }
+
+  orderRow(name) {
+    return this.page.locator('app-order-row').getByRole('link', { name });
   }
 
   field(label, within = this.page) {
@@ -130,17 +144,17 @@ export class Phone {
 
   async submit(values, heading = 'Event') {
     await this.fill(values);
-    await this.tap('Save');
+    await this.tap(this.t('terms.button.save'));
     await this.isOn(heading);
   }
 
   async signIn(email, { password = PASSWORD, ...more } = {}) {
     if (!this.page.url().includes('sign-in')) await this.page.goto('/');
-    await this.fill({ ...more, Email: email, Password: password });
-    await this.tap('Sign in');
+    await this.fill({ ...more, [this.t('terms.field.email')]: email, [this.t('terms.field.password')]: password });
+    await this.tap(this.t('shell.signIn.action'));
     await expect(this.page).not.toHaveURL(/sign-in/);
     await expect(this.page.locator('app-page').first()).toBeVisible();
-    await this.doesNotSee('Loading…');
+    await this.doesNotSee(this.t('shell.loading'));
   }
 
   async startBooking(values) {
@@ -157,7 +171,7 @@ export class Phone {
 
   async openOrder(eventName) {
     await this.tab('Approvals');
-    await this.follow(eventName);
+    await this.press(this.orderRow(eventName).first());
     await this.isOn('Event order');
   }
 
@@ -167,13 +181,16 @@ export class Phone {
   }
 
   async back(heading) {
-    await this.tap('Back');
+    await this.tap(this.t('terms.button.back'));
     await this.isOn(heading);
   }
 
   /** Taps "Share PDF", and reads the text of each page that comes out. */
   async sharePdf() {
-    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap('Share PDF')]);
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.tap(this.t('terms.button.sharePdf')),
+    ]);
     const bytes = readFileSync(await download.path());
     return { name: download.suggestedFilename(), bytes, pages: (await extractText(new Uint8Array(bytes))).text };
   }

@@ -52,7 +52,7 @@
       }
     </div>
   } @else {
-    <app-not-held noun="order" />
+    <app-not-held kind="order" />
   }
   @if (view) {
     <div footer class="stack">

@@ -6,11 +6,11 @@ import { ChangeDetectionStrategy, Component, input, inject } from '@angular/core
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'empty' },
   template: `
-    <h2>{{ words.t(noun() === 'event' ? 'shell.notHeld.event' : 'shell.notHeld.order') }}</h2>
+    <h2>{{ words.t(kind() === 'event' ? 'shell.notHeld.event' : 'shell.notHeld.order') }}</h2>
     <p>{{ words.t('shell.notHeld.why') }}</p>
   `,
 })
 export class NotHeld {
   protected readonly words = inject(Language);
-  readonly noun = input.required<'event' | 'order'>();
+  readonly kind = input.required<'event' | 'order'>();
 }
