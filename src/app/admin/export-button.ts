@@ -5,6 +5,7 @@ import { Hotel } from '../data/hotel';
 import { Attempt } from '../ui/attempt';
 import { Dialogs } from '../ui/dialogs';
 import { Language } from '../ui/language';
+import { writeInWorker } from './write-in-worker';
 
 /** Shares or downloads a workbook, which is named after its first sheet. The libraries are fetched at the first tap. */
 @Component({
@@ -33,12 +34,12 @@ export class ExportButton {
 
   protected async share(): Promise<void> {
     await this.attempt.run(async () => {
-      const [sheets, { writeXlsx }, { shareFile }] = await Promise.all([
+      const [sheets, { workbookOf }, { shareFile }] = await Promise.all([
         this.sheets()(),
-        import('../../sheets/export/write'),
+        import('../../sheets/export/workbook'),
         import('../device/share'),
       ]);
-      const workbook = await writeXlsx(sheets, this.words.speaker());
+      const workbook = await writeInWorker(workbookOf(sheets, this.words.speaker()));
       const name = `${this.words.say(sheets[0].name)} ${this.hotel.today().date}.xlsx`;
       await shareFile(new File([workbook], name, { type: workbook.type }));
     }, message('admin.export.failed'));

@@ -1,6 +1,7 @@
 // A table to be written, in neither format yet.
 import type { PlainKey } from '../../rules/words/catalogue';
 import { message, type Words } from '../../rules/words/message';
+import type { Speaker } from '../../rules/words/speaker';
 import { CHOICES, type Column, fieldsOf, type Kind, setupStyleOf, titleOf, typeOf, type Values } from '../columns';
 
 /** Null is empty, and a number is a count. */
@@ -10,6 +11,13 @@ export interface Sheet {
   name: Words;
   headers: Words[];
   rows: SheetCell[][];
+}
+
+export function cellText(cell: SheetCell, speaker: Speaker): string {
+  if (cell === null || typeof cell !== 'object') return String(cell ?? '');
+  if ('amount' in cell) return speaker.typedAmount(cell.amount);
+  if ('date' in cell) return cell.date;
+  return 'time' in cell ? cell.time : speaker.say(cell);
 }
 
 export const yesOrNo = (flag: boolean): SheetCell => message(flag ? 'terms.yes' : 'terms.no');
