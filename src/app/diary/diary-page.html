@@ -13,7 +13,7 @@
       }
     </div>
   } @else {
-    <div class="diary">
+    <div class="diary" [style.--longest-word]="longestWord()">
       <div class="controls">
         <button
           class="action step back"

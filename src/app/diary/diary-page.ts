@@ -65,6 +65,14 @@ export class DiaryPage {
   });
   protected readonly rows = computed(() => venueRows(this.venues(), this.nearby(), this.span(), this.hotel.today()));
 
+  /** Scripts without spaces break anywhere, so only alphabets count. */
+  protected readonly longestWord = computed(() =>
+    this.hotel
+      .venues()
+      .flatMap(({ name }) => name.match(/[\p{LC}\p{sc=Arabic}\p{sc=Hebrew}]+/gu) ?? [])
+      .reduce((longest, word) => Math.max(longest, word.length), 0),
+  );
+
   /** Venues are drawn as they are scrolled to, so that a large hotel's week turns as quickly as a small one's. */
   protected readonly drawn = signal(VENUES_AT_A_TIME);
   protected readonly drawnRows = computed(() => this.rows().slice(0, this.drawn()));

@@ -1,6 +1,7 @@
 /* The ruled lines that the week and the day share. */
 :host {
-  --venue: 5.125rem;
+  /* Wide enough for the longest word of any venue's name, as far as seven days beside it allow. */
+  --venue: clamp(5.125rem, var(--longest-word) * 0.48rem + 0.75rem, 100vw - 7 * 2.3rem);
   --venue-size: 0.8125rem;
   display: block;
 

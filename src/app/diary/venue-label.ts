@@ -23,8 +23,6 @@ import { Language } from '../ui/language';
     b {
       color: var(--ink);
       font: 600 var(--venue-size) / 1.05 var(--serif);
-      hyphens: auto;
-      hyphenate-limit-chars: 11;
       text-align: left;
       unicode-bidi: plaintext;
     }
