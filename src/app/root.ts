@@ -19,11 +19,13 @@ const LAUNCH_MS = 800;
   imports: [IonApp, IonRouterOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <ion-app><ion-router-outlet /></ion-app>
+    <ion-app><ion-router-outlet [animated]="swipes" /></ion-app>
   `,
 })
 export class Root {
   private readonly outlet = viewChild.required(IonRouterOutlet);
+  /** Screens slide only on iOS, where a swipe back needs it. Elsewhere they are simply there. */
+  protected readonly swipes = inject(Config).get('mode') === 'ios';
 
   constructor() {
     dropDoubleTaps();
@@ -35,7 +37,7 @@ export class Root {
       );
       void import('./device/share').then(({ deleteSharedFiles }) => deleteSharedFiles());
     }
-    const [navigation, swipes] = [inject(NavController), inject(Config).get('mode') === 'ios'];
+    const navigation = inject(NavController);
     inject(Router)
       .events.pipe(takeUntilDestroyed())
       .subscribe((event) => {
@@ -43,7 +45,7 @@ export class Root {
         if (event instanceof NavigationSkipped) navigation.consumeTransition();
         // A swipe slides the page away before a guard can ask about unsaved input, so forms have none.
         if (event instanceof ActivationEnd && !event.snapshot.firstChild) {
-          this.outlet().swipeGesture = swipes && !event.snapshot.routeConfig?.canDeactivate;
+          this.outlet().swipeGesture = this.swipes && !event.snapshot.routeConfig?.canDeactivate;
         }
       });
   }
