@@ -41,7 +41,7 @@ test('the main job with sales in German, the approver in Chinese and the kitchen
   await kitchen.press(kitchen.orderRow('Frühlingsball'));
   expect((await printed(kitchen, 'es')).text).toMatch(/Frühlingsball.*Cocina.*200 Gala dinner/s);
   await kitchen.tap('Acusar recibo');
-  await sales.sees('Vollständig bestätigt');
+  await sales.sees('Von allen bestätigt');
 
   // One history, and one refusal by the server, in each reader's language.
   const api = await hotel.as('coordinator');
