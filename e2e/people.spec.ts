@@ -165,7 +165,14 @@ test('a new user whose save lost its reply is not taken for a twin of itself', a
     await route.fetch();
     await route.abort();
   });
-  await admin.hears(() => admin.tap('Save'), 'Nia New');
+  await admin.tap('Save');
+  await admin.sees('This needs a connection');
+  // The first pull brings the user, and the second starts once that is stored.
+  for (let pulls = 0; pulls < 2; pulls++) {
+    const pull = admin.page.waitForResponse(/\/sync\?/);
+    await admin.page.evaluate(() => dispatchEvent(new Event('online')));
+    await pull;
+  }
   await admin.page.unrouteAll({ behavior: 'wait' });
   await admin.submit({}, 'Users');
   await expect(admin.page.getByRole('link', { name: 'Nia New' })).toHaveCount(1);
