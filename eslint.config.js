@@ -3,6 +3,7 @@ import angular from 'angular-eslint';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { wordsInCatalogues } from './scripts/lint-words.js';
 
 const TESTS = ['**/*.test.ts', 'test/**', 'e2e/**', 'bench/**'];
 
@@ -42,14 +43,19 @@ export default defineConfig(
     files: ['src/app/**/*.html'],
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
   },
+  wordsInCatalogues,
 
   zone('src/app/**/*.ts', SERVER, STORAGE, CAPACITOR),
   zone('src/app/data/**/*.ts', SERVER, CAPACITOR),
   zone('src/app/device/**/*.ts', SERVER, STORAGE),
   zone('src/server/**/*.ts', { regex: '/app/', message: 'The server shares only the rules with the app.' }),
+  zone('src/sheets/**/*.ts', {
+    regex: '/(app|server)/|^node:|^@angular/',
+    message: 'Spreadsheets serve both the app and the command line.',
+  }),
   zone('src/rules/**/*.ts', {
-    regex: '^(?!\\.\\.?/|zod/|moment$|uuid$)|/(app|server)/',
-    message: 'The rules are pure: they import only zod, moment-timezone, i18next and uuid.',
+    regex: '^(?!\\.\\.?/|zod/|uuid$)|/(app|server)/',
+    message: 'The rules are pure: they import only zod and uuid.',
   }),
   {
     files: ['src/rules/**/*.ts'],
@@ -73,8 +79,7 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
-          selector:
-            "NewExpression[callee.name='Date'][arguments.length=0], CallExpression[callee.name='moment'][arguments.length=0]",
+          selector: "NewExpression[callee.name='Date'][arguments.length=0]",
           message: 'The rules have no clock: take the time as an argument.',
         },
       ],

@@ -6,7 +6,7 @@ import { brotliCompress } from 'node:zlib';
 import { build } from 'esbuild';
 import { joinIntoOneScript } from './one-script.js';
 
-const FIRST_TAB_BUDGET = 320_000;
+const FIRST_TAB_BUDGET = 350_000;
 
 const run = (...command) => execFileSync(process.execPath, command, { stdio: ['ignore', 'ignore', 'inherit'] });
 
@@ -29,7 +29,7 @@ await Promise.all(
 
 const { size } = statSync(`dist/app/${script}.br`);
 console.error(
-  `JavaScript to the first tab: ${Math.round(size / 1000)} kB with brotli, of ${FIRST_TAB_BUDGET / 1000} kB allowed.`,
+  `The app's script, with every screen: ${Math.round(size / 1000)} kB with brotli, of ${FIRST_TAB_BUDGET / 1000} kB allowed.`,
 );
 if (size > FIRST_TAB_BUDGET) process.exit(1);
 

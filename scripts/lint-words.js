@@ -1,7 +1,7 @@
 // Fails any words that are written into a template, since they would show in one language only.
 // angular-eslint's i18n rule asks for Angular's own markers, and does not look inside bindings.
 const SHOWN =
-  /^(label|heading|header|hint|placeholder|title|alt|text|message|problem|noun|aria-?(label|description|valuetext))$/i;
+  /^(label|heading|header|hint|placeholder|title|alt|text|message|problem|aria-?(label|description|valuetext))$/i;
 
 const either = (...parts) => parts.flatMap((part) => (part ? literalsIn(part) : []));
 

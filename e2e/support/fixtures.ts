@@ -2,7 +2,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { addMonths, formatDate, todayAt } from '../../src/rules/time/property-time';
+import { addMonths, todayAt } from '../../src/rules/time/property-time';
+import { ENGLISH } from '../../src/rules/words/speaker';
 import { Database } from '../../src/server/database/database';
 import { ZONE } from '../../test/support/changes';
 import { serve } from '../../test/support/command-line';
@@ -12,7 +13,7 @@ import { Phone } from './phone';
 export const TODAY = todayAt(new Date().toISOString(), ZONE).date;
 /** The 10th of next month: always ahead, in the forecast, and never a night when the clocks change. */
 export const DAY = addMonths(`${TODAY.slice(0, 8)}10`, 1);
-export const MONTH = formatDate(DAY, 'MMMM YYYY');
+export const MONTH = ENGLISH.date(DAY, 'fullMonthYear');
 export const EVENING = `${DAY} 18:00-22:00`;
 export const FIRST_NUMBER = `EO-${TODAY.slice(0, 4)}-0001`;
 

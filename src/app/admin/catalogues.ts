@@ -5,7 +5,7 @@ import { mayAcknowledge } from '../../rules/records/permissions';
 import type { Row } from '../../rules/records/records';
 import { nameTaken, twinOf } from '../../rules/records/twins';
 import { formatted, message, type Words } from '../../rules/words/message';
-import { DEPARTMENTS, keysOf, MENU_CATEGORIES, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
+import { DEPARTMENTS, MENU_CATEGORIES, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
 import { eventTypeSheet, menuSheet, requirementSheet, venueSheet } from '../../sheets/export/catalogue-sheets';
 import type { Sheet } from '../../sheets/export/sheet';
 import type { CatalogueEntity, Hotel } from '../data/hotel';
@@ -62,7 +62,7 @@ function nameInput(rows: () => Named[], held: Named | undefined, { id, active }:
   return { field };
 }
 
-const DEPARTMENT_CHOICES = choicesOf(keysOf(DEPARTMENTS), (department) => message(`terms.department.${department}`));
+const DEPARTMENT_CHOICES = choicesOf(DEPARTMENTS, (department) => message(`terms.department.${department}`));
 
 const venues: Catalogue<'Venue'> = {
   entity: 'Venue',
@@ -125,7 +125,7 @@ const menuItems: Catalogue<'MenuItem'> = {
     kind: {
       field: textField(INPUTS.MenuItem.kind, held?.kind ?? 'package'),
       kind: 'segments',
-      choices: choicesOf(keysOf(MENU_KINDS), (kind) => message(`terms.menuKind.${kind}`)),
+      choices: choicesOf(MENU_KINDS, (kind) => message(`terms.menuKind.${kind}`)),
     },
     unitPrice: {
       field: amountField(INPUTS.MenuItem.unitPrice, entry.hotel.speaker(), held?.unitPrice),
@@ -206,7 +206,7 @@ const users: Catalogue<'User'> = {
       role: {
         field: role,
         kind: 'select',
-        choices: choicesOf(keysOf(ROLES), (value) => message(`terms.role.${value}`)),
+        choices: choicesOf(ROLES, (value) => message(`terms.role.${value}`)),
       },
       department: {
         field: department,

@@ -9,7 +9,7 @@ import { mayBook } from '../../rules/records/permissions';
 import { sameValue } from '../../rules/records/records';
 import { clockOf, type LocalSpan } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
-import { type EventStatus, keysOf, OPEN_STATUSES } from '../../rules/words/vocabulary';
+import { type EventStatus, OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { routedEvent } from '../events/routed-event';
@@ -87,8 +87,8 @@ export class BookingPage extends FormScreen {
       .filter(({ id, role }) => mayBook(role) || id === this.held?.ownerId)
       .map(choiceOf),
   );
-  protected readonly statuses = choicesOf(keysOf(OPEN_STATUSES), (status) => message(`terms.status.${status}`));
-  protected readonly statusIsOpen = this.statusOf(this.opened) in OPEN_STATUSES;
+  protected readonly statuses = choicesOf(OPEN_STATUSES, (status) => message(`terms.status.${status}`));
+  protected readonly statusIsOpen = OPEN_STATUSES.some((status) => status === this.statusOf(this.opened));
   protected readonly takesOption = computed(() => isOption(this.form.status.value() ?? 'hold'));
 
   private readonly event = computed(

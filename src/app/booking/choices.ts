@@ -1,7 +1,7 @@
 import type { Row } from '../../rules/records/records';
 import { formatted, message, type Words } from '../../rules/words/message';
 import { clockOf, type LocalSpan } from '../../rules/time/property-time';
-import { DEPARTMENTS, keysOf } from '../../rules/words/vocabulary';
+import { DEPARTMENTS } from '../../rules/words/vocabulary';
 import { type CatalogueEntity, entryName } from '../data/hotel';
 import { type Choice, choicesOf } from '../ui/field-input';
 
@@ -26,6 +26,4 @@ export const functionLabel = (name: string, venue: string, when: LocalSpan | und
     venue,
   ]);
 
-export const DEPARTMENT_CHOICES = choicesOf(keysOf(DEPARTMENTS), (department) =>
-  message(`terms.department.${department}`),
-);
+export const DEPARTMENT_CHOICES = choicesOf(DEPARTMENTS, (department) => message(`terms.department.${department}`));

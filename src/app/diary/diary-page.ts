@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { Router, RouterLink } from '@angular/router';
 import { addDays, isSupportedDate, mondayOf, overlaps } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
-import { keysOf, OPEN_STATUSES } from '../../rules/words/vocabulary';
+import { OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 import { DaySheetView } from '../orders/day-sheet-view';
 import { Language } from '../ui/language';
@@ -31,7 +31,7 @@ export class DiaryPage {
   private readonly router = inject(Router);
 
   protected readonly views = VIEWS.map((value) => ({ value, label: message(`diary.view.${value}`) }));
-  protected readonly statuses = keysOf(OPEN_STATUSES);
+  protected readonly statuses = OPEN_STATUSES;
 
   protected readonly view = signal<(typeof VIEWS)[number]>('week');
   protected readonly sheetSpan = signal<'day' | 'week'>('day');

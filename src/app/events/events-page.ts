@@ -4,7 +4,7 @@ import { RouterLink } from '@angular/router';
 import { fromEvent, map } from 'rxjs';
 import { mayBook } from '../../rules/records/permissions';
 import { message } from '../../rules/words/message';
-import { EVENT_STATUSES, keysOf } from '../../rules/words/vocabulary';
+import { EVENT_STATUSES } from '../../rules/words/vocabulary';
 import { ExportEvents } from '../admin/export-events';
 import { Hotel } from '../data/hotel';
 import { NoticeList } from '../notices/notice-list';
@@ -63,7 +63,7 @@ export class EventsPage {
     () => Object.values(this.filters).filter((field) => field.typed() !== '').length,
   );
 
-  protected readonly statuses = orAny(choicesOf(keysOf(EVENT_STATUSES), (status) => message(`terms.status.${status}`)));
+  protected readonly statuses = orAny(choicesOf(EVENT_STATUSES, (status) => message(`terms.status.${status}`)));
   protected readonly types = computed(() =>
     orAny(this.hotel.eventTypes().map(({ id, name }) => ({ value: id, label: name }))),
   );

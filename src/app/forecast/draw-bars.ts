@@ -1,5 +1,5 @@
 import { BarController, BarElement, CategoryScale, Chart, LinearScale } from 'chart.js';
-import { keysOf, OPEN_STATUSES, type StoredStatus } from '../../rules/words/vocabulary';
+import { OPEN_STATUSES, type StoredStatus } from '../../rules/words/vocabulary';
 
 Chart.register(BarController, BarElement, CategoryScale, LinearScale);
 
@@ -22,15 +22,13 @@ export function drawBars(
     type: 'bar',
     data: {
       labels: bars.map(({ label }) => label),
-      datasets: keysOf(OPEN_STATUSES)
-        .reverse()
-        .map((status) => ({
-          data: bars.map(({ byStatus }) => Number(byStatus.get(status) ?? 0n) / 100),
-          backgroundColor: colour(status),
-          borderColor: colour('hold-edge'),
-          borderWidth: status === 'hold' ? 1 : 0,
-          borderSkipped: false,
-        })),
+      datasets: OPEN_STATUSES.toReversed().map((status) => ({
+        data: bars.map(({ byStatus }) => Number(byStatus.get(status) ?? 0n) / 100),
+        backgroundColor: colour(status),
+        borderColor: colour('hold-edge'),
+        borderWidth: status === 'hold' ? 1 : 0,
+        borderSkipped: false,
+      })),
     },
     options: {
       animation: false,

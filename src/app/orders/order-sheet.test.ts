@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { copyServerTo, device, WRITTEN_AT } from '../../../test/fixtures/0.1.0';
+import { storedBy, WRITTEN_AT } from '../../../test/fixtures/released';
 import {
   acknowledgement,
   block,
@@ -28,6 +28,7 @@ import { dispatchedOrders } from './order-lists';
 import { orderSheet } from './order-sheet';
 import { quoteSheet } from './quote-sheet';
 
+const { copyServerTo, device } = storedBy('0.1.0');
 const server = await startServer();
 const folder = scratchFolder();
 const english = speakerFor('en', 'en-GB', 'EUR');

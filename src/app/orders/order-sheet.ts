@@ -6,7 +6,7 @@ import { type OrderSnapshot, type Signature, workLines } from '../../rules/order
 import type { Order } from '../../rules/records/records';
 import { formatted } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
-import { type Department, DEPARTMENTS, keysOf } from '../../rules/words/vocabulary';
+import { type Department, DEPARTMENTS } from '../../rules/words/vocabulary';
 import { changeParts } from './change-parts';
 import { cautionFor, whyOutdated } from './order-caution';
 import {
@@ -45,7 +45,7 @@ export interface Reading {
 
 const GROUPS = [
   { kind: 'menu', department: 'kitchen' } as const,
-  ...keysOf(DEPARTMENTS).map((department) => ({ kind: 'requirements', department }) as const),
+  ...DEPARTMENTS.map((department) => ({ kind: 'requirements', department }) as const),
 ];
 
 export const signed = (signature: Signature | undefined, { list }: Speaker): string =>

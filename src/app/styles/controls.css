@@ -60,10 +60,6 @@
   font-weight: 600;
   text-decoration: underline;
   text-underline-offset: 3px;
-
-  ion-icon {
-    font-size: 1.375rem;
-  }
 }
 
 .input {

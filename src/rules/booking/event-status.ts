@@ -1,5 +1,5 @@
 import type { Today } from '../time/property-time';
-import { type EventStatus, keysOf, STORED_STATUSES, type StoredStatus } from '../words/vocabulary';
+import { type EventStatus, STORED_STATUSES, type StoredStatus } from '../words/vocabulary';
 
 export const isClosed = (status: EventStatus): boolean => status === 'cancelled' || status === 'lost';
 
@@ -14,5 +14,5 @@ export const optionExpired = (event: { status: StoredStatus; optionDate: string 
 
 export function nextStatuses(status: EventStatus): StoredStatus[] {
   if (status === 'completed') return [];
-  return isClosed(status) ? ['hold'] : keysOf(STORED_STATUSES).filter((next) => next !== status);
+  return isClosed(status) ? ['hold'] : STORED_STATUSES.filter((next) => next !== status);
 }

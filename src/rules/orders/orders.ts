@@ -1,6 +1,6 @@
 import { type Message, message } from '../words/message';
 import type { Order, Row } from '../records/records';
-import { type Department, DEPARTMENTS, keysOf, type OrderStatus } from '../words/vocabulary';
+import { type Department, DEPARTMENTS, type OrderStatus } from '../words/vocabulary';
 import type { LocalSpan } from '../time/property-time';
 import type { OrderSnapshot } from './snapshot';
 
@@ -20,7 +20,7 @@ export function recipientsOf(snapshot: OrderSnapshot, revisions: readonly Order[
     ...revisions.flatMap((order) => order.departments),
   ]);
   if (snapshot.menu.length > 0) concerned.add('kitchen');
-  const recipients = keysOf(DEPARTMENTS).filter((department) => department !== 'none' && concerned.has(department));
+  const recipients = DEPARTMENTS.filter((department) => department !== 'none' && concerned.has(department));
   return recipients.length > 0 ? recipients : ['setup'];
 }
 

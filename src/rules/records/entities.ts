@@ -1,7 +1,7 @@
 // Every entity that can be saved, and each of its fields, declared once. A field that a later release adds needs a
 // default: records stored before it then read as if they had it.
 import * as z from 'zod/mini';
-import { DEPARTMENTS, keysOf, MENU_CATEGORIES, MENU_KINDS, ORDER_STATUSES, ROLES, STORED_STATUSES } from '../words/vocabulary';
+import { DEPARTMENTS, MENU_CATEGORIES, MENU_KINDS, ORDER_STATUSES, ROLES, STORED_STATUSES } from '../words/vocabulary';
 import * as is from './field-rules';
 import { LIMITS } from './limits';
 
@@ -41,7 +41,7 @@ type Complete<E extends WritableEntity> = Omit<EntityDeclaration, 'fields'> & {
 
 const name = { rule: is.name };
 const active = { rule: z._default(is.flag, true) };
-const department = { rule: z._default(is.oneOf(keysOf(DEPARTMENTS)), 'none') };
+const department = { rule: z._default(is.oneOf(DEPARTMENTS), 'none') };
 const pax = is.count(10_000);
 const partOfEvent = {
   eventId: { rule: is.id, refers: 'Event', outdates: null },
@@ -62,14 +62,19 @@ const line = <Kind extends ChangeKind>(outdates: Kind) =>
 export const ENTITIES = {
   Property: {
     writers: 'admins',
-    fields: { name, currency: { rule: is.currency }, timezone: { rule: is.timezone }, rates: { rule: is.orNull(is.rates) } },
+    fields: {
+      name,
+      currency: { rule: is.currency },
+      timezone: { rule: is.timezone },
+      rates: { rule: is.orNull(is.rates) },
+    },
   },
   User: {
     writers: 'admins',
     fields: {
       email: { rule: is.email },
       displayName: name,
-      role: { rule: is.oneOf(keysOf(ROLES)) },
+      role: { rule: is.oneOf(ROLES) },
       department,
       active,
       password: { rule: is.password },
@@ -94,7 +99,7 @@ export const ENTITIES = {
     writers: 'admins',
     fields: {
       name,
-      kind: { rule: is.oneOf(keysOf(MENU_KINDS)) },
+      kind: { rule: is.oneOf(MENU_KINDS) },
       unitPrice: { rule: is.price },
       perPerson: { rule: z._default(is.flag, false) },
       category: { rule: z._default(is.oneOf(MENU_CATEGORIES), 'food') },
@@ -114,7 +119,7 @@ export const ENTITIES = {
       rates: { rule: z.optional(z.nullable(is.rates)), outdates: 'billing' },
       typeId: { rule: is.orNull(is.id), refers: 'EventType', outdates: 'notes' },
       pax: { rule: pax, outdates: 'pax' },
-      status: { rule: is.oneOf(keysOf(STORED_STATUSES)), outdates: 'status' },
+      status: { rule: is.oneOf(STORED_STATUSES), outdates: 'status' },
       optionDate: { rule: is.orNull(is.date), outdates: null },
       ownerId: { rule: is.id, refers: 'User', outdates: null },
     },
@@ -164,7 +169,7 @@ export const ENTITIES = {
     fields: {
       eventId: { rule: is.id, refers: 'Event' },
       seen: { rule: z.optional(z.object({ content: is.id, latest: z.nullable(is.id), awaiting: is.flag })) },
-      status: { rule: z.optional(is.oneOf(keysOf(ORDER_STATUSES))) },
+      status: { rule: z.optional(is.oneOf(ORDER_STATUSES)) },
       comment: { rule: z.optional(z.nullable(is.note)) },
     },
     initial: { markedAt: null, outdatedByUser: null },

@@ -1,7 +1,7 @@
 // The columns of the Events table, and the order that each gives.
 import { shownStatus } from '../../../rules/booking/event-status';
 import type { Today } from '../../../rules/time/property-time';
-import { EVENT_STATUSES, keysOf } from '../../../rules/words/vocabulary';
+import { EVENT_STATUSES } from '../../../rules/words/vocabulary';
 import type { DatedEvent } from './event-filter';
 
 interface Surroundings {
@@ -12,7 +12,7 @@ interface Surroundings {
 
 type SortKey = string | number | bigint;
 
-const STATUS_ORDER = keysOf(EVENT_STATUSES);
+const STATUS_ORDER = EVENT_STATUSES;
 
 export const COLUMNS = {
   date: { label: 'terms.field.date', keyOf: ({ start }) => Date.parse(start) },
