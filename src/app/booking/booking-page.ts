@@ -1,19 +1,19 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
-import { isOption, shownStatus } from '../../rules/booking/event-status';
+import { isOption } from '../../rules/booking/event-status';
 import { bookingSlips } from '../../rules/booking/slips';
 import { changeTo } from '../../rules/records/changes';
-import { type EventFile, wholeSpan } from '../../rules/records/event-file';
 import { INPUTS } from '../../rules/records/inputs';
 import { mayBook } from '../../rules/records/permissions';
 import { sameValue } from '../../rules/records/records';
 import { clockOf, type LocalSpan } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
-import { type EventStatus, OPEN_STATUSES } from '../../rules/words/vocabulary';
+import { OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { routedEvent } from '../events/routed-event';
 import { SaveNotes } from '../events/save-notes';
+import { REDATING_QUESTION, statusOf } from '../events/standing';
 import { afterPaint } from '../ui/after-paint';
 import { type AnyField, countField, fieldsToSend, optionalField, textField } from '../ui/field';
 import { choicesOf, FieldInput } from '../ui/field-input';
@@ -88,7 +88,9 @@ export class BookingPage extends FormScreen {
       .map(choiceOf),
   );
   protected readonly statuses = choicesOf(OPEN_STATUSES, (status) => message(`terms.status.${status}`));
-  protected readonly statusIsOpen = OPEN_STATUSES.some((status) => status === this.statusOf(this.opened));
+  protected readonly statusIsOpen = OPEN_STATUSES.some(
+    (status) => status === statusOf(this.opened, this.hotel.today()),
+  );
   protected readonly takesOption = computed(() => isOption(this.form.status.value() ?? 'hold'));
 
   private readonly event = computed(
@@ -128,10 +130,6 @@ export class BookingPage extends FormScreen {
     afterPaint(() => this.painted.set(true));
   }
 
-  private statusOf({ event, blocks }: EventFile): EventStatus {
-    return event ? shownStatus({ ...event, ...wholeSpan(blocks) }, this.hotel.today()) : 'hold';
-  }
-
   private eventFields() {
     const { optionDate, ...always } = this.form;
     return this.takesOption() ? { ...always, optionDate } : always;
@@ -154,22 +152,15 @@ export class BookingPage extends FormScreen {
     // A colleague may have given a function a line since it was removed here.
     for (const block of this.schedule.blocks.removed())
       if (!(await settleLines(this.schedule, block, this.dialogs))) return false;
-    return !this.redatesCompleted() || this.confirmRedating();
+    return !this.redatesCompleted() || this.dialogs.confirm(REDATING_QUESTION);
   }
 
   private redatesCompleted(): boolean {
     const [file, placements] = [this.file(), this.schedule.placements()];
     const redated = this.schedule.blocks.addedOrRemoved() || placements.some((block) => block.redated);
-    return redated && this.statusOf(file) === 'completed' && datesOf(file.blocks) !== datesOf(placements);
-  }
-
-  private confirmRedating(): Promise<boolean> {
-    return this.dialogs.confirm({
-      header: message('forms.redate.header'),
-      message: message('forms.redate.message'),
-      confirm: message('forms.redate.confirm'),
-      decline: message('shell.leave.stay'),
-    });
+    return (
+      redated && statusOf(file, this.hotel.today()) === 'completed' && datesOf(file.blocks) !== datesOf(placements)
+    );
   }
 
   protected async save(): Promise<void> {

@@ -1,9 +1,8 @@
 import type { Row } from '../../rules/records/records';
-import { formatted, message, type Words } from '../../rules/words/message';
+import { formatted, type Words } from '../../rules/words/message';
 import { clockOf, type LocalSpan } from '../../rules/time/property-time';
-import { DEPARTMENTS } from '../../rules/words/vocabulary';
 import { type CatalogueEntity, entryName } from '../data/hotel';
-import { type Choice, choicesOf } from '../ui/field-input';
+import type { Choice } from '../ui/field-input';
 
 /** A deactivated entry leaves the picker, unless the field already has it. */
 export const pickable = <Entry extends Row<CatalogueEntity>>(
@@ -25,5 +24,3 @@ export const functionLabel = (name: string, venue: string, when: LocalSpan | und
     name,
     venue,
   ]);
-
-export const DEPARTMENT_CHOICES = choicesOf(DEPARTMENTS, (department) => message(`terms.department.${department}`));

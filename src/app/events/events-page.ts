@@ -6,6 +6,7 @@ import { mayBook } from '../../rules/records/permissions';
 import { message } from '../../rules/words/message';
 import { EVENT_STATUSES } from '../../rules/words/vocabulary';
 import { ExportEvents } from '../admin/export-events';
+import { choiceOf } from '../booking/choices';
 import { Hotel } from '../data/hotel';
 import { NoticeList } from '../notices/notice-list';
 import { EventRow } from '../ui/event-row';
@@ -64,15 +65,13 @@ export class EventsPage {
   );
 
   protected readonly statuses = orAny(choicesOf(EVENT_STATUSES, (status) => message(`terms.status.${status}`)));
-  protected readonly types = computed(() =>
-    orAny(this.hotel.eventTypes().map(({ id, name }) => ({ value: id, label: name }))),
-  );
+  protected readonly types = computed(() => orAny(this.hotel.eventTypes().map(choiceOf)));
   protected readonly owners = computed(() =>
     orAny(
       this.hotel
         .users()
         .filter(({ role }) => mayBook(role))
-        .map(({ id, displayName }) => ({ value: id, label: displayName })),
+        .map(choiceOf),
     ),
   );
 

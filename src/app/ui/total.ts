@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { message, type Words } from '../../rules/words/message';
+import type { Words } from '../../rules/words/message';
 import { Language } from './language';
 
 @Component({
@@ -20,7 +20,7 @@ import { Language } from './language';
 export class Total {
   readonly label = input.required<Words>();
   readonly amount = input.required<bigint | string>();
-  readonly note = input<Words>(message('shell.bill.beforeLevies'));
+  readonly note = input.required<Words>();
 
   protected readonly words = inject(Language);
 }

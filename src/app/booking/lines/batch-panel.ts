@@ -5,8 +5,8 @@ import { clockOf } from '../../../rules/time/property-time';
 import { Hotel } from '../../data/hotel';
 import { afterPaint } from '../../ui/after-paint';
 import { FieldInput } from '../../ui/field-input';
+import { DEPARTMENT_CHOICES } from '../../ui/department-choices';
 import { Language } from '../../ui/language';
-import { DEPARTMENT_CHOICES } from '../choices';
 import type { Batch } from './batch';
 import { placeKeeper } from './place-keeper';
 

@@ -88,7 +88,7 @@ export class LineDraft implements Draft {
   }
 }
 
-const isPerPerson = (item: LineItem, hotel: Hotel): boolean =>
+export const isPerPerson = (item: LineItem, hotel: Hotel): boolean =>
   'menuItemId' in item && !!findRow(hotel.view().records, 'MenuItem', item.menuItemId)?.perPerson;
 
 const headCountAt = (blockId: string | null, { event, blocks }: EventFile): number =>

@@ -7,8 +7,8 @@ import { clockOf } from '../../../rules/time/property-time';
 import { message } from '../../../rules/words/message';
 import { Hotel } from '../../data/hotel';
 import { type Choice, FieldInput } from '../../ui/field-input';
+import { DEPARTMENT_CHOICES } from '../../ui/department-choices';
 import { Language } from '../../ui/language';
-import { DEPARTMENT_CHOICES } from '../choices';
 import { Disclosure } from '../disclosure';
 import type { LineDraft } from './line-draft';
 

@@ -3,11 +3,12 @@ import { blockOf, headCount } from '../../../rules/booking/functions';
 import { changeTo } from '../../../rules/records/changes';
 import type { EventFile } from '../../../rules/records/event-file';
 import { INPUTS } from '../../../rules/records/inputs';
-import { findRow, lineName } from '../../../rules/records/record-source';
+import { lineName } from '../../../rules/records/record-source';
 import type { Change, Row } from '../../../rules/records/records';
 import type { Hotel } from '../../data/hotel';
 import { type Field, optionalField } from '../../ui/field';
 import { newTarget } from '../../ui/new-target';
+import { isPerPerson } from '../lines/line-draft';
 
 type StoredLine = Row<'EventMenuLine'> | Row<'EventRequirement'>;
 
@@ -44,14 +45,13 @@ export class CarriedLines {
     const { records } = this.hotel.view();
     return [...menu, ...requirements].map((stored): CarriedLine => {
       const block = blockOf(stored, blocks);
-      const perPerson = 'menuItemId' in stored && findRow(records, 'MenuItem', stored.menuItemId)?.perPerson;
       if (stored.time !== null && !this.times.has(stored.id)) this.times.set(stored.id, timeField(stored.time));
       return {
         id: stored.id,
         stored,
         name: lineName(records, stored),
         blockId: block?.id ?? null,
-        perHead: !!perPerson && !!event && stored.quantity === headCount(block, event),
+        perHead: isPerPerson(stored, this.hotel) && !!event && stored.quantity === headCount(block, event),
         time: this.times.get(stored.id),
       };
     });

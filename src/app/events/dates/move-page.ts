@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { clashesOf, clashMessage } from '../../../rules/booking/conflicts';
-import { isClosed, shownStatus } from '../../../rules/booking/event-status';
+import { isClosed } from '../../../rules/booking/event-status';
 import { dateWarnings, firstDate, moveChanges, shiftedTo } from '../../../rules/booking/move';
-import { type EventFile, wholeSpan } from '../../../rules/records/event-file';
+import type { EventFile } from '../../../rules/records/event-file';
 import { sameValue } from '../../../rules/records/records';
 import { message } from '../../../rules/words/message';
 import { Connection } from '../../data/connection';
@@ -14,6 +14,7 @@ import { FormScreen } from '../../ui/form-screen';
 import { Language } from '../../ui/language';
 import { routedEvent } from '../routed-event';
 import { SaveNotes } from '../save-notes';
+import { currentOrderOf, REDATING_QUESTION, statusOf } from '../standing';
 import { NewDates } from './new-dates';
 import { previewUntil } from './preview';
 
@@ -74,7 +75,8 @@ export class MovePage extends FormScreen {
     this.date.alsoCheck = () => this.preview().problem;
   }
 
-  private judge({ event, blocks, orders }: EventFile) {
+  private judge(file: EventFile) {
+    const { event, blocks } = file;
     if (!event) return { problem: message('shell.notHeld.event') };
     if (this.date.typed() === firstDate(blocks)) return { problem: message('events.move.sameDate') };
     const [{ records }, zone] = [this.hotel.view(), this.hotel.zone()];
@@ -86,7 +88,7 @@ export class MovePage extends FormScreen {
       clash: clashes.length > 0 ? clashMessage(records, clashes, zone) : '',
       warnings: dateWarnings(records, event, shifted.blocks, { today: this.hotel.today(), zone }),
       holdsRooms: !isClosed(event.status),
-      outdatesOrder: orders.some(({ outdated, status }) => !outdated && status !== 'rejected'),
+      outdatesOrder: !!currentOrderOf(file),
     };
     return { outcome };
   }
@@ -96,16 +98,9 @@ export class MovePage extends FormScreen {
   }
 
   protected override async mayProceed(): Promise<boolean> {
-    const { event, blocks } = this.routed.file();
-    if (!event || shownStatus({ ...event, ...wholeSpan(blocks) }, this.hotel.today()) !== 'completed') return true;
-    const confirmed = await this.dialogs.confirm({
-      header: message('events.move.completed.header'),
-      message: message('events.move.completed.message'),
-      confirm: message('events.move.completed.confirm'),
-      decline: message('shell.leave.stay'),
-    });
+    if (statusOf(this.routed.file(), this.hotel.today()) !== 'completed') return true;
     // The event may have changed while the question was open.
-    return confirmed && !this.showProblems();
+    return (await this.dialogs.confirm(REDATING_QUESTION)) && !this.showProblems();
   }
 
   protected async save(): Promise<void> {

@@ -15,6 +15,7 @@ import { Dialogs } from '../../ui/dialogs';
 import { newTarget } from '../../ui/new-target';
 import { ratesSave } from '../rates/rates-save';
 import { routedEvent } from '../routed-event';
+import { currentOrderOf } from '../standing';
 
 /** What can be done on an event's screen. Its parts share one, so that one action runs at a time. */
 @Injectable()
@@ -36,9 +37,7 @@ export class EventActions {
     const event = this.event();
     return event ? nextStatuses(shownStatus(event, this.hotel.today())) : [];
   });
-  readonly currentOrder = computed(() =>
-    this.routed.file().orders.findLast(({ outdated, status }) => !outdated && status !== 'rejected'),
-  );
+  readonly currentOrder = computed(() => currentOrderOf(this.routed.file()));
 
   changeStatus(event: Row<'Event'>, to?: StoredStatus): Promise<void> {
     return this.attempt.run(async () => {

@@ -1,6 +1,5 @@
-import { afterNextRender, ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { afterPaint } from '../../ui/after-paint';
 import { EventStamps } from '../../ui/event-stamps';
 import { Language } from '../../ui/language';
 import { NotHeld } from '../../ui/not-held';
@@ -65,12 +64,6 @@ export class EventPage {
   protected readonly words = inject(Language);
   protected readonly actions = inject(EventActions);
   private readonly saveNotes = inject(SaveNotes).latest;
-  /** On a phone the bill and the orders start out of sight, so the first frame does without them. */
-  protected readonly painted = signal(false);
-
-  constructor() {
-    afterNextRender(() => afterPaint(() => this.painted.set(true)));
-  }
 
   ionViewDidLeave(): void {
     if (this.saveNotes().eventId === this.actions.routed.id) this.saveNotes.set({ eventId: '', notes: [] });

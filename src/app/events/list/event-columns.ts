@@ -12,8 +12,6 @@ interface Surroundings {
 
 type SortKey = string | number | bigint;
 
-const STATUS_ORDER = EVENT_STATUSES;
-
 export const COLUMNS = {
   date: { label: 'terms.field.date', keyOf: ({ start }) => Date.parse(start) },
   name: { label: 'terms.field.event', keyOf: ({ event }) => event.name },
@@ -23,7 +21,7 @@ export const COLUMNS = {
   pax: { label: 'terms.field.pax', keyOf: ({ event }) => event.pax },
   status: {
     label: 'terms.field.status',
-    keyOf: ({ event }, { today }) => STATUS_ORDER.indexOf(shownStatus(event, today)),
+    keyOf: ({ event }, { today }) => EVENT_STATUSES.indexOf(shownStatus(event, today)),
   },
   revenue: { label: 'events.list.revenue', keyOf: ({ event }) => event.total },
 } as const satisfies Record<string, { label: string; keyOf: (row: DatedEvent, around: Surroundings) => SortKey }>;

@@ -83,6 +83,10 @@ export const events = translation('de', 'events', {
       message: 'Sie hat schon stattgefunden, und ihr Umsatz folgt dem Datum. Zum Wiederholen nutzen Sie Kopieren.',
       confirm: 'Datum ändern',
     },
+    leftBehind:
+      'Jemand hat zu „{{name}}“ einen Programmpunkt hinzugefügt, der am alten Datum geblieben wäre. Prüfen Sie die Veranstaltung und verschieben Sie sie erneut.',
+    addedBehind:
+      'Jemand hat „{{name}}“ auf ein anderes Datum verschoben, bevor Ihr neuer Programmpunkt ankam. Prüfen Sie die Veranstaltung und fügen Sie ihn erneut hinzu.',
   },
   copy: {
     action: 'Kopieren',

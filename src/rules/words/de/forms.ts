@@ -21,12 +21,6 @@ export const forms = translation('de', 'forms', {
     private: 'Wird nie gedruckt und nie an den Betrieb gesendet.',
     internal: 'Notiz, die nicht gedruckt wird',
   },
-  redate: {
-    header: 'Datum einer beendeten Veranstaltung ändern?',
-    message:
-      'Sie hat schon stattgefunden, und ihr Umsatz hängt an ihrem Datum. Um sie zu wiederholen, kopieren Sie sie.',
-    confirm: 'Datum ändern',
-  },
   venue: {
     free: 'frei',
     optioned: 'optioniert',

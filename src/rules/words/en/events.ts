@@ -79,6 +79,10 @@ export const events = {
       message: 'It has already taken place, and its revenue goes with its date. To repeat it, use Copy.',
       confirm: 'Change date',
     },
+    leftBehind:
+      'A colleague added a function to “{{name}}” that would have been left on its old date. Check the event, and move it again.',
+    addedBehind:
+      'A colleague moved “{{name}}” to another date before your new function arrived. Check the event, and add the function again.',
   },
   copy: {
     action: 'Copy',

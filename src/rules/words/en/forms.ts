@@ -19,11 +19,6 @@ export const forms = {
     private: 'Never printed, and never sent to operations.',
     internal: 'Note that does not print',
   },
-  redate: {
-    header: 'Change the date of a completed event?',
-    message: 'It has already taken place, and its revenue goes with its date. To repeat it, copy it.',
-    confirm: 'Change date',
-  },
   venue: {
     free: 'free',
     optioned: 'optioned',

@@ -81,6 +81,10 @@ export const events = translation('es', 'events', {
       message: 'Ya se ha celebrado, y sus ingresos van con su fecha. Para repetirlo, use Copiar.',
       confirm: 'Cambiar fecha',
     },
+    leftBehind:
+      'Alguien añadió a «{{name}}» una función que se habría quedado en su fecha anterior. Revise el evento y muévalo de nuevo.',
+    addedBehind:
+      'Alguien movió «{{name}}» a otra fecha antes de que llegara su nueva función. Revise el evento y añádala de nuevo.',
   },
   copy: {
     action: 'Copiar',

@@ -21,11 +21,6 @@ export const forms = translation('es', 'forms', {
     private: 'Nunca se imprime ni se envía a operaciones.',
     internal: 'Nota que no se imprime',
   },
-  redate: {
-    header: '¿Cambiar la fecha de un evento finalizado?',
-    message: 'Ya se ha celebrado, y sus ingresos van con su fecha. Para repetirlo, cópielo.',
-    confirm: 'Cambiar fecha',
-  },
   venue: {
     free: 'libre',
     optioned: 'con opción',

@@ -78,6 +78,8 @@ export const events = translation('zh', 'events', {
       message: '该活动已举办，其收入会随日期变动。如需再办一次，请使用“复制”。',
       confirm: '更改日期',
     },
+    leftBehind: '同事为“{{name}}”添加了一个场次，该场次会留在原日期。请检查活动后重新改期。',
+    addedBehind: '在您新增的场次送达之前，同事已将“{{name}}”改期。请检查活动后重新添加该场次。',
   },
   copy: {
     action: '复制',

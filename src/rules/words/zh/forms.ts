@@ -21,11 +21,6 @@ export const forms = translation('zh', 'forms', {
     private: '不会打印，也不会发送给运营部门。',
     internal: '不打印的备注',
   },
-  redate: {
-    header: '要更改已结束活动的日期吗？',
-    message: '该活动已举办，其收入随日期计算。如需再次举办，请复制该活动。',
-    confirm: '更改日期',
-  },
   venue: {
     free: '空闲',
     optioned: '已有预留',

@@ -1,0 +1,21 @@
+// Where an event stands, for the screens that change it.
+import { shownStatus } from '../../rules/booking/event-status';
+import { type EventFile, wholeSpan } from '../../rules/records/event-file';
+import type { Order } from '../../rules/records/records';
+import type { Today } from '../../rules/time/property-time';
+import { message } from '../../rules/words/message';
+import type { EventStatus } from '../../rules/words/vocabulary';
+
+/** An event that has yet to be saved counts as a hold. */
+export const statusOf = ({ event, blocks }: EventFile, today: Today): EventStatus =>
+  event ? shownStatus({ ...event, ...wholeSpan(blocks) }, today) : 'hold';
+
+export const currentOrderOf = ({ orders }: EventFile): Order | undefined =>
+  orders.findLast(({ outdated, status }) => !outdated && status !== 'rejected');
+
+export const REDATING_QUESTION = {
+  header: message('events.move.completed.header'),
+  message: message('events.move.completed.message'),
+  confirm: message('events.move.completed.confirm'),
+  decline: message('shell.leave.stay'),
+};
