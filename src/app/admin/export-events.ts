@@ -14,10 +14,7 @@ const FILES_PER_READ = 200;
   imports: [ExportButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-export-button
-      [sheets]="sheets"
-      [disabled]="events().length === 0 || !hotel.complete() || hotel.view().downloaded !== null"
-    />
+    <app-export-button [sheets]="sheets" [disabled]="events().length === 0 || !hotel.complete()" />
   `,
 })
 export class ExportEvents {

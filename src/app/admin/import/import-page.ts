@@ -73,10 +73,9 @@ export class ImportPage {
   protected readonly answers = linkedSignal({ source: this.asRead, computation: (): Answers => ({}) });
 
   /** Skips and clashes can be told only against every event. */
-  private readonly holdsAll = computed(() => this.hotel.complete() && this.hotel.view().downloaded === null);
   private readonly planned = resource({
     params: () =>
-      (this.holdsAll() && this.table() && { table: this.table() as Table, answers: this.answers() }) || undefined,
+      (this.hotel.complete() && this.table() && { table: this.table() as Table, answers: this.answers() }) || undefined,
     loader: ({ params, abortSignal }) => this.plan(params.table, params.answers, abortSignal),
   });
   protected readonly preview = computed(() => (this.planned.hasValue() ? this.planned.value().preview : undefined));
@@ -97,7 +96,7 @@ export class ImportPage {
 
   protected readonly status = computed(() => {
     const preview = this.preview();
-    if (!preview) return this.holdsAll() ? 'admin.import.reading' : 'admin.import.waiting';
+    if (!preview) return this.hotel.complete() ? 'admin.import.reading' : 'admin.import.waiting';
     if (preview.questions.length > 0) return 'admin.import.answer';
     const columns = this.table()?.headings.map(({ column }) => column) ?? [];
     if (columns.includes(undefined) && !neededBy(this.kind()).every((field) => columns.includes(field)))
