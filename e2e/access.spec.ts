@@ -80,18 +80,18 @@ for (const [width, colorScheme, language] of [
       `/order/${event.id}/${waiting.id}`,
       '/events',
     );
-    await phone.tap('Filters');
+    await phone.tap(t('events.list.filters'));
     await check('filters');
     await visit(
       ...['/edit', '/menu', '/requirements', '/move', '/copy', '/rates', '/history', ''].map(
         (screen) => `/event/${event.id}${screen}`,
       ),
     );
-    await phone.tap('Change status');
-    await phone.sees('Mark lost');
+    await phone.tap(t('events.status.change'));
+    await phone.sees(t('events.status.make.lost'));
     await check('status sheet');
-    await phone.answer('Cancel event');
-    await phone.sees('Keep event');
+    await phone.answer(t('events.status.make.cancelled'));
+    await phone.sees(t('events.status.keep'));
     await check('confirmation');
     await visit('/book');
     await phone.tap(t('terms.button.save'));

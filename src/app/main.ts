@@ -18,7 +18,6 @@ void bootstrapApplication(Root, {
       animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
       backButtonText: '',
       rippleEffect: false,
-      focusManagerPriority: ['heading'],
     }),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     // 'computed' keeps the browser's history intact when someone chooses to stay on a changed form.

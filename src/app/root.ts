@@ -10,6 +10,7 @@ import { delay, filter, switchMap, take } from 'rxjs';
 import { Session } from './data/session';
 import { inNativeShell } from './device/shell';
 import { dropDoubleTaps } from './ui/double-taps';
+import { keepFocusOnScreen } from './ui/screen-focus';
 
 /** Long enough for the first screen to have been drawn. */
 const LAUNCH_MS = 800;
@@ -29,6 +30,7 @@ export class Root {
 
   constructor() {
     dropDoubleTaps();
+    keepFocusOnScreen();
     this.watchNoticesAfterLaunch();
     const platform = inject(Platform);
     if (inNativeShell()) {

@@ -111,7 +111,7 @@ li {
   outline-offset: 2px;
 }
 
-/* Ionic moves focus to each new page's heading, for screen readers. */
+/* Each new screen's heading takes the focus, for screen readers. */
 h1:focus-visible {
   outline: none;
 }

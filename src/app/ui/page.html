@@ -6,7 +6,7 @@
         <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M20 12H5m6-7-7 7 7 7" /></svg>
       </button>
     }
-    <h1>{{ words.say(heading()) }}</h1>
+    <h1 tabindex="-1">{{ words.say(heading()) }}</h1>
     @if (view.outbox.length > 0 || connection.offline()) {
       <a class="sync" routerLink="/unsent" [class.expected]="!connection.trouble()">
         @if (view.outbox.length > 0) {

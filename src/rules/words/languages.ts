@@ -15,30 +15,25 @@ const CATALOGUES: Record<LanguageCode, () => Promise<{ default: Record<keyof typ
   zh: () => import('./zh'),
 };
 
-type Sentences = Map<string, string>;
-
-function flattened(catalogue: Catalogue, prefix = '', sentences: Sentences = new Map()): Sentences {
-  for (const [name, entry] of Object.entries(catalogue)) {
-    if (typeof entry === 'string') sentences.set(prefix + name, entry);
-    else flattened(entry, `${prefix}${name}.`, sentences);
-  }
-  return sentences;
-}
-
-const loaded = new Map<LanguageCode, Sentences>([['en', flattened(en)]]);
+const loaded: Partial<Record<LanguageCode, Catalogue>> = { en };
 const pluralRules: Partial<Record<LanguageCode, Intl.PluralRules>> = {};
 
 export async function loadLanguage(language: LanguageCode): Promise<void> {
-  if (!loaded.has(language)) loaded.set(language, flattened((await CATALOGUES[language]()).default));
+  loaded[language] ??= (await CATALOGUES[language]()).default;
+}
+
+function lookUp(language: LanguageCode, key: string): string | undefined {
+  let entry: Catalogue[string] | undefined = loaded[language];
+  for (const name of key.split('.')) entry = typeof entry === 'object' ? entry[name] : undefined;
+  return typeof entry === 'string' ? entry : undefined;
 }
 
 /** A key's sentence with its slots still empty, in the plural form for the count. Undefined for an unknown key. */
 export function sentenceFor(language: LanguageCode, key: string, count?: number): string | undefined {
-  const sentences = loaded.get(language);
   const form = () =>
     count === undefined ? 'other' : (pluralRules[language] ??= new Intl.PluralRules(language)).select(count);
   // Spanish has a form "many", for millions, which reads as "other" does.
-  return sentences?.get(key) ?? sentences?.get(`${key}_${form()}`) ?? sentences?.get(`${key}_other`);
+  return lookUp(language, key) ?? lookUp(language, `${key}_${form()}`) ?? lookUp(language, `${key}_other`);
 }
 
 /** The first of a device's preferred locales that is in one of our languages. */
