@@ -21,49 +21,47 @@
     @if (statusIsOpen) {
       <app-field kind="segments" [label]="words.t('terms.field.status')" [field]="form.status" [choices]="statuses" />
     }
-    @if (painted()) {
-      <div class="pair">
-        @if (takesOption()) {
-          <app-field kind="date" [label]="words.t('terms.field.optionDate')" [field]="form.optionDate" />
-        }
-        <app-field kind="select" [label]="words.t('terms.field.ownerId')" [field]="form.ownerId" [choices]="owners()" />
-      </div>
-
-      <app-schedule-editor [schedule]="schedule" [saving]="attempt.busy() || saved" (focusWanted)="focus($event)">
-        @for (slip of slips(); track $index) {
-          <p class="message caution" role="status">{{ words.say(slip) }}</p>
-        }
-      </app-schedule-editor>
-
-      <div class="heading">
-        <h2>{{ words.t('forms.notes.heading') }}</h2>
-      </div>
-      <app-field
-        kind="note"
-        [label]="words.t('terms.field.clientNote')"
-        [field]="form.clientNote"
-        [hint]="words.t('forms.notes.prints')"
-      />
-      <app-field
-        kind="note"
-        [label]="words.t('terms.field.billingNote')"
-        [field]="form.billingNote"
-        [hint]="words.t('forms.notes.printsOnQuote')"
-      />
-      <app-disclosure
-        #internal
-        [label]="words.t('forms.notes.internal')"
-        [fields]="[form.internalNote]"
-        [filled]="form.internalNote.typed() !== ''"
-      />
-      @if (internal.open()) {
-        <app-field
-          kind="note"
-          [label]="words.t('terms.field.internalNote')"
-          [field]="form.internalNote"
-          [hint]="words.t('forms.notes.private')"
-        />
+    <div class="pair">
+      @if (takesOption()) {
+        <app-field kind="date" [label]="words.t('terms.field.optionDate')" [field]="form.optionDate" />
       }
+      <app-field kind="select" [label]="words.t('terms.field.ownerId')" [field]="form.ownerId" [choices]="owners()" />
+    </div>
+
+    <app-schedule-editor [schedule]="schedule" [saving]="attempt.busy() || saved" (focusWanted)="focus($event)">
+      @for (slip of slips(); track $index) {
+        <p class="message caution" role="status">{{ words.say(slip) }}</p>
+      }
+    </app-schedule-editor>
+
+    <div class="heading">
+      <h2>{{ words.t('forms.notes.heading') }}</h2>
+    </div>
+    <app-field
+      kind="note"
+      [label]="words.t('terms.field.clientNote')"
+      [field]="form.clientNote"
+      [hint]="words.t('forms.notes.prints')"
+    />
+    <app-field
+      kind="note"
+      [label]="words.t('terms.field.billingNote')"
+      [field]="form.billingNote"
+      [hint]="words.t('forms.notes.printsOnQuote')"
+    />
+    <app-disclosure
+      #internal
+      [label]="words.t('forms.notes.internal')"
+      [fields]="[form.internalNote]"
+      [filled]="form.internalNote.typed() !== ''"
+    />
+    @if (internal.open()) {
+      <app-field
+        kind="note"
+        [label]="words.t('terms.field.internalNote')"
+        [field]="form.internalNote"
+        [hint]="words.t('forms.notes.private')"
+      />
     }
   </app-form-page>
 }

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { isOption } from '../../rules/booking/event-status';
 import { bookingSlips } from '../../rules/booking/slips';
@@ -14,7 +14,6 @@ import { Hotel } from '../data/hotel';
 import { routedEvent } from '../events/routed-event';
 import { SaveNotes } from '../events/save-notes';
 import { REDATING_QUESTION, statusOf } from '../events/standing';
-import { afterPaint } from '../ui/after-paint';
 import { type AnyField, countField, fieldsToSend, optionalField, textField } from '../ui/field';
 import { choicesOf, FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
@@ -122,13 +121,6 @@ export class BookingPage extends FormScreen {
       this.hotel.today(),
     ),
   );
-
-  /** The first fields are shown at once. The rest, with their costly date inputs, follow in the next frame. */
-  protected readonly painted = signal(false);
-
-  ionViewWillEnter(): void {
-    afterPaint(() => this.painted.set(true));
-  }
 
   private eventFields() {
     const { optionDate, ...always } = this.form;
