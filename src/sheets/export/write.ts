@@ -5,11 +5,11 @@ import { NEEDS_GUARD } from '../formula-guard';
 import { cellText, type Sheet } from './sheet';
 import { workbookOf } from './workbook';
 
-/** Where the decimal mark is a comma, spreadsheets expect semicolons. Excel needs the byte-order mark to see UTF-8. */
+/** Excel needs the byte-order mark to see UTF-8. */
 export function writeCsv({ headers, rows }: Sheet, speaker: Speaker): Blob {
   const text = Papa.unparse(
     [headers, ...rows].map((row) => row.map((cell) => cellText(cell, speaker))),
-    { delimiter: speaker.typedAmount('0.50').includes(',') ? ';' : ',', escapeFormulae: NEEDS_GUARD },
+    { escapeFormulae: NEEDS_GUARD },
   );
   return new Blob(['\ufeff', text, '\r\n'], { type: 'text/csv' });
 }
