@@ -14,7 +14,7 @@ import { PartsInput } from './parts-input';
     @if (shown.kind === 'parts') {
       <app-parts-input [field]="shown.field" [venueId]="shown.venueId" />
     } @else if (shown.kind === 'capacities') {
-      <div class="pair">
+      <div class="capacities">
         @for (setup of shown.field.setups(); track setup.field) {
           <app-field
             kind="count"
@@ -34,6 +34,13 @@ import { PartsInput } from './parts-input';
         [hint]="shown.hint ?? ''"
         [autocomplete]="shown.autocomplete ?? 'off'"
       />
+    }
+  `,
+  styles: `
+    .capacities {
+      display: grid;
+      grid-template-columns: repeat(auto-fit, minmax(min(18rem, 100%), 1fr));
+      gap: 0.75rem;
     }
   `,
 })

@@ -80,7 +80,9 @@ export function partsField(hotel: Hotel, id: string, name: () => string, held: s
       display: flex;
       align-items: center;
       gap: 0.625rem;
+      box-sizing: border-box;
       min-height: var(--target);
+      padding-block: 0.375rem;
     }
 
     input {

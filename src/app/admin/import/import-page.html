@@ -7,51 +7,59 @@
     (change)="pick(picker)"
   />
   @if (queued(); as run) {
-  <app-progress-view class="column" [queued]="run" />
+    <app-progress-view class="column" [queued]="run" />
   } @else {
-  <div class="column stack" [inert]="attempt.busy()">
-    <app-segments [attr.aria-label]="words.t('admin.import.kind')" [choices]="kinds" [(value)]="kind" />
-    @if (file(); as picked) {
-    <div class="row">
-      <strong class="grow">{{ picked.name }}</strong>
-      <button class="action" type="button" (click)="picker.click()">{{ words.t('admin.import.pickAgain') }}</button>
+    <div class="column stack" [inert]="attempt.busy()">
+      <app-segments [attr.aria-label]="words.t('admin.import.kind')" [choices]="kinds" [(value)]="kind" />
+      @if (file(); as picked) {
+        <div class="row file">
+          <strong class="grow">{{ picked.name }}</strong>
+          <button class="action" type="button" (click)="picker.click()">{{ words.t('admin.import.pickAgain') }}</button>
+        </div>
+        @if (failure(); as problem) {
+          <p class="message danger" role="alert">{{ words.say(problem) }}</p>
+        } @else {
+          <p role="status">{{ words.t(status()) }}</p>
+        }
+        @for (question of questions(); track question.topic) {
+          <p class="message caution" [id]="'question-' + question.topic">{{ words.say(describe(question)) }}</p>
+          <app-segments
+            [attr.aria-labelledby]="'question-' + question.topic"
+            [choices]="choices[question.topic]"
+            [value]="answers()[question.topic]"
+            (valueChange)="answer(question.topic, $event)"
+          />
+        }
+        @if (table(); as current) {
+          <app-column-picker
+            [table]="current"
+            [recognised]="asRead()?.headings ?? []"
+            (tableChange)="assigned.set($event)"
+          />
+        }
+        @if (preview(); as shown) {
+          <app-preview-view [preview]="shown" />
+        }
+      } @else {
+        <p>{{ words.say(about()) }}</p>
+        <p class="muted">{{ words.t('admin.import.needs', { columns: needed() }) }}</p>
+        <div>
+          <app-export-button [label]="words.t('admin.import.template')" [sheets]="template" />
+        </div>
+      }
     </div>
-    @if (failure(); as problem) {
-    <p class="message danger" role="alert">{{ words.say(problem) }}</p>
-    } @else {
-    <p role="status">{{ words.t(status()) }}</p>
-    } @for (question of questions(); track question.topic) {
-    <p class="message caution" [id]="'question-' + question.topic">{{ words.say(describe(question)) }}</p>
-    <app-segments
-      [attr.aria-labelledby]="'question-' + question.topic"
-      [choices]="choices[question.topic]"
-      [value]="answers()[question.topic]"
-      (valueChange)="answer(question.topic, $event)"
-    />
-    } @if (table(); as current) {
-    <app-column-picker [table]="current" [recognised]="asRead()?.headings ?? []" (tableChange)="assigned.set($event)" />
-    } @if (preview(); as shown) {
-    <app-preview-view [preview]="shown" />
-    } } @else {
-    <p>{{ words.say(about()) }}</p>
-    <p class="muted">{{ words.t('admin.import.needs', { columns: needed() }) }}</p>
-    <div>
-      <app-export-button [label]="words.t('admin.import.template')" [sheets]="template" />
-    </div>
-    }
-  </div>
   }
   <div footer class="cluster">
     @if (queued()) {
-    <button class="button outline grow" type="button" (click)="queued.set(undefined)">
-      {{ words.t('admin.import.another') }}
-    </button>
+      <button class="button outline grow" type="button" (click)="queued.set(undefined)">
+        {{ words.t('admin.import.another') }}
+      </button>
     } @else if (file()) {
-    <button class="button grow" type="button" [disabled]="!preview()?.saves?.length" (click)="confirm()">
-      {{ words.t(attempt.busy() ? 'shell.saving' : 'terms.button.import') }}
-    </button>
+      <button class="button grow" type="button" [disabled]="!preview()?.saves?.length" (click)="confirm()">
+        {{ words.t(attempt.busy() ? 'shell.saving' : 'terms.button.import') }}
+      </button>
     } @else {
-    <button class="button grow" type="button" (click)="picker.click()">{{ words.t('admin.import.pick') }}</button>
+      <button class="button grow" type="button" (click)="picker.click()">{{ words.t('admin.import.pick') }}</button>
     }
   </div>
 </app-page>

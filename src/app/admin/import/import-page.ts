@@ -42,6 +42,16 @@ const gistOf = ({ entries, problems, demoted }: Preview) => [entries, problems, 
   imports: [Page, Segments, ExportButton, ColumnPicker, PreviewView, ProgressView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './import-page.html',
+  styles: `
+    .file {
+      flex-wrap: wrap;
+      row-gap: 0;
+    }
+
+    .file .grow {
+      flex-basis: 10rem;
+    }
+  `,
 })
 export class ImportPage {
   protected readonly words = inject(Language);

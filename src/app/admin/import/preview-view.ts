@@ -37,12 +37,14 @@ import { Segments } from '../../ui/segments';
         <ng-template let-entry>
           <div class="row">
             <span class="grow">
-              <strong>{{ entry.name }}</strong>
+              <span class="name">
+                <strong>{{ entry.name }}</strong>
+                <span class="stamp">{{ words.t('admin.import.row', { row: '' + entry.row }) }}</span>
+              </span>
               @for (line of entry.details; track $index) {
                 <span class="muted">{{ words.say(line) }}</span>
               }
             </span>
-            <span class="stamp">{{ words.t('admin.import.row', { row: '' + entry.row }) }}</span>
           </div>
         </ng-template>
       </app-paged-list>
@@ -53,8 +55,12 @@ import { Segments } from '../../ui/segments';
       margin-bottom: 0.375rem;
     }
 
-    .row {
+    .row .name {
+      display: flex;
+      flex-wrap: wrap;
       align-items: baseline;
+      justify-content: space-between;
+      column-gap: 0.75rem;
     }
   `,
 })

@@ -62,7 +62,7 @@ export const admin = translation('de', 'admin', {
     kind: 'Was die Datei enthält',
     about: {
       venues:
-        'Eine Zeile je Raum. Ein Name, den das Hotel schon hat, wird aktualisiert. Importieren Sie Räume vor den Buchungen.',
+        'Eine Zeile je Raum. Ein Name, den das Hotel schon hat, wird aktualisiert. Schreiben Sie Teilräume als Ost + West. Importieren Sie Räume vor den Buchungen.',
       menu: 'Eine Zeile je Menüartikel. Ein Name, den das Hotel schon hat, wird aktualisiert.',
       requirements: 'Eine Zeile je Zusatzleistung. Ein Name, den das Hotel schon hat, wird aktualisiert.',
       bookings:

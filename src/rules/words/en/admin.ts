@@ -59,7 +59,8 @@ export const admin = {
   import: {
     kind: 'What the file lists',
     about: {
-      venues: 'One row for each venue. A name that the hotel already has is updated. Import venues before bookings.',
+      venues:
+        'One row for each venue. A name that the hotel already has is updated. Write a divisible room’s parts as East + West. Import venues before bookings.',
       menu: 'One row for each menu item. A name that the hotel already has is updated.',
       requirements: 'One row for each requirement item. A name that the hotel already has is updated.',
       bookings:

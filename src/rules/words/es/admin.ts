@@ -62,7 +62,7 @@ export const admin = translation('es', 'admin', {
     kind: 'Qué contiene el archivo',
     about: {
       venues:
-        'Una fila por salón. Un nombre que el hotel ya tiene se actualiza. Importe los salones antes que las reservas.',
+        'Una fila por salón. Un nombre que el hotel ya tiene se actualiza. Escriba las secciones de un salón divisible como Este + Oeste. Importe los salones antes que las reservas.',
       menu: 'Una fila por artículo de menú. Un nombre que el hotel ya tiene se actualiza.',
       requirements: 'Una fila por artículo de requerimiento. Un nombre que el hotel ya tiene se actualiza.',
       bookings:
