@@ -313,7 +313,7 @@ describe.each(LANGUAGE_CODES)('what is written in %s', (language) => {
   });
 });
 
-test('CSV keeps a formula from running, and suits the reader’s spreadsheet', async () => {
+test('CSV keeps a formula from running', async () => {
   const sheet = { name: '', headers: ['A', 'B'], rows: [['=1+1', { amount: '1250.50' }]] };
   expect(await writeCsv(sheet, ENGLISH).text()).toContain(`"'=1+1",1250.50`);
 });
