@@ -6,7 +6,7 @@ const linesPage = () => import('../booking/lines/lines-page').then((file) => fil
 
 export const EVENT_SCREENS: Routes = [
   { path: '', loadComponent: () => import('./detail/event-page').then((file) => file.EventPage) },
-  { path: 'history', loadComponent: () => import('./history-page').then((file) => file.HistoryPage) },
+  { path: 'history', loadComponent: () => import('./history/history-page').then((file) => file.HistoryPage) },
   formRoute('move', () => import('./dates/move-page').then((file) => file.MovePage), 'eventId'),
   formRoute('copy', () => import('./dates/copy-page').then((file) => file.CopyPage), 'eventId'),
   formRoute('rates', () => import('./rates/rates-page').then((file) => file.RatesPage), 'eventId'),

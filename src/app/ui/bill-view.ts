@@ -17,6 +17,17 @@ import { Total } from './total';
     }
     <app-total [label]="shown().due.label" [note]="shown().due.note" [amount]="shown().due.amount" />
   `,
+  styles: `
+    .row {
+      flex-wrap: wrap;
+      justify-content: end;
+      row-gap: 0;
+    }
+    .grow {
+      min-width: min-content;
+      overflow-wrap: normal;
+    }
+  `,
 })
 export class BillView {
   readonly bill = input.required<Bill>();

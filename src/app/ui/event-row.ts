@@ -1,10 +1,10 @@
-import { Language } from './language';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { EventBrief } from '../../rules/records/summary';
 import { Hotel } from '../data/hotel';
 import { DateMark } from './date-mark';
 import { EventStamps } from './event-stamps';
+import { Language } from './language';
 
 @Component({
   selector: 'app-event-row',
@@ -22,6 +22,16 @@ import { EventStamps } from './event-stamps';
         </span>
       </span>
     </a>
+  `,
+  styles: `
+    /* Large text takes the whole width, under its date. */
+    .row {
+      flex-wrap: wrap;
+      row-gap: 0;
+    }
+    .grow {
+      flex-basis: 9rem;
+    }
   `,
 })
 export class EventRow {

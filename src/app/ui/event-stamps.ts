@@ -1,8 +1,8 @@
-import { Language } from './language';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { optionExpired, shownStatus } from '../../rules/booking/event-status';
 import type { EventBrief } from '../../rules/records/summary';
 import { Hotel } from '../data/hotel';
+import { Language } from './language';
 
 @Component({
   selector: 'app-event-stamps',

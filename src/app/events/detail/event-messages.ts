@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { bookingWarnings } from '../../../rules/booking/conflicts';
 import { replacedMoveText, reversionText } from '../../../rules/booking/notices';
 import type { EventFile } from '../../../rules/records/event-file';
@@ -7,6 +7,9 @@ import { Hotel } from '../../data/hotel';
 import { Language } from '../../ui/language';
 import { SaveNotes } from '../save-notes';
 import { EventActions } from './event-actions';
+
+/** Any more would push the event itself off a phone's first screen. */
+const FIRST_WARNINGS = 2;
 
 /** What whoever opens the event should know first. */
 @Component({
@@ -29,15 +32,25 @@ import { EventActions } from './event-actions';
     @for (note of notes(); track $index) {
       <p class="message" role="status">{{ words.say(note) }}</p>
     }
-    @for (warning of warnings(); track $index) {
+    @for (warning of shown(); track $index) {
       <p class="message caution" role="status">{{ words.say(warning) }}</p>
+    }
+    @if (warnings().length - shown().length; as rest) {
+      <p>
+        <button class="action more" type="button" (click)="showsAll.set(true)">
+          {{ words.t('events.detail.moreWarnings', { count: rest }) }}
+        </button>
+      </p>
     }
   `,
   styles: `
     :host {
       display: contents;
     }
-    .action {
+    .more {
+      max-width: 100%;
+    }
+    .message .action {
       flex: 0 0 auto;
       max-width: 45%;
     }
@@ -79,4 +92,6 @@ export class EventMessages {
       ...bookingWarnings(records, booking, this.hotel.zone()),
     ];
   });
+  protected readonly showsAll = signal(false);
+  protected readonly shown = computed(() => this.warnings().slice(0, this.showsAll() ? undefined : FIRST_WARNINGS));
 }

@@ -23,9 +23,11 @@ const ROWS_PER_FRAME = 40;
         @case ('section') {
           <div class="heading">
             <h3>{{ words.say(row.text) }}</h3>
-            @for (edit of row.edits; track edit.path) {
-              <a class="action" [routerLink]="['/event', event().id, edit.path]">{{ words.say(edit.label) }}</a>
-            }
+            <span class="cluster">
+              @for (edit of row.edits; track edit.path) {
+                <a class="action" [routerLink]="['/event', event().id, edit.path]">{{ words.say(edit.label) }}</a>
+              }
+            </span>
           </div>
         }
         @case ('day') {
@@ -56,6 +58,9 @@ const ROWS_PER_FRAME = 40;
   styles: `
     .row {
       flex-wrap: wrap;
+      row-gap: 0;
+    }
+    .cluster {
       row-gap: 0;
     }
     .grow {

@@ -24,7 +24,7 @@ thead th {
 }
 
 thead :is(.date, .client) {
-  width: 14%;
+  width: 13%;
 }
 
 thead .name {
@@ -35,7 +35,11 @@ thead .pax {
   width: 8%;
 }
 
-thead :is(.status, .revenue) {
+thead .status {
+  width: 15%;
+}
+
+thead .revenue {
   width: 13%;
 }
 

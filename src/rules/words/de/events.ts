@@ -17,6 +17,8 @@ export const events = translation('de', 'events', {
     dates: '{{first, day}} – {{last, date}}',
     internal: 'Intern (nicht gedruckt)',
     shareQuote: 'Angebot teilen',
+    moreWarnings_one: '{{count}} weitere Warnung anzeigen',
+    moreWarnings_other: '{{count}} weitere Warnungen anzeigen',
   },
   status: {
     change: 'Status ändern',

@@ -15,6 +15,8 @@ export const events = {
     dates: '{{first, day}} – {{last, date}}',
     internal: 'Internal note (not printed)',
     shareQuote: 'Share quote',
+    moreWarnings_one: 'Show {{count}} more warning',
+    moreWarnings_other: 'Show {{count}} more warnings',
   },
   status: {
     change: 'Change status',

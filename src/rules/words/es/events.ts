@@ -17,6 +17,8 @@ export const events = translation('es', 'events', {
     dates: '{{first, day}} – {{last, date}}',
     internal: 'Nota interna (no se imprime)',
     shareQuote: 'Compartir presupuesto',
+    moreWarnings_one: 'Mostrar {{count}} aviso más',
+    moreWarnings_other: 'Mostrar {{count}} avisos más',
   },
   status: {
     change: 'Cambiar estado',

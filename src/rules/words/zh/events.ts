@@ -17,6 +17,7 @@ export const events = translation('zh', 'events', {
     dates: '{{first, day}} 至 {{last, date}}',
     internal: '内部备注（不打印）',
     shareQuote: '分享报价单',
+    moreWarnings_other: '再显示 {{count}} 条警告',
   },
   status: {
     change: '更改状态',

@@ -1,20 +1,21 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { entryInWords } from '../../rules/history/in-words';
-import { ascending, rowsOf } from '../../rules/records/records';
-import { localTimeAt } from '../../rules/time/property-time';
-import { message, type Words } from '../../rules/words/message';
-import { Hotel } from '../data/hotel';
-import { Language } from '../ui/language';
-import { Page } from '../ui/page';
-import { PagedList } from '../ui/paged-list';
-import { routedEvent } from './routed-event';
+import { entryInWords } from '../../../rules/history/in-words';
+import { ascending, rowsOf } from '../../../rules/records/records';
+import { localTimeAt } from '../../../rules/time/property-time';
+import { message, type Words } from '../../../rules/words/message';
+import { Hotel } from '../../data/hotel';
+import { Language } from '../../ui/language';
+import { Page } from '../../ui/page';
+import { PagedList } from '../../ui/paged-list';
+import { routedEvent } from '../routed-event';
+import { changedParts } from './changed-parts';
 
 interface Step {
   key: string;
   who: Words;
   when: string;
   pending: boolean;
-  entries: { label: Words; was: Words; is: Words }[];
+  entries: Record<'label' | 'kept' | 'was' | 'is', Words>[];
 }
 
 @Component({
@@ -41,10 +42,13 @@ interface Step {
               @for (entry of step.entries; track $index) {
                 <p class="entry">
                   <span class="label muted">{{ words.say(entry.label) }}</span>
+                  @if (entry.kept) {
+                    <span class="kept">{{ words.say(entry.kept) }}</span>
+                  }
                   @if (entry.was) {
                     <del>{{ words.say(entry.was) }}</del>
                   }
-                  @if (entry.was && entry.is) {
+                  @if (entry.is && (entry.was || entry.kept)) {
                     <span>&ngsp;→&ngsp;</span>
                   }
                   <ins>{{ words.say(entry.is) }}</ins>
@@ -76,7 +80,8 @@ interface Step {
     .entry {
       white-space: pre-line;
     }
-    .label {
+    .label,
+    .kept {
       display: block;
     }
     del {
@@ -110,7 +115,8 @@ export class HistoryPage {
           entries: [],
         });
       }
-      steps.at(-1)?.entries.push(entryInWords(records, entry));
+      const { label, was, is } = entryInWords(records, entry);
+      steps.at(-1)?.entries.push({ label, ...changedParts(was, is) });
     }
     return steps.reverse();
   });

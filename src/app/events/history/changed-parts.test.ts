@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { formatted } from '../../../rules/words/message';
+import { ENGLISH } from '../../../rules/words/speaker';
+import { changedParts } from './changed-parts';
+
+const dots = (...parts) => formatted('dots', parts);
+const time = (value) => formatted('time', value);
+
+test.each([
+  [dots('Coffee', time('10:30'), 'Hall'), dots('Coffee', time('11:00'), 'Hall'), ['Coffee · Hall', '10:30', '11:00']],
+  [dots('Coffee', time('10:30')), dots('Coffee', time('10:30'), 'Decaf'), ['Coffee · 10:30', '', 'Decaf']],
+  [dots('Coffee', 'Decaf'), '', ['', 'Coffee · Decaf', '']],
+  ['Gala · old', 'Gala · new', ['', 'Gala · old', 'Gala · new']],
+])('what was kept is told apart from what changed (%#)', (was, is, expected) => {
+  expect(Object.values(changedParts(was, is)).map(ENGLISH.say)).toEqual(expected);
+});

@@ -1,0 +1,19 @@
+import { sameValue } from '../../../rules/records/records';
+import { FORMATTED, formatted, type Words } from '../../../rules/words/message';
+
+const partsOf = (words: Words): readonly Words[] =>
+  typeof words !== 'string' && words.key === FORMATTED && words.params?.['format'] === 'dots'
+    ? (words.params['value'] as readonly Words[]).filter((part) => part !== '')
+    : [];
+
+const dotted = (parts: Words[]): Words => (parts.length > 0 ? formatted('dots', parts) : '');
+const isAmong = (parts: readonly Words[], part: Words) => parts.some((other) => sameValue(other, part));
+
+/** Says what a function or line kept only once, so that what changed in it stands out. */
+export function changedParts(was: Words, is: Words): Record<'kept' | 'was' | 'is', Words> {
+  const [before, after] = [partsOf(was), partsOf(is)];
+  const kept = after.filter((part) => isAmong(before, part));
+  if (kept.length === 0) return { kept: '', was, is };
+  const others = (parts: readonly Words[]) => dotted(parts.filter((part) => !isAmong(kept, part)));
+  return { kept: dotted(kept), was: others(before), is: others(after) };
+}
