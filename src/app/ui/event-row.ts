@@ -26,8 +26,14 @@ import { Language } from './language';
   styles: `
     /* Large text takes the whole width, under its date. */
     .row {
+      position: relative;
       flex-wrap: wrap;
       row-gap: 0;
+      padding-right: 1.5rem;
+    }
+    .row::after {
+      position: absolute;
+      right: 0;
     }
     .grow {
       flex-basis: 9rem;

@@ -8,7 +8,8 @@ import { Language } from '../../ui/language';
 import { functionEntry, lineEntry } from './schedule-entry';
 import { scheduleRows } from './schedule-rows';
 
-const FIRST_ROWS = 10;
+/** Enough for an ordinary event, which a second pass would only slow down. */
+const FIRST_ROWS = 20;
 const ROWS_PER_FRAME = 40;
 
 /** An event's functions and lines. A screenful is drawn at once, and the rest over the next frames. */
