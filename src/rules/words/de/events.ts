@@ -14,7 +14,7 @@ export const events = translation('de', 'events', {
     contact: 'Kontakt',
     type: 'Art',
     billing: 'Rechnung',
-    dates: '{{first, day}} – {{last, date}}',
+    dates: '{{first, date}} – {{last, date}}',
     internal: 'Intern (nicht gedruckt)',
     shareQuote: 'Angebot teilen',
     moreWarnings_one: '{{count}} weitere Warnung anzeigen',

@@ -12,7 +12,7 @@ export const events = {
     contact: 'Contact',
     type: 'Type',
     billing: 'Billing',
-    dates: '{{first, day}} – {{last, date}}',
+    dates: '{{first, date}} – {{last, date}}',
     internal: 'Internal note (not printed)',
     shareQuote: 'Share quote',
     moreWarnings_one: 'Show {{count}} more warning',

@@ -14,7 +14,7 @@ export const events = translation('es', 'events', {
     contact: 'Contacto',
     type: 'Tipo',
     billing: 'Facturación',
-    dates: '{{first, day}} – {{last, date}}',
+    dates: '{{first, date}} – {{last, date}}',
     internal: 'Nota interna (no se imprime)',
     shareQuote: 'Compartir presupuesto',
     moreWarnings_one: 'Mostrar {{count}} aviso más',

@@ -14,7 +14,7 @@ export const events = translation('zh', 'events', {
     contact: '联系方式',
     type: '类型',
     billing: '结账',
-    dates: '{{first, date}} 至 {{last, day}}',
+    dates: '{{first, date}} 至 {{last, date}}',
     internal: '内部备注（不打印）',
     shareQuote: '分享报价单',
     moreWarnings_other: '再显示 {{count}} 条警告',
