@@ -5,10 +5,11 @@ import { mayAcknowledge } from '../../rules/records/permissions';
 import type { Row } from '../../rules/records/records';
 import { nameTaken, twinOf } from '../../rules/records/twins';
 import { formatted, message, type Words } from '../../rules/words/message';
-import { DEPARTMENTS, MENU_CATEGORIES, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
+import { MENU_CATEGORIES, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
 import { eventTypeSheet, menuSheet, requirementSheet, venueSheet } from '../../sheets/export/catalogue-sheets';
 import type { Sheet } from '../../sheets/export/sheet';
 import type { CatalogueEntity, Hotel } from '../data/hotel';
+import { DEPARTMENT_CHOICES } from '../ui/department-choices';
 import { amountField, countField, exactField, type Field, flagField, listField, textField } from '../ui/field';
 import { type Choice, choicesOf, type FieldKind } from '../ui/field-input';
 import { aboutMenuItem, aboutRequirementItem } from '../ui/item-words';
@@ -61,8 +62,6 @@ function nameInput(rows: () => Named[], held: Named | undefined, { id, active }:
   };
   return { field };
 }
-
-const DEPARTMENT_CHOICES = choicesOf(DEPARTMENTS, (department) => message(`terms.department.${department}`));
 
 const venues: Catalogue<'Venue'> = {
   entity: 'Venue',
