@@ -156,8 +156,9 @@ test('a banquet for 180 on a Saturday in June is found and held offline in ten t
   await expect(found.nth(2)).toHaveText(/June dinner · Hold.*Optioned/);
   await sales.goOnline();
   await sales.synced();
-  expect((await api.all('Event')).at(-1).fields).toMatchObject({ name: 'June dinner', pax: 180, status: 'hold' });
-  expect((await api.all('VenueBlock')).at(-1).fields).toMatchObject({
+  const held = (await api.all('Event')).find(({ fields }) => fields.name === 'June dinner');
+  expect(held.fields).toMatchObject({ pax: 180, status: 'hold' });
+  expect((await api.all('VenueBlock')).find(({ fields }) => fields.eventId === held.id).fields).toMatchObject({
     venueId: hotel.ballroom.id,
     localStart: `${saturday}T18:00`,
     localEnd: `${addDays(saturday, 1)}T00:00`,
@@ -207,4 +208,47 @@ test('the Forecast says that it is weighted, its chart follows a change, and a t
   await chart.tap({ position: { x: 70, y: 100 } });
   await sales.isOn(MONTH);
   await sales.sees(/Month’s forecast\s*weighted by status.*EUR\s12,300.00/);
+});
+
+test('during a first download, nothing is called free or without an order until that is known', async ({
+  hotel,
+  newPhone,
+}) => {
+  const past = addDays(TODAY, -90);
+  const [event, ...parts] = gala(hotel, EVENING, { name: 'Coming gala' });
+  await (
+    await hotel.as('sales')
+  ).save(event, ...parts, ...booking(hotel.salon, `${past} 09:00-10:00`, { name: 'Old' }));
+  await hotel.dispatched(event);
+  const sales = await newPhone();
+  let [upcomingSent, release] = [false, undefined];
+  const released = new Promise((resolve) => (release = resolve));
+  await sales.page.route('**/sync?*', async (route) => {
+    if (upcomingSent) return released.then(() => route.continue());
+    const response = await route.fetch();
+    upcomingSent = 'heldFrom' in (await response.json());
+    await route.fulfill({ response });
+  });
+  await sales.signIn(hotel.email('sales'));
+  const waits = () =>
+    expect(sales.page.locator('app-diary-page .scroller .empty')).toHaveText(words.t('shell.loading'));
+
+  await goTo(sales, past);
+  await waits();
+  await goTo(sales, DAY);
+  await expect(sales.button(/^Coming gala/)).toBeVisible();
+  await show(sales, 'Sheet');
+  await expect(sales.button('Share PDF')).toBeDisabled();
+  await sales.follow('Find a room');
+  await sales.fill({ Pax: '10', Dates: words.t('diary.find.otherDates'), [words.t('diary.find.from')]: past });
+  await expect(sales.page.locator('app-find-room-page p[role=status]')).toHaveText(words.t('shell.loading'));
+  await expect(sales.page.locator('app-found-room')).toHaveCount(0);
+  await sales.back('Diary');
+  await waits();
+
+  release();
+  await sales.sees('Waiting for Kitchen, AV');
+  await show(sales, 'Week');
+  await goTo(sales, past);
+  await expect(sales.button(/^Old/)).toBeVisible();
 });

@@ -2,7 +2,6 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, model } fr
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { switchMap } from 'rxjs';
 import type { EventFile } from '../../rules/records/event-file';
-import { mayAcknowledge } from '../../rules/records/permissions';
 import { addDays, localTimeAt, mondayOf, startOfDay } from '../../rules/time/property-time';
 import { message, type Words } from '../../rules/words/message';
 import { Clock } from '../data/clock';
@@ -13,6 +12,7 @@ import { Attempt } from '../ui/attempt';
 import { Language } from '../ui/language';
 import { Segments } from '../ui/segments';
 import { daySheet, isOnDaySheet } from './day-sheet';
+import { readingDepartment } from './order-lists';
 import { shareSheet } from './share-sheet';
 import type { Sheet } from './sheet';
 import { SheetView } from './sheet-view';
@@ -66,10 +66,7 @@ export class DaySheetView {
     label: message(`orders.daySheet.${value}`),
   }));
 
-  private readonly department = computed(() => {
-    const { role, department } = this.hotel.me();
-    return mayAcknowledge(role) ? department : undefined;
-  });
+  private readonly department = computed(() => readingDepartment(this.hotel.me()));
   private readonly first = computed(() => (this.span() === 'day' ? this.date() : mondayOf(this.date())));
   private readonly dates = computed(() =>
     Array.from({ length: this.span() === 'day' ? 1 : 7 }, (_, days) => addDays(this.first(), days)),
@@ -83,8 +80,10 @@ export class DaySheetView {
         start: startOfDay(this.first(), zone),
         end: startOfDay(addDays(this.first(), this.dates().length), zone),
       };
-      if (!(forOperations ? this.hotel.complete() : this.hotel.covers(days))) return undefined;
-      return this.hotel.view().summaries.filter((summary) => isOnDaySheet(summary, days, forOperations));
+      const { complete, covers, downloaded, summaries } = this.hotel.view();
+      // A first download brings the upcoming rooms long before their orders.
+      if (!complete && (forOperations || downloaded !== null || !covers(days))) return undefined;
+      return summaries.filter((summary) => isOnDaySheet(summary, days, forOperations));
     },
     { equal: sameItems },
   );

@@ -28,6 +28,7 @@ import { Page } from '../ui/page';
 import { Language } from '../ui/language';
 import { Segments } from '../ui/segments';
 import { cautionFor } from './order-caution';
+import { readingDepartment } from './order-lists';
 import { orderSheet, signed } from './order-sheet';
 import { shareSheet } from './share-sheet';
 import { departmentName, type Sheet } from './sheet';
@@ -54,10 +55,7 @@ export class OrderPage extends InputScreen {
   private readonly rejecting = signal(false);
 
   /** Only for operations, who open on their own work. */
-  protected readonly department = computed(() => {
-    const { role, department } = this.hotel.me();
-    return mayAcknowledge(role) ? department : undefined;
-  });
+  protected readonly department = computed(() => readingDepartment(this.hotel.me()));
   protected readonly ownWork = signal(true);
   protected readonly extents = computed(() => [
     { value: true, label: departmentName(this.hotel.me().department) },
