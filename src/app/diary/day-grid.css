@@ -34,7 +34,6 @@
   inset: 0;
   z-index: 2;
   width: 100%;
-  opacity: 0.5;
 }
 
 .track {

@@ -2,6 +2,7 @@
   display: grid;
   grid-template: 'controls' auto 'grid' minmax(0, 1fr) 'legend' auto / minmax(0, 1fr);
   height: 100%;
+  container-type: inline-size;
   padding-inline: var(--ion-safe-area-left) var(--ion-safe-area-right);
 }
 
@@ -13,23 +14,10 @@
   padding: 0.25rem var(--gutter) 0.25rem 0;
 }
 
-app-date-jump {
-  flex: 1 1 5.5rem;
-  min-width: 0;
-  max-width: 11rem;
-}
-
-.step::before {
-  content: '';
-  width: 0.625rem;
-  height: 0.625rem;
-  border: solid;
-  border-width: 2px 2px 0 0;
-  rotate: 45deg;
-}
-
-.step.back::before {
-  rotate: -135deg;
+app-date-stepper {
+  flex: auto;
+  max-width: 21rem;
+  margin-right: 0.5rem;
 }
 
 .find {
@@ -49,21 +37,17 @@ app-date-jump {
     stroke-width: 1.5;
   }
 
-  @media (max-width: 30rem) {
+  @container (max-width: 30rem) {
     span {
       max-width: 3.125rem;
     }
   }
 
-  @media (max-width: 23.5rem) {
+  @container (max-width: 23.5rem) {
     span {
       display: none;
     }
   }
-}
-
-.action:has(+ .find) {
-  margin-right: 0.5rem;
 }
 
 .scroller {
@@ -89,6 +73,12 @@ app-date-jump {
   gap: 0.25rem 0.375rem;
   padding: 0.25rem;
   border-top: 1px solid var(--hairline);
+
+  /* Any larger, and it would leave the grid no room. */
+  .stamp {
+    font-size: min(0.6875rem, 14px);
+    line-height: 1.64;
+  }
 }
 
 @media (min-width: 64rem) {

@@ -15,20 +15,7 @@
   } @else {
     <div class="diary" [style.--longest-word]="longestWord()">
       <div class="controls">
-        <button
-          class="action step back"
-          type="button"
-          [attr.aria-label]="words.t(`diary.previous.${unit()}`)"
-          (click)="step(-1)"
-        ></button>
-        <app-date-jump [date]="date()" [label]="dateLabel()" (chosen)="jumpTo($event)" />
-        <button
-          class="action step"
-          type="button"
-          [attr.aria-label]="words.t(`diary.next.${unit()}`)"
-          (click)="step(1)"
-        ></button>
-        <button class="action" type="button" (click)="jumpTo(hotel.today().date)">{{ words.t('diary.today') }}</button>
+        <app-date-stepper [date]="date()" [unit]="unit()" (dateChange)="jumpTo($event)" />
         <a class="button outline find" routerLink="/find" [attr.aria-label]="words.t('diary.find.heading')">
           <svg viewBox="0 0 16 16" aria-hidden="true">
             <path d="M10.5 10.5 15 15M12 6.5a5.5 5.5 0 1 0-11 0 5.5 5.5 0 0 0 11 0" />

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import { addDays, isSupportedDate, mondayOf, overlaps } from '../../rules/time/property-time';
+import { mondayOf, overlaps } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
 import { OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
@@ -9,7 +9,7 @@ import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { Segments } from '../ui/segments';
 import { WhenSeen } from '../ui/when-seen';
-import { DateJump } from './date-jump';
+import { DateStepper } from './date-stepper';
 import { DayGrid } from './day-grid';
 import { daySpan, listVenues, seasonOf, seasonSpan, type Slot, venueRows, weekSpan } from './diary-layout';
 import { WeekGrid } from './week-grid';
@@ -20,7 +20,7 @@ const VENUES_AT_A_TIME = 16;
 
 @Component({
   selector: 'app-diary-page',
-  imports: [Page, WhenSeen, RouterLink, Segments, DateJump, WeekGrid, DayGrid, DaySheetView],
+  imports: [Page, WhenSeen, RouterLink, Segments, DateStepper, WeekGrid, DayGrid, DaySheetView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './diary-page.html',
   styleUrl: './diary-page.css',
@@ -44,12 +44,6 @@ export class DiaryPage {
   private readonly chosenDate = signal<string | undefined>(undefined);
   protected readonly date = computed(() => this.chosenDate() ?? this.hotel.today().date);
   protected readonly monday = computed(() => mondayOf(this.date()));
-  protected readonly dateLabel = computed(() => {
-    if (this.unit() === 'day') return this.words.date(this.date());
-    const first = this.words.date(this.monday(), 'monthYear');
-    const last = this.words.date(addDays(this.monday(), 6), 'monthYear');
-    return first === last ? first : this.words.t('diary.months', { first, last });
-  });
 
   private readonly span = computed(() =>
     this.unit() === 'week' ? weekSpan(this.monday(), this.hotel.zone()) : daySpan(this.date(), this.hotel.zone()),
@@ -81,11 +75,6 @@ export class DiaryPage {
 
   protected drawMoreVenues(): void {
     this.drawn.update((count) => count + VENUES_AT_A_TIME);
-  }
-
-  protected step(direction: 1 | -1): void {
-    const date = addDays(this.date(), direction * (this.unit() === 'week' ? 7 : 1));
-    if (isSupportedDate(date)) this.jumpTo(date);
   }
 
   protected jumpTo(date: string): void {

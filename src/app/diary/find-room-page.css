@@ -23,7 +23,17 @@ fieldset {
 }
 
 .lead {
-  grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
+  display: flex;
+  flex-wrap: wrap;
+
+  > * {
+    flex: 1 1 4rem;
+    min-width: 0;
+  }
+
+  > :last-child {
+    flex: 2 1 11rem;
+  }
 }
 
 legend {

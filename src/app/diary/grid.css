@@ -38,14 +38,18 @@
 }
 
 .venue {
-  position: sticky;
-  left: 0;
-  z-index: 2;
   display: grid;
   align-content: center;
   padding: 1px 2px 1px 0.5rem;
   border-right: 1px solid var(--ink);
   background: var(--ground);
+
+  /* Only at a large text size does the grid scroll sideways. */
+  @container (width < 20rem) {
+    position: sticky;
+    left: 0;
+    z-index: 2;
+  }
 
   @media (min-width: 64rem) {
     padding-left: var(--gutter);
@@ -71,6 +75,6 @@ button {
   background: none;
 
   &:active {
-    background-color: var(--pressed);
+    background-color: color-mix(in srgb, var(--pressed) 60%, transparent);
   }
 }

@@ -62,13 +62,12 @@
   &.held {
     position: relative;
     padding: 1px 2px 1px 1px;
+  }
 
-    > .free {
-      position: absolute;
-      inset: 0;
-      width: 100%;
-      opacity: 0.5;
-    }
+  &.held > .free {
+    position: absolute;
+    inset: 0;
+    width: 100%;
   }
 
   > [hidden] {
@@ -81,8 +80,7 @@
 }
 
 .block {
-  display: flex;
-  flex-direction: column;
+  overflow: clip;
   padding-inline: 1px;
   font-size: 0.625rem;
   line-height: 0.6875rem;
@@ -92,17 +90,12 @@
     padding-left: calc(var(--band) + 1px);
   }
 
-  &.evening {
+  &.first-of-evening {
     margin-top: auto;
-
-    ~ * {
-      margin-top: 0;
-    }
   }
 
   b {
-    max-width: 100%;
-    overflow: hidden;
+    display: block;
     font-weight: 600;
     text-align: left;
     unicode-bidi: plaintext;
@@ -119,8 +112,6 @@
 
     &::before {
       content: attr(data-time);
-      max-width: 100%;
-      overflow: hidden;
     }
 
     &::after {
@@ -142,6 +133,7 @@
 
     b {
       max-height: 2lh;
+      overflow: clip;
     }
   }
 }
@@ -156,7 +148,7 @@
   }
 
   .block {
-    flex-direction: row;
+    display: flex;
     gap: 0 0.25rem;
     padding-inline: 0.25rem;
     font-size: 0.6875rem;
@@ -175,6 +167,8 @@
 
     b {
       flex: 1;
+      min-width: 0;
+      overflow: clip;
       text-overflow: ellipsis;
     }
 

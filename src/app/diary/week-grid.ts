@@ -41,7 +41,9 @@ export class WeekGrid {
       venue,
       isPart,
       cells: this.days().map(({ date, label: day }) => {
-        const marks = eventsOn(blocks, date).map((block, _, all) => this.markOf(block, date, all.length === 1));
+        const events = eventsOn(blocks, date);
+        const evening = events.find(({ localStart }) => localStart >= `${date}T${EVENING}`);
+        const marks = events.map((block) => this.markOf(block, date, events.length === 1, block === evening));
         if (marks.length === 0)
           return {
             date,
@@ -56,17 +58,16 @@ export class WeekGrid {
     }));
   });
 
-  private markOf(block: DiaryBlock, date: string, lone: boolean) {
+  private markOf(block: DiaryBlock, date: string, lone: boolean, evening: boolean) {
     const { title, pax, label, look } = blockWords(block, date, this.words.speaker());
     const overnight = startsBefore(block, date);
-    const evening = block.localStart >= `${date}T${EVENING}`;
     return {
       eventId: block.eventId,
       title: block.through && !lone ? `↳${block.through}` : title,
       label,
       time: overnight ? `–${this.words.time(block.localEnd)}` : this.words.time(block.localStart),
       pax,
-      look: [look, lone && 'lone', evening && 'evening', block.expired && 'expired'].filter(Boolean).join(' '),
+      look: [look, lone && 'lone', evening && 'first-of-evening', block.expired && 'expired'].filter(Boolean).join(' '),
     };
   }
 }

@@ -4,12 +4,12 @@ import { message } from '../../rules/words/message';
 import { Clock } from '../data/clock';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { DateStepper } from '../diary/date-stepper';
 import { NoticeList } from '../notices/notice-list';
 import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { Segments } from '../ui/segments';
-import { DayPicker } from './day-picker';
 import { DaySheetView } from './day-sheet-view';
 import { dayHeading, type InboxEntry, inboxOf } from './inbox';
 import { dispatchedOrders, submissionsOf, waitingFor } from './order-lists';
@@ -21,7 +21,7 @@ type Shown = List | 'daySheet';
 
 @Component({
   selector: 'app-approvals-page',
-  imports: [Page, PagedList, OrderRow, Segments, DayPicker, DaySheetView, NoticeList],
+  imports: [Page, PagedList, OrderRow, Segments, DateStepper, DaySheetView, NoticeList],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let list = shown();
@@ -38,7 +38,7 @@ type Shown = List | 'daySheet';
           <p class="message caution">{{ words.t('orders.offlineInbox') }}</p>
         }
         @if (list === 'daySheet') {
-          <app-day-picker [(date)]="date" [span]="span()" />
+          <app-date-stepper [(date)]="date" [unit]="span()" />
           <app-day-sheet [date]="date()" [(span)]="span" />
         } @else {
           @if (forOperations()) {

@@ -69,8 +69,7 @@ app-order-stamps {
 }
 
 /* Booking statuses differ in pattern as well as in colour. Stripes keep to a band at the edge, clear of the words. */
-.stamp,
-.block {
+:root {
   --band: 5px;
   --stripes: repeating-linear-gradient(135deg, var(--on-light) 0 1.5px, var(--tentative) 1.5px 4px) 0 0 / var(--band)
     100% no-repeat;

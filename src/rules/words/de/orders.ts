@@ -6,8 +6,6 @@ export const orders = translation('de', 'orders', {
     day: 'Tag',
     week: 'Woche',
     shows: 'Tagesübersicht zeigt',
-    earlier: 'Früher',
-    later: 'Später',
     noOrder: 'Kein Function Sheet',
     revision: 'Version {{revision}}: {{state}}',
     totalsOn: 'Summen für {{date, day}}',

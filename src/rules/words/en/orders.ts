@@ -4,8 +4,6 @@ export const orders = {
     day: 'Day',
     week: 'Week',
     shows: 'Day sheet shows',
-    earlier: 'Earlier',
-    later: 'Later',
     noOrder: 'No order',
     revision: 'Revision {{revision}}: {{state}}',
     totalsOn: 'Totals for {{date, day}}',

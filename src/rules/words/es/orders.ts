@@ -6,8 +6,6 @@ export const orders = translation('es', 'orders', {
     day: 'Día',
     week: 'Semana',
     shows: 'La hoja muestra',
-    earlier: 'Anterior',
-    later: 'Siguiente',
     noOrder: 'Sin orden',
     revision: 'Revisión {{revision}}: {{state}}',
     totalsOn: 'Totales del {{date, day}}',

@@ -6,8 +6,6 @@ export const orders = translation('zh', 'orders', {
     day: '日',
     week: '周',
     shows: '活动表范围',
-    earlier: '往前',
-    later: '往后',
     noOrder: '无通知单',
     revision: '版本 {{revision}}：{{state}}',
     totalsOn: '{{date, day}}合计',

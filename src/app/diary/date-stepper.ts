@@ -1,0 +1,58 @@
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  type ElementRef,
+  inject,
+  input,
+  output,
+  signal,
+  viewChild,
+} from '@angular/core';
+import { addDays, FIRST_DATE, isSupportedDate, LAST_DATE, mondayOf } from '../../rules/time/property-time';
+import { Hotel } from '../data/hotel';
+import { Language } from '../ui/language';
+
+/** Steps through days or weeks. Its label turns into a date input when tapped: that is too slow to build at launch. */
+@Component({
+  selector: 'app-date-stepper',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './date-stepper.html',
+  styleUrl: './date-stepper.css',
+})
+export class DateStepper {
+  readonly date = input.required<string>();
+  readonly unit = input.required<'day' | 'week'>();
+  readonly dateChange = output<string>();
+
+  protected readonly words = inject(Language);
+  protected readonly today = inject(Hotel).today;
+  protected readonly limits = { FIRST_DATE, LAST_DATE };
+  protected readonly asked = signal(false);
+  private readonly picker = viewChild<ElementRef<HTMLInputElement>>('picker');
+
+  protected readonly label = computed(() => {
+    if (this.unit() === 'day') return this.words.date(this.date());
+    const monday = mondayOf(this.date());
+    const [first, last] = [this.words.date(monday, 'monthYear'), this.words.date(addDays(monday, 6), 'monthYear')];
+    return first === last ? first : this.words.t('diary.months', { first, last });
+  });
+
+  constructor() {
+    afterRenderEffect(() => {
+      const picker = this.picker()?.nativeElement;
+      picker?.focus();
+      picker?.showPicker();
+    });
+  }
+
+  protected step(direction: 1 | -1): void {
+    this.choose(addDays(this.date(), direction * (this.unit() === 'week' ? 7 : 1)));
+  }
+
+  protected choose(date: string): void {
+    // A date input reports every half-typed year.
+    if (isSupportedDate(date)) this.dateChange.emit(date);
+  }
+}
