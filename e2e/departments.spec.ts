@@ -1,8 +1,8 @@
 // What a department reads: its inbox, its orders and its day sheet.
 import { addDays } from '../src/rules/time/property-time';
-import { booking, menuLine, patch } from '../test/support/changes';
+import { booking, gala, menuLine, patch } from '../test/support/changes';
 import { bookCongress } from '../test/support/congress';
-import { DAY, expect, test, TODAY } from './support/fixtures';
+import { DAY, EVENING, expect, test, TODAY } from './support/fixtures';
 
 const choose = (phone, name) => phone.press(phone.page.getByRole('radio', { name, exact: true }));
 
@@ -10,44 +10,55 @@ test('each department opens a revised congress on its own changes and work, and 
   hotel,
   phoneOf,
 }) => {
-  const congress = await bookCongress(hotel, DAY, { internalNote: 'Pays late' });
+  const congress = await bookCongress(hotel, DAY);
   await hotel.dispatched(congress.event);
   await congress.revise();
   await hotel.dispatched(congress.event);
 
   const av = await phoneOf('av');
   await av.openOrder('Cardiology congress');
-  await expect(av.text('Added: 1 × Microphone')).toBeInViewport();
+  await expect(av.text('Added: 1 × Wireless microphone')).toBeInViewport();
   await expect(av.page.getByRole('table', { name: 'Menu: Kitchen' })).toHaveCount(0);
   await choose(av, 'Whole order');
   await expect(av.page.getByRole('table', { name: 'Menu: Kitchen' })).toHaveCount(4);
-  await av.sees('EUR 45,919.00');
-
-  const setup = await phoneOf('setup');
-  await setup.openOrder(/Cardiology congress.*For information/);
-  await setup.sees('There is nothing to acknowledge');
-  await setup.sees('18 rounds of 10');
-  await expect(setup.button('Acknowledge')).toBeHidden();
+  await av.sees('EUR 71,033.50');
 
   const kitchen = await phoneOf('kitchen', { serviceWorkers: 'allow' });
   await kitchen.install();
   await kitchen.openOrder('Cardiology congress');
-  await expect(kitchen.text('Coffee break: 220 → 205')).toBeInViewport();
-  await expect(kitchen.text('Removed: 180 × Late snack')).toBeInViewport();
+  await expect(kitchen.text('Coffee and pastries: 220 → 205')).toBeInViewport();
+  await expect(kitchen.text('Removed: 180 × Midnight snack')).toBeInViewport();
   const order = await kitchen.sharePdf();
-  expect(order.pages.join('\n')).toMatch(/Removed: 180 × Late snack.*10:30 205 Coffee break CHANGED.*2 nut allergies/s);
+  expect(order.pages.join('\n')).toMatch(
+    /Removed: 180 × Midnight snack.*10:30 205 Coffee and pastries CHANGED.*2 nut allergies/s,
+  );
   await kitchen.back('Approvals');
 
   await kitchen.goOffline();
   await choose(kitchen, 'Day sheet');
-  await kitchen.fill({ Date: congress.days[1] });
+  await kitchen.tap(/^Go to date/);
+  await kitchen.fill({ 'Go to date': DAY });
+  await kitchen.tap('Next day');
   const totals = kitchen.page.getByRole('table', { name: 'This day’s functions' });
-  await expect(totals).toContainText(/^\D*410\s*Coffee break/);
-  expect((await kitchen.sharePdf()).pages.join()).toMatch(/19:45 156 Beef fillet.*410 Coffee break/s);
+  await expect(totals).toContainText(/^\D*410\s*Coffee and pastries/);
+  expect((await kitchen.sharePdf()).pages.join()).toMatch(/19:45 156 Beef fillet.*410 Coffee and pastries/s);
   await kitchen.goOnline();
   await (await hotel.as('sales')).save(patch(congress.event, { pax: 300 }));
   await kitchen.sees('The totals leave out cancelled and outdated orders: Cardiology congress.');
   await expect(totals).toBeHidden();
+});
+
+test('Setup reads an order that asks nothing of it, with nothing to acknowledge', async ({ hotel, phoneOf }) => {
+  const [event, room, ...lines] = gala(hotel, EVENING);
+  const sales = await hotel.as('sales');
+  await sales.save(event, room, ...lines);
+  await sales.save(patch(room, { note: '18 rounds of 10' }));
+  await hotel.dispatched(event);
+  const setup = await phoneOf('setup');
+  await setup.openOrder(/For information/);
+  await setup.sees('There is nothing to acknowledge');
+  await setup.sees('18 rounds of 10');
+  await expect(setup.button('Acknowledge')).toBeHidden();
 });
 
 test('a cook with 40 orders sees today’s work at once', async ({ hotel, phoneOf }) => {

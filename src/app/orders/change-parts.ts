@@ -85,7 +85,7 @@ function changeTables(changes: OrderChange[], speaker: Speaker): SheetPart[] {
         columns: timed ? [{ kind: 'time' }, { kind: 'text' }] : [{ kind: 'text' }],
         rows: same.map((change) => ({
           cells: [...(timed ? [time(change.line?.time ?? '')] : []), changeInWords(change, speaker)],
-          notes: change.step === 'added' && change.line?.note ? [change.line.note] : [],
+          note: change.step === 'added' ? change.line?.note : '',
           strong: change.step !== 'changed',
         })),
       };

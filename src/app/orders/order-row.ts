@@ -44,6 +44,10 @@ import { departmentList } from './sheet';
     </a>
   `,
   styles: `
+    :host {
+      display: block;
+      container-type: inline-size;
+    }
     .time {
       flex: none;
       width: 3.75rem;
@@ -52,6 +56,20 @@ import { departmentList } from './sheet';
     }
     .where {
       font-size: 0.875rem;
+    }
+    /* At a large text size, the words go under the time. */
+    @container (width < 15rem) {
+      .row {
+        flex-direction: column;
+        align-items: start;
+        gap: 0;
+      }
+      .row::after {
+        content: none;
+      }
+      .time {
+        width: auto;
+      }
     }
   `,
 })

@@ -51,7 +51,7 @@ const linesOf = ({ parts }) =>
     if (part.kind !== 'table') return part.text;
     return [
       ...(part.untitled ? [] : [part.title]),
-      ...part.rows.map(({ cells, notes, mark }) => line(cells, notes, mark && `[${mark}]`)),
+      ...part.rows.map(({ cells, note, description, mark }) => line(cells, note, description, mark && `[${mark}]`)),
     ];
   });
 const between = (lines, first, next) => {
@@ -89,14 +89,12 @@ async function openHotel() {
 }
 
 describe('a revised congress', () => {
+  const BEEF = 'Beef fillet menu Beetroot tartare, beef fillet with celeriac, chocolate délice';
   let hotel, sales, kitchen, av, setup, congress, first, second;
   beforeAll(async () => {
     ({ hotel, sales, kitchen, av, setup } = await openHotel());
-    congress = await bookCongress(hotel, '2027-03-01', {
-      internalNote: 'Pays late',
-      clientNote: 'Call Jo',
-      billingNote: 'PO 4711',
-    });
+    congress = await bookCongress(hotel, '2027-03-01');
+    await sales.save(requirement(congress.event, { customName: 'Streaming', department: 'av', unitPrice: '0.00' }));
     first = await hotel.dispatched(congress.event);
     await congress.revise();
     second = await hotel.dispatched(congress.event);
@@ -105,19 +103,19 @@ describe('a revised congress', () => {
   test('runs by day, function and time, with a snack after midnight last', async () => {
     const { lines } = await read(kitchen, first, { department: 'kitchen', ownWork: true });
     expect(between(lines, /^Tuesday/, /^Wednesday/)).toEqual([
-      '09:00–17:00 Plenary Ballroom A · Theatre · 220 pax',
+      '09:00–17:00 Plenary Ballroom East · Theatre · 220 pax Centre aisle, lectern on the left.',
       'Menu: Kitchen',
-      '10:30 220 Coffee break',
-      '12:30 220 Lunch buffet Soup, two mains, salads and fruit',
-      '15:00 220 Coffee break',
-      '14:00–16:00 Breakout 1 Salon B · Classroom · 30 pax',
-      '14:00–16:00 Breakout 2 Foyer · Classroom · 30 pax',
-      '19:00–02:00 next day Gala Ballroom A · Banquet · 180 pax 18 rounds of 10',
+      '10:30 220 Coffee and pastries',
+      '12:30 220 Working lunch buffet',
+      '15:00 220 Coffee and pastries',
+      '19:00–02:00 next day Gala Grand Ballroom · Banquet · 180 pax 18 rounds of 10.',
       'Menu: Kitchen',
-      '19:45 156 Beef fillet',
-      '19:45 24 Vegetarian plate 2 nut allergies, table 4',
-      '00:30 180 Late snack',
+      '19:00 180 Drinks package, four hours',
+      `19:45 156 ${BEEF}`,
+      '19:45 24 Vegetarian menu 2 nut allergies, table 4 Beetroot tartare, wild mushroom ravioli, chocolate délice',
+      '00:30 180 Midnight snack',
     ]);
+    expect(lines).toContain('14:00–16:00 Breakout B Library · Classroom · 30 pax');
     expect(lines.join()).not.toMatch(/Projector|\d\.\d\d/);
   });
 
@@ -126,39 +124,50 @@ describe('a revised congress', () => {
       const { lines } = await read(client, second, { department: client.user.department, ownWork: true });
       return { lines, own: between(lines, /^What changed since revision 1/, /^Monday, 1 March 2027$/) };
     };
-    const counts = ['10:30 Coffee break: 220 → 205', '12:30 Lunch buffet: 220 → 205', '15:00 Coffee break: 220 → 205'];
+    const counts = [
+      '10:30 Coffee and pastries: 220 → 205',
+      '12:30 Working lunch buffet: 220 → 205',
+      '15:00 Coffee and pastries: 220 → 205',
+    ];
     const [cook, technician] = [await changes(kitchen), await changes(av)];
     expect(cook.own).toEqual([
       ...['Event', 'Pax: 220 → 205'],
       ...['Mon 1 Mar · 09:00 · Plenary', ...counts],
       ...['Tue 2 Mar · 09:00 · Plenary', ...counts],
-      ...['Tue 2 Mar · 19:00 · Gala', '00:30 Removed: 180 × Late snack'],
+      ...['Tue 2 Mar · 19:00 · Gala', '00:30 Removed: 180 × Midnight snack'],
       ...['Wed 3 Mar · 09:00 · Plenary', ...counts],
     ]);
-    expect(cook.lines).toEqual(expect.arrayContaining(['10:30 205 Coffee break [Changed]', '19:45 156 Beef fillet']));
-    expect(technician.own).toEqual(['Event', 'Pax: 220 → 205', 'Tue 2 Mar · 19:00 · Gala', 'Added: 1 × Microphone']);
-    expect(technician.lines).toContain('1 Microphone [New]');
-    expect(between((await read(sales, second)).lines, /^What changed/, /^Client Heart/)).toEqual(
-      expect.arrayContaining([...cook.own, ...technician.own, 'Total: 49,524.00 → 45,919.00']),
+    expect(cook.lines).toEqual(
+      expect.arrayContaining(['10:30 205 Coffee and pastries [Changed]', `19:45 156 ${BEEF}`]),
+    );
+    expect(technician.own).toEqual([
+      'Event',
+      'Pax: 220 → 205',
+      'Tue 2 Mar · 19:00 · Gala',
+      '18:30 Added: 1 × Wireless microphone',
+    ]);
+    expect(technician.lines).toContain('18:30 1 Wireless microphone [New]');
+    expect(between((await read(sales, second)).lines, /^What changed/, /^Client Orbis/)).toEqual(
+      expect.arrayContaining([...cook.own, ...technician.own, 'Total: 75,546.00 → 71,033.50']),
     );
   });
 
   test('keeps the internal note from orders, operations and the quote', async () => {
     const order = await sales.read(second);
     for (const seen of [order, await kitchen.all(), await setup.all()])
-      expect(JSON.stringify(seen)).not.toContain('Pays late');
+      expect(JSON.stringify(seen)).not.toContain('two other hotels');
     const snapshot = { ...order.snapshot, status: 'tentative' };
     const quote = linesOf(quoteSheet(snapshot, { optionDate: '2027-02-01', today: '2027-01-05' }, english)).join('\n');
     expect(quote).toMatch(
-      /Option date Monday, 1 February 2027.*205 Lunch buffet · 12:30 32.00 6,560.00 Soup.*EUR\s45,919.00.*PO 4711/s,
+      /Option date Monday, 1 February 2027.*205 Working lunch buffet · 12:30 34.50 7,072.50.*Beetroot.*EUR\s71,033.50.*order 4471/s,
     );
-    expect(quote).not.toMatch(/Pays late|Call Jo|rounds|allergies|Kitchen|AV/);
+    expect(quote).not.toMatch(/two other hotels|Congress office|rounds|allergies|Kitchen|AV/);
   });
 
   test('is counted once on the day sheet, beside other events and apart from what is in doubt', async () => {
     const coffeeFor = async (name, quantity, hours, fields = {}) => {
       const [event, room] = booking(hotel.salon, `2027-03-02 ${hours}`, { name, ...fields });
-      await sales.save(event, room, menuLine(event, congress.menu.coffee, quantity));
+      await sales.save(event, room, menuLine(event, congress.coffee, quantity));
       return event;
     };
     const [board, billed, grown, dropped] = [
@@ -179,28 +188,27 @@ describe('a revised congress', () => {
 
     const cooks = await dayOf(kitchen, '2027-03-02');
     expect(cooks.slice(cooks.indexOf('Totals for Tue 2 Mar') + 2)).toEqual([
-      '1,422 Coffee break',
-      '205 Lunch buffet',
-      '156 Beef fillet',
-      '24 Vegetarian plate',
+      '1,422 Coffee and pastries',
+      '205 Working lunch buffet',
+      '180 Drinks package, four hours',
+      '156 Beef fillet menu',
+      '24 Vegetarian menu',
       expect.stringMatching(/^The totals leave out .*: (Grown, Dropped|Dropped, Grown)\.$/),
     ]);
     expect(cooks.join('\n')).toMatch(
-      /Billed.*carry on.*\n1,000 Coffee break\n[^]*Grown.*do not work.*\n50 Coffee break \[Outdated\]\n.*Dropped.*\[Cancelled/,
+      /Billed.*carry on.*\n1,000 Coffee and pastries\n[^]*Grown.*do not work.*\n50 Coffee and pastries \[Outdated\]\n.*Dropped.*\[Cancelled/,
     );
-    for (const date of congress.days)
+    for (const date of ['2027-03-01', '2027-03-02', '2027-03-03'])
       expect((await dayOf(av, date)).join('\n')).toMatch(
-        /\nWhole event Cardiology.*\n1 Projector\n[^]*For whole events.*\n1 Projector$/,
+        /\nWhole event Cardiology.*\n1 Streaming\n[^]*For whole events.*\n1 Streaming$/,
       );
     expect((await dayOf(sales, '2027-03-02')).slice(1).map((line) => line.replace(/ Room.*pax[^[]*/, ' '))).toEqual([
       '07:00–08:00 Board [Revision 1: Fully acknowledged]',
       '08:00–09:00 Billed [Revision 1: Outdated]',
-      '09:00–17:00 Cardiology congress · Plenary [Waiting for AV]',
+      '09:00–17:00 Cardiology congress · Plenary [Waiting for Setup, AV]',
       '10:00–11:00 Grown [Revision 1: Outdated]',
       '12:00–13:00 Unordered [Tentative] [No order]',
-      '14:00–16:00 Cardiology congress · Breakout 1 [Waiting for AV]',
-      '14:00–16:00 Cardiology congress · Breakout 2 [Waiting for AV]',
-      '19:00–02:00 next day Cardiology congress · Gala [Waiting for AV]',
+      '19:00–02:00 next day Cardiology congress · Gala [Waiting for Setup, AV]',
     ]);
   });
 

@@ -5,12 +5,15 @@ import type { SheetColumn, SheetFact, SheetFunction, SheetPart, SheetTable } fro
 export const BODY = { size: 10.5 };
 export const SMALL = { size: 8.5 };
 export const HEADING = { size: 13, bold: true, serif: true };
-const STRONG = { size: 10.5, bold: true };
+export const STRONG = { size: 10.5, bold: true };
 const SMALL_STRONG = { size: 8.5, bold: true };
 
 export interface Cell {
   text: string;
   style?: TextStyle;
+  /** These follow the text, the note in bold. */
+  note?: string;
+  description?: string;
   right?: boolean;
   span?: number;
   /** The thickness of the line under it. */
@@ -33,16 +36,18 @@ export interface Grid {
 /** The width of a column that holds these cells unwrapped. */
 export type Measure = (cells: Cell[]) => number;
 
+/** A short menu stays on one page, or a cook could take a part of it for the whole. */
+const MOST_UNBROKEN_ROWS = 8;
 const LEAST_WIDTHS: Record<SheetColumn['kind'], number> = { time: 54, count: 42, text: 0, amount: 76 };
 
 function tableGrid({ title, untitled, columns, rows }: SheetTable, measure: Measure): Grid {
   const right = columns.map(({ kind }) => kind === 'count' || kind === 'amount');
   const marked = rows.some(({ mark }) => mark);
-  const body = rows.map(({ cells, notes = [], mark = '', strong }): Cell[] => [
+  const body = rows.map(({ cells, note, description, mark = '', strong }): Cell[] => [
     ...columns.map(({ kind }, index): Cell => {
       const text = cells[index] ?? '';
       // A note shares its item's cell, so that a page break cannot part them.
-      if (kind === 'text') return { text: [text, ...notes].join('\n'), style: strong ? STRONG : BODY };
+      if (kind === 'text') return { text, note, description, style: strong ? STRONG : BODY };
       return { text, right: right[index], style: kind === 'count' ? STRONG : BODY };
     }),
     ...(marked ? [{ text: mark.toUpperCase(), right: true, style: SMALL_STRONG }] : []),
@@ -66,6 +71,7 @@ function tableGrid({ title, untitled, columns, rows }: SheetTable, measure: Meas
     ],
     body,
     gap: untitled ? 0 : 3,
+    unbroken: rows.length <= MOST_UNBROKEN_ROWS,
   };
 }
 

@@ -21,7 +21,7 @@ export function quoteSheet(
           { ...line, name: list([line.name, line.time ? formatted('time', line.time) : ''], 'dots') },
           speaker,
         ),
-        notes: line.description ? [line.description] : [],
+        description: line.description,
       })),
     ];
     const table = {

@@ -68,7 +68,8 @@ export const workColumns = (timed: boolean): SheetColumn[] => [
 
 export const workRow = (line: WorkLine, timed: boolean, { time, number }: Speaker): SheetRow => ({
   cells: [...(timed ? [time(line.time ?? '')] : []), number(line.quantity), line.name],
-  notes: [line.note, line.description].filter(Boolean),
+  note: line.note,
+  description: line.description,
 });
 
 export const priceColumns = ({ t }: Speaker): SheetColumn[] => [

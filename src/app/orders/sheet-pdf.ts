@@ -2,14 +2,14 @@
 import { jsPDF } from 'jspdf';
 import { autoTable, type CellDef, type CellHookData } from 'jspdf-autotable';
 import type { Speaker } from '../../rules/words/speaker';
-import { BODY, type Cell, type Grid, gridOf, HEADING, SMALL } from './pdf-grids';
+import { BODY, type Cell, type Grid, gridOf, HEADING, SMALL, STRONG } from './pdf-grids';
 import { LINE_HEIGHT, PdfText, type TextStyle } from './pdf-text';
 import type { Sheet } from './sheet';
 
 const MARGIN = { top: 92, bottom: 56, left: 44, right: 44 };
 const PADDING = 4;
 
-type WrappedCell = CellDef & Cell & { height: number };
+type WrappedCell = CellDef & Cell & { height: number; noteLines: string[] };
 type WrappedGrid = Omit<Grid, 'widths' | 'head' | 'body'> & {
   widths: number[];
   head: WrappedCell[][];
@@ -115,10 +115,17 @@ class SheetPdf {
 
   private wrappedCell(cell: Cell, widthsOnward: number[]): WrappedCell {
     const { style = BODY, span = 1, rule = 0.2 } = cell;
-    const lines = this.text.wrap(cell.text, sum(widthsOnward.slice(0, span)) - 2 * PADDING, style);
+    const width = sum(widthsOnward.slice(0, span)) - 2 * PADDING;
+    const noteLines = cell.note ? this.text.wrap(cell.note, width, STRONG) : [];
+    const lines = [
+      ...this.text.wrap(cell.text, width, style),
+      ...noteLines,
+      ...(cell.description ? this.text.wrap(cell.description, width, style) : []),
+    ];
     const vertical = paddingAbove(cell);
     return {
       ...cell,
+      noteLines,
       content: lines.join('\n'),
       height: lines.length * style.size * LINE_HEIGHT + 2 * vertical,
       colSpan: span,
@@ -127,10 +134,10 @@ class SheetPdf {
   }
 
   private drawLines({ cell }: CellHookData, lines: string[]): void {
-    const raw = cell.raw as Cell;
-    const { style = BODY, right } = raw;
+    const raw = cell.raw as WrappedCell;
     lines.forEach((line, index) => {
-      const left = right ? cell.x + cell.width - PADDING - this.text.width(line, style) : cell.x + PADDING;
+      const style = raw.noteLines.includes(line) ? STRONG : (raw.style ?? BODY);
+      const left = raw.right ? cell.x + cell.width - PADDING - this.text.width(line, style) : cell.x + PADDING;
       this.text.draw(line, left, cell.y + paddingAbove(raw) + index * style.size * LINE_HEIGHT, style);
     });
   }

@@ -7,6 +7,14 @@ article {
   overflow-wrap: anywhere;
 }
 
+.stretch {
+  min-width: min-content;
+}
+
+.stretch + .stretch {
+  content-visibility: auto;
+}
+
 .masthead {
   display: flex;
   flex-wrap: wrap;
@@ -40,10 +48,10 @@ article {
 .heading {
   min-height: 2.25rem;
   margin-top: 0.875rem;
+}
 
-  &:first-child {
-    margin-top: 0;
-  }
+.stretch:first-child > .heading:first-child {
+  margin-top: 0;
 }
 
 .text {
@@ -67,6 +75,7 @@ article {
   margin-top: 0.5rem;
   padding: 0.375rem 0.5rem;
   border-bottom: 0;
+  outline-offset: -2px;
   background: var(--ground);
 
   h3 {
@@ -149,13 +158,18 @@ td.is-text {
 }
 
 .note {
+  font-weight: 700;
+}
+
+.description {
+  color: var(--muted);
   font-size: 0.875rem;
   font-style: italic;
 }
 
 /* With no room for four columns, a priced item has a line to itself. */
 @container (width < 20rem) {
-  tr:has(.is-amount) {
+  .priced tr {
     display: grid;
     grid-template-columns: auto 1fr 1fr;
     align-items: baseline;
@@ -175,9 +189,18 @@ td.is-text {
   }
 }
 
-/* At a large text size, an item goes under its time and quantity. */
+/* At a large text size, a fact goes under its label, and an item under its time and quantity. */
 @container (width < 15rem) {
-  tr:has(.is-time) {
+  .facts {
+    display: block;
+
+    dt {
+      padding-bottom: 0;
+      border: 0;
+    }
+  }
+
+  .timed tr {
     display: flex;
     flex-wrap: wrap;
 

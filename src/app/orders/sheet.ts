@@ -24,10 +24,12 @@ export interface SheetColumn {
   label?: string;
 }
 
-/** Its notes and its mark go with the `text` cell. */
+/** Its note, description and mark go with the `text` cell. */
 export interface SheetRow {
   cells: string[];
-  notes?: string[];
+  /** Stands out, since it may be about an allergy. */
+  note?: string;
+  description?: string;
   mark?: string;
   strong?: boolean;
 }
