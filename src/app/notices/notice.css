@@ -5,6 +5,10 @@
   gap: 0 0.5rem;
   padding-block: 0.25rem;
   font-size: 0.875rem;
+
+  .action {
+    margin-block: 0;
+  }
 }
 
 a {

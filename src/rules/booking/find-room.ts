@@ -24,8 +24,10 @@ export interface Candidate {
   capacity: number;
 }
 
+type RoomState = 'free' | 'optioned' | 'taken';
+
 export type Availability =
-  | { state: 'free' | 'optioned' | 'taken'; locks: Lock[] }
+  | { state: RoomState; locks: Lock[] }
   /** The hours do not exist on that date. */
   | { problem: Message };
 
@@ -55,6 +57,11 @@ export function candidatesFor(venues: readonly Row<'Venue'>[], search: RoomSearc
   return candidates;
 }
 
+export function stateOf(locks: readonly Lock[]): RoomState {
+  if (locks.length === 0) return 'free';
+  return locks.some(({ status }) => status === 'definite') ? 'taken' : 'optioned';
+}
+
 export function availabilityOf(
   source: LockSource,
   { date, venue }: Candidate,
@@ -64,6 +71,5 @@ export function availabilityOf(
   const span = readSpan({ date, startTime, endTime }, zone);
   if ('message' in span) return { problem: span.message };
   const locks = rivalLocks(source, '', [{ start: span.start, end: span.end, venueId: venue.id }]).sort(byStart);
-  if (locks.length === 0) return { state: 'free', locks };
-  return { state: locks.some(({ status }) => status === 'definite') ? 'taken' : 'optioned', locks };
+  return { state: stateOf(locks), locks };
 }

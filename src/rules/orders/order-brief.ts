@@ -1,6 +1,5 @@
 // The little of an order that lists and notices need.
-import type { EventFile } from '../records/event-file';
-import { wholeSpan } from '../records/event-file';
+import { type EventFile, wholeSpan } from '../records/event-file';
 import type { Order } from '../records/records';
 import type { Span } from '../time/property-time';
 import type { Department } from '../words/vocabulary';
@@ -36,30 +35,18 @@ export type OrderBrief = Span &
   };
 
 export function orderBrief(order: Order, { acknowledgements }: EventFile): OrderBrief {
-  const {
-    id,
-    eventId,
-    number,
-    revision,
-    status,
-    submittedBy,
-    comment,
-    departments,
-    markedAt,
-    outdatedByUser,
-    snapshot,
-  } = order;
+  const { snapshot } = order;
   return {
-    id,
-    eventId,
-    number,
-    revision,
-    status,
-    submittedBy,
-    comment,
-    departments,
-    markedAt,
-    outdatedByUser,
+    id: order.id,
+    eventId: order.eventId,
+    number: order.number,
+    revision: order.revision,
+    status: order.status,
+    submittedBy: order.submittedBy,
+    comment: order.comment,
+    departments: order.departments,
+    markedAt: order.markedAt,
+    outdatedByUser: order.outdatedByUser,
     ...wholeSpan(snapshot.blocks),
     blocks: snapshot.blocks.map(({ start, end, venueName, name, pax }) => ({
       start,
