@@ -14,13 +14,19 @@ export interface Recorded {
   values?: { was?: ValuesOf[keyof ValuesOf]; is?: ValuesOf[keyof ValuesOf] };
 }
 
-export function recorded<Field extends keyof ValuesOf>(field: Field, values: { was?: ValuesOf[Field]; is?: ValuesOf[Field] }): Recorded {
+export function recorded<Field extends keyof ValuesOf>(
+  field: Field,
+  values: { was?: ValuesOf[Field]; is?: ValuesOf[Field] },
+): Recorded {
   const inEnglish = (side?: ValuesOf[Field]) => (side ? ENGLISH.say(DESCRIBE[field](side)) : '');
   return { field, oldValue: inEnglish(values.was), newValue: inEnglish(values.is), values };
 }
 
 export function historyOf(source: RecordSource, difference: Difference): Recorded[] {
-  const sides = <Held, Values>({ was, is }: { was?: Held; is?: Held }, valuesOf: (from: RecordSource, row: Held) => Values) => ({
+  const sides = <Held, Values>(
+    { was, is }: { was?: Held; is?: Held },
+    valuesOf: (from: RecordSource, row: Held) => Values,
+  ) => ({
     ...(was && { was: valuesOf(source, was) }),
     ...(is && { is: valuesOf(source, is) }),
   });
@@ -42,5 +48,9 @@ const asText = (value: string | number | object | null): string =>
 function eventHistory({ was, is, fields }: Difference<'Event'>): Recorded[] {
   if (!is) return [];
   if (!was) return [recorded('event', { is: { name: is.name, status: is.status, pax: is.pax } })];
-  return (fields as (keyof Input<'Event'>)[]).map((field) => ({ field, oldValue: asText(was[field]), newValue: asText(is[field]) }));
+  return (fields as Exclude<keyof Input<'Event'>, 'seenBlocks'>[]).map((field) => ({
+    field,
+    oldValue: asText(was[field]),
+    newValue: asText(is[field]),
+  }));
 }

@@ -122,6 +122,10 @@ export const ENTITIES = {
       status: { rule: is.oneOf(STORED_STATUSES), outdates: 'status' },
       optionDate: { rule: is.orNull(is.date), outdates: null },
       ownerId: { rule: is.id, refers: 'User', outdates: null },
+      seenBlocks: {
+        rule: z.optional(is.listOf(z.object({ id: is.id, date: is.date }), LIMITS.blocks)),
+        outdates: null,
+      },
     },
     initial: { reversion: null, rates: null },
   },

@@ -41,7 +41,8 @@ export interface FieldsOf {
   EventType: Input<'EventType'> & InProperty;
   MenuItem: Input<'MenuItem'> & InProperty;
   RequirementItem: Input<'RequirementItem'> & InProperty;
-  Event: Required<Input<'Event'>> & InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
+  Event: Required<Omit<Input<'Event'>, 'seenBlocks'>> &
+    InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
   VenueBlock: Input<'VenueBlock'> & LocalSpan & Positioned & Moves;
   EventMenuLine: Input<'EventMenuLine'> & Pick<Input<'MenuItem'>, 'category'> & Positioned;
   EventRequirement: Input<'EventRequirement'> & Positioned;

@@ -6,6 +6,7 @@ import { markOrders } from './save-orders';
 import { clashesOf, clashMessage } from '../booking/conflicts';
 import { type EventFile, eventFile, wholeSpan } from '../records/event-file';
 import { nextStatuses, shownStatus } from '../booking/event-status';
+import { leftBehind, type SeenBlocks } from '../booking/left-behind';
 import { differences } from '../records/differences';
 import { historyOf } from '../history/entries';
 import { todayAt } from '../time/property-time';
@@ -27,6 +28,7 @@ export function settleEvents(saving: Saving, edits: readonly Change[]): void {
     const edited = saving.file(id);
     if (edited.blocks.length === 0) throw new Refusal('invalid', message('rules.event.needsBlock'));
     checkLineBlocks(saving, before, edited);
+    checkNoneLeftBehind(before, edited, edits);
     moveStatus(saving, id, before);
     followHeadCounts(saving, before, edited, quantitiesSet);
     for (const difference of differences(before, saving.file(id)))
@@ -36,6 +38,12 @@ export function settleEvents(saving: Saving, edits: readonly Change[]): void {
     waiting.delete(id);
     markOrders(saving, id, before);
   }
+}
+
+function checkNoneLeftBehind(before: EventFile, { event, blocks }: EventFile, edits: readonly Change[]): void {
+  const seen = edits.find(({ id }) => id === event?.id)?.fields['seenBlocks'] as SeenBlocks | undefined;
+  const problem = event && seen && leftBehind(event.name, seen, { before: before.blocks, after: blocks });
+  if (problem) throw new Refusal('outdated', problem);
 }
 
 function moveStatus(saving: Saving, id: string, before: EventFile): void {
@@ -61,7 +69,10 @@ function settleClashes(saving: Saving, id: string, before: EventFile, clashes: L
   const reason = clashMessage(saving.after, clashes, saving.property.timezone);
   if (before.event?.status === 'definite') throw new Refusal('venue_booked', reason);
   const { now, actor } = saving.context;
-  saving.patch('Event', id, { status: 'tentative', reversion: { at: now, savedBy: actor.id, reason: ENGLISH.say(reason) } });
+  saving.patch('Event', id, {
+    status: 'tentative',
+    reversion: { at: now, savedBy: actor.id, reason: ENGLISH.say(reason) },
+  });
   saving.log({ eventId: id, field: 'status', oldValue: 'definite', newValue: 'tentative' }, null);
   saving.clashes.push(...clashes);
 }

@@ -11,7 +11,13 @@ import type { Saving } from './saving';
 export function writeRecord(saving: Saving, change: CheckedChange): void {
   const { entity, id, version } = change;
   // Passwords never enter a record; the server keeps their hashes apart.
-  const { password: _password, currentPassword: _currentPassword, deleted, ...sent } = change.fields;
+  const {
+    password: _password,
+    currentPassword: _currentPassword,
+    seenBlocks: _seenBlocks,
+    deleted,
+    ...sent
+  } = change.fields;
   const declared = declarationOf(entity);
   for (const [field, value] of Object.entries(sent)) {
     const target = declared.fields[field]?.refers;
@@ -22,14 +28,12 @@ export function writeRecord(saving: Saving, change: CheckedChange): void {
   if (version === 0) {
     if (deleted) throw new Refusal('invalid', message('rules.save.createdRemoved'));
     saving.write(entity, id, {
-      ...declared.initial, ...startingFields(saving, change), ...fields,
+      ...declared.initial,
+      ...startingFields(saving, change),
+      ...fields,
     } as FieldsOf[typeof entity]);
   } else if ('deleted' in saving.require(entity, id)) {
-    if (!deleted)
-      throw new Refusal(
-        'deleted',
-        message('rules.save.removed'),
-      );
+    if (!deleted) throw new Refusal('deleted', message('rules.save.removed'));
     return;
   } else {
     const block = findRow(saving.after, 'VenueBlock', id);
@@ -46,11 +50,16 @@ export function writeRecord(saving: Saving, change: CheckedChange): void {
 
 /** What a new record gets from the moment and from other records, unless its create says otherwise. */
 function startingFields(saving: Saving, { entity, fields }: CheckedChange): object {
-  const { now, actor: { propertyId } } = saving.context;
+  const {
+    now,
+    actor: { propertyId },
+  } = saving.context;
   if (entity === 'Property') throw new Refusal('forbidden', message('rules.hotel.addedByCommand'));
   if (entity === 'Event') return { propertyId, createdAt: now, updatedAt: now, rates: saving.property.rates };
   const { eventId, menuItemId } = fields;
   if (typeof eventId !== 'string') return { propertyId };
   const position = saving.after.ofEvent(eventId).filter((record) => record.entity === entity).length;
-  return typeof menuItemId === 'string' ? { position, category: saving.require('MenuItem', menuItemId).category } : { position };
+  return typeof menuItemId === 'string'
+    ? { position, category: saving.require('MenuItem', menuItemId).category }
+    : { position };
 }
