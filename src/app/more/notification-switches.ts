@@ -58,13 +58,6 @@ import { Language } from '../ui/language';
     label:active {
       background: var(--pressed);
     }
-    input {
-      flex: none;
-      width: 1.5rem;
-      height: 1.5rem;
-      margin: 0;
-      accent-color: var(--ink);
-    }
   `,
 })
 export class NotificationSwitches {

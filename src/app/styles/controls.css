@@ -100,6 +100,14 @@ input.input {
 }
 
 /* Safari ignores a select's min-height. */
+input[type='checkbox'] {
+  flex: none;
+  width: 1.5rem;
+  height: 1.5rem;
+  margin: 0;
+  accent-color: var(--ink);
+}
+
 select.input {
   height: max(var(--target), 2.75rem);
 }

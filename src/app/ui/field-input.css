@@ -23,13 +23,6 @@ textarea {
   align-items: center;
   gap: 0.625rem;
   min-height: var(--target);
-
-  input {
-    width: 1.5rem;
-    height: 1.5rem;
-    margin: 0;
-    accent-color: var(--ink);
-  }
 }
 
 .about {

@@ -27,13 +27,15 @@ header {
 }
 
 h1 {
+  display: -webkit-box;
   flex: 1;
   min-width: 3.75rem;
   overflow: hidden;
-  font-size: 1.375rem;
-  line-height: 1.5;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  font-size: min(1.375rem, 8vw);
+  line-height: 1.25;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .back {
