@@ -135,7 +135,7 @@ test('cancelling asks first, an event comes back as a hold, and history speaks i
   await sales.follow('Booking history');
   await sales.sees(/Owner\s*Sam Sales\s*→\s*Cleo Coordinator/);
   await sales.sees(/Status\s*Definite\s*→\s*Cancelled/);
-  await sales.sees(/Salon B · .*, 18:00–22:00/);
+  await sales.sees(/18:00–22:00.*Ballroom A\s*→\s*Salon B/);
   await sales.doesNotSee(/[0-9a-f]{8}-[0-9a-f]{4}|T17:00|Lost/);
 });
 

@@ -1,4 +1,6 @@
-import { block, booking, gala, patch } from '../test/support/changes';
+import { moveChanges, shiftedTo } from '../src/rules/booking/move';
+import { eventFile } from '../src/rules/records/event-file';
+import { block, booking, gala, patch, ZONE } from '../test/support/changes';
 import { expect, test } from './support/fixtures';
 
 // 2038 has 2027's calendar, and Berlin's clocks go forward on 28 March.
@@ -65,6 +67,37 @@ test('a completed event asks before it moves, and a copy of it opens as a hold',
   await sales.sees(/EUR\s12,300.00/);
   await sales.tap('Back');
   await sales.sees(/^Completed$/);
+});
+
+test('whoever comes second is told when a move and a new function cross', async ({ hotel, phoneOf }) => {
+  const server = await hotel.as('coordinator');
+  const [event, first] = booking(hotel.ballroom, '2038-03-02 09:00-17:00', { name: 'Congress' });
+  await server.save(event, first);
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Congress');
+  await sales.follow('Move');
+  await sales.fill({ 'New date': '2038-03-09' });
+  await sales.goOffline();
+  await sales.submit({});
+  await server.save(block(event, hotel.salon, '2038-03-02 19:00-23:00'));
+  await sales.goOnline();
+  await sales.synced();
+  expect(await starts(server, event)).toEqual(['2038-03-02T09:00', '2038-03-02T19:00']);
+
+  await sales.sees('Salon B');
+  await sales.follow('Edit booking');
+  await sales.tap('Add another venue or day');
+  await sales.goOffline();
+  await sales.submit({ Venue: 'Ballroom A' });
+  const { blocks } = shiftedTo(eventFile(await server.all('VenueBlock')).blocks, '2038-03-16', ZONE);
+  await server.save(...moveChanges(blocks));
+  await sales.goOnline();
+  await sales.synced();
+  expect(await starts(server, event)).toEqual(['2038-03-16T09:00', '2038-03-16T19:00']);
+
+  await sales.page.goto('/unsent');
+  await sales.sees('A colleague added a function to “Congress” that would have been left on its old date.');
+  await sales.sees('A colleague moved “Congress” to another date before your new function arrived.');
 });
 
 test('weekly copies are made once each, offline too, and each month’s total can be read off', async ({

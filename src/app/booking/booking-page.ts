@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { isOption } from '../../rules/booking/event-status';
+import { blocksSeen } from '../../rules/booking/left-behind';
 import { bookingSlips } from '../../rules/booking/slips';
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
@@ -159,12 +160,17 @@ export class BookingPage extends FormScreen {
     const { schedule, target } = this;
     // The form's own warnings may have been out of sight.
     const warnings = [...this.slips(), ...schedule.blocks.drafts().flatMap((block) => schedule.timesToCheck(block))];
+    const setsDates = this.held && schedule.placements().some(({ redated }) => redated);
+    const fields = {
+      ...fieldsToSend(this.eventFields(), !this.held),
+      ...(setsDates && { seenBlocks: blocksSeen(this.file().blocks) }),
+    };
     const notes = await this.connection.save({
       eventId: target.id,
       title: message(this.held ? 'forms.booking.saveEdit' : 'forms.booking.saveNew', {
         name: this.form.name.value() ?? '',
       }),
-      changes: [...changeTo('Event', target, fieldsToSend(this.eventFields(), !this.held)), ...schedule.changes()],
+      changes: [...changeTo('Event', target, fields), ...schedule.changes()],
     });
     this.saveNotes.latest.set({ eventId: target.id, notes: [...warnings, ...notes] });
   }

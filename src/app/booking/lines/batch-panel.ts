@@ -73,13 +73,6 @@ import { placeKeeper } from './place-keeper';
     .row {
       padding-block: 0.25rem;
     }
-    [type='checkbox'] {
-      flex: none;
-      width: 1.5rem;
-      height: 1.5rem;
-      margin: 0;
-      accent-color: var(--ink);
-    }
   `,
 })
 export class BatchPanel {

@@ -1,4 +1,5 @@
 import { rivalLocks } from '../../../rules/booking/conflicts';
+import { stateOf } from '../../../rules/booking/find-room';
 import { capacityFor } from '../../../rules/booking/rooms';
 import { formatted, message, type Words } from '../../../rules/words/message';
 import type { Hotel } from '../../data/hotel';
@@ -14,8 +15,7 @@ export function venueChoices(hotel: Hotel, block: BlockDraft, eventId: string, p
     // Until the events of that day are on the device, no room can be called free.
     if (!when || !hotel.covers(when)) return '';
     const rivals = rivalLocks(hotel.view().records, eventId, [{ start: when.start, end: when.end, venueId }]);
-    if (rivals.length === 0) return message('forms.venue.free');
-    return message(rivals.some(({ status }) => status === 'definite') ? 'forms.venue.taken' : 'forms.venue.optioned');
+    return message(`forms.venue.${stateOf(rivals)}`);
   }
 
   const venues = pickable(hotel.venues(), [block.opened?.venueId, block.fields.venueId.typed()]).map((venue) => {

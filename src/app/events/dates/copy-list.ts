@@ -28,13 +28,6 @@ import type { PlannedCopy } from './copy-plan';
     }
   `,
   styles: `
-    input {
-      flex: none;
-      width: 1.5rem;
-      height: 1.5rem;
-      margin: 0;
-      accent-color: var(--ink);
-    }
     .problem {
       color: var(--danger);
     }

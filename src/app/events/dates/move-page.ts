@@ -1,7 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { clashesOf, clashMessage } from '../../../rules/booking/conflicts';
 import { isClosed } from '../../../rules/booking/event-status';
+import { blocksSeen } from '../../../rules/booking/left-behind';
 import { dateWarnings, firstDate, moveChanges, shiftedTo } from '../../../rules/booking/move';
+import { changeTo } from '../../../rules/records/changes';
 import type { EventFile } from '../../../rules/records/event-file';
 import { sameValue } from '../../../rules/records/records';
 import { message } from '../../../rules/words/message';
@@ -106,10 +108,12 @@ export class MovePage extends FormScreen {
   protected async save(): Promise<void> {
     const { from, outcome } = this.preview();
     const [eventId, to] = [this.routed.id, this.date.typed()];
+    const { event, blocks } = this.routed.file();
+    const seen = event ? changeTo('Event', event, { seenBlocks: blocksSeen(blocks) }) : [];
     await this.connection.save({
       eventId,
       title: message('events.move.title', { name: this.hotel.nameOf(eventId), date: to }),
-      changes: moveChanges(outcome?.blocks ?? []),
+      changes: [...seen, ...moveChanges(outcome?.blocks ?? [])],
     });
     this.saveNotes.latest.set({ eventId, notes: [message('events.move.done', { from, to })] });
   }
