@@ -2,7 +2,7 @@ import { Language } from '../ui/language';
 import { computed, inject, Injectable, type Signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { type EventFile, eventFile } from '../../rules/records/event-file';
-import { noticesFor } from '../../rules/notices/notices';
+import { type KnownNotices, noticesFor } from '../../rules/notices/notices';
 import { mayAdminister } from '../../rules/records/permissions';
 import { addDays, type Span, todayAt } from '../../rules/time/property-time';
 import { findRow, nameOf } from '../../rules/records/record-source';
@@ -55,14 +55,19 @@ export class Hotel {
       .summaries.map(({ event }) => event)
       .filter((event) => event !== undefined),
   );
+  private readonly reader = computed(() => {
+    const known: KnownNotices = new WeakMap();
+    return { me: this.me(), today: this.today(), zone: this.zone(), known };
+  });
   /** Empty until every event is in memory. */
   readonly notices = computed(
     () => {
       const { complete, summaries, records, dismissed } = this.view();
-      const around = { source: records, today: this.today(), zone: this.zone() };
-      return complete ? noticesFor(this.me(), summaries, around).filter(({ key }) => !dismissed.has(key)) : [];
+      const { me, known, ...day } = this.reader();
+      const all = complete ? noticesFor(me, summaries, { source: records, ...day }, known) : [];
+      return all.filter(({ key }) => !dismissed.has(key));
     },
-    { equal: sameValue },
+    { equal: (was, is) => was.length === is.length && was.every((notice, index) => sameValue(notice, is[index])) },
   );
   /** The orders that have an unsent acknowledgement. */
   readonly acknowledging = computed(

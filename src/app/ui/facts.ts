@@ -20,6 +20,21 @@ export const filledIn = (facts: Fact[]): Fact[] => facts.filter(({ value }) => v
       }
     </dl>
   `,
+  styles: `
+    :host {
+      display: block;
+      container-type: inline-size;
+    }
+    @container (width < 16rem) {
+      .facts {
+        display: block;
+      }
+      .facts dt {
+        padding-bottom: 0;
+        border: 0;
+      }
+    }
+  `,
 })
 export class Facts {
   protected readonly words = inject(Language);

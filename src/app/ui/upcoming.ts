@@ -2,7 +2,7 @@ import type { Speaker } from '../../rules/words/speaker';
 import type { Span, Today } from '../../rules/time/property-time';
 import { byStart } from '../../rules/records/records';
 
-export const isUpcoming = ({ end }: Span, today: Today): boolean => end > today.start;
+const isUpcoming = ({ end }: Span, today: Today): boolean => end > today.start;
 
 /** The block that dates a row: the next one, or the first if all are over. Blocks are sorted by start. */
 export const datingBlock = (blocks: readonly Span[], today: Today): Span | undefined =>

@@ -63,6 +63,9 @@ export const whatSenderSees = (file: EventFile): Seen => ({
   awaiting: awaitingApproval(file) !== undefined,
 });
 
+/** A device asks three times for each order: to send it, to check it and to show it. */
+let lastDigested: { content: string; digest: string } | undefined;
+
 /** Fields at their default are left out, so that a release which adds one does not refuse the orders queued before it. */
 function contentDigest(file: EventFile): string {
   const values = Object.entries(bookingRows(file)).flatMap(([name, rows]: [string, { id: string }[]]) => {
@@ -75,5 +78,7 @@ function contentDigest(file: EventFile): string {
         .map(([field]) => JSON.stringify([row.id, field, row[field]])),
     );
   });
-  return digest(values.sort(ascending).join(), NIL);
+  const content = values.sort(ascending).join();
+  if (content !== lastDigested?.content) lastDigested = { content, digest: digest(content, NIL) };
+  return lastDigested.digest;
 }
