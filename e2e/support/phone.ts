@@ -211,11 +211,24 @@ export class Phone {
   /** Does something, and waits until a pull has brought this device those words and it has stored them. */
   async hears(action, words) {
     const isPull = (request) => request.method() === 'GET' && request.url().includes('/sync?');
-    const brought = async (reply) => isPull(reply.request()) && (await reply.text()).includes(words);
+    const brought = async (reply) => isPull(reply.request()) && (await reply.text().catch(() => '')).includes(words);
     await Promise.all([this.page.waitForResponse(brought, { timeout: 30_000 }), action()]);
     const next = this.page.waitForRequest(isPull, { timeout: 30_000 });
     await this.page.evaluate(() => dispatchEvent(new Event('online')));
     await next;
+  }
+
+  /** Stops a first download once the upcoming bookings have come. Returns how to let the rest through. */
+  async holdFirstDownload() {
+    let [upcomingSent, release] = [false, undefined];
+    const released = new Promise((resolve) => (release = resolve));
+    await this.page.route('**/sync?*', async (route) => {
+      if (upcomingSent) return released.then(() => route.continue());
+      const response = await route.fetch();
+      upcomingSent = 'heldFrom' in (await response.json());
+      await route.fulfill({ response });
+    });
+    return release;
   }
 
   async goOffline() {

@@ -43,6 +43,8 @@ export class Hotel {
   readonly speaker = this.language.speaker;
   readonly today = computed(() => todayAt(this.now().toISOString(), this.zone()), { equal: sameValue });
   readonly complete = computed(() => this.view().complete);
+  /** A first download brings the rooms before the menus, so an event's total is too low until it is over. */
+  readonly hasLines = computed(() => this.view().downloaded === null);
 
   readonly users = this.sorted('User');
   readonly venues = this.sorted('Venue');

@@ -18,7 +18,9 @@ import { Language } from './language';
         <span class="muted">{{ about() }}</span>
         <span class="marks">
           <app-event-stamps [event]="event()" />
-          <span class="amount">{{ words.amount(amount()) }}</span>
+          @if (hotel.hasLines()) {
+            <span class="amount">{{ words.amount(amount()) }}</span>
+          }
         </span>
       </span>
     </a>
@@ -47,7 +49,7 @@ export class EventRow {
   /** The start of the block that the row stands for, if not the first. */
   readonly dated = input<string>();
 
-  private readonly hotel = inject(Hotel);
+  protected readonly hotel = inject(Hotel);
   protected readonly about = computed(() => {
     const { clientName, typeId, pax } = this.event();
     return this.words.list([clientName, this.hotel.nameOf(typeId), this.words.t('terms.pax', { count: pax })], 'dots');

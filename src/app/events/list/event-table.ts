@@ -46,7 +46,7 @@ export class EventTable {
       type: hotel.nameOf(event.typeId),
       owner: hotel.nameOf(event.ownerId),
       pax: words.number(event.pax),
-      total: words.amount(event.total),
+      total: hotel.hasLines() ? words.amount(event.total) : '',
     }));
   });
 
