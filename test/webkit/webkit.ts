@@ -20,7 +20,7 @@ const FIND = `
   return found?.control ?? found ?? null;`;
 const PICK = `
   const [field, text] = arguments;
-  field.value = field.options ? [...field.options].find(({ label }) => label === text).value : text;
+  field.value = field.options ? [...field.options].find(({ label }) => label.startsWith(text)).value : text;
   for (const type of ['input', 'change']) field.dispatchEvent(new Event(type, { bubbles: true }));`;
 
 async function freePort() {
@@ -66,9 +66,7 @@ export async function openWebKit(address) {
     async tap(words) {
       // A quicker tap on a new control in the same place would be dropped as a slip.
       await setTimeout(DOUBLE_TAP.withinMs);
-      await withElement('a, button, ion-button, ion-fab-button, ion-tab-button', words, (_, path) =>
-        send(`${path}/click`),
-      );
+      await withElement('a, button, ion-tab-button', words, (_, path) => send(`${path}/click`));
     },
     type: (label, text) => withElement('label', `${label}$`, (_, path) => send(`${path}/value`, { text })),
     /** For selects, dates and times, whose pickers are outside the page. */

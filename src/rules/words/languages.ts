@@ -38,11 +38,12 @@ export function sentenceFor(language: LanguageCode, key: string, count?: number)
 
 /** The first of a device's preferred locales that is in one of our languages. */
 export const preferredLanguage = (deviceLocales: readonly string[]): LanguageCode =>
-  deviceLocales.map((locale) => locale.split('-')[0]).find(isLanguage) ?? 'en';
+  deviceLocales.map((locale) => locale.split(/[-_]/)[0]).find(isLanguage) ?? 'en';
 
 /** The language with the device's region. Chinese names its script, or Taiwan's region would make it Traditional. */
 export function localeFor(language: LanguageCode, deviceLocale: string): string {
-  // Intl.Locale is slow on first use, and most devices name their region.
-  const region = /^\w+-([A-Z]{2})$/.exec(deviceLocale)?.[1] ?? new Intl.Locale(deviceLocale).maximize().region;
+  // Not every device gives a well-formed tag: Linux has "C" and "en-US@posix".
+  const [, spoken, named] = /^([a-z]{2,3}(?:-[A-Z][a-z]{3})?)(?:[-_]([A-Z]{2}|\d{3}))?\b/.exec(deviceLocale) ?? [];
+  const region = named ?? (spoken && new Intl.Locale(spoken).maximize().region);
   return [language === 'zh' ? 'zh-Hans' : language, region].filter(Boolean).join('-');
 }

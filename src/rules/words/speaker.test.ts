@@ -92,3 +92,17 @@ test.each(['rules.fromLater', 'terms', 'constructor'])('the unknown key %s shows
   expect(on('de-DE').say(unknown)).toBe(`${key} · Terrace · 3`);
   expect([unknown, message('terms.pax', { count: 1 })].map(ENGLISH.knows)).toEqual([false, true]);
 });
+
+test.each([
+  ['C', 'en'],
+  ['', 'en'],
+  ['en-US@posix', 'en-US'],
+  ['de_AT.UTF-8', 'de-AT'],
+  ['de', 'de-DE'],
+  ['es-419', 'es-419'],
+  ['zh-Hant', 'zh-Hans-TW'],
+  ['en-GB-u-ca-gregory', 'en-GB'],
+])('a device that calls its language “%s” reads %s', (device, locale) => {
+  expect(on(device).locale).toBe(locale);
+  expect(on(device).date('2027-03-20')).toContain('2027');
+});
