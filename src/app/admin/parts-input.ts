@@ -84,14 +84,6 @@ export function partsField(hotel: Hotel, id: string, name: () => string, held: s
       min-height: var(--target);
       padding-block: 0.375rem;
     }
-
-    input {
-      flex: none;
-      width: 1.5rem;
-      height: 1.5rem;
-      margin: 0;
-      accent-color: var(--ink);
-    }
   `,
 })
 export class PartsInput {
