@@ -221,14 +221,7 @@ test('during a first download, nothing is called free or without an order until 
   ).save(event, ...parts, ...booking(hotel.salon, `${past} 09:00-10:00`, { name: 'Old' }));
   await hotel.dispatched(event);
   const sales = await newPhone();
-  let [upcomingSent, release] = [false, undefined];
-  const released = new Promise((resolve) => (release = resolve));
-  await sales.page.route('**/sync?*', async (route) => {
-    if (upcomingSent) return released.then(() => route.continue());
-    const response = await route.fetch();
-    upcomingSent = 'heldFrom' in (await response.json());
-    await route.fulfill({ response });
-  });
+  const release = await sales.holdFirstDownload();
   await sales.signIn(hotel.email('sales'));
   const waits = () =>
     expect(sales.page.locator('app-diary-page .scroller .empty')).toHaveText(words.t('shell.loading'));

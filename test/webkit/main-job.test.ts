@@ -30,7 +30,7 @@ test('the main job runs in WebKit, from booking to “Fully acknowledged”', as
     await sales.pick(label, text);
   await sales.tap('Save');
   await sales.tap('Edit menu');
-  await sales.tap('Add Gala dinner');
+  await sales.tap('Add.*Gala dinner');
   await sales.tap('Save');
   await sales.tap('Generate event order');
   await sales.sees(/EO-\d{4}-0001/);

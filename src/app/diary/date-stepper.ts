@@ -6,7 +6,7 @@ import {
   type ElementRef,
   inject,
   input,
-  output,
+  model,
   signal,
   viewChild,
 } from '@angular/core';
@@ -22,9 +22,9 @@ import { Language } from '../ui/language';
   styleUrl: './date-stepper.css',
 })
 export class DateStepper {
-  readonly date = input.required<string>();
+  /** A model, so that quick taps within one frame each step from the last. */
+  readonly date = model.required<string>();
   readonly unit = input.required<'day' | 'week'>();
-  readonly dateChange = output<string>();
 
   protected readonly words = inject(Language);
   protected readonly today = inject(Hotel).today;
@@ -53,6 +53,6 @@ export class DateStepper {
 
   protected choose(date: string): void {
     // A date input reports every half-typed year.
-    if (isSupportedDate(date)) this.dateChange.emit(date);
+    if (isSupportedDate(date)) this.date.set(date);
   }
 }
