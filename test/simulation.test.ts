@@ -56,7 +56,8 @@ test(
       copyFileSync(join(folder, 'start.db'), file);
       await new World(file, hotel, [approver, director, thirdIsKitchen ? kitchen : admin], tally).play(script);
     });
-    for (let seed = FIRST_SEED; seed < FIRST_SEED + SEEDS; seed++) await fc.assert(holds, { seed, numRuns: 1, endOnFailure: true });
+    for (let seed = FIRST_SEED; seed < FIRST_SEED + SEEDS; seed++)
+      await fc.assert(holds, { seed, numRuns: 1, endOnFailure: true });
 
     console.log(`${SEEDS} seeds:`, tally);
     // A run in which nothing went wrong would prove nothing.

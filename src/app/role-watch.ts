@@ -3,7 +3,7 @@ import { computed, effect, inject, Injectable, Injector, untracked } from '@angu
 import { type ActivatedRouteSnapshot, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { mayBook } from '../rules/records/permissions';
-import { type Role, ROLES } from '../rules/words/vocabulary';
+import { type Role } from '../rules/words/vocabulary';
 import { Hotel } from './data/hotel';
 import { Typing } from './data/typing';
 

@@ -17,4 +17,5 @@ type Sized = Pick<Row<'Venue'>, 'capacity' | 'capacities'>;
 export const setupCapacity = ({ capacities }: Sized, setupStyle: string): number | undefined =>
   Object.entries(capacities).find(([style]) => nameKey(style) === nameKey(setupStyle))?.[1];
 
-export const capacityFor = (venue: Sized, setupStyle: string): number => setupCapacity(venue, setupStyle) ?? venue.capacity;
+export const capacityFor = (venue: Sized, setupStyle: string): number =>
+  setupCapacity(venue, setupStyle) ?? venue.capacity;

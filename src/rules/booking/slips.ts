@@ -32,7 +32,8 @@ export function bookingSlips(
   });
   if (optionDate && isOption(status)) {
     if (optionDate < today.date) slips.push(message('rules.slip.optionPassed', { date: optionDate }));
-    else if (blocks.some((block) => dateOf(block) < optionDate)) slips.push(message('rules.slip.optionLate', { date: optionDate }));
+    else if (blocks.some((block) => dateOf(block) < optionDate))
+      slips.push(message('rules.slip.optionLate', { date: optionDate }));
   }
   return distinct(slips);
 }

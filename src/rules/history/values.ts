@@ -76,7 +76,10 @@ export function lineValues(source: RecordSource, line: FieldsOf['EventMenuLine' 
 }
 
 const dotted = (...parts: (Words | false | undefined)[]): Message =>
-  formatted('dots', parts.filter((part): part is Words => !!part));
+  formatted(
+    'dots',
+    parts.filter((part): part is Words => !!part),
+  );
 
 const describeLine = ({ name, quantity, unitPrice, beverage, department, block, time, note }: LineValues): Message =>
   dotted(
@@ -101,14 +104,18 @@ function describeStep(values: OrderValues): Message {
         departments: values.departments.map((department) => message(`terms.department.${department}`)),
       });
     case 'acknowledged':
-      return message('rules.history.step.acknowledged', { order, department: message(`terms.department.${values.department}`) });
+      return message('rules.history.step.acknowledged', {
+        order,
+        department: message(`terms.department.${values.department}`),
+      });
     default:
       return message(`rules.history.step.${values.step}`, { order });
   }
 }
 
 export const DESCRIBE: { [Field in keyof ValuesOf]: (values: ValuesOf[Field]) => Message } = {
-  event: ({ name, status, pax }) => dotted(name, message(`terms.status.${status}`), message('terms.pax', { count: pax })),
+  event: ({ name, status, pax }) =>
+    dotted(name, message(`terms.status.${status}`), message('terms.pax', { count: pax })),
   block: ({ name, venue, localStart, localEnd, setupStyle, pax, note, rentalPrice }) =>
     dotted(
       name,

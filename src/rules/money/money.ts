@@ -24,4 +24,6 @@ export interface PricedParts {
 
 /** Rentals and lines, before service charge and tax. */
 export const totalOf = ({ blocks, menu, requirements }: PricedParts): bigint =>
-  sum(blocks.map((block) => toHundredths(block.rentalPrice))) + sum(menu.map(lineAmount)) + sum(requirements.map(lineAmount));
+  sum(blocks.map((block) => toHundredths(block.rentalPrice))) +
+  sum(menu.map(lineAmount)) +
+  sum(requirements.map(lineAmount));

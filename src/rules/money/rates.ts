@@ -4,7 +4,10 @@ import { type Category, CATEGORIES } from '../words/vocabulary';
 import { formatAmount, lineAmount, type PricedParts, sum, toHundredths } from './money';
 
 /** Percentages are text, such as "7.3". */
-export type Rates = Record<Category, { service: string; tax: string }> & { serviceTaxed: boolean; taxIncluded: boolean };
+export type Rates = Record<Category, { service: string; tax: string }> & {
+  serviceTaxed: boolean;
+  taxIncluded: boolean;
+};
 
 /** What one rate comes to, on the sum of the categories that have it. */
 export interface Levy {
@@ -31,7 +34,9 @@ const WHOLE = 100_000n;
 
 const thousandths = (rate: string): bigint => BigInt(Math.round(Number(rate) * 1000));
 
-type Parts = Omit<PricedParts, 'menu'> & { menu: readonly (PricedParts['menu'][number] & { category: 'food' | 'beverage' })[] };
+type Parts = Omit<PricedParts, 'menu'> & {
+  menu: readonly (PricedParts['menu'][number] & { category: 'food' | 'beverage' })[];
+};
 
 export function billOf({ blocks, menu, requirements }: Parts, rates: Rates | null, currency: string): Bill {
   const menuOf = (category: Category) => sum(menu.filter((line) => line.category === category).map(lineAmount));
@@ -43,14 +48,18 @@ export function billOf({ blocks, menu, requirements }: Parts, rates: Rates | nul
   };
   const unit = isWholeCurrency(currency) ? 100n : 1n;
   /** Halves round up. */
-  const share = (base: bigint, part: bigint, whole: bigint) => ((2n * base * part + whole * unit) / (2n * whole * unit)) * unit;
+  const share = (base: bigint, part: bigint, whole: bigint) =>
+    ((2n * base * part + whole * unit) / (2n * whole * unit)) * unit;
   const rateOf = (category: Category, levy: 'service' | 'tax') => thousandths(rates?.[category][levy] ?? '0');
   const serviceOn = (category: Category) => share(net[category], rateOf(category, 'service'), WHOLE);
   const taxIncluded = rates?.taxIncluded ?? false;
 
   const byRate = (levy: 'service' | 'tax') =>
     [...new Set(CATEGORIES.map((category) => rateOf(category, levy)))]
-      .map((rate) => ({ rate, categories: CATEGORIES.filter((category) => net[category] > 0n && rateOf(category, levy) === rate) }))
+      .map((rate) => ({
+        rate,
+        categories: CATEGORIES.filter((category) => net[category] > 0n && rateOf(category, levy) === rate),
+      }))
       .filter(({ rate, categories }) => rate > 0n && categories.length > 0);
   const services = byRate('service').map(({ rate, categories }) => ({
     rate,

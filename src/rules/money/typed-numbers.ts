@@ -33,8 +33,7 @@ const plain = (typed: string): string =>
 function readHundredths(text: string, notNumber: Message): Reading<bigint> {
   if (/^[-−–]/.test(text)) return { problem: message('rules.number.negative') };
   const { whole = '', separator, mark, decimals = '' } = NUMBER.exec(text)?.groups ?? {};
-  if (whole + decimals === '' || (mark && mark === separator))
-    return { problem: notNumber };
+  if (whole + decimals === '' || (mark && mark === separator)) return { problem: notNumber };
   if (/[1-9]/.test(decimals.slice(2))) return { problem: message('rules.number.decimals') };
   return { value: BigInt(whole.replace(/\D/g, '') + decimals.slice(0, 2).padEnd(2, '0')) };
 }
@@ -52,8 +51,7 @@ export function readAmount(typed: string, currency: string): Reading<string> {
   const text = number.trim();
   const isOwn = (sign: string) => currencySigns(currency).some((own) => signKey(own) === signKey(sign));
   const foreign = [before, after].find((sign) => sign !== '' && !isOwn(sign));
-  if (foreign && /\d/.test(text))
-    return { problem: message('rules.number.foreign', { currency, sign: foreign }) };
+  if (foreign && /\d/.test(text)) return { problem: message('rules.number.foreign', { currency, sign: foreign }) };
   if (AMBIGUOUS.test(text)) {
     return {
       problem: text.endsWith('0')
@@ -70,11 +68,18 @@ export function readCount(typed: string): Reading<number> {
   if (AMBIGUOUS.test(text)) return { problem: message('rules.number.ambiguousCount', readings(text)) };
   const reading = readHundredths(text, message('rules.number.notCount'));
   if ('problem' in reading) return reading;
-  return reading.value % 100n === 0n ? { value: Number(reading.value / 100n) } : { problem: message('rules.number.notWhole') };
+  return reading.value % 100n === 0n
+    ? { value: Number(reading.value / 100n) }
+    : { problem: message('rules.number.notWhole') };
 }
 
 /** No rate reaches a thousand, so its one mark is always a decimal mark. */
 export function readPercent(typed: string): Reading<string> {
-  const text = plain(typed).replace(/^%|%$|٪/g, '').trim().replace(/[,٫]/, '.');
-  return /^(\d+\.?\d*|\.\d+)$/.test(text) ? { value: String(Number(text)) } : { problem: message('rules.field.percent') };
+  const text = plain(typed)
+    .replace(/^%|%$|٪/g, '')
+    .trim()
+    .replace(/[,٫]/, '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(text)
+    ? { value: String(Number(text)) }
+    : { problem: message('rules.field.percent') };
 }

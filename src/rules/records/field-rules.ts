@@ -13,9 +13,14 @@ export const problemIn = ({ message: text }: { message: string }): Message =>
   text.startsWith('{') ? (JSON.parse(text) as Message) : message('rules.field.wrongKind');
 
 export const REQUIRED = message('rules.field.required');
-export const string = z.string({ error: (issue) => says(issue.input === undefined ? REQUIRED : message('rules.field.notText')) });
+export const string = z.string({
+  error: (issue) => says(issue.input === undefined ? REQUIRED : message('rules.field.notText')),
+});
 const upTo = (most: number) =>
-  z.refine<string>((text) => text.length <= most || Array.from(text).length <= most, says(message('rules.field.tooLong', { most })));
+  z.refine<string>(
+    (text) => text.length <= most || Array.from(text).length <= most,
+    says(message('rules.field.tooLong', { most })),
+  );
 
 // U+2800 is the blank Braille cell.
 const SOMETHING_VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
@@ -25,14 +30,21 @@ export const name = shortText.check(z.regex(SOMETHING_VISIBLE, says(REQUIRED)));
 export const note = string.check(upTo(LIMITS.noteLength));
 export const flag = z.boolean(says(message('rules.field.notFlag')));
 export const id = string.check(z.minLength(1, says(REQUIRED)));
-export const oneOf = <const T extends readonly string[]>(choices: T) => z.enum(choices, says(message('rules.field.oneOf', { choices })));
+export const oneOf = <const T extends readonly string[]>(choices: T) =>
+  z.enum(choices, says(message('rules.field.oneOf', { choices })));
 
 // Size is checked first, so that a huge list or table is refused before its items are looked at.
 const tooMany = (most: number) => says(message('rules.field.tooMany', { most }));
 export const listOf = <T>(item: FieldRule<T>, most: number) =>
-  z.pipe(z.array(z.unknown(), says(message('rules.field.notList'))).check(z.maxLength(most, tooMany(most))), z.array(item));
+  z.pipe(
+    z.array(z.unknown(), says(message('rules.field.notList'))).check(z.maxLength(most, tooMany(most))),
+    z.array(item),
+  );
 export const byName = <T>(item: FieldRule<T>, most: number) =>
-  z.pipe(z.unknown().check(z.refine((table) => Object.keys(table ?? {}).length <= most, tooMany(most))), z.record(name, item));
+  z.pipe(
+    z.unknown().check(z.refine((table) => Object.keys(table ?? {}).length <= most, tooMany(most))),
+    z.record(name, item),
+  );
 
 export function count(most: number, least = 1) {
   const problem = says(message('rules.field.range', { least, most }));
@@ -44,8 +56,13 @@ export const price = string.check(
   z.regex(/^(0|[1-9]\d*)\.\d\d$/, says(message('rules.field.price'))),
   z.maxLength(HIGHEST_PRICE.length, says(message('rules.field.highestPrice', { most: HIGHEST_PRICE }))),
 );
-export const percent = string.check(z.regex(/^(100(\.0{1,3})?|[1-9]?\d(\.\d{1,3})?)$/, says(message('rules.field.percent'))));
-const levies = z._default(z.strictObject({ service: z._default(percent, '0'), tax: z._default(percent, '0') }), { service: '0', tax: '0' });
+export const percent = string.check(
+  z.regex(/^(100(\.0{1,3})?|[1-9]?\d(\.\d{1,3})?)$/, says(message('rules.field.percent'))),
+);
+const levies = z._default(z.strictObject({ service: z._default(percent, '0'), tax: z._default(percent, '0') }), {
+  service: '0',
+  tax: '0',
+});
 export const rates = z.strictObject({
   rental: levies,
   food: levies,
@@ -62,7 +79,9 @@ export const instant = z.pipe(
   z.transform((text) => new Date(text).toISOString()),
 );
 const NOT_LOCAL_TIME = says(message('rules.field.localTime'));
-export const localTime = z.iso.datetime({ local: true, precision: -1, error: NOT_LOCAL_TIME }).check(z.length(16, NOT_LOCAL_TIME));
+export const localTime = z.iso
+  .datetime({ local: true, precision: -1, error: NOT_LOCAL_TIME })
+  .check(z.length(16, NOT_LOCAL_TIME));
 
 export const normalEmail = (typed: string): string => typed.trim().toLowerCase();
 

@@ -42,7 +42,8 @@ export function nameOf(source: Pick<RecordSource, 'get'>, id: string | null): st
   return fields && 'name' in fields ? fields.name : '';
 }
 
-type NamedLine = Pick<Row<'EventMenuLine'>, 'menuItemId'> | Pick<Row<'EventRequirement'>, 'customName' | 'requirementItemId'>;
+type NamedLine =
+  Pick<Row<'EventMenuLine'>, 'menuItemId'> | Pick<Row<'EventRequirement'>, 'customName' | 'requirementItemId'>;
 
 export const lineName = (source: Pick<RecordSource, 'get'>, line: NamedLine): string =>
   'menuItemId' in line ? nameOf(source, line.menuItemId) : (line.customName ?? nameOf(source, line.requirementItemId));

@@ -33,5 +33,4 @@ export class Refusal extends Error {
   }
 }
 
-export const tooLarge = (): Refusal =>
-  new Refusal('too_large', message('rules.save.tooLarge'));
+export const tooLarge = (): Refusal => new Refusal('too_large', message('rules.save.tooLarge'));

@@ -12,8 +12,7 @@ export function withTimes(sent: Partial<Block>, zone: string): Partial<Block> {
   const { start, end, localStart, localEnd } = sent;
   if ([start, end, localStart, localEnd].every((time) => time === undefined)) return sent;
   // Merging one device's start with another's end could make a block that nobody chose.
-  if (!start || !end || !localStart !== !localEnd)
-    throw new Refusal('invalid', message('rules.time.together'));
+  if (!start || !end || !localStart !== !localEnd) throw new Refusal('invalid', message('rules.time.together'));
   const times: Times =
     localStart && localEnd
       ? anchored({ start, end, localStart, localEnd }, zone)

@@ -30,7 +30,8 @@ export function checkLimits(source: RecordSource, changes: readonly Change[]): v
     for (const { entities, most, problem } of PER_EVENT) {
       const count = (records: { entity: string }[]) =>
         records.filter(({ entity }) => entities.some((limited) => limited === entity)).length;
-      if (count(added) > 0 && count(added) + count(kept) > most) throw new Refusal('invalid', message(problem, { most }));
+      if (count(added) > 0 && count(added) + count(kept) > most)
+        throw new Refusal('invalid', message(problem, { most }));
     }
   }
 }

@@ -8,7 +8,9 @@ import type { Saving } from './saving';
 
 /** Nothing cascades: whoever removes a block says what becomes of its lines. */
 export function checkLineBlocks({ after: source }: Saving, before: EventFile, after: EventFile): void {
-  const strays = [...after.menu, ...after.requirements].filter((line) => line.blockId !== null && !blockOf(line, after.blocks));
+  const strays = [...after.menu, ...after.requirements].filter(
+    (line) => line.blockId !== null && !blockOf(line, after.blocks),
+  );
   for (const line of strays) {
     if (findRow(source, 'VenueBlock', line.blockId)?.eventId !== line.eventId)
       throw new Refusal('invalid', message('rules.line.otherEventsBlock'));
@@ -16,11 +18,19 @@ export function checkLineBlocks({ after: source }: Saving, before: EventFile, af
       throw new Refusal('deleted', message('rules.line.blockRemoved', { item: lineName(source, line) }));
   }
   if (strays.length > 0)
-    throw new Refusal('invalid', message('rules.line.leftBehind', { items: distinct(strays.map((line) => lineName(source, line))) }));
+    throw new Refusal(
+      'invalid',
+      message('rules.line.leftBehind', { items: distinct(strays.map((line) => lineName(source, line))) }),
+    );
 }
 
 /** Per-person lines that stood at their function's head count follow it, unless the save sets their quantity. */
-export function followHeadCounts(saving: Saving, before: EventFile, after: EventFile, quantitiesSet: Set<string>): void {
+export function followHeadCounts(
+  saving: Saving,
+  before: EventFile,
+  after: EventFile,
+  quantitiesSet: Set<string>,
+): void {
   if (!before.event || !after.event) return;
   const earlier = new Map(before.menu.map((line) => [line.id, line]));
   const [followed, stayed]: [Message[], Message[]] = [[], []];
@@ -31,7 +41,10 @@ export function followHeadCounts(saving: Saving, before: EventFile, after: Event
     // A whole-event line keeps to the count that it had, even if blocks come or go around it.
     const blockId = line.blockId ?? (held.blockId === null ? heldBlock?.id : undefined);
     const was = headCount(heldBlock, before.event);
-    const is = headCount(after.blocks.find(({ id }) => id === blockId), after.event);
+    const is = headCount(
+      after.blocks.find(({ id }) => id === blockId),
+      after.event,
+    );
     if (was === is || line.quantity === is) continue;
     const item = findRow(saving.after, 'MenuItem', line.menuItemId);
     if (item?.perPerson && line.quantity === was && !quantitiesSet.has(line.id)) {

@@ -14,7 +14,9 @@ export function partsProblem(
   { id, name, partIds }: Pick<Row<'Venue'>, 'id' | 'name' | 'partIds'>,
 ): Message | undefined {
   if (partIds.length === 0) return undefined;
-  const parts = [...new Set(partIds)].flatMap((partId) => (partId === id ? [] : (findRow(source, 'Venue', partId) ?? [])));
+  const parts = [...new Set(partIds)].flatMap((partId) =>
+    partId === id ? [] : (findRow(source, 'Venue', partId) ?? []),
+  );
   if (parts.length < partIds.length) return message('rules.parts.unknown');
   if (parts.length === 1) return message('rules.parts.tooFew');
   const divided = parts.find((part) => part.partIds.length > 0);
@@ -42,14 +44,17 @@ export function checkSharedRooms(saving: Saving): void {
   const pairs = redivided(saving).flatMap(({ id }) => {
     const sharedBefore = venuesSharing(id, rowsOf(before.wholeVenues(), 'Venue'));
     const stands = ({ status, end }: { status: string; end: string }) => status === 'definite' && end > context.now;
-    return after.locksStarting(id, window).filter(stands).flatMap((lock) =>
-      rivalLocks(after, lock.eventId, [lock])
-        .filter((rival) => stands(rival) && !sharedBefore.includes(rival.venueId))
-        .map((rival) => {
-          const { date } = clockAt(lock.start, saving.property.timezone);
-          return message('rules.parts.pair', { first: lock.eventName, second: rival.eventName, date });
-        }),
-    );
+    return after
+      .locksStarting(id, window)
+      .filter(stands)
+      .flatMap((lock) =>
+        rivalLocks(after, lock.eventId, [lock])
+          .filter((rival) => stands(rival) && !sharedBefore.includes(rival.venueId))
+          .map((rival) => {
+            const { date } = clockAt(lock.start, saving.property.timezone);
+            return message('rules.parts.pair', { first: lock.eventName, second: rival.eventName, date });
+          }),
+      );
   });
   if (pairs.length > 0) throw new Refusal('venue_booked', message('rules.parts.collision', { pairs: distinct(pairs) }));
 }

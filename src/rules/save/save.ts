@@ -37,8 +37,7 @@ export function checkChanges(changes: readonly Change[], actor: Actor): CheckedC
       throw new Refusal('invalid', message('rules.save.unknownEntity', { entity: entity.slice(0, 50) }));
     authorize(actor, entity, change);
     const creating = change.version === 0;
-    if (creating && !isRecordId(change.id))
-      throw new Refusal('invalid', message('rules.save.needsUuid'));
+    if (creating && !isRecordId(change.id)) throw new Refusal('invalid', message('rules.save.needsUuid'));
     const sent = creating && entity === 'Event' ? { ownerId: actor.id, ...change.fields } : change.fields;
     return { ...change, entity, fields: readFields(entity, sent, creating) };
   });
