@@ -90,3 +90,10 @@
 .at-foot {
   align-self: end;
 }
+
+/* Shown until the script has run. It also has the browser fetch the headings' font meanwhile. */
+.launching {
+  padding-top: 40vh;
+  font: 600 2rem var(--serif);
+  text-align: center;
+}
