@@ -152,6 +152,7 @@
     gap: 0 0.25rem;
     padding-inline: 0.25rem;
     font-size: 0.6875rem;
+    line-height: 0.875rem;
 
     &:is(.tentative, .shade) {
       padding-left: calc(var(--band) + 0.25rem);

@@ -22,9 +22,7 @@ export class Notifier {
   private readonly settings = inject(NotificationSettings);
   private readonly inTurn = oneAtATime();
 
-  private readonly ready = computed(
-    () => this.settings.on() && this.hotel.complete() && this.hotel.view().downloaded === null,
-  );
+  private readonly ready = computed(() => this.settings.on() && this.hotel.complete());
 
   constructor() {
     effect(() => {

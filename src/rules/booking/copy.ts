@@ -10,7 +10,7 @@ import { addDays, type Today } from '../time/property-time';
 import { type Message, message } from '../words/message';
 import { dateWarnings, daysBetween } from './move';
 
-export const MOST_COPIES = 60;
+const MOST_COPIES = 60;
 const WEEK = 7;
 
 /** An event's file, with its blocks where the copy is to be. */
