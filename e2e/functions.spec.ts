@@ -195,7 +195,7 @@ test('removing a function asks about its lines, and about one that a colleague a
   await sales.tap('Remove');
   await sales.answer('Remove with the function');
 
-  await sales.hears(() => api.save(requirement(event, { customName: 'Lectern', blockId: talk.id })), 'Lectern');
+  await sales.hears(api.save(requirement(event, { customName: 'Lectern', blockId: talk.id })));
   await sales.tap('Save');
   await sales.sees('“Talk” has 1 menu line or requirement');
   await sales.tap(/^Move to .*Ballroom A/);

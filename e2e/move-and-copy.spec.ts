@@ -33,10 +33,7 @@ test('a move shows every clash first, and takes along what a colleague has added
   await sales.fill({ 'New date': '2038-03-30' });
   await sales.sees('The rooms are free.');
   await sales.sees('Saving outdates the event order');
-  await sales.hears(
-    () => server.save(block(event, hotel.ballroom, '2038-03-25 09:00-12:00', { name: 'Closing' })),
-    'Closing',
-  );
+  await sales.hears(server.save(block(event, hotel.ballroom, '2038-03-25 09:00-12:00', { name: 'Closing' })));
   await sales.sees('Someone has changed this event’s functions');
   await sales.doubleTap(sales.button('Save'), 80);
   await sales.sees(/Moved from .*23 Mar 2038 to .*30 Mar 2038/);

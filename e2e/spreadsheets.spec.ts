@@ -77,7 +77,7 @@ test('the preview asks, takes a picked column, follows a colleague, and imports 
   }
 
   const sales = await hotel.as('sales');
-  await admin.hears(() => sales.save(...booking(hotel.salon, '2031-04-03 12:00-14:00')), 'Spring gala');
+  await admin.hears(sales.save(...booking(hotel.salon, '2031-04-03 12:00-14:00')));
   await admin.goOffline();
   await admin.tap('Import');
   await admin.sees('and so has the preview');

@@ -208,14 +208,16 @@ export class Phone {
     await expect.poll(() => this.page.evaluate(cachedAll), { timeout: 60_000 }).toBe(true);
   }
 
-  /** Does something, and waits until a pull has brought this device those words and it has stored them. */
-  async hears(action, words) {
+  /** Waits for a colleague's save, and then until this device has stored it. */
+  async hears(save) {
+    await save;
     const isPull = (request) => request.method() === 'GET' && request.url().includes('/sync?');
-    const brought = async (reply) => isPull(reply.request()) && (await reply.text().catch(() => '')).includes(words);
-    await Promise.all([this.page.waitForResponse(brought, { timeout: 30_000 }), action()]);
-    const next = this.page.waitForRequest(isPull, { timeout: 30_000 });
-    await this.page.evaluate(() => dispatchEvent(new Event('online')));
-    await next;
+    // The first pull may have left before the save. The second brings it, and the third follows once that is stored.
+    for (let pulls = 0; pulls < 3; pulls++) {
+      const next = this.page.waitForRequest(isPull, { timeout: 30_000 });
+      await this.page.evaluate(() => dispatchEvent(new Event('online')));
+      await next;
+    }
   }
 
   /** Stops a first download once the upcoming bookings have come. Returns how to let the rest through. */
