@@ -43,7 +43,7 @@ test('the main job runs in WebKit, from booking to “Fully acknowledged”', as
 
   const kitchen = await browserOf('kitchen');
   await kitchen.tap('.*Spring gala');
-  await kitchen.sees(/18:00–22:00.*200\s+Gala dinner/s);
+  await kitchen.sees(/(18:00–22:00|6:00\sPM–10:00\sPM).*200\s+Gala dinner/s);
   await kitchen.tap('Acknowledge');
   await approver.sees(/Fully acknowledged/i);
   expect(await (await hotel.as('sales')).all('EventOrder')).toMatchObject([
