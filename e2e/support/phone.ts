@@ -70,6 +70,12 @@ export class Phone {
       await this.page.waitForTimeout(Math.max(0, this.lastTap.at + DOUBLE_TAP.withinMs - Date.now()));
     await control.click();
     this.lastTap = { ...spot, at: Date.now() };
+    await this.redrawn();
+  }
+
+  /** A tap is answered in the next frame. Until then a field that it replaces is still there to be typed into. */
+  private redrawn() {
+    return this.page.waitForFunction(() => new Promise(requestAnimationFrame));
   }
 
   /** Two touches on one spot, whatever is there by the second. */
