@@ -34,6 +34,11 @@
   inset: 0;
   z-index: 2;
   width: 100%;
+  background: none;
+
+  &:active {
+    background: color-mix(in srgb, var(--pressed) 60%, transparent);
+  }
 }
 
 .track {

@@ -70,11 +70,3 @@ button {
     outline-offset: -2px;
   }
 }
-
-.free {
-  background: none;
-
-  &:active {
-    background-color: color-mix(in srgb, var(--pressed) 60%, transparent);
-  }
-}

@@ -39,43 +39,31 @@
 .cell {
   display: flex;
   flex-direction: column;
+  align-items: stretch;
   gap: 1px;
-  box-shadow: inset -1px 0 var(--hairline);
+  padding: 1px;
+  border-right: 1px solid var(--hairline);
+  background: none;
 
   /* Saturday and Sunday. */
   &:nth-last-child(-n + 2) {
-    background-color: color-mix(in srgb, var(--pressed) 35%, transparent);
+    background: color-mix(in srgb, var(--pressed) 35%, transparent);
   }
-
-  > .free {
-    flex: 1;
-    margin-bottom: -1px;
+  &:active {
+    background: var(--pressed);
   }
-
-  &:not(.held) > .free:is(:hover, :focus-visible)::after {
+  &:empty:is(:hover, :focus-visible)::after {
     content: '+';
-    display: block;
+    margin: auto;
     color: var(--muted);
-    text-align: center;
   }
-
-  &.held {
-    position: relative;
-    padding: 1px 2px 1px 1px;
-  }
-
-  &.held > .free {
-    position: absolute;
-    inset: 0;
-    width: 100%;
-  }
-
-  > [hidden] {
-    display: none;
+  &[hidden] {
+    display: flex !important;
+    visibility: hidden;
   }
 }
 
-.block:active {
+.cell:active .block {
   opacity: 0.6;
 }
 
@@ -84,40 +72,25 @@
   padding-inline: 1px;
   font-size: 0.625rem;
   line-height: 0.6875rem;
-  white-space: nowrap;
+  text-align: left;
+  white-space: pre;
+  unicode-bidi: plaintext;
 
   &:is(.tentative, .shade) {
     padding-left: calc(var(--band) + 1px);
   }
-
   &.first-of-evening {
     margin-top: auto;
   }
-
   b {
-    display: block;
     font-weight: 600;
-    text-align: left;
-    unicode-bidi: plaintext;
   }
-
-  &.expired b::before {
-    content: '! ';
-    font-weight: 900;
-  }
-
-  /* A lone mark has room for its time, and takes a tap anywhere in its cell. */
+  /* A lone mark has room for its time. */
   &.lone {
     padding-block: 1px;
 
     &::before {
-      content: attr(data-time);
-    }
-
-    &::after {
-      content: '';
-      position: absolute;
-      inset: 0;
+      content: attr(data-time) '\A';
     }
   }
 }
@@ -125,15 +98,11 @@
 /* Which room it is held through matters more than when. */
 @media (max-width: 63.99rem) {
   .shade.lone {
+    max-height: calc(2lh + 4px);
     white-space: normal;
 
     &::before {
       content: none;
-    }
-
-    b {
-      max-height: 2lh;
-      overflow: clip;
     }
   }
 }
@@ -171,6 +140,7 @@
       min-width: 0;
       overflow: clip;
       text-overflow: ellipsis;
+      unicode-bidi: plaintext;
     }
 
     &.lone {
@@ -188,7 +158,6 @@
 
       &::after {
         content: '· ' attr(data-pax);
-        position: static;
       }
     }
 

@@ -1,16 +1,35 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { addDays } from '../../rules/time/property-time';
+import type { Speaker } from '../../rules/words/speaker';
 import { Hotel } from '../data/hotel';
 import { Language } from '../ui/language';
 import { blockWords } from './block-words';
 import { type DiaryBlock, eventsOn, type Slot, startsBefore, type VenueRow } from './diary-layout';
 import { VenueLabel } from './venue-label';
+import { type Cell, type CellTap, type Mark, WeekCells } from './week-cells';
 
 const EVENING = '16:00';
 
+function marksOn(blocks: readonly DiaryBlock[], date: string, speaker: Speaker): Mark[] {
+  const events = eventsOn(blocks, date);
+  const evening = events.find(({ localStart }) => localStart >= `${date}T${EVENING}`);
+  const lone = events.length === 1;
+  return events.map((block) => {
+    const { title, pax, label, look } = blockWords(block, date, speaker);
+    return {
+      eventId: block.eventId,
+      title: (block.expired ? '! ' : '') + (block.through && !lone ? `› ${block.through}` : title),
+      label,
+      time: startsBefore(block, date) ? `–${speaker.time(block.localEnd)}` : speaker.time(block.localStart),
+      pax,
+      look: look + (lone ? ' lone' : '') + (block === evening ? ' first-of-evening' : ''),
+    };
+  });
+}
+
 @Component({
   selector: 'app-week-grid',
-  imports: [VenueLabel],
+  imports: [VenueLabel, WeekCells],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './week-grid.html',
   styleUrls: ['./grid.css', './week-grid.css'],
@@ -25,7 +44,7 @@ export class WeekGrid {
   protected readonly words = inject(Language);
   protected readonly today = inject(Hotel).today;
   /** A finger cannot pick one of several marks in a cell, so the whole cell leads to its day. */
-  protected readonly byFinger = matchMedia('(pointer: coarse)').matches;
+  private readonly byFinger = matchMedia('(pointer: coarse)').matches;
 
   protected readonly days = computed(() =>
     Array.from({ length: 7 }, (_, index) => addDays(this.monday(), index)).map((date) => ({
@@ -36,38 +55,25 @@ export class WeekGrid {
   );
 
   protected readonly lines = computed(() => {
-    const { t } = this.words.speaker();
+    const speaker = this.words.speaker();
     return this.rows().map(({ venue, isPart, blocks }) => ({
       venue,
       isPart,
-      cells: this.days().map(({ date, label: day }) => {
-        const events = eventsOn(blocks, date);
-        const evening = events.find(({ localStart }) => localStart >= `${date}T${EVENING}`);
-        const marks = events.map((block) => this.markOf(block, date, events.length === 1, block === evening));
-        if (marks.length === 0)
-          return {
-            date,
-            marks,
-            crowded: false,
-            label: venue.active ? t('diary.book', { venue: venue.name, day }) : null,
-          };
-        const crowded = marks.length > 1 && this.byFinger;
-        const label = crowded ? t('diary.crowded', { day, bookings: marks.map((mark) => mark.label) }) : null;
-        return { date, marks, crowded, label };
+      cells: this.days().map(({ date, label: day }): Cell => {
+        const marks = marksOn(blocks, date, speaker);
+        if (marks.length > 1) {
+          const bookings = marks.map(({ label }) => label);
+          return { date, marks, label: speaker.t('diary.crowded', { day, bookings }) };
+        }
+        const label = marks[0]?.label ?? (venue.active ? speaker.t('diary.book', { venue: venue.name, day }) : '');
+        return { date, marks, label };
       }),
     }));
   });
 
-  private markOf(block: DiaryBlock, date: string, lone: boolean, evening: boolean) {
-    const { title, pax, label, look } = blockWords(block, date, this.words.speaker());
-    const overnight = startsBefore(block, date);
-    return {
-      eventId: block.eventId,
-      title: block.through && !lone ? `↳${block.through}` : title,
-      label,
-      time: overnight ? `–${this.words.time(block.localEnd)}` : this.words.time(block.localStart),
-      pax,
-      look: [look, lone && 'lone', evening && 'first-of-evening', block.expired && 'expired'].filter(Boolean).join(' '),
-    };
+  protected follow(venue: string, { cell: { date, marks }, mark }: CellTap): void {
+    const meant = marks.length === 1 ? marks[0] : !this.byFinger && mark;
+    if (meant) this.openEvent.emit(meant.eventId);
+    else (marks.length > 0 ? this.openDay : this.book).emit({ venue, date });
   }
 }

@@ -31,6 +31,8 @@ ion-action-sheet .action-sheet-destructive.action-sheet-button {
 }
 
 /* Ionic ignores taps on a screen until it has slid into place. Second taps are judged in double-taps.ts instead. */
-ion-router-outlet > .ion-page[style*='z-index: 101'] {
+ion-router-outlet > .ion-page[style*='z-index: 101'],
+/* Where nothing slides, turning taps off and on again would only restyle both screens twice. */
+.md ion-router-outlet > .ion-page {
   pointer-events: auto !important;
 }

@@ -11,11 +11,13 @@ interface Tap {
   offered: Map<Element, string | null>;
 }
 
-function controlsAround({ clientX, clientY }: MouseEvent): Element[] {
+function controlsAround({ clientX, clientY }: MouseEvent, tapped: Element): Element[] {
   const offsets = [-DOUBLE_TAP.withinPx, 0, DOUBLE_TAP.withinPx];
-  return offsets.flatMap((right) =>
-    offsets.flatMap((down) => document.elementFromPoint(clientX + right, clientY + down)?.closest(CONTROLS) ?? []),
-  );
+  const { left, right, top, bottom } = tapped.getBoundingClientRect();
+  return offsets
+    .flatMap((across) => offsets.map((down) => ({ x: clientX + across, y: clientY + down })))
+    .filter(({ x, y }) => x < left || x > right || y < top || y > bottom)
+    .flatMap(({ x, y }) => document.elementFromPoint(x, y)?.closest(CONTROLS) ?? []);
 }
 
 const follows = (first: MouseEvent, second: MouseEvent): boolean =>
@@ -33,7 +35,10 @@ export function dropDoubleTaps(): void {
       click.preventDefault();
       click.stopPropagation();
     } else {
-      last = { click, offered: new Map([control, ...controlsAround(click)].map((near) => [near, near.textContent])) };
+      last = {
+        click,
+        offered: new Map([control, ...controlsAround(click, control)].map((near) => [near, near.textContent])),
+      };
     }
   }
 

@@ -16,6 +16,7 @@ const CATALOGUES: Record<LanguageCode, () => Promise<{ default: Record<keyof typ
 };
 
 const loaded: Partial<Record<LanguageCode, Catalogue>> = { en };
+const found: Partial<Record<LanguageCode, Map<string, string>>> = {};
 const pluralRules: Partial<Record<LanguageCode, Intl.PluralRules>> = {};
 
 export async function loadLanguage(language: LanguageCode): Promise<void> {
@@ -23,9 +24,13 @@ export async function loadLanguage(language: LanguageCode): Promise<void> {
 }
 
 function lookUp(language: LanguageCode, key: string): string | undefined {
+  const known = (found[language] ??= new Map<string, string>()).get(key);
+  if (known !== undefined) return known;
   let entry: Catalogue[string] | undefined = loaded[language];
   for (const name of key.split('.')) entry = typeof entry === 'object' ? entry[name] : undefined;
-  return typeof entry === 'string' ? entry : undefined;
+  if (typeof entry !== 'string') return undefined;
+  found[language].set(key, entry);
+  return entry;
 }
 
 /** A key's sentence with its slots still empty, in the plural form for the count. Undefined for an unknown key. */

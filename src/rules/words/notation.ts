@@ -61,10 +61,13 @@ export function localNotation(locale: string): Notation {
       );
     },
     date: (date, style) => dateFormat(locale, style).format(Date.parse(date)),
+    // A day has few times, and a week of the Diary shows each many times over.
     time: (time) =>
-      kept(`${locale} time`, () => new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone: 'UTC' }))
-        .format(Date.parse(`1970-01-01T${time}Z`))
-        .replaceAll('\u202f', ' '),
+      kept(`${locale} ${time}`, () =>
+        kept(`${locale} time`, () => new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone: 'UTC' }))
+          .format(Date.parse(`1970-01-01T${time}Z`))
+          .replaceAll('\u202f', ' '),
+      ),
     list: (items, type) => listFormat(locale, type).format(items),
     isolate: isolated,
   };
