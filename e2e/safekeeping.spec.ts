@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { appendFileSync, cpSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { FORMAT } from '../src/rules/records/upgrade';
+import { FORMAT } from '../src/rules/records/format';
 import { DAY_MS } from '../src/rules/time/property-time';
 import { PASSWORD, patch } from '../test/support/changes';
 import { openHotel } from '../test/support/hotel';

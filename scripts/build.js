@@ -4,20 +4,21 @@ import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 import { build } from 'esbuild';
-import { joinIntoOneScript } from './one-script.js';
+import { joinIntoScripts } from './classic-scripts.js';
 
-const FIRST_TAB_BUDGET = 350_000;
+/** Kilobytes with brotli, for the launch's script and for that of the other screens. */
+const BUDGETS = [220, 150];
 
 const run = (...command) => execFileSync(process.execPath, command, { stdio: ['ignore', 'ignore', 'inherit'] });
 
 run('node_modules/@angular/cli/bin/ng.js', 'build', '--no-progress');
-const script = await joinIntoOneScript('dist/app', JSON.parse(readFileSync('dist/stats.json', 'utf8')).outputs);
+const scripts = await joinIntoScripts('dist/app', JSON.parse(readFileSync('dist/stats.json', 'utf8')).outputs);
 rmSync('dist/stats.json');
 
 const worker = ['scripts/worker-preamble.js', 'node_modules/@angular/service-worker/ngsw-worker.js'].map((file) =>
   readFileSync(file, 'utf8'),
 );
-writeFileSync('dist/app/ngsw-worker.js', `const APP_SCRIPT = '${script}';\n${worker.join('\n')}`);
+writeFileSync('dist/app/ngsw-worker.js', `const APP_SCRIPTS = ${JSON.stringify(scripts)};\n${worker.join('\n')}`);
 run('node_modules/@angular/service-worker/ngsw-config.js', 'dist/app', 'ngsw-config.json', '/');
 
 const compress = promisify(brotliCompress);
@@ -27,11 +28,11 @@ await Promise.all(
     .map(async (name) => writeFileSync(`dist/app/${name}.br`, await compress(readFileSync(`dist/app/${name}`)))),
 );
 
-const { size } = statSync(`dist/app/${script}.br`);
-console.error(
-  `The app's script, with every screen: ${Math.round(size / 1000)} kB with brotli, of ${FIRST_TAB_BUDGET / 1000} kB allowed.`,
-);
-if (size > FIRST_TAB_BUDGET) process.exit(1);
+scripts.forEach((script, index) => {
+  const size = Math.round(statSync(`dist/app/${script}.br`).size / 1000);
+  console.error(`${script}: ${size} kB with brotli, of ${BUDGETS[index]} kB allowed.`);
+  if (size > BUDGETS[index]) process.exitCode = 1;
+});
 
 await build({
   entryPoints: ['src/server/cli.ts'],

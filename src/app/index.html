@@ -12,7 +12,6 @@
     <meta name="theme-color" content="#faf6ec" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#121929" media="(prefers-color-scheme: dark)" />
     <meta name="format-detection" content="telephone=no" />
-    <script src="early.js" async></script>
     <link rel="icon" href="icon.svg" />
     <link rel="apple-touch-icon" href="icon-192.png" />
     <link rel="manifest" href="manifest.webmanifest" />

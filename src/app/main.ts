@@ -11,6 +11,8 @@ import { Root } from './root';
 import { ROUTES } from './routes';
 import { provideLanguage } from './ui/language';
 
+new Worker(new URL('./locale-data.worker', import.meta.url), { type: 'module' });
+
 void bootstrapApplication(Root, {
   providers: [
     provideBrowserGlobalErrorListeners(),

@@ -7,7 +7,7 @@ import jwt from '@fastify/jwt';
 import serveStatic from '@fastify/static';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { HTTP_STATUS, Refusal, tooLarge } from '../rules/records/refusal';
-import { FORMAT } from '../rules/records/upgrade';
+import { FORMAT } from '../rules/records/format';
 import { authRoutes } from './auth';
 import type { Database } from './database/database';
 import { isFullDisk } from './database/full-disk';

@@ -9,7 +9,7 @@ import { mayAdminister } from '../rules/records/permissions';
 import { findRow } from '../rules/records/record-source';
 import { type Actor, byStart, rowsOf } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
-import { EDITION } from '../rules/records/upgrade';
+import { EDITION } from '../rules/records/format';
 import { todayAt } from '../rules/time/property-time';
 import { message, type Words } from '../rules/words/message';
 import { ENGLISH } from '../rules/words/speaker';

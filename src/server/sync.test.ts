@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { FORMAT } from '../rules/records/upgrade';
+import { FORMAT } from '../rules/records/format';
 import { booking, create, gala, orderFor, patch, ZONE } from '../../test/support/changes';
 import { startServer } from '../../test/support/server';
 

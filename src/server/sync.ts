@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import type { Change, Save } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
-import { FORMAT } from '../rules/records/upgrade';
+import { FORMAT } from '../rules/records/format';
 import { checkChanges } from '../rules/save/save';
 import { checkChangeCount } from '../rules/save/save-limits';
 import { accountOf, type Services, sessionOf } from './auth';

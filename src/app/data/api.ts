@@ -3,7 +3,7 @@ import { message, type Words } from '../../rules/words/message';
 import type { Dismissals } from '../../rules/notices/notice';
 import type { Claim, PushRequest } from '../../rules/notices/notifications';
 import type { Actor, Page, Save, Stored } from '../../rules/records/records';
-import { FORMAT } from '../../rules/records/upgrade';
+import { FORMAT } from '../../rules/records/format';
 import { Refusal, type RefusalCode } from '../../rules/records/refusal';
 
 export interface ApiRequest {

@@ -3,7 +3,7 @@ import { computed, inject, Injectable, signal } from '@angular/core';
 import { filter, fromEvent, interval, merge, retry, Subject, Subscription, tap } from 'rxjs';
 import { type Change, sameValue, type Save } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
-import { FORMAT } from '../../rules/records/upgrade';
+import { FORMAT } from '../../rules/records/format';
 import type { Span } from '../../rules/time/property-time';
 import { Api, OtherRelease, type ServerNews, SignedOut, type SignIn } from './api';
 import { Clock } from './clock';
@@ -11,7 +11,7 @@ import { TRANSPORT } from './http-transport';
 import { newId } from './ids';
 import { LocalDatabase } from './local-database';
 import { NewVersion } from './new-version';
-import type { SaveRequest } from './prepare-saves';
+import type { SaveRequest } from './save-request';
 import { type Trouble, troubleOf } from './problems';
 import type { QueuedSave } from './queued-save';
 import { RaisedNotices } from './raised-notices';
@@ -102,7 +102,7 @@ export class Connection {
     } catch (error) {
       if (!(error instanceof Refusal)) {
         this.saveTrouble.set(troubleOf(error));
-        this.unstored = this.store.prepare(requests).saves;
+        this.unstored = (await this.store.prepare(requests)).saves;
       }
       throw error;
     }

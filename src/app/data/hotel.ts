@@ -1,5 +1,5 @@
 import { Language } from '../ui/language';
-import { computed, inject, Injectable, type Signal } from '@angular/core';
+import { computed, inject, Injectable, type Signal, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { type EventFile, eventFile } from '../../rules/records/event-file';
 import { type KnownNotices, noticesFor } from '../../rules/notices/notices';
@@ -14,15 +14,17 @@ export type CatalogueEntity = 'User' | 'Venue' | 'EventType' | 'MenuItem' | 'Req
 
 export const entryName = (row: Row<CatalogueEntity>): string => ('displayName' in row ? row.displayName : row.name);
 
-const collator = new Intl.Collator(undefined, { numeric: true });
-
 /** What the device knows of the hotel, as signals for the screens. */
 @Injectable({ providedIn: 'root' })
 export class Hotel {
   private readonly connection = inject(Connection);
   private readonly language = inject(Language);
+  /** Built on first use, by when `locale-data.worker.ts` has had the browser load what it needs. */
+  private readonly collator = computed(() => new Intl.Collator(undefined, { numeric: true }));
   private readonly now = inject(Clock).ticks;
+  // Each stays the same object until it changes, so that opening an event sets off no pass over all of them.
   private readonly catalogue = computed(() => this.view().catalogue);
+  private readonly summaries = computed(() => this.view().summaries);
 
   /** This week in any time zone: the property's own is not known until the first read is done. */
   private readonly firstSpan: Span = {
@@ -53,8 +55,8 @@ export class Hotel {
   readonly requirementItems = this.sorted('RequirementItem');
 
   readonly events = computed(() =>
-    this.view()
-      .summaries.map(({ event }) => event)
+    this.summaries()
+      .map(({ event }) => event)
       .filter((event) => event !== undefined),
   );
   private readonly reader = computed(() => {
@@ -64,9 +66,11 @@ export class Hotel {
   /** Empty until every event is in memory. */
   readonly notices = computed(
     () => {
-      const { complete, summaries, records, dismissed } = this.view();
+      // Whatever changes the records or the dismissals renews the summaries too.
+      const { records, dismissed } = untracked(this.view);
       const { me, known, ...day } = this.reader();
-      const all = complete ? noticesFor(me, summaries, { source: records, ...day }, known) : [];
+      const summaries = this.summaries();
+      const all = this.complete() ? noticesFor(me, summaries, { source: records, ...day }, known) : [];
       return all.filter(({ key }) => !dismissed.has(key));
     },
     { equal: (was, is) => was.length === is.length && was.every((notice, index) => sameValue(notice, is[index])) },
@@ -100,7 +104,7 @@ export class Hotel {
 
   private sorted<E extends CatalogueEntity>(entity: E): Signal<Row<E>[]> {
     return computed(() =>
-      rowsOf(this.catalogue(), entity).sort((a, b) => collator.compare(entryName(a), entryName(b))),
+      rowsOf(this.catalogue(), entity).sort((a, b) => this.collator().compare(entryName(a), entryName(b))),
     );
   }
 }

@@ -1,10 +1,11 @@
 import { Dexie, type DexieOptions, type Table } from 'dexie';
+import { EDITION, FORMAT } from '../../rules/records/format';
 import type { Stored } from '../../rules/records/records';
-import { EDITION, FORMAT, type Surroundings, surroundingsOf, upgradeRecord } from '../../rules/records/upgrade';
 import type { Span } from '../../rules/time/property-time';
 import type { PulledPage, SignIn } from './api';
-import { type Answer, type QueuedSave, type RefusedSave, type Unsent, upgradeQueuedSave } from './queued-save';
-import { byFile, CATALOGUE, fileIdOf, merged, storedSummary, type StoredSummary, weekOf } from './stored-files';
+import type { Filing } from './filing';
+import type { Answer, QueuedSave, RefusedSave, Unsent } from './queued-save';
+import { fileIdOf, type StoredSummary, weekOf } from './stored-files';
 
 export interface SyncState {
   cursor: string;
@@ -39,9 +40,6 @@ const NEVER_SYNCED: SyncState = {
   begunAt: 0,
 };
 
-const MANY_FILES = 50;
-const FILES_PER_UPGRADE_STEP = 500;
-
 export const isBehind = ({ upgraded, stamp }: SyncState): boolean =>
   stamp > 0 && (upgraded.edition < EDITION || (upgraded.edition === EDITION && upgraded.stamp < stamp));
 
@@ -62,7 +60,7 @@ export class LocalDatabase extends Dexie {
   /** The notices that this device has raised a notification for. */
   declare raised: Table<true, string>;
   declare state: Table<SyncState, 'sync'>;
-  private readonly propertyId: string;
+  readonly propertyId: string;
 
   constructor({ server, user }: SignIn, options?: DexieOptions) {
     super(`banquet ${server} ${user.id}`, { chromeTransactionDurability: 'strict', cache: 'disabled', ...options });
@@ -103,18 +101,30 @@ export class LocalDatabase extends Dexie {
   }
 
   /** `work` gets the state to change, with its stamp already raised, and returns false if it wrote nothing. */
-  private change(work: (state: SyncState) => Promise<unknown>): Promise<void> {
+  private async change(work: (state: SyncState, filing: Filing) => Promise<unknown>): Promise<void> {
+    // A launch that only reads does without the rules for writing.
+    const filing = new (await import('./filing')).Filing(this);
     return this.transaction('rw', this.tables, async () => {
       const held = await this.syncState();
       const state = { ...held, stamp: held.stamp + 1, begunAt: held.begunAt || Date.now() };
-      if (isBehind(held)) await this.upgradeStored(state);
+      if (isBehind(held)) await filing.upgradeStored(state);
       if (held.upgraded.edition <= EDITION) state.upgraded = { edition: EDITION, stamp: state.stamp };
-      if ((await work(state)) !== false || isBehind(held)) await this.state.put(state, 'sync');
+      if ((await work(state, filing)) !== false || isBehind(held)) await this.state.put(state, 'sync');
     });
   }
 
-  /** Skips the saves that it holds already, as it may when work is put back after a failure of the storage. */
-  add({ outbox, refused }: Unsent): Promise<void> {
+  /** Returns the saves by their keys, and the state that this left. */
+  async queue(saves: QueuedSave[]): Promise<{ added: [number, QueuedSave][]; state: SyncState }> {
+    let [keys, state] = [[] as number[], NEVER_SYNCED];
+    await this.change(async (raised) => {
+      state = raised;
+      keys = await this.outbox.bulkAdd(saves, { allKeys: true });
+    });
+    return { added: keys.map((key, index) => [key, saves[index] as QueuedSave]), state };
+  }
+
+  /** For work that outlived a failure of the storage. Saves that are still here are skipped. */
+  putBack({ outbox, refused }: Unsent): Promise<void> {
     const addNew = async <S extends QueuedSave>(table: Table<S, number>, saves: S[]) => {
       const held = new Set(saves.length > 0 ? await table.orderBy('saveId').keys() : []);
       await table.bulkAdd(saves.filter(({ saveId }) => !held.has(saveId)));
@@ -131,7 +141,7 @@ export class LocalDatabase extends Dexie {
 
   /** Answers that crossed a reset may describe a database that is gone, so their saves stay queued to be sent again. */
   settle(answers: Answer[], resetsWhenSent: number): Promise<void> {
-    return this.change(async (state) => {
+    return this.change(async (state, filing) => {
       if (state.resets !== resetsWhenSent) return false;
       const saveIds = answers.map(({ save }) => save.saveId);
       const deleted = await Promise.all(saveIds.map((saveId) => this.outbox.where({ saveId }).delete()));
@@ -143,7 +153,7 @@ export class LocalDatabase extends Dexie {
       const confirmed = answers.filter((answer) => 'records' in answer);
       const marks = [...state.marks, ...confirmed.map(({ mark }) => mark)];
       state.marks = [...new Map(marks.map((mark) => [epochOf(mark), mark])).values()];
-      return this.storeRecords(
+      return filing.storeRecords(
         confirmed.flatMap(({ records }) => records),
         state.stamp,
       );
@@ -152,7 +162,7 @@ export class LocalDatabase extends Dexie {
 
   /** The page is dropped if another tab has moved the cursor since it was asked for. */
   storePage(page: PulledPage, asked: Pick<SyncState, 'cursor' | 'marks'>): Promise<void> {
-    return this.change(async (state) => {
+    return this.change(async (state, filing) => {
       const nothingNew = page.cursor === asked.cursor && state.downloaded === null && asked.marks.length === 0;
       if (state.cursor !== asked.cursor || (nothingNew && !page.dismissed)) return false;
       if (page.reset) await this.dropRecords(state);
@@ -164,7 +174,7 @@ export class LocalDatabase extends Dexie {
       state.downloaded = page.more && state.downloaded !== null ? state.downloaded + page.records.length : null;
       state.heldFrom = page.heldFrom ?? state.heldFrom;
       state.cutShort = page.records.slice(-1).map(fileIdOf)[0] ?? null;
-      return this.storeRecords(page.records, state.stamp);
+      return filing.storeRecords(page.records, state.stamp);
     });
   }
 
@@ -203,59 +213,5 @@ export class LocalDatabase extends Dexie {
   private async dropRecords(state: SyncState): Promise<void> {
     await Promise.all([this.files.clear(), this.summaries.clear(), this.raised.clear()]);
     Object.assign(state, { cursor: '', marks: [], downloaded: 0, heldFrom: null, resets: state.resets + 1 });
-  }
-
-  private async surroundings(arriving: Stored[] = []): Promise<Surroundings> {
-    const [held = []] = await this.readFiles([CATALOGUE]);
-    const records = new Map(merged(held, arriving).map((record) => [record.id, record]));
-    return surroundingsOf(records, this.propertyId);
-  }
-
-  private async upgradeStored({ upgraded, stamp }: SyncState): Promise<void> {
-    const surroundings = await this.surroundings();
-    const since = upgraded.edition === EDITION ? upgraded.stamp : -1;
-    const ids = await this.summaries.where('stamp').above(since).primaryKeys();
-    while (ids.length > 0) {
-      const step = ids.splice(0, FILES_PER_UPGRADE_STEP);
-      const files = await this.readFiles(step);
-      await this.writeFiles(new Map(step.map((id, index) => [id, files[index] ?? []])), surroundings, stamp);
-    }
-    await this.outbox.toCollection().modify((save, row) => void (row.value = upgradeQueuedSave(save, surroundings)));
-  }
-
-  /** A first download brings many files in order of id and nearly all new, so one look at the keys saves a read of each. */
-  private async possiblyHeld(ids: string[]): Promise<string[]> {
-    if (ids.length < MANY_FILES) return ids;
-    const sorted = ids.toSorted();
-    const held = new Set(await this.files.where(':id').between(sorted[0], sorted.at(-1), true, true).primaryKeys());
-    return ids.filter((id) => held.has(id));
-  }
-
-  private async storeRecords(records: Stored[], stamp: number): Promise<void> {
-    const files = byFile(records);
-    const surroundings = await this.surroundings(files.get(CATALOGUE));
-    const heldIds = await this.possiblyHeld([...files.keys()]);
-    const heldFiles = await this.readFiles(heldIds);
-    for (const [index, id] of heldIds.entries()) {
-      const file = merged(heldFiles[index] ?? [], files.get(id) ?? []);
-      if (file === heldFiles[index]) files.delete(id);
-      else files.set(id, file);
-    }
-    await this.writeFiles(files, surroundings, stamp);
-  }
-
-  /** Arrivals are upgraded too, because a phone build may be newer than its server. */
-  private async writeFiles(files: Map<string, Stored[]>, surroundings: Surroundings, stamp: number): Promise<void> {
-    const upgraded = [...files].map(([id, file]) => ({
-      id,
-      file: file.map((record) => upgradeRecord(record, surroundings)),
-    }));
-    await Promise.all([
-      this.files.bulkPut(
-        upgraded.map(({ file }) => JSON.stringify(file)),
-        [...files.keys()],
-      ),
-      this.summaries.bulkPut(upgraded.map(({ id, file }) => storedSummary(id, file, stamp))),
-    ]);
   }
 }

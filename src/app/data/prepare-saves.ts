@@ -1,26 +1,15 @@
 import { clashMessage } from '../../rules/booking/conflicts';
-import type { Message, Words } from '../../rules/words/message';
+import type { Message } from '../../rules/words/message';
 import { LIMITS } from '../../rules/records/limits';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
-import type { Actor, Change } from '../../rules/records/records';
+import type { Actor } from '../../rules/records/records';
 import { Refusal, tooLarge } from '../../rules/records/refusal';
 import { applySave } from '../../rules/save/save';
 import { describeSave } from './describe-save';
 import { newId } from './ids';
 import type { QueuedSave } from './queued-save';
+import { eventIdsOf, type SaveRequest } from './save-request';
 import { fileIdOf } from './stored-files';
-
-export interface SaveRequest {
-  /** The event that the changes concern, in case none of them names it. */
-  eventId?: string;
-  title: Words;
-  changes: Change[];
-}
-
-export const eventIdsOf = ({ eventId, changes }: SaveRequest): string[] =>
-  [eventId, ...changes.map(({ entity, id, fields }) => (entity === 'Event' ? id : fields['eventId']))].filter(
-    (id) => typeof id === 'string',
-  );
 
 /** Checks saves with the server's own rules, each on top of the last. `notes` is what the user should be told. */
 export function prepareSaves(

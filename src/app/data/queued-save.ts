@@ -1,6 +1,5 @@
 import type { Words } from '../../rules/words/message';
 import type { Save, Stored } from '../../rules/records/records';
-import { type Surroundings, upgradeSave } from '../../rules/records/upgrade';
 
 export interface QueuedSave extends Save {
   /** The files that it reads and changes. */
@@ -22,11 +21,3 @@ export interface Unsent {
 
 /** What the server said to a save. The mark names the save's place in the server's history. */
 export type Answer = { save: Save; records: Stored[]; mark: string } | { save: QueuedSave; refusal: Words };
-
-/** In 0.1.0 a save had one file. */
-export function upgradeQueuedSave(
-  { fileId, ...save }: QueuedSave & { fileId?: string },
-  surroundings: Surroundings,
-): QueuedSave {
-  return upgradeSave(fileId === undefined ? save : { ...save, fileIds: [fileId] }, surroundings);
-}

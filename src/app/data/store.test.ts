@@ -5,7 +5,7 @@ import { booking, gala, patch, when } from '../../../test/support/changes';
 import { overHttp } from '../../../test/support/client';
 import { byId, openTab, signInOf } from '../../../test/support/device';
 import { startServer } from '../../../test/support/server';
-import { FORMAT } from '../../rules/records/upgrade';
+import { FORMAT } from '../../rules/records/format';
 import { addDays } from '../../rules/time/property-time';
 import { OtherRelease } from './api';
 

@@ -2,16 +2,16 @@ import { type EventFile, eventFile } from '../../rules/records/event-file';
 import type { Message } from '../../rules/words/message';
 import { liveQuery } from 'dexie';
 import { BehaviorSubject, concatMap, distinctUntilChanged, from, type Observable, Subject, throttleTime } from 'rxjs';
-import { findRow, type RecordSource } from '../../rules/records/record-source';
+import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
 import type { Actor, Stored } from '../../rules/records/records';
 import type { EventSummary } from '../../rules/records/summary';
 import type { Span } from '../../rules/time/property-time';
 import { OtherRelease } from './api';
 import { HeldRecords } from './held-records';
 import { isBehind, type LocalDatabase, type SyncState } from './local-database';
-import { eventIdsOf, prepareSaves, type SaveRequest } from './prepare-saves';
 import type { QueuedSave, RefusedSave, Unsent } from './queued-save';
-import { Replay } from './replay';
+import type { Replay } from './replay';
+import { eventIdsOf, type SaveRequest } from './save-request';
 import { CATALOGUE } from './stored-files';
 
 const SUMMARIES_PER_READ = 1000;
@@ -47,16 +47,30 @@ export interface View extends Unsent {
   downloaded: number | null;
 }
 
+/** What has changed in the database since a tab last looked, and the files that the tab needs but lacks. */
+interface News {
+  state: SyncState;
+  summaries: EventSummary[];
+  files: Map<string, Stored[]>;
+  queued: Map<number, QueuedSave>;
+  refused: RefusedSave[];
+  dismissed: ReadonlySet<string>;
+}
+
+const filesInUse = (asked: string[], queued: News['queued']) =>
+  new Set([...asked, ...[...queued.values()].flatMap(({ fileIds }) => fileIds)]);
+
 /** One tab's window on the local database. */
 export class Store {
   readonly view$: BehaviorSubject<View>;
   /** Emits when the browser has cleared the database under this tab, and its unsent work has been put back. */
   readonly recovered$ = new Subject<void>();
   private held = new HeldRecords();
-  private replay = new Replay(this.held);
+  /** There is none until there are unsent saves, which spares most launches the rules for writing. */
+  private replay: Replay | undefined;
   private seen: SyncState | undefined;
   private queued = new Map<number, QueuedSave>();
-  private local = { outbox: [] as QueuedSave[], refused: [] as RefusedSave[], dismissed: new Set<string>() };
+  private local: Pick<View, 'outbox' | 'refused' | 'dismissed'> = { outbox: [], refused: [], dismissed: new Set() };
   private opened: string[] = [];
   private firstSpan: Span = { start: '', end: '' };
   private allRead = false;
@@ -73,6 +87,10 @@ export class Store {
 
   private get me(): Actor {
     return findRow(this.held, 'User', this.signedIn.id) ?? this.signedIn;
+  }
+
+  private get replayed(): Pick<Replay, 'records' | 'summaries'> {
+    return this.replay ?? { records: new Overlay(this.held), summaries: new Map() };
   }
 
   /** Follows writes from this tab and from others for as long as it is subscribed to. */
@@ -103,7 +121,7 @@ export class Store {
   /** Many events as the screens would show them, unsent saves included. None of them stays in memory. */
   async filesOf(eventIds: string[]): Promise<EventFile[]> {
     const stored = await this.database.readFiles(eventIds);
-    const { records } = this.replay;
+    const { records } = this.replayed;
     return eventIds.map((id, index) => eventFile(records.hasChanged(id) ? records.ofEvent(id) : (stored[index] ?? [])));
   }
 
@@ -122,18 +140,27 @@ export class Store {
     await this.loadAll();
     return this.inTurn(async () => {
       // An event with no summary is new, and has no file to read.
-      const known = (id: string) => this.held.summaries.has(id) || this.replay.summaries.has(id);
+      const known = (id: string) => this.held.summaries.has(id) || this.replayed.summaries.has(id);
       await this.read({ alsoFiles: requests.flatMap(eventIdsOf).filter(known) });
-      const { saves, notes } = this.prepare(requests);
-      await this.database.add({ outbox: saves, refused: [] });
-      await this.read();
+      const { saves, notes } = await this.prepare(requests);
+      await this.queue(saves);
       return notes;
     });
   }
 
   /** Checks saves against what is in memory, and queues nothing. */
-  prepare(requests: readonly SaveRequest[]): ReturnType<typeof prepareSaves> {
-    return prepareSaves(this.replay.records, requests, { actor: this.me, now: this.now().toISOString() });
+  async prepare(requests: readonly SaveRequest[]): Promise<{ saves: QueuedSave[]; notes: Message[] }> {
+    const { prepareSaves } = await import('./prepare-saves');
+    return prepareSaves(this.replayed.records, requests, { actor: this.me, now: this.now().toISOString() });
+  }
+
+  private async queue(saves: QueuedSave[]): Promise<void> {
+    const { state, added } = await this.database.queue(saves);
+    if (this.seen?.stamp !== state.stamp - 1 || this.seen.begunAt !== state.begunAt) return this.read();
+    // No other write came between, so the tab knows all that it would read back.
+    const newIds = saves.flatMap(({ fileIds }) => fileIds).filter((id) => !this.held.files.has(id));
+    const [files, queued] = [new Map(newIds.map((id) => [id, []])), new Map([...this.queued, ...added])];
+    return this.show({ ...this.local, state, summaries: [], files, queued }, [...this.held.files.keys()]);
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
@@ -160,28 +187,41 @@ export class Store {
     const asked = [CATALOGUE, ...this.opened, ...alsoFiles];
     const news = await database.transaction('r', database.tables, () => this.readNews(asked, firstSpan));
     if (news === 'none') return;
-    if (news === 'behind' || news === 'cleared') {
-      await (news === 'behind' ? database.catchUp() : this.putBackUnsent());
-      return this.read({ firstSpan, alsoFiles });
-    }
-    const { state, held, summaries, wanted, fileIds, files, queued, local } = news;
+    if (news !== 'behind' && news !== 'cleared') return this.show(news, asked);
+    await (news === 'behind' ? database.catchUp() : this.putBackUnsent());
+    return this.read({ firstSpan, alsoFiles });
+  }
+
+  private async show({ state, summaries, files, queued, refused, dismissed }: News, asked: string[]): Promise<void> {
+    const [isReset, isWritten] = [state.resets !== this.seen?.resets, state.stamp !== this.seen?.stamp];
+    const held = isReset ? new HeldRecords() : this.held;
+    let replay = isReset ? undefined : this.replay;
+    if (queued.size > 0) replay ??= new (await import('./replay')).Replay(held);
     held.holdSummaries(summaries);
-    held.keepOnlyFiles(wanted);
-    fileIds.forEach((id, index) => held.holdFile(id, files[index] ?? []));
-    if (held !== this.held) this.replay = new Replay(held);
-    Object.assign(this, { held, queued, local, seen: state });
-    this.replay.update(local.outbox, fileIds, this.me);
-    this.view$.next(this.buildView());
+    for (const [id, records] of files) held.holdFile(id, records);
+    held.keepOnlyFiles(filesInUse(asked, queued));
+    const local = { outbox: [...queued.values()], refused, dismissed };
+    Object.assign(this, { held, replay, queued, local, seen: state });
+    if (isWritten) replay?.update(local.outbox, files.keys(), this.me);
+    // Opening an event changes no summary, and whatever goes through all of them should not have to again.
+    this.view$.next(this.buildView(isWritten ? undefined : this.view$.value.summaries));
   }
 
   /** Runs in one transaction, so that a confirmed save never shows as neither queued nor stored. */
-  private async readNews(asked: string[], firstSpan: Span | undefined) {
+  private async readNews(asked: string[], firstSpan: Span | undefined): Promise<News | 'none' | 'behind' | 'cleared'> {
     const { database, seen } = this;
-    const state = await database.syncState();
+    const files = new Map<string, Stored[]>();
+    const readFiles = async (ids: string[]) =>
+      (await database.readFiles(ids)).forEach((file, index) => files.set(ids[index] ?? '', file));
+    const [state] = await Promise.all([
+      database.syncState(),
+      readFiles(asked.filter((id) => !this.held.files.has(id))),
+    ]);
     if (database.isNewerThanApp) throw new OtherRelease();
     if (seen?.begunAt && seen.begunAt !== state.begunAt) return 'cleared';
     if (isBehind(state)) return 'behind';
-    if (state.stamp === seen?.stamp && asked.every((id) => this.held.files.has(id))) return 'none';
+    if (state.stamp === seen?.stamp)
+      return files.size === 0 ? 'none' : { ...this.local, state, summaries: [], files, queued: this.queued };
     const [summaries, queued, refused, dismissed] = await Promise.all([
       firstSpan
         ? database.summariesAround(firstSpan)
@@ -193,14 +233,10 @@ export class Store {
       database.refused.toArray(),
       database.dismissed.toCollection().primaryKeys(),
     ]);
-    const held = state.resets === seen?.resets ? this.held : new HeldRecords();
     const changed = new Set(summaries.map(({ id }) => id));
-    const outbox = [...queued.values()];
-    const wanted = new Set([...asked, ...outbox.flatMap(({ fileIds }) => fileIds)]);
-    const fileIds = [...wanted].filter((id) => changed.has(id) || !held.files.has(id));
-    const files = await database.readFiles(fileIds);
-    const local = { outbox, refused, dismissed: new Set(dismissed) };
-    return { state, held, summaries, wanted, fileIds, files, queued, local };
+    const isStale = (id: string) => state.resets !== seen?.resets || changed.has(id) || !this.held.files.has(id);
+    await readFiles([...filesInUse(asked, queued)].filter((id) => isStale(id) && !files.has(id)));
+    return { state, summaries, files, queued, refused, dismissed: new Set(dismissed) };
   }
 
   /** Saves leave from the front and join at the back, so only the newcomers are read. */
@@ -214,13 +250,13 @@ export class Store {
   }
 
   private async putBackUnsent(): Promise<void> {
-    await this.database.add(this.local);
+    await this.database.putBack(this.local);
     Object.assign(this, { seen: undefined, queued: new Map() });
     this.recovered$.next();
   }
 
-  private buildView(): View {
-    const { records, summaries } = this.replay;
+  private buildView(unchanged?: EventSummary[]): View {
+    const { records, summaries } = this.replayed;
     const { allRead, firstSpan } = this;
     const { downloaded = 0, heldFrom, cutShort } = this.seen ?? {};
     const stored = this.held.files.get(CATALOGUE) ?? [];
@@ -229,9 +265,11 @@ export class Store {
       me: this.me,
       records,
       catalogue: unsent.length === 0 ? stored : [...stored.filter(({ id }) => !records.written.has(id)), ...unsent],
-      summaries: Array.from(this.held.summaries.values())
-        .filter(({ id }) => !summaries.has(id))
-        .concat(Array.from(summaries.values())),
+      summaries:
+        unchanged ??
+        Array.from(this.held.summaries.values())
+          .filter(({ id }) => !summaries.has(id))
+          .concat(Array.from(summaries.values())),
       complete: allRead && downloaded === null,
       covers: ({ start, end }) =>
         (allRead || (start >= firstSpan.start && end <= firstSpan.end)) &&

@@ -30,7 +30,7 @@ export class WeekCells {
 
   private readonly row = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly renderer = inject(Renderer2);
-  private readonly buttons: HTMLElement[] = [];
+  private readonly buttons: HTMLButtonElement[] = [];
 
   constructor() {
     effect(() => this.cells().forEach((cell, index) => this.draw(cell, (this.buttons[index] ??= this.addButton()))));
@@ -43,9 +43,10 @@ export class WeekCells {
     if (cell && button) this.tapped.emit({ cell, mark: cell.marks[[...button.children].findIndex(isTapped)] });
   }
 
-  private draw({ label, marks }: Cell, button: HTMLElement): void {
-    button.ariaLabel = label;
-    button.hidden = label === '';
+  private draw({ label, marks }: Cell, button: HTMLButtonElement): void {
+    button.disabled = label === '';
+    button.setAttribute('aria-hidden', String(label === ''));
+    button.setAttribute('aria-label', label);
     while (button.children.length > marks.length) button.lastElementChild?.remove();
     marks.forEach((mark, index) => {
       const element = button.children[index] ?? this.addMark(button);
@@ -57,7 +58,7 @@ export class WeekCells {
     });
   }
 
-  private addButton(): HTMLElement {
+  private addButton(): HTMLButtonElement {
     return Object.assign(this.add('button', this.row), { type: 'button', className: 'cell' });
   }
 
@@ -68,7 +69,7 @@ export class WeekCells {
   }
 
   /** The renderer's elements take the grid's styles. */
-  private add(tag: string, parent: HTMLElement): HTMLElement {
-    return parent.appendChild(this.renderer.createElement(tag) as HTMLElement);
+  private add<Tag extends 'button' | 'span' | 'b'>(tag: Tag, parent: HTMLElement) {
+    return parent.appendChild(this.renderer.createElement(tag) as HTMLElementTagNameMap[Tag]);
   }
 }

@@ -49,17 +49,13 @@
   &:nth-last-child(-n + 2) {
     background: color-mix(in srgb, var(--pressed) 35%, transparent);
   }
-  &:active {
+  &:enabled:active {
     background: var(--pressed);
   }
-  &:empty:is(:hover, :focus-visible)::after {
+  &:enabled:empty:is(:hover, :focus-visible)::after {
     content: '+';
     margin: auto;
     color: var(--muted);
-  }
-  &[hidden] {
-    display: flex !important;
-    visibility: hidden;
   }
 }
 

@@ -49,7 +49,7 @@ export class EventsPage {
   protected readonly sorting = signal<Sorting | undefined>(undefined);
   /** A first download can take a while, so its events are listed as they arrive. */
   protected readonly loading = computed(
-    () => !this.hotel.complete() && (this.hotel.view().downloaded === null || this.hotel.events().length === 0),
+    () => !this.hotel.complete() && (this.hotel.hasLines() || this.hotel.events().length === 0),
   );
   protected readonly query = signal('');
   protected readonly filtersOpen = signal(false);

@@ -1,29 +1,11 @@
-import { message } from '../words/message';
-import { ENTITIES, type WritableEntity, type Writer } from './entities';
 import { findRow, type RecordSource } from './record-source';
-import type { Actor, Change, Entity, Order, Stored } from './records';
-import { Refusal } from './refusal';
+import type { Actor, Entity, Order, Stored } from './records';
 import type { Department, Role } from '../words/vocabulary';
 
 export const mayBook = (role: Role): boolean => role !== 'operations';
 export const mayApprove = (role: Role): boolean => role === 'approver';
 export const mayAcknowledge = (role: Role): boolean => role === 'operations';
 export const mayAdminister = (role: Role): boolean => role === 'admin';
-
-const WRITERS: Record<Writer | 'approvers', (role: Role) => boolean> = {
-  admins: mayAdminister,
-  bookers: mayBook,
-  approvers: mayApprove,
-  operations: mayAcknowledge,
-};
-
-export function authorize(actor: Actor, entity: WritableEntity, { id, fields }: Change): void {
-  const isPassword = (field: string) => field === 'password' || field === 'currentPassword';
-  if (entity === 'User' && id === actor.id && Object.keys(fields).every(isPassword)) return;
-  const decides = entity === 'EventOrder' && (fields['status'] === 'approved' || fields['status'] === 'rejected');
-  const writers = decides ? 'approvers' : ENTITIES[entity].writers;
-  if (!WRITERS[writers](actor.role)) throw new Refusal('forbidden', message(`rules.forbidden.${writers}`));
-}
 
 /** The only entities of which operations staff receive any record. */
 export const OPERATIONS_ENTITIES: Entity[] = ['Property', 'User', 'EventOrder', 'Acknowledgement'];

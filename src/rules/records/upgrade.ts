@@ -1,6 +1,5 @@
 // Brings what an earlier release stored up to this one. The server and each device run the same steps on their own
 // copies, so nothing has to be downloaded again. Every step leaves alone what is already up to date.
-import { ZONE_DATA_VERSION } from '../time/zones';
 import { upgradeOrder } from '../orders/upgrade-order';
 import { anchored, firstReleaseClock, type Span } from '../time/property-time';
 import { ENTITIES } from './entities';
@@ -8,12 +7,6 @@ import { defaultsOf } from './inputs';
 import { findRow, nameOf, type RecordSource } from './record-source';
 import type { Change, Save, Stored } from './records';
 import { keysOf } from '../words/vocabulary';
-
-/** Rises when records, saves or a device's summaries change shape. */
-export const FORMAT = 3;
-
-/** Stored data is upgraded when this has risen. It sorts as text. */
-export const EDITION = `${String(FORMAT).padStart(3, '0')} ${ZONE_DATA_VERSION}`;
 
 export interface Surroundings {
   /** Undefined on a device that the property has not reached yet. */

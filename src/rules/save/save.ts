@@ -2,10 +2,10 @@
 import { type Message, message } from '../words/message';
 import { ENTITIES, isWritable, type WritableEntity } from '../records/entities';
 import { isRecordId, readFields } from '../records/inputs';
-import { authorize } from '../records/permissions';
 import type { Lock, RecordSource } from '../records/record-source';
 import type { Actor, Change, Stored } from '../records/records';
 import { Refusal } from '../records/refusal';
+import { authorize } from './authorize';
 import { checkChangeCount, checkLimits } from './save-limits';
 import { checkNames, checkProperty, checkTypedUnder, checkUsers } from './save-admin';
 import { settleEvents } from './save-events';
