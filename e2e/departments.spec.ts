@@ -2,6 +2,7 @@
 import { addDays } from '../src/rules/time/property-time';
 import { booking, gala, menuLine, patch } from '../test/support/changes';
 import { bookCongress } from '../test/support/congress';
+import { bookGala } from './support/events';
 import { DAY, EVENING, expect, test, TODAY } from './support/fixtures';
 
 const choose = (phone, name) => phone.press(phone.page.getByRole('radio', { name, exact: true }));
@@ -46,6 +47,29 @@ test('each department opens a revised congress on its own changes and work, and 
   await (await hotel.as('sales')).save(patch(congress.event, { pax: 300 }));
   await kitchen.sees('The totals leave out cancelled and outdated orders: Cardiology congress.');
   await expect(totals).toBeHidden();
+});
+
+test('an open order says who approved or acknowledged it, and keeps a comment that came too late', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const order = await hotel.submitted(await bookGala(hotel));
+  const approver = await phoneOf('approver');
+  await approver.openOrder('Spring gala');
+  await approver.fill({ Comment: 'Too few waiters' });
+  const colleague = await hotel.as('director');
+  await colleague.save(patch(order, { status: 'approved' }));
+  await expect(approver.text('Approved by Dan Director, and dispatched to Kitchen, AV.')).toBeInViewport();
+  await approver.sees('Your comment was not sent');
+  await expect(approver.field('Comment')).toHaveValue('Too few waiters');
+
+  const kitchen = await phoneOf('kitchen');
+  await kitchen.openOrder('Spring gala');
+  await kitchen.sees(/^To acknowledge$/);
+  await kitchen.text('Sent to').scrollIntoViewIfNeeded();
+  await kitchen.tap('Acknowledge');
+  await expect(kitchen.text('Acknowledged for Kitchen by Kim Kitchen.')).toBeInViewport();
+  await kitchen.sees(/^Acknowledged$/);
 });
 
 test('Setup reads an order that asks nothing of it, with nothing to acknowledge', async ({ hotel, phoneOf }) => {

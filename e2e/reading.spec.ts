@@ -1,7 +1,8 @@
 // Text that must read rightly: in mixed directions, in narrow columns and at a large size.
 import { writeFileSync } from 'node:fs';
 import { booking, create, menuLine, requirement } from '../test/support/changes';
-import { EVENING, expect, test } from './support/fixtures';
+import { bookCongress } from '../test/support/congress';
+import { DAY, EVENING, expect, test } from './support/fixtures';
 
 /** The boxes in which a browser has drawn some words of an element, one for each line that they reach. */
 const boxesOf = (element, words) =>
@@ -70,4 +71,19 @@ test('a venue’s name stays whole in the Diary, and selects are readable at 200
     return select.clientHeight - parseFloat(paddingTop) - parseFloat(paddingBottom);
   });
   expect(roomForText).toBeGreaterThan(32);
+});
+
+test('at 200% text an order shows each amount whole, and Reject leads to the comment', async ({ hotel, phoneOf }) => {
+  await hotel.submitted((await bookCongress(hotel, DAY)).event);
+  const approver = await phoneOf('approver');
+  await approver.openOrder('Cardiology congress');
+  await approver.page.addStyleTag({ content: 'html { font-size: 200% }' });
+  const sheet = approver.page.getByRole('article');
+  await expect(sheet).toHaveAttribute('aria-busy', 'false');
+  await approver.tap('Reject');
+  await expect(approver.field('Comment')).toBeFocused();
+  await expect(approver.field('Comment')).toBeInViewport();
+  await sheet.getByRole('table', { name: 'Prices' }).scrollIntoViewIfNeeded();
+  await expect(sheet.getByRole('table', { name: 'Prices' })).toBeInViewport();
+  expect(await sheet.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
 });

@@ -48,6 +48,9 @@ const sameItems = <T>(a: T[] | undefined, b: T[] | undefined): boolean =>
   `,
   styles: `
     .spans {
+      flex: 1000 1 auto;
+    }
+    .button {
       flex: auto;
     }
   `,

@@ -10,7 +10,7 @@ import type { LocalSpan, Span } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
 import type { Department } from '../../rules/words/vocabulary';
-import { cautionFor, newDatesInWords, STATE_TONES } from './order-caution';
+import { cautionFor, dutyOf, newDatesInWords, STATE_TONES } from './order-caution';
 import { linesOf, workColumns, workRow } from './schedule-parts';
 import {
   datesInWords,
@@ -105,17 +105,11 @@ function eventDays(request: DaySheetRequest, speaker: Speaker): (date: string) =
 }
 
 function stampFor(department: Department, order: Order, file: EventFile, speaker: Speaker): Stamp {
-  const { t } = speaker;
   const caution = cautionFor(order, false, speaker);
   if (caution) return caution;
-  const stamp = (state: 'forInformation' | 'toAcknowledge' | 'acknowledged', tone: Stamp['tone']) => ({
-    text: t('orders.daySheet.revision', { revision: order.revision, state: message(`orders.inbox.${state}`) }),
-    tone,
-  });
-  if (!order.departments.includes(department)) return stamp('forInformation', 'plain');
-  return awaitedDepartments(order, file.acknowledgements).includes(department)
-    ? stamp('toAcknowledge', 'caution')
-    : stamp('acknowledged', 'good');
+  const awaited = awaitedDepartments(order, file.acknowledgements);
+  const { text, tone } = dutyOf(department, { departments: order.departments, awaited });
+  return { text: speaker.t('orders.daySheet.revision', { revision: order.revision, state: text }), tone };
 }
 
 function totalsTable(title: string, lines: WorkLine[], { number }: Speaker): SheetPart[] {

@@ -1,10 +1,11 @@
-// Why an order is not one to work from.
+// Why an order is not one to work from, and what it asks of a department if it is.
 import type { OrderState } from '../../rules/orders/orders';
 import { mayCarryOn, type OutdatingCause } from '../../rules/orders/outdating';
 import type { ChangeKind } from '../../rules/records/entities';
 import type { Order } from '../../rules/records/records';
-import { message } from '../../rules/words/message';
+import { message, type Words } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
+import type { Department } from '../../rules/words/vocabulary';
 import { datesInWords, type Stamp, type Tone } from './sheet';
 
 const KINDS: ChangeKind[] = ['time', 'room', 'pax', 'menu', 'requirements', 'status', 'notes', 'billing'];
@@ -22,6 +23,17 @@ export function cautionFor(order: Order, unsent: boolean, { t }: Speaker): Stamp
   if (order.status === 'dispatched') return unsent ? caution(t('orders.caution.unsent')) : undefined;
   if (order.status === 'rejected') return caution(t('orders.caution.rejected'), 'danger');
   return caution(t(order.status === 'draft' ? 'orders.caution.draft' : 'orders.caution.submitted'));
+}
+
+/** A department reads a current order's state as what it has to do. */
+export function dutyOf(
+  department: Department,
+  { departments, awaited }: Record<'departments' | 'awaited', readonly Department[]>,
+): { text: Words; tone: Tone } {
+  if (!departments.includes(department)) return { text: message('orders.inbox.forInformation'), tone: 'plain' };
+  return awaited.includes(department)
+    ? { text: message('orders.inbox.toAcknowledge'), tone: 'caution' }
+    : { text: message('orders.inbox.acknowledged'), tone: 'good' };
 }
 
 export const newDatesInWords = (dates: readonly string[], speaker: Speaker): string =>

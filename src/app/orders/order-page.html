@@ -11,11 +11,14 @@
       }
     </p>
   }
+  @if (outcome(); as done) {
+    <p pinned class="message good">{{ words.say(done) }}</p>
+  }
   @if (view) {
     <div class="column stack">
       <div class="cluster">
         <span class="cluster" role="status">
-          <app-order-stamps [orderId]="view.order.id" [state]="view.state" />
+          <app-order-stamps [orderId]="view.order.id" [state]="view.state" [reworded]="view.duty" />
         </span>
         @if (department()) {
           <app-segments [attr.aria-label]="words.t('orders.shows')" [choices]="extents()" [(value)]="ownWork" />
@@ -42,11 +45,11 @@
       @if (department()) {
         <app-facts role="group" [attr.aria-label]="words.t('orders.acknowledgements')" [facts]="view.receipts" />
       }
-      @if (step() === 'decide' && !ownSubmission()) {
+      @if ((step() === 'decide' && !ownSubmission()) || commentOvertaken()) {
         <app-field
           [label]="words.t('terms.field.comment')"
           kind="note"
-          [hint]="words.t('orders.commentHint')"
+          [hint]="words.t(commentOvertaken() ? 'orders.commentOvertaken' : 'orders.commentHint')"
           [field]="comment"
         />
       }
@@ -60,7 +63,7 @@
         <p class="muted">{{ words.t('rules.order.own') }}</p>
       }
       <div class="cluster">
-        <button class="button outline" type="button" [class.grow]="!step()" (click)="share(view.sheet)">
+        <button class="button outline share" type="button" (click)="share(view.sheet)">
           {{ words.t('terms.button.sharePdf') }}
         </button>
         @switch (step()) {

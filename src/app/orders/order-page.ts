@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
@@ -27,11 +27,11 @@ import { OrderStamps } from '../ui/order-stamps';
 import { Page } from '../ui/page';
 import { Language } from '../ui/language';
 import { Segments } from '../ui/segments';
-import { cautionFor } from './order-caution';
+import { cautionFor, dutyOf } from './order-caution';
 import { readingDepartment } from './order-lists';
 import { orderSheet, signed } from './order-sheet';
 import { shareSheet } from './share-sheet';
-import { departmentName, type Sheet } from './sheet';
+import { departmentList, departmentName, type Sheet } from './sheet';
 import { SheetView } from './sheet-view';
 
 @Component({
@@ -42,6 +42,13 @@ import { SheetView } from './sheet-view';
   styles: `
     [role='status'] {
       margin-right: auto;
+    }
+    /* It fills only a line that it has to itself. */
+    .share {
+      flex: auto;
+    }
+    .share ~ .grow {
+      flex-grow: 1000;
     }
   `,
 })
@@ -80,11 +87,13 @@ export class OrderPage extends InputScreen {
         value: signed(signature, speaker) || message('orders.notAcknowledged'),
       };
     });
+    const [awaited, state] = [awaitedDepartments(order, acknowledgements), orderState(order, acknowledgements)];
     return {
       order,
       receipts,
-      awaited: awaitedDepartments(order, acknowledgements),
-      state: orderState(order, acknowledgements),
+      awaited,
+      state,
+      duty: own && state === 'dispatched' ? dutyOf(own, { departments: order.departments, awaited }) : undefined,
       caution: cautionFor(order, unsent, speaker),
       forInformation: own !== undefined && !order.departments.includes(own),
       sheet: orderSheet(order, speaker, { unsent, recipients, department: own, ownWork: this.ownWork() }),
@@ -102,6 +111,31 @@ export class OrderPage extends InputScreen {
     if (state === 'submitted' && mayApprove(role)) return 'decide';
     return state === 'dispatched' && mayAcknowledge(role) && awaited?.includes(department) ? 'acknowledge' : undefined;
   });
+
+  private readonly hadStep = linkedSignal<unknown, boolean>({
+    source: this.step,
+    computation: (step, previous) => !!step || !!previous?.value,
+  });
+
+  /** What became of the step that this screen offered, whoever took it. A caution says it if it went another way. */
+  protected readonly outcome = computed(() => {
+    const [hadStep, { order, caution } = {}, department] = [this.hadStep(), this.shown(), this.department()];
+    if (!hadStep || this.step() || !order || caution) return '';
+    if (!department) {
+      const departments = departmentList(order.departments);
+      return message('orders.done.dispatched', { name: order.signatures.approved?.name ?? '', departments });
+    }
+    const { userId = null } = acknowledgementBy(department, order, this.file().acknowledgements) ?? {};
+    return message('orders.done.acknowledged', {
+      name: this.hotel.nameOf(userId),
+      department: departmentName(department),
+    });
+  });
+
+  /** A colleague's decision or edit can close the order while a comment is being typed. */
+  protected readonly commentOvertaken = computed(
+    () => this.step() !== 'decide' && this.comment.changed() && this.comment.value() !== this.shown()?.order.comment,
+  );
 
   constructor() {
     super();
@@ -126,6 +160,7 @@ export class OrderPage extends InputScreen {
       };
       if (this.comment.changed() && !(await this.dialogs.confirm(question))) return;
       await this.send('approve', order, changeTo('EventOrder', order, { status: 'approved' }));
+      this.comment.control.reset();
       buzzApproved();
     });
   }

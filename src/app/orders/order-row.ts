@@ -9,7 +9,7 @@ import { DateMark } from '../ui/date-mark';
 import { Language } from '../ui/language';
 import { OrderStamps } from '../ui/order-stamps';
 import type { InboxEntry } from './inbox';
-import { newDatesInWords } from './order-caution';
+import { dutyOf, newDatesInWords } from './order-caution';
 import { departmentList } from './sheet';
 
 @Component({
@@ -107,7 +107,6 @@ export class OrderRow {
     return newDates && state !== 'cancelled' ? newDatesInWords(newDates, this.words.speaker()) : '';
   });
 
-  /** A department reads an order's state as what it has to do. */
   protected readonly inboxStamp = computed(() => {
     const [{ department }, { state, awaited, departments, carryOn }] = [this.hotel.me(), this.entry().order];
     if (!this.forOperations() || state === 'cancelled') return undefined;
@@ -116,9 +115,8 @@ export class OrderRow {
         ? { text: message('orders.inbox.carryOn'), tone: 'caution' }
         : { text: message('orders.inbox.outdated'), tone: 'danger' };
     }
-    if (!departments.includes(department)) return { text: message('orders.inbox.forInformation'), tone: 'plain' };
-    if (awaited.includes(department)) return { text: message('orders.inbox.toAcknowledge'), tone: 'caution' };
-    return state === 'dispatched' ? { text: message('orders.inbox.acknowledged'), tone: 'good' } : undefined;
+    const allIn = state === 'acknowledged' && departments.includes(department);
+    return allIn ? undefined : dutyOf(department, { departments, awaited });
   });
 
   protected readonly edition = computed(() => {

@@ -1,7 +1,7 @@
 article {
   container-type: inline-size;
   overflow-x: auto;
-  padding: clamp(0.75rem, 3vw, 2rem);
+  padding: clamp(12px, 3vw, 32px);
   border: 1px solid var(--hairline);
   background: var(--paper);
   overflow-wrap: anywhere;
@@ -13,6 +13,11 @@ article {
 
 .stretch + .stretch {
   content-visibility: auto;
+}
+
+/* A field below the sheet can be scrolled to only if the sheet has its real height. */
+:host:has(~ :focus-within) .stretch {
+  content-visibility: visible;
 }
 
 .masthead {
@@ -73,7 +78,7 @@ article {
 
 .function {
   margin-top: 0.5rem;
-  padding: 0.375rem 0.5rem;
+  padding: 0.375rem 8px;
   border-bottom: 0;
   outline-offset: -2px;
   background: var(--ground);
@@ -94,6 +99,18 @@ article {
 
 .stamp {
   white-space: normal;
+}
+
+/* An amount goes under a label that has no room beside it. */
+.charge {
+  flex-wrap: wrap;
+  justify-content: end;
+  row-gap: 0;
+
+  .grow {
+    min-width: min-content;
+    overflow-wrap: normal;
+  }
 }
 
 table {
@@ -189,7 +206,7 @@ td.is-text {
   }
 }
 
-/* At a large text size, a fact goes under its label, and an item under its time and quantity. */
+/* At a large text size, a fact goes under its label, an amount under its price, and an item under its time. */
 @container (width < 15rem) {
   .facts {
     display: block;
@@ -197,6 +214,23 @@ td.is-text {
     dt {
       padding-bottom: 0;
       border: 0;
+    }
+
+    dd {
+      padding-top: 0;
+    }
+  }
+
+  .function::after {
+    content: none;
+  }
+
+  .priced tr {
+    grid-template-columns: auto 1fr;
+
+    > :last-child {
+      grid-column: 1 / -1;
+      padding-top: 0;
     }
   }
 
@@ -210,6 +244,14 @@ td.is-text {
 
     .is-text {
       flex: 100%;
+    }
+
+    td:not(.is-text) {
+      padding-bottom: 0;
+    }
+
+    td:empty {
+      display: none;
     }
   }
 }

@@ -103,7 +103,7 @@
           }
           @case ('bill') {
             @for (line of part.lines; track $index) {
-              <p class="row">
+              <p class="row charge">
                 <span class="grow">{{ line.label }}</span>
                 <span class="amount">{{ line.value }}</span>
               </p>

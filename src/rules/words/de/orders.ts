@@ -73,7 +73,7 @@ export const orders = translation('de', 'orders', {
     cancelled: 'Storniert: Die Veranstaltung findet nicht statt',
     outdated: 'Veraltet: nicht danach arbeiten',
     carryOn: 'Nur die Abrechnung ist veraltet: weiter danach arbeiten',
-    unsent: 'Freigegeben, nicht synchronisiert: noch nicht verteilt',
+    unsent: 'Freigabe nicht gesendet: noch nicht verteilt',
     submitted: 'Eingereicht: noch nicht freigegeben',
     rejected: 'Abgelehnt: nicht danach arbeiten',
     draft: 'Entwurf: noch nicht freigegeben',
@@ -144,4 +144,9 @@ export const orders = translation('de', 'orders', {
     reject: '{{order}} für „{{name}}“ ablehnen',
     acknowledge: '{{order}} für „{{name}}“ bestätigen',
   },
+  done: {
+    dispatched: 'Von {{name}} freigegeben und an {{departments}} verteilt.',
+    acknowledged: 'Von {{name}} für {{department}} bestätigt.',
+  },
+  commentOvertaken: 'Ihr Kommentar wurde nicht gesendet, weil dieses Function Sheet nicht mehr auf Freigabe wartet.',
 });

@@ -142,4 +142,9 @@ export const orders = {
     reject: 'Reject {{order}} of “{{name}}”',
     acknowledge: 'Acknowledge {{order}} of “{{name}}”',
   },
+  done: {
+    dispatched: 'Approved by {{name}}, and dispatched to {{departments}}.',
+    acknowledged: 'Acknowledged for {{department}} by {{name}}.',
+  },
+  commentOvertaken: 'Your comment was not sent, because this order no longer waits for approval.',
 } as const;

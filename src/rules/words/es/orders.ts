@@ -144,4 +144,9 @@ export const orders = translation('es', 'orders', {
     reject: 'Rechazar {{order}} de «{{name}}»',
     acknowledge: 'Acusar recibo de {{order}} de «{{name}}»',
   },
+  done: {
+    dispatched: 'Aprobada por {{name}} y distribuida a {{departments}}.',
+    acknowledged: '{{name}} ha acusado recibo por {{department}}.',
+  },
+  commentOvertaken: 'Su comentario no se ha enviado, porque esta orden ya no espera aprobación.',
 });

@@ -143,4 +143,9 @@ export const orders = translation('zh', 'orders', {
     reject: '驳回“{{name}}”的{{order}}',
     acknowledge: '签收“{{name}}”的{{order}}',
   },
+  done: {
+    dispatched: '已由{{name}}批准，并下发至{{departments}}。',
+    acknowledged: '{{name}}已代表{{department}}签收。',
+  },
+  commentOvertaken: '此通知单已不再等待审批，您的意见未发送。',
 });
