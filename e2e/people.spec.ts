@@ -1,6 +1,6 @@
-import { PASSWORD, patch } from '../test/support/changes';
+import { gala, PASSWORD, patch } from '../test/support/changes';
 import { bookGala } from './support/events';
-import { expect, test } from './support/fixtures';
+import { EVENING, expect, test } from './support/fixtures';
 
 const tabsOf = (phone) => phone.page.locator('ion-tab-button');
 
@@ -145,7 +145,8 @@ test('an admin adds a user, who signs in and changes the password; neither works
     'New password again': 'second password',
   });
   await fran.tap('Save');
-  await fran.sees('Your current password is incorrect.');
+  await expect(fran.field('Current password')).toHaveAccessibleDescription('Your current password is incorrect.');
+  await expect(fran.field('Current password')).toBeFocused();
   await fran.fill({ 'Current password': 'first password' });
   await fran.tap('Save');
   await fran.answer('OK');
@@ -154,6 +155,46 @@ test('an admin adds a user, who signs in and changes the password; neither works
   expect(await fran.page.evaluate(() => indexedDB.databases())).toEqual([]);
   await fran.signIn(hotel.email('front'), { password: 'second password' });
   await fran.isOn('Approvals');
+});
+
+test('an open menu points out the line that a colleague has removed', async ({ hotel, phoneOf }) => {
+  const [event, room, dinner] = gala(hotel, EVENING);
+  const coordinator = await hotel.as('coordinator');
+  await coordinator.save(event, room, dinner);
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.follow('Edit menu');
+  await sales.isOn('Menu');
+  await sales.fill({ Quantity: '180' });
+  await coordinator.save(patch(dinner, { deleted: true }));
+  await expect(sales.page.locator('app-line-fields')).toContainText(/Gala dinner.*Someone has removed this/s);
+  await sales.tap('Remove');
+  await sales.tap('Save');
+  await sales.sees('No menu yet.');
+});
+
+test('a refused save leads to its event, and one that built on it says so', async ({ hotel, phoneOf }) => {
+  const event = await bookGala(hotel);
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.sees('Gala dinner');
+  await sales.goOffline();
+  await sales.tap('Generate event order');
+  await sales.isOn('Event order');
+  await sales.tap('Submit for approval');
+  await sales.sees('Pending sync: 2');
+  await (await hotel.as('coordinator')).save(patch(event, { pax: 220 }));
+  await sales.goOnline();
+  await sales.sees('2 changes were not saved.');
+  await sales.follow('See why');
+  await sales.isOn('Unsent work');
+  await expect(sales.page.locator('app-unsent-page .row:has(.message)')).toHaveText([
+    /generate it again\.\s*Open event/,
+    /not found in this property\.\s*It builds on a change above that was not saved/,
+  ]);
+  await sales.follow('Open event');
+  await sales.isOn('Event');
+  await sales.sees('Spring gala');
 });
 
 test('a new user whose save lost its reply is not taken for a twin of itself', async ({ hotel, phoneOf }) => {

@@ -1,14 +1,17 @@
 import { Language } from '../ui/language';
 import { message } from '../../rules/words/message';
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
+import { sameValue } from '../../rules/records/records';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { type AnyField, exactField, fieldsToSend, requiredField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
+
+const WRONG_PASSWORD = message('rules.server.wrongCurrentPassword');
 
 @Component({
   selector: 'app-password-page',
@@ -46,15 +49,28 @@ export class PasswordPage extends FormScreen {
   readonly back = '/more';
   protected readonly form = { currentPassword: requiredField(), password: exactField(INPUTS.User.password) };
   protected readonly again = requiredField();
+  private readonly refusedPassword = signal('');
 
   constructor() {
     super();
+    const { currentPassword } = this.form;
+    currentPassword.alsoCheck = () => (currentPassword.typed() === this.refusedPassword() ? WRONG_PASSWORD : undefined);
     this.again.alsoCheck = () =>
       this.again.typed() === this.form.password.typed() ? undefined : message('shell.password.differs');
   }
 
   protected fields(): AnyField[] {
     return [...Object.values(this.form), this.again];
+  }
+
+  /** Only the server knows the current password, but its refusal belongs beside that field. */
+  override async submit(): Promise<void> {
+    const tried = this.form.currentPassword.typed();
+    await super.submit();
+    if (!sameValue(this.attempt.problem(), WRONG_PASSWORD)) return;
+    this.attempt.problem.set('');
+    this.refusedPassword.set(tried);
+    this.showProblems();
   }
 
   protected async save(): Promise<void> {

@@ -1,16 +1,18 @@
 import { Language } from '../ui/language';
 import { message } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { localTimeAt } from '../../rules/time/property-time';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import type { RefusedSave } from '../data/queued-save';
 import { Dialogs } from '../ui/dialogs';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 
 @Component({
   selector: 'app-unsent-page',
-  imports: [Page, PagedList],
+  imports: [Page, PagedList, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let view = hotel.view();
@@ -26,12 +28,20 @@ import { PagedList } from '../ui/paged-list';
                 <strong>{{ words.say(save.title) }}</strong>
                 <span class="muted">{{ words.dateTime(localTimeAt(save.savedAt, hotel.zone())) }}</span>
                 <p class="message danger">{{ words.say(save.message) }}</p>
+                @if (followsOn(save, $index)) {
+                  <p>{{ words.t('shell.unsent.followsOn') }}</p>
+                }
                 @for (detail of save.details; track $index) {
                   <p class="as-typed">{{ words.say(detail) }}</p>
                 }
-                <button class="action" type="button" (click)="forget(save.saveId)">
-                  {{ words.t('terms.button.discard') }}
-                </button>
+                <div class="answers">
+                  @if (eventOf(save); as eventId) {
+                    <a class="action" [routerLink]="['/event', eventId]">{{ words.t('orders.openEvent') }}</a>
+                  }
+                  <button class="action" type="button" (click)="forget(save.saveId)">
+                    {{ words.t('terms.button.discard') }}
+                  </button>
+                </div>
               </div>
             </div>
           }
@@ -67,6 +77,12 @@ import { PagedList } from '../ui/paged-list';
     .message {
       margin-block: 0.5rem;
     }
+    .heading,
+    .row .answers {
+      display: flex;
+      flex-wrap: wrap;
+      gap: 0 0.75rem;
+    }
     .as-typed {
       user-select: text;
     }
@@ -78,6 +94,19 @@ export class UnsentPage {
   protected readonly connection = inject(Connection);
   private readonly dialogs = inject(Dialogs);
   protected readonly localTimeAt = localTimeAt;
+
+  /** The server says only that it lacks a record, which puzzles whoever has just made that record. */
+  protected followsOn({ changes }: RefusedSave, place: number): boolean {
+    const neverMade = this.hotel
+      .view()
+      .refused.slice(0, place)
+      .flatMap((earlier) => earlier.changes.filter(({ version }) => version === 0));
+    return changes.some(({ id, fields }) => neverMade.some((made) => [id, fields['eventId']].includes(made.id)));
+  }
+
+  protected eventOf({ fileIds }: RefusedSave): string | undefined {
+    return this.hotel.events().find(({ id }) => fileIds.includes(id))?.id;
+  }
 
   protected async forget(saveId: string): Promise<void> {
     const question = {

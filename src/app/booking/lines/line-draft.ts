@@ -35,6 +35,10 @@ export class LineDraft implements Draft {
   readonly amount = computed((): bigint =>
     lineAmount({ quantity: this.fields.quantity.value() ?? 0, unitPrice: this.fields.unitPrice.value() ?? '0.00' }),
   );
+  readonly removedMeanwhile = computed((): boolean => {
+    const { menu, requirements } = this.file();
+    return this.version > 0 && ![menu, requirements].some((lines) => lines.some(({ id }) => id === this.id));
+  });
 
   constructor(
     private readonly line: Line,

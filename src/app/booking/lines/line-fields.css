@@ -18,6 +18,10 @@
   }
 }
 
+.message {
+  margin-top: 0.5rem;
+}
+
 .cluster {
   justify-content: space-between;
   row-gap: 0;

@@ -11,6 +11,9 @@
   </span>
   <app-field kind="count" [label]="words.t('terms.field.quantity')" [field]="fields.quantity" />
 </div>
+@if (line().removedMeanwhile()) {
+  <p class="message caution" role="status">{{ words.t('forms.line.removedMeanwhile') }}</p>
+}
 <ng-template #terms>
   @if (fields.customName) {
     <app-field class="whole name" [label]="words.t('terms.field.customName')" [field]="fields.customName" />

@@ -84,6 +84,8 @@ export const forms = translation('de', 'forms', {
     addCustom: 'Eigene Leistung hinzufügen',
     which: 'Für welche Programmpunkte?',
     tick: 'Jeder angehakte bekommt eine eigene Position.',
+    removedMeanwhile:
+      'Jemand hat diese Position inzwischen entfernt. Wird sie noch gebraucht, entfernen Sie sie hier und fügen Sie sie neu hinzu.',
   },
   catalogue: {
     heading: 'Aus dem Katalog hinzufügen',

@@ -63,7 +63,7 @@ export const shell = translation('de', 'shell', {
     lost_other:
       'Der Browser hat den Speicher dieser App geleert, und {{count}} nicht gesendete Änderungen gingen verloren. Prüfen Sie Ihre letzte Arbeit und erfassen Sie sie erneut.',
     putBack: 'Der Browser hat den Speicher dieser App geleert. Ihre nicht gesendete Arbeit wurde wiederhergestellt.',
-    atRisk: 'Dieser Browser kann nicht gesendete Arbeit löschen. Lassen Sie die App geöffnet, bis sie gesendet ist.',
+    atRisk: 'Lassen Sie die App geöffnet, bis alles gesendet ist: Der Browser könnte es sonst löschen.',
   },
   update: {
     ready: 'Eine neue Version der App ist bereit.',
@@ -113,7 +113,7 @@ export const shell = translation('de', 'shell', {
     changed: 'Ihr Passwort wurde geändert',
   },
   unsent: {
-    heading: 'Nicht gesendet',
+    heading: 'Ausgang',
     notSaved: 'Nicht gespeichert',
     syncNow: 'Jetzt senden',
     offline:
@@ -122,6 +122,7 @@ export const shell = translation('de', 'shell', {
     discard: 'Diese Änderung verwerfen?',
     onlyCopy: 'Dies ist die einzige Kopie.',
     keep: 'Behalten',
+    followsOn: 'Dies baut auf einer Änderung weiter oben auf, die nicht gespeichert wurde.',
   },
   roleChanged: {
     header: 'Ihre Rolle hat sich geändert',

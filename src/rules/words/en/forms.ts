@@ -81,6 +81,8 @@ export const forms = {
     addCustom: 'Add a custom item',
     which: 'For which functions?',
     tick: 'Each one that you tick gets its own line.',
+    removedMeanwhile:
+      'Someone has removed this since you opened the form. If it is still wanted, remove it here and add it again.',
   },
   catalogue: {
     heading: 'Add from the catalogue',

@@ -112,6 +112,7 @@ export const shell = {
     discard: 'Discard this change?',
     onlyCopy: 'This is the only copy of it.',
     keep: 'Keep',
+    followsOn: 'It builds on a change above that was not saved.',
   },
   roleChanged: {
     header: 'Your role has changed',

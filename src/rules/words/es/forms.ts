@@ -83,6 +83,8 @@ export const forms = translation('es', 'forms', {
     addCustom: 'Añadir un artículo personalizado',
     which: '¿Para qué funciones?',
     tick: 'Cada una que marque recibe su propia línea.',
+    removedMeanwhile:
+      'Alguien ha quitado esto desde que abrió el formulario. Si aún hace falta, quítelo aquí y añádalo de nuevo.',
   },
   catalogue: {
     heading: 'Añadir del catálogo',

@@ -118,6 +118,7 @@ export const shell = translation('es', 'shell', {
     discard: '¿Descartar este cambio?',
     onlyCopy: 'Es la única copia.',
     keep: 'Conservar',
+    followsOn: 'Depende de un cambio anterior que no se ha guardado.',
   },
   roleChanged: {
     header: 'Su rol ha cambiado',

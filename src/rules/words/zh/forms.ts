@@ -79,6 +79,7 @@ export const forms = translation('zh', 'forms', {
     addCustom: '添加自定义项目',
     which: '用于哪些场次？',
     tick: '每勾选一个场次，就添加一项明细。',
+    removedMeanwhile: '您打开表单后，有人已移除此项。如仍需要，请在此移除后重新添加。',
   },
   catalogue: {
     heading: '从目录添加',

@@ -107,6 +107,7 @@ export const shell = translation('zh', 'shell', {
     discard: '放弃此更改？',
     onlyCopy: '这是唯一的副本。',
     keep: '保留',
+    followsOn: '它依赖于上面一项未保存的更改。',
   },
   roleChanged: {
     header: '您的角色已更改',
