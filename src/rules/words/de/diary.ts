@@ -38,7 +38,7 @@ export const diary = translation('de', 'diary', {
     dates: 'Zeitraum',
     nextDays: 'Nächste {{days}} Tage',
     nextYear: 'Nächste 12 Monate',
-    otherDates: 'Andere Daten…',
+    otherDates: 'Anderer Zeitraum…',
     from: 'Von',
     to: 'Bis',
     anySetup: 'Beliebig',

@@ -118,7 +118,7 @@ export const events = translation('de', 'events', {
     doneMany: 'Als Vormerkung auf {{copies}} Termine kopiert, von {{first, date}} bis {{last, date}}.',
   },
   rates: {
-    heading: 'Sätze',
+    heading: 'Service und Steuer',
     edit: 'Sätze bearbeiten',
     useHotels: 'Sätze des Hotels übernehmen',
     charged: 'Servicezuschlag und Steuer berechnen',

@@ -15,7 +15,7 @@ export const notices = translation('de', 'notices', {
     cancelled: '„{{name}}“ am {{date, day}} ist storniert.',
     outdated: '„{{name}}“ am {{date, day}} wurde geändert. Warten Sie auf die neue Version.',
     carryOn: '„{{name}}“ am {{date, day}}: Nur die Abrechnung wurde geändert. Arbeiten Sie weiter.',
-    copy: 'Zur Information: das Function Sheet für „{{name}}“ am {{date, day}}.',
+    copy: 'Zur Kenntnis: das Function Sheet für „{{name}}“ am {{date, day}}.',
   },
   headline: {
     reverted: 'Nur noch Option: Der Raum war schon belegt',
@@ -28,7 +28,7 @@ export const notices = translation('de', 'notices', {
     outdated: 'Veraltet: nicht nach diesem Function Sheet arbeiten',
     carryOn: 'Nur die Abrechnung wurde geändert: weiterarbeiten',
     dispatched: 'Neues Function Sheet zum Bestätigen',
-    copy: 'Neues Function Sheet zur Information',
+    copy: 'Neues Function Sheet zur Kenntnis',
   },
   many_one: '{{count}} neuer Hinweis',
   many_other: '{{count}} neue Hinweise',

@@ -42,7 +42,7 @@ export const rules = translation('de', 'rules', {
     dateRange: 'Wählen Sie ein Datum von 2015 bis 2040.',
     endNotAfterStart: 'Das Ende muss nach dem Beginn liegen.',
     endsTooLate:
-      'Eine Raumbelegung muss bis {{latest, time}} am Folgetag enden. Fügen Sie für diesen Tag eine weitere hinzu.',
+      'Eine Raumbuchung muss bis {{latest, time}} am Folgetag enden. Fügen Sie für diesen Tag eine weitere hinzu.',
     noStart: 'Geben Sie den Beginn ein.',
     noEnd: 'Geben Sie das Ende ein.',
     skipped: '{{time, time}} gibt es in dieser Nacht nicht, weil die Uhr vorgestellt wird.',
@@ -96,8 +96,8 @@ export const rules = translation('de', 'rules', {
     pair: '„{{first}}“ und „{{second}}“ am {{date, date}}',
   },
   event: {
-    needsBlock: 'Eine Veranstaltung braucht mindestens eine Raumbelegung.',
-    completed: '„{{name}}“ ist abgeschlossen, daher steht der Status fest.',
+    needsBlock: 'Eine Veranstaltung braucht mindestens eine Raumbuchung.',
+    completed: '„{{name}}“ ist beendet, daher steht der Status fest.',
     cancelled: '„{{name}}“ ist storniert und lässt sich nur als Vormerkung wieder aufnehmen.',
     lost: '„{{name}}“ ist verloren und lässt sich nur als Vormerkung wieder aufnehmen.',
   },

@@ -158,7 +158,7 @@ export const terms = translation('de', 'terms', {
   no: 'Nein',
   wholeEvent: 'Gesamte Veranstaltung',
   optionExpired: 'Option abgelaufen',
-  pendingSync: 'Nicht synchronisiert',
+  pendingSync: 'Nicht gesendet',
   format: {
     dateTime: '{{date}}, {{time}}',
     hours: '{{start}}–{{end}}',
