@@ -29,13 +29,17 @@ import { routedCatalogue } from './routed-catalogue';
               <span class="grow">
                 <strong>{{ entry.name }}</strong>
                 <span class="muted">{{ words.say(entry.about) }}</span>
+                @if (!entry.active || hotel.isPending(entry.id)) {
+                  <span class="marks">
+                    @if (!entry.active) {
+                      <span class="stamp">{{ words.t('admin.list.inactive') }}</span>
+                    }
+                    @if (hotel.isPending(entry.id)) {
+                      <span class="stamp caution">{{ words.t('terms.pendingSync') }}</span>
+                    }
+                  </span>
+                }
               </span>
-              @if (!entry.active) {
-                <span class="stamp">{{ words.t('admin.list.inactive') }}</span>
-              }
-              @if (hotel.isPending(entry.id)) {
-                <span class="stamp caution">{{ words.t('terms.pendingSync') }}</span>
-              }
             </a>
           </ng-template>
         </app-paged-list>

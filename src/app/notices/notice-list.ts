@@ -25,14 +25,16 @@ const SHOWN_PER_TAP = 20;
             <a [routerLink]="notice.path">
               <span [class.comment]="notice.kind === 'rejected'">{{ words.say(notice.text) }}</span>
             </a>
-            @if (notice.clashGone) {
-              <button class="action" type="button" (click)="makeDefinite(notice.eventId)">
-                {{ words.t('notices.makeDefinite') }}
+            <div class="answers">
+              @if (notice.clashGone) {
+                <button class="action" type="button" (click)="makeDefinite(notice.eventId)">
+                  {{ words.t('notices.makeDefinite') }}
+                </button>
+              }
+              <button class="action" type="button" (click)="connection.dismiss([notice.key])">
+                {{ words.t('terms.button.dismiss') }}
               </button>
-            }
-            <button class="action" type="button" (click)="connection.dismiss([notice.key])">
-              {{ words.t('terms.button.dismiss') }}
-            </button>
+            </div>
           </div>
         }
         @if (notices().length > firstCount) {
@@ -71,6 +73,12 @@ const SHOWN_PER_TAP = 20;
       overflow: hidden;
       -webkit-box-orient: vertical;
       -webkit-line-clamp: 8;
+    }
+    .answers {
+      display: flex;
+      flex-wrap: wrap;
+      justify-content: end;
+      column-gap: 0.5rem;
     }
     .rest {
       display: flex;

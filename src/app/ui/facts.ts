@@ -33,6 +33,9 @@ export const filledIn = (facts: Fact[]): Fact[] => facts.filter(({ value }) => v
         padding-bottom: 0;
         border: 0;
       }
+      .facts dd {
+        padding-top: 0;
+      }
     }
   `,
 })

@@ -40,7 +40,7 @@ import { Language } from '../../ui/language';
   styleUrl: '../disclosure.css',
   styles: `
     .pair {
-      grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+      grid-template-columns: repeat(auto-fit, minmax(min(max(8.5rem, 40%), 100%), 1fr));
       align-items: center;
       row-gap: 0.5rem;
       padding-top: 0.5rem;

@@ -27,7 +27,7 @@ import { Segments } from '../../ui/segments';
     @if (shown === 'problems' || shown === 'demoted') {
       <app-paged-list [items]="lists()[shown]" [query]="shown">
         <ng-template let-problem>
-          <p class="message" [class]="shown === 'problems' ? 'danger' : 'caution'">
+          <p class="message finding" [class]="shown === 'problems' ? 'danger' : 'caution'">
             {{ words.say(describe(problem)) }}
           </p>
         </ng-template>
@@ -51,7 +51,7 @@ import { Segments } from '../../ui/segments';
     }
   `,
   styles: `
-    li .message {
+    .finding {
       margin-bottom: 0.375rem;
     }
 

@@ -116,7 +116,9 @@ export class HistoryPage {
         });
       }
       const { label, was, is } = entryInWords(records, entry);
-      steps.at(-1)?.entries.push({ label, ...changedParts(was, is) });
+      const parts = changedParts(was, is);
+      // What a line kept says which line it is. The rates that stayed say nothing.
+      steps.at(-1)?.entries.push({ label, ...parts, kept: entry.field === 'rates' ? '' : parts.kept });
     }
     return steps.reverse();
   });
