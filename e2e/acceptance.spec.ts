@@ -23,7 +23,7 @@ test('1. Create an event', ({ newPhone }) =>
     await admin.tap(/^Book Ballroom A on Sat/);
     await admin.submit({ 'Event name': 'Spring gala', Pax: '200', Status: 'Tentative' });
     await admin.back('Diary');
-    await expect(admin.group('Ballroom A').getByRole('button', { name: /Spring gala.*Tentative/ })).toHaveCSS(
+    await expect(admin.group('Ballroom A').getByRole('img', { name: /Spring gala.*Tentative/ })).toHaveCSS(
       'background-color',
       'rgb(255, 196, 9)',
     );

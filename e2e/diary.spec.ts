@@ -80,6 +80,25 @@ test('a mark opens its booking, a crowded cell its day, and the day has every bo
   await expect(sales.field('Start')).toHaveValue('19:00');
 });
 
+test('at a desk, a pointer picks one of a cell’s marks, and the keyboard opens its day', async ({ hotel, phoneOf }) => {
+  await (
+    await hotel.as('sales')
+  ).save(
+    ...booking(hotel.ballroom, `${DAY} 09:00-12:00`, { name: 'Run' }),
+    ...booking(hotel.ballroom, EVENING, { name: 'Wedding' }),
+  );
+  const sales = await phoneOf('sales', DESK);
+  await goTo(sales, DAY);
+  await sales.press(sales.page.getByRole('img', { name: /^Wedding/ }));
+  await expect(sales.page.getByRole('heading', { name: 'Wedding' })).toBeVisible();
+  await sales.back('Diary');
+
+  const cell = sales.button(/^Run.*Wedding/);
+  await expect(cell).toHaveAccessibleDescription(words.date(DAY, 'day'));
+  await cell.press('Enter');
+  await expect(sales.page.getByRole('radio', { name: 'Day' })).toBeChecked();
+});
+
 test('a room that is held through another says through which', async ({ hotel, phoneOf }) => {
   const whole = create('Venue', { name: 'Whole floor', capacity: 360, partIds: [hotel.ballroom.id, hotel.salon.id] });
   await (await hotel.as('admin')).save(whole, ...booking(hotel.salon, EVENING));

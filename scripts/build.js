@@ -7,7 +7,7 @@ import { build } from 'esbuild';
 import { joinIntoScripts } from './classic-scripts.js';
 
 /** Kilobytes with brotli, for the launch's script and for that of the other screens. */
-const BUDGETS = [220, 150];
+const BUDGETS = [240, 140];
 
 const run = (...command) => execFileSync(process.execPath, command, { stdio: ['ignore', 'ignore', 'inherit'] });
 

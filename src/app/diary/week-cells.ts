@@ -3,15 +3,13 @@ import { Directive, effect, ElementRef, inject, input, output, Renderer2 } from 
 export interface Mark {
   eventId: string;
   title: string;
-  label: string;
-  time: string;
-  pax: string;
-  look: string;
+  /** What its style and a screen reader go by. An empty one is left off. */
+  attributes: Record<'class' | 'aria-label' | 'title' | 'data-time' | 'data-pax', string>;
 }
 
 export interface Cell {
   date: string;
-  /** Empty if a tap would do nothing. */
+  /** Only for a free cell that can be booked. Any other goes by its marks. */
   label: string;
   marks: Mark[];
 }
@@ -20,6 +18,13 @@ export interface Cell {
 export interface CellTap {
   cell: Cell;
   mark: Mark | undefined;
+}
+
+function setAttributes(element: Element, attributes: Record<string, string>): void {
+  for (const name in attributes) {
+    if (attributes[name]) element.setAttribute(name, attributes[name]);
+    else element.removeAttribute(name);
+  }
 }
 
 /** Adds a button for each day to a venue's row. A template, with a view for each cell and mark, takes twice as long. */
@@ -33,7 +38,7 @@ export class WeekCells {
   private readonly buttons: HTMLButtonElement[] = [];
 
   constructor() {
-    effect(() => this.cells().forEach((cell, index) => this.draw(cell, (this.buttons[index] ??= this.addButton()))));
+    effect(() => this.cells().forEach((cell, index) => this.draw(cell, (this.buttons[index] ??= this.addButton()), index)));
   }
 
   protected report({ target }: Event): void {
@@ -43,18 +48,18 @@ export class WeekCells {
     if (cell && button) this.tapped.emit({ cell, mark: cell.marks[[...button.children].findIndex(isTapped)] });
   }
 
-  private draw({ label, marks }: Cell, button: HTMLButtonElement): void {
-    button.disabled = label === '';
-    button.setAttribute('aria-hidden', String(label === ''));
-    button.setAttribute('aria-label', label);
+  private draw({ label, marks }: Cell, button: HTMLButtonElement, index: number): void {
+    button.disabled = label === '' && marks.length === 0;
+    setAttributes(button, {
+      'aria-label': label,
+      'aria-describedby': marks.length > 0 ? `week-day-${index}` : '',
+      'aria-hidden': button.disabled ? 'true' : '',
+    });
     while (button.children.length > marks.length) button.lastElementChild?.remove();
-    marks.forEach((mark, index) => {
-      const element = button.children[index] ?? this.addMark(button);
-      element.className = mark.look;
-      element.setAttribute('title', mark.label);
-      element.setAttribute('data-time', mark.time);
-      element.setAttribute('data-pax', mark.pax);
-      (element.firstChild as Node).textContent = mark.title;
+    marks.forEach(({ title, attributes }, index) => {
+      const mark = button.children[index] ?? this.addMark(button);
+      setAttributes(mark, attributes);
+      (mark.firstChild as Node).textContent = title;
     });
   }
 
@@ -64,6 +69,7 @@ export class WeekCells {
 
   private addMark(button: HTMLElement): HTMLElement {
     const mark = this.add('span', button);
+    mark.setAttribute('role', 'img');
     this.add('b', mark);
     return mark;
   }

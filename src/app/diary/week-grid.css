@@ -79,6 +79,7 @@
     margin-top: auto;
   }
   b {
+    display: contents;
     font-weight: 600;
   }
   /* A lone mark has room for its time. */
@@ -132,6 +133,7 @@
     }
 
     b {
+      display: block;
       flex: 1;
       min-width: 0;
       overflow: clip;

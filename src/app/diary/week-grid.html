@@ -4,6 +4,7 @@
     <button
       class="head"
       type="button"
+      [id]="'week-day-' + $index"
       [attr.aria-label]="day.label"
       [attr.aria-current]="day.date === today().date ? 'date' : null"
       [attr.data-weekday]="day.weekday"

@@ -9,6 +9,8 @@ import { VenueLabel } from './venue-label';
 import { type Cell, type CellTap, type Mark, WeekCells } from './week-cells';
 
 const EVENING = '16:00';
+/** A finger cannot pick one of several marks in a cell, so the whole cell leads to its day. */
+const byFinger = matchMedia('(pointer: coarse)').matches;
 
 function marksOn(blocks: readonly DiaryBlock[], date: string, speaker: Speaker): Mark[] {
   const events = eventsOn(blocks, date);
@@ -19,10 +21,13 @@ function marksOn(blocks: readonly DiaryBlock[], date: string, speaker: Speaker):
     return {
       eventId: block.eventId,
       title: (block.expired ? '! ' : '') + (block.through && !lone ? `› ${block.through}` : title),
-      label,
-      time: startsBefore(block, date) ? `–${speaker.time(block.localEnd)}` : speaker.time(block.localStart),
-      pax,
-      look: look + (lone ? ' lone' : '') + (block === evening ? ' first-of-evening' : ''),
+      attributes: {
+        class: look + (lone ? ' lone' : '') + (block === evening ? ' first-of-evening' : ''),
+        'aria-label': label,
+        title: byFinger ? '' : label,
+        'data-time': startsBefore(block, date) ? `–${speaker.time(block.localEnd)}` : speaker.time(block.localStart),
+        'data-pax': pax,
+      },
     };
   });
 }
@@ -43,8 +48,6 @@ export class WeekGrid {
 
   protected readonly words = inject(Language);
   protected readonly today = inject(Hotel).today;
-  /** A finger cannot pick one of several marks in a cell, so the whole cell leads to its day. */
-  private readonly byFinger = matchMedia('(pointer: coarse)').matches;
 
   protected readonly days = computed(() =>
     Array.from({ length: 7 }, (_, index) => addDays(this.monday(), index)).map((date) => ({
@@ -61,18 +64,14 @@ export class WeekGrid {
       isPart,
       cells: this.days().map(({ date, label: day }): Cell => {
         const marks = marksOn(blocks, date, speaker);
-        if (marks.length > 1) {
-          const bookings = marks.map(({ label }) => label);
-          return { date, marks, label: speaker.t('diary.crowded', { day, bookings }) };
-        }
-        const label = marks[0]?.label ?? (venue.active ? speaker.t('diary.book', { venue: venue.name, day }) : '');
-        return { date, marks, label };
+        const isFree = marks.length === 0 && venue.active;
+        return { date, marks, label: isFree ? speaker.t('diary.book', { venue: venue.name, day }) : '' };
       }),
     }));
   });
 
   protected follow(venue: string, { cell: { date, marks }, mark }: CellTap): void {
-    const meant = marks.length === 1 ? marks[0] : !this.byFinger && mark;
+    const meant = marks.length === 1 ? marks[0] : !byFinger && mark;
     if (meant) this.openEvent.emit(meant.eventId);
     else (marks.length > 0 ? this.openDay : this.book).emit({ venue, date });
   }

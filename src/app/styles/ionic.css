@@ -6,6 +6,9 @@ ion-tab-button::part(native):focus-visible {
   box-shadow: inset 0 0 0 4px var(--ground);
 }
 
+html ion-alert[class] {
+  --max-width: min(17.5rem, 100vw - 32px);
+}
 ion-alert .alert-wrapper.alert-wrapper {
   border-radius: 2px;
 }

@@ -145,8 +145,8 @@ a.row::after {
 }
 
 .divider {
-  padding-top: 0.5rem;
+  padding-block: 0.875rem 0.375rem;
   border-bottom: 1px solid var(--ink);
   font-size: 1.125rem;
-  line-height: 2;
+  line-height: 1.35;
 }

@@ -2,6 +2,7 @@
 
 .message {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 0.5rem;
@@ -27,7 +28,8 @@
   }
 
   .action {
-    margin-block: -0.5rem;
+    max-width: 100%;
+    margin: -0.5rem 0 -0.5rem auto;
   }
 }
 
@@ -66,6 +68,10 @@ app-order-stamps {
     background: var(--good-wash);
     color: var(--good);
   }
+}
+
+.marks .stamp {
+  white-space: normal;
 }
 
 /* Booking statuses differ in pattern as well as in colour. Stripes keep to a band at the edge, clear of the words. */

@@ -1,6 +1,6 @@
 import { Language } from './language';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { RouterLink } from '@angular/router';
+import { ActivatedRoute, RouterLink } from '@angular/router';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { inNativeShell } from '../device/shell';
@@ -37,7 +37,9 @@ import { UpdateOffer } from './update-offer';
     @if (view.refused.length; as count) {
       <p class="message danger">
         {{ words.t('shell.sync.refused', { count }) }}
-        <a class="action" routerLink="/unsent">{{ words.t('shell.sync.seeWhy') }}</a>
+        @if (!onUnsentWork) {
+          <a class="action" routerLink="/unsent">{{ words.t('shell.sync.seeWhy') }}</a>
+        }
       </p>
     }
     @if (atRisk()) {
@@ -59,6 +61,7 @@ export class SyncBanners {
   protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   protected readonly connection = inject(Connection);
+  protected readonly onUnsentWork = inject(ActivatedRoute).routeConfig?.path === 'unsent';
   protected readonly safekeeping = this.connection.safekeeping;
 
   /** A phone build's storage is the app's own, and is not evicted as a website's is. */

@@ -50,10 +50,6 @@ const FIRST_WARNINGS = 2;
     .more {
       max-width: 100%;
     }
-    .message .action {
-      flex: 0 0 auto;
-      max-width: 45%;
-    }
   `,
 })
 export class EventMessages {

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, ElementRef, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { EventStamps } from '../../ui/event-stamps';
 import { Language } from '../../ui/language';
@@ -64,6 +64,13 @@ export class EventPage {
   protected readonly words = inject(Language);
   protected readonly actions = inject(EventActions);
   private readonly saveNotes = inject(SaveNotes).latest;
+  private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+
+  /** What a form's save had to tell is at the top. */
+  ionViewWillEnter(): void {
+    const { eventId, notes } = this.saveNotes();
+    if (eventId === this.actions.routed.id && notes.length > 0) this.element.querySelector('.content')?.scrollTo(0, 0);
+  }
 
   ionViewDidLeave(): void {
     if (this.saveNotes().eventId === this.actions.routed.id) this.saveNotes.set({ eventId: '', notes: [] });

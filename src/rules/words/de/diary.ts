@@ -20,7 +20,6 @@ export const diary = translation('de', 'diary', {
   goToFrom: 'Zu Datum springen, von {{shown}}',
   months: '{{first}} – {{last}}',
   book: '{{venue}} am {{day}} buchen',
-  crowded: '{{day}}: {{bookings, dots}}',
   until: 'bis {{time, time}}',
   via: 'über {{venue}}',
   shared: 'Geteilter Raum',

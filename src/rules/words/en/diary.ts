@@ -18,7 +18,6 @@ export const diary = {
   goToFrom: 'Go to date, from {{shown}}',
   months: '{{first}} – {{last}}',
   book: 'Book {{venue}} on {{day}}',
-  crowded: '{{day}}: {{bookings, dots}}',
   until: 'until {{time, time}}',
   via: 'via {{venue}}',
   shared: 'Shared room',

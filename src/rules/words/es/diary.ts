@@ -20,7 +20,6 @@ export const diary = translation('es', 'diary', {
   goToFrom: 'Ir a la fecha, desde {{shown}}',
   months: '{{first}} – {{last}}',
   book: 'Reservar {{venue}} el {{day}}',
-  crowded: '{{day}}: {{bookings, dots}}',
   until: 'hasta {{time, time}}',
   via: 'por {{venue}}',
   shared: 'Salón compartido',

@@ -20,7 +20,6 @@ export const diary = translation('zh', 'diary', {
   goToFrom: '转到日期，当前为{{shown}}',
   months: '{{first}} – {{last}}',
   book: '预订{{day}}的{{venue}}',
-  crowded: '{{day}}：{{bookings, dots}}',
   until: '至{{time, time}}',
   via: '因{{venue}}',
   shared: '共用场地',
