@@ -27,6 +27,11 @@ export interface SyncState {
   begunAt: number;
 }
 
+interface Queued {
+  state: SyncState;
+  added: [key: number, save: QueuedSave][];
+}
+
 const NEVER_SYNCED: SyncState = {
   cursor: '',
   marks: [],
@@ -113,18 +118,22 @@ export class LocalDatabase extends Dexie {
     });
   }
 
-  /** Returns the saves by their keys, and the state that this left. */
-  async queue(saves: QueuedSave[]): Promise<{ added: [number, QueuedSave][]; state: SyncState }> {
-    let [keys, state] = [[] as number[], NEVER_SYNCED];
-    await this.change(async (raised) => {
-      state = raised;
-      keys = await this.outbox.bulkAdd(saves, { allKeys: true });
+  /**
+   * Queues the saves only if nothing has been written since the state was `seen`, which is then all that they could have
+   * been checked against. Returns them by their keys, with the state that this left.
+   */
+  async queueAfter(seen: SyncState, saves: QueuedSave[]): Promise<Queued | undefined> {
+    let queued: Queued | undefined;
+    await this.change(async (state) => {
+      if (state.stamp !== seen.stamp + 1 || state.begunAt !== seen.begunAt || this.isNewerThanApp) return false;
+      const keys = await this.outbox.bulkAdd(saves, { allKeys: true });
+      return (queued = { state, added: keys.map((key, index) => [key, saves[index] as QueuedSave]) });
     });
-    return { added: keys.map((key, index) => [key, saves[index] as QueuedSave]), state };
+    return queued;
   }
 
-  /** For work that outlived a failure of the storage. Saves that are still here are skipped. */
-  putBack({ outbox, refused }: Unsent): Promise<void> {
+  /** Skips the saves that it holds already, as it may when work is put back after a failure of the storage. */
+  add({ outbox, refused }: Unsent): Promise<void> {
     const addNew = async <S extends QueuedSave>(table: Table<S, number>, saves: S[]) => {
       const held = new Set(saves.length > 0 ? await table.orderBy('saveId').keys() : []);
       await table.bulkAdd(saves.filter(({ saveId }) => !held.has(saveId)));

@@ -58,7 +58,7 @@ export class Safekeeping {
   private async takeOver(): Promise<void> {
     const json = localStorage.getItem(this.handOverKey);
     if (json === null) return;
-    await this.database.putBack({ outbox: JSON.parse(json) as QueuedSave[], refused: [] });
+    await this.database.add({ outbox: JSON.parse(json) as QueuedSave[], refused: [] });
     localStorage.removeItem(this.handOverKey);
     await this.store.refresh();
   }

@@ -86,6 +86,30 @@ test('saves that are made together are judged against each other, and queued all
   expect((await tab.view()).outbox).toEqual([]);
 });
 
+test('a save is judged by what another tab has written, though this one has not heard of it yet', async () => {
+  const other = await openTab(signInOf(sales), { disk: tab.disk });
+  await tab.view();
+  const [[first, room]] = bookings(1);
+  await other.save(first, first, room);
+  await expect(tab.store.save(requestsFor(bookings(1)))).rejects.toThrow('Venue already booked');
+
+  await other.save(first, { ...patch(first, { status: 'cancelled' }), version: 1 });
+  await tab.store.save(requestsFor(bookings(1)));
+  expect(tab.store.view$.value.outbox).toHaveLength(3);
+});
+
+test('a save shows at once as it does after a new launch, and opening an event renews no summary', async () => {
+  const [[stored]] = await onServer([booking(hotel.salon, '2027-03-20 18:00-22:00')]);
+  const { summaries } = await tab.view();
+  await tab.store.open(stored.id);
+  expect(tab.store.view$.value.summaries).toBe(summaries);
+
+  await tab.store.save(requestsFor([...bookings(2), [patch(stored, { pax: 7 })]]));
+  const shown = ({ summaries, outbox, records }) => [byId(summaries), outbox, records.ofEvent(stored.id)];
+  const relaunched = await openTab(signInOf(sales), { disk: tab.disk });
+  expect(shown(tab.store.view$.value)).toEqual(shown(await relaunched.view()));
+});
+
 test('one save may change several events that were never opened, and only the latest opened stay in memory', async () => {
   const events = (await onServer(bookings(12))).map(([event]) => event);
   await tab.store.save(requestsFor([events.map((event) => patch(event, { pax: 7 }))]));

@@ -141,9 +141,13 @@ export class Store {
     return this.inTurn(async () => {
       // An event with no summary is new, and has no file to read.
       const known = (id: string) => this.held.summaries.has(id) || this.replayed.summaries.has(id);
-      await this.read({ alsoFiles: requests.flatMap(eventIdsOf).filter(known) });
+      const alsoFiles = requests.flatMap(eventIdsOf).filter(known);
+      const quickly = alsoFiles.every((id) => this.held.files.has(id)) && (await this.saveIfCurrent(requests));
+      if (quickly) return quickly;
+      await this.read({ alsoFiles });
       const { saves, notes } = await this.prepare(requests);
-      await this.queue(saves);
+      await this.database.add({ outbox: saves, refused: [] });
+      await this.read();
       return notes;
     });
   }
@@ -154,13 +158,16 @@ export class Store {
     return prepareSaves(this.replayed.records, requests, { actor: this.me, now: this.now().toISOString() });
   }
 
-  private async queue(saves: QueuedSave[]): Promise<void> {
-    const { state, added } = await this.database.queue(saves);
-    if (this.seen?.stamp !== state.stamp - 1 || this.seen.begunAt !== state.begunAt) return this.read();
-    // No other write came between, so the tab knows all that it would read back.
-    const newIds = saves.flatMap(({ fileIds }) => fileIds).filter((id) => !this.held.files.has(id));
-    const [files, queued] = [new Map(newIds.map((id) => [id, []])), new Map([...this.queued, ...added])];
-    return this.show({ ...this.local, state, summaries: [], files, queued }, [...this.held.files.keys()]);
+  /** A tab is nearly always up to date. It finds that out as it writes, and then has nothing to read before or after. */
+  private async saveIfCurrent(requests: readonly SaveRequest[]): Promise<Message[] | undefined> {
+    // A refusal may rest on what is no longer so.
+    const prepared = await this.prepare(requests).catch(() => undefined);
+    const written = prepared && this.seen && (await this.database.queueAfter(this.seen, prepared.saves));
+    if (!written) return undefined;
+    const newIds = prepared.saves.flatMap(({ fileIds }) => fileIds).filter((id) => !this.held.files.has(id));
+    const [files, queued] = [new Map(newIds.map((id) => [id, []])), new Map([...this.queued, ...written.added])];
+    await this.show({ ...this.local, state: written.state, summaries: [], files, queued }, [...this.held.files.keys()]);
+    return prepared.notes;
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
@@ -250,7 +257,7 @@ export class Store {
   }
 
   private async putBackUnsent(): Promise<void> {
-    await this.database.putBack(this.local);
+    await this.database.add(this.local);
     Object.assign(this, { seen: undefined, queued: new Map() });
     this.recovered$.next();
   }

@@ -12,10 +12,13 @@ interface Tap {
 }
 
 function controlsAround({ clientX, clientY }: MouseEvent, tapped: Element): Element[] {
-  const offsets = [-DOUBLE_TAP.withinPx, 0, DOUBLE_TAP.withinPx];
+  const reach = DOUBLE_TAP.withinPx;
   const { left, right, top, bottom } = tapped.getBoundingClientRect();
-  return offsets
-    .flatMap((across) => offsets.map((down) => ({ x: clientX + across, y: clientY + down })))
+  return [-reach, reach]
+    .flatMap((offset) => [
+      { x: clientX + offset, y: clientY },
+      { x: clientX, y: clientY + offset },
+    ])
     .filter(({ x, y }) => x < left || x > right || y < top || y > bottom)
     .flatMap(({ x, y }) => document.elementFromPoint(x, y)?.closest(CONTROLS) ?? []);
 }
