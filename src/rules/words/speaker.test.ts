@@ -62,7 +62,10 @@ test('an amount in an input reads back the same', () => {
 });
 
 test('plurals follow the language', () => {
-  expect([1, 1200].map((count) => on('de-DE').t('terms.pax', { count }))).toEqual(['1 Person', '1.200 Personen']);
+  expect([1, 1200].map((count) => on('de-DE').t('terms.pax', { count }))).toEqual([
+    '1\u00a0Person',
+    '1.200\u00a0Personen',
+  ]);
   expect(on('zh-CN').t('terms.pax', { count: 1 })).toBe('1 人');
   expect(on('es-ES').t('terms.pax', { count: 1_000_000 })).toBe('1.000.000 pax');
 });

@@ -75,13 +75,13 @@ const EXAMPLE = {
       column-gap: 0.5rem;
     }
     b {
-      flex: 1 1 6.25rem;
+      flex: 1 1 8rem;
       align-self: center;
       font-weight: 600;
     }
     .levies > div {
       display: grid;
-      flex: 4 1 11rem;
+      flex: 4 1 10rem;
       grid-template-columns: 1fr 1fr;
       gap: 0.5rem;
     }
