@@ -1,6 +1,5 @@
 /* A line that leads somewhere, with its buttons beside it or, where there is no room, below. */
 .message {
-  flex-wrap: wrap;
   justify-content: end;
   gap: 0 0.5rem;
   padding-block: 0.25rem;

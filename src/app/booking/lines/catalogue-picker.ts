@@ -83,9 +83,6 @@ const SEARCHED_FROM = 8;
     .action {
       order: 1;
     }
-    .stamp {
-      white-space: normal;
-    }
     .input {
       margin-top: 0.75rem;
     }
