@@ -58,7 +58,7 @@ const ICONS = {
     }
     .tab-selected {
       box-shadow: inset 0 3px var(--ink);
-      font-weight: 700;
+      font-weight: 600;
     }
     .count {
       position: absolute;
@@ -67,7 +67,7 @@ const ICONS = {
       padding: 0 0.25rem;
       background: var(--danger);
       color: var(--ground);
-      font-weight: 700;
+      font-weight: 600;
       line-height: 1.125rem;
     }
     @media (min-width: 64rem) {

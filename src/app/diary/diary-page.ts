@@ -5,6 +5,7 @@ import { message } from '../../rules/words/message';
 import { OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Hotel } from '../data/hotel';
 import { DaySheetView } from '../orders/day-sheet-view';
+import { atDesk } from '../ui/at-desk';
 import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { Segments } from '../ui/segments';
@@ -15,8 +16,10 @@ import { daySpan, listVenues, seasonOf, seasonSpan, type Slot, venueRows, weekSp
 import { WeekGrid } from './week-grid';
 
 const VIEWS = ['day', 'week', 'sheet'] as const;
-/** A little more than fills a phone or a laptop. */
-const VENUES_AT_A_TIME = 16;
+const MORE_VENUES = 16;
+
+/** About as many rows as fit between the controls and the tabs. If more do, the end of the list is seen and they follow. */
+const screenful = (atDesk: boolean): number => Math.max(1, Math.ceil((innerHeight - (atDesk ? 150 : 240)) / 44));
 
 @Component({
   selector: 'app-diary-page',
@@ -29,6 +32,7 @@ export class DiaryPage {
   protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   private readonly router = inject(Router);
+  private readonly atDesk = atDesk();
 
   protected readonly views = VIEWS.map((value) => ({ value, label: message(`diary.view.${value}`) }));
   protected readonly statuses = OPEN_STATUSES;
@@ -68,13 +72,13 @@ export class DiaryPage {
   );
 
   /** Venues are drawn as they are scrolled to, so that a large hotel's week turns as quickly as a small one's. */
-  protected readonly drawn = signal(VENUES_AT_A_TIME);
+  protected readonly drawn = signal(screenful(this.atDesk()));
   protected readonly drawnRows = computed(() => this.rows().slice(0, this.drawn()));
 
   protected readonly askedVenue = signal<string | undefined>(undefined);
 
   protected drawMoreVenues(): void {
-    this.drawn.update((count) => count + VENUES_AT_A_TIME);
+    this.drawn.update((count) => count + MORE_VENUES);
   }
 
   protected jumpTo(date: string): void {

@@ -58,7 +58,7 @@
 
 .top .venue {
   color: var(--muted);
-  font-size: 0.75rem;
+  font-size: 0.6875rem;
 }
 
 button {

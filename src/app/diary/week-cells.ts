@@ -1,11 +1,5 @@
 import { Directive, effect, ElementRef, inject, input, output, Renderer2 } from '@angular/core';
-
-export interface Mark {
-  eventId: string;
-  title: string;
-  /** What its style and a screen reader go by. An empty one is left off. */
-  attributes: Record<'class' | 'aria-label' | 'title' | 'data-time' | 'data-pax', string>;
-}
+import type { Mark } from './week-marks';
 
 export interface Cell {
   date: string;
@@ -38,7 +32,9 @@ export class WeekCells {
   private readonly buttons: HTMLButtonElement[] = [];
 
   constructor() {
-    effect(() => this.cells().forEach((cell, index) => this.draw(cell, (this.buttons[index] ??= this.addButton()), index)));
+    effect(() =>
+      this.cells().forEach((cell, index) => this.draw(cell, (this.buttons[index] ??= this.addButton()), index)),
+    );
   }
 
   protected report({ target }: Event): void {
@@ -56,26 +52,22 @@ export class WeekCells {
       'aria-hidden': button.disabled ? 'true' : '',
     });
     while (button.children.length > marks.length) button.lastElementChild?.remove();
-    marks.forEach(({ title, attributes }, index) => {
-      const mark = button.children[index] ?? this.addMark(button);
-      setAttributes(mark, attributes);
-      (mark.firstChild as Node).textContent = title;
-    });
+    marks.forEach((mark, index) => this.drawMark(mark, button.children[index] ?? this.add('span', button)));
+  }
+
+  private drawMark({ look, label, text }: Mark, element: Element): void {
+    const isPlain = typeof text === 'string';
+    setAttributes(element, { class: look, role: 'img', 'aria-label': label, title: isPlain ? '' : label });
+    element.textContent = isPlain ? text : '';
+    if (!isPlain) for (const part of text) this.add('span', element).textContent = part;
   }
 
   private addButton(): HTMLButtonElement {
     return Object.assign(this.add('button', this.row), { type: 'button', className: 'cell' });
   }
 
-  private addMark(button: HTMLElement): HTMLElement {
-    const mark = this.add('span', button);
-    mark.setAttribute('role', 'img');
-    this.add('b', mark);
-    return mark;
-  }
-
   /** The renderer's elements take the grid's styles. */
-  private add<Tag extends 'button' | 'span' | 'b'>(tag: Tag, parent: HTMLElement) {
+  private add<Tag extends 'button' | 'span'>(tag: Tag, parent: Element) {
     return parent.appendChild(this.renderer.createElement(tag) as HTMLElementTagNameMap[Tag]);
   }
 }

@@ -78,29 +78,18 @@
   &.first-of-evening {
     margin-top: auto;
   }
-  b {
-    display: contents;
-    font-weight: 600;
-  }
-  /* A lone mark has room for its time. */
   &.lone {
     padding-block: 1px;
-
-    &::before {
-      content: attr(data-time) '\A';
-    }
   }
 }
 
-/* Which room it is held through matters more than when. */
 @media (max-width: 63.99rem) {
+  .block {
+    font-weight: 600;
+  }
   .shade.lone {
     max-height: calc(2lh + 4px);
     white-space: normal;
-
-    &::before {
-      content: none;
-    }
   }
 }
 
@@ -112,9 +101,11 @@
       display: inline;
     }
   }
-
+  /* Several marks share the cell's height. Each has a time, a name and a head count. */
   .block {
     display: flex;
+    flex: 1;
+    align-items: center;
     gap: 0 0.25rem;
     padding-inline: 0.25rem;
     font-size: 0.6875rem;
@@ -123,47 +114,27 @@
     &:is(.tentative, .shade) {
       padding-left: calc(var(--band) + 0.25rem);
     }
-
-    &::before {
-      content: attr(data-time);
-    }
-
-    &::after {
-      content: attr(data-pax);
-    }
-
-    b {
-      display: block;
+    > :nth-child(2) {
       flex: 1;
       min-width: 0;
       overflow: clip;
+      font-weight: 600;
       text-overflow: ellipsis;
       unicode-bidi: plaintext;
     }
-
     &.lone {
-      flex: 1;
       flex-wrap: wrap;
       align-content: center;
-      margin: 0;
       line-height: 1rem;
 
-      b {
+      > :nth-child(2) {
         flex-basis: 100%;
         order: -1;
         font-size: 0.8125rem;
       }
-
-      &::after {
-        content: '· ' attr(data-pax);
+      > :last-child::before {
+        content: '· ';
       }
-    }
-
-    /* Several marks share the cell's height. */
-    &:not(.lone) {
-      flex: 1;
-      align-items: center;
-      margin: 0;
     }
   }
 }

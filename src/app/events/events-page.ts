@@ -1,7 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
-import { toSignal } from '@angular/core/rxjs-interop';
 import { RouterLink } from '@angular/router';
-import { fromEvent, map } from 'rxjs';
 import { mayBook } from '../../rules/records/permissions';
 import { message } from '../../rules/words/message';
 import { EVENT_STATUSES } from '../../rules/words/vocabulary';
@@ -9,6 +7,7 @@ import { ExportEvents } from '../admin/export-events';
 import { choiceOf } from '../booking/choices';
 import { Hotel } from '../data/hotel';
 import { NoticeList } from '../notices/notice-list';
+import { atDesk } from '../ui/at-desk';
 import { EventRow } from '../ui/event-row';
 import { Field } from '../ui/field';
 import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
@@ -42,10 +41,7 @@ const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: message('eve
 export class EventsPage {
   protected readonly hotel = inject(Hotel);
   protected readonly words = inject(Language);
-  private readonly desk = matchMedia('(min-width: 64rem)');
-  protected readonly atDesk = toSignal(fromEvent(this.desk, 'change').pipe(map(() => this.desk.matches)), {
-    initialValue: this.desk.matches,
-  });
+  protected readonly atDesk = atDesk();
   protected readonly sorting = signal<Sorting | undefined>(undefined);
   /** A first download can take a while, so its events are listed as they arrive. */
   protected readonly loading = computed(

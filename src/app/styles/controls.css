@@ -139,6 +139,7 @@ select.input {
     width: 100%;
     height: 100%;
     margin: 0;
+    font: inherit;
     appearance: none;
     cursor: pointer;
   }

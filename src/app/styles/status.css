@@ -48,7 +48,7 @@ app-order-stamps {
   border: 1px solid;
   color: var(--muted);
   font-size: 0.6875rem;
-  font-weight: 700;
+  font-weight: 600;
   letter-spacing: 0.05em;
   line-height: 1.125rem;
   text-transform: uppercase;

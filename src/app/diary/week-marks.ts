@@ -1,0 +1,33 @@
+// How a day's bookings of one venue read in the week.
+import type { Speaker } from '../../rules/words/speaker';
+import { blockWords } from './block-words';
+import { type DiaryBlock, eventsOn, startsBefore } from './diary-layout';
+
+const EVENING = '16:00';
+
+export interface Mark {
+  eventId: string;
+  look: string;
+  label: string;
+  /** A phone's mark is one piece of text, which draws much faster. A desk's is its time, name and head count. */
+  text: string | string[];
+}
+
+export function marksOn(blocks: readonly DiaryBlock[], date: string, speaker: Speaker, atDesk: boolean): Mark[] {
+  const events = eventsOn(blocks, date);
+  const evening = events.find(({ localStart }) => localStart >= `${date}T${EVENING}`);
+  const lone = events.length === 1;
+  return events.map((block) => {
+    const { title, pax, label, look } = blockWords(block, date, speaker);
+    const name = (block.expired ? '! ' : '') + (block.through && !lone ? `› ${block.through}` : title);
+    const time = startsBefore(block, date) ? `–${speaker.time(block.localEnd)}` : speaker.time(block.localStart);
+    // A lone mark has room for its time, but which room it is held through matters more.
+    const onPhone = lone && !block.through ? `${time}\n${name}` : name;
+    return {
+      eventId: block.eventId,
+      look: look + (lone ? ' lone' : '') + (block === evening ? ' first-of-evening' : ''),
+      label,
+      text: atDesk ? [time, name, pax] : onPhone,
+    };
+  });
+}
