@@ -1,3 +1,4 @@
+import { datesOf } from '../../rules/orders/orders';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { isOption } from '../../rules/booking/event-status';
@@ -7,7 +8,7 @@ import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import { mayBook } from '../../rules/records/permissions';
 import { sameValue } from '../../rules/records/records';
-import { clockOf, type LocalSpan } from '../../rules/time/property-time';
+import type { LocalSpan } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
 import { OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
@@ -30,8 +31,7 @@ import { ScheduleDraft, type TypedEvent } from './schedule/schedule-draft';
 import { ScheduleEditor } from './schedule/schedule-editor';
 import { settleLines } from './schedule/settle-lines';
 
-const datesOf = (blocks: LocalSpan[]): string =>
-  [...new Set(blocks.map(({ localStart }) => clockOf(localStart).date))].sort().join();
+const daysOf = (blocks: LocalSpan[]): string => datesOf(blocks).sort().join();
 
 @Component({
   selector: 'app-booking-page',
@@ -151,9 +151,7 @@ export class BookingPage extends FormScreen {
   private redatesCompleted(): boolean {
     const [file, placements] = [this.file(), this.schedule.placements()];
     const redated = this.schedule.blocks.addedOrRemoved() || placements.some((block) => block.redated);
-    return (
-      redated && statusOf(file, this.hotel.today()) === 'completed' && datesOf(file.blocks) !== datesOf(placements)
-    );
+    return redated && statusOf(file, this.hotel.today()) === 'completed' && daysOf(file.blocks) !== daysOf(placements);
   }
 
   protected async save(): Promise<void> {

@@ -13,7 +13,7 @@ const FILES_PER_UPGRADE_STEP = 500;
 function storedSummary(id: string, records: Stored[], stamp: number): StoredSummary {
   const summary = summarize(id, eventFile(records));
   const weeks = new Set(summary.event?.blocks.flatMap(({ start, end }) => [weekOf(start), weekOf(end)]));
-  return { ...summary, stamp, weeks: [...weeks] };
+  return Object.assign(summary, { stamp, weeks: [...weeks] });
 }
 
 /** A record never replaces one of its own or a higher version. Returns `held` itself if nothing is new. */

@@ -1,6 +1,6 @@
 import { clashMessage } from '../../rules/booking/conflicts';
 import type { Message } from '../../rules/words/message';
-import { LIMITS } from '../../rules/records/limits';
+import { isTooLargeToSend } from '../../rules/records/limits';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
 import type { Actor } from '../../rules/records/records';
 import { Refusal, tooLarge } from '../../rules/records/refusal';
@@ -21,7 +21,7 @@ export function prepareSaves(
   const notes: Message[] = [];
   const saves = requests.map((request): QueuedSave => {
     const { title, changes } = request;
-    if (new TextEncoder().encode(JSON.stringify(changes)).length > LIMITS.saveBytes) throw tooLarge();
+    if (isTooLargeToSend(changes)) throw tooLarge();
     const property = findRow(records, 'Property', context.actor.propertyId);
     const outcome = applySave(records, changes, { ...context, newId });
     if (outcome.clashes.length > 0)

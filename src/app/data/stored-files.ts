@@ -1,4 +1,5 @@
 // How records are kept on a device: a file for each event, and a summary of it.
+import { groupBy } from '../../rules/records/group-by';
 import { eventIdOf, type Stored } from '../../rules/records/records';
 import type { EventSummary } from '../../rules/records/summary';
 import { DAY_MS } from '../../rules/time/property-time';
@@ -17,11 +18,5 @@ export interface StoredSummary extends EventSummary {
 export const weekOf = (instant: string): number => Math.floor(Date.parse(instant) / (7 * DAY_MS));
 
 /** A record can arrive twice in one go, as when an event is booked and edited before it is sent. The later one counts. */
-export function byFile(records: readonly Stored[]): Map<string, Stored[]> {
-  const files = new Map<string, Stored[]>();
-  for (const record of new Map(records.map((each) => [each.id, each])).values()) {
-    const fileId = fileIdOf(record);
-    if (!files.get(fileId)?.push(record)) files.set(fileId, [record]);
-  }
-  return files;
-}
+export const byFile = (records: readonly Stored[]): Map<string, Stored[]> =>
+  groupBy(new Map(records.map((each) => [each.id, each])).values(), fileIdOf);

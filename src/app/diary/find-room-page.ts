@@ -1,3 +1,4 @@
+import { setupsOf } from '../../rules/booking/rooms';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { type Candidate, candidatesFor, roomsBySize } from '../../rules/booking/find-room';
 import { nameKey } from '../../rules/records/twins';
@@ -30,9 +31,7 @@ export class FindRoomPage {
   protected readonly form = new RoomSearchForm(this.today);
 
   protected readonly setups = computed(() => {
-    const styles = this.hotel
-      .venues()
-      .flatMap(({ active, setupStyles, capacities }) => (active ? [...setupStyles, ...Object.keys(capacities)] : []));
+    const styles = this.hotel.venues().flatMap((venue) => (venue.active ? setupsOf(venue) : []));
     const distinct = [...new Map(styles.map((style) => [nameKey(style), style])).values()];
     return [{ value: '', label: message('diary.find.anySetup') }, ...choicesOf(distinct, (style) => style)];
   });

@@ -1,7 +1,7 @@
 import { LIMITS } from '../records/limits';
 import { findRow, type Lock, nameOf, type RecordSource } from '../records/record-source';
 import { byStart, rowsOf } from '../records/records';
-import { localSpanOf, overlaps, type Span } from '../time/property-time';
+import { localSpanOf, MINUTE_MS, overlaps, type Span } from '../time/property-time';
 import { distinct, type Message, message } from '../words/message';
 import type { StoredStatus } from '../words/vocabulary';
 import { isClosed } from './event-status';
@@ -11,7 +11,6 @@ import { setupCapacity, venuesSharing } from './rooms';
 export type Placed = Span & { venueId: string };
 export type LockSource = Pick<RecordSource, 'wholeVenues' | 'locksStarting'>;
 
-const MINUTE_MS = 60_000;
 // 30 hours by the clock, and room for any clock change in between.
 export const LONGEST_BLOCK_MINUTES = 34 * 60;
 

@@ -2,7 +2,7 @@
 import type { BookingEntity } from '../records/entities';
 import type { EventFile } from '../records/event-file';
 import { INPUTS } from '../records/inputs';
-import { LIMITS } from '../records/limits';
+import { isTooLargeToSend, LIMITS } from '../records/limits';
 import { mayBook } from '../records/permissions';
 import { findRow, Overlay, type RecordSource } from '../records/record-source';
 import type { Change, Row } from '../records/records';
@@ -65,8 +65,7 @@ export function copyProblem(source: Pick<RecordSource, 'get'>, original: Origina
   const changes = copyChanges(source, original, () => original.event.id);
   if (changes.length > LIMITS.changes)
     return message('events.copy.tooManyParts', { parts: changes.length - 1, most: LIMITS.changes - 1 });
-  const tooLong = new TextEncoder().encode(JSON.stringify(changes)).length > LIMITS.saveBytes;
-  return tooLong ? message('events.copy.tooMuchText') : undefined;
+  return isTooLargeToSend(changes) ? message('events.copy.tooMuchText') : undefined;
 }
 
 /** The names of the deactivated catalogue entries that a copy keeps, as its original does. */

@@ -1,7 +1,7 @@
 // Which venues could take a function, and what stands in its way in each.
 import type { Lock } from '../records/record-source';
 import { byStart, type Row } from '../records/records';
-import { addDays, addMonths, readSpan } from '../time/property-time';
+import { addDays, addMonths, readSpan, weekdayOf } from '../time/property-time';
 import { type Message, message } from '../words/message';
 import { type LockSource, rivalLocks } from './conflicts';
 import { capacityFor } from './rooms';
@@ -50,8 +50,7 @@ export function candidatesFor(venues: readonly Row<'Venue'>[], search: RoomSearc
   const rooms = roomsBySize(venues, search.setup).filter(({ capacity }) => capacity >= search.pax);
   const candidates: Candidate[] = [];
   for (let date = search.from; date <= search.to; date = addDays(date, 1)) {
-    const weekday = (new Date(date).getUTCDay() + 6) % 7;
-    if (search.weekdays.length > 0 && !search.weekdays.includes(weekday)) continue;
+    if (search.weekdays.length > 0 && !search.weekdays.includes(weekdayOf(date))) continue;
     for (const { venue, capacity } of rooms) candidates.push({ date, venue, capacity });
   }
   return candidates;

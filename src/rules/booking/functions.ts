@@ -1,4 +1,5 @@
 // A function is a venue block, with the lines that belong to it.
+import { ascending } from '../records/records';
 import { addDays, clockOf, LATEST_END, type LocalSpan } from '../time/property-time';
 
 /** Undefined for a line of the whole event. With one block, those count as its own. */
@@ -20,4 +21,12 @@ export function lineTime(time: string, { localStart, localEnd }: LocalSpan): str
   const ms = (localTime: string) => Date.parse(`${localTime}Z`);
   const distance = (localTime: string) => Math.max(ms(localStart) - ms(localTime), ms(localTime) - ms(localEnd), 0);
   return time <= LATEST_END && distance(nextDay) < distance(sameDay) ? nextDay : sameDay;
+}
+
+/** Lines with no time come first, as they are wanted from the start. The whole event's lines have no block. */
+export function linesByTime<Line extends { time: string | null }>(lines: readonly Line[], block?: LocalSpan): Line[] {
+  return lines
+    .map((line) => ({ line, at: line.time && block ? lineTime(line.time, block) : (line.time ?? '') }))
+    .sort((a, b) => ascending(a.at, b.at))
+    .map(({ line }) => line);
 }

@@ -19,3 +19,9 @@ export const setupCapacity = ({ capacities }: Sized, setupStyle: string): number
 
 export const capacityFor = (venue: Sized, setupStyle: string): number =>
   setupCapacity(venue, setupStyle) ?? venue.capacity;
+
+/** The API can give a capacity to a style that the venue does not list, so a style may come twice. */
+export const setupsOf = ({ setupStyles, capacities }: Pick<Row<'Venue'>, 'setupStyles' | 'capacities'>): string[] => [
+  ...setupStyles,
+  ...Object.keys(capacities),
+];

@@ -16,3 +16,6 @@ export const LIMITS = {
   /** Of the snapshots of all of an event's revisions, as JSON. */
   ordersLength: 20_000_000,
 };
+
+export const isTooLargeToSend = (changes: readonly object[]): boolean =>
+  new TextEncoder().encode(JSON.stringify(changes)).length > LIMITS.saveBytes;

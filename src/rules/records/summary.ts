@@ -29,6 +29,7 @@ export function summarize(id: string, file: EventFile): EventSummary {
   const orders = file.orders.filter((order) => order.status !== 'draft').map((order) => orderBrief(order, file));
   if (!file.event || file.blocks.length === 0) return { id, orders };
   const { name, clientName, typeId, ownerId, pax, status, optionDate, reversion } = file.event;
+  const { start, end } = wholeSpan(file.blocks);
   const event = {
     id,
     name,
@@ -39,7 +40,8 @@ export function summarize(id: string, file: EventFile): EventSummary {
     status,
     optionDate,
     reversion,
-    ...wholeSpan(file.blocks),
+    start,
+    end,
     blocks: file.blocks.map(({ venueId, start, end, localStart, localEnd, pax }) => ({
       venueId,
       start,

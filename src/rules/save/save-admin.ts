@@ -1,4 +1,5 @@
 // What must still hold for the property, its users and its catalogues once a save's changes are in.
+import { groupBy } from '../records/group-by';
 import { message } from '../words/message';
 import { emailTaken } from '../records/inputs';
 import { findRow } from '../records/record-source';
@@ -38,11 +39,7 @@ export function checkNames({ before, after }: Saving): void {
   for (const entity of ['Venue', 'EventType', 'MenuItem', 'RequirementItem'] as const) {
     const changed = rowsOf(after.writtenOutsideEvents(), entity);
     if (changed.length === 0) continue;
-    const byName = new Map<string, Row<typeof entity>[]>();
-    for (const entry of rowsOf(after.entries(entity), entity)) {
-      const key = nameKey(entry.name);
-      byName.set(key, [...(byName.get(key) ?? []), entry]);
-    }
+    const byName = groupBy(rowsOf(after.entries(entity), entity), ({ name }) => nameKey(name));
     for (const entry of changed) {
       const twin = twinOf(entry, findRow(before, entity, entry.id), byName.get(nameKey(entry.name)) ?? []);
       if (twin) throw new Refusal('invalid', nameTaken(twin.name));

@@ -23,6 +23,7 @@ export interface ClockTime {
   time: string;
 }
 
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 /** A block may run until 30:00, which is this time on the day after it starts. */
@@ -71,8 +72,12 @@ export function instantAt(date: string, time: string, zone: string): string {
 
 /** Moves the instants to the clock times under today's zone rules. Returns `times` itself if they are there already. */
 export function anchored<T extends Times>(times: T, zone: string): T {
-  const instantFor = (localTime: string, held: string) =>
-    localTimeAt(held, zone) === localTime ? held : instantAt(localTime.slice(0, 10), localTime.slice(11), zone);
+  function instantFor(localTime: string, held: string): string {
+    // Compared as numbers, because a first download asks this of every block.
+    const time = Date.parse(held);
+    const late = time + aheadAt(time, zone) - Date.parse(`${localTime}Z`);
+    return late >= 0 && late < MINUTE_MS ? held : instantAt(localTime.slice(0, 10), localTime.slice(11), zone);
+  }
   const [start, end] = [instantFor(times.localStart, times.start), instantFor(times.localEnd, times.end)];
   return start === times.start && end === times.end ? times : { ...times, start, end };
 }
@@ -89,7 +94,10 @@ export function addMonths(date: string, months: number): string {
   return moved.toISOString().slice(0, 10);
 }
 
-export const mondayOf = (date: string): string => addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+/** Monday is 0. */
+export const weekdayOf = (date: string): number => (new Date(date).getUTCDay() + 6) % 7;
+
+export const mondayOf = (date: string): string => addDays(date, -weekdayOf(date));
 
 /** 26 is 02:00. */
 export const timeAtHour = (hour: number): string => `${String(hour % 24).padStart(2, '0')}:00`;

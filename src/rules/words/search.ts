@@ -18,7 +18,7 @@ const PLAIN: Record<string, string> = {
 };
 const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
-export const searchKey = (text: string): string =>
+const folded = (text: string): string =>
   text
     .replace(/[‘’‚‛ʼʻʹ`´′׳]/g, "'")
     .replace(/[“”„״]/g, '"')
@@ -28,6 +28,9 @@ export const searchKey = (text: string): string =>
     // U+0640 only stretches an Arabic word.
     .replace(/[\p{M}\p{Cf}\u0640]/gu, '')
     .replace(NOT_PLAIN, (letter) => PLAIN[letter] ?? letter);
+
+/** Most names are plain ASCII, which needs no folding. */
+export const searchKey = (text: string): string => (/^[ -_a-~]*$/.test(text) ? text.toLowerCase() : folded(text));
 
 /** Tests search keys for every word of the query, in any order. */
 export function matcher(query: string): (key: string) => boolean {

@@ -1,22 +1,21 @@
 import { nameOf, type RecordSource } from '../../rules/records/record-source';
 import type { Row } from '../../rules/records/records';
-import { setupCapacity } from '../../rules/booking/rooms';
+import { setupCapacity, setupsOf } from '../../rules/booking/rooms';
 import { nameKey } from '../../rules/records/twins';
 import { message } from '../../rules/words/message';
 import { titleOf } from '../columns';
 import { type Sheet, sheetOf, yesOrNo } from './sheet';
 
 export function venueSheet(venues: Row<'Venue'>[], source: Pick<RecordSource, 'get'>): Sheet {
-  const stylesOf = (venue: Row<'Venue'>) => [...venue.setupStyles, ...Object.keys(venue.capacities)];
   // A style has one column, however each venue spells it.
-  const headers = new Map(venues.flatMap(stylesOf).map((style) => [nameKey(style), style]));
+  const headers = new Map(venues.flatMap(setupsOf).map((style) => [nameKey(style), style]));
   return sheetOf(
     'venues',
     venues.map((venue) => ({
       ...venue,
       parts: venue.partIds.map((id) => nameOf(source, id)),
       setups: Object.fromEntries(
-        stylesOf(venue).map((style) => [headers.get(nameKey(style)) ?? style, setupCapacity(venue, style) ?? true]),
+        setupsOf(venue).map((style) => [headers.get(nameKey(style)) ?? style, setupCapacity(venue, style) ?? true]),
       ),
     })),
   );

@@ -1,4 +1,5 @@
 // From rows, which are functions, to the events that they make up.
+import { groupBy } from '../../rules/records/group-by';
 import { INPUTS } from '../../rules/records/inputs';
 import { byStart, type Row } from '../../rules/records/records';
 import { nameKey } from '../../rules/records/twins';
@@ -7,7 +8,7 @@ import { message } from '../../rules/words/message';
 import { keysOf } from '../../rules/words/vocabulary';
 import type { Values } from '../columns';
 import type { Reading } from '../read/read-rows';
-import { groupBy, type Planning } from './plan';
+import { type Planning } from './plan';
 
 type BookingRow = Reading<'bookings'>['rows'][number];
 

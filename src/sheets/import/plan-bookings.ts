@@ -1,4 +1,5 @@
 // Each event of a file is one save.
+import { groupBy } from '../../rules/records/group-by';
 import { clashMessage } from '../../rules/booking/conflicts';
 import { blockValues, DESCRIBE } from '../../rules/history/values';
 import { changeTo, type FieldsToSend } from '../../rules/records/changes';
@@ -15,7 +16,7 @@ import type { Reading } from '../read/read-rows';
 import { type Booking, bookingOf, rowsByEvent } from './booking-rows';
 import { planEntrySaves } from './entry-saves';
 import { type Identified, idFor, sortOut } from './known-events';
-import { groupBy, type Planning } from './plan';
+import { type Planning } from './plan';
 
 /** A note names no more than this, since a column that was picked by mistake has a new value on every row. */
 const MOST_NAMED = 20;

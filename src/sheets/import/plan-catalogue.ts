@@ -1,4 +1,5 @@
 // Rows are matched to a catalogue's entries by name.
+import { groupBy } from '../../rules/records/group-by';
 import { valueInWords } from '../../rules/history/in-words';
 import { INPUTS } from '../../rules/records/inputs';
 import { type Row, sameValue } from '../../rules/records/records';
@@ -9,7 +10,7 @@ import type { Column, Values } from '../columns';
 import type { Reading } from '../read/read-rows';
 import { menuFields, requirementFields, venueFields } from './entry-fields';
 import { type EntryChange, planEntrySaves } from './entry-saves';
-import { groupBy, type Planning, ruleOf } from './plan';
+import { type Planning, ruleOf } from './plan';
 
 const ENTITY = { venues: 'Venue', menu: 'MenuItem', requirements: 'RequirementItem' } as const;
 type CatalogueKind = keyof typeof ENTITY;

@@ -1,4 +1,5 @@
 // What a file's rows would do to a hotel, worked out without changing it.
+import { groupBy } from '../../rules/records/group-by';
 import type { WritableEntity } from '../../rules/records/entities';
 import { against, type FieldRule, INPUTS } from '../../rules/records/inputs';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
@@ -106,12 +107,3 @@ export class Planning {
 
 export const ruleOf = (entity: WritableEntity, field: string): FieldRule | undefined =>
   (INPUTS[entity] as Record<string, FieldRule>)[field];
-
-export function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string): Map<string, [Item, ...Item[]]> {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}

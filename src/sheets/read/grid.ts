@@ -1,4 +1,5 @@
 // What a file holds, before anything is known about its columns.
+import { MINUTE_MS } from '../../rules/time/property-time';
 import { type Message, message } from '../../rules/words/message';
 
 export const MEGABYTE = 1024 * 1024;
@@ -48,8 +49,6 @@ export const tidy = (text: string): string =>
     .trim();
 
 export const isFilled = (cell: Cell): boolean => cell !== '';
-
-const MINUTE_MS = 60_000;
 
 /** YYYY-MM-DDTHH:mm. Spreadsheets keep fractions of a day, which can fall a hair short of the minute. */
 export const clockOf = (cell: Date): string =>

@@ -1,3 +1,4 @@
+import { setupsOf } from '../../../rules/booking/rooms';
 import { NgTemplateOutlet } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Hotel } from '../../data/hotel';
@@ -40,7 +41,7 @@ export class BlockFields {
   protected readonly setupStyles = computed(() => {
     const { venueId } = this.block().place();
     const venues = venueId ? this.hotel.venues().filter(({ id }) => id === venueId) : pickable(this.hotel.venues());
-    return [...new Set(venues.flatMap(({ setupStyles, capacities }) => [...setupStyles, ...Object.keys(capacities)]))];
+    return [...new Set(venues.flatMap(setupsOf))];
   });
 
   protected readonly details = computed(() => {

@@ -1,7 +1,7 @@
 // An event's blocks and lines in reading order, as one flat list, so that a long one can be drawn a part at a time.
-import { blockOf, lineTime } from '../../../rules/booking/functions';
+import { blockOf, linesByTime } from '../../../rules/booking/functions';
 import type { EventFile } from '../../../rules/records/event-file';
-import { ascending, type Row } from '../../../rules/records/records';
+import type { Row } from '../../../rules/records/records';
 import { clockOf } from '../../../rules/time/property-time';
 import { formatted, type Message, message } from '../../../rules/words/message';
 
@@ -19,14 +19,8 @@ export type ScheduleRow =
   | { kind: 'function'; block: Block }
   | { kind: 'line'; line: Line };
 
-/** By time. A line without one counts from its function's start. */
-function lineRows(lines: readonly Line[], block?: Block): ScheduleRow[] {
-  const whenOf = ({ time }: Line) => (block ? (time ? lineTime(time, block) : block.localStart) : (time ?? ''));
-  return lines
-    .map((line) => ({ line, when: whenOf(line) }))
-    .sort((a, b) => ascending(a.when, b.when))
-    .map(({ line }) => ({ kind: 'line', line }));
-}
+const lineRows = (lines: readonly Line[], block?: Block): ScheduleRow[] =>
+  linesByTime(lines, block).map((line) => ({ kind: 'line', line }));
 
 function oneFunction({ blocks, menu, requirements }: Parts): ScheduleRow[] {
   const linesOr = (lines: Line[], text: Message): ScheduleRow[] =>
