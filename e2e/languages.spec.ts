@@ -85,6 +85,7 @@ test('a language is fetched only when chosen, works offline, and rewords work th
   phone.page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text()));
   await phone.signIn(hotel.email('sales'));
   await phone.install();
+  phone.page.removeAllListeners('response');
   expect((await Promise.all(scripts)).join()).not.toContain('Raum bereits gebucht');
 
   await phone.openEvent('Spring gala');

@@ -39,6 +39,8 @@ test('a move shows every clash first, and takes along what a colleague has added
   await sales.sees(/Moved from .*23 Mar 2038 to .*30 Mar 2038/);
   await sales.isOn('Event');
   await expect.poll(() => starts(server, event)).toEqual(['2038-03-30T09:00', '2038-03-31T19:00', '2038-04-01T09:00']);
+  await sales.page.goBack();
+  await sales.isOn('Events');
 });
 
 test('a completed event asks before it moves, and a copy of it opens as a hold', async ({ hotel, phoneOf }) => {

@@ -14,7 +14,7 @@ export function divideChunks(chunks, main) {
   }
   const launch = needs(main);
   // Ionic asks for its helpers as it starts.
-  const isIonic = (name) => Object.keys(chunks[name].inputs).some((input) => input.includes('@ionic/core'));
+  const isIonic = (name) => chunks[name].entryPoint.includes('@ionic/core');
   for (const name of launch) for (const lazy of importsOf(name, 'dynamic-import').filter(isIonic)) needs(lazy, launch);
   const [inside, onDemand, asked] = [new Set(launch), new Set(), new Set()];
   const isLarge = (name) =>

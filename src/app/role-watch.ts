@@ -35,7 +35,7 @@ export class RoleWatch {
     const wasTyping = this.typing.inProgress();
     await this.navigation.navigateRoot(homeOf(role), { replaceUrl: true });
     if (!wasTyping) return;
-    // Imported here to keep Ionic's dialogs out of the first download.
+    // Imported here to keep Ionic's dialogs out of the launch.
     const { Dialogs } = await import('./ui/dialogs');
     await this.injector.get(Dialogs).tell(message('shell.roleChanged.header'), message('shell.roleChanged.message'));
   }

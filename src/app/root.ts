@@ -6,7 +6,7 @@ import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
-import { delay, filter, switchMap, take } from 'rxjs';
+import { defer, delay, filter, retry, switchMap, take } from 'rxjs';
 import { Session } from './data/session';
 import { inNativeShell } from './device/shell';
 import { dropDoubleTaps } from './ui/double-taps';
@@ -14,6 +14,7 @@ import { keepFocusOnScreen } from './ui/screen-focus';
 
 /** Long enough for the first screen to have been drawn. */
 const LAUNCH_MS = 800;
+const RETRY_MS = 5000;
 
 @Component({
   selector: 'app-root',
@@ -60,8 +61,8 @@ export class Root {
         take(1),
         // A phone build may have been launched by a tap on a notification, whose subject is then to open at once.
         delay(inNativeShell() ? 0 : LAUNCH_MS),
-        switchMap(() => import('./notices/notice-watch')),
+        switchMap(() => defer(() => import('./notices/notice-watch')).pipe(retry({ delay: RETRY_MS }))),
       )
-      .subscribe({ next: ({ NoticeWatch }) => injector.get(NoticeWatch), error: console.warn });
+      .subscribe(({ NoticeWatch }) => injector.get(NoticeWatch));
   }
 }

@@ -13,7 +13,7 @@
       <h2>{{ words.t('diary.forecast.byStatus') }}</h2>
     </div>
     @for (part of forecast.byStatus(); track part.status) {
-      <p class="row">
+      <p class="row charge">
         <span class="stamp" [class]="part.status">{{ words.t(`terms.status.${part.status}`) }}</span>
         <span class="grow muted">{{ words.t('diary.forecast.countedAt', { weight: part.weight }) }}</span>
         <span class="amount">{{ words.amount(part.total) }}</span>
@@ -24,7 +24,7 @@
       <h2>{{ words.t('diary.forecast.byMonth') }}</h2>
     </div>
     @for (month of forecast.months(); track month.url) {
-      <a class="row" [routerLink]="month.url">
+      <a class="row charge" [routerLink]="month.url">
         <span class="grow month">
           <span>{{ month.name }}</span>
           <span class="muted">{{ words.t('diary.forecast.events', { count: month.events.length }) }}</span>
@@ -37,7 +37,7 @@
       <h2>{{ words.t('diary.forecast.byType') }}</h2>
     </div>
     @for (part of forecast.byType(); track part.typeId) {
-      <p class="row">
+      <p class="row charge">
         <span class="grow">{{ part.label }}</span>
         <span class="amount">{{ words.amount(part.total) }}</span>
       </p>

@@ -13,15 +13,6 @@ import { ForecastChart } from './forecast-chart';
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './forecast-page.html',
   styles: `
-    .row {
-      flex-wrap: wrap;
-      justify-content: end;
-      row-gap: 0;
-    }
-    .grow {
-      min-width: min-content;
-      overflow-wrap: normal;
-    }
     .month {
       display: flex;
       flex-wrap: wrap;

@@ -83,9 +83,9 @@ export class DaySheetView {
         start: startOfDay(this.first(), zone),
         end: startOfDay(addDays(this.first(), this.dates().length), zone),
       };
-      const { complete, covers, downloaded, summaries } = this.hotel.view();
+      const { complete, covers, summaries } = this.hotel.view();
       // A first download brings the upcoming rooms long before their orders.
-      if (!complete && (forOperations || downloaded !== null || !covers(days))) return undefined;
+      if (!complete && (forOperations || !this.hotel.hasLines() || !covers(days))) return undefined;
       return summaries.filter((summary) => isOnDaySheet(summary, days, forOperations));
     },
     { equal: sameItems },

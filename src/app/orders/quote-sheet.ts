@@ -1,4 +1,5 @@
 // The client's quote. It names each thing that it prints, so that no note meant for staff can slip in.
+import { isOption } from '../../rules/booking/event-status';
 import { datesOf } from '../../rules/orders/orders';
 import { type OrderSnapshot, workLines } from '../../rules/orders/snapshot';
 import { formatted } from '../../rules/words/message';
@@ -33,7 +34,7 @@ export function quoteSheet(
     } as const;
     return [...(block ? [functionPart(block, snapshot, speaker)] : []), ...(rows.length > 0 ? [table] : [])];
   });
-  const optioned = snapshot.status === 'hold' || snapshot.status === 'tentative';
+  const optioned = isOption(snapshot.status);
   return {
     label: date(today),
     number: t('orders.quote'),

@@ -1,7 +1,6 @@
 // What an order, a quote and a day sheet have in common: functions with their lines, and charges.
-import { blockOf, headCount, lineTime } from '../../rules/booking/functions';
+import { blockOf, headCount, linesByTime } from '../../rules/booking/functions';
 import { type FrozenBlock, type OrderSnapshot, type WorkLine } from '../../rules/orders/snapshot';
-import { ascending } from '../../rules/records/records';
 import { message } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
 import { billLines } from '../ui/bill-lines';
@@ -15,18 +14,9 @@ import {
   textPart,
 } from './sheet';
 
-/** Lines with no time come first, as they are wanted from the start. */
-function inTimeOrder(lines: readonly WorkLine[], block: FrozenBlock | undefined): WorkLine[] {
-  const when = ({ time }: WorkLine) => (time && block ? lineTime(time, block) : (time ?? ''));
-  return lines
-    .map((line) => ({ line, at: when(line) }))
-    .sort((a, b) => ascending(a.at, b.at))
-    .map(({ line }) => line);
-}
-
 /** A function's lines in time order, or with no function, the whole event's. */
 export const linesOf = (block: FrozenBlock | undefined, lines: readonly WorkLine[], { blocks }: OrderSnapshot) =>
-  inTimeOrder(
+  linesByTime(
     lines.filter((line) => (line.blockId === null ? blockOf(line, blocks) === block : line.blockId === block?.id)),
     block,
   );

@@ -101,18 +101,6 @@ article {
   white-space: normal;
 }
 
-/* An amount goes under a label that has no room beside it. */
-.charge {
-  flex-wrap: wrap;
-  justify-content: end;
-  row-gap: 0;
-
-  .grow {
-    min-width: min-content;
-    overflow-wrap: normal;
-  }
-}
-
 table {
   width: 100%;
   font-size: 0.9375rem;

@@ -1,4 +1,5 @@
 // An order, a quote or a day sheet as words and tables. The screen and the PDF both draw this, so they cannot disagree.
+import { groupBy } from '../../rules/records/group-by';
 import { addDays } from '../../rules/time/property-time';
 import { formatted, message, type Words } from '../../rules/words/message';
 import type { DateStyle } from '../../rules/words/notation';
@@ -85,14 +86,9 @@ export const factsPart = (facts: SheetFact[]): SheetPart => ({
   facts: facts.filter(({ value }) => value !== ''),
 });
 
-export function grouped<Item>(items: readonly Item[], keyOf: (item: Item) => unknown): [Item, ...Item[]][] {
-  const groups = new Map<unknown, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return [...groups.values()];
-}
+export const grouped = <Item>(items: readonly Item[], keyOf: (item: Item) => unknown): [Item, ...Item[]][] => [
+  ...groupBy(items, keyOf).values(),
+];
 
 export const departmentName = (department: Department): Words => message(`terms.department.${department}`);
 

@@ -74,6 +74,18 @@ footer .grow {
   }
 }
 
+/* An amount goes under a label that has no room beside it. */
+.charge {
+  flex-wrap: wrap;
+  justify-content: end;
+  row-gap: 0;
+
+  .grow {
+    min-width: min-content;
+    overflow-wrap: normal;
+  }
+}
+
 a.row::after {
   content: '';
   flex: none;

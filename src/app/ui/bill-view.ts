@@ -10,23 +10,12 @@ import { Total } from './total';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @for (line of shown().lines; track $index) {
-      <p class="row">
+      <p class="row charge">
         <span class="grow">{{ words.say(line.label) }}</span>
         <span class="amount">{{ words.say(line.value) }}</span>
       </p>
     }
     <app-total [label]="shown().due.label" [note]="shown().due.note" [amount]="shown().due.amount" />
-  `,
-  styles: `
-    .row {
-      flex-wrap: wrap;
-      justify-content: end;
-      row-gap: 0;
-    }
-    .grow {
-      min-width: min-content;
-      overflow-wrap: normal;
-    }
   `,
 })
 export class BillView {

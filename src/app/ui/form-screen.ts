@@ -1,5 +1,6 @@
+import { filter, firstValueFrom } from 'rxjs';
 import { DestroyRef, Directive, inject } from '@angular/core';
-import { Router } from '@angular/router';
+import { NavigationEnd, Router } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Typing } from '../data/typing';
@@ -11,7 +12,8 @@ export abstract class FormScreen extends InputScreen {
   protected readonly navigation = inject(NavController);
   private readonly lifetime = inject(DestroyRef);
   private readonly outlet = inject(IonRouterOutlet);
-  private readonly openedFrom = inject(Router).currentNavigation()?.previousNavigation?.finalUrl;
+  private readonly router = inject(Router);
+  private readonly arrival = this.router.currentNavigation();
 
   /** Where Back leads when the screen was opened by its address. */
   abstract readonly back: string | undefined;
@@ -43,7 +45,13 @@ export abstract class FormScreen extends InputScreen {
 
   /** The form gives way to the screen that it was opened from, in the browser's history too. */
   protected leave(): Promise<unknown> {
-    const from = this.outlet.canGoBack() ? this.openedFrom : undefined;
-    return this.navigation.navigateBack(from ?? this.back ?? '/', { replaceUrl: true });
+    const { router, arrival } = this;
+    const from = this.outlet.canGoBack() ? arrival?.previousNavigation?.finalUrl : undefined;
+    const wasPushed = arrival?.trigger === 'imperative' && !arrival.extras.replaceUrl;
+    if (!from || !wasPushed || router.lastSuccessfulNavigation()?.id !== arrival.id)
+      return this.navigation.navigateBack(from ?? this.back ?? '/', { replaceUrl: true });
+    // That screen is the entry before this one, and taking this one's place would make it two.
+    this.navigation.back();
+    return firstValueFrom(router.events.pipe(filter((event) => event instanceof NavigationEnd)));
   }
 }

@@ -76,6 +76,7 @@ h1 {
 }
 
 footer:has(> *) {
+  position: relative;
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 0.875rem;

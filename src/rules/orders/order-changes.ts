@@ -1,5 +1,6 @@
 // How a revision differs from the last dispatched one. It is kept in the order as values, because a department that
 // is new to the event holds no earlier revision, and each reader has their own language.
+import { groupBy } from '../records/group-by';
 import { blockOf, headCount, lineTime } from '../booking/functions';
 import { ascending, sameValue } from '../records/records';
 import type { LocalSpan } from '../time/property-time';
@@ -60,12 +61,8 @@ function earlierSelves<Part extends { id: string | null }>(
   const selves = new Map<Part, Part>();
   const left = new Set(earlier);
   for (const likeness of [...sure, ...guesses]) {
-    const alike = new Map<string, Part[]>();
-    for (const part of left) {
-      if (part.id !== null && guesses.includes(likeness)) continue;
-      const key = JSON.stringify(likeness(part));
-      if (!alike.get(key)?.push(part)) alike.set(key, [part]);
-    }
+    const candidates = [...left].filter(({ id }) => id === null || !guesses.includes(likeness));
+    const alike = groupBy(candidates, (part) => JSON.stringify(likeness(part)));
     for (const part of later) {
       const self = selves.has(part) ? undefined : alike.get(JSON.stringify(likeness(part)))?.shift();
       if (!self) continue;
