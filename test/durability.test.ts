@@ -1,5 +1,4 @@
 // The built server as a real process: raced, killed, starved and restored.
-import { inEnglish } from './support/in-english';
 import { once } from 'node:events';
 import { copyFileSync, mkdirSync } from 'node:fs';
 import { connect } from 'node:net';
@@ -12,6 +11,7 @@ import { Client } from './support/client';
 import { banquet } from './support/command-line';
 import { byId, openTab, signInOf } from './support/device';
 import { openHotel } from './support/hotel';
+import { inEnglish } from './support/in-english';
 import { running, scratchFolder } from './support/server';
 
 const folder = scratchFolder();

@@ -1,4 +1,3 @@
-import { Language } from './ui/language';
 import { ChangeDetectionStrategy, Component, computed, effect, inject, untracked } from '@angular/core';
 import { IonTabBar } from '@ionic/angular/ion-tab-bar';
 import { IonTabButton } from '@ionic/angular/ion-tab-button';
@@ -7,6 +6,7 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { type NoticeTab, tabOf } from '../rules/notices/notice';
 import { mayBook } from '../rules/records/permissions';
 import { Hotel } from './data/hotel';
+import { Language } from './ui/language';
 
 const ICONS = {
   calendar: 'M3.5 5.5h17v15h-17zM3.5 10h17M8 3v4M16 3v4M7 13.5h2m2 0h2m2 0h2M7 17h2m2 0h2',

@@ -1,8 +1,8 @@
-import { message } from '../rules/words/message';
 import { computed, effect, inject, Injectable, Injector, untracked } from '@angular/core';
 import { type ActivatedRouteSnapshot, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { mayBook } from '../rules/records/permissions';
+import { message } from '../rules/words/message';
 import { type Role } from '../rules/words/vocabulary';
 import { Hotel } from './data/hotel';
 import { Typing } from './data/typing';

@@ -1,13 +1,13 @@
-import { message, type Words } from '../rules/words/message';
-import { ENGLISH } from '../rules/words/speaker';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import jwt from '@fastify/jwt';
 import serveStatic from '@fastify/static';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import { HTTP_STATUS, Refusal, tooLarge } from '../rules/records/refusal';
 import { FORMAT } from '../rules/records/format';
+import { HTTP_STATUS, Refusal, tooLarge } from '../rules/records/refusal';
+import { message, type Words } from '../rules/words/message';
+import { ENGLISH } from '../rules/words/speaker';
 import { authRoutes } from './auth';
 import type { Database } from './database/database';
 import { isFullDisk } from './database/full-disk';

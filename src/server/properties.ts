@@ -1,8 +1,8 @@
-import { message } from '../rules/words/message';
 import { randomUUID } from 'node:crypto';
 import { emailTaken, INPUTS, readField } from '../rules/records/inputs';
 import type { Actor, FieldsOf } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
+import { message } from '../rules/words/message';
 import type { Database } from './database/database';
 import { hashPassword } from './passwords';
 

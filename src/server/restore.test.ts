@@ -1,5 +1,5 @@
-import { copyFileSync } from 'node:fs';
 import { randomUUID } from 'node:crypto';
+import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
 import { gala, orderFor, patch } from '../../test/support/changes';

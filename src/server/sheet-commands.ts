@@ -4,12 +4,12 @@ import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'no
 import { basename, dirname, extname, resolve } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { type EventFile, eventFile, wholeSpan } from '../rules/records/event-file';
+import { EDITION } from '../rules/records/format';
 import { normalEmail } from '../rules/records/inputs';
 import { mayAdminister } from '../rules/records/permissions';
 import { findRow } from '../rules/records/record-source';
 import { type Actor, byStart, rowsOf } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
-import { EDITION } from '../rules/records/format';
 import { todayAt } from '../rules/time/property-time';
 import { message, type Words } from '../rules/words/message';
 import { ENGLISH } from '../rules/words/speaker';

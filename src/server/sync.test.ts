@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { FORMAT } from '../rules/records/format';
 import { booking, create, gala, orderFor, patch, ZONE } from '../../test/support/changes';
 import { startServer } from '../../test/support/server';
+import { FORMAT } from '../rules/records/format';
 
 const server = await startServer({ pageSize: 20 });
 const TIME = '2027-03-20 18:00-22:00';

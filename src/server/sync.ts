@@ -1,11 +1,11 @@
-import { message } from '../rules/words/message';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
+import { FORMAT } from '../rules/records/format';
 import type { Change, Save } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
-import { FORMAT } from '../rules/records/format';
 import { checkChanges } from '../rules/save/save';
 import { checkChangeCount } from '../rules/save/save-limits';
+import { message } from '../rules/words/message';
 import { accountOf, type Services, sessionOf } from './auth';
 import { commitOnce, writeChanges } from './commit';
 import type { Account } from './database/account-store';

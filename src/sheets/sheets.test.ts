@@ -4,13 +4,13 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { formatAmount } from '../rules/money/money';
 import { LANGUAGE_CODES, localeFor } from '../rules/words/languages';
 import { ENGLISH, speakerFor } from '../rules/words/speaker';
+import { sheetOf } from './export/sheet';
+import { writeCsv, writeXlsx } from './export/write';
+import { assignColumn } from './read/assign-column';
 import { loadLexicon } from './read/lexicon';
 import { describeProblem } from './read/problems';
 import { readRows } from './read/read-rows';
-import { sheetOf } from './export/sheet';
-import { assignColumn } from './read/assign-column';
 import { openTable } from './read/table';
-import { writeCsv, writeXlsx } from './export/write';
 
 beforeAll(loadLexicon);
 

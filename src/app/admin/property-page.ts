@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject } from '@angular/core';
-import { changeTo } from '../../rules/records/changes';
 import { CURRENCIES } from '../../rules/money/currencies';
+import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import { zoneName, zoneNames } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';

@@ -1,9 +1,9 @@
-import { datesOf } from '../../rules/orders/orders';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { isOption } from '../../rules/booking/event-status';
 import { blocksSeen } from '../../rules/booking/left-behind';
 import { bookingSlips } from '../../rules/booking/slips';
+import { datesOf } from '../../rules/orders/orders';
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import { mayBook } from '../../rules/records/permissions';

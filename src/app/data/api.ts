@@ -1,10 +1,10 @@
-import { ENGLISH } from '../../rules/words/speaker';
-import { message, type Words } from '../../rules/words/message';
 import type { Dismissals } from '../../rules/notices/notice';
 import type { Claim, PushRequest } from '../../rules/notices/notifications';
-import type { Actor, Page, Save, Stored } from '../../rules/records/records';
 import { FORMAT } from '../../rules/records/format';
+import type { Actor, Page, Save, Stored } from '../../rules/records/records';
 import { Refusal, type RefusalCode } from '../../rules/records/refusal';
+import { message, type Words } from '../../rules/words/message';
+import { ENGLISH } from '../../rules/words/speaker';
 
 export interface ApiRequest {
   method: 'GET' | 'POST';

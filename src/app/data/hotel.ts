@@ -1,12 +1,12 @@
-import { Language } from '../ui/language';
 import { computed, inject, Injectable, type Signal, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { type EventFile, eventFile } from '../../rules/records/event-file';
 import { type KnownNotices, noticesFor } from '../../rules/notices/notices';
+import { type EventFile, eventFile } from '../../rules/records/event-file';
 import { mayAdminister } from '../../rules/records/permissions';
-import { addDays, type Span, todayAt } from '../../rules/time/property-time';
 import { findRow, nameOf } from '../../rules/records/record-source';
 import { type Row, rowsOf, sameValue } from '../../rules/records/records';
+import { addDays, type Span, todayAt } from '../../rules/time/property-time';
+import { Language } from '../ui/language';
 import { Clock } from './clock';
 import { Connection } from './connection';
 

@@ -1,8 +1,8 @@
 // Work that was done offline, and arrives after the hotel has moved on.
-import { inEnglish } from '../../../test/support/in-english';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { booking, create, gala, patch, when, ZONE } from '../../../test/support/changes';
 import { openTab, signInOf } from '../../../test/support/device';
+import { inEnglish } from '../../../test/support/in-english';
 import { startServer } from '../../../test/support/server';
 import { noticesFor } from '../../rules/notices/notices';
 import { whatSenderSees } from '../../rules/orders/outdating';

@@ -1,10 +1,10 @@
 import { clashMessage } from '../../rules/booking/conflicts';
-import type { Message } from '../../rules/words/message';
 import { isTooLargeToSend } from '../../rules/records/limits';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
 import type { Actor } from '../../rules/records/records';
 import { Refusal, tooLarge } from '../../rules/records/refusal';
 import { applySave } from '../../rules/save/save';
+import type { Message } from '../../rules/words/message';
 import { describeSave } from './describe-save';
 import { newId } from './ids';
 import type { QueuedSave } from './queued-save';

@@ -1,7 +1,7 @@
-import { noteWaitingWork } from './unsent-marks';
 import { inject, Injectable } from '@angular/core';
 import { logIn, type SignIn } from './api';
 import { TRANSPORT } from './http-transport';
+import { noteWaitingWork } from './unsent-marks';
 
 const SIGN_IN_KEY = 'banquet.signIn';
 const SERVER_KEY = 'banquet.server';

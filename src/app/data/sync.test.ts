@@ -1,8 +1,8 @@
-import { inEnglish } from '../../../test/support/in-english';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { booking, gala, menuLine, orderFor, patch, requirement } from '../../../test/support/changes';
 import { overHttp } from '../../../test/support/client';
 import { byId, openTab, signInOf } from '../../../test/support/device';
+import { inEnglish } from '../../../test/support/in-english';
 import { startServer } from '../../../test/support/server';
 import { bookingWarnings } from '../../rules/booking/conflicts';
 import { NotAnswered, OtherRelease, SignedOut, Unreachable } from './api';

@@ -1,5 +1,5 @@
-import { Refusal } from '../../rules/records/refusal';
 import { KEYS_PER_REQUEST } from '../../rules/notices/notice';
+import { Refusal } from '../../rules/records/refusal';
 import { type Api, OtherRelease } from './api';
 import type { LocalDatabase } from './local-database';
 import type { Answer } from './queued-save';

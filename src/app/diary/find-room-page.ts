@@ -1,6 +1,6 @@
-import { setupsOf } from '../../rules/booking/rooms';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { type Candidate, candidatesFor, roomsBySize } from '../../rules/booking/find-room';
+import { setupsOf } from '../../rules/booking/rooms';
 import { nameKey } from '../../rules/records/twins';
 import { addDays, addMonths, mondayOf } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';

@@ -1,13 +1,13 @@
-import { LanguagePicker } from '../ui/language-picker';
-import { Language } from '../ui/language';
-import { formatted, message } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mayAcknowledge } from '../../rules/records/permissions';
+import { formatted, message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Dialogs } from '../ui/dialogs';
 import { Facts } from '../ui/facts';
+import { Language } from '../ui/language';
+import { LanguagePicker } from '../ui/language-picker';
 import { Page } from '../ui/page';
 import { NotificationSwitches } from './notification-switches';
 

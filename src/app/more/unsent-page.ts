@@ -1,12 +1,12 @@
-import { Language } from '../ui/language';
-import { message } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { localTimeAt } from '../../rules/time/property-time';
+import { message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import type { RefusedSave } from '../data/queued-save';
 import { Dialogs } from '../ui/dialogs';
+import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 

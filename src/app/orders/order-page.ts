@@ -1,7 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
-import { changeTo } from '../../rules/records/changes';
-import { INPUTS } from '../../rules/records/inputs';
 import {
   acknowledgementBy,
   awaitedDepartments,
@@ -10,6 +8,8 @@ import {
   recipientsOf,
   REJECTION_NEEDS_COMMENT,
 } from '../../rules/orders/orders';
+import { changeTo } from '../../rules/records/changes';
+import { INPUTS } from '../../rules/records/inputs';
 import { mayAcknowledge, mayApprove, mayBook } from '../../rules/records/permissions';
 import type { Change, Order } from '../../rules/records/records';
 import { localTimeAt } from '../../rules/time/property-time';
@@ -17,15 +17,15 @@ import { message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { buzzApproved } from '../device/haptics';
-import { newTarget } from '../ui/new-target';
 import { Facts } from '../ui/facts';
 import { type AnyField, textField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { InputScreen } from '../ui/input-screen';
+import { Language } from '../ui/language';
+import { newTarget } from '../ui/new-target';
 import { NotHeld } from '../ui/not-held';
 import { OrderStamps } from '../ui/order-stamps';
 import { Page } from '../ui/page';
-import { Language } from '../ui/language';
 import { Segments } from '../ui/segments';
 import { cautionFor, dutyOf } from './order-caution';
 import { readingDepartment } from './order-lists';

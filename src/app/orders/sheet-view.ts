@@ -1,5 +1,5 @@
-import { afterRenderEffect, ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
 import { NgTemplateOutlet } from '@angular/common';
+import { afterRenderEffect, ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { afterPaint } from '../ui/after-paint';
 import type { Sheet, SheetPart, SheetTable } from './sheet';

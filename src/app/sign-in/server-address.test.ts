@@ -1,5 +1,5 @@
-import { inEnglish } from '../../../test/support/in-english';
 import { expect, test } from 'vitest';
+import { inEnglish } from '../../../test/support/in-english';
 import { readServerAddress } from './server-address';
 
 test.each([' Banquet.Example.com ', 'https://banquet.example.com/', 'HTTPS://banquet.example.com/diary?x=1'])(

@@ -1,9 +1,7 @@
-import { LanguagePicker } from '../ui/language-picker';
-import { Language } from '../ui/language';
-import { message } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
+import { message } from '../../rules/words/message';
 import { Unreachable } from '../data/api';
 import { Session } from '../data/session';
 import { waitingWork } from '../data/unsent-marks';
@@ -11,6 +9,8 @@ import { inNativeShell } from '../device/shell';
 import { type AnyField, Field, requiredField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { InputScreen } from '../ui/input-screen';
+import { Language } from '../ui/language';
+import { LanguagePicker } from '../ui/language-picker';
 import { UpdateOffer } from '../ui/update-offer';
 import { readServerAddress } from './server-address';
 

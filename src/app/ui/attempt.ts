@@ -1,6 +1,6 @@
-import type { Words } from '../../rules/words/message';
 import { signal } from '@angular/core';
 import { Refusal } from '../../rules/records/refusal';
+import type { Words } from '../../rules/words/message';
 import { problemOf } from '../data/problems';
 import { buzzRefused } from '../device/haptics';
 

@@ -1,6 +1,6 @@
+import { formatAmount, toHundredths } from '../../rules/money/money';
 import type { Bill } from '../../rules/money/rates';
 import { formatted, message, type Words } from '../../rules/words/message';
-import { formatAmount, toHundredths } from '../../rules/money/money';
 import { CATEGORIES, type Category } from '../../rules/words/vocabulary';
 import type { Fact } from './facts';
 

@@ -1,10 +1,10 @@
-import { Language } from './language';
-import type { Words } from '../../rules/words/message';
 import { inject, Injectable } from '@angular/core';
 import { NavigationEnd, NavigationStart, Router } from '@angular/router';
 import { ActionSheetController } from '@ionic/angular/action-sheet-controller';
 import { AlertController } from '@ionic/angular/alert-controller';
 import { filter, merge, Subject, take } from 'rxjs';
+import type { Words } from '../../rules/words/message';
+import { Language } from './language';
 
 export interface Question {
   header: Words;

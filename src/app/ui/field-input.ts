@@ -1,8 +1,8 @@
-import { Language } from './language';
-import type { Words } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, computed, input, inject } from '@angular/core';
 import { COMPOSITION_BUFFER_MODE, type FormControl, ReactiveFormsModule } from '@angular/forms';
+import type { Words } from '../../rules/words/message';
 import type { Field } from './field';
+import { Language } from './language';
 import { Segments } from './segments';
 
 export interface Choice {

@@ -1,12 +1,12 @@
 // One input of a form: what was typed, what that means, and what is wrong with it.
-import type { Speaker } from '../../rules/words/speaker';
-import { message, type Words } from '../../rules/words/message';
 import { computed, type Signal, signal, type WritableSignal } from '@angular/core';
 import { FormControl } from '@angular/forms';
+import { readAmount, readCount, readPercent, type Reading } from '../../rules/money/typed-numbers';
 import { type FieldRule, REQUIRED } from '../../rules/records/field-rules';
 import { against } from '../../rules/records/inputs';
 import { sameValue } from '../../rules/records/records';
-import { readAmount, readCount, readPercent, type Reading } from '../../rules/money/typed-numbers';
+import { message, type Words } from '../../rules/words/message';
+import type { Speaker } from '../../rules/words/speaker';
 
 export class Field<T = unknown, Typed = string> {
   readonly control: FormControl<Typed>;

@@ -1,7 +1,7 @@
-import { Language } from './language';
-import type { Words } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, input, inject } from '@angular/core';
+import type { Words } from '../../rules/words/message';
 import type { FormScreen } from './form-screen';
+import { Language } from './language';
 import { Page } from './page';
 
 @Component({

@@ -1,8 +1,8 @@
-import { filter, firstValueFrom } from 'rxjs';
 import { DestroyRef, Directive, inject } from '@angular/core';
 import { NavigationEnd, Router } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
+import { filter, firstValueFrom } from 'rxjs';
 import { Typing } from '../data/typing';
 import { InputScreen } from './input-screen';
 

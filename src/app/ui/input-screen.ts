@@ -1,5 +1,5 @@
-import { message } from '../../rules/words/message';
 import { afterNextRender, DestroyRef, Directive, effect, ElementRef, inject, Injector } from '@angular/core';
+import { message } from '../../rules/words/message';
 import { Typing } from '../data/typing';
 import { Attempt } from './attempt';
 import { Dialogs } from './dialogs';

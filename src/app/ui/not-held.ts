@@ -1,5 +1,5 @@
-import { Language } from './language';
 import { ChangeDetectionStrategy, Component, input, inject } from '@angular/core';
+import { Language } from './language';
 
 @Component({
   selector: 'app-not-held',

@@ -1,8 +1,8 @@
-import { Language } from './language';
-import { message, type Words } from '../../rules/words/message';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { OrderState } from '../../rules/orders/orders';
+import { message, type Words } from '../../rules/words/message';
 import { Hotel } from '../data/hotel';
+import { Language } from './language';
 
 @Component({
   selector: 'app-order-stamps',

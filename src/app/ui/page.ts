@@ -1,12 +1,12 @@
-import { Language } from './language';
-import type { Words } from '../../rules/words/message';
 import { afterNextRender, ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
+import type { Words } from '../../rules/words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { afterPaint } from './after-paint';
+import { Language } from './language';
 import { SyncBanners } from './sync-banners';
 
 /** The frame of every signed-in screen. It keeps unsent work and sync trouble in sight wherever the user is. */

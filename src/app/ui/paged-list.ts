@@ -1,4 +1,3 @@
-import { Language } from './language';
 import { NgTemplateOutlet } from '@angular/common';
 import {
   ChangeDetectionStrategy,
@@ -10,6 +9,7 @@ import {
   TemplateRef,
   inject,
 } from '@angular/core';
+import { Language } from './language';
 import { WhenSeen } from './when-seen';
 
 const FIRST_ROWS = 10;

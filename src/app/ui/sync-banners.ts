@@ -1,9 +1,9 @@
-import { Language } from './language';
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { inNativeShell } from '../device/shell';
+import { Language } from './language';
 import { UpdateOffer } from './update-offer';
 
 /** Whatever stands between this device's work and the server. */

@@ -1,7 +1,7 @@
-import { Language } from './language';
 import { ChangeDetectionStrategy, Component, inject, output } from '@angular/core';
 import { NewVersion } from '../data/new-version';
 import { inNativeShell } from '../device/shell';
+import { Language } from './language';
 
 @Component({
   selector: 'app-update-offer',

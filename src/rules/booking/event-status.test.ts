@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { when, ZONE } from '../../../test/support/changes';
-import { optionExpired, shownStatus } from './event-status';
 import { todayAt } from '../time/property-time';
+import { optionExpired, shownStatus } from './event-status';
 
 const on = (date) => todayAt(when(`${date} 00:00-01:00`).start, ZONE);
 

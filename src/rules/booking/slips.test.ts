@@ -1,6 +1,6 @@
-import { inEnglish } from '../../../test/support/in-english';
 import { expect, test } from 'vitest';
 import { ZONE } from '../../../test/support/changes';
+import { inEnglish } from '../../../test/support/in-english';
 import { readSpan, todayAt } from '../time/property-time';
 import { bookingSlips } from './slips';
 

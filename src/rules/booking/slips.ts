@@ -1,10 +1,10 @@
-import { rowsOf } from '../records/records';
-import { distinct, type Message, message } from '../words/message';
-import { venuesSharing } from './rooms';
 import { nameOf, type RecordSource } from '../records/record-source';
+import { rowsOf } from '../records/records';
 import { overlaps, type Times, type Today } from '../time/property-time';
+import { distinct, type Message, message } from '../words/message';
 import type { StoredStatus } from '../words/vocabulary';
 import { isOption } from './event-status';
+import { venuesSharing } from './rooms';
 
 export interface TypedBooking {
   status: StoredStatus;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { when, ZONE } from '../../../test/support/changes';
-import { forecastMonths, splitBy, weightedAmount, weightedTotal } from './forecast';
 import { todayAt } from '../time/property-time';
+import { forecastMonths, splitBy, weightedAmount, weightedTotal } from './forecast';
 
 const event = (time, status = 'definite', total = 100n) => ({ ...when(time), status, total });
 const today = todayAt('2027-01-20T12:00:00.000Z', ZONE);

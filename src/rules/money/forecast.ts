@@ -1,8 +1,8 @@
 import { isClosed } from '../booking/event-status';
-import { sum } from './money';
-import { addMonths, startOfDay, type Today } from '../time/property-time';
 import type { EventBrief } from '../records/summary';
+import { addMonths, startOfDay, type Today } from '../time/property-time';
 import type { StoredStatus } from '../words/vocabulary';
+import { sum } from './money';
 
 export const WEIGHT_PERCENT: Record<StoredStatus, bigint> = {
   hold: 10n,

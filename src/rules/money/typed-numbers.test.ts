@@ -1,6 +1,6 @@
-import { inEnglish } from '../../../test/support/in-english';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { inEnglish } from '../../../test/support/in-english';
 import { formatAmount } from './money';
 import { readAmount, readCount, readPercent } from './typed-numbers';
 

@@ -1,7 +1,7 @@
 // How a revision differs from the last dispatched one. It is kept in the order as values, because a department that
 // is new to the event holds no earlier revision, and each reader has their own language.
-import { groupBy } from '../records/group-by';
 import { blockOf, headCount, lineTime } from '../booking/functions';
+import { groupBy } from '../records/group-by';
 import { ascending, sameValue } from '../records/records';
 import type { LocalSpan } from '../time/property-time';
 import type { Department } from '../words/vocabulary';

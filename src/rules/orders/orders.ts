@@ -1,7 +1,7 @@
-import { type Message, message } from '../words/message';
 import type { Order, Row } from '../records/records';
-import { type Department, DEPARTMENTS, type OrderStatus } from '../words/vocabulary';
 import type { LocalSpan } from '../time/property-time';
+import { type Message, message } from '../words/message';
+import { type Department, DEPARTMENTS, type OrderStatus } from '../words/vocabulary';
 import type { OrderSnapshot } from './snapshot';
 
 export const NUMBER_PENDING = message('rules.order.numberPending');

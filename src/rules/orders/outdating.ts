@@ -1,5 +1,4 @@
 // Which changes to an event make its orders untrue.
-import type { OrderFields } from './order-fields';
 import { NIL, v5 as digest } from 'uuid';
 import { bookingRows, type Difference } from '../records/differences';
 import { type BookingEntity, type ChangeKind, declarationOf } from '../records/entities';
@@ -7,6 +6,7 @@ import type { EventFile } from '../records/event-file';
 import { defaultsOf, type Input } from '../records/inputs';
 import { ascending, type Order, sameValue } from '../records/records';
 import type { LocalSpan } from '../time/property-time';
+import type { OrderFields } from './order-fields';
 import { datesOf } from './orders';
 
 /** An order that 0.1.0 outdated has the cause `unknown`. */

@@ -1,7 +1,7 @@
 // Reads what a device sends against the declarations of its entity.
-import { type Message, message } from '../words/message';
 import * as z from 'zod/mini';
 import type { Reading } from '../money/typed-numbers';
+import { type Message, message } from '../words/message';
 import { fieldLabel } from '../words/vocabulary';
 import { declarationOf, ENTITIES, type WritableEntity } from './entities';
 import { type FieldRule, problemIn } from './field-rules';

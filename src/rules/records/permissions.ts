@@ -1,6 +1,6 @@
+import type { Department, Role } from '../words/vocabulary';
 import { findRow, type RecordSource } from './record-source';
 import type { Actor, Entity, Order, Stored } from './records';
-import type { Department, Role } from '../words/vocabulary';
 
 export const mayBook = (role: Role): boolean => role !== 'operations';
 export const mayApprove = (role: Role): boolean => role === 'approver';

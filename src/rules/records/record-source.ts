@@ -1,8 +1,8 @@
-import { LockIndex } from './lock-index';
-import { eventFile } from './event-file';
 import type { Span } from '../time/property-time';
-import { type Entity, eventIdOf, type Row, rowOf, type Stored } from './records';
 import type { StoredStatus } from '../words/vocabulary';
+import { eventFile } from './event-file';
+import { LockIndex } from './lock-index';
+import { type Entity, eventIdOf, type Row, rowOf, type Stored } from './records';
 
 /** A live block, with as much of its event as a conflict check needs. */
 export interface Lock extends Span {

@@ -2,11 +2,11 @@
 // copies, so nothing has to be downloaded again. Every step leaves alone what is already up to date.
 import { upgradeOrder } from '../orders/upgrade-order';
 import { anchored, firstReleaseClock, type Span } from '../time/property-time';
+import { keysOf } from '../words/vocabulary';
 import { ENTITIES } from './entities';
 import { defaultsOf } from './inputs';
 import { findRow, nameOf, type RecordSource } from './record-source';
 import type { Change, Save, Stored } from './records';
-import { keysOf } from '../words/vocabulary';
 
 export interface Surroundings {
   /** Undefined on a device that the property has not reached yet. */

@@ -1,11 +1,11 @@
 // What must still hold for the property, its users and its catalogues once a save's changes are in.
 import { groupBy } from '../records/group-by';
-import { message } from '../words/message';
 import { emailTaken } from '../records/inputs';
 import { findRow } from '../records/record-source';
-import { nameKey, nameTaken, twinOf } from '../records/twins';
 import { type Change, type Row, rowsOf } from '../records/records';
 import { Refusal } from '../records/refusal';
+import { nameKey, nameTaken, twinOf } from '../records/twins';
+import { message } from '../words/message';
 import type { Saving } from './saving';
 
 export function checkProperty({ before, property }: Saving): void {

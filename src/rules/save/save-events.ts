@@ -1,18 +1,18 @@
 // What follows for each event once a save's changes are in: status rules, pax, conflicts, history and its orders.
+import { clashesOf, clashMessage } from '../booking/conflicts';
+import { nextStatuses, shownStatus } from '../booking/event-status';
+import { leftBehind, type SeenBlocks } from '../booking/left-behind';
+import { historyOf } from '../history/entries';
+import { differences } from '../records/differences';
+import { type EventFile, eventFile, wholeSpan } from '../records/event-file';
+import type { Lock } from '../records/record-source';
+import type { Change } from '../records/records';
+import { Refusal } from '../records/refusal';
+import { todayAt } from '../time/property-time';
 import { message } from '../words/message';
 import { ENGLISH } from '../words/speaker';
 import { checkLineBlocks, followHeadCounts } from './save-lines';
 import { markOrders } from './save-orders';
-import { clashesOf, clashMessage } from '../booking/conflicts';
-import { type EventFile, eventFile, wholeSpan } from '../records/event-file';
-import { nextStatuses, shownStatus } from '../booking/event-status';
-import { leftBehind, type SeenBlocks } from '../booking/left-behind';
-import { differences } from '../records/differences';
-import { historyOf } from '../history/entries';
-import { todayAt } from '../time/property-time';
-import type { Lock } from '../records/record-source';
-import type { Change } from '../records/records';
-import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
 
 export function settleEvents(saving: Saving, edits: readonly Change[]): void {

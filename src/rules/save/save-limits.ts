@@ -1,9 +1,9 @@
 // Refuses a save that would make an event too large, before any of its work is done.
-import { message } from '../words/message';
 import { LIMITS } from '../records/limits';
 import { findRow, type RecordSource } from '../records/record-source';
 import type { Change } from '../records/records';
 import { Refusal } from '../records/refusal';
+import { message } from '../words/message';
 
 const PER_EVENT = [
   { entities: ['VenueBlock'], most: LIMITS.blocks, problem: 'rules.save.tooManyBlocks' },

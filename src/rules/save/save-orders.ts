@@ -1,15 +1,8 @@
 // The steps of an event order: generate, submit, approve or reject, acknowledge.
-import { message } from '../words/message';
+import { isClosed } from '../booking/event-status';
 import { recorded } from '../history/entries';
 import type { OrderStep } from '../history/values';
-import { differences } from '../records/differences';
-import { type EventChange, marksAfter, outdatingCauses, type Seen, whatSenderSees } from '../orders/outdating';
 import { changesBetween } from '../orders/order-changes';
-import { type Signature, snapshotOf } from '../orders/snapshot';
-import type { EventFile } from '../records/event-file';
-import { LIMITS } from '../records/limits';
-import { isClosed } from '../booking/event-status';
-import type { Input } from '../records/inputs';
 import {
   acknowledgementBy,
   lastDispatched,
@@ -18,11 +11,18 @@ import {
   recipientsOf,
   REJECTION_NEEDS_COMMENT,
 } from '../orders/orders';
-import { clockAt, localTimeAt } from '../time/property-time';
+import { type EventChange, marksAfter, outdatingCauses, type Seen, whatSenderSees } from '../orders/outdating';
+import { type Signature, snapshotOf } from '../orders/snapshot';
+import { differences } from '../records/differences';
+import type { EventFile } from '../records/event-file';
+import type { Input } from '../records/inputs';
+import { LIMITS } from '../records/limits';
 import type { Change, Order } from '../records/records';
 import { Refusal } from '../records/refusal';
-import type { Saving } from './saving';
+import { clockAt, localTimeAt } from '../time/property-time';
+import { message } from '../words/message';
 import type { OrderStatus } from '../words/vocabulary';
+import type { Saving } from './saving';
 
 export function generateOrder(saving: Saving, { id, fields }: Change): void {
   const { eventId, seen, ...rest } = fields as Input<'EventOrder'>;

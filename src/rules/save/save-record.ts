@@ -1,9 +1,9 @@
 // Creates or patches one record of the catalogues or of a booking, and checks it as merged.
-import { message } from '../words/message';
-import { findRow } from '../records/record-source';
 import { declarationOf } from '../records/entities';
+import { findRow } from '../records/record-source';
 import type { FieldsOf } from '../records/records';
 import { Refusal } from '../records/refusal';
+import { message } from '../words/message';
 import type { CheckedChange } from './save';
 import { noteMove, withTimes } from './save-blocks';
 import type { Saving } from './saving';

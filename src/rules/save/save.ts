@@ -1,19 +1,19 @@
 // Every change to a record goes through here twice: on the device for the screen, then on the server for good.
-import { type Message, message } from '../words/message';
 import { ENTITIES, isWritable, type WritableEntity } from '../records/entities';
 import { isRecordId, readFields } from '../records/inputs';
 import type { Lock, RecordSource } from '../records/record-source';
 import type { Actor, Change, Stored } from '../records/records';
 import { Refusal } from '../records/refusal';
+import { type Message, message } from '../words/message';
+import { keysOf } from '../words/vocabulary';
 import { authorize } from './authorize';
-import { checkChangeCount, checkLimits } from './save-limits';
 import { checkNames, checkProperty, checkTypedUnder, checkUsers } from './save-admin';
 import { settleEvents } from './save-events';
+import { checkChangeCount, checkLimits } from './save-limits';
 import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
 import { writeRecord } from './save-record';
 import { checkParts, checkSharedRooms } from './save-venues';
 import { missing, type SaveContext, Saving } from './saving';
-import { keysOf } from '../words/vocabulary';
 
 const WRITE_ORDER = keysOf(ENTITIES);
 

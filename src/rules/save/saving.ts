@@ -1,4 +1,3 @@
-import { type Message, message } from '../words/message';
 import { type EventFile, eventFile } from '../records/event-file';
 import { findRow, type Lock, Overlay, type RecordSource } from '../records/record-source';
 import {
@@ -11,6 +10,7 @@ import {
   type TypedUnder,
 } from '../records/records';
 import { Refusal } from '../records/refusal';
+import { type Message, message } from '../words/message';
 
 /** What only the server knows. A device leaves these questions to it. */
 export interface Registry {

@@ -1,5 +1,5 @@
-import type { LocalSpan } from '../time/property-time';
 import { formatAmount } from '../money/money';
+import type { LocalSpan } from '../time/property-time';
 import type { ByKey } from './catalogue';
 import { type LanguageCode, sentenceFor } from './languages';
 import { type Format, FORMATTED, type FormatValues, type Param, type Words } from './message';

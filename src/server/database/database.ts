@@ -1,8 +1,8 @@
-import type { Words } from '../../rules/words/message';
 import { randomBytes } from 'node:crypto';
 import { renameSync, rmSync } from 'node:fs';
-import type { RefusalCode } from '../../rules/records/refusal';
 import { EDITION } from '../../rules/records/format';
+import type { RefusalCode } from '../../rules/records/refusal';
+import type { Words } from '../../rules/words/message';
 import { AccountStore } from './account-store';
 import { Connection, NEWER_RELEASE } from './connection';
 import { DismissalStore } from './dismissal-store';

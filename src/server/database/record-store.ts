@@ -1,7 +1,7 @@
-import type { Span } from '../../rules/time/property-time';
 import type { Lock, RecordSource } from '../../rules/records/record-source';
 import { type Entity, eventIdOf, type Stored } from '../../rules/records/records';
 import type { Registry } from '../../rules/save/saving';
+import type { Span } from '../../rules/time/property-time';
 import type { Connection } from './connection';
 import type { Epochs } from './epochs';
 import { FOR_OPERATIONS } from './schema';

@@ -1,6 +1,6 @@
+import { setupCapacity, setupsOf } from '../../rules/booking/rooms';
 import { nameOf, type RecordSource } from '../../rules/records/record-source';
 import type { Row } from '../../rules/records/records';
-import { setupCapacity, setupsOf } from '../../rules/booking/rooms';
 import { nameKey } from '../../rules/records/twins';
 import { message } from '../../rules/words/message';
 import { titleOf } from '../columns';

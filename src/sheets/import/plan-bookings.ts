@@ -1,8 +1,8 @@
 // Each event of a file is one save.
-import { groupBy } from '../../rules/records/group-by';
 import { clashMessage } from '../../rules/booking/conflicts';
 import { blockValues, DESCRIBE } from '../../rules/history/values';
 import { changeTo, type FieldsToSend } from '../../rules/records/changes';
+import { groupBy } from '../../rules/records/group-by';
 import { normalEmail } from '../../rules/records/inputs';
 import { mayBook } from '../../rules/records/permissions';
 import { nameOf } from '../../rules/records/record-source';

@@ -1,6 +1,6 @@
 // Rows are matched to a catalogue's entries by name.
-import { groupBy } from '../../rules/records/group-by';
 import { valueInWords } from '../../rules/history/in-words';
+import { groupBy } from '../../rules/records/group-by';
 import { INPUTS } from '../../rules/records/inputs';
 import { type Row, sameValue } from '../../rules/records/records';
 import { nameKey } from '../../rules/records/twins';

@@ -1,6 +1,6 @@
 // What a file's rows would do to a hotel, worked out without changing it.
-import { groupBy } from '../../rules/records/group-by';
 import type { WritableEntity } from '../../rules/records/entities';
+import { groupBy } from '../../rules/records/group-by';
 import { against, type FieldRule, INPUTS } from '../../rules/records/inputs';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
 import { type Actor, type Change, type Row, rowsOf } from '../../rules/records/records';

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { message } from '../../rules/words/message';
+import { unguarded } from '../formula-guard';
 import { best } from './best';
 import { decode } from './decode';
-import { unguarded } from '../formula-guard';
 import {
   type Contents,
   type GridRow,

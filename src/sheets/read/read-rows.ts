@@ -1,8 +1,8 @@
 // From a table's cells to values. Whether the hotel can take them is for the write path to say.
 import { addDays } from '../../rules/time/property-time';
 import { type Message, message } from '../../rules/words/message';
-import { readerFor } from './cell-readers';
 import { type Column, type Kind, neededBy, setupStyleOf, titleOf, typeOf, type Values } from '../columns';
+import { readerFor } from './cell-readers';
 import { type Answers, type Convention, shownBy, type Topic } from './conventions';
 import { type Cell, type GridRow, isFilled, textOf } from './grid';
 import type { Problem, Question } from './problems';

@@ -1,7 +1,7 @@
 // From a file's bytes to the one table in it, with what each of its columns stands for.
 import { type Message, message } from '../../rules/words/message';
-import { best } from './best';
 import { type Column, type Kind, neededBy } from '../columns';
+import { best } from './best';
 import {
   type Cell,
   columnLetters,

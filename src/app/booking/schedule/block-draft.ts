@@ -13,8 +13,8 @@ import {
 } from '../../../rules/time/property-time';
 import { message, type Words } from '../../../rules/words/message';
 import type { Hotel } from '../../data/hotel';
-import { newTarget } from '../../ui/new-target';
 import { amountField, countField, fieldsToSend, requiredField, textField } from '../../ui/field';
+import { newTarget } from '../../ui/new-target';
 import { minutesOf, timeAfter } from '../clock-sums';
 import type { Draft } from '../draft-list';
 

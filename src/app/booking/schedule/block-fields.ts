@@ -1,6 +1,6 @@
-import { setupsOf } from '../../../rules/booking/rooms';
 import { NgTemplateOutlet } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { setupsOf } from '../../../rules/booking/rooms';
 import { Hotel } from '../../data/hotel';
 import { FieldInput } from '../../ui/field-input';
 import { Language } from '../../ui/language';

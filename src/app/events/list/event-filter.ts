@@ -1,7 +1,7 @@
 import { shownStatus } from '../../../rules/booking/event-status';
+import type { EventBrief } from '../../../rules/records/summary';
 import { addDays, isSupportedDate, type Span, startOfDay, type Today } from '../../../rules/time/property-time';
 import { matcher } from '../../../rules/words/search';
-import type { EventBrief } from '../../../rules/records/summary';
 import { datingBlock } from '../../ui/upcoming';
 
 /** An empty value lets everything through. */
