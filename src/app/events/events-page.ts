@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mayBook } from '../../rules/records/permissions';
 import { message } from '../../rules/words/message';
@@ -16,7 +16,14 @@ import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { periodsAround, upcomingThenPast } from '../ui/upcoming';
 import { sortedBy, type Sorting } from './list/event-columns';
-import { eventsBetween, eventTest, isBackwards } from './list/event-filter';
+import {
+  type DatedEvent,
+  eventsBetween,
+  eventsFound,
+  eventsMatching,
+  isBackwards,
+  type Search,
+} from './list/event-filter';
 import { EventTable } from './list/event-table';
 import { listedTotal } from './list/listed-total';
 
@@ -71,14 +78,13 @@ export class EventsPage {
     ),
   );
 
-  private readonly test = computed(() => {
+  private readonly filter = computed(() => {
     const { status, typeId, ownerId } = this.filters;
-    const filter = { status: status.typed(), typeId: typeId.typed(), ownerId: ownerId.typed() };
-    return eventTest(this.query(), filter, this.hotel.today());
+    return { status: status.typed(), typeId: typeId.typed(), ownerId: ownerId.typed() };
   });
   private readonly dates = computed(() => ({ from: this.filters.from.typed(), to: this.filters.to.typed() }));
   protected readonly backwards = computed(() => isBackwards(this.dates().from, this.dates().to));
-  protected readonly criteria = computed(() => [this.test(), this.dates()]);
+  protected readonly criteria = computed(() => [this.query(), this.filter(), this.dates()]);
 
   // Sorted apart from the search, so that a keystroke only filters.
   private readonly sorted = computed(() => {
@@ -89,7 +95,11 @@ export class EventsPage {
     const nameOf = (id: string | null) => this.hotel.nameOf(id);
     return sortedBy(rows, sorting, { nameOf, today: clock.today, locale: this.words.speaker().locale });
   });
-  protected readonly found = computed(() => this.sorted().filter(this.test()));
+  private readonly filtered = computed(() => eventsMatching(this.sorted(), this.filter(), this.hotel.today()));
+  protected readonly found = linkedSignal<Search, DatedEvent[]>({
+    source: () => ({ rows: this.filtered(), query: this.query() }),
+    computation: eventsFound,
+  });
   protected readonly listed = computed(() => this.found().map(({ event }) => event));
   protected readonly tally = computed(() => {
     const count = this.found().length;

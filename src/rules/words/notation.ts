@@ -31,11 +31,12 @@ export interface Notation {
   isolate: (text: string) => string;
 }
 
-// An Intl formatter is slow to build, so each is built on first use and kept.
-const formatters = new Map<string, unknown>();
+// An Intl formatter is slow to build, so each is built on first use and kept. So is each date, time and small count
+// that one has written, since a screen shows the same few many times over.
+const known = new Map<string, unknown>();
 function kept<T>(name: string, build: () => T): T {
-  if (!formatters.has(name)) formatters.set(name, build());
-  return formatters.get(name) as T;
+  if (!known.has(name)) known.set(name, build());
+  return known.get(name) as T;
 }
 
 const dateFormat = (locale: string, style: DateStyle) =>
@@ -51,7 +52,10 @@ export function localNotation(locale: string): Notation {
       .format(digits as Intl.StringNumericLiteral)
       .replaceAll('\u202f', '\u00a0');
   return {
-    figure: (digits, style) => figure(style, NUMBER_STYLES[style], digits),
+    figure(digits, style) {
+      const write = () => figure(style, NUMBER_STYLES[style], digits);
+      return digits.length <= 3 ? kept(`${locale} ${style} ${digits}`, write) : write();
+    },
     money(digits, currency) {
       const decimals = digits.includes('.') ? 2 : 0;
       return figure(
@@ -60,8 +64,7 @@ export function localNotation(locale: string): Notation {
         digits,
       );
     },
-    date: (date, style) => dateFormat(locale, style).format(Date.parse(date)),
-    // A day has few times, and a week of the Diary shows each many times over.
+    date: (date, style) => kept(`${locale} ${style} ${date}`, () => dateFormat(locale, style).format(Date.parse(date))),
     time: (time) =>
       kept(`${locale} ${time}`, () =>
         kept(`${locale} time`, () => new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone: 'UTC' }))

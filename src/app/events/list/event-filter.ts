@@ -1,7 +1,7 @@
 import { shownStatus } from '../../../rules/booking/event-status';
 import type { EventBrief } from '../../../rules/records/summary';
 import { addDays, isSupportedDate, type Span, startOfDay, type Today } from '../../../rules/time/property-time';
-import { matcher } from '../../../rules/words/search';
+import { matcher, searchKey } from '../../../rules/words/search';
 import { datingBlock } from '../../ui/upcoming';
 
 /** An empty value lets everything through. */
@@ -10,13 +10,24 @@ export type EventFilter = Record<'status' | 'typeId' | 'ownerId', string>;
 /** An event, with the span of the block that dates its row. */
 export type DatedEvent = Span & { event: EventBrief };
 
-export function eventTest(query: string, filter: EventFilter, today: Today): (row: DatedEvent) => boolean {
+export const eventsMatching = (rows: readonly DatedEvent[], filter: EventFilter, today: Today): DatedEvent[] =>
+  rows.filter(
+    ({ event }) =>
+      (!filter.status || shownStatus(event, today) === filter.status) &&
+      (!filter.typeId || event.typeId === filter.typeId) &&
+      (!filter.ownerId || event.ownerId === filter.ownerId),
+  );
+
+export interface Search {
+  rows: readonly DatedEvent[];
+  query: string;
+}
+
+/** A further letter can only narrow a search, so it looks through what the last one found. */
+export function eventsFound({ rows, query }: Search, last?: { source: Search; value: DatedEvent[] }): DatedEvent[] {
+  const narrows = last?.source.rows === rows && searchKey(query).startsWith(searchKey(last.source.query));
   const matches = matcher(query);
-  return ({ event }) =>
-    matches(event.searchText) &&
-    (!filter.status || shownStatus(event, today) === filter.status) &&
-    (!filter.typeId || event.typeId === filter.typeId) &&
-    (!filter.ownerId || event.ownerId === filter.ownerId);
+  return (narrows ? last.value : rows).filter(({ event }) => matches(event.searchText));
 }
 
 export const isBackwards = (from: string, to: string): boolean =>
@@ -33,7 +44,7 @@ export function eventsBetween(
   const until = isSupportedDate(dates.to) ? startOfDay(addDays(dates.to, 1), clock.zone) : '';
   const inRange = ({ start, end }: Span) => end > from && (!until || start < until);
   return events.flatMap((event) => {
-    const block = datingBlock(event.blocks.filter(inRange), clock.today);
+    const block = datingBlock(from || until ? event.blocks.filter(inRange) : event.blocks, clock.today);
     return block ? { event, start: block.start, end: block.end } : [];
   });
 }
