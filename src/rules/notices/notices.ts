@@ -8,8 +8,19 @@ import { orderNotices } from './order-notices';
 
 const canWait = ({ kind, forInformation = false }: Notice) => forInformation || kind === 'expired';
 
-/** The notices of each event's orders, which hold for as long as the user, the day and the zone do. */
-export type KnownNotices = WeakMap<EventSummary['orders'], Notice[]>;
+/** The notices of each summary, which hold for as long as the user, the day and the zone do. */
+export type KnownNotices = WeakMap<EventSummary, readonly Notice[]>;
+
+const NONE: readonly Notice[] = [];
+
+function noticesOf(me: Actor, { event, orders }: EventSummary, around: Around): readonly Notice[] {
+  const isAhead = ({ end }: Span) => end > around.today.start;
+  const ofEvent = event && isAhead(event) && mayBook(me.role) ? eventNotices(me.id, event, around) : NONE;
+  return orders.some(isAhead) ? ofEvent.concat(orderNotices(me, orders, around)) : ofEvent;
+}
+
+/** These tell of other events, or name people and venues, and so can change while their own event does not. */
+const readsOthers = ({ event }: EventSummary): boolean => !!event?.reversion || !!event?.replacedMoves.length;
 
 /** What one user is to be told: for the badges, for a device's notifications and for the server's pushes alike. */
 export function noticesFor(
@@ -19,13 +30,13 @@ export function noticesFor(
   known?: KnownNotices,
 ): Notice[] {
   const notices: Notice[] = [];
-  const isAhead = ({ end }: Span) => end > around.today.start;
-  for (const { event, orders } of summaries) {
-    if (event && isAhead(event) && mayBook(me.role)) notices.push(...eventNotices(me.id, event, around));
-    if (!orders.some(isAhead)) continue;
-    const ofOrders = known?.get(orders) ?? orderNotices(me, orders, around);
-    known?.set(orders, ofOrders);
-    notices.push(...ofOrders);
+  for (const summary of summaries) {
+    let own = known?.get(summary);
+    if (!own) {
+      own = noticesOf(me, summary, around);
+      if (!readsOthers(summary)) known?.set(summary, own);
+    }
+    if (own.length > 0) notices.push(...own);
   }
   return notices.sort((a, b) => Number(canWait(a)) - Number(canWait(b)) || ascending(a.start, b.start));
 }
