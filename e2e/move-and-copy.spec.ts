@@ -20,6 +20,7 @@ test('a move shows every clash first, and takes along what a colleague has added
   await hotel.dispatched(event);
   const sales = await phoneOf('sales');
   await sales.openEvent('Congress');
+  await sales.link('Move').evaluate((link) => link.scrollIntoView());
   await sales.follow('Move');
   await sales.tap('Save');
   await expect(sales.field('New date')).toHaveAccessibleDescription(/on this date already/);
@@ -36,7 +37,7 @@ test('a move shows every clash first, and takes along what a colleague has added
   await sales.hears(server.save(block(event, hotel.ballroom, '2038-03-25 09:00-12:00', { name: 'Closing' })));
   await sales.sees('Someone has changed this event’s functions');
   await sales.doubleTap(sales.button('Save'), 80);
-  await sales.sees(/Moved from .*23 Mar 2038 to .*30 Mar 2038/);
+  await expect(sales.text(/Moved from .*23 Mar 2038 to .*30 Mar 2038/)).toBeInViewport();
   await sales.isOn('Event');
   await expect.poll(() => starts(server, event)).toEqual(['2038-03-30T09:00', '2038-03-31T19:00', '2038-04-01T09:00']);
   await sales.page.goBack();
