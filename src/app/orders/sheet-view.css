@@ -68,14 +68,6 @@ article {
   font-weight: 700;
 }
 
-.facts {
-  grid-template-columns: minmax(min-content, 28%) minmax(50%, 1fr);
-
-  dt {
-    overflow-wrap: break-word;
-  }
-}
-
 .function {
   margin-top: 0.5rem;
   padding: 0.375rem 8px;

@@ -127,7 +127,7 @@ a.row::after {
 
 .facts {
   display: grid;
-  grid-template-columns: minmax(5.5rem, 28%) minmax(0, 1fr);
+  grid-template-columns: minmax(min-content, 28%) minmax(50%, 1fr);
 
   dt,
   dd {
@@ -140,6 +140,7 @@ a.row::after {
     color: var(--muted);
     font-size: 0.875rem;
     line-height: 1.35rem;
+    overflow-wrap: break-word;
   }
 
   dd {

@@ -25,12 +25,6 @@ export const filledIn = (facts: Fact[]): Fact[] => facts.filter(({ value }) => v
       display: block;
       container-type: inline-size;
     }
-    .facts {
-      grid-template-columns: minmax(min-content, 28%) minmax(50%, 1fr);
-    }
-    dt {
-      overflow-wrap: break-word;
-    }
     @container (width < 16rem) {
       .facts {
         display: block;
