@@ -40,7 +40,7 @@ function fileOf(records, name) {
 
 const statesOf = ({ orders, acknowledgements }) => orders.map((order) => orderState(order, acknowledgements));
 
-describe.each(['0.1.0', '0.1.1'])('from %s', (release) => {
+describe.each(['0.1.0', '0.1.1', '0.2.0'])('from %s', (release) => {
   const { copyOfDevice, copyServerTo, device } = storedBy(release);
   const { signIn, leaversSignIn } = device;
   const savesIn = (table) => device.tables[table].values.map(({ fileId, ...save }) => save);
