@@ -128,6 +128,7 @@ describe('copying', () => {
     const parts = gala(hotel, '2027-02-05 18:00-22:00', {
       optionDate: '2027-01-20',
       internalNote: 'Pays late',
+      reference: 'B-17',
       rates: { food: { tax: '5' } },
     });
     const [event] = parts;
@@ -158,6 +159,7 @@ describe('copying', () => {
         status: 'hold',
         optionDate: null,
         internalNote: 'Pays late',
+        reference: '',
         ownerId: sales.user.id,
         rates: { food: { service: '18', tax: '0' } },
       },

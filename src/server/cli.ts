@@ -135,6 +135,10 @@ command('import', 'add and update records from an .xlsx or CSV file')
   .option('--dry-run', 'print the preview, and write nothing')
   .addOption(new Option('--dates <order>', 'for a column that does not settle it').choices(ANSWERS.dates))
   .addOption(new Option('--decimal <mark>', 'for a column that does not settle it').choices(ANSWERS.decimal))
+  .addOption(new Option('--clock <hours>', 'for times with no am or pm').choices(ANSWERS.clock))
+  .addOption(new Option('--moved <event>', 'for a known Reference and name on another date').choices(ANSWERS.moved))
+  .option('--sheet <name>', 'a sheet to read; repeat it for several', (name, names: string[] = []) => [...names, name])
+  .option('--encoding <name>', 'of a CSV file, such as windows-1250')
   .action((kind: Kind, file: string, options: ImportOptions & { data: string }) =>
     withDatabase(options.data, (database) => importFile(database, kind, file, options)),
   );

@@ -53,7 +53,14 @@ export function copyChanges(
   const line = (entity: BookingEntity, row: Row<'EventMenuLine'> | Row<'EventRequirement'>) =>
     creation(entity, newId(), { ...row, eventId, blockId: copies.get(row.blockId)?.id ?? null });
   return [
-    creation('Event', eventId, { ...event, status: 'hold', optionDate: null, rates: undefined, ownerId }),
+    creation('Event', eventId, {
+      ...event,
+      status: 'hold',
+      optionDate: null,
+      reference: '',
+      rates: undefined,
+      ownerId,
+    }),
     ...copies.values(),
     ...menu.map((row) => line('EventMenuLine', row)),
     ...requirements.map((row) => line('EventRequirement', row)),

@@ -116,6 +116,7 @@ export const ENTITIES = {
       clientNote: { rule: is.orEmpty(is.note), outdates: 'notes' },
       billingNote: { rule: is.orEmpty(is.note), outdates: 'billing' },
       internalNote: { rule: is.orEmpty(is.note), outdates: null },
+      reference: { rule: is.orEmpty(is.shortText), outdates: null },
       rates: { rule: z.optional(z.nullable(is.rates)), outdates: 'billing' },
       typeId: { rule: is.orNull(is.id), refers: 'EventType', outdates: 'notes' },
       pax: { rule: pax, outdates: 'pax' },

@@ -9,7 +9,7 @@ import type { ReplacedMove, Row } from './records';
 export type EventBrief = Span &
   Pick<
     Row<'Event'>,
-    'id' | 'name' | 'clientName' | 'typeId' | 'ownerId' | 'pax' | 'status' | 'optionDate' | 'reversion'
+    'id' | 'name' | 'clientName' | 'reference' | 'typeId' | 'ownerId' | 'pax' | 'status' | 'optionDate' | 'reversion'
   > & {
     blocks: (Times & Pick<Row<'VenueBlock'>, 'venueId' | 'pax'>)[];
     replacedMoves: ReplacedMove[];
@@ -28,12 +28,13 @@ export interface EventSummary {
 export function summarize(id: string, file: EventFile): EventSummary {
   const orders = file.orders.filter((order) => order.status !== 'draft').map((order) => orderBrief(order, file));
   if (!file.event || file.blocks.length === 0) return { id, orders };
-  const { name, clientName, typeId, ownerId, pax, status, optionDate, reversion } = file.event;
+  const { name, clientName, reference, typeId, ownerId, pax, status, optionDate, reversion } = file.event;
   const { start, end } = wholeSpan(file.blocks);
   const event = {
     id,
     name,
     clientName,
+    reference,
     typeId,
     ownerId,
     pax,
@@ -52,7 +53,7 @@ export function summarize(id: string, file: EventFile): EventSummary {
     })),
     replacedMoves: file.blocks.flatMap(({ replacedMove }) => replacedMove ?? []),
     total: totalOf(file),
-    searchText: searchKey(`${name} ${clientName} ${[...new Set(file.orders.map(({ number }) => number))].join(' ')}`),
+    searchText: searchKey([name, clientName, reference, ...new Set(file.orders.map(({ number }) => number))].join(' ')),
   };
   return { id, event, orders };
 }

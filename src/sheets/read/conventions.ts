@@ -1,7 +1,12 @@
 // A cell such as 03/04/2027 or 1.250 reads two ways. Its column settles which, or else the user is asked.
 
-export const ANSWERS = { dates: ['dmy', 'mdy'], decimal: ['point', 'comma'] } as const;
-export type Topic = keyof typeof ANSWERS;
+export const ANSWERS = {
+  dates: ['dmy', 'mdy'],
+  decimal: ['point', 'comma'],
+  clock: ['12', '24'],
+  moved: ['same', 'new'],
+} as const;
+export type Topic = 'dates' | 'decimal';
 export type Convention = (typeof ANSWERS)[Topic][number];
 export type Answers = { [T in Topic]?: (typeof ANSWERS)[T][number] };
 

@@ -63,6 +63,7 @@ export class EventSummary {
         value: event.optionDate && isOption(event.status) ? formatted('date', event.optionDate) : '',
       },
       { label: message('terms.field.ownerId'), value: this.hotel.nameOf(event.ownerId) },
+      { label: message('terms.field.reference'), value: event.reference },
       { label: message('events.detail.billing'), value: event.billingNote },
       { label: message('events.detail.internal'), value: event.internalNote },
     ]);

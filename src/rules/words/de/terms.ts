@@ -94,6 +94,7 @@ export const terms = translation('de', 'terms', {
     eventOrderId: 'Function Sheet',
     functionName: 'Name des Programmpunkts',
     functionPax: 'Personen im Programmpunkt',
+    reference: 'Referenz',
     internalNote: 'Interne Notiz',
     kind: 'Art',
     menu: 'Menü',

@@ -92,6 +92,7 @@ export const terms = {
     eventOrderId: 'Event order',
     functionName: 'Function name',
     functionPax: 'Function pax',
+    reference: 'Reference',
     internalNote: 'Internal note',
     kind: 'Kind',
     menu: 'Menu',

@@ -94,6 +94,7 @@ export const terms = translation('es', 'terms', {
     eventOrderId: 'Orden de servicio',
     functionName: 'Nombre de la función',
     functionPax: 'Pax de la función',
+    reference: 'Referencia',
     internalNote: 'Nota interna',
     kind: 'Clase',
     menu: 'Menú',

@@ -94,6 +94,7 @@ export const terms = translation('zh', 'terms', {
     eventOrderId: '宴会通知单',
     functionName: '场次名称',
     functionPax: '场次人数',
+    reference: '编号',
     internalNote: '内部备注',
     kind: '种类',
     menu: '菜单',
