@@ -19,6 +19,11 @@ export const events = translation('de', 'events', {
     shareQuote: 'Angebot teilen',
     moreWarnings_one: '{{count}} weitere Warnung anzeigen',
     moreWarnings_other: '{{count}} weitere Warnungen anzeigen',
+    inactiveVenue:
+      '{{venue}} ist inaktiv und wird nicht mehr angeboten. Diese Veranstaltung ist weiterhin dort gebucht.',
+    lineOutside: '{{item}} um {{time, time}} liegt außerhalb des Programmpunkts: {{when, span}}.',
+    otherMonth:
+      'Durch den Programmpunkt am {{first, date}} zählt die ganze Veranstaltung im Forecast zu diesem Monat, nicht zum Monat des Termins am {{main, date}}.',
   },
   status: {
     change: 'Status ändern',
@@ -37,6 +42,8 @@ export const events = translation('de', 'events', {
     released: 'Die Räume werden frei, und jede Abteilung mit dem Function Sheet sieht es als storniert.',
     keep: 'Veranstaltung behalten',
     title: '{{action}}: „{{name}}“',
+    unseen:
+      '„{{name}}“ wurde inzwischen auf „{{status}}“ gesetzt, daher wurde dies nicht gespeichert. Prüfen Sie die Veranstaltung und ändern Sie den Status bei Bedarf erneut.',
   },
   order: {
     generate: 'Function Sheet erstellen',
@@ -116,6 +123,13 @@ export const events = translation('de', 'events', {
     title: '„{{name}}“ auf {{date, date}} kopieren',
     doneOne: 'Dies ist die Kopie. Das Original bleibt am {{date, date}}.',
     doneMany: 'Als Vormerkung auf {{copies}} Termine kopiert, von {{first, date}} bis {{last, date}}.',
+    whichRates: 'Servicezuschlag und Steuer',
+    ratesDiffer:
+      'Die Sätze dieser Veranstaltung weichen von denen des Hotels ab. Wählen Sie, welche für die Kopie gelten.',
+    own: 'Wie im Original',
+    hotels: 'Wie im Hotel',
+    ownPayable: 'Zahlbetrag mit den Sätzen des Originals',
+    hotelsPayable: 'Zahlbetrag mit den Sätzen des Hotels',
   },
   rates: {
     heading: 'Service und Steuer',
@@ -130,6 +144,16 @@ export const events = translation('de', 'events', {
     thisEvent: 'Diese Veranstaltung',
     unreadable: 'Korrigieren Sie die Sätze oben, um die Beträge zu sehen.',
     title: 'Sätze von „{{name}}“ bearbeiten',
+    without: 'Kommende Veranstaltungen ohne Sätze',
+    withoutHint:
+      'Die angehakten übernehmen diese Sätze ebenfalls, und ihre Menüpositionen die aktuelle Kategorie des Artikels.',
+    all: 'Alle',
+    ticked_one: '{{count}} Veranstaltung übernimmt diese Sätze.',
+    ticked_other: '{{count}} Veranstaltungen übernehmen diese Sätze.',
+    outdates_one: 'Dadurch veraltet {{count}} Function Sheet.',
+    outdates_other: 'Dadurch veralten {{count}} Function Sheets.',
+    hasOrder: 'Mit Function Sheet',
+    stillLoading: 'Die kommenden Veranstaltungen werden noch geladen. Speichern Sie, sobald sie aufgelistet sind.',
   },
   property: {
     setUp: 'Hotel einrichten',
@@ -139,6 +163,9 @@ export const events = translation('de', 'events', {
     fixed: 'Währung und Zeitzone stehen fest, weil es Veranstaltungen gibt.',
     willBeFixed: 'Währung und Zeitzone stehen fest, sobald die erste Veranstaltung gebucht ist.',
     title: 'Hotel bearbeiten',
+    retired:
+      'Der inaktive Raum „{{name}}“ hat noch kommende Buchungen. Aktivieren Sie ihn wieder oder wählen Sie einen anderen Namen.',
+    reactivate: '„{{name}}“ wieder aktivieren',
   },
   list: {
     new: 'Neue Buchung',
@@ -159,5 +186,6 @@ export const events = translation('de', 'events', {
     soFar_other: 'Bisher {{count}} Veranstaltungen',
     standing: '{{total, money}} ohne stornierte und verlorene',
     revenue: 'Erwarteter Umsatz',
+    closed: 'Storniert und verloren, nicht mitgezählt: {{total, money}}',
   },
 });

@@ -17,6 +17,10 @@ export const events = {
     shareQuote: 'Share quote',
     moreWarnings_one: 'Show {{count}} more warning',
     moreWarnings_other: 'Show {{count}} more warnings',
+    inactiveVenue: '{{venue}} is inactive, so it is no longer offered. This event is still booked in it.',
+    lineOutside: '{{item}} at {{time, time}} is outside its function, {{when, span}}.',
+    otherMonth:
+      'The function on {{first, date}} takes the whole event into that month of the Forecast, and out of the month of {{main, date}}.',
   },
   status: {
     change: 'Change status',
@@ -35,6 +39,8 @@ export const events = {
     released: 'Its venues are released, and every department that has its order sees it as cancelled.',
     keep: 'Keep event',
     title: '{{action}}: “{{name}}”',
+    unseen:
+      '“{{name}}” was changed to “{{status}}” in the meantime, so this was not saved. Check the event, and change its status again if you still mean to.',
   },
   order: {
     generate: 'Generate event order',
@@ -110,6 +116,12 @@ export const events = {
     title: 'Copy “{{name}}” to {{date, date}}',
     doneOne: 'This is the copy. The original stays on {{date, date}}.',
     doneMany: 'Copied to {{copies}} dates as holds, from {{first, date}} to {{last, date}}.',
+    whichRates: 'Service charge and tax',
+    ratesDiffer: 'This event’s rates differ from the hotel’s. Choose which a copy takes.',
+    own: 'This event’s',
+    hotels: 'The hotel’s',
+    ownPayable: 'Payable at this event’s rates',
+    hotelsPayable: 'Payable at the hotel’s rates',
   },
   rates: {
     heading: 'Rates',
@@ -124,6 +136,15 @@ export const events = {
     thisEvent: 'This event',
     unreadable: 'Correct the rates above to see the figures.',
     title: 'Edit the rates of “{{name}}”',
+    without: 'Events to come that have no rates',
+    withoutHint: 'Those that you tick take these rates too, and their menu lines take their items’ present categories.',
+    all: 'All of them',
+    ticked_one: '{{count}} event takes these rates.',
+    ticked_other: '{{count}} events take these rates.',
+    outdates_one: 'That outdates {{count}} event order.',
+    outdates_other: 'That outdates {{count}} event orders.',
+    hasOrder: 'Has an order',
+    stillLoading: 'The events to come are still loading. Save once they are listed.',
   },
   property: {
     setUp: 'Set up your hotel',
@@ -133,6 +154,8 @@ export const events = {
     fixed: 'The currency and time zone are fixed, because events exist.',
     willBeFixed: 'The currency and time zone are fixed once the first event is booked.',
     title: 'Edit the property',
+    retired: 'The inactive venue “{{name}}” still has bookings to come. Reactivate it, or choose another name.',
+    reactivate: 'Reactivate “{{name}}”',
   },
   list: {
     new: 'New booking',
@@ -153,5 +176,6 @@ export const events = {
     soFar_other: '{{count}} events so far',
     standing: '{{total, money}} without cancelled and lost',
     revenue: 'Expected revenue',
+    closed: 'Cancelled and lost, not counted: {{total, money}}',
   },
 } as const;

@@ -19,6 +19,10 @@ export const events = translation('es', 'events', {
     shareQuote: 'Compartir presupuesto',
     moreWarnings_one: 'Mostrar {{count}} aviso más',
     moreWarnings_other: 'Mostrar {{count}} avisos más',
+    inactiveVenue: '{{venue}} está inactivo y ya no se ofrece. Este evento sigue reservado allí.',
+    lineOutside: '{{item}}, a las {{time, time}}, queda fuera de su función: {{when, span}}.',
+    otherMonth:
+      'La función del {{first, date}} lleva todo el evento a ese mes de la Previsión, y lo saca del mes del {{main, date}}.',
   },
   status: {
     change: 'Cambiar estado',
@@ -37,6 +41,8 @@ export const events = translation('es', 'events', {
     released: 'Sus salones quedan libres, y los departamentos que tienen su orden la verán como cancelada.',
     keep: 'Mantener evento',
     title: '{{action}}: «{{name}}»',
+    unseen:
+      '«{{name}}» ha pasado entretanto a «{{status}}», así que esto no se ha guardado. Revise el evento y vuelva a cambiar su estado si aún lo desea.',
   },
   order: {
     generate: 'Generar orden de servicio',
@@ -114,6 +120,12 @@ export const events = translation('es', 'events', {
     title: 'Copiar «{{name}}» al {{date, date}}',
     doneOne: 'Esta es la copia. El original sigue el {{date, date}}.',
     doneMany: 'Copiado como bloqueo a {{copies}} fechas, del {{first, date}} al {{last, date}}.',
+    whichRates: 'Cargo por servicio e impuestos',
+    ratesDiffer: 'Los porcentajes de este evento difieren de los del hotel. Elija cuáles toma la copia.',
+    own: 'Los del evento',
+    hotels: 'Los del hotel',
+    ownPayable: 'Total a pagar con los del evento',
+    hotelsPayable: 'Total a pagar con los del hotel',
   },
   rates: {
     heading: 'Porcentajes',
@@ -128,6 +140,16 @@ export const events = translation('es', 'events', {
     thisEvent: 'Este evento',
     unreadable: 'Corrija los porcentajes de arriba para ver las cifras.',
     title: 'Editar los porcentajes de «{{name}}»',
+    without: 'Próximos eventos sin porcentajes',
+    withoutHint:
+      'Los que marque toman también estos porcentajes, y sus líneas de menú, la categoría actual de cada artículo.',
+    all: 'Todos',
+    ticked_one: '{{count}} evento toma estos porcentajes.',
+    ticked_other: '{{count}} eventos toman estos porcentajes.',
+    outdates_one: 'Eso desactualiza {{count}} orden.',
+    outdates_other: 'Eso desactualiza {{count}} órdenes.',
+    hasOrder: 'Tiene orden',
+    stillLoading: 'Los próximos eventos aún se están cargando. Guarde cuando aparezcan.',
   },
   property: {
     setUp: 'Configure su hotel',
@@ -137,6 +159,8 @@ export const events = translation('es', 'events', {
     fixed: 'La moneda y la zona horaria son fijas, porque ya hay eventos.',
     willBeFixed: 'La moneda y la zona horaria quedan fijas al reservar el primer evento.',
     title: 'Editar el hotel',
+    retired: 'El salón inactivo «{{name}}» aún tiene reservas futuras. Reactívelo o elija otro nombre.',
+    reactivate: 'Reactivar «{{name}}»',
   },
   list: {
     new: 'Nueva reserva',
@@ -157,5 +181,6 @@ export const events = translation('es', 'events', {
     soFar_other: '{{count}} eventos hasta ahora',
     standing: '{{total, money}} sin cancelados ni perdidos',
     revenue: 'Ingresos previstos',
+    closed: 'Cancelados y perdidos, sin contar: {{total, money}}',
   },
 });

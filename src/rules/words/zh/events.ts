@@ -18,6 +18,9 @@ export const events = translation('zh', 'events', {
     internal: '内部备注（不打印）',
     shareQuote: '分享报价单',
     moreWarnings_other: '再显示 {{count}} 条警告',
+    inactiveVenue: '{{venue}} 已停用，不再提供预订。本活动仍预订在该场地。',
+    lineOutside: '{{item}}（{{time, time}}）不在所属场次的时间内（{{when, span}}）。',
+    otherMonth: '{{first, date}} 的场次使整个活动计入该月的预测，而不是 {{main, date}} 所在的月份。',
   },
   status: {
     change: '更改状态',
@@ -36,6 +39,7 @@ export const events = translation('zh', 'events', {
     released: '其场地将被释放，所有已收到通知单的部门都会看到它已取消。',
     keep: '保留活动',
     title: '{{action}}：“{{name}}”',
+    unseen: '“{{name}}”在此期间已改为“{{status}}”，因此本次更改未保存。请检查活动，如仍有需要再更改状态。',
   },
   order: {
     generate: '生成宴会通知单',
@@ -103,6 +107,12 @@ export const events = translation('zh', 'events', {
     title: '将“{{name}}”复制到{{date, date}}',
     doneOne: '这是副本。原活动仍在{{date, date}}。',
     doneMany: '已复制为 {{copies}} 个预留，从{{first, date}}到{{last, date}}。',
+    whichRates: '服务费和税费',
+    ratesDiffer: '此活动的费率与酒店的不同。请选择副本采用哪一种。',
+    own: '此活动的',
+    hotels: '酒店的',
+    ownPayable: '按此活动费率的应付金额',
+    hotelsPayable: '按酒店费率的应付金额',
   },
   rates: {
     heading: '费率',
@@ -117,6 +127,13 @@ export const events = translation('zh', 'events', {
     thisEvent: '此活动',
     unreadable: '请更正上方的费率以查看金额。',
     title: '编辑“{{name}}”的费率',
+    without: '尚无费率的未来活动',
+    withoutHint: '勾选的活动也将采用这些费率，其菜单明细将采用各菜品当前的类别。',
+    all: '全部',
+    ticked_other: '{{count}} 个活动将采用这些费率。',
+    outdates_other: '这将使 {{count}} 份通知单失效。',
+    hasOrder: '已有通知单',
+    stillLoading: '未来的活动仍在加载，请在列出后再保存。',
   },
   property: {
     setUp: '设置您的酒店',
@@ -126,6 +143,8 @@ export const events = translation('zh', 'events', {
     fixed: '由于已有活动，货币和时区不可更改。',
     willBeFixed: '预订第一个活动后，货币和时区将不可更改。',
     title: '编辑酒店',
+    retired: '已停用的场地“{{name}}”仍有未来的预订。请重新启用它，或另选名称。',
+    reactivate: '重新启用“{{name}}”',
   },
   list: {
     new: '新建预订',
@@ -144,5 +163,6 @@ export const events = translation('zh', 'events', {
     soFar_other: '目前 {{count}} 个活动',
     standing: '不含已取消和已流失：{{total, money}}',
     revenue: '预计收入',
+    closed: '已取消和已流失（未计入）：{{total, money}}',
   },
 });
