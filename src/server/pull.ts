@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mayBook, mayPull } from '../rules/records/permissions';
+import { asOperationsGet, mayBook } from '../rules/records/permissions';
 import { addDays, isSupportedDate } from '../rules/time/property-time';
 import { ByteWriter } from './byte-writer';
 import type { Account } from './database/account-store';
@@ -68,6 +68,12 @@ function* recordsAfter(
   if (!upcomingFrom) yield* store.changedAfter(seq, forOperations);
 }
 
+function forDepartment(user: Account['user'], json: string, store: RecordStore): string | undefined {
+  const record = parseRecord(json);
+  const sent = asOperationsGet(user, record, store);
+  return sent === record ? json : sent && JSON.stringify(sent);
+}
+
 /** The next page of records, as JSON. */
 export function pullPage(
   database: Database,
@@ -98,7 +104,8 @@ export function pullPage(
     position = row;
     scanned.rows += 1;
     scanned.bytes += row.json.length;
-    if (seesAll || mayPull(user, parseRecord(row.json), store)) page.write(sent++ === 0 ? row.json : `,${row.json}`);
+    const json = seesAll ? row.json : forDepartment(user, row.json, store);
+    if (json) page.write(sent++ === 0 ? json : `,${json}`);
   }
   const heldFrom = more ? undefined : position.upcomingFrom;
   if (!more) position = { seq: position.seq, place: heldFrom ? OUTSET : undefined };

@@ -56,10 +56,19 @@ export const workColumns = (timed: boolean): SheetColumn[] => [
   { kind: 'text' },
 ];
 
-export const workRow = (line: WorkLine, timed: boolean, { time, number }: Speaker): SheetRow => ({
-  cells: [...(timed ? [time(line.time ?? '')] : []), number(line.quantity), line.name],
-  note: line.note,
-  description: line.description,
+/** A corrected description stands out as a note does, and the frozen one is no longer stated as a fact. */
+function aboutLine({ note, description, corrected }: WorkLine, { t }: Speaker): Pick<SheetRow, 'note' | 'description'> {
+  if (corrected === undefined) return { note, description };
+  const correction = corrected ? t('orders.dish.corrected', { description: corrected }) : t('orders.dish.withdrawn');
+  return {
+    note: note ? `${note}\n${correction}` : correction,
+    description: description && t('orders.dish.was', { description }),
+  };
+}
+
+export const workRow = (line: WorkLine, timed: boolean, speaker: Speaker): SheetRow => ({
+  cells: [...(timed ? [speaker.time(line.time ?? '')] : []), speaker.number(line.quantity), line.name],
+  ...aboutLine(line, speaker),
 });
 
 export const priceColumns = ({ t }: Speaker): SheetColumn[] => [

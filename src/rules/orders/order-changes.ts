@@ -2,10 +2,10 @@
 // is new to the event holds no earlier revision, and each reader has their own language.
 import { blockOf, headCount, lineTime } from '../booking/functions';
 import { groupBy } from '../records/group-by';
-import { ascending, sameValue } from '../records/records';
+import { ascending, type Order, sameValue } from '../records/records';
 import type { LocalSpan } from '../time/property-time';
 import type { Department } from '../words/vocabulary';
-import { type FrozenBlock, type OrderSnapshot, type WorkLine, workLines } from './snapshot';
+import { type FrozenBlock, isWorkOf, type OrderSnapshot, type WorkLine, workLines } from './snapshot';
 
 /** Enough of a function to name it, even once it is gone. */
 export type Place = Pick<FrozenBlock, 'id' | 'name' | 'venueName' | 'localStart' | 'localEnd'>;
@@ -43,7 +43,7 @@ export const altersWork = (change: OrderChange): boolean =>
 
 export function concerns(department: Department, change: OrderChange): boolean {
   if (!altersWork(change)) return false;
-  if (change.line) return change.line.department === department;
+  if (change.line) return isWorkOf(department, change.line);
   return change.step === 'changed' && change.field === 'note' ? department === 'setup' : true;
 }
 
@@ -86,6 +86,12 @@ const spanOf = ({ localStart, localEnd }: LocalSpan): LocalSpan => ({ localStart
 
 const placeOf = (block: FrozenBlock | undefined): Place | null =>
   block ? { id: block.id, name: block.name, venueName: block.venueName, ...spanOf(block) } : null;
+
+/** To the departments a reinstated event was last known as cancelled, whatever status their order froze. */
+export function changesSince({ revision, snapshot, outdatedBy }: Order, later: OrderSnapshot): OrderChanges {
+  const known = outdatedBy.includes('reinstated') ? { ...snapshot, status: 'cancelled' as const } : snapshot;
+  return { since: revision, list: changesBetween(known, later) };
+}
 
 export function changesBetween(earlier: OrderSnapshot, later: OrderSnapshot): OrderChange[] {
   const blocks = earlierSelves(earlier.blocks, later.blocks, {

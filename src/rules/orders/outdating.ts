@@ -10,7 +10,7 @@ import type { OrderFields } from './order-fields';
 import { datesOf } from './orders';
 
 /** An order that 0.1.0 outdated has the cause `unknown`. */
-export type OutdatingCause = ChangeKind | 'revision' | 'restore' | 'unknown';
+export type OutdatingCause = ChangeKind | 'reinstated' | 'revision' | 'restore' | 'unknown';
 
 export const outdatingCauses = (changed: readonly Difference[]): ChangeKind[] =>
   changed.flatMap(({ entity, was, is, fields }) => {
@@ -18,9 +18,15 @@ export const outdatingCauses = (changed: readonly Difference[]): ChangeKind[] =>
     return was && is ? fields.flatMap((field) => declared.fields[field]?.outdates ?? []) : (declared.outdates ?? []);
   });
 
-/** Whether the departments can go on working from an outdated order. */
-export const mayCarryOn = ({ outdatedBy, cancelled }: Pick<Order, 'outdatedBy' | 'cancelled'>): boolean =>
-  !cancelled && outdatedBy.every((cause) => cause === 'billing');
+/** Whether an order's work stands: it is current, or is known to be outdated by billing alone. */
+export const mayCarryOn = ({
+  outdated,
+  outdatedBy,
+  cancelled,
+}: Pick<Order, 'outdated' | 'outdatedBy' | 'cancelled'>): boolean =>
+  !cancelled && (!outdated || (outdatedBy.length > 0 && outdatedBy.every((cause) => cause === 'billing')));
+
+export const takesAcknowledgements = (order: Order): boolean => order.status === 'dispatched' && mayCarryOn(order);
 
 export interface EventChange {
   causes: readonly OutdatingCause[];
@@ -41,10 +47,11 @@ export function marksAfter(
   { now, userId }: { now: string; userId: string | null },
 ): Partial<OrderFields> {
   if (order.status === 'rejected') return { cancelled };
+  const reinstated: OutdatingCause[] = order.cancelled && !cancelled ? ['reinstated'] : [];
   const marks = {
     cancelled,
     outdated: true,
-    outdatedBy: [...new Set([...order.outdatedBy, ...causes])],
+    outdatedBy: [...new Set([...order.outdatedBy, ...causes, ...reinstated])],
     newDates: blocks ? newDatesOf(order, blocks) : order.newDates,
   };
   if (!order.outdated) return { ...marks, markedAt: now, outdatedByUser: userId };

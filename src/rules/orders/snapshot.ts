@@ -21,6 +21,12 @@ export type FrozenLine = FrozenPart &
   PricedLine &
   Pick<Row<'EventMenuLine'>, 'blockId' | 'time' | 'note'> & { name: string; amount: string };
 
+interface FrozenDish {
+  description: string;
+  /** Missing in an order from before 0.2.1. */
+  menuItemId?: string;
+}
+
 export interface OrderSnapshot extends Bill {
   format: number;
   propertyName: string;
@@ -35,13 +41,23 @@ export interface OrderSnapshot extends Bill {
   billingNote: string;
   ownerName: string;
   blocks: FrozenBlock[];
-  menu: (FrozenLine & Pick<Row<'MenuItem'>, 'category' | 'description'>)[];
+  menu: (FrozenLine & FrozenDish & Pick<Row<'MenuItem'>, 'category'>)[];
   requirements: (FrozenLine & { department: Department })[];
   rates: Rates | null;
 }
 
 /** A menu line or a requirement, with the department whose work it is. */
-export type WorkLine = FrozenLine & { kind: 'menu' | 'requirements'; department: Department; description: string };
+export type WorkLine = FrozenLine &
+  FrozenDish & {
+    kind: 'menu' | 'requirements';
+    department: Department;
+    /** The dish's present description, where `correctedLines` has found that it differs. */
+    corrected?: string;
+  };
+
+/** Setup also looks after the lines that have no department, so that somebody sees each. */
+export const isWorkOf = (department: Department, line: { department: Department }): boolean =>
+  line.department === department || (department === 'setup' && line.department === 'none');
 
 export const workLines = ({ menu, requirements }: OrderSnapshot): WorkLine[] => [
   ...menu.map((line) => Object.assign({ kind: 'menu', department: 'kitchen' } as const, line)),
@@ -100,6 +116,7 @@ export function snapshotOf(
     })),
     menu: file.menu.map((line) => ({
       ...frozenLine(line),
+      menuItemId: line.menuItemId,
       category: line.category,
       description: findRow(source, 'MenuItem', line.menuItemId)?.description ?? '',
     })),

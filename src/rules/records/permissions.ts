@@ -1,3 +1,4 @@
+import { dishOf } from '../orders/dishes';
 import type { Department, Role } from '../words/vocabulary';
 import { findRow, type RecordSource } from './record-source';
 import type { Actor, Entity, Order, Stored } from './records';
@@ -8,7 +9,7 @@ export const mayAcknowledge = (role: Role): boolean => role === 'operations';
 export const mayAdminister = (role: Role): boolean => role === 'admin';
 
 /** The only entities of which operations staff receive any record. */
-export const OPERATIONS_ENTITIES: Entity[] = ['Property', 'User', 'EventOrder', 'Acknowledgement'];
+export const OPERATIONS_ENTITIES: Entity[] = ['Property', 'User', 'MenuItem', 'EventOrder', 'Acknowledgement'];
 
 /** Setup has every dispatched order: if not as a recipient, then for information. */
 export const hasOrder = (department: Department, order: Pick<Order, 'status' | 'departments'>): boolean =>
@@ -21,5 +22,11 @@ export function mayPull(actor: Actor, record: Stored, source: RecordSource): boo
     const order = findRow(source, 'EventOrder', record.fields.eventOrderId);
     return !!order && hasOrder(actor.department, order);
   }
-  return OPERATIONS_ENTITIES.includes(record.entity);
+  return record.entity !== 'MenuItem' && OPERATIONS_ENTITIES.includes(record.entity);
+}
+
+/** What an operations user is sent for a record, if anything. Only an edited menu item can differ from an order. */
+export function asOperationsGet(actor: Actor, record: Stored, source: RecordSource): Stored | undefined {
+  if (record.entity === 'MenuItem' && record.version > 1) return dishOf(record);
+  return mayPull(actor, record, source) ? record : undefined;
 }

@@ -40,6 +40,8 @@ export interface FieldsOf {
   Venue: Input<'Venue'> & InProperty;
   EventType: Input<'EventType'> & InProperty;
   MenuItem: Input<'MenuItem'> & InProperty;
+  /** Is never stored on the server, which makes it from the menu item for operations. */
+  Dish: Pick<Input<'MenuItem'>, 'name' | 'description' | 'active'>;
   RequirementItem: Input<'RequirementItem'> & InProperty;
   Event: Required<Omit<Input<'Event'>, 'seenBlocks'>> &
     InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };

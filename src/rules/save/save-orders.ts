@@ -2,7 +2,7 @@
 import { isClosed } from '../booking/event-status';
 import { recorded } from '../history/entries';
 import type { OrderStep } from '../history/values';
-import { changesBetween } from '../orders/order-changes';
+import { changesSince } from '../orders/order-changes';
 import {
   acknowledgementBy,
   lastDispatched,
@@ -11,7 +11,14 @@ import {
   recipientsOf,
   REJECTION_NEEDS_COMMENT,
 } from '../orders/orders';
-import { type EventChange, marksAfter, outdatingCauses, type Seen, whatSenderSees } from '../orders/outdating';
+import {
+  type EventChange,
+  marksAfter,
+  outdatingCauses,
+  type Seen,
+  takesAcknowledgements,
+  whatSenderSees,
+} from '../orders/outdating';
 import { type Signature, snapshotOf } from '../orders/snapshot';
 import { differences } from '../records/differences';
 import type { EventFile } from '../records/event-file';
@@ -35,9 +42,7 @@ export function generateOrder(saving: Saving, { id, fields }: Change): void {
   if (seen) requireSeen(file, seen, event.name);
   const snapshot = snapshotOf(saving.after, saving.property, { ...file, event });
   const dispatched = lastDispatched(file.orders);
-  const changes = dispatched
-    ? { since: dispatched.revision, list: changesBetween(dispatched.snapshot, snapshot) }
-    : null;
+  const changes = dispatched ? changesSince(dispatched, snapshot) : null;
   const frozen = [{ snapshot, changes }, ...file.orders].map((order) => [order.snapshot, order.changes]);
   if (JSON.stringify(frozen).length > LIMITS.ordersLength)
     throw new Refusal('invalid', message('rules.save.ordersTooLong'));
@@ -134,7 +139,7 @@ export function acknowledgeOrder(saving: Saving, { id, version, fields }: Change
   const { department, id: userId } = saving.context.actor;
   if (order.status !== 'dispatched') throw new Refusal('bad_transition', message('rules.order.notDispatched'));
   if (!order.departments.includes(department)) throw new Refusal('forbidden', message('rules.order.otherDepartment'));
-  requireCurrent(order, 'dispatched', 'acknowledged');
+  if (!takesAcknowledgements(order)) requireCurrent(order, 'dispatched', 'acknowledged');
   if (acknowledgementBy(department, order, saving.file(order.eventId).acknowledgements)) return;
   saving.write('Acknowledgement', id, {
     eventId: order.eventId,

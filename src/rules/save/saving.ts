@@ -1,3 +1,4 @@
+import type { WritableEntity } from '../records/entities';
 import { type EventFile, eventFile } from '../records/event-file';
 import { findRow, type Lock, Overlay, type RecordSource } from '../records/record-source';
 import {
@@ -29,7 +30,7 @@ export interface SaveContext {
   typedUnder?: TypedUnder;
 }
 
-export const missing = (entity: Entity): Refusal =>
+export const missing = (entity: WritableEntity): Refusal =>
   new Refusal('missing', message('rules.save.missing', { kind: message(`terms.entity.${entity}`) }));
 
 /** One save in progress: the records as they stood before it, and as it has left them so far. */
@@ -49,7 +50,7 @@ export class Saving {
     return this.require('Property', this.context.actor.propertyId);
   }
 
-  require<E extends Entity>(entity: E, id: string): Row<E> {
+  require<E extends WritableEntity>(entity: E, id: string): Row<E> {
     const row = findRow(this.after, entity, id);
     if (!row) throw missing(entity);
     return row;

@@ -107,4 +107,12 @@ export const MIGRATIONS = [
   ) STRICT;
   CREATE INDEX queued_pushes ON pushes (session_id, due_at) WHERE state = 'queued';
   `,
+  `
+  -- Operations now get more kinds of record, so their devices download afresh.
+  DROP INDEX records_for_operations;
+  CREATE INDEX records_for_operations ON records (property_id, seq)
+    WHERE entity IN ('Property', 'User', 'MenuItem', 'EventOrder', 'Acknowledgement');
+  UPDATE accounts SET cursor_key = hex(randomblob(16))
+    WHERE user_id IN (SELECT id FROM records WHERE entity = 'User' AND fields ->> 'role' = 'operations');
+  `,
 ];

@@ -54,11 +54,17 @@ export const orders = translation('zh', 'orders', {
     added: '新增',
     changed: '已更改',
   },
+  dish: {
+    corrected: '描述已更正：{{description}}',
+    withdrawn: '描述已撤回。',
+    was: '已不再适用：{{description}}',
+  },
   changes: {
     since: '自版本 {{revision}} 以来的更改',
     others: '其他更改',
     none: '没有任何更改。',
     noneFor: '{{department}}的工作没有变化。',
+    backOn: '活动已恢复举行，状态：{{status}}。',
     figure: '{{value}}',
     empty: '（无）',
     edit: '{{what}}：{{was}} → {{is}}',
@@ -81,6 +87,7 @@ export const orders = translation('zh', 'orders', {
   why: {
     changed: '此单生成后有更改：{{kinds, commas}}。',
     newDates_other: '新日期：{{dates}}',
+    reinstated: '此活动曾被取消，现已恢复举行。',
     restore: '服务器已从备份恢复，之后的更改可能已丢失。',
     revision: '此版本已被新版本取代。',
     unknown: '此单失效的原因未被记录。',
@@ -126,6 +133,7 @@ export const orders = translation('zh', 'orders', {
   shows: '通知单范围',
   wholeOrder: '完整通知单',
   openEvent: '打开活动',
+  otherRevisions: '其他版本',
   openRevision: '打开版本 {{revision}}',
   forInformation: '此副本仅供知悉，无需签收。',
   acknowledgements: '签收情况',

@@ -1,0 +1,27 @@
+// An order freezes a dish's description, but a corrected one may be about an allergy, so readers are shown both.
+import { type Row, rowsOf, type Stored } from '../records/records';
+import { type OrderSnapshot, type WorkLine, workLines } from './snapshot';
+
+/** What operations are sent in place of a menu item. */
+export function dishOf({ id, version, fields }: Stored<'MenuItem'>): Stored<'Dish'> {
+  const { name, description, active } = fields;
+  return { entity: 'Dish', id, version, fields: { name, description, active } };
+}
+
+/** The present description of a line's dish, if it is held. */
+export type Descriptions = (line: WorkLine) => string | undefined;
+
+/** An order from before 0.2.1 has only its dishes' names, which no two active items share. */
+export function descriptionsIn(catalogue: readonly Stored[]): Descriptions {
+  const dishes: Row<'Dish'>[] = [...rowsOf(catalogue, 'MenuItem'), ...rowsOf(catalogue, 'Dish')];
+  const byId = new Map(dishes.map(({ id, description }) => [id, description]));
+  const byName = new Map(dishes.filter(({ active }) => active).map(({ name, description }) => [name, description]));
+  return ({ menuItemId, name }) => (menuItemId ? byId.get(menuItemId) : byName.get(name));
+}
+
+/** An order's lines, with `corrected` on each dish whose description is no longer the frozen one. */
+export const correctedLines = (snapshot: OrderSnapshot, descriptionOf: Descriptions): WorkLine[] =>
+  workLines(snapshot).map((line) => {
+    const corrected = line.kind === 'menu' ? descriptionOf(line) : undefined;
+    return corrected === undefined || corrected === line.description ? line : Object.assign(line, { corrected });
+  });
