@@ -33,7 +33,7 @@ export function describeSave(before: RecordSource, changes: Change[], writes: St
         return [];
       default:
         return Object.entries(fields).flatMap(([field, value]) => {
-          if (field === 'seenBlocks') return [];
+          if (field === 'seenBlocks' || field === 'seenStatus') return [];
           const words = valueInWords(after, field, value);
           return words !== '' || before.get(id) ? line(field, words || message('rules.history.cleared')) : [];
         });

@@ -48,7 +48,7 @@ const asText = (value: string | number | object | null): string =>
 function eventHistory({ was, is, fields }: Difference<'Event'>): Recorded[] {
   if (!is) return [];
   if (!was) return [recorded('event', { is: { name: is.name, status: is.status, pax: is.pax } })];
-  return (fields as Exclude<keyof Input<'Event'>, 'seenBlocks'>[]).map((field) => ({
+  return (fields as (keyof Input<'Event'> & keyof typeof is)[]).map((field) => ({
     field,
     oldValue: asText(was[field]),
     newValue: asText(is[field]),

@@ -1,4 +1,5 @@
 // What a history entry keeps of a block, a line or a step of an order, and how each reads.
+import { lineTime } from '../booking/functions';
 import { orderTitle } from '../orders/orders';
 import { findRow, lineName, nameOf, type RecordSource } from '../records/record-source';
 import type { FieldsOf, Order } from '../records/records';
@@ -27,8 +28,8 @@ export interface LineValues {
   unitPrice: string;
   beverage?: true;
   department?: Department;
-  /** The name and start of its function. */
-  block?: { name: string; localStart: string };
+  /** Its function. The end decides on which day a time falls, and entries from before 0.2.1 have none. */
+  block?: { name: string; localStart: string; localEnd?: string };
   time?: string;
   note?: string;
 }
@@ -69,7 +70,13 @@ export function lineValues(source: RecordSource, line: FieldsOf['EventMenuLine' 
     quantity: line.quantity,
     unitPrice: line.unitPrice,
     ...('department' in line ? { department: line.department } : line.category === 'beverage' && { beverage: true }),
-    ...(block && { block: { name: block.name || nameOf(source, block.venueId), localStart: block.localStart } }),
+    ...(block && {
+      block: {
+        name: block.name || nameOf(source, block.venueId),
+        localStart: block.localStart,
+        ...(line.time && { localEnd: block.localEnd }),
+      },
+    }),
     ...(line.time && { time: line.time }),
     ...(line.note && { note: line.note }),
   };
@@ -88,7 +95,10 @@ const describeLine = ({ name, quantity, unitPrice, beverage, department, block, 
     beverage && message('terms.category.beverage'),
     department && message(`terms.department.${department}`),
     block?.name,
-    block && (time ? formatted('day', block.localStart) : formatted('dateTime', block.localStart)),
+    block &&
+      (time
+        ? formatted('day', lineTime(time, { localEnd: block.localStart, ...block }))
+        : formatted('dateTime', block.localStart)),
     time && formatted('time', time),
     note,
   );

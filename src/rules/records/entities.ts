@@ -127,6 +127,7 @@ export const ENTITIES = {
         rule: z.optional(is.listOf(z.object({ id: is.id, date: is.date }), LIMITS.blocks)),
         outdates: null,
       },
+      seenStatus: { rule: z.optional(is.oneOf(STORED_STATUSES)), outdates: null },
     },
     initial: { reversion: null, rates: null },
   },

@@ -43,7 +43,7 @@ export interface FieldsOf {
   /** Is never stored on the server, which makes it from the menu item for operations. */
   Dish: Pick<Input<'MenuItem'>, 'name' | 'description' | 'active'>;
   RequirementItem: Input<'RequirementItem'> & InProperty;
-  Event: Required<Omit<Input<'Event'>, 'seenBlocks'>> &
+  Event: Required<Omit<Input<'Event'>, 'seenBlocks' | 'seenStatus'>> &
     InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
   VenueBlock: Input<'VenueBlock'> & LocalSpan & Positioned & Moves;
   EventMenuLine: Input<'EventMenuLine'> & Pick<Input<'MenuItem'>, 'category'> & Positioned;

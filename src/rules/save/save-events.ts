@@ -1,6 +1,6 @@
 // What follows for each event once a save's changes are in: status rules, pax, conflicts, history and its orders.
 import { clashesOf, clashMessage } from '../booking/conflicts';
-import { nextStatuses, shownStatus } from '../booking/event-status';
+import { isOption, nextStatuses, shownStatus } from '../booking/event-status';
 import { leftBehind, type SeenBlocks } from '../booking/left-behind';
 import { historyOf } from '../history/entries';
 import { differences } from '../records/differences';
@@ -29,6 +29,7 @@ export function settleEvents(saving: Saving, edits: readonly Change[]): void {
     if (edited.blocks.length === 0) throw new Refusal('invalid', message('rules.event.needsBlock'));
     checkLineBlocks(saving, before, edited);
     checkNoneLeftBehind(before, edited, edits);
+    checkStatusSeen(before, edited, edits);
     moveStatus(saving, id, before);
     followHeadCounts(saving, before, edited, quantitiesSet);
     for (const difference of differences(before, saving.file(id)))
@@ -44,6 +45,15 @@ function checkNoneLeftBehind(before: EventFile, { event, blocks }: EventFile, ed
   const seen = edits.find(({ id }) => id === event?.id)?.fields['seenBlocks'] as SeenBlocks | undefined;
   const problem = event && seen && leftBehind(event.name, seen, { before: before.blocks, after: blocks });
   if (problem) throw new Refusal('outdated', problem);
+}
+
+/** Nobody undoes a sale or its end without having seen it. An option can be overwritten, since nothing rests on it. */
+function checkStatusSeen({ event: was }: EventFile, { event: is }: EventFile, edits: readonly Change[]): void {
+  if (!was || isOption(was.status) || is?.status === was.status) return;
+  const seen = edits.find(({ id, fields }) => id === was.id && 'seenStatus' in fields)?.fields['seenStatus'];
+  if (seen === undefined || seen === was.status) return;
+  const status = message(`terms.status.${was.status}`);
+  throw new Refusal('outdated', message('events.status.unseen', { name: was.name, status }));
 }
 
 function moveStatus(saving: Saving, id: string, before: EventFile): void {

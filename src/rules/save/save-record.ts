@@ -15,6 +15,7 @@ export function writeRecord(saving: Saving, change: CheckedChange): void {
     password: _password,
     currentPassword: _currentPassword,
     seenBlocks: _seenBlocks,
+    seenStatus: _seenStatus,
     deleted,
     ...sent
   } = change.fields;

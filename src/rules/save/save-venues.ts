@@ -1,12 +1,49 @@
-// What must hold for divisible venues once a save's changes are in.
-import { LONGEST_BLOCK_MINUTES, minutesLater, rivalLocks } from '../booking/conflicts';
+// What must hold for venues once a save's changes are in.
+import { type LockSource, LONGEST_BLOCK_MINUTES, minutesLater, rivalLocks } from '../booking/conflicts';
+import { isClosed } from '../booking/event-status';
 import { venuesSharing } from '../booking/rooms';
+import { groupBy } from '../records/group-by';
 import { findRow, type RecordSource } from '../records/record-source';
 import { type Row, rowsOf, sameValue } from '../records/records';
 import { Refusal } from '../records/refusal';
+import { nameKey } from '../records/twins';
 import { addDays, clockAt, LAST_DATE } from '../time/property-time';
 import { distinct, type Message, message } from '../words/message';
 import type { Saving } from './saving';
+
+/** Every block that has not ended starts within it. */
+const stillToCome = (now: string) => ({ start: minutesLater(now, -LONGEST_BLOCK_MINUTES), end: addDays(LAST_DATE, 2) });
+
+type Named = Pick<Row<'Venue'>, 'id' | 'name' | 'active'>;
+
+/**
+ * The inactive venue with bookings to come whose name this one would take, and so sell its room twice.
+ * A venue that already had the name, as `was` tells, may keep it, but not come back into use under it.
+ */
+export function retiredTwinOf<Other extends Named>(
+  venue: Named,
+  was: Named | undefined,
+  others: readonly Other[],
+  { source, now }: { source: LockSource; now: string },
+): Other | undefined {
+  const key = nameKey(venue.name);
+  if (was && nameKey(was.name) === key && (was.active || !venue.active)) return undefined;
+  const isBooked = (venueId: string) =>
+    source.locksStarting(venueId, stillToCome(now)).some(({ status, end }) => !isClosed(status) && end > now);
+  return others.find(({ id, name, active }) => !active && id !== venue.id && nameKey(name) === key && isBooked(id));
+}
+
+export function checkRetiredNames({ before, after, context: { now } }: Saving): void {
+  const changed = rowsOf(after.writtenOutsideEvents(), 'Venue');
+  if (changed.length === 0) return;
+  const retired = rowsOf(after.entries('Venue'), 'Venue').filter(({ active }) => !active);
+  const byName = groupBy(retired, ({ name }) => nameKey(name));
+  for (const venue of changed) {
+    const namesakes = byName.get(nameKey(venue.name)) ?? [];
+    const twin = retiredTwinOf(venue, findRow(before, 'Venue', venue.id), namesakes, { source: after, now });
+    if (twin) throw new Refusal('invalid', message('events.property.retired', { name: twin.name }));
+  }
+}
 
 /** What is wrong with making the venue of these parts, among the others as they are. */
 export function partsProblem(
@@ -40,12 +77,11 @@ export function checkParts(saving: Saving): void {
 /** Runs once the save's events are settled, so that it can move them out of the way too. */
 export function checkSharedRooms(saving: Saving): void {
   const { before, after, context } = saving;
-  const window = { start: minutesLater(context.now, -LONGEST_BLOCK_MINUTES), end: addDays(LAST_DATE, 2) };
   const pairs = redivided(saving).flatMap(({ id }) => {
     const sharedBefore = venuesSharing(id, rowsOf(before.wholeVenues(), 'Venue'));
     const stands = ({ status, end }: { status: string; end: string }) => status === 'definite' && end > context.now;
     return after
-      .locksStarting(id, window)
+      .locksStarting(id, stillToCome(context.now))
       .filter(stands)
       .flatMap((lock) =>
         rivalLocks(after, lock.eventId, [lock])

@@ -12,7 +12,7 @@ import { settleEvents } from './save-events';
 import { checkChangeCount, checkLimits } from './save-limits';
 import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
 import { writeRecord } from './save-record';
-import { checkParts, checkSharedRooms } from './save-venues';
+import { checkParts, checkRetiredNames, checkSharedRooms } from './save-venues';
 import { missing, type SaveContext, Saving } from './saving';
 
 const WRITE_ORDER = keysOf(ENTITIES);
@@ -58,6 +58,7 @@ export function applySave(source: RecordSource, changes: readonly Change[], cont
   checkProperty(saving);
   checkUsers(saving);
   checkNames(saving);
+  checkRetiredNames(saving);
   checkParts(saving);
   settleEvents(saving, edits);
   checkSharedRooms(saving);

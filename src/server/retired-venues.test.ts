@@ -1,0 +1,34 @@
+import { beforeEach, expect, test } from 'vitest';
+import { booking, create, patch } from '../../test/support/changes';
+import { startServer } from '../../test/support/server';
+
+const server = await startServer();
+let hotel, admin;
+
+const namesake = (fields = {}) => create('Venue', { name: 'ballroom  a', capacity: 300, ...fields });
+const retire = () => patch(hotel.ballroom, { active: false });
+
+beforeEach(async () => {
+  hotel = await server.openHotel();
+  admin = await hotel.as('admin');
+});
+
+test('no venue takes the name of an inactive one that has bookings to come', async () => {
+  await admin.save(...booking(hotel.ballroom, '2038-03-20 18:00-22:00', { status: 'hold' }));
+  expect(await admin.attempt(retire(), namesake())).toBe('422 invalid');
+  await admin.save(retire());
+  expect((await admin.send([namesake()])).body.message).toMatch(/inactive venue “Ballroom A” still has bookings/);
+  expect(await admin.attempt(patch(hotel.salon, { name: 'Ballroom A' }))).toBe('422 invalid');
+  expect(await admin.attempt(patch(hotel.ballroom, { active: true }))).toBe('ok');
+});
+
+test('past and cancelled bookings leave the name free, and whoever took it keeps it while active', async () => {
+  const cancelled = booking(hotel.ballroom, '2038-03-20 18:00-22:00', { status: 'cancelled' });
+  await admin.save(...booking(hotel.ballroom, '2020-03-20 18:00-22:00'), ...cancelled, retire());
+  const second = namesake();
+  await admin.save(second);
+  await admin.save(patch(cancelled[0], { status: 'hold' }));
+  expect(await admin.attempt(patch(second, { capacity: 250 }))).toBe('ok');
+  expect(await admin.attempt(patch(second, { active: false }))).toBe('ok');
+  expect(await admin.attempt(patch(second, { active: true }))).toBe('422 invalid');
+});
