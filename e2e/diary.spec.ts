@@ -268,3 +268,36 @@ test('during a first download, nothing is called free or without an order until 
   await goTo(sales, past);
   await expect(sales.button(/^Old/)).toBeVisible();
 });
+
+test('in the day, the blank hours beside a short booking book the room', async ({ hotel, phoneOf }) => {
+  await (await hotel.as('sales')).save(...booking(hotel.ballroom, `${DAY} 09:00-10:00`, { name: 'Run' }));
+  const sales = await phoneOf('sales');
+  await goTo(sales, DAY);
+  await show(sales, 'Day');
+  const bar = await sales.button(/^Run/).locator('.block').boundingBox();
+  const hour = bar.width + 1;
+  for (const [hours, below, start] of [
+    [3.5, 8, '12:00'],
+    [8.5, 24, '17:00'],
+  ]) {
+    await sales.page.waitForTimeout(1000);
+    await sales.page.mouse.click(bar.x + hours * hour, bar.y + below);
+    await expect(sales.field('Start')).toHaveValue(start);
+    await sales.back('Diary');
+  }
+  await sales.tap(/^Run/);
+  await sales.isOn('Event');
+});
+
+test('no word of a venue’s name is broken on a small phone', async ({ hotel, phoneOf }) => {
+  const names = ['Boardroom', 'Mammoth', 'WOODHAM', 'Wintergarten'];
+  await (await hotel.as('admin')).save(...names.map((name) => create('Venue', { name, capacity: 10 })));
+  for (const width of [390, 340]) {
+    const sales = await phoneOf('sales', { viewport: { width, height: 800 } });
+    for (const name of names) {
+      const label = sales.group(name).locator('b');
+      const linesOf = (label) => Math.round(label.offsetHeight / parseFloat(getComputedStyle(label).lineHeight));
+      await expect.poll(() => label.evaluate(linesOf), name).toBe(1);
+    }
+  }
+});

@@ -42,29 +42,47 @@
 }
 
 .track {
+  --hour: calc(100cqw / var(--hours));
   position: relative;
+  container-type: inline-size;
   min-height: calc(var(--lanes) * var(--lane-height) + 0.75rem);
   background: linear-gradient(to left, var(--hairline) 1px, transparent 1px) 0 0 / var(--tick) 100%;
 
   button {
     position: absolute;
     top: calc(var(--lane) * var(--lane-height) + 3px);
-    left: calc(100% * (var(--left) - var(--first)) / var(--hours));
+    left: calc(var(--hour) * (var(--left) - var(--first)));
     z-index: 2;
     display: grid;
-    grid-template-columns: minmax(0, 1fr);
-    width: calc(100% * (var(--right) - var(--left)) / var(--hours));
+    grid-template-columns: minmax(0, auto);
+    max-width: calc(var(--hour) * (var(--right) - var(--left)));
     height: calc(var(--lane-height) - 2px);
     background: none;
     color: var(--ink);
     white-space: nowrap;
+    /* Only what is seen takes a tap. The blank hours beside it book the room. */
+    pointer-events: none;
+
+    > * {
+      pointer-events: auto;
+    }
 
     &:active {
       opacity: 0.6;
     }
 
-    &.to-the-end > :is(b, small) {
-      text-align: right;
+    &.to-the-end {
+      right: calc(var(--hour) * (var(--first) + var(--hours) - var(--to)));
+      left: auto;
+      max-width: calc(var(--hour) * (var(--to) - var(--left)));
+
+      > :is(b, small) {
+        text-align: right;
+      }
+
+      .block {
+        justify-self: end;
+      }
     }
   }
 
@@ -73,6 +91,7 @@
     display: block;
     overflow: hidden;
     padding-inline: 2px;
+    background: var(--ground);
     font-size: 0.75rem;
     font-weight: 600;
     line-height: 0.875rem;
@@ -95,10 +114,10 @@
   display: flex;
   flex-wrap: wrap;
   order: -1;
-  width: calc(100% * (var(--to) - var(--from)) / (var(--right) - var(--left)) - 1px);
+  width: calc(var(--hour) * (var(--to) - var(--from)) - 1px);
   min-width: 0.5rem;
   height: 1rem;
-  margin: 0 0 1px calc(100% * (var(--from) - var(--left)) / (var(--right) - var(--left)));
+  margin-bottom: 1px;
   overflow: hidden;
   font-size: 0.625rem;
   font-weight: 600;

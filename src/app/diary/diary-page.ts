@@ -13,6 +13,7 @@ import { WhenSeen } from '../ui/when-seen';
 import { DateStepper } from './date-stepper';
 import { DayGrid } from './day-grid';
 import { daySpan, listVenues, seasonOf, seasonSpan, type Slot, venueRows, weekSpan } from './diary-layout';
+import { longestWord } from './longest-word';
 import { WeekGrid } from './week-grid';
 
 const VIEWS = ['day', 'week', 'sheet'] as const;
@@ -63,12 +64,8 @@ export class DiaryPage {
   });
   protected readonly rows = computed(() => venueRows(this.venues(), this.nearby(), this.span(), this.hotel.today()));
 
-  /** Scripts without spaces break anywhere, so only alphabets count. */
   protected readonly longestWord = computed(() =>
-    this.hotel
-      .venues()
-      .flatMap(({ name }) => name.match(/[\p{LC}\p{sc=Arabic}\p{sc=Hebrew}]+/gu) ?? [])
-      .reduce((longest, word) => Math.max(longest, word.length), 0),
+    Math.max(...this.hotel.venues().map(({ name }) => longestWord(name))),
   );
 
   /** Venues are drawn as they are scrolled to, so that a large hotel's week turns as quickly as a small one's. */

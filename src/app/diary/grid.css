@@ -1,7 +1,7 @@
 /* The ruled lines that the week and the day share. */
 :host {
   /* Wide enough for the longest word of any venue's name, as far as seven days beside it allow. */
-  --venue: clamp(5.125rem, var(--longest-word) * 0.48rem + 0.75rem, 100vw - 7 * 2.3rem);
+  --venue: clamp(5.125rem, var(--longest-word) * var(--venue-size) + 0.75rem, 100vw - 7 * 2.3rem);
   --venue-size: 0.8125rem;
   display: block;
 

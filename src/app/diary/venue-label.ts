@@ -1,11 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import type { Row } from '../../rules/records/records';
 import { Language } from '../ui/language';
+import { longestWord } from './longest-word';
 
 @Component({
   selector: 'app-venue-label',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'venue', '[class.part]': 'isPart()' },
+  host: { class: 'venue', '[class.part]': 'isPart()', '[style.--word]': 'longestWord(venue().name)' },
   template: `
     <b>{{ venue().name }}</b>
     {{ venue().active ? words.t('terms.pax', { count: venue().capacity }) : words.t('diary.inactive') }}
@@ -22,7 +23,9 @@ import { Language } from '../ui/language';
     }
     b {
       color: var(--ink);
-      font: 600 var(--venue-size) / 1.05 var(--serif);
+      font: 600 1em / 1.05 var(--serif);
+      /* A word that the column cannot be widened for is set smaller before it is broken. */
+      font-size: clamp(0.625rem, (var(--venue) - 0.75rem) / var(--word), var(--venue-size));
       text-align: left;
       unicode-bidi: plaintext;
     }
@@ -30,6 +33,7 @@ import { Language } from '../ui/language';
 })
 export class VenueLabel {
   protected readonly words = inject(Language);
+  protected readonly longestWord = longestWord;
   readonly venue = input.required<Row<'Venue'>>();
   readonly isPart = input.required<boolean>();
 }

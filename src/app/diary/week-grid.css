@@ -69,6 +69,7 @@
   font-size: 0.625rem;
   line-height: 0.6875rem;
   text-align: left;
+  text-overflow: ellipsis;
   white-space: pre;
   unicode-bidi: plaintext;
 

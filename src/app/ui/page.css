@@ -58,7 +58,8 @@ h1 {
 
 @media (max-width: 23rem) {
   .sync .stamp {
-    max-width: 5rem;
+    width: min-content;
+    min-width: 5rem;
     line-height: 1.25;
     white-space: normal;
   }
