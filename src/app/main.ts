@@ -3,6 +3,7 @@ import { bootstrapApplication, REMOVE_STYLES_ON_COMPONENT_DESTROY } from '@angul
 import { provideRouter, RouteReuseStrategy, withPreloading, withRouterConfig } from '@angular/router';
 import { provideServiceWorker } from '@angular/service-worker';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
+import { NavController } from '@ionic/angular/nav-controller';
 import { provideIonicAngular } from '@ionic/angular/provide';
 import { provideHttpTransport } from './data/http-transport';
 import { inNativeShell } from './device/shell';
@@ -10,6 +11,7 @@ import { PreloadAfterLaunch } from './preload';
 import { Root } from './root';
 import { ROUTES } from './routes';
 import { provideLanguage } from './ui/language';
+import { Retracing } from './ui/retracing';
 
 new Worker(new URL('./locale-data.worker', import.meta.url), { type: 'module' });
 
@@ -24,6 +26,7 @@ void bootstrapApplication(Root, {
     // Taking a style sheet away makes the browser restyle the whole page.
     { provide: REMOVE_STYLES_ON_COMPONENT_DESTROY, useValue: false },
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    { provide: NavController, useClass: Retracing },
     // 'computed' keeps the browser's history intact when someone chooses to stay on a changed form.
     provideRouter(
       ROUTES,

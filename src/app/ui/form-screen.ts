@@ -1,8 +1,6 @@
 import { DestroyRef, Directive, inject } from '@angular/core';
-import { NavigationEnd, Router } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
-import { filter, firstValueFrom } from 'rxjs';
 import { Typing } from '../data/typing';
 import { InputScreen } from './input-screen';
 
@@ -12,8 +10,6 @@ export abstract class FormScreen extends InputScreen {
   protected readonly navigation = inject(NavController);
   private readonly lifetime = inject(DestroyRef);
   private readonly outlet = inject(IonRouterOutlet);
-  private readonly router = inject(Router);
-  private readonly arrival = this.router.currentNavigation();
 
   /** Where Back leads when the screen was opened by its address. */
   abstract readonly back: string | undefined;
@@ -43,15 +39,7 @@ export abstract class FormScreen extends InputScreen {
     });
   }
 
-  /** The form gives way to the screen that it was opened from, in the browser's history too. */
   protected leave(): Promise<unknown> {
-    const { router, arrival } = this;
-    const from = this.outlet.canGoBack() ? arrival?.previousNavigation?.finalUrl : undefined;
-    const wasPushed = arrival?.trigger === 'imperative' && !arrival.extras.replaceUrl;
-    if (!from || !wasPushed || router.lastSuccessfulNavigation()?.id !== arrival.id)
-      return this.navigation.navigateBack(from ?? this.back ?? '/', { replaceUrl: true });
-    // That screen is the entry before this one, and taking this one's place would make it two.
-    this.navigation.back();
-    return firstValueFrom(router.events.pipe(filter((event) => event instanceof NavigationEnd)));
+    return this.outlet.canGoBack() ? this.outlet.pop() : this.navigation.navigateBack(this.back ?? '/');
   }
 }

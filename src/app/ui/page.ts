@@ -53,8 +53,6 @@ export class Page {
   }
 
   protected goBack(otherwise: string): void {
-    if (!this.outlet.canGoBack()) return void this.navigation.navigateBack(otherwise);
-    this.navigation.setDirection('back');
-    void this.outlet.pop();
+    void (this.outlet.canGoBack() ? this.outlet.pop() : this.navigation.navigateBack(otherwise));
   }
 }
