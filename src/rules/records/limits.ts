@@ -9,12 +9,25 @@ export const LIMITS = {
   changes: 500,
   saveBytes: 1_000_000,
   newOrders: 10,
+  /** What one save may come to: in records, in locks that it meets, and in characters of JSON. */
+  recordsRead: 20_000,
+  locksRead: 100_000,
+  lengthRead: 30_000_000,
+  recordsWritten: 5000,
+  lengthWritten: 8_000_000,
   /** Of one event. */
   blocks: 200,
   lines: 1000,
   revisions: 100,
+  /** Of its blocks and lines, with those that were removed. */
+  everAdded: 5000,
+  notesLength: 1_000_000,
   /** Of the snapshots of all of an event's revisions, as JSON. */
   ordersLength: 20_000_000,
+  /** Of one property, with those that are inactive. */
+  venues: 500,
+  users: 2000,
+  catalogueEntries: 10_000,
 };
 
 export const isTooLargeToSend = (changes: readonly object[]): boolean =>

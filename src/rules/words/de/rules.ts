@@ -68,6 +68,17 @@ export const rules = translation('de', 'rules', {
       'Ein Function Sheet hat höchstens {{most}} Versionen. Buchen Sie das Ausstehende als weitere Veranstaltung.',
     ordersTooLong:
       'Die Versionen einer Veranstaltung fassen höchstens 20 MB Text. Kürzen Sie die Notizen oder buchen Sie den Rest als weitere Veranstaltung.',
+    tooManyEverAdded:
+      'Eine Veranstaltung fasst höchstens {{most}} Programmpunkte und Positionen, entfernte mitgezählt. Buchen Sie den Rest als weitere Veranstaltung.',
+    notesTooLong:
+      'Die Notizen zu den Programmpunkten und Positionen einer Veranstaltung, auch zu entfernten, fassen höchstens {{most}} Zeichen. Kürzen Sie einige oder buchen Sie den Rest als weitere Veranstaltung.',
+    tooMuchWork:
+      'Dieser Speichervorgang betrifft zu viel auf einmal. Ändern Sie weniger Veranstaltungen oder Positionen zugleich oder kürzen Sie sehr lange Notizen und Beschreibungen.',
+    tooManyVenues:
+      'Ein Hotel hat höchstens {{most}} Räume, inaktive mitgezählt. Verwenden Sie einen, der nicht mehr gebraucht wird.',
+    tooManyUsers: 'Ein Hotel hat höchstens {{most}} Benutzer, inaktive mitgezählt.',
+    tooManyEntries:
+      'Ein Katalog fasst höchstens {{most}} Einträge, inaktive mitgezählt. Verwenden Sie einen, der nicht mehr gebraucht wird.',
     unknownEntity: '„{{entity}}“ lässt sich nicht speichern.',
     needsUuid: 'Ein neuer Datensatz braucht eine UUID als ID.',
     exists: 'Das wurde bereits angelegt.',

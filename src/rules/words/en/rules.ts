@@ -60,6 +60,16 @@ export const rules = {
     tooManyRevisions: 'An event’s order has at most {{most}} revisions. Book what is still to come as another event.',
     ordersTooLong:
       'An event’s revisions hold at most 20 MB of text. Shorten its notes, or book the rest as another event.',
+    tooManyEverAdded:
+      'An event holds at most {{most}} functions and lines, counting those that were removed. Book the rest as another event.',
+    notesTooLong:
+      'The notes on an event’s functions and lines, removed ones too, hold at most {{most}} characters. Shorten some, or book the rest as another event.',
+    tooMuchWork:
+      'This save involves too much at once. Change fewer events or lines at a time, or shorten very long notes and descriptions.',
+    tooManyVenues: 'A hotel has at most {{most}} venues, counting inactive ones. Reuse one that is no longer needed.',
+    tooManyUsers: 'A hotel has at most {{most}} users, counting inactive ones.',
+    tooManyEntries:
+      'A catalogue holds at most {{most}} entries, counting inactive ones. Reuse one that is no longer needed.',
     unknownEntity: '“{{entity}}” is not something that can be saved.',
     needsUuid: 'A new record needs a UUID as its id.',
     exists: 'That has already been created.',

@@ -64,6 +64,17 @@ export const rules = translation('es', 'rules', {
     tooManyRevisions: 'Una orden admite como máximo {{most}} revisiones. Reserve lo que queda como otro evento.',
     ordersTooLong:
       'Las revisiones de un evento admiten como máximo 20 MB de texto. Acorte las notas o reserve el resto como otro evento.',
+    tooManyEverAdded:
+      'Un evento admite como máximo {{most}} funciones y líneas, contando las eliminadas. Reserve el resto como otro evento.',
+    notesTooLong:
+      'Las notas de las funciones y líneas de un evento, también de las eliminadas, admiten como máximo {{most}} caracteres. Acorte algunas o reserve el resto como otro evento.',
+    tooMuchWork:
+      'Son demasiados datos para guardarlos de una vez. Cambie menos eventos o líneas a la vez, o acorte las notas y descripciones muy largas.',
+    tooManyVenues:
+      'Un hotel admite como máximo {{most}} salones, contando los inactivos. Reutilice uno que ya no necesite.',
+    tooManyUsers: 'Un hotel admite como máximo {{most}} usuarios, contando los inactivos.',
+    tooManyEntries:
+      'Un catálogo admite como máximo {{most}} entradas, contando las inactivas. Reutilice una que ya no necesite.',
     unknownEntity: '«{{entity}}» no es algo que se pueda guardar.',
     needsUuid: 'Un registro nuevo necesita un UUID como id.',
     exists: 'Eso ya se ha creado.',
