@@ -114,5 +114,14 @@ export const MIGRATIONS = [
     WHERE entity IN ('Property', 'User', 'MenuItem', 'EventOrder', 'Acknowledgement');
   UPDATE accounts SET cursor_key = hex(randomblob(16))
     WHERE user_id IN (SELECT id FROM records WHERE entity = 'User' AND fields ->> 'role' = 'operations');
+
+  -- The fields that records have frozen, as JSON, so that a record can be read and changed without them.
+  CREATE TABLE frozen (
+    record_id TEXT NOT NULL,
+    field TEXT NOT NULL,
+    length INTEGER NOT NULL,
+    value TEXT NOT NULL,
+    PRIMARY KEY (record_id, field)
+  ) STRICT;
   `,
 ];
