@@ -4,7 +4,6 @@ import type { EventFile } from '../../../rules/records/event-file';
 import { clockOf } from '../../../rules/time/property-time';
 import { Hotel } from '../../data/hotel';
 import { afterPaint } from '../../ui/after-paint';
-import { DEPARTMENT_CHOICES } from '../../ui/department-choices';
 import { FieldInput } from '../../ui/field-input';
 import { Language } from '../../ui/language';
 import type { Batch } from './batch';
@@ -26,7 +25,7 @@ import { placeKeeper } from './place-keeper';
           kind="select"
           [label]="words.t('terms.field.department')"
           [field]="fields.department"
-          [choices]="departments"
+          [choices]="batch().pattern.departments()"
         />
       }
       <app-field kind="time" [label]="words.t('terms.field.time')" [field]="fields.time" />
@@ -84,7 +83,6 @@ export class BatchPanel {
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
   protected readonly keepInPlace = placeKeeper();
-  protected readonly departments = DEPARTMENT_CHOICES;
 
   protected readonly options = computed(() => {
     const { words } = this;

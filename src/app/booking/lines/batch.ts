@@ -33,8 +33,10 @@ export class Batch {
     this.list.add(line);
   }
 
-  /** A half-typed time reaches the lines as no time, so it has to be caught here. */
+  /** A half-typed time reaches the lines as no time, so it has to be caught here. A department is asked for once. */
   fields(): AnyField[] {
-    return [this.pattern.fields.time];
+    const { time, department } = this.pattern.fields;
+    const anyUndecided = this.list.drafts().some((line) => this.added.has(line) && line.fields.department?.problem());
+    return department && anyUndecided ? [department, time] : [time];
   }
 }

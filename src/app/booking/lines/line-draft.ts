@@ -2,23 +2,36 @@ import { computed, type Signal } from '@angular/core';
 import { blockOf, headCount } from '../../../rules/booking/functions';
 import { lineAmount } from '../../../rules/money/money';
 import type { EventFile } from '../../../rules/records/event-file';
-import { INPUTS } from '../../../rules/records/inputs';
+import { against, INPUTS } from '../../../rules/records/inputs';
 import { findRow } from '../../../rules/records/record-source';
 import type { Row } from '../../../rules/records/records';
 import { message, type Words } from '../../../rules/words/message';
+import { type Department, DEPARTMENTS } from '../../../rules/words/vocabulary';
 import type { Hotel } from '../../data/hotel';
-import { amountField, countField, fieldsToSend, optionalField, textField } from '../../ui/field';
+import { amountField, countField, Field, fieldsToSend, optionalField, textField } from '../../ui/field';
+import { type Choice, choicesOf } from '../../ui/field-input';
 import { newTarget } from '../../ui/new-target';
 import type { Draft } from '../draft-list';
 
 /** What a line is of, and at what price. */
 export type LineItem =
   | Pick<Row<'EventMenuLine'>, 'menuItemId' | 'unitPrice'>
-  | Pick<Row<'EventRequirement'>, 'requirementItemId' | 'customName' | 'department' | 'unitPrice'>;
+  | (Pick<Row<'EventRequirement'>, 'requirementItemId' | 'customName' | 'unitPrice'> & { department: Department | '' });
 
 type Line = LineItem & Pick<Row<'EventMenuLine'>, 'id' | 'version' | 'blockId' | 'quantity' | 'time' | 'note'>;
 
 const RULES = INPUTS.EventRequirement;
+
+/** A custom item starts with none chosen, since work that is left to a default reaches nobody. */
+const departmentField = (initial: Department | '') =>
+  new Field<Department>(initial, (typed) =>
+    typed ? against(RULES.department, typed) : { problem: message('forms.line.needsDepartment') },
+  );
+
+const UNCHOSEN: Choice = { value: '', label: message('forms.line.chooseDepartment') };
+const DEPARTMENT_ANSWERS = choicesOf(DEPARTMENTS, (department) =>
+  message(department === 'none' ? 'forms.line.chargeOnly' : `terms.department.${department}`),
+);
 
 /** A menu line or a requirement while it is being edited. */
 export class LineDraft implements Draft {
@@ -34,6 +47,9 @@ export class LineDraft implements Draft {
   );
   readonly amount = computed((): bigint =>
     lineAmount({ quantity: this.fields.quantity.value() ?? 0, unitPrice: this.fields.unitPrice.value() ?? '0.00' }),
+  );
+  readonly departments = computed((): Choice[] =>
+    this.fields.department?.value() ? DEPARTMENT_ANSWERS : [UNCHOSEN, ...DEPARTMENT_ANSWERS],
   );
   readonly removedMeanwhile = computed((): boolean => {
     const { menu, requirements } = this.file();
@@ -54,7 +70,7 @@ export class LineDraft implements Draft {
         line.customName !== null && { customName: textField(RULES.customName, line.customName) }),
       quantity: countField(RULES.quantity, line.quantity),
       unitPrice: amountField(RULES.unitPrice, hotel.speaker(), line.unitPrice),
-      ...('department' in line && { department: textField(RULES.department, line.department) }),
+      ...('department' in line && { department: departmentField(line.department) }),
       blockId: optionalField(RULES.blockId, line.blockId),
       time: optionalField(RULES.time, line.time),
       note: textField(RULES.note, line.note),

@@ -24,7 +24,7 @@
       kind="select"
       [label]="words.t('terms.field.department')"
       [field]="fields.department"
-      [choices]="departments"
+      [choices]="line().departments()"
     />
   }
 </ng-template>

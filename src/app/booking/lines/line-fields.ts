@@ -6,7 +6,6 @@ import { findRow } from '../../../rules/records/record-source';
 import { clockOf } from '../../../rules/time/property-time';
 import { message } from '../../../rules/words/message';
 import { Hotel } from '../../data/hotel';
-import { DEPARTMENT_CHOICES } from '../../ui/department-choices';
 import { type Choice, FieldInput } from '../../ui/field-input';
 import { Language } from '../../ui/language';
 import { Disclosure } from '../disclosure';
@@ -30,7 +29,6 @@ export class LineFields {
 
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
-  protected readonly departments = DEPARTMENT_CHOICES;
 
   protected readonly title = computed(() => this.line().fields.customName?.value() ?? this.line().name);
   protected readonly description = computed(

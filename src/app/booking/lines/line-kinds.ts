@@ -45,6 +45,6 @@ export const LINE_KINDS: Record<'menu' | 'requirements', LineKind> = {
         const item = { requirementItemId: id, customName: null, department, unitPrice };
         return { id, name, description: '', about: aboutRequirementItem(entry), item };
       }),
-    custom: { requirementItemId: null, customName: '', department: 'none', unitPrice: '0.00' },
+    custom: { requirementItemId: null, customName: '', department: '', unitPrice: '0.00' },
   },
 };

@@ -14,7 +14,7 @@ import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
 import { Language } from '../../ui/language';
 import { functionLabel } from '../choices';
-import { DraftList } from '../draft-list';
+import { anyProblem, DraftList } from '../draft-list';
 import { limitPassed } from '../limit-passed';
 import { Batch } from './batch';
 import { BatchPanel } from './batch-panel';
@@ -105,11 +105,11 @@ export class LinesPage extends FormScreen {
     else if (this.hasRoom()) batch.addFor(blockId);
   }
 
-  protected finish({ pattern }: Batch): void {
-    pattern.fields.time.control.markAsTouched();
-    if (pattern.fields.time.problem()) return this.focus('app-batch-panel [aria-invalid="true"]');
+  protected finish(batch: Batch): void {
+    for (const field of batch.fields()) field.control.markAsTouched();
+    if (anyProblem(batch.fields())) return this.focus('app-batch-panel [aria-invalid="true"]');
     this.batch.set(undefined);
-    this.focus(`[id="${pattern.itemId ?? 'add-custom'}"]`);
+    this.focus(`[id="${batch.pattern.itemId ?? 'add-custom'}"]`);
   }
 
   /** A line that is given another function is drawn anew under that one's heading. */
