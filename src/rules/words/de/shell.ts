@@ -54,6 +54,13 @@ export const shell = translation('de', 'shell', {
     downloading: 'Die Daten des Hotels werden geladen: bisher {{records}}.',
     connectToDownload: 'Verbinden Sie sich, um die Daten des Hotels fertig zu laden: bisher {{records}}.',
   },
+  direct: {
+    unanswered:
+      'Der Server hat nicht geantwortet; die Änderung ist womöglich trotzdem angekommen. Speichern Sie zur Sicherheit erneut, sobald eine Verbindung besteht.',
+    signedOut:
+      'Ihre Anmeldung ist beendet, daher lässt sich dies nicht speichern. Verlassen Sie das Formular, melden Sie sich an und geben Sie es erneut ein.',
+    otherRelease: 'Dies lässt sich erst speichern, wenn App und Server dieselbe Version haben.',
+  },
   failure: '{{what}} ({{cause}})',
   storage: {
     failed:
@@ -80,6 +87,9 @@ export const shell = translation('de', 'shell', {
       '{{name}} hat auf diesem Gerät {{count}} nicht gesendete Änderung, die auf die nächste Anmeldung wartet.',
     waiting_other:
       '{{name}} hat auf diesem Gerät {{count}} nicht gesendete Änderungen, die auf die nächste Anmeldung warten.',
+    discard_one: 'Die nicht gesendete Änderung von {{name}} verwerfen?',
+    discard_other: 'Die {{count}} nicht gesendeten Änderungen von {{name}} verwerfen?',
+    onlyCopy: 'Dieses Gerät hat die einzige Kopie. Sie lässt sich nicht wiederherstellen.',
     server: 'Serveradresse',
     serverHint: 'Der Admin Ihres Hotels kennt sie.',
     needsHttps: 'Die App braucht eine https://-Adresse, weil Telefone einfaches http blockieren.',
@@ -99,6 +109,9 @@ export const shell = translation('de', 'shell', {
     signOut: 'Abmelden',
     unsent_one: '{{count}} Änderung hat den Server nicht erreicht',
     unsent_other: '{{count}} Änderungen haben den Server nicht erreicht',
+    offline: 'Ohne Verbindung abmelden?',
+    noWayBack:
+      'Ohne Verbindung können Sie sich nicht wieder anmelden. Der Server erfährt es bei der nächsten Verbindung.',
     unsentStays:
       'Nicht gesendete Arbeit bleibt auf diesem Gerät, bis Sie sich hier wieder anmelden. Vorher sieht sie niemand.',
     stay: 'Angemeldet bleiben',
@@ -123,6 +136,14 @@ export const shell = translation('de', 'shell', {
     onlyCopy: 'Dies ist die einzige Kopie.',
     keep: 'Behalten',
     followsOn: 'Dies baut auf einer Änderung weiter oben auf, die nicht gespeichert wurde.',
+  },
+  ownAccount: {
+    deactivate: 'Ihr eigenes Konto deaktivieren?',
+    deactivated: 'Sie werden sofort abgemeldet, und nur ein anderer Admin kann Sie wieder zulassen.',
+    demote: 'Ihre Admin-Rolle abgeben?',
+    demoted:
+      'Sie können das Hotel dann nicht mehr einrichten, und nur ein anderer Admin kann Ihnen die Rolle zurückgeben.',
+    confirm: 'Fortfahren',
   },
   roleChanged: {
     header: 'Ihre Rolle hat sich geändert',

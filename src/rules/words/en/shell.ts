@@ -49,6 +49,12 @@ export const shell = {
     downloading: 'Downloading the hotel’s records: {{records}} so far.',
     connectToDownload: 'Connect to finish downloading the hotel’s records: {{records}} so far.',
   },
+  direct: {
+    unanswered:
+      'No answer came from the server, so this may have gone through. To be sure, save again once there is a connection.',
+    signedOut: 'Your sign-in has ended, so this cannot be saved. Leave the form, sign in, and enter it again.',
+    otherRelease: 'This cannot be saved until the app and the server are of the same release.',
+  },
   failure: '{{what}} ({{cause}})',
   storage: {
     failed:
@@ -72,6 +78,9 @@ export const shell = {
     ended: 'Your sign-in has ended. Sign in again.',
     waiting_one: '{{name}} has {{count}} unsent change on this device, waiting for their next sign-in.',
     waiting_other: '{{name}} has {{count}} unsent changes on this device, waiting for their next sign-in.',
+    discard_one: 'Discard {{name}}’s unsent change?',
+    discard_other: 'Discard {{name}}’s {{count}} unsent changes?',
+    onlyCopy: 'This device has the only copy. It cannot be brought back.',
     server: 'Server address',
     serverHint: 'Your hotel’s admin has it.',
     needsHttps: 'The app needs an https:// address, because phones block plain http.',
@@ -91,6 +100,8 @@ export const shell = {
     signOut: 'Sign out',
     unsent_one: '{{count}} change has not reached the server',
     unsent_other: '{{count}} changes have not reached the server',
+    offline: 'Sign out while offline?',
+    noWayBack: 'You cannot sign in again without a connection. The server is told at the next one.',
     unsentStays: 'Unsent work stays on this device until you sign in here again. Nobody else will see it before then.',
     stay: 'Stay signed in',
   },
@@ -113,6 +124,13 @@ export const shell = {
     onlyCopy: 'This is the only copy of it.',
     keep: 'Keep',
     followsOn: 'It builds on a change above that was not saved.',
+  },
+  ownAccount: {
+    deactivate: 'Deactivate your own account?',
+    deactivated: 'You are signed out at once, and only another admin can let you back in.',
+    demote: 'Give up your admin role?',
+    demoted: 'You can no longer set up the hotel, and only another admin can give the role back.',
+    confirm: 'Go ahead',
   },
   roleChanged: {
     header: 'Your role has changed',

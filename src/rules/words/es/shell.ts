@@ -52,6 +52,13 @@ export const shell = translation('es', 'shell', {
     downloading: 'Descargando los datos del hotel: {{records}} hasta ahora.',
     connectToDownload: 'Conéctese para terminar de descargar los datos del hotel: {{records}} hasta ahora.',
   },
+  direct: {
+    unanswered:
+      'El servidor no ha respondido, así que puede que el cambio se haya aplicado. Para asegurarse, guarde de nuevo cuando haya conexión.',
+    signedOut:
+      'Su sesión ha terminado, así que esto no se puede guardar. Salga del formulario, inicie sesión y vuelva a introducirlo.',
+    otherRelease: 'Esto no se puede guardar hasta que la aplicación y el servidor sean de la misma versión.',
+  },
   failure: '{{what}} ({{cause}})',
   storage: {
     failed:
@@ -76,6 +83,9 @@ export const shell = translation('es', 'shell', {
     ended: 'Su sesión ha terminado. Iníciela de nuevo.',
     waiting_one: '{{name}} tiene {{count}} cambio sin enviar en este dispositivo, a la espera de su próxima sesión.',
     waiting_other: '{{name}} tiene {{count}} cambios sin enviar en este dispositivo, a la espera de su próxima sesión.',
+    discard_one: '¿Descartar el cambio sin enviar de {{name}}?',
+    discard_other: '¿Descartar los {{count}} cambios sin enviar de {{name}}?',
+    onlyCopy: 'Este dispositivo tiene la única copia. No se podrá recuperar.',
     server: 'Dirección del servidor',
     serverHint: 'La tiene el administrador de su hotel.',
     needsHttps: 'La aplicación necesita una dirección https://, porque los teléfonos bloquean http.',
@@ -95,6 +105,8 @@ export const shell = translation('es', 'shell', {
     signOut: 'Cerrar sesión',
     unsent_one: '{{count}} cambio no ha llegado al servidor',
     unsent_other: '{{count}} cambios no han llegado al servidor',
+    offline: '¿Cerrar la sesión sin conexión?',
+    noWayBack: 'Sin conexión no podrá volver a iniciar sesión. Se avisará al servidor en cuanto la haya.',
     unsentStays:
       'El trabajo sin enviar queda en este dispositivo hasta que vuelva a iniciar sesión aquí. Nadie más lo verá antes.',
     stay: 'Mantener la sesión',
@@ -119,6 +131,13 @@ export const shell = translation('es', 'shell', {
     onlyCopy: 'Es la única copia.',
     keep: 'Conservar',
     followsOn: 'Depende de un cambio anterior que no se ha guardado.',
+  },
+  ownAccount: {
+    deactivate: '¿Desactivar su propia cuenta?',
+    deactivated: 'Su sesión se cierra de inmediato y solo otro administrador puede devolverle el acceso.',
+    demote: '¿Dejar de ser administrador?',
+    demoted: 'Ya no podrá configurar el hotel y solo otro administrador puede devolverle el rol.',
+    confirm: 'Continuar',
   },
   roleChanged: {
     header: 'Su rol ha cambiado',

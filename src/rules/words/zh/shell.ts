@@ -50,6 +50,11 @@ export const shell = translation('zh', 'shell', {
     downloading: '正在下载酒店数据：已完成 {{records}} 条。',
     connectToDownload: '请联网以完成酒店数据下载：已完成 {{records}} 条。',
   },
+  direct: {
+    unanswered: '服务器没有应答，此更改可能已经生效。为确保无误，请在联网后再次保存。',
+    signedOut: '登录已结束，因此无法保存。请离开此表单，重新登录后再次输入。',
+    otherRelease: '应用与服务器的版本一致后才能保存。',
+  },
   failure: '{{what}}（{{cause}}）',
   storage: {
     failed: '此设备无法存储该更改。请释放空间后重试，或重新加载；已输入的内容会保留。',
@@ -68,6 +73,8 @@ export const shell = translation('zh', 'shell', {
     busy: '正在登录…',
     ended: '登录已结束。请重新登录。',
     waiting_other: '{{name}} 在此设备上有 {{count}} 项更改未发送，将在其下次登录时发送。',
+    discard_other: '要放弃 {{name}} 未发送的 {{count}} 项更改吗？',
+    onlyCopy: '此设备上的是唯一副本，放弃后无法恢复。',
     server: '服务器地址',
     serverHint: '请向酒店管理员索取。',
     needsHttps: '应用需要 https:// 地址，因为手机会阻止普通 http。',
@@ -86,6 +93,8 @@ export const shell = translation('zh', 'shell', {
     import: '从电子表格导入',
     signOut: '退出登录',
     unsent_other: '有 {{count}} 项更改尚未送达服务器',
+    offline: '要在离线时退出登录吗？',
+    noWayBack: '没有网络将无法重新登录。下次联网时会通知服务器。',
     unsentStays: '未发送的工作会保留在此设备上，直到您再次在此登录。此前其他人看不到。',
     stay: '保持登录',
   },
@@ -108,6 +117,13 @@ export const shell = translation('zh', 'shell', {
     onlyCopy: '这是唯一的副本。',
     keep: '保留',
     followsOn: '它依赖于上面一项未保存的更改。',
+  },
+  ownAccount: {
+    deactivate: '要停用您自己的账号吗？',
+    deactivated: '您将立即退出登录，只有其他管理员才能恢复您的账号。',
+    demote: '要放弃管理员角色吗？',
+    demoted: '您将无法再设置酒店，只有其他管理员才能恢复该角色。',
+    confirm: '继续',
   },
   roleChanged: {
     header: '您的角色已更改',
