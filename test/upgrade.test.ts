@@ -1,6 +1,6 @@
 // What earlier releases really stored, opened by this release.
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync } from 'node:fs';
+import { mkdtempSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, test } from 'vitest';
@@ -12,7 +12,7 @@ import { acknowledgement, orderFor, patch } from './support/changes';
 import { Client, overHttp } from './support/client';
 import { banquet } from './support/command-line';
 import { byId, openTab } from './support/device';
-import { scratchFolder, serving } from './support/server';
+import { running, scratchFolder, serving } from './support/server';
 
 const folder = scratchFolder();
 
@@ -30,6 +30,15 @@ const rowsIn = (file) =>
   raw(file, (sqlite) => sqlite.prepare('SELECT seq, entity, id, version, fields FROM records ORDER BY seq').all()).map(
     (row) => ({ ...row, fields: JSON.parse(row.fields) }),
   );
+
+const contentsOf = (file) =>
+  raw(file, (sqlite) => ({
+    version: sqlite.pragma('user_version'),
+    tables: sqlite.prepare('SELECT sql FROM sqlite_schema ORDER BY name').pluck().all(),
+    settings: sqlite.prepare(`SELECT * FROM settings WHERE name <> 'backupTakenAt' ORDER BY name`).all(),
+    accounts: sqlite.prepare('SELECT * FROM accounts ORDER BY user_id').all(),
+    records: rowsIn(file),
+  }));
 
 const named = (records, name) => records.find(({ fields }) => fields.name === name);
 
@@ -81,13 +90,40 @@ describe.each(['0.1.0', '0.1.1', '0.2.0'])('from %s', (release) => {
     expect(named(after, 'Late party').fields.reversion.reason).toContain('Spring gala');
   });
 
-  test('a command leaves the records as they are, since the old server may still be running', () => {
+  test('no command but serve changes it, since the old server may still be running', () => {
     const data = mkdtempSync(join(folder, 'data-'));
     const file = oldDatabase(join(data, 'banquet.db'));
-    const before = rowsIn(file);
+    const before = contentsOf(file);
+    const email = ['--email', signIn.user.email.replace('sales', 'admin')];
+    const hotel = ['--name', 'New', '--currency', 'EUR', '--timezone', 'UTC', '--admin-email', 'new@example.com'];
+    for (const command of [
+      ['reset-password', ...email],
+      ['add-property', ...hotel],
+      ['export', 'venues', ...email, '--to', join(data, 'venues.csv')],
+    ])
+      expect(banquet([...command, '--data', data]).stderr).toMatch(/from an older release/);
     expect(banquet(['backup', '--data', data, '--to', join(data, 'backup.db')]).status).toBe(0);
-    expect([rowsIn(file), rowsIn(join(data, 'backup.db'))]).toEqual([before, before]);
-  });
+    expect([contentsOf(file), contentsOf(join(data, 'backup.db'))]).toEqual([before, before]);
+  }, 60_000);
+
+  test('serve waits for the old server to stop, and keeps one backup from before the upgrade', async () => {
+    const data = mkdtempSync(join(folder, 'data-'));
+    const file = oldDatabase(join(data, 'banquet.db'));
+    const before = contentsOf(file);
+    raw(file, (oldServer) => {
+      oldServer.prepare('SELECT count(*) FROM records').get();
+      expect(banquet(['serve', '--data', data, '--port', '0']).stderr).toMatch(/Stop it/);
+    });
+    const blocked = banquet(['serve', '--data', data, '--port', '0', '--backups', join(file, 'nowhere')]);
+    expect(blocked.stderr).toMatch(/not upgraded.*ENOTDIR/);
+    expect(contentsOf(file)).toEqual(before);
+
+    await (await running(data)).stop();
+    await running(data);
+    const kept = readdirSync(join(data, 'backups')).filter((name) => name.includes('before-upgrade'));
+    expect(kept.map((name) => contentsOf(join(data, 'backups', name)))).toEqual([before]);
+    expect(contentsOf(file)).not.toEqual(before);
+  }, 60_000);
 
   test('a user who was deactivated gets no sign-in back', async () => {
     const admin = await (await upgraded()).as('admin');

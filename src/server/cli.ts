@@ -1,22 +1,19 @@
 #!/usr/bin/env node
 import { existsSync, mkdirSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
-import { setTimeout } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { version } from '../../package.json';
 import { type Input, readFields } from '../rules/records/inputs';
 import { type Kind, KINDS } from '../sheets/columns';
 import { ANSWERS } from '../sheets/read/conventions';
-import { createApp } from './app';
+import { AnyRelease } from './database/any-release';
 import { Database } from './database/database';
 import { generatePassword } from './passwords';
 import { addProperty, resetPassword, UNNAMED_PROPERTY } from './properties';
-import { takeOverFromBackup } from './restore';
+import { openToServe, serve, type ServeOptions } from './serve';
 import { EXPORT_KINDS, exportFile, type ExportKind, importFile, type ImportOptions } from './sheet-commands';
 
 const FIRST_ADMIN = 'admin@example.com';
-const SHUTDOWN_GRACE_MS = 2000;
 
 // The database holds password hashes and the signing secret.
 process.umask(0o077);
@@ -33,12 +30,25 @@ function printSignIn(email: string): void {
   );
 }
 
-function openDatabase(folder: string, { create = false, upgrade = false } = {}): Database {
+function databaseIn(folder: string, { create = false } = {}): string {
   const file = join(folder, 'banquet.db');
   if (create) mkdirSync(folder, { recursive: true });
   else if (!existsSync(file)) throw new Error(`There is no database at ${resolve(file)}. Name its folder with --data.`);
-  // A new database has nothing to upgrade, and is marked as being of this release.
-  return new Database(file, { upgrade: upgrade || !existsSync(file) });
+  return file;
+}
+
+/** Only `serve` upgrades, because a server of the older release may be running beside any other command. */
+function openDatabase(folder: string, { create = false } = {}): Database {
+  const file = databaseIn(folder, { create });
+  const found = new AnyRelease(file);
+  const { isOlder } = found;
+  found.close();
+  if (isOlder) {
+    throw new Error(
+      'This database is from an older release. Use that release’s command, or stop its server and start this one to upgrade it.',
+    );
+  }
+  return new Database(file);
 }
 
 async function withDatabase(folder: string, work: (database: Database) => Promise<void>): Promise<void> {
@@ -60,39 +70,17 @@ command('serve', 'serve the API and the app')
   .option('--port <port>', 'the port to listen on', readPort, 8080)
   .option('--host <host>', 'the address to listen on', '127.0.0.1')
   .option('--trust-proxy', 'take client addresses from the reverse proxy in front')
-  .action(
-    async ({ data, port, host, trustProxy }: { data: string; port: number; host: string; trustProxy?: boolean }) => {
-      // A log on a full disk must not take the server down.
-      process.stdout.on('error', () => undefined);
-      const database = openDatabase(data, { create: true, upgrade: true });
-      if (database.exclusive)
-        console.log('The disk is full. Free some space, and restart the server before running any other command.');
-      const restore = takeOverFromBackup(database, new Date());
-      if (restore) {
-        console.log(
-          'Restored from a backup. Everyone must sign in again, the orders of events that have not ended are outdated, ' +
-            `and order numbers skip ahead by ${restore.numbersSkipped}.`,
-        );
-      }
-      if (database.propertyIds().length === 0) {
-        await addProperty(database, UNNAMED_PROPERTY, { email: FIRST_ADMIN, password });
-        printSignIn(FIRST_ADMIN);
-      }
-      const app = await createApp({
-        database,
-        trustProxy,
-        appFolder: fileURLToPath(new URL('../../dist/app', import.meta.url)),
-      });
-      const stop = async () => {
-        // Closing waits for every open request, and one that was half sent may never end.
-        await Promise.race([app.close(), setTimeout(SHUTDOWN_GRACE_MS)]);
-        database.close();
-        process.exit();
-      };
-      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
-      console.log(`Banquet is running at ${await app.listen({ port, host })}`);
-    },
-  );
+  .option('--backups <dir>', 'the folder for backups (default: "backups" in the data folder)')
+  .action(async ({ data, ...options }: ServeOptions & { data: string }) => {
+    // A log on a full disk must not take the server down.
+    process.stdout.on('error', () => undefined);
+    const database = await openToServe(databaseIn(data, { create: true }), options);
+    if (database.propertyIds().length === 0) {
+      await addProperty(database, UNNAMED_PROPERTY, { email: FIRST_ADMIN, password });
+      printSignIn(FIRST_ADMIN);
+    }
+    await serve(database, options);
+  });
 
 command('add-property', 'create an empty property and its admin')
   .requiredOption('--name <name>', 'the hotel’s name')
@@ -121,7 +109,7 @@ command('backup', 'write a consistent copy of the database')
   .requiredOption('--to <file>', 'the file to create')
   .action(({ data, to }: { data: string; to: string }) => {
     if (existsSync(to)) throw new Error(`${resolve(to)} already exists. Choose a new file name.`);
-    const database = openDatabase(data);
+    const database = new AnyRelease(databaseIn(data));
     mkdirSync(dirname(to), { recursive: true });
     database.backUpTo(to, new Date());
     database.close();

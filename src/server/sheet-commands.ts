@@ -4,7 +4,6 @@ import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'no
 import { basename, dirname, extname, resolve } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { type EventFile, eventFile, wholeSpan } from '../rules/records/event-file';
-import { EDITION } from '../rules/records/format';
 import { normalEmail } from '../rules/records/inputs';
 import { mayAdminister } from '../rules/records/permissions';
 import { findRow } from '../rules/records/record-source';
@@ -35,8 +34,6 @@ const TURNS = { writingMs: 100, restingMs: 30 };
 
 /** The admin's property. */
 function hotelOf(database: Database, email: string) {
-  if (database.setting('edition') < EDITION)
-    throw new Error('This database is from an older release. Start this release’s server once to upgrade it.');
   const actor = database.accounts.byEmail(normalEmail(email))?.user;
   if (!actor) throw new Refusal('missing', message('rules.server.noSuchUser', { email }));
   if (!actor.active || !mayAdminister(actor.role)) throw new Error(`${actor.email} is not an active admin.`);

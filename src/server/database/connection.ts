@@ -1,8 +1,5 @@
 import Sqlite from 'better-sqlite3';
 import { isFullDisk } from './full-disk';
-import { MIGRATIONS } from './schema';
-
-export const NEWER_RELEASE = 'This database was written by a newer release. Upgrade the server to open it.';
 
 function open(file: string, locking: 'NORMAL' | 'EXCLUSIVE'): Sqlite.Database {
   const sqlite = new Sqlite(file);
@@ -21,24 +18,15 @@ function open(file: string, locking: 'NORMAL' | 'EXCLUSIVE'): Sqlite.Database {
   }
 }
 
-/** A migrated SQLite file, with its statements prepared once. */
+/** An SQLite file, with its statements prepared once. */
 export class Connection {
-  private readonly sqlite: Sqlite.Database;
+  protected readonly sqlite: Sqlite.Database;
   private readonly statements = new Map<string, Sqlite.Statement>();
   private readonly runTransaction: Sqlite.Transaction<(work: () => unknown) => unknown>;
 
   constructor(file: string) {
     this.sqlite = open(file, 'NORMAL');
     this.runTransaction = this.sqlite.transaction((work) => work());
-    this.transaction(() => this.migrate());
-  }
-
-  private migrate(): void {
-    const version = this.sqlite.pragma('user_version', { simple: true }) as number;
-    if (version > MIGRATIONS.length) throw new Error(NEWER_RELEASE);
-    for (const [index, migration] of MIGRATIONS.slice(version).entries()) {
-      this.sqlite.exec(`${migration}; PRAGMA user_version = ${version + index + 1}`);
-    }
   }
 
   get inTransaction(): boolean {
