@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { delimiter, join, resolve } from 'node:path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -22,9 +22,22 @@ export function installBrowser() {
   run(rootOnDebian() ? aptInstall('chromium fonts-noto-cjk') : 'npx playwright install chromium');
 }
 
-export function installWebKit() {
-  if (onPath(['WebKitWebDriver']) && onPath(['xvfb-run'])) return;
-  const packages = 'webkit2gtk-driver xvfb xauth';
-  if (!rootOnDebian()) throw new Error(`The WebKit run needs Linux, with these Debian packages: ${packages}.`);
+function requirePackages(programs, packages) {
+  if (programs.every((program) => onPath([program]))) return;
+  if (!rootOnDebian()) throw new Error(`This run needs Linux, with these Debian packages: ${packages}.`);
   run(aptInstall(packages));
+}
+
+export const installWebKit = () => requirePackages(['WebKitWebDriver', 'xvfb-run'], 'webkit2gtk-driver xvfb xauth');
+
+/** Returns the path of its driver, which Debian does not package. */
+export function installFirefox() {
+  if (!onPath(['firefox'])) requirePackages(['firefox-esr'], 'firefox-esr');
+  const prefix = resolve('node_modules/.cache/geckodriver');
+  const driver = onPath(['geckodriver']) ?? join(prefix, 'bin/geckodriver');
+  if (existsSync(driver)) return driver;
+  if (!onPath(['micromamba']))
+    throw new Error('The Firefox run needs geckodriver on PATH, or micromamba to install it.');
+  run(`micromamba create --yes --quiet --prefix "${prefix}" --channel conda-forge geckodriver`);
+  return driver;
 }

@@ -9,16 +9,21 @@ import { joinIntoScripts } from './classic-scripts.js';
 /** Kilobytes with brotli, for the launch's script and for that of the other screens. */
 const BUDGETS = [240, 140];
 
-const run = (...command) => execFileSync(process.execPath, command, { stdio: ['ignore', 'ignore', 'inherit'] });
+/** Angular's own output, which launches more slowly. It is the way out if an upgrade breaks the joining. */
+const isStock = process.argv.includes('--stock');
+
+// The optimiser merges the chunks that the joining divides.
+const env = { ...process.env, NG_BUILD_OPTIMIZE_CHUNKS: 'false' };
+const run = (...command) => execFileSync(process.execPath, command, { env, stdio: ['ignore', 'ignore', 'inherit'] });
 
 run('node_modules/@angular/cli/bin/ng.js', 'build', '--no-progress');
-const scripts = await joinIntoScripts('dist/app', JSON.parse(readFileSync('dist/stats.json', 'utf8')).outputs);
+const { outputs } = JSON.parse(readFileSync('dist/stats.json', 'utf8'));
 rmSync('dist/stats.json');
+const scripts = isStock ? [] : await joinIntoScripts('dist/app', outputs);
 
-const worker = ['scripts/worker-preamble.js', 'node_modules/@angular/service-worker/ngsw-worker.js'].map((file) =>
-  readFileSync(file, 'utf8'),
-);
-writeFileSync('dist/app/ngsw-worker.js', `const APP_SCRIPTS = ${JSON.stringify(scripts)};\n${worker.join('\n')}`);
+const preamble = `const APP_SCRIPTS = ${JSON.stringify(scripts)};\n${readFileSync('scripts/worker-preamble.js', 'utf8')}\n`;
+const worker = readFileSync('node_modules/@angular/service-worker/ngsw-worker.js', 'utf8');
+writeFileSync('dist/app/ngsw-worker.js', isStock ? worker : preamble + worker);
 run('node_modules/@angular/service-worker/ngsw-config.js', 'dist/app', 'ngsw-config.json', '/');
 
 const compress = promisify(brotliCompress);

@@ -2,7 +2,7 @@
 // code for a classic script that a service worker caches as it installs, and none for modules, whose compiling would be
 // nearly half of a launch.
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { build } from 'esbuild';
 import { divideChunks } from './divide-chunks.js';
 import { borrowing, checkLendable, lending } from './lending.js';
@@ -22,10 +22,11 @@ export async function joinIntoScripts(folder, chunks) {
   const names = Object.keys(chunks).filter((name) => name.endsWith('.js') && !name.startsWith('worker-'));
   const main = names.find((name) => name.startsWith('main-'));
   const { launch, screens, onDemand, asked, needsScreens } = divideChunks(chunks, main);
-  const absWorkingDir = join(process.cwd(), folder);
+  const absWorkingDir = resolve(folder);
   const read = (name) => readFileSync(join(folder, name), 'utf8');
   const lent = new Set(asked);
   const moduleFor = new Map();
+  const bundled = new Set();
 
   /** Bundles chunks, taking those that are `elsewhere` from the script that has them. */
   async function bundle(options, elsewhere, rewrite = (code) => code) {
@@ -39,7 +40,13 @@ export async function joinIntoScripts(folder, chunks) {
       onLoad({ filter: /.*/ }, ({ path }) => ({ contents: borrowing(rewrite(read(basename(path))), borrows) }));
     }
     const common = { absWorkingDir, outdir: '.', bundle: true, minify: true, metafile: true, legalComments: 'none' };
-    return (await build({ ...common, ...options, plugins: [{ name: 'chunks', setup }] })).metafile.outputs;
+    const { inputs, outputs } = (await build({ ...common, ...options, plugins: [{ name: 'chunks', setup }] })).metafile;
+    for (const name of Object.keys(inputs).filter((input) => input in chunks)) {
+      if (bundled.has(name))
+        throw new Error(`${name} would be in two scripts, each with its own state: lending.js missed an import of it.`);
+      bundled.add(name);
+    }
+    return outputs;
   }
 
   async function classic(name, own, start, elsewhere, rewrite) {

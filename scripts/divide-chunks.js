@@ -1,8 +1,14 @@
 // Decides which of Angular's chunks a launch needs, which the other screens do, and which stay modules.
+import { tsImport } from 'tsx/esm/api';
+
+const { LANGUAGE_CODES } = await tsImport('../src/rules/words/languages.ts', import.meta.url);
 
 /** Large, and seldom used. These stay modules, and are fetched when they are first asked for. */
-const LOADED_ON_DEMAND =
-  /node_modules\/(jspdf|chart\.js|papaparse|(read|write)-excel-file)|words\/(es|de|zh)\/|sheets\/(import\/preview|export\/event-sheets)/;
+const LOADED_ON_DEMAND = [
+  /node_modules\/(jspdf|chart\.js|papaparse|(read|write)-excel-file)/,
+  /sheets\/(import\/preview|export\/event-sheets)/,
+  new RegExp(`words/(${LANGUAGE_CODES.join('|')})/`),
+];
 
 /** `chunks` are the outputs of Angular's stats.json. */
 export function divideChunks(chunks, main) {
@@ -18,7 +24,8 @@ export function divideChunks(chunks, main) {
   for (const name of launch) for (const lazy of importsOf(name, 'dynamic-import').filter(isIonic)) needs(lazy, launch);
   const [inside, onDemand, asked] = [new Set(launch), new Set(), new Set()];
   const isLarge = (name) =>
-    !inside.has(name) && Object.keys(chunks[name].inputs).some((input) => LOADED_ON_DEMAND.test(input));
+    !inside.has(name) &&
+    Object.keys(chunks[name].inputs).some((input) => LOADED_ON_DEMAND.some((large) => large.test(input)));
   for (const name of inside) {
     for (const lazy of importsOf(name, 'dynamic-import')) {
       if ([...needs(lazy)].some(isLarge)) onDemand.add(lazy);

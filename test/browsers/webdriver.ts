@@ -1,13 +1,20 @@
-// Drives WebKitGTK's MiniBrowser by plain WebDriver, by the words on the screen that is showing.
+// Drives WebKitGTK's MiniBrowser or Firefox by plain WebDriver, by the words on the screen that is showing.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, vi } from 'vitest';
+import { installFirefox, installWebKit } from '../../scripts/browser.js';
 import { DOUBLE_TAP } from '../../src/app/ui/double-taps';
 
 const ELEMENT = 'element-6066-11e4-a52e-4f735466cecf';
 const PATIENCE = { timeout: 30_000, interval: 200 };
+
+/** Each installs what is missing, and gives the command that starts its driver. */
+export const DRIVERS = {
+  WebKit: () => (installWebKit(), ['xvfb-run', '--auto-servernum', 'WebKitWebDriver']),
+  Firefox: () => [installFirefox(), '--websocket-port=0'],
+};
 
 // Scripts for the page. They are text, because the test runner rewrites functions.
 const FIND = `
@@ -32,17 +39,21 @@ async function freePort() {
 }
 
 async function command(url, body?) {
-  const reply = await fetch(url, body && { method: 'POST', body: JSON.stringify(body) });
+  const reply = await fetch(
+    url,
+    body && { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) },
+  );
   const { value } = await reply.json();
   if (!reply.ok) throw new Error(`${value.error}: ${value.message}`);
   return value;
 }
 
 /** A browser with storage of its own, which closes when the test ends. */
-export async function openWebKit(address) {
+export async function openBrowser(name, address) {
+  const [program, ...options] = DRIVERS[name]();
   const port = await freePort();
-  const driver = spawn('xvfb-run', ['--auto-servernum', 'WebKitWebDriver', `--port=${port}`], {
-    env: { ...process.env, WEBKIT_DISABLE_COMPOSITING_MODE: '1' },
+  const driver = spawn(program, [...options, `--port=${port}`], {
+    env: { ...process.env, WEBKIT_DISABLE_COMPOSITING_MODE: '1', MOZ_HEADLESS: '1' },
     stdio: 'ignore',
     detached: true,
   });

@@ -4,17 +4,17 @@ import { Database } from '../../src/server/database/database';
 import { PASSWORD } from '../support/changes';
 import { openHotel } from '../support/hotel';
 import { running, scratchFolder } from '../support/server';
-import { openWebKit } from './webkit';
+import { DRIVERS, openBrowser } from './webdriver';
 
 const folder = scratchFolder();
 
-test('the main job runs in WebKit, from booking to “Fully acknowledged”', async () => {
+test.each(Object.keys(DRIVERS))('the main job runs in %s, from booking to “Fully acknowledged”', async (name) => {
   const { url } = await running(folder);
   const database = new Database(join(folder, 'banquet.db'));
   const hotel = await openHotel(database, url);
   database.close();
   async function browserOf(login) {
-    const browser = await openWebKit(url);
+    const browser = await openBrowser(name, url);
     await browser.type('Email', hotel.email(login));
     await browser.type('Password', PASSWORD);
     await browser.tap('Sign in');
