@@ -95,6 +95,7 @@ export const admin = translation('de', 'admin', {
       demoted: 'Wird Option: {{rows}}',
       add: 'Neu: {{rows}}',
       update: 'Geändert: {{rows}}',
+      differs: 'Abweichend, nicht geändert: {{rows}}',
       skip: 'Schon vorhanden: {{rows}}',
     },
     progress: 'An den Server gesendet',
@@ -106,5 +107,12 @@ export const admin = translation('de', 'admin', {
     finished: 'Der Import ist abgeschlossen, und alles ist auf dem Server.',
     sent: '{{share, percent}} gesendet',
     assign: 'Eine nötige Spalte wurde nicht gefunden. Ordnen Sie sie unten zu oder ergänzen Sie sie in der Datei.',
+    sheets: 'Zu lesende Blätter',
+    hiddenSheet: '{{sheet}} (ausgeblendet)',
+    encoding: 'Zeichenkodierung',
+    evenings: 'Diese beginnen morgens. Haken Sie an, was abends beginnt.',
+    newEvents: 'Angehakte Zeilen werden neue Veranstaltungen.',
+    onlyDiffers:
+      'Es gibt nichts Neues zu importieren, doch die Datei weicht von Veranstaltungen des Hotels ab. Ein Import ändert diese nie: Bearbeiten Sie sie unter Veranstaltungen.',
   },
 });

@@ -69,6 +69,8 @@ export const sheets = translation('de', 'sheets', {
     food: 'Speise, Essen',
     av: 'Medientechnik',
     total: 'Summe, Gesamt, Gesamtsumme',
+    perPerson: 'Pro Person, Je Person, Pro Kopf, Pro Gast',
+    unit: 'Personen, Pers, Gäste, Plätze, Minuten, Uhr, Euro, Pro Tag',
   },
   file: {
     tooLarge: 'Diese Datei ist größer als {{megabytes}} MB. Teilen Sie sie in kleinere Dateien auf.',
@@ -82,6 +84,10 @@ export const sheets = translation('de', 'sheets', {
     unreadable:
       '{{file}} ist beschädigt oder keine .xlsx- oder CSV-Datei. Öffnen Sie die Datei in einer Tabellenkalkulation und speichern Sie sie in einem dieser Formate.',
     openQuote: 'In Zeile {{row}} wird ein Anführungszeichen nicht am Ende seiner Zelle geschlossen.',
+    noSheet: '{{file}} hat kein Blatt „{{sheet}}“.',
+    otherHeader: 'Die Blätter „{{first}}“ und „{{other}}“ haben nicht dieselbe Kopfzeile. Importieren Sie sie einzeln.',
+    unknownEncoding: '„{{encoding}}“ ist keine bekannte Zeichenkodierung. Nennen Sie eine wie windows-1252.',
+    notInEncoding: '{{file}} lässt sich nicht als {{encoding}} lesen. Wählen Sie eine andere Zeichenkodierung.',
   },
   note: {
     encoding:
@@ -92,6 +98,12 @@ export const sheets = translation('de', 'sheets', {
     totalRow: 'Zeile {{row}} ist eine Summe und wird übergangen.',
     mixedDates:
       '„{{column}}“ enthält Datumswerte und Text. Die Tabellenkalkulation könnte in einigen Zeilen Tag und Monat vertauscht haben. Prüfen Sie Zeile {{row}}.',
+    guessedEncoding:
+      'Diese Datei ist nicht in UTF-8. Sie wurde als {{encoding}} gelesen, was „{{sample}}“ ergibt. Ist das falsch, wählen Sie eine andere Zeichenkodierung.',
+    units: 'Zeile {{row}} nennt Einheiten und wird übergangen.',
+    heading: 'Zeile {{row}} enthält nur „{{text}}“, gilt daher als Überschrift und wird übergangen.',
+    moreHeadings: 'Auch diese Zeilen gelten als Überschriften: {{rows, commas}}.',
+    hiddenRows: 'Diese Zeilen sind in der Datei ausgeblendet und werden wie die übrigen gelesen: {{rows, commas}}.',
   },
   table: {
     missing: 'Die Datei braucht eine Spalte für „{{column}}“.',
@@ -101,6 +113,7 @@ export const sheets = translation('de', 'sheets', {
       'Diese Zeile hat mehr Zellen als die Kopfzeile. Setzen Sie Werte mit dem Trennzeichen in Anführungszeichen.',
     atRow: 'Zeile {{row}}: {{problem}}',
     atCell: 'Zeile {{row}}, Spalte „{{column}}“: {{problem}}',
+    inSheet: '{{row}} ({{sheet}})',
   },
   cell: {
     empty: 'Diese Zelle braucht einen Wert.',
@@ -111,16 +124,28 @@ export const sheets = translation('de', 'sheets', {
     notTime: '„{{value}}“ ist keine eindeutige Uhrzeit. Schreiben Sie sie wie 18:30.',
     otherDay: '„{{value}}“ fällt auf einen anderen Tag als diese Zeile. Legen Sie für jeden Tag eine eigene Zeile an.',
     notChoice: '„{{value}}“ ist hier unbekannt. Verwenden Sie {{choices, or}}.',
+    noResult:
+      'Für die Formel in {{cell}} ist kein Ergebnis gespeichert. Öffnen Sie die Datei in einer Tabellenkalkulation und speichern Sie sie erneut.',
   },
   question: {
     dates: 'Ist „{{value}}“ {{dmy, date}} oder {{mdy, date}}?',
     decimal: 'Trennt das Zeichen in „{{value}}“ Tausender oder Nachkommastellen?',
+    clock: 'Keine Uhrzeit dieser Datei verrät die Tageshälfte. Nach welcher Uhr ist „{{start}}“ bis „{{end}}“ gemeint?',
+    pricing: 'Die Datei sagt nicht, wie ihre neuen Einträge wie „{{name}}“ berechnet werden.',
+    moved:
+      'Das Hotel hat „{{name}}“ mit der Referenz {{reference}} am {{held, date}}, die Datei am {{filed, date}}. Ist es dieselbe Veranstaltung?',
   },
   answer: {
     dmy: 'Tag zuerst',
     mdy: 'Monat zuerst',
     point: 'Dezimalpunkt: 1,250.00',
     comma: 'Dezimalkomma: 1.250,00',
+    12: '12-Stunden-Uhr',
+    24: '24-Stunden-Uhr',
+    person: 'Pro Person',
+    flat: 'Pauschal',
+    same: 'Dieselbe',
+    new: 'Eine neue',
   },
   export: {
     lastDate: 'Letztes Datum',
@@ -144,5 +169,13 @@ export const sheets = translation('de', 'sheets', {
     demoted: '„{{name}}“ wird als Option übernommen. {{clash}}',
     repeats:
       'Diese Zeilen wiederholen Raum und Zeit ihrer Veranstaltung und werden ein zweites Mal gebucht: {{rows, commas}}.',
+    flatPrices:
+      'Die Datei sagt nicht, welche Preise pro Person gelten; ihre neuen Einträge erhalten daher einen Pauschalpreis. Eine Spalte „Pro Person“ ändert das.',
+    long: 'Die Programmpunkte dieser Zeilen dauern über {{hours}} Stunden. Prüfen Sie ihre Uhrzeiten: {{rows, commas}}.',
+    stayInactive:
+      'Diese hat das Hotel schon, aber inaktiv: {{names, commas}}. Um einen Eintrag wieder zu aktivieren, tragen Sie unter „Aktiv“ Ja ein.',
+    differs: '{{label}}: {{filed}} in der Datei, {{held}} im Hotel',
+    onlyFiled: 'Nur in der Datei: {{what}}',
+    onlyHeld: 'Nur im Hotel: {{what}}',
   },
 });

@@ -92,6 +92,7 @@ export const admin = {
       demoted: 'Made tentative: {{rows}}',
       add: 'To add: {{rows}}',
       update: 'To update: {{rows}}',
+      differs: 'Different, not changed: {{rows}}',
       skip: 'Already there: {{rows}}',
     },
     progress: 'Sent to the server',
@@ -101,5 +102,12 @@ export const admin = {
     finished: 'The import is finished, and all of it is on the server.',
     sent: '{{share, percent}} sent',
     assign: 'A needed column was not found. Say below which one it is, or add it to the file.',
+    sheets: 'Sheets to read',
+    hiddenSheet: '{{sheet}} (hidden)',
+    encoding: 'Encoding',
+    evenings: 'These start in the morning. Tick any that start in the evening.',
+    newEvents: 'Ticked rows come in as new events.',
+    onlyDiffers:
+      'There is nothing new to import, but the file differs from events that the hotel has. An import never changes those: edit them under Events.',
   },
 } as const;

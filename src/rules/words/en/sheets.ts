@@ -67,6 +67,8 @@ export const sheets = {
     food: 'Foods',
     av: 'Audiovisual',
     total: 'Total, Totals, Sum, Grand total',
+    perPerson: 'Per person, Per head, Per guest, Per pax, PP, Person, Pax',
+    unit: 'Persons, People, Guests, Pax, Seats, Min, Mins, Minutes, Each, Text, Number, Per day',
   },
   file: {
     tooLarge: 'This file is larger than {{megabytes}} MB. Split it into smaller files.',
@@ -79,6 +81,10 @@ export const sheets = {
     unreadable:
       '{{file}} is damaged, or is not an .xlsx or CSV file. Open it in a spreadsheet and save it as one of those.',
     openQuote: 'Row {{row}} has a quotation mark that is not closed at the end of its cell.',
+    noSheet: '{{file}} has no sheet “{{sheet}}”.',
+    otherHeader: 'The sheets “{{first}}” and “{{other}}” do not have the same header. Import them one at a time.',
+    unknownEncoding: '“{{encoding}}” is not a known encoding. Name one such as windows-1252.',
+    notInEncoding: '{{file}} cannot be read as {{encoding}}. Choose another encoding.',
   },
   note: {
     encoding:
@@ -89,6 +95,12 @@ export const sheets = {
     totalRow: 'Row {{row}} is a total, and is left out.',
     mixedDates:
       '“{{column}}” has both dates and text, so the spreadsheet may have swapped day and month in some rows. Check row {{row}}.',
+    guessedEncoding:
+      'This file is not in UTF-8. It was read as {{encoding}}, which gives “{{sample}}”. If that is wrong, choose another encoding.',
+    units: 'Row {{row}} gives units, and is left out.',
+    heading: 'Row {{row}} holds only “{{text}}”, so it is taken for a heading and left out.',
+    moreHeadings: 'These rows are taken for headings too: {{rows, commas}}.',
+    hiddenRows: 'These rows are hidden in the file, and are read like the others: {{rows, commas}}.',
   },
   table: {
     missing: 'The file needs a column for “{{column}}”.',
@@ -98,6 +110,7 @@ export const sheets = {
       'This row has more cells than the header. Put quotation marks around any value that contains the separator.',
     atRow: 'Row {{row}}: {{problem}}',
     atCell: 'Row {{row}}, column “{{column}}”: {{problem}}',
+    inSheet: '{{row}} ({{sheet}})',
   },
   cell: {
     empty: 'This cell needs a value.',
@@ -108,16 +121,27 @@ export const sheets = {
     notTime: '“{{value}}” is not a clear time of day. Write it like 18:30.',
     otherDay: '“{{value}}” falls on another day than this row’s. Give each day a row of its own.',
     notChoice: '“{{value}}” is not known here. Use {{choices, or}}.',
+    noResult: 'The formula in {{cell}} has no stored result. Open the file in a spreadsheet, and save it again.',
   },
   question: {
     dates: 'Is “{{value}}” {{dmy, date}} or {{mdy, date}}?',
     decimal: 'Does the mark in “{{value}}” separate thousands or decimals?',
+    clock: 'No time in this file says am or pm. Which clock is “{{start}}” to “{{end}}” on?',
+    pricing: 'The file does not say how its new items, such as “{{name}}”, are priced.',
+    moved:
+      'The hotel has “{{name}}” with the Reference {{reference}} on {{held, date}}, and the file has it on {{filed, date}}. Is it the same event?',
   },
   answer: {
     dmy: 'Day first',
     mdy: 'Month first',
     point: 'Decimal point: 1,250.00',
     comma: 'Decimal comma: 1.250,00',
+    12: '12-hour clock',
+    24: '24-hour clock',
+    person: 'Per person',
+    flat: 'Flat price',
+    same: 'The same event',
+    new: 'A new event',
   },
   export: {
     lastDate: 'Last date',
@@ -140,5 +164,13 @@ export const sheets = {
       'These owners are not the email of anyone who books here, so their events become yours: {{names, commas}}.',
     demoted: '“{{name}}” comes in as tentative. {{clash}}',
     repeats: 'These rows repeat a venue and hours of their event, and are booked a second time: {{rows, commas}}.',
+    flatPrices:
+      'The file does not say which prices are per person, so its new items get a flat price. A column “Per person” changes that.',
+    long: 'The functions in these rows last over {{hours}} hours. Check their times: {{rows, commas}}.',
+    stayInactive:
+      'The hotel has these already, but inactive: {{names, commas}}. To bring one back, put Yes under “Active”.',
+    differs: '{{label}}: {{filed}} in the file, {{held}} in the hotel',
+    onlyFiled: 'Only in the file: {{what}}',
+    onlyHeld: 'Only in the hotel: {{what}}',
   },
 } as const;

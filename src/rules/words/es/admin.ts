@@ -94,6 +94,7 @@ export const admin = translation('es', 'admin', {
       demoted: 'Pasan a tentativo: {{rows}}',
       add: 'Se añaden: {{rows}}',
       update: 'Se actualizan: {{rows}}',
+      differs: 'Distintos, sin cambiar: {{rows}}',
       skip: 'Ya existen: {{rows}}',
     },
     progress: 'Enviado al servidor',
@@ -104,5 +105,12 @@ export const admin = translation('es', 'admin', {
     finished: 'La importación ha terminado y todo está en el servidor.',
     sent: '{{share, percent}} enviado',
     assign: 'No se encontró una columna necesaria. Indique abajo cuál es, o añádala al archivo.',
+    sheets: 'Hojas que se leen',
+    hiddenSheet: '{{sheet}} (oculta)',
+    encoding: 'Codificación',
+    evenings: 'Estas empiezan por la mañana. Marque las que empiezan por la tarde o noche.',
+    newEvents: 'Las filas marcadas entran como eventos nuevos.',
+    onlyDiffers:
+      'No hay nada nuevo que importar, pero el archivo difiere de eventos que el hotel ya tiene. Una importación nunca los cambia: edítelos en Eventos.',
   },
 });

@@ -69,6 +69,8 @@ export const sheets = translation('es', 'sheets', {
     food: 'Alimento, Comida',
     av: 'Audiovisual',
     total: 'Totales, Suma',
+    perPerson: 'Por persona, Por comensal, Por pax, Persona',
+    unit: 'Personas, Plazas, Minutos, Euros, Por día',
   },
   file: {
     tooLarge: 'Este archivo supera los {{megabytes}} MB. Divídalo en archivos más pequeños.',
@@ -81,6 +83,10 @@ export const sheets = translation('es', 'sheets', {
     unreadable:
       '{{file}} está dañado o no es un archivo .xlsx ni CSV. Ábralo en una hoja de cálculo y guárdelo en uno de esos formatos.',
     openQuote: 'La fila {{row}} tiene comillas que no se cierran al final de su celda.',
+    noSheet: '{{file}} no tiene ninguna hoja «{{sheet}}».',
+    otherHeader: 'Las hojas «{{first}}» y «{{other}}» no tienen el mismo encabezado. Impórtelas por separado.',
+    unknownEncoding: '«{{encoding}}» no es una codificación conocida. Indique una como windows-1252.',
+    notInEncoding: '{{file}} no puede leerse como {{encoding}}. Elija otra codificación.',
   },
   note: {
     encoding:
@@ -91,6 +97,12 @@ export const sheets = translation('es', 'sheets', {
     totalRow: 'La fila {{row}} es un total y se omite.',
     mixedDates:
       '«{{column}}» mezcla fechas y texto, así que la hoja de cálculo pudo invertir día y mes en algunas filas. Revise la fila {{row}}.',
+    guessedEncoding:
+      'Este archivo no está en UTF-8. Se leyó como {{encoding}}, lo que da «{{sample}}». Si no es correcto, elija otra codificación.',
+    units: 'La fila {{row}} indica unidades y se omite.',
+    heading: 'La fila {{row}} solo contiene «{{text}}», así que se toma por un título y se omite.',
+    moreHeadings: 'Estas filas también se toman por títulos: {{rows, commas}}.',
+    hiddenRows: 'Estas filas están ocultas en el archivo y se leen como las demás: {{rows, commas}}.',
   },
   table: {
     missing: 'El archivo necesita una columna para «{{column}}».',
@@ -100,6 +112,7 @@ export const sheets = translation('es', 'sheets', {
       'Esta fila tiene más celdas que el encabezado. Ponga entre comillas los valores que contengan el separador.',
     atRow: 'Fila {{row}}: {{problem}}',
     atCell: 'Fila {{row}}, columna «{{column}}»: {{problem}}',
+    inSheet: '{{row}} ({{sheet}})',
   },
   cell: {
     empty: 'Esta celda necesita un valor.',
@@ -110,16 +123,28 @@ export const sheets = translation('es', 'sheets', {
     notTime: '«{{value}}» no es una hora clara. Escríbala como 18:30.',
     otherDay: '«{{value}}» cae en un día distinto del de esta fila. Use una fila para cada día.',
     notChoice: '«{{value}}» no es válido aquí. Use {{choices, or}}.',
+    noResult:
+      'La fórmula de {{cell}} no tiene un resultado guardado. Abra el archivo en una hoja de cálculo y guárdelo de nuevo.',
   },
   question: {
     dates: '¿«{{value}}» es {{dmy, date}} o {{mdy, date}}?',
     decimal: '¿El signo de «{{value}}» separa miles o decimales?',
+    clock: 'Ninguna hora de este archivo indica a. m. o p. m. ¿En qué formato está de «{{start}}» a «{{end}}»?',
+    pricing: 'El archivo no indica cómo se cobran sus artículos nuevos, como «{{name}}».',
+    moved:
+      'El hotel tiene «{{name}}» con la referencia {{reference}} el {{held, date}}, y el archivo el {{filed, date}}. ¿Es el mismo evento?',
   },
   answer: {
     dmy: 'Primero el día',
     mdy: 'Primero el mes',
     point: 'Punto decimal: 1,250.00',
     comma: 'Coma decimal: 1.250,00',
+    12: '12 horas',
+    24: '24 horas',
+    person: 'Por persona',
+    flat: 'Precio fijo',
+    same: 'El mismo evento',
+    new: 'Un evento nuevo',
   },
   export: {
     lastDate: 'Última fecha',
@@ -142,5 +167,13 @@ export const sheets = translation('es', 'sheets', {
       'Estos responsables no son el correo de nadie que reserve aquí, así que sus eventos pasan a usted: {{names, commas}}.',
     demoted: '«{{name}}» entra como tentativo. {{clash}}',
     repeats: 'Estas filas repiten un salón y un horario de su evento, y se reservan por segunda vez: {{rows, commas}}.',
+    flatPrices:
+      'El archivo no indica qué precios son por persona, así que sus artículos nuevos tienen precio fijo. Una columna «Por persona» lo cambia.',
+    long: 'Las funciones de estas filas duran más de {{hours}} horas. Revise su horario: {{rows, commas}}.',
+    stayInactive:
+      'El hotel ya tiene estos, pero inactivos: {{names, commas}}. Para reactivar uno, ponga Sí en «Activo».',
+    differs: '{{label}}: {{filed}} en el archivo, {{held}} en el hotel',
+    onlyFiled: 'Solo en el archivo: {{what}}',
+    onlyHeld: 'Solo en el hotel: {{what}}',
   },
 });
