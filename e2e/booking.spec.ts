@@ -9,7 +9,7 @@ test('bad input gets its message beside the field, and what was typed stays', as
     Date: '2027-03-27',
     Start: '18:00',
     End: '02:30',
-    'Rental price (EUR)': '1,250',
+    'Rental price (EUR)': '1.250',
   });
   await sales.tap('Save');
   const problems = {
@@ -21,7 +21,7 @@ test('bad input gets its message beside the field, and what was typed stays', as
   for (const [label, problem] of Object.entries(problems))
     await expect(sales.field(label)).toHaveAccessibleDescription(problem);
   await expect(sales.field('Event name')).toBeFocused();
-  await expect(sales.field('Rental price (EUR)')).toHaveValue('1,250');
+  await expect(sales.field('Rental price (EUR)')).toHaveValue('1.250');
 
   await sales.field('Option date').pressSequentially('03');
   await sales.tap('Save');

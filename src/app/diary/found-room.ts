@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { availabilityOf, type Candidate, type RoomSearch } from '../../rules/booking/find-room';
+import { setupFit } from '../../rules/booking/rooms';
 import type { Lock } from '../../rules/records/record-source';
 import { localSpanOf } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
@@ -24,7 +25,7 @@ const STAMPS = {
         <span>
           <strong>{{ candidate().venue.name }}</strong>
           &ngsp;
-          <span class="muted amount">{{ words.t('diary.find.holds', { capacity: candidate().capacity }) }}</span>
+          <span class="muted amount">{{ size() }}</span>
         </span>
         @for (reason of found.reasons; track $index) {
           <span class="muted">{{ reason }}</span>
@@ -42,6 +43,12 @@ export class FoundRoom {
 
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
+
+  protected readonly size = computed(() => {
+    const { venue, capacity } = this.candidate();
+    const general = setupFit(venue, this.search().setup) === 'general';
+    return this.words.t(general ? 'forms.venue.holdsInGeneral' : 'diary.find.holds', { capacity });
+  });
 
   protected readonly availability = computed(() => {
     const found = availabilityOf(this.hotel.view().records, this.candidate(), this.search(), this.hotel.zone());

@@ -92,8 +92,11 @@ function numberField<T>(rule: FieldRule<T>, initial: string, read: (typed: strin
 export const countField = <T extends number | null>(rule: FieldRule<T>, initial?: number | null) =>
   numberField(rule, initial?.toString() ?? '', readCount);
 
-export const amountField = (rule: FieldRule<string>, { currency, typedAmount }: Speaker, initial = '') =>
-  numberField(rule, initial && typedAmount(initial), (typed) => readAmount(typed, currency));
+export function amountField(rule: FieldRule<string>, { currency, number, typedAmount }: Speaker, initial = '') {
+  // Some formats leave a thousand ungrouped.
+  const groupMark = /\P{Nd}/u.exec(number(1_000_000))?.[0];
+  return numberField(rule, initial && typedAmount(initial), (typed) => readAmount(typed, currency, groupMark));
+}
 
 export const percentField = (rule: FieldRule<string>, { typedNumber }: Speaker, initial = '') =>
   numberField(rule, initial && typedNumber(initial), readPercent);

@@ -6,7 +6,7 @@ import { distinct, type Message, message } from '../words/message';
 import type { StoredStatus } from '../words/vocabulary';
 import { isClosed } from './event-status';
 import { headCount } from './functions';
-import { setupCapacity, venuesSharing } from './rooms';
+import { setupCapacity, setupFit, setupsOf, venuesSharing } from './rooms';
 
 export type Placed = Span & { venueId: string };
 export type LockSource = Pick<RecordSource, 'wholeVenues' | 'locksStarting'>;
@@ -63,6 +63,7 @@ export function bookingWarnings(source: RecordSource, booking: Booking, zone: st
   return distinct([
     ...secondOptions,
     ...booking.blocks.flatMap((block) => overCapacity(source, block, headCount(block, booking))),
+    ...booking.blocks.flatMap((block) => unlistedSetup(source, block)),
     ...booking.blocks.flatMap((block) => shortTurnarounds(source, booking.id, block, zone)),
   ]);
 }
@@ -82,6 +83,13 @@ function overCapacity(
       ? message('rules.warning.overCapacity', figures)
       : message('rules.warning.overSetupCapacity', { ...figures, setup: setupStyle }),
   ];
+}
+
+function unlistedSetup(source: RecordSource, { venueId, setupStyle }: Booking['blocks'][number]): Message[] {
+  const venue = findRow(source, 'Venue', venueId);
+  if (!venue || setupFit(venue, setupStyle) !== 'unlisted') return [];
+  const setups = [...new Set(setupsOf(venue))];
+  return [message('rules.warning.unlistedSetup', { venue: venue.name, setup: setupStyle, setups })];
 }
 
 function shortTurnarounds(source: RecordSource, eventId: string, block: Placed, zone: string): Message[] {

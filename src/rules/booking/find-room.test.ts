@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { create, ZONE } from '../../../test/support/changes';
+import { inEnglish } from '../../../test/support/in-english';
 import { Overlay } from '../records/record-source';
 import { rowsOf } from '../records/records';
 import { applySave } from '../save/save';
@@ -52,6 +53,28 @@ test('each chosen weekday lists the active rooms that are big enough in that set
     ['2027-06-12', 'Hall', 400],
   ]);
   expect(candidatesFor(venues, { ...search, setup: '', weekdays: [] })).toHaveLength(8 * 3);
+});
+
+test('a venue that lists setups is found only for those, and booking another warns', () => {
+  const { records, venues } = openHotel(
+    venue('Terrace', 200, { setupStyles: ['Banquet', 'Reception'], capacities: { Banquet: 120 } }),
+    venue('Salon', 100, { setupStyles: ['Classroom'] }),
+    venue('Foyer', 150),
+  );
+  const found = (setup) =>
+    candidatesFor(venues, { pax: 60, setup, from: '2027-06-05', to: '2027-06-05', weekdays: [] }).map(
+      ({ venue }) => venue.name,
+    );
+  expect(found('classroom')).toEqual(['Salon', 'Foyer']);
+  expect(found('')).toEqual(['Salon', 'Foyer', 'Terrace']);
+
+  const times = readSpan({ date: '2027-06-05', startTime: '09:00', endTime: '17:00' }, ZONE);
+  const warnings = (setupStyle) => {
+    const blocks = venues.map(({ id }) => ({ ...times, venueId: id, pax: null, setupStyle }));
+    return inEnglish(bookingWarnings(records, { id: '', status: 'hold', pax: 60, blocks }, ZONE));
+  };
+  expect(warnings('Classroom')).toEqual(['Setup not listed: Terrace lists Banquet and Reception, but not Classroom.']);
+  expect(warnings('')).toEqual([]);
 });
 
 test.each([

@@ -4,7 +4,7 @@ import { byStart, type Row } from '../records/records';
 import { addDays, addMonths, readSpan, weekdayOf } from '../time/property-time';
 import { type Message, message } from '../words/message';
 import { type LockSource, rivalLocks } from './conflicts';
-import { capacityFor } from './rooms';
+import { capacityFor, setupFit } from './rooms';
 
 export interface RoomSearch {
   pax: number;
@@ -38,10 +38,10 @@ export function rangeProblem({ from, to }: Pick<RoomSearch, 'from' | 'to'>): Mes
   return to > lastSearchable(from) ? message('diary.find.tooLong') : undefined;
 }
 
-/** The active venues with their capacity in that setup, smallest first. */
+/** The active venues that take that setup, with their capacity in it, smallest first. */
 export const roomsBySize = (venues: readonly Row<'Venue'>[], setup: string): Omit<Candidate, 'date'>[] =>
   venues
-    .filter(({ active }) => active)
+    .filter((venue) => venue.active && setupFit(venue, setup) !== 'unlisted')
     .map((venue) => ({ venue, capacity: capacityFor(venue, setup) }))
     .sort((a, b) => a.capacity - b.capacity);
 

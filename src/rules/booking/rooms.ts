@@ -20,8 +20,17 @@ export const setupCapacity = ({ capacities }: Sized, setupStyle: string): number
 export const capacityFor = (venue: Sized, setupStyle: string): number =>
   setupCapacity(venue, setupStyle) ?? venue.capacity;
 
+type Furnished = Pick<Row<'Venue'>, 'setupStyles' | 'capacities'>;
+
 /** The API can give a capacity to a style that the venue does not list, so a style may come twice. */
-export const setupsOf = ({ setupStyles, capacities }: Pick<Row<'Venue'>, 'setupStyles' | 'capacities'>): string[] => [
+export const setupsOf = ({ setupStyles, capacities }: Furnished): string[] => [
   ...setupStyles,
   ...Object.keys(capacities),
 ];
+
+/** A venue that lists no setups takes any, at its `general` capacity. With no setup asked, every venue fits. */
+export function setupFit(venue: Furnished, setupStyle: string): 'fits' | 'general' | 'unlisted' {
+  const [listed, wanted] = [setupsOf(venue).map(nameKey), nameKey(setupStyle)];
+  if (wanted === '' || listed.includes(wanted)) return 'fits';
+  return listed.length === 0 ? 'general' : 'unlisted';
+}

@@ -38,35 +38,37 @@ function readHundredths(text: string, notNumber: Message): Reading<bigint> {
   return { value: BigInt(whole.replace(/\D/g, '') + decimals.slice(0, 2).padEnd(2, '0')) };
 }
 
-const readings = (text: string) => ({ text, thousands: text.replace(/\D/, '') });
+/** Takes the one mark in 1,200 or 1.200 to part thousands. */
+const ungrouped = (text: string): string => (AMBIGUOUS.test(text) ? text.replace(/\D/, '') : text);
 
 // A sign of letters takes the full stop after it, as in Rs.50. After a symbol, as in $.50, that is a decimal mark.
 const SIGNED =
   /^(?<before>[\p{L}\p{M}\p{Sc}./ ]*(?:\p{Sc}|[\p{L}\p{M}][./]*))?(?<number>[^\p{L}\p{Sc}]*)(?<after>\D*)$/u;
 const signKey = (sign: string): string => plain(sign).replace(/[ ./]/g, '').toUpperCase();
 
-export function readAmount(typed: string, currency: string): Reading<string> {
+/** `groupMark` is what the reader's own format puts between thousands. */
+export function readAmount(typed: string, currency: string, groupMark?: string): Reading<string> {
   const whole = plain(typed);
   const { before = '', number = whole, after = '' } = SIGNED.exec(whole)?.groups ?? {};
-  const text = number.trim();
+  // A dash stands for no cents, as in 1.250,-
+  const text = number.trim().replace(/(?<=\d[.,])[-–—]+$/, '00');
   const isOwn = (sign: string) => currencySigns(currency).some((own) => signKey(own) === signKey(sign));
   const foreign = [before, after].find((sign) => sign !== '' && !isOwn(sign));
   if (foreign && /\d/.test(text)) return { problem: message('rules.number.foreign', { currency, sign: foreign }) };
-  if (AMBIGUOUS.test(text)) {
+  if (AMBIGUOUS.test(text) && text.at(-4) !== groupMark) {
+    const readings = { text, thousands: ungrouped(text) };
     return {
       problem: text.endsWith('0')
-        ? message('rules.number.ambiguous', { ...readings(text), decimals: text.slice(0, -1) })
-        : message('rules.number.ambiguousAndLong', readings(text)),
+        ? message('rules.number.ambiguous', { ...readings, decimals: text.slice(0, -1) })
+        : message('rules.number.ambiguousAndLong', readings),
     };
   }
-  const reading = readHundredths(text, message('rules.number.notAmount', { example: '42.50' }));
+  const reading = readHundredths(ungrouped(text), message('rules.number.notAmount', { example: '42.50' }));
   return 'value' in reading ? { value: formatAmount(reading.value) } : reading;
 }
 
 export function readCount(typed: string): Reading<number> {
-  const text = plain(typed);
-  if (AMBIGUOUS.test(text)) return { problem: message('rules.number.ambiguousCount', readings(text)) };
-  const reading = readHundredths(text, message('rules.number.notCount'));
+  const reading = readHundredths(ungrouped(plain(typed)), message('rules.number.notCount'));
   if ('problem' in reading) return reading;
   return reading.value % 100n === 0n
     ? { value: Number(reading.value / 100n) }

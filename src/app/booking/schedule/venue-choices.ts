@@ -1,6 +1,7 @@
 import { rivalLocks } from '../../../rules/booking/conflicts';
 import { stateOf } from '../../../rules/booking/find-room';
-import { capacityFor } from '../../../rules/booking/rooms';
+import { capacityFor, setupFit } from '../../../rules/booking/rooms';
+import type { Row } from '../../../rules/records/records';
 import { formatted, message, type Words } from '../../../rules/words/message';
 import type { Hotel } from '../../data/hotel';
 import type { Choice } from '../../ui/field-input';
@@ -18,10 +19,17 @@ export function venueChoices(hotel: Hotel, block: BlockDraft, eventId: string, p
     return message(`forms.venue.${stateOf(rivals)}`);
   }
 
-  const venues = pickable(hotel.venues(), [block.opened?.venueId, block.fields.venueId.typed()]).map((venue) => {
-    const capacity = capacityFor(venue, block.fields.setupStyle.typed());
-    const size = message(pax > capacity ? 'forms.venue.tooSmall' : 'forms.venue.holds', { capacity });
-    return { value: venue.id, label: formatted('dots', [venue.name, standing(venue.id), size]) };
-  });
+  function size(venue: Row<'Venue'>): Words {
+    const setup = block.fields.setupStyle.typed().trim();
+    const [fit, capacity] = [setupFit(venue, setup), capacityFor(venue, setup)];
+    if (fit === 'unlisted') return message('forms.venue.unlisted', { setup });
+    if (pax > capacity) return message('forms.venue.tooSmall', { capacity });
+    return message(fit === 'general' ? 'forms.venue.holdsInGeneral' : 'forms.venue.holds', { capacity });
+  }
+
+  const venues = pickable(hotel.venues(), [block.opened?.venueId, block.fields.venueId.typed()]).map((venue) => ({
+    value: venue.id,
+    label: formatted('dots', [venue.name, standing(venue.id), size(venue)]),
+  }));
   return [{ value: '', label: message('shell.choose') }, ...venues];
 }

@@ -27,9 +27,12 @@ export const forms = translation('de', 'forms', {
     taken: 'belegt',
     holds: '{{capacity}} Plätze',
     tooSmall: 'zu klein ({{capacity}})',
+    holdsInGeneral: 'fasst {{capacity}} (allgemeine Kapazität)',
+    unlisted: '{{setup}} nicht vorgesehen',
   },
   block: {
     rental: 'Raummiete ({{currency}})',
+    usualRental: 'In diesem Raum üblich: {{amount, amount}}.',
     nextDay: 'Endet am Folgetag.',
     more: 'Mehr Details',
     paxHint: 'Leer: wie die Veranstaltung.',
@@ -87,6 +90,8 @@ export const forms = translation('de', 'forms', {
     addCustom: 'Eigene Leistung hinzufügen',
     which: 'Für welche Programmpunkte?',
     tick: 'Jeder angehakte bekommt eine eigene Position.',
+    hasIt: 'Schon enthalten',
+    nextTime: 'Für alle, die Sie danach anhaken, und für angehakte ohne Uhrzeit.',
     removedMeanwhile:
       'Jemand hat diese Position inzwischen entfernt. Wird sie noch gebraucht, entfernen Sie sie hier und fügen Sie sie neu hinzu.',
   },

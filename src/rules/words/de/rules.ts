@@ -31,8 +31,6 @@ export const rules = translation('de', 'rules', {
     notWhole: 'Geben Sie eine ganze Zahl ein.',
     decimals: 'Verwenden Sie höchstens zwei Nachkommastellen.',
     foreign: 'Preise sind hier in {{currency}}. Geben Sie eine Zahl in {{currency}} ohne „{{sign}}“ ein.',
-    ambiguousCount:
-      '„{{text}}“ ist mehrdeutig: Das Zeichen kann Tausender oder Dezimalstellen trennen. Tippen Sie {{thousands}}, wenn Sie Tausender meinen.',
     ambiguous:
       '„{{text}}“ ist mehrdeutig: Das Zeichen kann Tausender oder Dezimalstellen trennen. Tippen Sie {{thousands}}, wenn Sie Tausender meinen, sonst {{decimals}}.',
     ambiguousAndLong:
@@ -137,6 +135,7 @@ export const rules = translation('de', 'rules', {
     overCapacity: 'Kapazität überschritten: {{venue}} fasst {{capacity}}, erwartet werden {{pax}} Personen.',
     overSetupCapacity:
       'Kapazität überschritten: {{venue}} fasst mit Bestuhlung {{setup}} {{capacity}}, erwartet werden {{pax}} Personen.',
+    unlistedSetup: 'Bestuhlung nicht vorgesehen: {{venue}} bietet {{setups, and}}, aber nicht {{setup}}.',
     turnaround:
       'Knappe Umbauzeit: „{{event}}“ belegt {{venue}} am {{when, span}}. Es bleiben {{gap}} Min., nötig sind {{needed}}.',
   },

@@ -25,9 +25,12 @@ export const forms = {
     taken: 'taken',
     holds: 'holds {{capacity}}',
     tooSmall: 'too small ({{capacity}})',
+    holdsInGeneral: 'holds {{capacity}} (general capacity)',
+    unlisted: '{{setup}} not listed',
   },
   block: {
     rental: 'Rental price ({{currency}})',
+    usualRental: 'Usually {{amount, amount}} in this venue.',
     nextDay: 'Ends the next day.',
     more: 'Function details',
     paxHint: 'If empty, the event’s pax.',
@@ -84,6 +87,8 @@ export const forms = {
     addCustom: 'Add a custom item',
     which: 'For which functions?',
     tick: 'Each one that you tick gets its own line.',
+    hasIt: 'Has this already',
+    nextTime: 'For those that you tick next, and any ticked without a time.',
     removedMeanwhile:
       'Someone has removed this since you opened the form. If it is still wanted, remove it here and add it again.',
   },

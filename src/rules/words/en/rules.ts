@@ -29,8 +29,6 @@ export const rules = {
     notWhole: 'Enter a whole number.',
     decimals: 'Use at most two decimals.',
     foreign: 'Prices here are in {{currency}}. Enter a number in {{currency}}, without “{{sign}}”.',
-    ambiguousCount:
-      '“{{text}}” is ambiguous: its mark could separate thousands or decimals. Type {{thousands}} if you mean thousands.',
     ambiguous:
       '“{{text}}” is ambiguous: its mark could separate thousands or decimals. Type {{thousands}} if you mean thousands, or {{decimals}} if not.',
     ambiguousAndLong:
@@ -123,6 +121,7 @@ export const rules = {
     waitsBehind: 'Second option: “{{event}}” ({{status}}) waits behind this event for {{venue}} on {{when, span}}.',
     overCapacity: 'Over capacity: {{venue}} holds {{capacity}}, and {{pax}} pax are expected.',
     overSetupCapacity: 'Over capacity: {{venue}} holds {{capacity}} as {{setup}}, and {{pax}} pax are expected.',
+    unlistedSetup: 'Setup not listed: {{venue}} lists {{setups, and}}, but not {{setup}}.',
     turnaround:
       'Short turnaround: “{{event}}” has {{venue}} on {{when, span}}. That leaves {{gap}} min, and {{needed}} are needed.',
   },

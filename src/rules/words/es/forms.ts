@@ -27,9 +27,12 @@ export const forms = translation('es', 'forms', {
     taken: 'ocupado',
     holds: 'aforo {{capacity}}',
     tooSmall: 'insuficiente ({{capacity}})',
+    holdsInGeneral: 'para {{capacity}} (aforo general)',
+    unlisted: 'sin montaje {{setup}}',
   },
   block: {
     rental: 'Alquiler ({{currency}})',
+    usualRental: 'En este salón suele ser {{amount, amount}}.',
     nextDay: 'Termina al día siguiente.',
     more: 'Más detalles',
     paxHint: 'Si se deja vacío, los pax del evento.',
@@ -86,6 +89,8 @@ export const forms = translation('es', 'forms', {
     addCustom: 'Añadir un artículo personalizado',
     which: '¿Para qué funciones?',
     tick: 'Cada una que marque recibe su propia línea.',
+    hasIt: 'Ya lo tiene',
+    nextTime: 'Para las que marque a continuación y las marcadas sin hora.',
     removedMeanwhile:
       'Alguien ha quitado esto desde que abrió el formulario. Si aún hace falta, quítelo aquí y añádalo de nuevo.',
   },

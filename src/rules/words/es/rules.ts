@@ -31,8 +31,6 @@ export const rules = translation('es', 'rules', {
     notWhole: 'Introduzca un número entero.',
     decimals: 'Use como máximo dos decimales.',
     foreign: 'Aquí los precios son en {{currency}}. Introduzca un número en {{currency}}, sin «{{sign}}».',
-    ambiguousCount:
-      '«{{text}}» es ambiguo: el signo puede separar miles o decimales. Escriba {{thousands}} si son miles.',
     ambiguous:
       '«{{text}}» es ambiguo: el signo puede separar miles o decimales. Escriba {{thousands}} si son miles, o {{decimals}} si no.',
     ambiguousAndLong:
@@ -130,6 +128,7 @@ export const rules = translation('es', 'rules', {
       'Segunda opción: «{{event}}» ({{status}}) espera detrás de este evento por {{venue}} el {{when, span}}.',
     overCapacity: 'Aforo superado: {{venue}} admite {{capacity}} y se esperan {{pax}} pax.',
     overSetupCapacity: 'Aforo superado: {{venue}} admite {{capacity}} en montaje {{setup}} y se esperan {{pax}} pax.',
+    unlistedSetup: 'Montaje no previsto: {{venue}} ofrece {{setups, and}}, pero no {{setup}}.',
     turnaround:
       'Poco tiempo de cambio: «{{event}}» tiene {{venue}} el {{when, span}}. Quedan {{gap}} min y se necesitan {{needed}}.',
   },

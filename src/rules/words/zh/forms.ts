@@ -27,9 +27,12 @@ export const forms = translation('zh', 'forms', {
     taken: '已占用',
     holds: '可容纳 {{capacity}} 人',
     tooSmall: '容量不足（{{capacity}} 人）',
+    holdsInGeneral: '可容纳{{capacity}}人（一般容量）',
+    unlisted: '未列出{{setup}}',
   },
   block: {
     rental: '场地租金（{{currency}}）',
+    usualRental: '此场地的常规租金为 {{amount, amount}}。',
     nextDay: '次日结束。',
     more: '场次详情',
     paxHint: '留空则使用活动人数。',
@@ -82,6 +85,8 @@ export const forms = translation('zh', 'forms', {
     addCustom: '添加自定义项目',
     which: '用于哪些场次？',
     tick: '每勾选一个场次，就添加一项明细。',
+    hasIt: '已有此项',
+    nextTime: '用于接下来勾选的场次，以及已勾选但未填时间的场次。',
     removedMeanwhile: '您打开表单后，有人已移除此项。如仍需要，请在此移除后重新添加。',
   },
   catalogue: {

@@ -31,7 +31,6 @@ export const rules = translation('zh', 'rules', {
     notWhole: '请输入整数。',
     decimals: '最多两位小数。',
     foreign: '此处价格以 {{currency}} 计。请输入 {{currency}} 金额，不要带“{{sign}}”。',
-    ambiguousCount: '“{{text}}”有歧义：符号可能是千位分隔符，也可能是小数点。如为千位，请输入 {{thousands}}。',
     ambiguous:
       '“{{text}}”有歧义：符号可能是千位分隔符，也可能是小数点。如为千位，请输入 {{thousands}}；否则请输入 {{decimals}}。',
     ambiguousAndLong:
@@ -119,6 +118,7 @@ export const rules = translation('zh', 'rules', {
     waitsBehind: '候补：“{{event}}”（{{status}}）排在本活动之后等候 {{venue}}（{{when, span}}）。',
     overCapacity: '超出容量：{{venue}} 可容纳 {{capacity}} 人，预计 {{pax}} 人。',
     overSetupCapacity: '超出容量：{{venue}} 按{{setup}}台型可容纳 {{capacity}} 人，预计 {{pax}} 人。',
+    unlistedSetup: '台型未列出：{{venue}} 提供{{setups, and}}，不含{{setup}}。',
     turnaround: '翻台时间不足：“{{event}}”占用 {{venue}}（{{when, span}}）。仅剩 {{gap}} 分钟，需要 {{needed}} 分钟。',
   },
   slip: {
