@@ -35,8 +35,8 @@ test('the table sorts by keyboard, and the total follows the filters', async ({ 
   );
   const sales = await phoneOf('sales', { viewport: { width: 1280, height: 800 } });
   await sales.tab('Events');
-  await sales.sees(/3 events · EUR\s12,900.50/);
-  await sales.sees(/EUR\s10,900.00 without cancelled and lost/);
+  await sales.sees(/3 events · EUR\s10,900.00 expected/);
+  await sales.sees(/Cancelled and lost, not counted: EUR\s2,000.50/);
   for (const [column, direction, names] of [
     ['Event', 'ascending', ['Élan 9', 'Élan 10', 'Zoo day']],
     ['Client', 'ascending', ['Élan 9', 'Élan 10', 'Zoo day']],
@@ -55,7 +55,7 @@ test('the table sorts by keyboard, and the total follows the filters', async ({ 
   await sales.tap('Filters');
   await sales.fill({ Status: 'Definite' });
   await sales.sees(/1 event · EUR\s10,000.00/);
-  await sales.doesNotSee('without cancelled');
+  await sales.doesNotSee('not counted');
   await sales.press(sales.page.getByRole('row', { name: 'Beta' }));
   await sales.isOn('Event');
 });

@@ -117,8 +117,11 @@ test('weekly copies are made once each, offline too, and each month’s total ca
   await sales.tap('Save');
   await expect(sales.field('Until')).toHaveAccessibleDescription(/At most 60 copies/);
   await sales.fill({ Until: '2038-04-06' });
+  const taken = sales.page.getByRole('checkbox', { name: /6 Apr 2038.*Second option: “Board”/ });
+  await expect(taken).not.toBeChecked();
+  await sales.press(taken);
   await sales.sees(/10 copies\s*1 has a warning/);
-  await sales.press(sales.page.getByRole('checkbox', { name: /6 Apr 2038.*Second option: “Board”/ }));
+  await sales.press(taken);
   await sales.sees(/^9 copies$/);
   await sales.doubleTap(sales.button('Save'), 80);
   await sales.sees('Copied to 9 dates as holds');

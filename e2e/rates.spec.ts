@@ -74,7 +74,7 @@ test('an older event is offered the hotel’s rates, which it can then change an
   await expect(admin.field('Tax (%)', admin.group('Food'))).toHaveAccessibleDescription(/from 0 to 100/);
   await typeRates(admin, { Food: ['10', '20'] });
   await bill(admin).toContainText(
-    /Service charge 10%\s*400.00\s*Tax 20% on 4,000.00\s*800.00\s*Payable\s*EUR\s8,700.00/,
+    /Service charge 10% on 4,000.00\s*400.00\s*Tax 20% on 4,000.00\s*800.00\s*Payable\s*EUR\s8,700.00/,
   );
   await admin.submit({}, 'More');
 

@@ -123,7 +123,7 @@ describe('copying', () => {
     expect(months).toEqual({ '2027-01': 98800n, '2027-02': 395200n, '2027-03': 494000n });
   });
 
-  test('a copy is a hold with the same lines and prices, the hotel’s rates, and no past', async () => {
+  test('a copy is a hold with the same lines, prices and rates, and no past', async () => {
     const admin = await hotel.as('admin');
     const parts = gala(hotel, '2027-02-05 18:00-22:00', {
       optionDate: '2027-01-20',
@@ -161,7 +161,7 @@ describe('copying', () => {
         internalNote: 'Pays late',
         reference: '',
         ownerId: sales.user.id,
-        rates: { food: { service: '18', tax: '0' } },
+        rates: { food: { service: '0', tax: '5' } },
       },
       blocks: [
         { localStart: '2027-04-02T18:00', rentalPrice: '2000.00' },

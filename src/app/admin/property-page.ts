@@ -8,6 +8,8 @@ import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { RatesDraft } from '../events/rates/rates-draft';
 import { RatesEditor } from '../events/rates/rates-editor';
+import { UnratedEvents } from '../events/rates/unrated-events';
+import { UnratedList } from '../events/rates/unrated-list';
 import { type AnyField, fieldsToSend, textField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
@@ -16,7 +18,7 @@ import { Language } from '../ui/language';
 
 @Component({
   selector: 'app-property-page',
-  imports: [FormPage, FieldInput, RatesEditor],
+  imports: [FormPage, FieldInput, RatesEditor, UnratedList],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-form-page [heading]="words.t(unnamed ? 'events.property.setUp' : 'terms.entity.Property')" [screen]="this">
@@ -42,6 +44,15 @@ import { Language } from '../ui/language';
       @if (!unnamed) {
         <app-rates-editor [draft]="rates" [hint]="words.t('events.rates.hotelHint')" />
       }
+      @if (turningOn()) {
+        <app-unrated-list [unrated]="unrated" />
+      }
+      @if (unrated.rows()?.length) {
+        <p beside-save class="subtotal" role="status">
+          <span>{{ words.t('events.rates.ticked', { count: unrated.ticked().length }) }}</span>
+          <span class="muted">{{ words.t('events.rates.outdates', { count: unrated.outdatedOrders() }) }}</span>
+        </p>
+      }
     </app-form-page>
   `,
 })
@@ -65,6 +76,8 @@ export class PropertyPage extends FormScreen {
     timezone: textField(INPUTS.Property.timezone, this.start?.timezone),
   };
   protected readonly rates = new RatesDraft(this.held?.rates ?? null, this.words.speaker());
+  protected readonly turningOn = computed(() => !this.held?.rates && this.rates.charged.typed());
+  protected readonly unrated = new UnratedEvents(this.turningOn);
 
   protected readonly currencies = computed(() => {
     const names = new Intl.DisplayNames(this.words.speaker().locale, { type: 'currency' });
@@ -101,9 +114,10 @@ export class PropertyPage extends FormScreen {
   }
 
   protected save(): Promise<unknown> {
-    const rates = this.rates.changed() && { rates: this.rates.value() };
-    const fields = { ...fieldsToSend(this.inputs(), this.unnamed), ...rates };
+    const rates = this.rates.value();
+    const fields = { ...fieldsToSend(this.inputs(), this.unnamed), ...(this.rates.changed() && { rates }) };
     const changes = this.held ? changeTo('Property', this.held, fields) : [];
-    return this.connection.save({ title: message('events.property.title'), changes });
+    const ofEvents = rates && this.turningOn() ? this.unrated.saves(rates) : [];
+    return this.connection.save({ title: message('events.property.title'), changes }, ...ofEvents);
   }
 }

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { isOption } from '../../rules/booking/event-status';
 import { blocksSeen } from '../../rules/booking/left-behind';
-import { bookingSlips } from '../../rules/booking/slips';
+import { bookingSlips, otherMonth, pastDates } from '../../rules/booking/slips';
 import { datesOf } from '../../rules/orders/orders';
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
@@ -115,13 +115,21 @@ export class BookingPage extends FormScreen {
     this.hotel,
   );
 
-  protected readonly slips = computed(() =>
-    bookingSlips(
+  protected readonly slips = computed(() => [
+    ...bookingSlips(
       this.hotel.view().records,
       { ...this.event(), optionDate: this.form.optionDate.value() ?? null, blocks: this.schedule.placements() },
       this.hotel.today(),
     ),
-  );
+    ...otherMonth(this.placementsAsAdded()),
+  ]);
+
+  private placementsAsAdded(): LocalSpan[] {
+    const positions = new Map(this.file().blocks.map(({ id, position }) => [id, position]));
+    const positionOf = ({ id }: BlockDraft) => positions.get(id) ?? Number.MAX_SAFE_INTEGER;
+    const drafts = this.schedule.blocks.drafts().toSorted((a, b) => positionOf(a) - positionOf(b));
+    return drafts.flatMap((block) => block.placement() ?? []);
+  }
 
   private eventFields() {
     const { optionDate, ...always } = this.form;
@@ -156,11 +164,15 @@ export class BookingPage extends FormScreen {
 
   protected async save(): Promise<void> {
     const { schedule, target } = this;
-    // The form's own warnings may have been out of sight.
-    const warnings = [...this.slips(), ...schedule.blocks.drafts().flatMap((block) => schedule.timesToCheck(block))];
+    // These may have been out of sight, and the event's screen cannot work them out: they rest on what was changed.
+    const warnings = [
+      ...pastDates(schedule.placements(), this.hotel.today()),
+      ...schedule.blocks.drafts().flatMap((block) => schedule.timesToCheck(block)),
+    ];
     const setsDates = this.held && schedule.placements().some(({ redated }) => redated);
     const fields = {
       ...fieldsToSend(this.eventFields(), !this.held),
+      ...(this.held && this.form.status.changed() && { seenStatus: this.held.status }),
       ...(setsDates && { seenBlocks: blocksSeen(this.file().blocks) }),
     };
     const notes = await this.connection.save({
@@ -170,7 +182,7 @@ export class BookingPage extends FormScreen {
       }),
       changes: [...changeTo('Event', target, fields), ...schedule.changes()],
     });
-    this.saveNotes.latest.set({ eventId: target.id, notes: [...warnings, ...notes] });
+    this.saveNotes.tell(target.id, [...warnings, ...notes]);
   }
 
   protected override leave(): Promise<unknown> {

@@ -99,7 +99,7 @@ export const rentalOf = ({ venueName, rentalPrice }: FrozenBlock, { t }: Speaker
     : [{ name: t('orders.rental', { venue: venueName }), quantity: 1, unitPrice: rentalPrice, amount: rentalPrice }];
 
 export function chargesParts(snapshot: OrderSnapshot, { t, say, money }: Speaker): SheetPart[] {
-  const { lines, due } = billLines(snapshot, snapshot.rates !== null);
+  const { lines, due } = billLines(snapshot, snapshot);
   return [
     { kind: 'heading', text: t('orders.charges') },
     {

@@ -1,5 +1,5 @@
 import { formatAmount, toHundredths } from '../../rules/money/money';
-import type { Bill } from '../../rules/money/rates';
+import { type Bill, type Rates, servicesByCategory } from '../../rules/money/rates';
 import { formatted, message, type Words } from '../../rules/words/message';
 import { CATEGORIES, type Category } from '../../rules/words/vocabulary';
 import type { Fact } from './facts';
@@ -16,11 +16,11 @@ const line = (label: Words, amount: string): Fact => ({ label, value: formatted(
 /** A price as an event, its order and its quote all set it out. `due` is the one figure to stress. */
 export function billLines(
   bill: Bill,
-  hasRates: boolean,
+  { rates, currency }: { rates: Rates | null; currency: string },
 ): { lines: Fact[]; due: { label: Words; note: Words; amount: string } } {
   const part = (category: Category) => line(message(CATEGORY_LABELS[category]), bill.net[category]);
   const total = message('terms.field.total');
-  if (!hasRates) {
+  if (!rates) {
     const menu = formatAmount(toHundredths(bill.net.food) + toHundredths(bill.net.beverage));
     return {
       lines: [part('rental'), line(message('shell.bill.menu'), menu), part('other')],
@@ -30,7 +30,9 @@ export function billLines(
   const lines = [
     ...CATEGORIES.map(part),
     line(total, bill.total),
-    ...bill.services.map(({ rate, amount }) => line(message('shell.bill.service', { rate }), amount)),
+    ...servicesByCategory(bill, rates, currency).map(({ rate, base, amount }) =>
+      line(message('shell.bill.service', { rate, base }), amount),
+    ),
     ...bill.taxes.map(({ rate, base, amount }) =>
       line(message(bill.taxIncluded ? 'shell.bill.includedTax' : 'shell.bill.tax', { rate, base }), amount),
     ),

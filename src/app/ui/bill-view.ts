@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import type { Bill } from '../../rules/money/rates';
+import { billOf, type Rates } from '../../rules/money/rates';
+import { Hotel } from '../data/hotel';
 import { billLines } from './bill-lines';
 import { Language } from './language';
 import { Total } from './total';
@@ -19,9 +20,13 @@ import { Total } from './total';
   `,
 })
 export class BillView {
-  readonly bill = input.required<Bill>();
-  readonly hasRates = input.required<boolean>();
+  readonly parts = input.required<Parameters<typeof billOf>[0]>();
+  readonly rates = input.required<Rates | null>();
 
   protected readonly words = inject(Language);
-  protected readonly shown = computed(() => billLines(this.bill(), this.hasRates()));
+  private readonly hotel = inject(Hotel);
+  protected readonly shown = computed(() => {
+    const [rates, currency] = [this.rates(), this.hotel.currency()];
+    return billLines(billOf(this.parts(), rates, currency), { rates, currency });
+  });
 }

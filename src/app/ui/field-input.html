@@ -11,6 +11,8 @@
     <span class="label" [id]="id">{{ words.say(label()) }}</span>
     <app-segments
       [attr.aria-labelledby]="id"
+      [attr.aria-invalid]="!!problem"
+      [attr.aria-describedby]="about"
       [choices]="choices()"
       [value]="field().typed()"
       (valueChange)="control().setValue($event)"

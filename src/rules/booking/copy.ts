@@ -38,7 +38,7 @@ const creation = (entity: BookingEntity, id: string, row: Record<string, unknown
   ),
 });
 
-/** The event's create comes first. It names no rates, and so takes the hotel's; nor an owner who no longer books. */
+/** The event's create comes first. It names no owner who no longer books. */
 export function copyChanges(
   source: Pick<RecordSource, 'get'>,
   { event, blocks, menu, requirements }: Original,
@@ -58,7 +58,7 @@ export function copyChanges(
       status: 'hold',
       optionDate: null,
       reference: '',
-      rates: undefined,
+
       ownerId,
     }),
     ...copies.values(),

@@ -34,6 +34,25 @@ const WHOLE = 100_000n;
 
 const thousandths = (rate: string): bigint => BigInt(Math.round(Number(rate) * 1000));
 
+/** Halves round up, to the currency's smallest unit. */
+function share(base: bigint, part: bigint, whole: bigint, currency: string): bigint {
+  const unit = isWholeCurrency(currency) ? 100n : 1n;
+  return ((2n * base * part + whole * unit) / (2n * whole * unit)) * unit;
+}
+
+const written = ({ rate, base, amount }: Record<keyof Levy, bigint>): Levy => ({
+  rate: String(Number(rate) / 1000),
+  base: formatAmount(base),
+  amount: formatAmount(amount),
+});
+
+/** Service is rounded for each category, so only these figures follow from their bases. They add up to `service`. */
+export const servicesByCategory = ({ net }: Pick<Bill, 'net'>, rates: Rates, currency: string): Levy[] =>
+  CATEGORIES.flatMap((category) => {
+    const [base, rate] = [toHundredths(net[category]), thousandths(rates[category].service)];
+    return base > 0n && rate > 0n ? written({ rate, base, amount: share(base, rate, WHOLE, currency) }) : [];
+  });
+
 type Parts = Omit<PricedParts, 'menu'> & {
   menu: readonly (PricedParts['menu'][number] & { category: 'food' | 'beverage' })[];
 };
@@ -46,12 +65,8 @@ export function billOf({ blocks, menu, requirements }: Parts, rates: Rates | nul
     beverage: menuOf('beverage'),
     other: sum(requirements.map(lineAmount)),
   };
-  const unit = isWholeCurrency(currency) ? 100n : 1n;
-  /** Halves round up. */
-  const share = (base: bigint, part: bigint, whole: bigint) =>
-    ((2n * base * part + whole * unit) / (2n * whole * unit)) * unit;
   const rateOf = (category: Category, levy: 'service' | 'tax') => thousandths(rates?.[category][levy] ?? '0');
-  const serviceOn = (category: Category) => share(net[category], rateOf(category, 'service'), WHOLE);
+  const serviceOn = (category: Category) => share(net[category], rateOf(category, 'service'), WHOLE, currency);
   const taxIncluded = rates?.taxIncluded ?? false;
 
   const byRate = (levy: 'service' | 'tax') =>
@@ -68,16 +83,11 @@ export function billOf({ blocks, menu, requirements }: Parts, rates: Rates | nul
   }));
   const taxes = byRate('tax').map(({ rate, categories }) => {
     const base = sum(categories.map((category) => net[category] + (rates?.serviceTaxed ? serviceOn(category) : 0n)));
-    return { rate, base, amount: share(base, rate, taxIncluded ? WHOLE + rate : WHOLE) };
+    return { rate, base, amount: share(base, rate, taxIncluded ? WHOLE + rate : WHOLE, currency) };
   });
 
   const total = sum(Object.values(net));
   const [service, tax] = [sum(services.map(({ amount }) => amount)), sum(taxes.map(({ amount }) => amount))];
-  const written = ({ rate, base, amount }: (typeof taxes)[number]): Levy => ({
-    rate: String(Number(rate) / 1000),
-    base: formatAmount(base),
-    amount: formatAmount(amount),
-  });
   return {
     net: {
       rental: formatAmount(net.rental),

@@ -69,3 +69,6 @@
     <ng-container [ngTemplateOutlet]="spelledOut() ? null : note" />
   </div>
 }
+@for (warning of warnings(); track $index) {
+  <p class="message caution" role="status">{{ words.say(warning) }}</p>
+}

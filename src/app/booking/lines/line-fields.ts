@@ -1,6 +1,7 @@
 import { NgTemplateOutlet } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { lineTime } from '../../../rules/booking/functions';
+import { timedOutside } from '../../../rules/booking/slips';
 import { formatAmount } from '../../../rules/money/money';
 import { findRow } from '../../../rules/records/record-source';
 import { clockOf } from '../../../rules/time/property-time';
@@ -58,6 +59,9 @@ export class LineFields {
     );
   });
 
+  protected readonly warnings = computed(() =>
+    timedOutside(this.title(), this.line().fields.time.value(), this.line().block()),
+  );
   protected readonly timeHint = computed(() => {
     const [time, block] = [this.line().fields.time.value(), this.line().block()];
     if (!time || !block) return '';

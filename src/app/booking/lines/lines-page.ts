@@ -142,6 +142,6 @@ export class LinesPage extends FormScreen {
       title: message(`forms.${this.part}.save`, { name: this.hotel.nameOf(eventId) }),
       changes: this.lines.changes(eventId),
     });
-    this.saveNotes.latest.set({ eventId, notes });
+    this.saveNotes.tell(eventId, notes);
   }
 }

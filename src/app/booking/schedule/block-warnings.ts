@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { bookingWarnings, clashesOf, clashMessage } from '../../../rules/booking/conflicts';
+import { timedOutside } from '../../../rules/booking/slips';
 import { type Message, message } from '../../../rules/words/message';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../ui/language';
@@ -49,6 +50,9 @@ export class BlockWarnings {
   protected readonly warnings = computed(() => [
     ...this.colleaguesMove(),
     ...this.schedule().timesToCheck(this.block()),
+    ...this.schedule()
+      .lines.of(this.block().id)
+      .flatMap(({ name, time }) => timedOutside(name, time?.value(), this.block().placement())),
     ...bookingWarnings(this.hotel.view().records, this.booking(), this.hotel.zone()),
   ]);
 

@@ -4,14 +4,14 @@ import { Hotel } from '../../data/hotel';
 import { Language } from '../../ui/language';
 import type { PlannedCopy } from './copy-plan';
 
-/** The dates of weekly copies, each of which can be unticked. */
+/** The dates of weekly copies, to tick or untick. One that a definite has taken starts unticked. */
 @Component({
   selector: 'app-copy-list',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @for (copy of copies(); track copy.date) {
       <label class="row">
-        <input type="checkbox" [checked]="copy.wanted" [disabled]="!!copy.problem" (change)="toggled.emit(copy.date)" />
+        <input type="checkbox" [checked]="copy.wanted" [disabled]="!!copy.problem" (change)="toggled.emit(copy)" />
         <span class="grow">
           <strong>{{ words.date(copy.date) }}</strong>
           @if (copy.problem; as problem) {
@@ -41,7 +41,7 @@ import type { PlannedCopy } from './copy-plan';
 })
 export class CopyList {
   readonly copies = input.required<PlannedCopy[]>();
-  readonly toggled = output<string>();
+  readonly toggled = output<PlannedCopy>();
 
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);

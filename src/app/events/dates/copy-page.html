@@ -6,8 +6,25 @@
     <p class="message danger">{{ words.say(obstacle) }}</p>
   } @else {
     <p class="muted">{{ words.t('events.copy.about') }}</p>
-    @for (remark of remarks(); track $index) {
-      <p class="message caution">{{ words.say(remark) }}</p>
+    @if (deactivated().length > 0) {
+      <p class="message caution">{{ words.t('events.copy.deactivated', { names: deactivated() }) }}</p>
+    }
+    @if (ratesDiffer()) {
+      <app-field
+        kind="segments"
+        [label]="words.t('events.copy.whichRates')"
+        [hint]="words.t('events.copy.ratesDiffer')"
+        [field]="whoseRates"
+        [choices]="rateChoices"
+      />
+      <div>
+        @for (payable of payables(); track $index) {
+          <p class="row charge">
+            <span class="grow">{{ words.say(payable.label) }}</span>
+            <span class="amount">{{ words.money(payable.amount) }}</span>
+          </p>
+        }
+      </div>
     }
     <app-field kind="segments" [label]="words.t('events.copy.repeat')" [field]="plan.repeat" [choices]="repeats" />
     <div class="pair">
@@ -21,7 +38,7 @@
       }
     </div>
     @if (plan.weekly()) {
-      <app-copy-list [copies]="plan.copies()" (toggled)="toggle($event)" />
+      <app-copy-list [copies]="plan.copies()" (toggled)="plan.toggle($event)" />
     } @else if (wanted()[0]; as copy) {
       <app-new-dates [blocks]="copy.blocks" [warnings]="copy.warnings" />
     }

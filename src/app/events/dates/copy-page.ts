@@ -1,22 +1,28 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { copyChanges, copyProblem, deactivatedIn } from '../../../rules/booking/copy';
+import { copyChanges, copyProblem, deactivatedIn, type Original } from '../../../rules/booking/copy';
+import { isClosed } from '../../../rules/booking/event-status';
 import { firstDate } from '../../../rules/booking/move';
+import { billOf } from '../../../rules/money/rates';
+import { underRates } from '../../../rules/money/under-rates';
 import { sameValue } from '../../../rules/records/records';
 import { Refusal } from '../../../rules/records/refusal';
 import { message } from '../../../rules/words/message';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
 import { newId } from '../../data/ids';
-import type { AnyField } from '../../ui/field';
+import { type AnyField, Field } from '../../ui/field';
 import { choicesOf, FieldInput } from '../../ui/field-input';
 import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
 import { Language } from '../../ui/language';
+import { dropStaleRefusal } from '../drop-stale-refusal';
 import { routedEvent } from '../routed-event';
 import { SaveNotes } from '../save-notes';
 import { CopyList } from './copy-list';
 import { CopyPlan } from './copy-plan';
 import { NewDates } from './new-dates';
+
+const WHOSE_RATES = ['own', 'hotels'] as const;
 
 @Component({
   selector: 'app-copy-page',
@@ -49,27 +55,45 @@ export class CopyPage extends FormScreen {
     return original ? copyProblem(this.hotel.view().records, original) : message('shell.notHeld.event');
   });
 
-  protected readonly remarks = computed(() => {
+  protected readonly deactivated = computed(() => {
     const original = this.original();
-    if (!original) return [];
-    const [names, { rates }] = [deactivatedIn(this.hotel.view().records, original), original.event];
-    return [
-      ...(names.length > 0 ? [message('events.copy.deactivated', { names })] : []),
-      ...(rates && !sameValue(rates, this.hotel.property()?.rates) ? [message('events.copy.otherRates')] : []),
-    ];
+    return original ? deactivatedIn(this.hotel.view().records, original) : [];
   });
 
-  protected toggle(date: string): void {
-    this.plan.toggle(date);
-    this.attempt.problem.set('');
+  private readonly hotelRates = computed(() => this.hotel.property()?.rates ?? null);
+  protected readonly ratesDiffer = computed(() => !sameValue(this.original()?.event.rates, this.hotelRates()));
+  /** It starts unanswered, because either answer could misprice the copy. */
+  protected readonly whoseRates = new Field<string>('', (value) =>
+    value ? { value } : { problem: message('events.copy.ratesDiffer') },
+  );
+  protected readonly rateChoices = choicesOf(WHOSE_RATES, (whose) => message(`events.copy.${whose}`));
+  protected readonly payables = computed(() =>
+    WHOSE_RATES.flatMap((whose) => {
+      const copy = this.originalAt(whose);
+      if (!copy) return [];
+      const { payable } = billOf(copy, copy.event.rates, this.hotel.currency());
+      return { label: message(`events.copy.${whose}Payable`), amount: payable };
+    }),
+  );
+
+  constructor() {
+    super();
+    dropStaleRefusal(this.attempt, () => [this.obstacle(), this.wanted().map(({ date }) => date)]);
+  }
+
+  private originalAt(whose: string): Original | undefined {
+    const original = this.original();
+    return original && whose === 'hotels'
+      ? underRates(this.hotel.view().records, original, this.hotelRates())
+      : original;
   }
 
   protected fields(): AnyField[] {
-    return this.plan.fields();
+    return [...(this.ratesDiffer() && !this.obstacle() ? [this.whoseRates] : []), ...this.plan.fields()];
   }
 
   protected async save(): Promise<void> {
-    const [original, obstacle, copies] = [this.original(), this.obstacle(), this.wanted()];
+    const [original, obstacle, copies] = [this.originalAt(this.whoseRates.typed()), this.obstacle(), this.wanted()];
     const [first, last] = [copies[0], copies.at(-1)];
     if (!original || obstacle || !first || !last)
       throw new Refusal('invalid', obstacle ?? message('events.copy.noneTicked'));
@@ -78,11 +102,17 @@ export class CopyPage extends FormScreen {
       changes: copyChanges(this.hotel.view().records, { ...original, blocks }, newId),
     }));
     await this.connection.save(...saves);
-    this.onlyCopyId = first === last ? saves[0]?.changes[0].id : undefined;
-    const done = this.onlyCopyId
-      ? message('events.copy.doneOne', { date: firstDate(original.blocks) })
-      : message('events.copy.doneMany', { copies: copies.length, first: first.date, last: last.date });
-    this.saveNotes.latest.set({ eventId: this.onlyCopyId ?? this.routed.id, notes: [done] });
+    const ids = saves.map(({ changes }) => changes[0].id);
+    this.onlyCopyId = first === last ? ids[0] : undefined;
+    const { hotel, routed } = this;
+    const live = () => hotel.events().filter(({ status }) => !isClosed(status));
+    if (this.onlyCopyId) {
+      const done = message('events.copy.doneOne', { date: firstDate(original.blocks) });
+      this.saveNotes.tell(this.onlyCopyId, [done], () => live().find(({ id }) => id === routed.id)?.start);
+    } else {
+      const done = message('events.copy.doneMany', { copies: copies.length, first: first.date, last: last.date });
+      this.saveNotes.tell(routed.id, [done], () => live().filter(({ id }) => ids.includes(id)).length);
+    }
   }
 
   protected override leave(): Promise<unknown> {

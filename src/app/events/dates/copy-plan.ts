@@ -1,4 +1,5 @@
 import { computed, type Signal, signal } from '@angular/core';
+import { clashesOf } from '../../../rules/booking/conflicts';
 import { copyWarnings, nextWeekly, weeklyDates } from '../../../rules/booking/copy';
 import { firstDate, shiftedTo } from '../../../rules/booking/move';
 import type { EventFile } from '../../../rules/records/event-file';
@@ -29,7 +30,8 @@ export class CopyPlan {
   readonly until = dateField('');
   readonly weekly = computed(() => this.repeat.typed() === 'weekly');
   readonly copies: Signal<PlannedCopy[]>;
-  private readonly unticked = signal<ReadonlySet<string>>(new Set());
+  /** The dates that the user has ticked or unticked. */
+  private readonly chosen = signal<ReadonlyMap<string, boolean>>(new Map());
 
   private readonly range = computed(() => {
     const [first, until] = [this.first.value(), this.until.value()];
@@ -66,21 +68,22 @@ export class CopyPlan {
     return [this.repeat, this.first, ...(this.weekly() ? [this.until] : [])];
   }
 
-  toggle(date: string): void {
-    const unticked = new Set(this.unticked());
-    if (!unticked.delete(date)) unticked.add(date);
-    this.unticked.set(unticked);
+  toggle({ date, wanted }: PlannedCopy): void {
+    this.chosen.update((earlier) => new Map([...earlier, [date, !wanted]]));
   }
 
   private judge(): PlannedCopy[] {
     const { event } = this.file();
     if (!event) return [];
+    const { records } = this.hotel.view();
+    const isFree = (blocks: PlannedCopy['blocks']) =>
+      clashesOf(records, { id: '', status: 'definite', blocks }).length === 0;
     const copies = this.shifted().map((copy) => ({
       ...copy,
-      wanted: !copy.problem && !(this.weekly() && this.unticked().has(copy.date)),
+      wanted: !copy.problem && (!this.weekly() || (this.chosen().get(copy.date) ?? isFree(copy.blocks))),
     }));
     const clock = { today: this.hotel.today(), zone: this.hotel.zone() };
-    const warnings = copyWarnings(this.hotel.view().records, event, copies, clock);
+    const warnings = copyWarnings(records, event, copies, clock);
     return copies.map((copy, index) => ({ ...copy, warnings: warnings[index] ?? [] }));
   }
 }

@@ -14,6 +14,7 @@ import { FieldInput } from '../../ui/field-input';
 import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
 import { Language } from '../../ui/language';
+import { dropStaleRefusal } from '../drop-stale-refusal';
 import { routedEvent } from '../routed-event';
 import { SaveNotes } from '../save-notes';
 import { currentOrderOf, REDATING_QUESTION, statusOf } from '../standing';
@@ -75,6 +76,7 @@ export class MovePage extends FormScreen {
   constructor() {
     super();
     this.date.alsoCheck = () => this.preview().problem;
+    dropStaleRefusal(this.attempt, () => [this.preview().outcome?.clash, placesOf(this.routed.file())]);
   }
 
   private judge(file: EventFile) {
@@ -115,6 +117,7 @@ export class MovePage extends FormScreen {
       title: message('events.move.title', { name: this.hotel.nameOf(eventId), date: to }),
       changes: [...seen, ...moveChanges(outcome?.blocks ?? [])],
     });
-    this.saveNotes.latest.set({ eventId, notes: [message('events.move.done', { from, to })] });
+    const { file } = this.routed;
+    this.saveNotes.tell(eventId, [message('events.move.done', { from, to })], () => firstDate(file().blocks));
   }
 }

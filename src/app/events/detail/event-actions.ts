@@ -1,5 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
+import { clashesOf } from '../../../rules/booking/conflicts';
 import { isClosed, nextStatuses, shownStatus } from '../../../rules/booking/event-status';
 import { awaitingApproval, whatSenderSees } from '../../../rules/orders/outdating';
 import { changeTo } from '../../../rules/records/changes';
@@ -13,7 +14,8 @@ import { Quotes } from '../../orders/quotes';
 import { Attempt } from '../../ui/attempt';
 import { Dialogs } from '../../ui/dialogs';
 import { newTarget } from '../../ui/new-target';
-import { ratesSave } from '../rates/rates-save';
+import { dropStaleRefusal } from '../drop-stale-refusal';
+import { ratesSaves } from '../rates/rates-save';
 import { routedEvent } from '../routed-event';
 import { currentOrderOf } from '../standing';
 
@@ -39,6 +41,14 @@ export class EventActions {
   });
   readonly currentOrder = computed(() => currentOrderOf(this.routed.file()));
 
+  constructor() {
+    dropStaleRefusal(this.attempt, () => {
+      const { event, blocks, orders } = this.routed.file();
+      const clashes = clashesOf(this.hotel.view().records, { id: this.routed.id, status: 'definite', blocks });
+      return [event?.status, clashes, orders.length];
+    });
+  }
+
   changeStatus(event: Row<'Event'>, to?: StoredStatus): Promise<void> {
     return this.attempt.run(async () => {
       const status = to ?? (this.closed() ? 'hold' : await this.chooseStatus());
@@ -46,13 +56,14 @@ export class EventActions {
       await this.connection.save({
         eventId: event.id,
         title: message('events.status.title', { action: message(`events.status.make.${status}`), name: event.name }),
-        changes: changeTo('Event', event, { status }),
+        changes: changeTo('Event', event, { status, seenStatus: event.status }),
       });
     });
   }
 
-  takeHotelRates(event: Row<'Event'>): Promise<void> {
-    return this.attempt.run(() => this.connection.save(ratesSave(event, this.hotel.property()?.rates ?? null)));
+  takeHotelRates(): Promise<void> {
+    const saves = ratesSaves(this.hotel.view().records, this.routed.file(), this.hotel.property()?.rates ?? null);
+    return this.attempt.run(() => this.connection.save(...saves));
   }
 
   shareQuote(): Promise<void> {

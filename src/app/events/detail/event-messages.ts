@@ -1,15 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
-import { bookingWarnings } from '../../../rules/booking/conflicts';
-import { replacedMoveText, reversionText } from '../../../rules/booking/notices';
+import { eventWarnings } from '../../../rules/booking/event-warnings';
+import { reversionText } from '../../../rules/booking/notices';
 import type { EventFile } from '../../../rules/records/event-file';
-import type { Row } from '../../../rules/records/records';
+import { type Row, sameValue } from '../../../rules/records/records';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../ui/language';
 import { SaveNotes } from '../save-notes';
 import { EventActions } from './event-actions';
 
 /** Any more would push the event itself off a phone's first screen. */
-const FIRST_WARNINGS = 2;
+const FIRST_WARNINGS = 3;
 
 /** What whoever opens the event should know first. */
 @Component({
@@ -59,11 +59,11 @@ export class EventMessages {
   protected readonly words = inject(Language);
   protected readonly actions = inject(EventActions);
   private readonly hotel = inject(Hotel);
-  private readonly saveNotes = inject(SaveNotes).latest;
+  private readonly saveNotes = inject(SaveNotes);
   private readonly booking = computed(() => ({ ...this.event(), blocks: this.file().blocks }));
 
   protected readonly notes = computed(() =>
-    this.saveNotes().eventId === this.event().id ? this.saveNotes().notes : [],
+    this.saveNotes.about(this.event().id).filter((note) => !this.shown().some((warning) => sameValue(warning, note))),
   );
 
   // It may call the rooms free, so it waits until every other event is known.
@@ -79,15 +79,9 @@ export class EventMessages {
     () => !this.actions.closed() && this.file().orders.findLast(({ status }) => status === 'dispatched')?.outdated,
   );
 
-  protected readonly warnings = computed(() => {
-    const [booking, { records }] = [this.booking(), this.hotel.view()];
-    return [
-      ...booking.blocks.flatMap(({ replacedMove }) =>
-        replacedMove ? replacedMoveText(records, booking.name, replacedMove) : [],
-      ),
-      ...bookingWarnings(records, booking, this.hotel.zone()),
-    ];
-  });
+  protected readonly warnings = computed(() =>
+    eventWarnings(this.hotel.view().records, this.file(), { today: this.hotel.today(), zone: this.hotel.zone() }),
+  );
   protected readonly showsAll = signal(false);
   protected readonly shown = computed(() => this.warnings().slice(0, this.showsAll() ? undefined : FIRST_WARNINGS));
 }

@@ -63,17 +63,16 @@ import { EventSummary } from './event-summary';
 export class EventPage {
   protected readonly words = inject(Language);
   protected readonly actions = inject(EventActions);
-  private readonly saveNotes = inject(SaveNotes).latest;
+  private readonly saveNotes = inject(SaveNotes);
   private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
 
   /** What a form's save had to tell is at the top. */
   ionViewWillEnter(): void {
-    const { eventId, notes } = this.saveNotes();
-    if (eventId === this.actions.routed.id && notes.length > 0) this.element.querySelector('.content')?.scrollTo(0, 0);
+    if (this.saveNotes.about(this.actions.routed.id).length > 0) this.element.querySelector('.content')?.scrollTo(0, 0);
   }
 
   ionViewDidLeave(): void {
-    if (this.saveNotes().eventId === this.actions.routed.id) this.saveNotes.set({ eventId: '', notes: [] });
+    this.saveNotes.forget(this.actions.routed.id);
     this.actions.attempt.problem.set('');
   }
 }

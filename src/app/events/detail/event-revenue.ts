@@ -1,6 +1,5 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { billOf } from '../../../rules/money/rates';
 import type { EventFile } from '../../../rules/records/event-file';
 import type { Row } from '../../../rules/records/records';
 import { Hotel } from '../../data/hotel';
@@ -18,12 +17,12 @@ import { EventActions } from './event-actions';
       @if (event().rates) {
         <a class="action" [routerLink]="actions.routed.url + '/rates'">{{ words.t('events.rates.edit') }}</a>
       } @else if (hotel.property()?.rates) {
-        <button class="action" type="button" (click)="actions.takeHotelRates(event())">
+        <button class="action" type="button" (click)="actions.takeHotelRates()">
           {{ words.t('events.rates.useHotels') }}
         </button>
       }
     </div>
-    <app-bill [bill]="bill()" [hasRates]="!!event().rates" />
+    <app-bill [parts]="file()" [rates]="event().rates" />
   `,
   styleUrl: './section.css',
 })
@@ -34,5 +33,4 @@ export class EventRevenue {
   protected readonly words = inject(Language);
   protected readonly actions = inject(EventActions);
   protected readonly hotel = inject(Hotel);
-  protected readonly bill = computed(() => billOf(this.file(), this.event().rates, this.hotel.currency()));
 }

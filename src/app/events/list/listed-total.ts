@@ -3,15 +3,15 @@ import { formatAmount } from '../../../rules/money/money';
 import type { EventBrief } from '../../../rules/records/summary';
 import { type Message, message } from '../../../rules/words/message';
 
-/** The sum of the listed rows. Where cancelled or lost events are among others, a second line leaves them out. */
+/** What the listed events are expected to bring, and apart from that what the cancelled and lost ones would have. */
 export function listedTotal(events: readonly EventBrief[]): Message[] {
-  let [all, closed] = [0n, 0n];
+  let [expected, closed] = [0n, 0n];
   for (const { total, status } of events) {
-    all += total;
     if (isClosed(status)) closed += total;
+    else expected += total;
   }
   return [
-    message('events.list.found', { count: events.length, total: formatAmount(all) }),
-    ...(closed > 0n && closed < all ? [message('events.list.standing', { total: formatAmount(all - closed) })] : []),
+    message('events.list.found', { count: events.length, total: formatAmount(expected) }),
+    ...(closed > 0n ? [message('events.list.closed', { total: formatAmount(closed) })] : []),
   ];
 }

@@ -1,9 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { totalOf } from '../../../rules/money/money';
-import { billOf } from '../../../rules/money/rates';
 import type { EventFile } from '../../../rules/records/event-file';
 import type { Words } from '../../../rules/words/message';
-import { Hotel } from '../../data/hotel';
 import { CATEGORY_LABELS } from '../../ui/bill-lines';
 import { BillView } from '../../ui/bill-view';
 import { FieldInput } from '../../ui/field-input';
@@ -50,8 +48,9 @@ const EXAMPLE = {
         <div class="heading">
           <h2>{{ words.t(priced() ? 'events.rates.thisEvent' : 'events.rates.example') }}</h2>
         </div>
-        @if (bill(); as bill) {
-          <app-bill [bill]="bill" [hasRates]="draft().charged.typed()" />
+        @let rates = draft().value();
+        @if (rates !== undefined) {
+          <app-bill [parts]="priced() ?? example" [rates]="rates" />
         } @else {
           <p class="row muted">{{ words.t('events.rates.unreadable') }}</p>
         }
@@ -95,14 +94,10 @@ export class RatesEditor {
 
   protected readonly words = inject(Language);
   protected readonly labels = CATEGORY_LABELS;
-  private readonly hotel = inject(Hotel);
+  protected readonly example = EXAMPLE;
 
   protected readonly priced = computed(() => {
     const file = this.file();
     return file && totalOf(file) > 0n ? file : undefined;
-  });
-  protected readonly bill = computed(() => {
-    const rates = this.draft().value();
-    return rates === undefined ? undefined : billOf(this.priced() ?? EXAMPLE, rates, this.hotel.currency());
   });
 }

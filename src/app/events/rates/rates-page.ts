@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { underRates } from '../../../rules/money/under-rates';
 import { sameValue } from '../../../rules/records/records';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
@@ -9,7 +10,7 @@ import { Language } from '../../ui/language';
 import { routedEvent } from '../routed-event';
 import { RatesDraft } from './rates-draft';
 import { RatesEditor } from './rates-editor';
-import { ratesSave } from './rates-save';
+import { ratesSaves } from './rates-save';
 
 /** One event's own rates, as for a client who is exempt from tax. */
 @Component({
@@ -21,7 +22,7 @@ import { ratesSave } from './rates-save';
       <div class="heading">
         <h2>{{ hotel.nameOf(routed.id) }}</h2>
       </div>
-      <app-rates-editor [draft]="draft" [hint]="words.t('events.rates.eventHint')" [file]="routed.file()" />
+      <app-rates-editor [draft]="draft" [hint]="words.t('events.rates.eventHint')" [file]="preview()" />
       @if (hotelsIfOther(); as rates) {
         <button class="button outline" type="button" (click)="draft.fillIn(rates)">
           {{ words.t('events.rates.useHotels') }}
@@ -35,10 +36,12 @@ export class RatesPage extends FormScreen {
   protected readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
   protected readonly routed = routedEvent();
-  private readonly held = this.routed.file().event;
   readonly back = this.routed.url;
 
-  protected readonly draft = new RatesDraft(this.held?.rates ?? null, this.words.speaker());
+  protected readonly draft = new RatesDraft(this.routed.file().event?.rates ?? null, this.words.speaker());
+  protected readonly preview = computed(() =>
+    underRates(this.hotel.view().records, this.routed.file(), this.draft.value() ?? null),
+  );
   protected readonly hotelsIfOther = computed(() => {
     const rates = this.hotel.property()?.rates;
     return sameValue(rates, this.draft.value()) ? undefined : rates;
@@ -49,6 +52,9 @@ export class RatesPage extends FormScreen {
   }
 
   protected async save(): Promise<void> {
-    if (this.held && this.draft.changed()) await this.connection.save(ratesSave(this.held, this.draft.value() ?? null));
+    if (!this.draft.changed()) return;
+    await this.connection.save(
+      ...ratesSaves(this.hotel.view().records, this.routed.file(), this.draft.value() ?? null),
+    );
   }
 }

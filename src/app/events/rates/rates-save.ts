@@ -1,10 +1,25 @@
 import type { Rates } from '../../../rules/money/rates';
+import { underRates } from '../../../rules/money/under-rates';
 import { changeTo } from '../../../rules/records/changes';
-import type { Row } from '../../../rules/records/records';
+import type { EventFile } from '../../../rules/records/event-file';
+import { LIMITS } from '../../../rules/records/limits';
+import type { RecordSource } from '../../../rules/records/record-source';
 import { message } from '../../../rules/words/message';
 import type { SaveRequest } from '../../data/save-request';
 
-export const ratesSave = (event: Row<'Event'>, rates: Rates | null): SaveRequest => ({
-  title: message('events.rates.title', { name: event.name }),
-  changes: changeTo('Event', event, { rates }),
-});
+/** One save, unless more lines change their category than a save holds. */
+export function ratesSaves(source: RecordSource, file: EventFile, rates: Rates | null): SaveRequest[] {
+  const { event, menu } = file;
+  if (!event) return [];
+  const changes = [
+    ...underRates(source, file, rates).menu.flatMap(({ category, ...line }, index) =>
+      category === menu[index]?.category ? [] : changeTo('EventMenuLine', line, { category }),
+    ),
+    ...changeTo('Event', event, { rates }),
+  ];
+  return Array.from({ length: Math.ceil(changes.length / LIMITS.changes) }, (_, index) => ({
+    eventId: event.id,
+    title: message('events.rates.title', { name: event.name }),
+    changes: changes.slice(index * LIMITS.changes, (index + 1) * LIMITS.changes),
+  }));
+}

@@ -114,8 +114,6 @@ export const events = translation('de', 'events', {
       'Diese Veranstaltung ist zu groß zum Kopieren: Eine Kopie fasst höchstens 1 MB Text. Kürzen Sie die Hinweise.',
     noneTicked: 'Haken Sie mindestens ein Datum an.',
     deactivated: 'Nicht mehr im Angebot, wird aber mitkopiert: {{names, commas}}.',
-    otherRates:
-      'Servicezuschlag und Steuer dieser Veranstaltung weichen von denen des Hotels ab. Eine Kopie übernimmt die des Hotels.',
     count_one: '{{count}} Kopie',
     count_other: '{{count}} Kopien',
     toCheck_one: '{{count}} mit Warnung',
@@ -184,7 +182,6 @@ export const events = translation('de', 'events', {
     found_other: '{{count}} Veranstaltungen · {{total, money}} erwartet',
     soFar_one: 'Bisher {{count}} Veranstaltung',
     soFar_other: 'Bisher {{count}} Veranstaltungen',
-    standing: '{{total, money}} ohne stornierte und verlorene',
     revenue: 'Erwarteter Umsatz',
     closed: 'Storniert und verloren, nicht mitgezählt: {{total, money}}',
   },

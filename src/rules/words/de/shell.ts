@@ -35,7 +35,7 @@ export const shell = translation('de', 'shell', {
   bill: {
     menu: 'Speisen und Getränke',
     beforeLevies: 'ohne Servicezuschlag und Steuer',
-    service: 'Servicezuschlag {{rate, percent}}',
+    service: 'Servicezuschlag {{rate, percent}} auf {{base, amount}}',
     tax: 'Steuer {{rate, percent}} auf {{base, amount}}',
     includedTax: 'Enthaltene Steuer {{rate, percent}} in {{base, amount}}',
   },

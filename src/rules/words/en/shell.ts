@@ -33,7 +33,7 @@ export const shell = {
   bill: {
     menu: 'Food and beverage',
     beforeLevies: 'before service charge and tax',
-    service: 'Service charge {{rate, percent}}',
+    service: 'Service charge {{rate, percent}} on {{base, amount}}',
     tax: 'Tax {{rate, percent}} on {{base, amount}}',
     includedTax: 'Includes tax {{rate, percent}} in {{base, amount}}',
   },

@@ -111,8 +111,6 @@ export const events = translation('es', 'events', {
       'Este evento es demasiado grande para copiarlo: una copia admite como máximo 1 MB de texto. Acorte sus notas.',
     noneTicked: 'Marque al menos una fecha.',
     deactivated: 'Ya no se ofrece, pero se copia igualmente: {{names, commas}}.',
-    otherRates:
-      'El cargo por servicio y los impuestos de este evento difieren de los del hotel. Las copias toman los del hotel.',
     count_one: '{{count}} copia',
     count_other: '{{count}} copias',
     toCheck_one: '{{count}} con aviso',
@@ -179,7 +177,6 @@ export const events = translation('es', 'events', {
     found_other: '{{count}} eventos · {{total, money}} previstos',
     soFar_one: '{{count}} evento hasta ahora',
     soFar_other: '{{count}} eventos hasta ahora',
-    standing: '{{total, money}} sin cancelados ni perdidos',
     revenue: 'Ingresos previstos',
     closed: 'Cancelados y perdidos, sin contar: {{total, money}}',
   },

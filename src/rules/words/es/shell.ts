@@ -35,7 +35,7 @@ export const shell = translation('es', 'shell', {
   bill: {
     menu: 'Alimentos y bebidas',
     beforeLevies: 'antes de servicio e impuestos',
-    service: 'Cargo por servicio {{rate, percent}}',
+    service: 'Cargo por servicio {{rate, percent}} sobre {{base, amount}}',
     tax: 'Impuesto {{rate, percent}} sobre {{base, amount}}',
     includedTax: 'Impuesto {{rate, percent}} incluido en {{base, amount}}',
   },

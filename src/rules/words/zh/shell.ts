@@ -35,7 +35,7 @@ export const shell = translation('zh', 'shell', {
   bill: {
     menu: '餐饮',
     beforeLevies: '不含服务费和税',
-    service: '服务费 {{rate, percent}}',
+    service: '服务费 {{rate, percent}}（计费额 {{base, amount}}）',
     tax: '税 {{rate, percent}}（计税额 {{base, amount}}）',
     includedTax: '已含税 {{rate, percent}}（含税额 {{base, amount}}）',
   },
