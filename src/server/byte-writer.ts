@@ -1,21 +1,42 @@
-const escape = (unit: string) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+const NOT_ASCII = /[\x80-\uffff]/;
+const HEX_DIGITS = '0123456789abcdef';
+const BACKSLASH = 0x5c;
+const LETTER_U = 0x75;
+const ESCAPE_LENGTH = 6;
 
 /** Turns JSON into bytes as it comes. Kept as strings until joined, pages of records would pile up in the heap. */
 export class ByteWriter {
   length = 0;
   private buffer = Buffer.alloc(0);
 
+  /** Browsers decode pure ASCII faster, and nearly every page would otherwise hold a dash or an accent. */
   write(json: string): void {
-    // Browsers decode pure ASCII faster, and nearly every page would otherwise hold a dash or an accent.
-    const ascii = json.replace(/[\x80-\uffff]/g, escape);
-    const needed = this.length + ascii.length;
+    const isAscii = !NOT_ASCII.test(json);
+    const needed = this.length + json.length * (isAscii ? 1 : ESCAPE_LENGTH);
     if (needed > this.buffer.length) {
       // Room that is never written to takes no memory, so it can grow in few, large steps.
-      const larger = Buffer.allocUnsafe(needed * 8);
+      const larger = Buffer.allocUnsafe(Math.max(needed, this.buffer.length * 8));
       this.bytes().copy(larger);
       this.buffer = larger;
     }
-    this.length += this.buffer.write(ascii, this.length, 'latin1');
+    if (isAscii) this.length += this.buffer.write(json, this.length, 'latin1');
+    else this.writeEscaped(json);
+  }
+
+  /** Byte by byte, because replacing takes seconds and most of the heap for a large order in Chinese. */
+  private writeEscaped(json: string): void {
+    const { buffer } = this;
+    let at = this.length;
+    for (let index = 0; index < json.length; index++) {
+      const unit = json.charCodeAt(index);
+      if (unit < 0x80) buffer[at++] = unit;
+      else {
+        buffer[at++] = BACKSLASH;
+        buffer[at++] = LETTER_U;
+        for (let shift = 12; shift >= 0; shift -= 4) buffer[at++] = HEX_DIGITS.charCodeAt((unit >> shift) & 15);
+      }
+    }
+    this.length = at;
   }
 
   bytes(): Buffer {

@@ -1,9 +1,10 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { Connection } from './connection';
 import { GroupCommit } from './group-commit';
 
 function setUp() {
   const connection = new Connection(':memory:');
+  connection.sql('CREATE TABLE settings (name, value)').run();
   const commits = new GroupCommit(connection);
   const write = (name, then = () => undefined) =>
     commits.add(() => {
@@ -36,4 +37,23 @@ test('nothing is confirmed or stored if SQLite abandons the transaction, as it m
     stored: [],
   });
   expect(await outcome(write('d'))).toEqual({ answers: ['fulfilled'], stored: ['d'] });
+});
+
+test('work that comes after a slow job waits for the next group, and other requests go first', async () => {
+  const { write, outcome } = setUp();
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const turns = [];
+  const slow = () => {
+    vi.advanceTimersByTime(60);
+    setImmediate(() => turns.push('request'));
+  };
+  expect(
+    await outcome(
+      write('a', slow),
+      write('b', () => turns.push('b')),
+      write('c', () => turns.push('c')),
+    ),
+  ).toEqual({ answers: ['fulfilled', 'fulfilled', 'fulfilled'], stored: ['a', 'b', 'c'] });
+  expect(turns).toEqual(['request', 'b', 'c']);
 });

@@ -6,6 +6,9 @@ interface Job {
   fail: (error: unknown) => void;
 }
 
+/** A group takes no further job after this long, so that heavy saves which arrive together let other requests by. */
+const GROUP_MS = 50;
+
 /** Commits the saves that arrive together in one transaction, because waiting for the disk is most of a save's cost. */
 export class GroupCommit {
   private readonly waiting: Job[] = [];
@@ -19,11 +22,13 @@ export class GroupCommit {
         const result = this.connection.transaction(work);
         return () => resolve(result);
       };
-      if (this.waiting.push({ run, fail }) === 1) setImmediate(() => this.commit(this.waiting.splice(0)));
+      if (this.waiting.push({ run, fail }) === 1) setImmediate(() => this.commit());
     });
   }
 
-  private commit(jobs: Job[]): void {
+  private commit(): void {
+    const jobs = this.waiting.splice(0);
+    const until = performance.now() + GROUP_MS;
     const attempt = ({ run, fail }: Job) => {
       try {
         return run();
@@ -33,10 +38,18 @@ export class GroupCommit {
         return () => fail(error);
       }
     };
+    const answers: (() => void)[] = [];
     try {
-      for (const answer of this.connection.transaction(() => jobs.map(attempt))) answer();
+      this.connection.transaction(() => {
+        for (const job of jobs) {
+          answers.push(attempt(job));
+          if (performance.now() > until) this.waiting.push(...jobs.splice(answers.length));
+        }
+      });
+      for (const answer of answers) answer();
     } catch (error) {
       for (const { fail } of jobs) fail(error);
     }
+    if (this.waiting.length > 0) setImmediate(() => this.commit());
   }
 }
