@@ -27,9 +27,14 @@ function raw(file, work) {
 }
 
 const rowsIn = (file) =>
-  raw(file, (sqlite) => sqlite.prepare('SELECT seq, entity, id, version, fields FROM records ORDER BY seq').all()).map(
-    (row) => ({ ...row, fields: JSON.parse(row.fields) }),
-  );
+  raw(file, (sqlite) => {
+    const rows = sqlite.prepare('SELECT seq, entity, id, version, fields FROM records ORDER BY seq').all();
+    const records = new Map(rows.map((row) => [row.id, { ...row, fields: JSON.parse(row.fields) }]));
+    if (sqlite.prepare(`SELECT 1 FROM sqlite_schema WHERE name = 'frozen'`).get())
+      for (const { record_id: id, field, value } of sqlite.prepare('SELECT * FROM frozen').all())
+        records.get(id).fields[field] = JSON.parse(value);
+    return [...records.values()];
+  });
 
 const contentsOf = (file) =>
   raw(file, (sqlite) => ({
@@ -199,7 +204,8 @@ describe.each(['0.1.0', '0.1.1', '0.2.0'])('from %s', (release) => {
       const replace = sqlite.prepare(
         `UPDATE records SET fields = replace(fields, ?, ?) WHERE entity <> 'HistoryEntry'`,
       );
-      for (const pair of Object.entries(winter)) replace.run(pair);
+      const replaceFrozen = sqlite.prepare('UPDATE frozen SET value = replace(value, ?, ?)');
+      for (const pair of Object.entries(winter)) for (const statement of [replace, replaceFrozen]) statement.run(pair);
       sqlite.exec(`UPDATE settings SET value = substr(value, 1, 4) || '2025b' WHERE name = 'edition'`);
     });
     const before = rowsIn(file);

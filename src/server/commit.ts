@@ -5,6 +5,7 @@ import { type Actor, type Change, rowsOf, type Save, type Stored, type TypedUnde
 import { Refusal } from '../rules/records/refusal';
 import { applySave } from '../rules/save/save';
 import type { Database, KeptOutcome } from './database/database';
+import { SaveStore } from './database/save-store';
 
 /** Runs the rules on the stored records and writes the result. Call it inside a transaction. */
 export function writeChanges(
@@ -14,7 +15,7 @@ export function writeChanges(
   now: Date,
   typedUnder?: TypedUnder,
 ): Stored[] {
-  const store = database.records(actor.propertyId);
+  const store = new SaveStore(database, database.epochs, actor.propertyId);
   const { writes } = applySave(store, changes, {
     actor,
     now: now.toISOString(),

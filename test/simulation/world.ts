@@ -173,8 +173,8 @@ export class World {
   }
 
   private records() {
-    const rows = this.database.sql('SELECT entity, id, version, fields FROM records').all();
-    return rows.map((row) => ({ ...row, fields: JSON.parse(row.fields) }));
+    const rows = this.database.sql('SELECT id, property_id AS propertyId FROM records').all();
+    return rows.map(({ id, propertyId }) => JSON.parse(this.database.records(propertyId).jsonOf(id)));
   }
 
   private async startTab(index) {

@@ -33,6 +33,12 @@ export const datesOf = (blocks: readonly LocalSpan[]): string[] => [
 export const lastDispatched = <T extends Pick<Order, 'status'>>(revisions: readonly T[]): T | undefined =>
   revisions.findLast(({ status }) => status === 'dispatched');
 
+/** The revision that the departments have, and the latest. */
+export function unreplaced<T extends Pick<Order, 'status'>>(revisions: readonly T[]): T[] {
+  const dispatched = lastDispatched(revisions);
+  return revisions.filter((order) => order === dispatched || order === revisions.at(-1));
+}
+
 type Acknowledgement = Row<'Acknowledgement'>;
 
 export const acknowledgementBy = (

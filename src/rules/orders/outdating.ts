@@ -52,7 +52,8 @@ export function marksAfter(
     cancelled,
     outdated: true,
     outdatedBy: [...new Set([...order.outdatedBy, ...causes, ...reinstated])],
-    newDates: blocks ? newDatesOf(order, blocks) : order.newDates,
+    // A replaced revision hears of no later move, so it names no date that could stop being true.
+    newDates: causes.includes('revision') ? [] : blocks ? newDatesOf(order, blocks) : order.newDates,
   };
   if (!order.outdated) return { ...marks, markedAt: now, outdatedByUser: userId };
   return cancelled === order.cancelled && mayCarryOn(marks) === mayCarryOn(order) ? marks : { ...marks, markedAt: now };

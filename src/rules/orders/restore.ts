@@ -2,13 +2,14 @@ import { recorded } from '../history/entries';
 import { eventFile, wholeSpan } from '../records/event-file';
 import type { Stored } from '../records/records';
 import type { SaveContext } from '../save/saving';
+import { unreplaced } from './orders';
 import { marksAfter } from './outdating';
 
 /** What a restore writes for one event. Nobody can know what followed the backup, so no order of it is to be trusted. */
 export function outdateAfterRestore(records: readonly Stored[], context: Pick<SaveContext, 'now' | 'newId'>): Stored[] {
   const { blocks, orders } = eventFile(records);
   if (wholeSpan(blocks).end <= context.now) return [];
-  return orders
+  return unreplaced(orders)
     .filter(({ status }) => status !== 'rejected')
     .flatMap((order): Stored[] => {
       const { id, version, ...fields } = order;

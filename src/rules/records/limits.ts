@@ -14,7 +14,7 @@ export const LIMITS = {
   locksRead: 100_000,
   lengthRead: 30_000_000,
   recordsWritten: 5000,
-  lengthWritten: 8_000_000,
+  lengthWritten: 12_000_000,
   /** Of one event. */
   blocks: 200,
   lines: 1000,

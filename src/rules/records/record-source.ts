@@ -1,6 +1,6 @@
 import type { Span } from '../time/property-time';
 import type { StoredStatus } from '../words/vocabulary';
-import { eventFile } from './event-file';
+import { type EventFile, eventFile } from './event-file';
 import { LockIndex } from './lock-index';
 import { type Entity, eventIdOf, type Row, rowOf, type Stored } from './records';
 
@@ -54,6 +54,7 @@ export const isWholeVenue = (record: Stored): boolean => record.entity === 'Venu
 export class Overlay implements RecordSource {
   readonly written = new Map<string, Stored>();
   private readonly events = new Map<string, Map<string, Stored>>();
+  private readonly files = new Map<string, EventFile>();
   private readonly outsideEvents = new Map<string, Stored>();
   private readonly locks = new LockIndex();
 
@@ -69,15 +70,24 @@ export class Overlay implements RecordSource {
       if (held.entity === 'VenueBlock') this.locks.add(eventId, held.fields);
     }
     this.events.set(eventId, records);
+    if (record.entity !== 'HistoryEntry') this.files.delete(eventId);
   }
 
   forgetEvent(eventId: string): void {
     for (const id of this.events.get(eventId)?.keys() ?? []) this.written.delete(id);
     this.events.delete(eventId);
+    this.files.delete(eventId);
   }
 
   hasChanged(eventId: string): boolean {
     return this.events.has(eventId);
+  }
+
+  /** The file of an event that has changed. It is sorted again only after a further change. */
+  changedFile(eventId: string): EventFile {
+    const file = this.files.get(eventId) ?? eventFile(this.ofEvent(eventId));
+    this.files.set(eventId, file);
+    return file;
   }
 
   /** What was written of the property, its users and its catalogues. */
@@ -118,7 +128,7 @@ export class Overlay implements RecordSource {
       .eventsStarting(window)
       .filter((eventId) => this.events.has(eventId))
       .flatMap((eventId) => {
-        const { event, blocks } = eventFile(this.ofEvent(eventId));
+        const { event, blocks } = this.changedFile(eventId);
         return event ? locksOf(event, blocks, venueId) : [];
       });
     return [...unchanged, ...changed];

@@ -10,6 +10,7 @@ import {
   OWN_ORDER,
   recipientsOf,
   REJECTION_NEEDS_COMMENT,
+  unreplaced,
 } from '../orders/orders';
 import {
   type EventChange,
@@ -22,6 +23,7 @@ import {
 import { type Signature, snapshotOf } from '../orders/snapshot';
 import { differences } from '../records/differences';
 import type { EventFile } from '../records/event-file';
+import { frozenLength } from '../records/frozen';
 import type { Input } from '../records/inputs';
 import { LIMITS } from '../records/limits';
 import type { Change, Order } from '../records/records';
@@ -43,8 +45,7 @@ export function generateOrder(saving: Saving, { id, fields }: Change): void {
   const snapshot = snapshotOf(saving.after, saving.property, { ...file, event });
   const dispatched = lastDispatched(file.orders);
   const changes = dispatched ? changesSince(dispatched, snapshot) : null;
-  const frozen = [{ snapshot, changes }, ...file.orders].map((order) => [order.snapshot, order.changes]);
-  if (JSON.stringify(frozen).length > LIMITS.ordersLength)
+  if (frozenLength('EventOrder', [{ snapshot, changes }, ...file.orders]) > LIMITS.ordersLength)
     throw new Refusal('invalid', message('rules.save.ordersTooLong'));
   const latest = file.orders.at(-1);
   outdate(saving, file.orders, ['draft', 'submitted']);
@@ -166,19 +167,24 @@ function requireCurrent(
   );
 }
 
-/** Marks an event's orders after a save has changed the event. */
+/** Marks an event's orders after a save has changed the event. Replaced revisions are left as they are. */
 export function markOrders(saving: Saving, eventId: string, before: EventFile): void {
   if (before.orders.length === 0) return;
   const after = saving.file(eventId);
   const causes = outdatingCauses(differences(before, after));
   const cancelled = isClosed(saving.require('Event', eventId).status);
-  if (causes.length > 0) mark(saving, before.orders, { causes, cancelled, blocks: after.blocks });
+  if (causes.length === 0) return;
+  mark(saving, unreplaced(before.orders), { causes, cancelled, blocks: after.blocks });
+  // Releases before 0.2.1 cancelled replaced revisions too.
+  if (!cancelled)
+    for (const { id } of before.orders.filter((order) => order.cancelled))
+      saving.patch('EventOrder', id, { cancelled });
 }
 
 function outdate(saving: Saving, orders: Order[], statuses: OrderStatus[]): void {
   mark(
     saving,
-    orders.filter(({ status }) => statuses.includes(status)),
+    unreplaced(orders).filter(({ status }) => statuses.includes(status)),
     { causes: ['revision'] },
   );
 }

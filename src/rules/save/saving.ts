@@ -1,5 +1,6 @@
 import type { WritableEntity } from '../records/entities';
 import { type EventFile, eventFile } from '../records/event-file';
+import { LIMITS } from '../records/limits';
 import { findRow, type Lock, Overlay, type RecordSource } from '../records/record-source';
 import {
   type Actor,
@@ -12,6 +13,7 @@ import {
 } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { type Message, message } from '../words/message';
+import { tooMuchWork } from './save-limits';
 
 /** What only the server knows. A device leaves these questions to it. */
 export interface Registry {
@@ -38,6 +40,7 @@ export class Saving {
   readonly after: Overlay;
   readonly notes: Message[] = [];
   readonly clashes: Lock[] = [];
+  private readonly unchangedFiles = new Map<string, EventFile>();
 
   constructor(
     readonly before: RecordSource,
@@ -57,11 +60,15 @@ export class Saving {
   }
 
   file(eventId: string): EventFile {
-    return eventFile(this.after.ofEvent(eventId));
+    if (this.after.hasChanged(eventId)) return this.after.changedFile(eventId);
+    const file = this.unchangedFiles.get(eventId) ?? eventFile(this.before.ofEvent(eventId));
+    this.unchangedFiles.set(eventId, file);
+    return file;
   }
 
   write<E extends Entity>(entity: E, id: string, fields: FieldsOf[E]): void {
     this.after.put({ entity, id, version: (this.before.get(id)?.version ?? 0) + 1, fields } as Stored);
+    if (this.after.written.size > LIMITS.recordsWritten) throw tooMuchWork();
   }
 
   /** Changes nothing, the version included, unless some value differs. */

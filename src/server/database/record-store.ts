@@ -1,3 +1,4 @@
+import { deferred, FROZEN, frozenFields, isDeferred } from '../../rules/records/frozen';
 import type { Lock, RecordSource } from '../../rules/records/record-source';
 import { type Entity, eventIdOf, type Stored } from '../../rules/records/records';
 import type { Registry } from '../../rules/save/saving';
@@ -6,8 +7,18 @@ import type { Connection } from './connection';
 import type { Epochs } from './epochs';
 import { FOR_OPERATIONS } from './schema';
 
+const FREEZES = `entity IN ('${Object.keys(FROZEN).join("', '")}')`;
+
 // Records are built as JSON in SQL, so that a page is sent without being parsed. Ids and entities need no escaping.
-const RECORD_JSON = `'{"entity":"' || entity || '","id":"' || id || '","version":' || version || ',"fields":' || fields || '}'`;
+const recordJson = (frozenAs: 'value' | 'length') =>
+  `'{"entity":"' || entity || '","id":"' || id || '","version":' || version || ',"fields":' ||
+   iif(${FREEZES}, '{' || (
+     SELECT coalesce(group_concat('"' || field || '":' || ${frozenAs} || ',', ''), '') FROM frozen WHERE record_id = id
+   ) || substr(fields, 2), fields) || '}'`;
+
+const RECORD_JSON = recordJson('value');
+/** With only the length of each frozen value. */
+const LIGHT_JSON = recordJson('length');
 
 export interface Place {
   eventId: string;
@@ -32,10 +43,57 @@ export class RecordStore implements RecordSource, Registry {
   private select(condition: string, ...values: unknown[]): Stored[] {
     // The + keeps the planner off the property index, which would scan the whole property.
     return this.connection
-      .sql<string>(`SELECT ${RECORD_JSON} FROM records WHERE +property_id = ? AND ${condition}`)
+      .sql<string>(`SELECT ${LIGHT_JSON} FROM records WHERE +property_id = ? AND ${condition}`)
       .pluck()
       .all(this.propertyId, ...values)
-      .map(parseRecord);
+      .map((json) => this.parseLight(json));
+  }
+
+  private parseLight(json: string): Stored {
+    const record = parseRecord(this.read(json));
+    const fields = record.fields as Record<string, unknown>;
+    for (const field of frozenFields(record)) {
+      const length = fields[field];
+      if (typeof length === 'number') fields[field] = deferred(length, () => this.frozenValue(record.id, field));
+    }
+    return record;
+  }
+
+  private frozenValue(id: string, field: string): object {
+    const value = this.connection.sql<string>('SELECT value FROM frozen WHERE record_id = ? AND field = ?').pluck();
+    return JSON.parse(this.read(value.get(id, field) as string)) as object;
+  }
+
+  /** Stores what the record has newly frozen, and returns the rest of its fields as JSON. */
+  private setFrozenApart(record: Stored): string {
+    const fields: Record<string, unknown> = { ...record.fields };
+    for (const field of frozenFields(record)) {
+      const value = fields[field];
+      if (!value) continue;
+      fields[field] = undefined;
+      if (isDeferred(value)) continue;
+      const json = this.written(JSON.stringify(value));
+      this.connection.sql('INSERT OR REPLACE INTO frozen VALUES (?, ?, ?, ?)').run(record.id, field, json.length, json);
+    }
+    return this.written(JSON.stringify(fields));
+  }
+
+  /** Sees the JSON of each record that is looked up, and of each frozen value that is loaded. */
+  protected read(json: string): string {
+    return json;
+  }
+
+  /** Sees all the JSON that is about to be stored. */
+  protected written(json: string): string {
+    return json;
+  }
+
+  /** The whole record, as it is sent. */
+  jsonOf(id: string): string | undefined {
+    return this.connection
+      .sql<string>(`SELECT ${RECORD_JSON} FROM records WHERE +property_id = ? AND id = ?`)
+      .pluck()
+      .get(this.propertyId, id);
   }
 
   get(id: string): Stored | undefined {
@@ -88,11 +146,11 @@ export class RecordStore implements RecordSource, Registry {
   /** Reads one record at a time, and lets the caller write in between. */
   *allButHistory(): Iterable<Stored> {
     const next = this.connection.sql<PulledRow>(
-      `SELECT seq, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_property
+      `SELECT seq, ${LIGHT_JSON} AS json FROM records INDEXED BY records_by_property
        WHERE property_id = ? AND seq > ? AND entity <> 'HistoryEntry' ORDER BY seq LIMIT 1`,
     );
     for (let row = next.get(this.propertyId, 0); row; row = next.get(this.propertyId, row.seq))
-      yield parseRecord(row.json);
+      yield this.parseLight(row.json);
   }
 
   eventIdsWithOrders(): string[] {
@@ -117,15 +175,15 @@ export class RecordStore implements RecordSource, Registry {
         record.entity,
         record.version,
         eventIdOf(record) ?? '',
-        JSON.stringify(record.fields),
+        this.setFrozenApart(record),
       );
   }
 
   /** Keeps the version and the seq, so no device is sent the change. */
-  rewrite({ id, fields }: Stored): void {
+  rewrite(record: Stored): void {
     this.connection
       .sql('UPDATE records SET fields = ? WHERE id = ? AND property_id = ?')
-      .run(JSON.stringify(fields), id, this.propertyId);
+      .run(this.setFrozenApart(record), record.id, this.propertyId);
   }
 
   lastSeq(): number {

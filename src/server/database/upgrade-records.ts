@@ -1,3 +1,4 @@
+import { frozenFields } from '../../rules/records/frozen';
 import type { Stored } from '../../rules/records/records';
 import { surroundingsOf, upgradeRecord } from '../../rules/records/upgrade';
 import type { RecordStore } from './record-store';
@@ -10,6 +11,7 @@ export function upgradeRecords(store: RecordStore): void {
   for (const record of store.allButHistory()) {
     const upgraded = upgradeRecord(record, surroundings);
     if (instantsOf(upgraded) !== instantsOf(record)) store.put({ ...upgraded, version: record.version + 1 });
-    else if (upgraded !== record) store.rewrite(upgraded);
+    // Earlier releases kept what is frozen inside its record, and writing it sets that apart.
+    else if (upgraded !== record || frozenFields(record).length > 0) store.rewrite(upgraded);
   }
 }

@@ -1,0 +1,64 @@
+import { LIMITS } from '../../rules/records/limits';
+import type { Lock } from '../../rules/records/record-source';
+import type { Entity, Stored } from '../../rules/records/records';
+import { tooMuchWork } from '../../rules/save/save-limits';
+import type { Span } from '../../rules/time/property-time';
+import { RecordStore } from './record-store';
+
+function remembered<Value>(memory: Map<string, Value>, key: string, find: () => Value): Value {
+  if (!memory.has(key)) memory.set(key, find());
+  return memory.get(key) as Value;
+}
+
+/**
+ * The records as one save finds them. The rules ask for the same ones many times, and each is read once. The save is
+ * refused as soon as it has read or written more than its share, since every hotel on the server waits for it.
+ */
+export class SaveStore extends RecordStore {
+  private readonly records = new Map<string, Stored | undefined>();
+  private readonly lists = new Map<string, Stored[]>();
+  private readonly spent = { recordsRead: 0, locksRead: 0, lengthRead: 0, lengthWritten: 0 };
+
+  private spend(limit: keyof SaveStore['spent'], amount: number): void {
+    this.spent[limit] += amount;
+    if (this.spent[limit] > LIMITS[limit]) throw tooMuchWork();
+  }
+
+  protected override read(json: string): string {
+    this.spend('recordsRead', 1);
+    this.spend('lengthRead', json.length);
+    return json;
+  }
+
+  protected override written(json: string): string {
+    this.spend('lengthWritten', json.length);
+    return json;
+  }
+
+  override get(id: string): Stored | undefined {
+    return remembered(this.records, id, () => super.get(id));
+  }
+
+  override ofEvent(eventId: string): Stored[] {
+    return remembered(this.lists, `of ${eventId}`, () => {
+      const records = super.ofEvent(eventId);
+      for (const record of records) this.records.set(record.id, record);
+      return records;
+    });
+  }
+
+  override entries(entity: Entity): Stored[] {
+    return remembered(this.lists, entity, () => super.entries(entity));
+  }
+
+  override wholeVenues(): Stored[] {
+    return remembered(this.lists, 'wholes', () => super.wholeVenues());
+  }
+
+  override locksStarting(venueId: string, window: Span): Lock[] {
+    const locks = super.locksStarting(venueId, window);
+    // A look that finds none is work too.
+    this.spend('locksRead', locks.length + 1);
+    return locks;
+  }
+}
