@@ -14,7 +14,7 @@ import { readBody } from './request-body';
 const SESSION_MS = 30 * DAY_MS;
 
 const CREDENTIALS = z.object({ email: z.string().check(z.maxLength(1000)), password: z.string() });
-const REFRESH = z.object({ refreshToken: z.string() });
+const REFRESH = z.object({ refreshToken: z.string(), userId: z.optional(z.string()) });
 
 export interface Services {
   database: Database;
@@ -23,6 +23,7 @@ export interface Services {
 }
 
 const unauthorized = () => new Refusal('unauthorized', message('rules.server.unauthorized'));
+const inactive = () => new Refusal('inactive', message('rules.server.inactive'));
 const digest = (token: string) => createHash('sha256').update(token).digest('hex');
 
 export function sessionOf(request: FastifyRequest): Session {
@@ -58,7 +59,7 @@ export function authRoutes(app: FastifyInstance, { database, now, checkPassword 
     const account = accounts.byEmail(email);
     if (!right || !account || account.passwordHash !== hash)
       throw new Refusal('bad_credentials', message('rules.server.badCredentials'));
-    if (!account.user.active) throw new Refusal('inactive', message('rules.server.inactive'));
+    if (!account.user.active) throw inactive();
 
     const session = { id: randomUUID(), userId: account.user.id };
     const refreshToken = randomBytes(32).toString('base64url');
@@ -67,9 +68,10 @@ export function authRoutes(app: FastifyInstance, { database, now, checkPassword 
   });
 
   app.post('/auth/refresh', (request) => {
-    const { refreshToken } = readBody(REFRESH, request.body);
+    const { refreshToken, userId = '' } = readBody(REFRESH, request.body);
     const session = accounts.findSession(digest(refreshToken), now().toISOString());
-    if (!session) throw unauthorized();
+    // A dead token no longer says whose it was, and a leaver's device must not wait for a form to be finished.
+    if (!session) throw accounts.byId(userId)?.user.active === false ? inactive() : unauthorized();
     const { user } = accountOf(database, session);
     try {
       database.transaction(() => {

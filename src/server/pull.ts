@@ -33,6 +33,8 @@ export interface Holding {
   dismissedUpTo?: number;
   /** The present time, if it wants a fresh download to begin with the upcoming bookings. */
   upcomingAt?: Date;
+  /** Whether it wants only what has changed since its download began, and goes on with that download separately. */
+  onlyNews?: boolean;
 }
 
 const CURSOR =
@@ -74,11 +76,17 @@ function forDepartment(user: Account['user'], json: string, store: RecordStore):
   return sent === record ? json : sent && JSON.stringify(sent);
 }
 
+/** A block may have been moved out of the past, whose events the download has not brought yet. */
+function withItsEvent(json: string, store: RecordStore): string {
+  const record = parseRecord(json);
+  return record.entity === 'VenueBlock' ? `${JSON.stringify(store.get(record.fields.eventId))},${json}` : json;
+}
+
 /** The next page of records, as JSON. */
 export function pullPage(
   database: Database,
   { user, cursorKey }: Account,
-  { cursor, marks, dismissedUpTo, upcomingAt }: Holding,
+  { cursor, marks, dismissedUpTo, upcomingAt, onlyNews }: Holding,
   mostRecords: number,
 ): Buffer {
   const { epochs } = database;
@@ -92,7 +100,7 @@ export function pullPage(
   const beginning = seesAll ? { seq: store.lastSeq(), place: OUTSET, upcomingFrom } : { seq: 0 };
 
   const page = new ByteWriter();
-  let position: Position = reset ? beginning : given;
+  let position: Position = reset ? beginning : onlyNews ? { seq: given.seq } : given;
   // Rows that are withheld count too, or a department with few orders would have every order read in one go.
   const scanned = { rows: 0, bytes: 0 };
   let sent = 0;
@@ -104,7 +112,7 @@ export function pullPage(
     position = row;
     scanned.rows += 1;
     scanned.bytes += row.json.length;
-    const json = seesAll ? row.json : forDepartment(user, row.json, store);
+    const json = seesAll ? (onlyNews ? withItsEvent(row.json, store) : row.json) : forDepartment(user, row.json, store);
     if (json) page.write(sent++ === 0 ? json : `,${json}`);
   }
   const heldFrom = more ? undefined : position.upcomingFrom;
@@ -112,6 +120,7 @@ export function pullPage(
   const next = writeCursor(position, key, (seq = store.lastSeq()) => epochs.markAt(seq));
   page.write(`],"cursor":"${next}","more":${!!position.place || more},"reset":${reset}`);
   if (heldFrom) page.write(`,"heldFrom":"${heldFrom}"`);
+  if (onlyNews) page.write(`,"mark":"${epochs.markAt(position.seq)}"`);
   const dismissed = dismissedUpTo === undefined ? undefined : database.dismissals.after(user.id, dismissedUpTo);
   page.write(dismissed ? `,"dismissed":${JSON.stringify(dismissed)}}` : '}');
   return page.bytes();

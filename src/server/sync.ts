@@ -41,12 +41,13 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
   const commits = new GroupCommit(database);
 
   app.get<{ Querystring: Record<string, string | string[] | undefined> }>('/sync', (request, reply) => {
-    const { since = '', saved = '', dismissed, upcoming } = request.query;
+    const { since = '', saved = '', dismissed, upcoming, news } = request.query;
     const holding = {
       cursor: String(since),
       marks: String(saved).split(',').filter(Boolean),
       dismissedUpTo: dismissed === undefined ? undefined : Number(dismissed) || 0,
       upcomingAt: upcoming === undefined ? undefined : now(),
+      onlyNews: news !== undefined,
     };
     const page = pullPage(database, accountOf(database, sessionOf(request)), holding, pageSize);
     return reply.type('application/json; charset=utf-8').send(page);
