@@ -1,12 +1,14 @@
-// What changed since the last dispatched revision, as its reader has it.
+// What changed in one revision or in several, as its reader has it.
+import { diffArrays } from 'diff';
+import type { RevisionChanges } from '../../rules/orders/missed-changes';
 import {
   altersWork,
   type ChangedField,
   type ChangedValue,
   concerns,
   type Edit,
+  isAboutMoney,
   type OrderChange,
-  type OrderChanges,
   type Place,
 } from '../../rules/orders/order-changes';
 import type { LocalSpan } from '../../rules/time/property-time';
@@ -14,7 +16,7 @@ import type { PlainKey } from '../../rules/words/catalogue';
 import { formatted, message, type Words } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
 import type { Department, StoredStatus } from '../../rules/words/vocabulary';
-import { departmentName, grouped, section, type SheetPart, textPart } from './sheet';
+import { departmentName, grouped, section, type SheetPart, type SheetRow, textPart } from './sheet';
 
 const asTyped = (value: string): Words => value;
 const asAmount = (value: string): Words => formatted('amount', value);
@@ -57,22 +59,62 @@ function editInWords({ field, was, is }: Edit): { field: Words; was: Words; is: 
   return { field: message(label), was: side(was), is: side(is) };
 }
 
-function changeInWords(change: OrderChange, { t }: Speaker): string {
-  const { line, place } = change;
-  if (change.step === 'changed') {
-    const { field, was, is } = editInWords(change);
-    return line && change.field !== 'quantity'
+const NOTES: ChangedField[] = ['note', 'clientNote', 'billingNote', 'description'];
+
+type Stretch = Record<'removed' | 'added', string>;
+
+/** The stretches in which two notes differ, or none if they share no paragraph and are best read whole. */
+function differingParagraphs({ field, was, is }: Edit): Stretch[] {
+  if (!NOTES.includes(field)) return [];
+  const paragraphs = (note: ChangedValue) => (note as string).split(/\s*\n\s*/).filter(Boolean);
+  const runs = diffArrays(paragraphs(was), paragraphs(is));
+  if (runs.every(({ added, removed }) => added || removed)) return [];
+  const stretches: Stretch[] = [];
+  let stretch: Stretch | undefined;
+  for (const { added, removed, value } of runs) {
+    if (added || removed) {
+      if (!stretch) stretches.push((stretch = { removed: '', added: '' }));
+      stretch[added ? 'added' : 'removed'] = value.join('\n');
+    } else stretch = undefined;
+  }
+  return stretches;
+}
+
+type ChangeRow = Omit<SheetRow, 'cells'> & { text: string };
+
+function editRows(change: OrderChange & Edit, { t }: Speaker): ChangeRow[] {
+  const { line } = change;
+  const { field, was, is } = editInWords(change);
+  if (change.field === 'status' && change.was === 'cancelled')
+    return [{ text: t('orders.changes.backOn', { status: is }), strong: true }];
+  const stretches = differingParagraphs(change);
+  if (stretches.length > 0) {
+    return stretches.map(({ added, removed }) => ({
+      text: t('orders.changes.inPart', { what: formatted('dots', [line?.name ?? '', field]) }),
+      note: added && t('orders.changes.addedText', { text: added }),
+      description: removed && t('orders.changes.removedText', { text: removed }),
+    }));
+  }
+  const text =
+    line && change.field !== 'quantity'
       ? t('orders.changes.lineEdit', { item: line.name, field, was, is })
       : t('orders.changes.edit', { what: line?.name ?? field, was, is });
-  }
-  if (line) return t(`orders.changes.${change.step}Line`, { quantity: line.quantity, item: line.name });
+  return [{ text }];
+}
+
+function changeRows(change: OrderChange, speaker: Speaker): ChangeRow[] {
+  if (change.step === 'changed') return editRows(change, speaker);
+  const { line, place, step } = change;
   const what = formatted('dots', place ? [place.venueName, formatted('hours', place)] : []);
-  return t(`orders.changes.${change.step}Function`, { what });
+  const text = line
+    ? speaker.t(`orders.changes.${step}Line`, { quantity: line.quantity, item: line.name })
+    : speaker.t(`orders.changes.${step}Function`, { what });
+  return [{ text, note: line?.note, strong: true }];
 }
 
 /** A table for each function. Changes to prices and the like follow those to the work. */
-function changeTables(changes: OrderChange[], speaker: Speaker): SheetPart[] {
-  const { t, say, time } = speaker;
+function changeTables(changes: OrderChange[], revision: Words, speaker: Speaker): SheetPart[] {
+  const { list, time } = speaker;
   const inOrder = [...changes.filter(altersWork), ...changes.filter((change) => !altersWork(change))];
   return grouped(inOrder, (change) => JSON.stringify([altersWork(change), change.place ?? !change.line])).map(
     (same) => {
@@ -81,13 +123,14 @@ function changeTables(changes: OrderChange[], speaker: Speaker): SheetPart[] {
       const title = altersWork(same[0]) ? 'terms.field.event' : 'orders.changes.office';
       return {
         kind: 'table',
-        title: place ? say(asPlace(place)) : t(line ? 'terms.wholeEvent' : title),
+        title: list([revision, place ? asPlace(place) : message(line ? 'terms.wholeEvent' : title)], 'dots'),
         columns: timed ? [{ kind: 'time' }, { kind: 'text' }] : [{ kind: 'text' }],
-        rows: same.map((change) => ({
-          cells: [...(timed ? [time(change.line?.time ?? '')] : []), changeInWords(change, speaker)],
-          note: change.step === 'added' ? change.line?.note : '',
-          strong: change.step !== 'changed',
-        })),
+        rows: same.flatMap((change) =>
+          changeRows(change, speaker).map(({ text, ...row }) => ({
+            cells: timed ? [time(change.line?.time ?? ''), text] : [text],
+            ...row,
+          })),
+        ),
       };
     },
   );
@@ -95,21 +138,31 @@ function changeTables(changes: OrderChange[], speaker: Speaker): SheetPart[] {
 
 /** A department has its own changes `first`, and the `rest` apart. Anyone else has them all first. */
 export function changeParts(
-  changes: OrderChanges | null,
-  department: Department | undefined,
+  newestFirst: readonly RevisionChanges[],
+  { department, priced }: { department: Department | undefined; priced: boolean },
   speaker: Speaker,
 ): Record<'first' | 'rest', SheetPart[]> {
-  if (!changes) return { first: [], rest: [] };
+  const oldest = newestFirst.at(-1);
+  if (!oldest) return { first: [], rest: [] };
   const { t } = speaker;
+  const tablesOf = (isShown: (change: OrderChange) => boolean) =>
+    newestFirst.flatMap(({ revision, list }) =>
+      changeTables(
+        list.filter((change) => isShown(change) && (priced || !isAboutMoney(change))),
+        newestFirst.length > 1 ? message('rules.order.unnumbered', { revision }) : '',
+        speaker,
+      ),
+    );
   const isOwn = (change: OrderChange) => !department || concerns(department, change);
-  const [heading, others] = [t('orders.changes.since', { revision: changes.since }), t('orders.changes.others')];
-  const own = changeTables(changes.list.filter(isOwn), speaker);
+  const [own, rest] = [tablesOf(isOwn), tablesOf((change) => !isOwn(change))];
   const nothing = department
     ? t('orders.changes.noneFor', { department: departmentName(department) })
     : t('orders.changes.none');
-  const rest = changes.list.filter((change) => !isOwn(change));
   return {
-    first: section(heading, own.length > 0 ? own : textPart(nothing, 'good')),
-    rest: section(others, changeTables(rest, speaker)),
+    first: section(
+      t('orders.changes.since', { revision: oldest.since }),
+      own.length > 0 ? own : textPart(nothing, 'good'),
+    ),
+    rest: section(t('orders.changes.others'), rest),
   };
 }

@@ -9,7 +9,7 @@ import type { Department } from '../../rules/words/vocabulary';
 import { datesInWords, type Stamp, type Tone } from './sheet';
 
 const KINDS: ChangeKind[] = ['time', 'room', 'pax', 'menu', 'requirements', 'status', 'notes', 'billing'];
-const OTHER_CAUSES = ['restore', 'revision', 'unknown'] as const satisfies OutdatingCause[];
+const OTHER_CAUSES = ['reinstated', 'restore', 'revision', 'unknown'] as const satisfies OutdatingCause[];
 
 /** Undefined only for an order that is dispatched and current. `unsent` says that this device has a step of it to send. */
 export function cautionFor(order: Order, unsent: boolean, { t }: Speaker): Stamp | undefined {

@@ -19,6 +19,9 @@
       <div class="cluster">
         <span class="cluster" role="status">
           <app-order-stamps [orderId]="view.order.id" [state]="view.state" [reworded]="view.duty" />
+          @if (view.allInThoughOutdated) {
+            <span class="stamp acknowledged">{{ words.t('terms.orderState.acknowledged') }}</span>
+          }
         </span>
         @if (department()) {
           <app-segments [attr.aria-label]="words.t('orders.shows')" [choices]="extents()" [(value)]="ownWork" />
@@ -44,6 +47,18 @@
       <!-- A department's work comes first. -->
       @if (department()) {
         <app-facts role="group" [attr.aria-label]="words.t('orders.acknowledgements')" [facts]="view.receipts" />
+      }
+      @if (view.earlier.length > 0) {
+        <nav [attr.aria-label]="words.t('orders.earlierRevisions')">
+          <div class="heading">
+            <h2>{{ words.t('orders.earlierRevisions') }}</h2>
+          </div>
+          @for (earlier of view.earlier; track earlier.id) {
+            <a class="row" [routerLink]="['/order', earlier.eventId, earlier.id]" [replaceUrl]="true">
+              <span class="grow">{{ words.t('rules.order.unnumbered', { revision: earlier.revision }) }}</span>
+            </a>
+          }
+        </nav>
       }
       @if ((step() === 'decide' && !ownSubmission()) || commentOvertaken()) {
         <app-field

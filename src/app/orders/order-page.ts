@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
+import { descriptionsIn } from '../../rules/orders/dishes';
+import { missedChanges } from '../../rules/orders/missed-changes';
 import {
   acknowledgementBy,
   awaitedDepartments,
@@ -8,6 +10,7 @@ import {
   recipientsOf,
   REJECTION_NEEDS_COMMENT,
 } from '../../rules/orders/orders';
+import { takesAcknowledgements } from '../../rules/orders/outdating';
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import { mayAcknowledge, mayApprove, mayBook } from '../../rules/records/permissions';
@@ -69,6 +72,9 @@ export class OrderPage extends InputScreen {
     { value: false, label: message('orders.wholeOrder') },
   ]);
 
+  private readonly catalogue = computed(() => this.hotel.view().catalogue);
+  private readonly descriptions = computed(() => descriptionsIn(this.catalogue()));
+
   protected readonly shown = computed(() => {
     const { orders, acknowledgements } = this.file();
     const order = orders.find(({ id }) => id === this.address.get('orderId'));
@@ -88,15 +94,27 @@ export class OrderPage extends InputScreen {
       };
     });
     const [awaited, state] = [awaitedDepartments(order, acknowledgements), orderState(order, acknowledgements)];
+    const inForce = takesAcknowledgements(order);
+    const allIn = inForce && awaited.length === 0;
     return {
       order,
       receipts,
       awaited,
       state,
-      duty: own && state === 'dispatched' ? dutyOf(own, { departments: order.departments, awaited }) : undefined,
+      inForce,
+      allInThoughOutdated: allIn && order.outdated,
+      duty: own && inForce && !allIn ? dutyOf(own, { departments: order.departments, awaited }) : undefined,
       caution: cautionFor(order, unsent, speaker),
       forInformation: own !== undefined && !order.departments.includes(own),
-      sheet: orderSheet(order, speaker, { unsent, recipients, department: own, ownWork: this.ownWork() }),
+      sheet: orderSheet(order, speaker, {
+        unsent,
+        recipients,
+        department: own,
+        ownWork: this.ownWork(),
+        changes: own && missedChanges(own, order, this.file()),
+        descriptions: this.descriptions(),
+      }),
+      earlier: own ? orders.filter(({ revision }) => revision < order.revision).reverse() : [],
       newer: orders.findLast(({ revision }) => revision > order.revision),
     };
   });
@@ -106,10 +124,10 @@ export class OrderPage extends InputScreen {
   /** The step that this user can take now, if any. */
   protected readonly step = computed(() => {
     const { role, department } = this.hotel.me();
-    const { state, awaited } = this.shown() ?? {};
+    const { state, awaited, inForce } = this.shown() ?? {};
     if (state === 'draft' && mayBook(role)) return 'submit';
     if (state === 'submitted' && mayApprove(role)) return 'decide';
-    return state === 'dispatched' && mayAcknowledge(role) && awaited?.includes(department) ? 'acknowledge' : undefined;
+    return inForce && mayAcknowledge(role) && awaited?.includes(department) ? 'acknowledge' : undefined;
   });
 
   private readonly hadStep = linkedSignal<unknown, boolean>({
@@ -119,8 +137,8 @@ export class OrderPage extends InputScreen {
 
   /** What became of the step that this screen offered, whoever took it. A caution says it if it went another way. */
   protected readonly outcome = computed(() => {
-    const [hadStep, { order, caution } = {}, department] = [this.hadStep(), this.shown(), this.department()];
-    if (!hadStep || this.step() || !order || caution) return '';
+    const [hadStep, { order, caution, inForce } = {}, department] = [this.hadStep(), this.shown(), this.department()];
+    if (!hadStep || this.step() || !order || (caution && !(department && inForce))) return '';
     if (!department) {
       const departments = departmentList(order.departments);
       return message('orders.done.dispatched', { name: order.signatures.approved?.name ?? '', departments });

@@ -1,8 +1,10 @@
 // The event order: what changed, then the work, then the money.
 import { sum, toHundredths } from '../../rules/money/money';
+import { correctedLines, type Descriptions } from '../../rules/orders/dishes';
+import { ownChanges, type RevisionChanges } from '../../rules/orders/missed-changes';
 import { altersWork } from '../../rules/orders/order-changes';
 import { datesOf, NUMBER_PENDING } from '../../rules/orders/orders';
-import { type OrderSnapshot, type Signature, workLines } from '../../rules/orders/snapshot';
+import { isWorkOf, type OrderSnapshot, type Signature } from '../../rules/orders/snapshot';
 import type { Order } from '../../rules/records/records';
 import { formatted } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
@@ -41,6 +43,9 @@ export interface Reading {
   department?: Department;
   /** Leaves out the other departments' lines, and the prices. */
   ownWork?: boolean;
+  /** In place of the order's own, for a department that may have missed some. */
+  changes?: RevisionChanges[];
+  descriptions?: Descriptions;
 }
 
 const GROUPS = [
@@ -51,23 +56,29 @@ const GROUPS = [
 export const signed = (signature: Signature | undefined, { list }: Speaker): string =>
   signature ? list([signature.name, formatted('dateTime', signature.at)], 'commas') : '';
 
-/** The word that marks each added or changed function and line, by its id. */
-function marksOf({ changes }: Order, { t }: Speaker): Map<string | null | undefined, string> {
-  return new Map(
-    changes?.list
-      .filter(altersWork)
-      .flatMap(({ step, line, place }) =>
-        step === 'removed' ? [] : [[(line ?? place)?.id, t(`orders.mark.${step}`)] as const],
-      ),
-  );
+type Marks = Map<string | null, string>;
+
+/** The word that marks each added or changed function and line, by its id. One that was added and then changed is new. */
+function marksOf(revisions: readonly RevisionChanges[], { t }: Speaker): Marks {
+  const changes = revisions.flatMap(({ list }) => list).filter(altersWork);
+  const marks: Marks = new Map();
+  for (const mark of ['changed', 'added'] as const) {
+    for (const { step, line, place } of changes) {
+      const id = (line ?? place)?.id;
+      if (id && step === mark) marks.set(id, t(`orders.mark.${mark}`));
+    }
+  }
+  return marks;
 }
 
-function workParts(order: Order, only: Department | undefined, speaker: Speaker): SheetPart[] {
-  const { snapshot } = order;
+function workParts(
+  snapshot: OrderSnapshot,
+  { only, marks, descriptions }: { only: Department | undefined; marks: Marks; descriptions: Descriptions },
+  speaker: Speaker,
+): SheetPart[] {
   const { t } = speaker;
-  const lines = workLines(snapshot).filter(({ department }) => !only || department === only);
+  const lines = correctedLines(snapshot, descriptions).filter((line) => !only || isWorkOf(only, line));
   const timed = lines.some(({ time }) => time);
-  const marks = marksOf(order, speaker);
   const groups = GROUPS.map((group) => ({
     ...group,
     title: t(`orders.group.${group.kind}`, { department: departmentName(group.department) }),
@@ -143,6 +154,7 @@ function signOff(
 
 export function orderSheet(order: Order, reader: Speaker, reading: Reading = {}): Sheet {
   const { unsent = false, recipients = [], department, ownWork } = reading;
+  const { changes: revisions = ownChanges(order), descriptions = () => undefined } = reading;
   const { snapshot } = order;
   const speaker = reader.inCurrency(snapshot.currency);
   const { t } = speaker;
@@ -152,8 +164,9 @@ export function orderSheet(order: Order, reader: Speaker, reading: Reading = {})
     t('rules.order.unnumbered', { revision: order.revision }),
   ];
   const caution = cautionFor(order, unsent, speaker);
-  const changes = changeParts(order.changes, department, speaker);
-  const [facts, work] = [eventFacts(order, recipients, speaker), workParts(order, only, speaker)];
+  const changes = changeParts(revisions, { department, priced: !only }, speaker);
+  const facts = eventFacts(order, recipients, speaker);
+  const work = workParts(snapshot, { only, marks: marksOf(revisions, speaker), descriptions }, speaker);
   return {
     label: only ? t('orders.labelFor', { department: departmentName(only) }) : t('terms.entity.EventOrder'),
     number,
@@ -174,7 +187,7 @@ export function orderSheet(order: Order, reader: Speaker, reading: Reading = {})
         ? [...work, ...section(t('terms.field.event'), [facts]), ...changes.rest]
         : [
             ...changes.rest,
-            ...(order.changes ? section(t('terms.field.event'), [facts]) : [facts]),
+            ...(revisions.length > 0 ? section(t('terms.field.event'), [facts]) : [facts]),
             ...work,
             ...priceParts(snapshot, speaker),
             ...chargesParts(snapshot, speaker),

@@ -31,6 +31,8 @@ export interface Grid {
   /** It goes to the next page unless the start of the next grid fits under it. */
   leads?: boolean;
   unbroken?: boolean;
+  /** However long a row is, it stays on one page if one can hold it. */
+  wholeRows?: boolean;
 }
 
 /** The width of a column that holds these cells unwrapped. */
@@ -72,6 +74,8 @@ function tableGrid({ title, untitled, columns, rows }: SheetTable, measure: Meas
     body,
     gap: untitled ? 0 : 3,
     unbroken: rows.length <= MOST_UNBROKEN_ROWS,
+    // A line of work must not be read without all of its note.
+    wholeRows: columns.some(({ kind }) => kind === 'count'),
   };
 }
 

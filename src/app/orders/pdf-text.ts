@@ -2,7 +2,7 @@
 // Built-in fonts garble everything else, so other lines are drawn by the device on a canvas and placed as pictures.
 import { encode } from 'fast-png';
 import type { jsPDF } from 'jspdf';
-import { runsRightToLeft } from '../../rules/words/direction';
+import { leftOpen, runsRightToLeft, withFixedDirections } from '../../rules/words/direction';
 
 export interface TextStyle {
   size: number;
@@ -61,7 +61,7 @@ export class PdfText {
       .flatMap((paragraph) => {
         const mark = runsRightToLeft(paragraph) ? RIGHT_TO_LEFT_MARK : '';
         const fits = (line: string) => this.width(mark + line.trimEnd(), style) <= width;
-        return this.lines(paragraph.replace(/\p{Cc}/gu, ' '), fits).map((line) => mark + line);
+        return this.lines(withFixedDirections(paragraph.replace(/\p{Cc}/gu, ' ')), fits).map((line) => mark + line);
       });
   }
 
@@ -116,7 +116,7 @@ export class PdfText {
     for (const piece of this.pieces(paragraph, fits)) {
       if (line !== '' && !fits(line + piece)) {
         lines.push(line.trimEnd());
-        line = '';
+        line = leftOpen(line);
       }
       line += piece;
     }

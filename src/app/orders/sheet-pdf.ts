@@ -8,12 +8,16 @@ import type { Sheet } from './sheet';
 
 const MARGIN = { top: 92, bottom: 56, left: 44, right: 44 };
 const PADDING = 4;
+/** In points. A taller row runs on to the next page, since moving it there whole would leave a page nearly empty. */
+const TALLEST_UNSPLIT_ROW = 200;
+const FIRST_LINES = 100;
 
 type WrappedCell = CellDef & Cell & { height: number; noteLines: string[] };
 type WrappedGrid = Omit<Grid, 'widths' | 'head' | 'body'> & {
   widths: number[];
   head: WrappedCell[][];
   body: WrappedCell[][];
+  runsOn: boolean;
 };
 
 const sum = (numbers: number[]): number => numbers.reduce((total, number) => total + number, 0);
@@ -28,7 +32,7 @@ class SheetPdf {
   private readonly height: number;
   private top = MARGIN.top;
   /** By page, the day and function that it carries on with, since pages get parted in a kitchen. */
-  private readonly carriedOver = new Map<number, string>();
+  private readonly carriedOver = [''];
 
   constructor(
     private readonly sheet: Sheet,
@@ -53,20 +57,25 @@ class SheetPdf {
       const part = parts[index];
       if (part?.kind === 'heading') within = [];
       if (part?.kind === 'function') within = within.slice(0, 1);
-      const pagesBefore = this.pdf.getNumberOfPages();
       this.makeRoom(grid.gap ?? 0, this.openingOf(grids, index));
-      this.draw(grid);
-      for (let page = pagesBefore + 1; page <= this.pdf.getNumberOfPages(); page++)
-        if (within.length > 0) this.carriedOver.set(page, this.speaker.t('orders.continued', { within }));
+      this.labelNewPages(within);
       if (part?.kind === 'heading') within = [part.text];
       if (part?.kind === 'function') within = [...within, part.hours, part.title];
+      this.draw(grid);
+      this.labelNewPages(within);
     });
+  }
+
+  private labelNewPages(within: string[]): void {
+    while (this.carriedOver.length < this.pdf.getNumberOfPages())
+      this.carriedOver.push(within.length > 0 ? this.speaker.t('orders.continued', { within }) : '');
   }
 
   /** The height of what has to share a page with the start of a grid. */
   private openingOf(grids: WrappedGrid[], index: number): number {
     const grid = grids[index];
     if (!grid) return 0;
+    if (grid.runsOn) return FIRST_LINES;
     const own = heightOf([...grid.head, ...(grid.unbroken ? grid.body : grid.body.slice(0, 1))]);
     return grid.leads ? own + (grids[index + 1]?.gap ?? 0) + this.openingOf(grids, index + 1) : own;
   }
@@ -76,19 +85,19 @@ class SheetPdf {
     if (this.top === MARGIN.top) return;
     const bottom = this.height - MARGIN.bottom;
     this.top += gap;
-    if (this.top + (opening < bottom - MARGIN.top ? opening + 1 : 100) <= bottom) return;
+    if (this.top + (opening < bottom - MARGIN.top ? opening + 1 : FIRST_LINES) <= bottom) return;
     this.pdf.addPage();
     this.top = MARGIN.top;
   }
 
   /** AutoTable sizes rows and breaks pages; the lines are wrapped and drawn here, because it knows only built-in fonts. */
-  private draw({ widths, head, body }: WrappedGrid): void {
+  private draw({ widths, head, body, runsOn }: WrappedGrid): void {
     let lines: string[] = [];
     autoTable(this.pdf, {
       theme: 'plain',
       startY: this.top,
       margin: MARGIN,
-      rowPageBreak: 'avoid',
+      rowPageBreak: runsOn ? 'auto' : 'avoid',
       styles: { overflow: 'visible', lineColor: 110 },
       columnStyles: Object.fromEntries(widths.map((cellWidth, column) => [column, { cellWidth }])),
       head,
@@ -110,7 +119,9 @@ class SheetPdf {
     const widths = grid.widths.map((width) => width ?? rest);
     const wrapped = (rows: Cell[][] = []) =>
       rows.map((row) => row.map((cell, column) => this.wrappedCell(cell, widths.slice(column))));
-    return { ...grid, widths, head: wrapped(grid.head), body: wrapped(grid.body) };
+    const body = wrapped(grid.body);
+    const runsOn = !grid.wholeRows && body.some((row) => heightOf([row]) > TALLEST_UNSPLIT_ROW);
+    return { ...grid, widths, head: wrapped(grid.head), body, runsOn };
   }
 
   private wrappedCell(cell: Cell, widthsOnward: number[]): WrappedCell {
@@ -163,7 +174,7 @@ class SheetPdf {
       warnings.forEach((line, index) => drawRight(line, 29 + index * warning.size * LINE_HEIGHT, warning));
       this.pdf.setDrawColor(0).setLineWidth(0.6);
       for (const y of [70, 72.5]) this.pdf.line(MARGIN.left, y, MARGIN.left + this.width, y);
-      drawCut(this.carriedOver.get(page) ?? '', 77, this.width - 20);
+      drawCut(this.carriedOver[page - 1] ?? '', 77, this.width - 20);
       drawCut(subject, this.height - 42, this.width - 110);
       drawRight(this.speaker.t('orders.page', { page, pages }), this.height - 42, SMALL);
     }

@@ -10,7 +10,7 @@ import { type FrozenBlock, isWorkOf, type OrderSnapshot, type WorkLine, workLine
 /** Enough of a function to name it, even once it is gone. */
 export type Place = Pick<FrozenBlock, 'id' | 'name' | 'venueName' | 'localStart' | 'localEnd'>;
 
-const EVENT_FIELDS = ['pax', 'status', 'name', 'clientName', 'clientNote', 'typeName', 'billingNote', 'total'] as const;
+const EVENT_FIELDS = ['status', 'pax', 'name', 'clientName', 'clientNote', 'typeName', 'billingNote', 'total'] as const;
 const LEVY_FIELDS = ['service', 'tax', 'payable'] as const;
 const BLOCK_FIELDS = ['venueName', 'setupStyle', 'name', 'note', 'rentalPrice'] as const;
 const LINE_FIELDS = ['quantity', 'time', 'name', 'description', 'note', 'unitPrice'] as const;
@@ -34,8 +34,10 @@ export interface OrderChanges {
   list: OrderChange[];
 }
 
-const PRICES: ChangedField[] = ['unitPrice', 'rentalPrice', 'total', 'service', 'tax', 'payable'];
-const OFFICE_ONLY: ChangedField[] = [...PRICES, 'billingNote', 'clientName', 'typeName'];
+const MONEY: ChangedField[] = ['unitPrice', 'rentalPrice', 'total', 'service', 'tax', 'payable', 'billingNote'];
+const OFFICE_ONLY: ChangedField[] = [...MONEY, 'clientName', 'typeName'];
+
+export const isAboutMoney = (change: OrderChange): boolean => change.step === 'changed' && MONEY.includes(change.field);
 
 /** Whether it alters anyone's work. */
 export const altersWork = (change: OrderChange): boolean =>
@@ -50,18 +52,18 @@ export function concerns(department: Department, change: OrderChange): boolean {
 type Likeness<Part> = (part: Part) => unknown;
 
 /**
- * Finds the earlier self of each later part, by one likeness after another. The `guesses` are only for the parts of
- * an order that 0.1.0 generated, which have no ids.
+ * Finds the earlier self of each later part, by one likeness after another. The parts of an order that 0.1.0
+ * generated have no ids, so they skip `byId`, and the `guesses` are only for them.
  */
 function earlierSelves<Part extends { id: string | null }>(
   earlier: readonly Part[],
   later: readonly Part[],
-  { sure, guesses }: Record<'sure' | 'guesses', Likeness<Part>[]>,
+  { byId, sure, guesses }: { byId: Likeness<Part> } & Record<'sure' | 'guesses', Likeness<Part>[]>,
 ): { selves: Map<Part, Part>; gone: Part[] } {
   const selves = new Map<Part, Part>();
   const left = new Set(earlier);
-  for (const likeness of [...sure, ...guesses]) {
-    const candidates = [...left].filter(({ id }) => id === null || !guesses.includes(likeness));
+  for (const likeness of [byId, ...sure, ...guesses]) {
+    const candidates = [...left].filter(({ id }) => (id === null ? likeness !== byId : !guesses.includes(likeness)));
     const alike = groupBy(candidates, (part) => JSON.stringify(likeness(part)));
     for (const part of later) {
       const self = selves.has(part) ? undefined : alike.get(JSON.stringify(likeness(part)))?.shift();
@@ -95,7 +97,8 @@ export function changesSince({ revision, snapshot, outdatedBy }: Order, later: O
 
 export function changesBetween(earlier: OrderSnapshot, later: OrderSnapshot): OrderChange[] {
   const blocks = earlierSelves(earlier.blocks, later.blocks, {
-    sure: [({ id }) => id, (block) => [block.venueName, spanOf(block)]],
+    byId: ({ id }) => id,
+    sure: [(block) => [block.venueName, spanOf(block)]],
     guesses: [
       ({ venueName, localStart }) => [venueName, localStart.slice(0, 10)],
       spanOf,
@@ -144,8 +147,8 @@ function lineChanges(
   const now = placed(later);
   // A line that goes to another department is removed for the one and added for the other.
   const { selves, gone } = earlierSelves(placed(earlier), now, {
+    byId: ({ id, department }) => [id, department],
     sure: [
-      ({ id, department }) => [id, department],
       ({ name, department, place, time, quantity, note }) => [name, department, place, time, quantity, note],
       ({ name, department, place, time }) => [name, department, place, time],
     ],

@@ -14,3 +14,13 @@ export const isolated = (text: string): string =>
 /** A paragraph runs the way of its first letter, leaving aside the pieces that are set apart. */
 export const runsRightToLeft = (paragraph: string): boolean =>
   RIGHT_TO_LEFT.test(/\p{L}/u.exec(paragraph.replace(ISOLATED, ''))?.[0] ?? '');
+
+/**
+ * For text that is about to be wrapped by hand. Each piece that is set apart gets its direction for good, because on a
+ * later line it may begin with a word that runs the other way.
+ */
+export const withFixedDirections = (paragraph: string): string =>
+  paragraph.replace(ISOLATED, (piece) => (runsRightToLeft(piece.slice(1, -1)) ? '\u2067' : '\u2066') + piece.slice(1));
+
+/** The mark that opens the piece which a wrapped line ends within, if any. The next line has to open it again. */
+export const leftOpen = (line: string): string => /([\u2066\u2067])[^\u2069]*$/.exec(line)?.[1] ?? '';
