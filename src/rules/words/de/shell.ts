@@ -116,6 +116,17 @@ export const shell = translation('de', 'shell', {
       'Nicht gesendete Arbeit bleibt auf diesem Gerät, bis Sie sich hier wieder anmelden. Vorher sieht sie niemand.',
     stay: 'Angemeldet bleiben',
   },
+  backups: {
+    last: 'Letzte Sicherung: {{when, dateTime}}.',
+    none: 'Es gibt noch keine Sicherung.',
+    off: 'Automatische Sicherungen sind auf dem Server ausgeschaltet.',
+    sharedDisk:
+      'Die Sicherungen liegen auf demselben Datenträger wie die Datenbank; bei einem Ausfall ginge beides verloren.',
+    noRoom: 'Es wird nicht mehr gesichert, weil der Datenträger fast voll ist. Informieren Sie die Serververwaltung.',
+    failed:
+      'Die neueste Sicherung ist fehlgeschlagen. Informieren Sie die Serververwaltung; der Grund steht im Protokoll.',
+    adminsOnly: 'Nur Admins sehen die Sicherungen.',
+  },
   password: {
     heading: 'Passwort ändern',
     new: 'Neues Passwort',

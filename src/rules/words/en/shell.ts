@@ -105,6 +105,15 @@ export const shell = {
     unsentStays: 'Unsent work stays on this device until you sign in here again. Nobody else will see it before then.',
     stay: 'Stay signed in',
   },
+  backups: {
+    last: 'Last backup: {{when, dateTime}}.',
+    none: 'No backup has been made yet.',
+    off: 'Automatic backups are turned off on the server.',
+    sharedDisk: 'Backups are on the same disk as the database, so one failure would lose both.',
+    noRoom: 'Backups have stopped because their disk is nearly full. Tell whoever runs the server.',
+    failed: 'The latest backup failed. Tell whoever runs the server; its log says why.',
+    adminsOnly: 'Only admins see the backups.',
+  },
   password: {
     heading: 'Change password',
     new: 'New password',

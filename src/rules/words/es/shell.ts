@@ -111,6 +111,15 @@ export const shell = translation('es', 'shell', {
       'El trabajo sin enviar queda en este dispositivo hasta que vuelva a iniciar sesión aquí. Nadie más lo verá antes.',
     stay: 'Mantener la sesión',
   },
+  backups: {
+    last: 'Última copia de seguridad: {{when, dateTime}}.',
+    none: 'Aún no hay ninguna copia de seguridad.',
+    off: 'Las copias de seguridad automáticas están desactivadas en el servidor.',
+    sharedDisk: 'Las copias están en el mismo disco que la base de datos: si falla, se pierde todo.',
+    noRoom: 'Ya no se hacen copias porque su disco está casi lleno. Avise a quien administra el servidor.',
+    failed: 'La copia más reciente falló. Avise a quien administra el servidor; el motivo está en su registro.',
+    adminsOnly: 'Solo los administradores ven las copias de seguridad.',
+  },
   password: {
     heading: 'Cambiar contraseña',
     new: 'Nueva contraseña',

@@ -98,6 +98,15 @@ export const shell = translation('zh', 'shell', {
     unsentStays: '未发送的工作会保留在此设备上，直到您再次在此登录。此前其他人看不到。',
     stay: '保持登录',
   },
+  backups: {
+    last: '上次备份：{{when, dateTime}}。',
+    none: '尚未备份。',
+    off: '服务器已关闭自动备份。',
+    sharedDisk: '备份与数据库位于同一磁盘，磁盘故障时两者都会丢失。',
+    noRoom: '备份所在磁盘快满了，备份已停止。请告知服务器管理员。',
+    failed: '最近一次备份失败。请告知服务器管理员，原因见服务器日志。',
+    adminsOnly: '只有管理员可以查看备份。',
+  },
   password: {
     heading: '修改密码',
     new: '新密码',
