@@ -6,8 +6,8 @@ type Whole = Pick<Row<'Venue'>, 'id' | 'partIds'>;
 
 /** The venue and every other that shares a part with it. `wholes` are the venues that are made of parts. */
 export function venuesSharing(venueId: string, wholes: readonly Whole[]): string[] {
-  const parts = wholes.find(({ id }) => id === venueId)?.partIds ?? [venueId];
-  const others = wholes.filter(({ partIds }) => partIds.some((part) => parts.includes(part)));
+  const parts = new Set(wholes.find(({ id }) => id === venueId)?.partIds ?? [venueId]);
+  const others = wholes.filter(({ partIds }) => partIds.some((part) => parts.has(part)));
   return [...new Set([venueId, ...parts, ...others.map(({ id }) => id)])];
 }
 

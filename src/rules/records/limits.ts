@@ -11,7 +11,7 @@ export const LIMITS = {
   newOrders: 10,
   /** What one save may come to: in records, in locks that it meets, and in characters of JSON. */
   recordsRead: 20_000,
-  locksRead: 100_000,
+  locksRead: 50_000,
   lengthRead: 30_000_000,
   recordsWritten: 5000,
   lengthWritten: 12_000_000,

@@ -56,7 +56,7 @@ export class Overlay implements RecordSource {
   private readonly events = new Map<string, Map<string, Stored>>();
   private readonly files = new Map<string, EventFile>();
   private readonly outsideEvents = new Map<string, Stored>();
-  private readonly locks = new LockIndex();
+  private readonly locksByVenue = new Map<string, LockIndex>();
 
   constructor(private readonly base: RecordSource) {}
 
@@ -67,10 +67,16 @@ export class Overlay implements RecordSource {
     const records = this.events.get(eventId) ?? new Map<string, Stored>();
     for (const held of records.size === 0 ? [...this.base.ofEvent(eventId), record] : [record]) {
       records.set(held.id, held);
-      if (held.entity === 'VenueBlock') this.locks.add(eventId, held.fields);
+      if (held.entity === 'VenueBlock') this.locksIn(held.fields.venueId).add(eventId, held.fields);
     }
     this.events.set(eventId, records);
     if (record.entity !== 'HistoryEntry') this.files.delete(eventId);
+  }
+
+  private locksIn(venueId: string): LockIndex {
+    const locks = this.locksByVenue.get(venueId) ?? new LockIndex();
+    this.locksByVenue.set(venueId, locks);
+    return locks;
   }
 
   forgetEvent(eventId: string): void {
@@ -124,8 +130,7 @@ export class Overlay implements RecordSource {
 
   locksStarting(venueId: string, window: Span): Lock[] {
     const unchanged = this.base.locksStarting(venueId, window).filter((lock) => !this.events.has(lock.eventId));
-    const changed = this.locks
-      .eventsStarting(window)
+    const changed = (this.locksByVenue.get(venueId)?.eventsStarting(window) ?? [])
       .filter((eventId) => this.events.has(eventId))
       .flatMap((eventId) => {
         const { event, blocks } = this.changedFile(eventId);
