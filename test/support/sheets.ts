@@ -1,4 +1,5 @@
 // What a reader finds on a sheet, as text.
+import { expect } from 'vitest';
 import { byFile, CATALOGUE } from '../../src/app/data/stored-files';
 import { daySheet, isOnDaySheet } from '../../src/app/orders/day-sheet';
 import { descriptionsIn } from '../../src/rules/orders/dishes';
@@ -31,6 +32,16 @@ export const linesOf = ({ parts }) =>
       ...part.rows.map(({ cells, note, description, mark }) => line(cells, note, description, mark && `[${mark}]`)),
     ];
   });
+
+/** The lines after the one that matches `first`, up to the next that matches `next`. */
+export const between = (lines, first, next) => {
+  expect(lines).toEqual(expect.arrayContaining([expect.stringMatching(first), expect.stringMatching(next)]));
+  const start = lines.findIndex((line) => first.test(line)) + 1;
+  return lines.slice(
+    start,
+    lines.findIndex((line, index) => index >= start && next.test(line)),
+  );
+};
 
 export function eventsIn(records) {
   const files = [...byFile(records)].filter(([id]) => id !== CATALOGUE);

@@ -16,7 +16,7 @@ import {
 import { Client } from '../../../test/support/client';
 import { bookCongress } from '../../../test/support/congress';
 import { scratchFolder, serving, startServer } from '../../../test/support/server';
-import { dayOf, english, held, linesOf } from '../../../test/support/sheets';
+import { between, dayOf, english, held, linesOf } from '../../../test/support/sheets';
 import { changesBetween } from '../../rules/orders/order-changes';
 import { Database } from '../../server/database/database';
 import { dayHeading, inboxOf } from './inbox';
@@ -28,14 +28,6 @@ const { copyServerTo, device } = storedBy('0.1.0');
 const server = await startServer();
 const folder = scratchFolder();
 
-const between = (lines, first, next) => {
-  expect(lines).toEqual(expect.arrayContaining([expect.stringMatching(first), expect.stringMatching(next)]));
-  const start = lines.findIndex((line) => first.test(line)) + 1;
-  return lines.slice(
-    start,
-    lines.findIndex((line, index) => index >= start && next.test(line)),
-  );
-};
 
 async function read(client, order, reading?) {
   const sheet = orderSheet(await client.read(order), english, reading);
