@@ -93,17 +93,18 @@ export class OrderPage extends InputScreen {
         value: signed(signature, speaker) || message('orders.notAcknowledged'),
       };
     });
-    const [awaited, state] = [awaitedDepartments(order, acknowledgements), orderState(order, acknowledgements)];
+    const awaited = awaitedDepartments(order, acknowledgements);
     const inForce = takesAcknowledgements(order);
-    const allIn = inForce && awaited.length === 0;
+    // A billing change asks nothing of a department, so its stamp stays what it was.
+    const state = orderState(own && inForce ? { ...order, outdated: false } : order, acknowledgements);
     return {
       order,
       receipts,
       awaited,
       state,
       inForce,
-      allInThoughOutdated: allIn && order.outdated,
-      duty: own && inForce && !allIn ? dutyOf(own, { departments: order.departments, awaited }) : undefined,
+      allInThoughOutdated: inForce && state === 'outdated' && awaited.length === 0,
+      duty: own && state === 'dispatched' ? dutyOf(own, { departments: order.departments, awaited }) : undefined,
       caution: cautionFor(order, unsent, speaker),
       forInformation: own !== undefined && !order.departments.includes(own),
       sheet: orderSheet(order, speaker, {

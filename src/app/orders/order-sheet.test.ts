@@ -28,7 +28,6 @@ const { copyServerTo, device } = storedBy('0.1.0');
 const server = await startServer();
 const folder = scratchFolder();
 
-
 async function read(client, order, reading?) {
   const sheet = orderSheet(await client.read(order), english, reading);
   return { ...sheet, lines: linesOf(sheet) };
