@@ -62,6 +62,15 @@ test('a whole-event line keeps its quantity when blocks come and go, and follows
   expect(await quantities([everyone, few])).toEqual([220, 35]);
 });
 
+test('beside an only function with its own count, a whole-event line follows the count that it stands at', async () => {
+  const lines = [dinnerIn(null, 220), dinnerIn(null, 30), dinnerIn(breakout, 220)];
+  await sales.save(patch(plenary, { deleted: true }), ...lines);
+  await sales.save(patch(event, { pax: 150 }));
+  expect(await quantities(lines)).toEqual([150, 30, 220]);
+  await sales.save(patch(breakout, { pax: 40 }));
+  expect(await quantities(lines)).toEqual([150, 40, 220]);
+});
+
 test('a line takes its item’s category, and a new event the hotel’s rates, which then stay its own', async () => {
   const own = await server.openHotel();
   const admin = await own.as('admin');

@@ -18,11 +18,11 @@
       <app-field kind="select" [label]="words.t('terms.field.typeId')" [field]="form.typeId" [choices]="types()" />
       <app-field kind="count" [label]="words.t('terms.field.pax')" [field]="form.pax" />
     </div>
-    @if (statusIsOpen) {
+    @if (draft.statusIsOpen()) {
       <app-field kind="segments" [label]="words.t('terms.field.status')" [field]="form.status" [choices]="statuses" />
     }
     <div class="pair">
-      @if (takesOption()) {
+      @if (draft.takesOption()) {
         <app-field kind="date" [label]="words.t('terms.field.optionDate')" [field]="form.optionDate" />
       }
       <app-field kind="select" [label]="words.t('terms.field.ownerId')" [field]="form.ownerId" [choices]="owners()" />

@@ -1,13 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
-import { isOption } from '../../rules/booking/event-status';
-import { blocksSeen } from '../../rules/booking/left-behind';
 import { bookingSlips, otherMonth, pastDates } from '../../rules/booking/slips';
 import { datesOf } from '../../rules/orders/orders';
-import { changeTo } from '../../rules/records/changes';
-import { INPUTS } from '../../rules/records/inputs';
 import { mayBook } from '../../rules/records/permissions';
-import { sameValue } from '../../rules/records/records';
 import type { LocalSpan } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
 import { OPEN_STATUSES } from '../../rules/words/vocabulary';
@@ -16,18 +11,18 @@ import { Hotel } from '../data/hotel';
 import { routedEvent } from '../events/routed-event';
 import { SaveNotes } from '../events/save-notes';
 import { REDATING_QUESTION, statusOf } from '../events/standing';
-import { type AnyField, countField, fieldsToSend, optionalField, textField } from '../ui/field';
+import type { AnyField } from '../ui/field';
 import { choicesOf, FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
 import { Language } from '../ui/language';
-import { newTarget } from '../ui/new-target';
 import { Page } from '../ui/page';
 import { askedSlot } from './asked-slot';
+import { BookingDraft } from './booking-draft';
 import { choiceOf, pickable } from './choices';
 import { Disclosure } from './disclosure';
-import { BlockDraft } from './schedule/block-draft';
-import { ScheduleDraft, type TypedEvent } from './schedule/schedule-draft';
+import { lapseRefusals } from './lapsing-refusal';
+import type { BlockDraft } from './schedule/block-draft';
 import { ScheduleEditor } from './schedule/schedule-editor';
 import { settleLines } from './schedule/settle-lines';
 
@@ -52,10 +47,7 @@ export class BookingPage extends FormScreen {
   private readonly saveNotes = inject(SaveNotes);
 
   private readonly file = routedEvent().file;
-  // Taken once, so that a change that arrives from another device does not wipe what is being typed.
-  private readonly opened = this.file();
-  protected readonly held = this.opened.event;
-  private readonly target = this.held ?? newTarget();
+  protected readonly held = this.file().event;
   readonly back = this.held ? `/event/${this.held.id}` : '/diary';
 
   protected readonly venueIds = computed(() => pickable(this.hotel.venues()).map(({ id }) => id));
@@ -65,60 +57,25 @@ export class BookingPage extends FormScreen {
     this.hotel.today().date,
   );
 
-  protected readonly form = {
-    name: textField(INPUTS.Event.name, this.held?.name),
-    clientName: textField(INPUTS.Event.clientName, this.held?.clientName),
-    clientNote: textField(INPUTS.Event.clientNote, this.held?.clientNote),
-    billingNote: textField(INPUTS.Event.billingNote, this.held?.billingNote),
-    internalNote: textField(INPUTS.Event.internalNote, this.held?.internalNote),
-    typeId: optionalField(INPUTS.Event.typeId, this.held?.typeId),
-    pax: countField(INPUTS.Event.pax, this.held?.pax ?? this.slot.pax),
-    status: textField(INPUTS.Event.status, this.held?.status ?? 'hold'),
-    optionDate: optionalField(INPUTS.Event.optionDate, this.held?.optionDate),
-    ownerId: textField(INPUTS.Event.ownerId, this.held?.ownerId ?? this.hotel.me().id),
-  };
+  protected readonly draft = new BookingDraft(this.file, this.slot, this.hotel);
+  protected readonly form = this.draft.form;
+  protected readonly schedule = this.draft.schedule;
 
   protected readonly types = computed(() => [
     { value: '', label: message('shell.none') },
-    ...pickable(this.hotel.eventTypes(), [this.held?.typeId]).map(choiceOf),
+    ...pickable(this.hotel.eventTypes(), [this.file().event?.typeId]).map(choiceOf),
   ]);
   protected readonly owners = computed(() =>
-    pickable(this.hotel.users(), [this.held?.ownerId])
-      .filter(({ id, role }) => mayBook(role) || id === this.held?.ownerId)
+    pickable(this.hotel.users(), [this.file().event?.ownerId])
+      .filter(({ id, role }) => mayBook(role) || id === this.file().event?.ownerId)
       .map(choiceOf),
   );
   protected readonly statuses = choicesOf(OPEN_STATUSES, (status) => message(`terms.status.${status}`));
-  protected readonly statusIsOpen = OPEN_STATUSES.some(
-    (status) => status === statusOf(this.opened, this.hotel.today()),
-  );
-  protected readonly takesOption = computed(() => isOption(this.form.status.value() ?? 'hold'));
-
-  private readonly event = computed(
-    (): TypedEvent => {
-      const { event } = this.file();
-      const { status, pax } = this.form;
-      return {
-        id: this.target.id,
-        status: (event && !status.changed() ? event.status : status.value()) ?? 'hold',
-        pax: (event && !pax.changed() ? event.pax : pax.value()) ?? 0,
-      };
-    },
-    { equal: sameValue },
-  );
-
-  protected readonly schedule = new ScheduleDraft(
-    this.event,
-    this.file,
-    this.held
-      ? this.opened.blocks.map((block) => BlockDraft.of(block, this.hotel))
-      : [new BlockDraft(this.slot, this.hotel)],
-    this.hotel,
-  );
 
   protected readonly slips = computed(() => [
     ...bookingSlips(
       this.hotel.view().records,
-      { ...this.event(), optionDate: this.form.optionDate.value() ?? null, blocks: this.schedule.placements() },
+      { ...this.draft.event(), optionDate: this.form.optionDate.value() ?? null, blocks: this.schedule.placements() },
       this.hotel.today(),
     ),
     ...otherMonth(this.placementsAsAdded()),
@@ -131,13 +88,13 @@ export class BookingPage extends FormScreen {
     return drafts.flatMap((block) => block.placement() ?? []);
   }
 
-  private eventFields() {
-    const { optionDate, ...always } = this.form;
-    return this.takesOption() ? { ...always, optionDate } : always;
+  constructor() {
+    super();
+    lapseRefusals(this.attempt, this.hotel, () => this.draft.changes());
   }
 
   protected fields(): AnyField[] {
-    return [...Object.values(this.eventFields()), ...this.schedule.fields()];
+    return this.draft.fields();
   }
 
   protected override changed(): boolean {
@@ -163,24 +120,18 @@ export class BookingPage extends FormScreen {
   }
 
   protected async save(): Promise<void> {
-    const { schedule, target } = this;
+    const { schedule, target } = this.draft;
     // These may have been out of sight, and the event's screen cannot work them out: they rest on what was changed.
     const warnings = [
       ...pastDates(schedule.placements(), this.hotel.today()),
       ...schedule.blocks.drafts().flatMap((block) => schedule.timesToCheck(block)),
     ];
-    const setsDates = this.held && schedule.placements().some(({ redated }) => redated);
-    const fields = {
-      ...fieldsToSend(this.eventFields(), !this.held),
-      ...(this.held && this.form.status.changed() && { seenStatus: this.held.status }),
-      ...(setsDates && { seenBlocks: blocksSeen(this.file().blocks) }),
-    };
     const notes = await this.connection.save({
       eventId: target.id,
       title: message(this.held ? 'forms.booking.saveEdit' : 'forms.booking.saveNew', {
         name: this.form.name.value() ?? '',
       }),
-      changes: [...changeTo('Event', target, fields), ...schedule.changes()],
+      changes: this.draft.changes(),
     });
     this.saveNotes.tell(target.id, [...warnings, ...notes]);
   }
@@ -188,6 +139,6 @@ export class BookingPage extends FormScreen {
   protected override leave(): Promise<unknown> {
     return this.held
       ? super.leave()
-      : this.navigation.navigateForward(['/event', this.target.id], { replaceUrl: true });
+      : this.navigation.navigateForward(['/event', this.draft.target.id], { replaceUrl: true });
   }
 }

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, input, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, effect, input, inject } from '@angular/core';
 import { COMPOSITION_BUFFER_MODE, type FormControl, ReactiveFormsModule } from '@angular/forms';
 import type { Words } from '../../rules/words/message';
 import type { Field } from './field';
@@ -52,4 +52,14 @@ export class FieldInput {
   protected readonly id = `field-${++instances}`;
   protected readonly control = computed((): FormControl<unknown> => this.field().control);
   protected readonly line = computed(() => LINE_INPUTS[this.kind() as keyof typeof LINE_INPUTS]);
+
+  constructor() {
+    // Shows a value that the field has followed, without it counting as input.
+    effect(() => {
+      const typed = this.field().typed();
+      if (this.control().value === typed) return;
+      this.control().setValue(typed, { emitEvent: false });
+      this.field().incomplete.set(false);
+    });
+  }
 }

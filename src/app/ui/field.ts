@@ -1,5 +1,5 @@
 // One input of a form: what was typed, what that means, and what is wrong with it.
-import { computed, type Signal, signal, type WritableSignal } from '@angular/core';
+import { computed, linkedSignal, type Signal, signal, untracked } from '@angular/core';
 import { FormControl } from '@angular/forms';
 import { readAmount, readCount, readPercent, type Reading } from '../../rules/money/typed-numbers';
 import { type FieldRule, REQUIRED } from '../../rules/records/field-rules';
@@ -8,42 +8,80 @@ import { sameValue } from '../../rules/records/records';
 import { message, type Words } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
 
+/** What a field holds until its user changes it. Given as a function, it is followed while the form is open. */
+export type Given<T> = T | (() => T);
+
+const present = <T>(given: Given<T>): T => (typeof given === 'function' ? (given as () => T)() : given);
+
+interface Entry<Typed> {
+  typed: Typed;
+  over: Typed;
+  entered: boolean;
+}
+
 export class Field<T = unknown, Typed = string> {
+  /** Takes input. Read `typed`, since a control that is not on screen does not follow what is given. */
   readonly control: FormControl<Typed>;
-  /** The control as a signal, which reports each of its changes although it stays the same object. */
-  private readonly state: WritableSignal<FormControl<Typed>>;
   /** A further check that depends on other fields or records. */
   alsoCheck: () => Words | undefined = () => undefined;
+  /** Whether an entry stands even if it repeats what was given, so that the field follows no further. */
+  entryStands = false;
 
   /** A date or time input reports a half-typed value as empty, which must not pass for no value. */
   readonly incomplete = signal(false);
+  private readonly touched = signal(false);
 
-  readonly typed: Signal<Typed> = computed(() => this.state().value);
-  readonly value: Signal<T | undefined> = computed(() => valueOf(this.read(this.typed())));
-  readonly problem = computed(() => {
+  private readonly given = computed(() => present(this.source));
+  private readonly entry = linkedSignal<Typed, Entry<Typed>>({
+    source: this.given,
+    computation: (given, previous) =>
+      previous?.value.entered && (this.entryStands || this.differs(previous.source, previous.value.typed))
+        ? previous.value
+        : { typed: given, over: given, entered: false },
+  });
+
+  readonly typed: Signal<Typed> = computed(() => this.entry().typed);
+  /** What the user last saw of what is given. */
+  readonly over: Signal<Typed> = computed(() => this.entry().over);
+  readonly entered: Signal<boolean> = computed(() => this.entry().entered);
+  private readonly reading = computed(() => this.read(this.typed()));
+  readonly value: Signal<T | undefined> = computed(() => valueOf(this.reading()));
+  readonly problem = computed((): Words | undefined => {
     if (this.incomplete()) return message('shell.incomplete');
-    return (this.state().getError('problem') as Words | null) ?? this.alsoCheck();
+    const reading = this.reading();
+    return 'problem' in reading ? reading.problem : this.alsoCheck();
   });
   /** Nobody is told off for a field that they have not left yet. */
-  readonly shownProblem = computed(() => (this.state().touched ? this.problem() : undefined));
+  readonly shownProblem = computed(() => (this.touched() ? this.problem() : undefined));
 
   constructor(
-    private readonly initial: Typed,
+    private readonly source: Given<Typed>,
     private readonly read: (typed: Typed) => Reading<T>,
   ) {
-    const validators = ({ value }: { value: Typed }) => {
-      const reading = read(value);
-      return 'problem' in reading ? reading : null;
-    };
-    this.control = new FormControl(initial, { nonNullable: true, validators });
-    this.state = signal(this.control, { equal: () => false });
-    this.control.events.subscribe(() => this.state.set(this.control));
+    this.control = new FormControl(
+      untracked(() => present(source)),
+      { nonNullable: true },
+    );
+    this.control.valueChanges.subscribe((typed) =>
+      untracked(() => this.entry.set({ typed, over: typed === this.given() ? typed : this.over(), entered: true })),
+    );
+    this.control.events.subscribe(() => this.touched.set(this.control.touched));
+  }
+
+  changed(): boolean {
+    return this.differs(this.given(), this.typed());
+  }
+
+  /** Whether the user's change replaces a value that arrived after they had made it, and so was never shown. */
+  overtaken(): boolean {
+    return this.changed() && this.over() !== this.given();
   }
 
   /** By meaning, so that retyping 50.00 as 50 is no change. */
-  changed(): boolean {
-    const [was, is] = [this.read(this.initial), this.read(this.typed())];
-    return this.typed() !== this.initial && ('problem' in is || !sameValue(was, is));
+  private differs(given: Typed, typed: Typed): boolean {
+    if (typed === given) return false;
+    const reading = this.read(typed);
+    return 'problem' in reading || !sameValue(this.read(given), reading);
   }
 }
 
@@ -53,19 +91,27 @@ export type AnyField = Pick<Field<unknown, unknown>, 'typed' | 'value' | 'proble
 
 const valueOf = <T>(reading: Reading<T>): T | undefined => ('value' in reading ? reading.value : undefined);
 
-export const textField = <T>(rule: FieldRule<T>, initial = '') =>
-  new Field(initial, (typed) => against(rule, typed.trim()));
+/** Nothing is an empty field. */
+function asText<V>(given: Given<V | null | undefined>, write: (value: V) => string = String): () => string {
+  return () => {
+    const value = present(given);
+    return value === null || value === undefined || value === '' ? '' : write(value);
+  };
+}
+
+export const textField = <T>(rule: FieldRule<T>, given: Given<string | undefined> = '') =>
+  new Field(asText(given), (typed) => against(rule, typed.trim()));
 
 /** Spaces count, as in a password. */
 export const exactField = (rule: FieldRule<string>, { optional = false } = {}) =>
   new Field('', (typed) => (optional && typed === '' ? { value: typed } : against(rule, typed)));
 
-export const requiredField = (initial = '') =>
-  new Field<string>(initial, (typed) => (typed === '' ? { problem: REQUIRED } : { value: typed }));
+export const requiredField = (given: Given<string> = '') =>
+  new Field<string>(given, (typed) => (typed === '' ? { problem: REQUIRED } : { value: typed }));
 
 /** Empty means null. */
-export const optionalField = <T>(rule: FieldRule<T>, initial: string | null = null) =>
-  new Field(initial ?? '', (typed) => against(rule, typed || null));
+export const optionalField = <T>(rule: FieldRule<T>, given?: Given<string | null | undefined>) =>
+  new Field(asText(given), (typed) => against(rule, typed || null));
 
 export const listField = (rule: FieldRule<string[]>, initial: string[] = []) =>
   new Field(initial.join('\n'), (typed) =>
@@ -77,8 +123,8 @@ export const listField = (rule: FieldRule<string[]>, initial: string[] = []) =>
 
 export const flagField = (initial: boolean) => new Field<boolean, boolean>(initial, (value) => ({ value }));
 
-function numberField<T>(rule: FieldRule<T>, initial: string, read: (typed: string) => Reading<unknown>): Field<T> {
-  return new Field(initial, (typed) => {
+function numberField<T>(rule: FieldRule<T>, given: Given<string>, read: (typed: string) => Reading<unknown>): Field<T> {
+  return new Field(given, (typed) => {
     // An empty field takes the rule's default, if it has one.
     if (typed.trim() === '') {
       const byDefault = against(rule, undefined);
@@ -89,13 +135,17 @@ function numberField<T>(rule: FieldRule<T>, initial: string, read: (typed: strin
   });
 }
 
-export const countField = <T extends number | null>(rule: FieldRule<T>, initial?: number | null) =>
-  numberField(rule, initial?.toString() ?? '', readCount);
+export const countField = <T extends number | null>(rule: FieldRule<T>, given?: Given<number | null | undefined>) =>
+  numberField(rule, asText(given), readCount);
 
-export function amountField(rule: FieldRule<string>, { currency, number, typedAmount }: Speaker, initial = '') {
+export function amountField(
+  rule: FieldRule<string>,
+  { currency, number, typedAmount }: Speaker,
+  given: Given<string> = '',
+) {
   // Some formats leave a thousand ungrouped.
   const groupMark = /\P{Nd}/u.exec(number(1_000_000))?.[0];
-  return numberField(rule, initial && typedAmount(initial), (typed) => readAmount(typed, currency, groupMark));
+  return numberField(rule, asText<string>(given, typedAmount), (typed) => readAmount(typed, currency, groupMark));
 }
 
 export const percentField = (rule: FieldRule<string>, { typedNumber }: Speaker, initial = '') =>

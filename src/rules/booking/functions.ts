@@ -14,6 +14,20 @@ export function blockOf<Block extends { id: string | null }>(
 export const headCount = (block: { pax: number | null } | undefined, event: { pax: number }): number =>
   block?.pax ?? event.pax;
 
+/**
+ * The function whose head count a line goes by, or undefined for the event's pax. That is the line's own function,
+ * unless it is a whole-event line that stands at the event's pax instead.
+ */
+export function countedBy<Block extends { id: string; pax: number | null }>(
+  line: { blockId: string | null; quantity: number },
+  blocks: readonly Block[],
+  event: { pax: number },
+): Block | undefined {
+  const block = blockOf(line, blocks);
+  const atEventPax = line.quantity === event.pax && line.quantity !== headCount(block, event);
+  return line.blockId === null && atEventPax ? undefined : block;
+}
+
 /** When a line's time falls, as YYYY-MM-DDTHH:mm: on its block's date, or in the night after if that is nearer the block. */
 export function lineTime(time: string, { localStart, localEnd }: LocalSpan): string {
   const { date } = clockOf(localStart);

@@ -1,7 +1,8 @@
 // What follows for an event's lines once a save's changes are in.
-import { blockOf, headCount } from '../booking/functions';
+import { blockOf, countedBy, headCount } from '../booking/functions';
 import type { EventFile } from '../records/event-file';
 import { findRow, lineName } from '../records/record-source';
+import type { Row } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { distinct, type Message, message } from '../words/message';
 import type { Saving } from './saving';
@@ -24,33 +25,51 @@ export function checkLineBlocks({ after: source }: Saving, before: EventFile, af
     );
 }
 
-/** Per-person lines that stood at their function's head count follow it, unless the save sets their quantity. */
+type Counted = Pick<EventFile, 'blocks'> & { event: Row<'Event'> };
+
+/** The head count that a line went by before a save, and the one that it goes by after it. */
+function countsOf(held: Row<'EventMenuLine'>, line: Row<'EventMenuLine'>, before: Counted, after: Counted) {
+  const from = countedBy(held, before.blocks, before.event);
+  const moved = line.blockId !== held.blockId && line.blockId !== blockOf(held, before.blocks)?.id;
+  const own = blockOf(line, after.blocks);
+  // A whole-event line keeps to the count that it had, even if blocks come or go around it.
+  const to = moved ? own : from && (after.blocks.find(({ id }) => id === from.id) ?? own);
+  return { was: headCount(from, before.event), is: headCount(to, after.event) };
+}
+
+const recountsAnyBlock = (before: Counted, after: Counted): boolean =>
+  after.blocks.some((block) => {
+    const held = before.blocks.find(({ id }) => id === block.id);
+    return held && headCount(held, before.event) !== headCount(block, after.event);
+  });
+
+/** Per-person lines that stood at their head count follow it, unless the save sets their quantity. */
 export function followHeadCounts(
   saving: Saving,
-  before: EventFile,
-  after: EventFile,
+  heldFile: EventFile,
+  file: EventFile,
   quantitiesSet: Set<string>,
 ): void {
-  if (!before.event || !after.event) return;
-  const earlier = new Map(before.menu.map((line) => [line.id, line]));
+  if (!heldFile.event || !file.event) return;
+  const before = { blocks: heldFile.blocks, event: heldFile.event };
+  const after = { blocks: file.blocks, event: file.event };
+  const paxChanged = before.event.pax !== after.event.pax;
+  const blockRecounted = recountsAnyBlock(before, after);
+  const earlier = new Map(heldFile.menu.map((line) => [line.id, line]));
   const [followed, stayed]: [Message[], Message[]] = [[], []];
-  for (const line of after.menu) {
+  for (const line of file.menu) {
     const held = earlier.get(line.id);
     if (!held) continue;
-    const heldBlock = blockOf(held, before.blocks);
-    // A whole-event line keeps to the count that it had, even if blocks come or go around it.
-    const blockId = line.blockId ?? (held.blockId === null ? heldBlock?.id : undefined);
-    const was = headCount(heldBlock, before.event);
-    const is = headCount(
-      after.blocks.find(({ id }) => id === blockId),
-      after.event,
-    );
-    if (was === is || line.quantity === is) continue;
+    const { was, is } = countsOf(held, line, before, after);
+    // Whoever changes another count may well expect this line to follow it, and is told that it did not.
+    const otherChanged = paxChanged || (blockRecounted && line.blockId === null);
+    if (was === is ? !otherChanged : line.quantity === is) continue;
     const item = findRow(saving.after, 'MenuItem', line.menuItemId);
-    if (item?.perPerson && line.quantity === was && !quantitiesSet.has(line.id)) {
+    if (!item || (was === is && !item.perPerson)) continue;
+    if (was !== is && item.perPerson && line.quantity === was && !quantitiesSet.has(line.id)) {
       saving.patch('EventMenuLine', line.id, { quantity: is });
       followed.push(message('rules.pax.moved', { item: item.name, was, is }));
-    } else if (item) {
+    } else {
       stayed.push(message('rules.pax.kept', { item: item.name, is: line.quantity }));
     }
   }

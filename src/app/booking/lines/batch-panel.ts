@@ -28,7 +28,13 @@ import { placeKeeper } from './place-keeper';
           [choices]="batch().pattern.departments()"
         />
       }
-      <app-field kind="time" [label]="words.t('terms.field.time')" [field]="fields.time" />
+      <app-field
+        class="whole"
+        kind="time"
+        [label]="words.t('terms.field.time')"
+        [field]="fields.time"
+        [hint]="words.t('forms.line.nextTime')"
+      />
     </div>
     <div>
       <h3>{{ words.t('forms.line.which') }}</h3>
@@ -37,18 +43,35 @@ import { placeKeeper } from './place-keeper';
         @if (option.day && option.day !== options()[$index - 1]?.day) {
           <p class="day" aria-hidden="true">{{ option.day }}</p>
         }
+        @let has = earlier().get(option.blockId);
         <label #row class="row">
           <input
             type="checkbox"
             [checked]="!!batch().lineFor(option.blockId)"
             [attr.aria-label]="words.list([option.day, option.title, option.about], 'dots')"
+            [attr.aria-describedby]="has ? 'has-' + option.blockId : null"
             (change)="tick(option.blockId, row, $event)"
           />
           <span class="grow">
             <strong>{{ option.title }}</strong>
             <span class="muted">{{ option.about }}</span>
+            @if (has) {
+              <span class="marks" [id]="'has-' + option.blockId">
+                <span class="stamp good">{{ words.t('forms.line.hasIt') }}</span>
+                &ngsp;
+                <span class="muted">{{ words.list(has, 'commas') }}</span>
+              </span>
+            }
           </span>
         </label>
+        @if (batch().timeFor(option.blockId); as time) {
+          <app-field
+            class="own"
+            kind="time"
+            [label]="words.t('forms.block.timeOf', { item: option.title })"
+            [field]="time"
+          />
+        }
       }
     </div>
     <button class="button outline" type="button" (click)="done.emit()">{{ words.t('terms.button.done') }}</button>
@@ -71,6 +94,14 @@ import { placeKeeper } from './place-keeper';
     }
     .row {
       padding-block: 0.25rem;
+
+      &:has(+ .own) {
+        border-bottom: 0;
+      }
+    }
+    .own {
+      padding: 0 0 0.625rem 2rem;
+      border-bottom: 1px solid var(--hairline);
     }
   `,
 })
@@ -99,6 +130,16 @@ export class BatchPanel {
       };
     });
     return [{ blockId: null, day: '', title: words.t('terms.wholeEvent'), about: paxOf() }, ...functions];
+  });
+
+  /** The times at which each function has the item already. A line without one gives an empty text. */
+  protected readonly earlier = computed(() => {
+    const times = new Map<string | null, string[]>();
+    for (const line of this.batch().earlierLines()) {
+      const blockId = line.block()?.id ?? null;
+      times.set(blockId, [...(times.get(blockId) ?? []), this.words.time(line.fields.time.value() ?? '')]);
+    }
+    return times;
   });
 
   constructor() {

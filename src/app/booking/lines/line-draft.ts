@@ -1,30 +1,32 @@
 import { computed, type Signal } from '@angular/core';
 import { blockOf, headCount } from '../../../rules/booking/functions';
 import { lineAmount } from '../../../rules/money/money';
+import { changeTo } from '../../../rules/records/changes';
 import type { EventFile } from '../../../rules/records/event-file';
 import { against, INPUTS } from '../../../rules/records/inputs';
 import { findRow } from '../../../rules/records/record-source';
-import type { Row } from '../../../rules/records/records';
+import { type Row, rowsOf, sameValue } from '../../../rules/records/records';
 import { message, type Words } from '../../../rules/words/message';
 import { type Department, DEPARTMENTS } from '../../../rules/words/vocabulary';
 import type { Hotel } from '../../data/hotel';
-import { amountField, countField, Field, fieldsToSend, optionalField, textField } from '../../ui/field';
+import { amountField, countField, Field, fieldsToSend, type Given, optionalField, textField } from '../../ui/field';
 import { type Choice, choicesOf } from '../../ui/field-input';
 import { newTarget } from '../../ui/new-target';
 import type { Draft } from '../draft-list';
+import { trialSave } from '../trial-save';
 
 /** What a line is of, and at what price. */
 export type LineItem =
   | Pick<Row<'EventMenuLine'>, 'menuItemId' | 'unitPrice'>
   | (Pick<Row<'EventRequirement'>, 'requirementItemId' | 'customName' | 'unitPrice'> & { department: Department | '' });
 
-type Line = LineItem & Pick<Row<'EventMenuLine'>, 'id' | 'version' | 'blockId' | 'quantity' | 'time' | 'note'>;
+type Line = LineItem & Pick<Row<'EventMenuLine'>, 'id' | 'version' | 'blockId' | 'time' | 'note'>;
 
 const RULES = INPUTS.EventRequirement;
 
 /** A custom item starts with none chosen, since work that is left to a default reaches nobody. */
-const departmentField = (initial: Department | '') =>
-  new Field<Department>(initial, (typed) =>
+const departmentField = (given: Given<string>) =>
+  new Field<Department>(given, (typed) =>
     typed ? against(RULES.department, typed) : { problem: message('forms.line.needsDepartment') },
   );
 
@@ -33,7 +35,7 @@ const DEPARTMENT_ANSWERS = choicesOf(DEPARTMENTS, (department) =>
   message(department === 'none' ? 'forms.line.chargeOnly' : `terms.department.${department}`),
 );
 
-/** A menu line or a requirement while it is being edited. */
+/** A menu line or a requirement while it is being edited. What its user leaves alone follows a colleague's change. */
 export class LineDraft implements Draft {
   readonly id: string;
   readonly version: number;
@@ -41,6 +43,16 @@ export class LineDraft implements Draft {
   readonly itemId: string | null;
   readonly name: Words;
   readonly fields;
+
+  /** The line as the device holds it now. Undefined for a new one. */
+  private readonly stored = computed(
+    () => {
+      const entity = 'menuItemId' in this.line ? 'EventMenuLine' : 'EventRequirement';
+      const row = this.version > 0 ? findRow(this.hotel.view().records, entity, this.id) : undefined;
+      return row as Partial<Row<'EventMenuLine'> & Row<'EventRequirement'>> | undefined;
+    },
+    { equal: sameValue },
+  );
 
   readonly block = computed((): Row<'VenueBlock'> | undefined =>
     blockOf({ blockId: this.fields.blockId.value() ?? null }, this.file().blocks),
@@ -51,65 +63,72 @@ export class LineDraft implements Draft {
   readonly departments = computed((): Choice[] =>
     this.fields.department?.value() ? DEPARTMENT_ANSWERS : [UNCHOSEN, ...DEPARTMENT_ANSWERS],
   );
-  readonly removedMeanwhile = computed((): boolean => {
-    const { menu, requirements } = this.file();
-    return this.version > 0 && ![menu, requirements].some((lines) => lines.some(({ id }) => id === this.id));
-  });
+  readonly removedMeanwhile = computed((): boolean => !!this.stored()?.deleted);
+  /** Food and beverage are priced apart only by an event's rates. */
+  readonly categoryMatters = computed((): boolean => !!this.file().event?.rates);
 
   constructor(
     private readonly line: Line,
     private readonly file: Signal<EventFile>,
-    hotel: Hotel,
+    private readonly hotel: Hotel,
   ) {
     this.id = line.id;
     this.version = line.version;
     this.itemId = 'menuItemId' in line ? line.menuItemId : line.requirementItemId;
     this.name = hotel.nameOf(this.itemId) || message('forms.line.custom');
+    const given = () => ({ ...line, ...this.stored() });
+    const blockId = optionalField(RULES.blockId, () => given().blockId);
+    const quantity = countField(RULES.quantity, () => this.quantityIn(blockId.value() ?? null));
+    quantity.entryStands = true;
     this.fields = {
       ...('customName' in line &&
-        line.customName !== null && { customName: textField(RULES.customName, line.customName) }),
-      quantity: countField(RULES.quantity, line.quantity),
-      unitPrice: amountField(RULES.unitPrice, hotel.speaker(), line.unitPrice),
-      ...('department' in line && { department: departmentField(line.department) }),
-      blockId: optionalField(RULES.blockId, line.blockId),
-      time: optionalField(RULES.time, line.time),
-      note: textField(RULES.note, line.note),
+        line.customName !== null && { customName: textField(RULES.customName, () => given().customName ?? '') }),
+      quantity,
+      unitPrice: amountField(RULES.unitPrice, hotel.speaker(), () => given().unitPrice),
+      ...('department' in line && { department: departmentField(() => this.stored()?.department ?? line.department) }),
+      ...('menuItemId' in line && {
+        category: textField(INPUTS.MenuItem.category, () => (this.stored() ?? menuItemOf(line, hotel))?.category),
+      }),
+      blockId,
+      time: optionalField(RULES.time, () => given().time),
+      note: textField(RULES.note, () => given().note),
     };
-    const { blockId } = this.fields;
     blockId.alsoCheck = () =>
       (this.version === 0 || blockId.changed()) && blockId.value() && !this.block()
         ? message('rules.line.blockRemoved', { item: this.name })
         : undefined;
-    if (isPerPerson(line, hotel)) this.followFunction();
   }
 
-  /** A per-person item starts at its function's head count, and any other at 1. */
   static adding(item: LineItem, blockId: string | null, file: Signal<EventFile>, hotel: Hotel): LineDraft {
-    const quantity = isPerPerson(item, hotel) ? headCountAt(blockId, file()) : 1;
-    return new LineDraft({ ...item, ...newTarget(), blockId, quantity, time: null, note: '' }, file, hotel);
+    return new LineDraft({ ...item, ...newTarget(), blockId, time: null, note: '' }, file, hotel);
   }
 
   toSend() {
     const isNew = this.version === 0;
     const item = 'menuItemId' in this.line ? { menuItemId: this.line.menuItemId } : { requirementItemId: this.itemId };
-    return { ...(isNew && item), ...fieldsToSend(this.fields, isNew) };
+    // The rules leave a quantity alone only if it is sent, so a typed one goes even if it is the stored one.
+    const { quantity } = this.fields;
+    return {
+      ...(isNew && item),
+      ...fieldsToSend(this.fields, isNew),
+      ...(quantity.entered() && { quantity: quantity.value() }),
+    };
   }
 
-  /** A quantity that stood at one function's head count takes that of the function which the line moves to. */
-  private followFunction(): void {
-    const { blockId, quantity } = this.fields;
-    let from = this.line.blockId;
-    blockId.control.valueChanges.subscribe((chosen) => {
-      const to = chosen || null;
-      if (quantity.value() === headCountAt(from, this.file()))
-        quantity.control.setValue(String(headCountAt(to, this.file())));
-      from = to;
-    });
+  /** Unless one is typed. A new line starts at its head count or at 1, and the rules decide for one that moves. */
+  private quantityIn(blockId: string | null): number | undefined {
+    const stored = this.stored();
+    if (!stored) {
+      const { event, blocks } = this.file();
+      return event && isPerPerson(this.line, this.hotel) ? headCount(blockOf({ blockId }, blocks), event) : 1;
+    }
+    if (blockId === stored.blockId || !('menuItemId' in this.line)) return stored.quantity;
+    const written = trialSave(this.hotel, changeTo('EventMenuLine', this, { blockId })) ?? [];
+    return (rowsOf(written, 'EventMenuLine').find(({ id }) => id === this.id) ?? stored).quantity;
   }
 }
 
-export const isPerPerson = (item: LineItem, hotel: Hotel): boolean =>
-  'menuItemId' in item && !!findRow(hotel.view().records, 'MenuItem', item.menuItemId)?.perPerson;
+const menuItemOf = (item: LineItem, hotel: Hotel): Row<'MenuItem'> | undefined =>
+  'menuItemId' in item ? findRow(hotel.view().records, 'MenuItem', item.menuItemId) : undefined;
 
-const headCountAt = (blockId: string | null, { event, blocks }: EventFile): number =>
-  headCount(blockOf({ blockId }, blocks), event ?? { pax: 1 });
+export const isPerPerson = (item: LineItem, hotel: Hotel): boolean => !!menuItemOf(item, hotel)?.perPerson;

@@ -66,6 +66,14 @@
     }
     <ng-container [ngTemplateOutlet]="spelledOut() ? null : terms" />
     <app-field kind="time" [label]="words.t('terms.field.time')" [field]="fields.time" [hint]="timeHint()" />
+    @if (fields.category && line().categoryMatters()) {
+      <app-field
+        kind="select"
+        [label]="words.t('terms.field.category')"
+        [field]="fields.category"
+        [choices]="categories"
+      />
+    }
     <ng-container [ngTemplateOutlet]="spelledOut() ? null : note" />
   </div>
 }

@@ -6,8 +6,9 @@ import { formatAmount } from '../../../rules/money/money';
 import { findRow } from '../../../rules/records/record-source';
 import { clockOf } from '../../../rules/time/property-time';
 import { message } from '../../../rules/words/message';
+import { MENU_CATEGORIES } from '../../../rules/words/vocabulary';
 import { Hotel } from '../../data/hotel';
-import { type Choice, FieldInput } from '../../ui/field-input';
+import { type Choice, choicesOf, FieldInput } from '../../ui/field-input';
 import { Language } from '../../ui/language';
 import { Disclosure } from '../disclosure';
 import type { LineDraft } from './line-draft';
@@ -30,6 +31,7 @@ export class LineFields {
 
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
+  protected readonly categories = choicesOf(MENU_CATEGORIES, (category) => message(`terms.category.${category}`));
 
   protected readonly title = computed(() => this.line().fields.customName?.value() ?? this.line().name);
   protected readonly description = computed(

@@ -15,6 +15,7 @@ import { FormScreen } from '../../ui/form-screen';
 import { Language } from '../../ui/language';
 import { functionLabel } from '../choices';
 import { anyProblem, DraftList } from '../draft-list';
+import { lapseRefusals } from '../lapsing-refusal';
 import { limitPassed } from '../limit-passed';
 import { Batch } from './batch';
 import { BatchPanel } from './batch-panel';
@@ -53,7 +54,8 @@ export class LinesPage extends FormScreen {
   protected readonly kind = LINE_KINDS[this.part];
   protected readonly lines = new DraftList(
     this.kind.entity,
-    this.file()[this.part].map((line) => new LineDraft(line, this.file, this.hotel)),
+    (): (Row<'EventMenuLine'> | Row<'EventRequirement'>)[] => this.file()[this.part],
+    (line) => new LineDraft(line, this.file, this.hotel),
   );
   /** The item whose functions are being chosen. */
   protected readonly batch = signal<Batch | undefined>(undefined);
@@ -81,6 +83,11 @@ export class LinesPage extends FormScreen {
       : [{ id: '', title: message('forms.line.selected'), about: '', lines }];
     return groups.filter((group) => group.lines.length > 0);
   });
+
+  constructor() {
+    super();
+    lapseRefusals(this.attempt, this.hotel, () => this.lines.changes(this.event.id));
+  }
 
   private choiceOf(block: Row<'VenueBlock'>): Choice {
     return { value: block.id, label: functionLabel(block.name, this.hotel.nameOf(block.venueId), block) };

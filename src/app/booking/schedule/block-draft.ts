@@ -20,16 +20,18 @@ import type { Draft } from '../draft-list';
 
 export type Place = TypedSpan & { venueId: string };
 
+/** What a block starts from. Without a rental, it has its venue's usual one. */
+type Start = Place & Partial<Pick<Row<'VenueBlock'>, 'name' | 'pax' | 'setupStyle' | 'note' | 'rentalPrice'>>;
+
 const TIME_PARTS = ['date', 'startTime', 'endTime'] as const;
 const PARTS = ['venueId', ...TIME_PARTS] as const;
-const DETAILS = ['name', 'pax', 'setupStyle', 'note', 'rentalPrice'] as const;
 
 function placeOf({ venueId, localStart, localEnd }: Row<'VenueBlock'>): Place {
   const [start, end] = [clockOf(localStart), clockOf(localEnd)];
   return { venueId, date: start.date, startTime: start.time, endTime: end.time };
 }
 
-/** A block in the booking form. Only the parts that the user changed are applied, so a colleague's move stands. */
+/** A block in the booking form. Only what the user changed is applied, and the rest follows a colleague's change. */
 export class BlockDraft implements Draft {
   readonly id: string;
   readonly fields;
@@ -38,19 +40,21 @@ export class BlockDraft implements Draft {
   private readonly latest = computed(
     () => this.opened && (findRow(this.hotel.view().records, 'VenueBlock', this.id) ?? this.opened),
   );
-  private readonly changedHere = computed(() => PARTS.filter((part) => !this.opened || this.fields[part].changed()));
-  readonly changedElsewhere = computed(() => {
+  private readonly given = computed((): Start => {
     const latest = this.latest();
-    return latest ? PARTS.filter((part) => placeOf(latest)[part] !== this.start[part]) : [];
+    return latest ? { ...latest, ...placeOf(latest) } : this.start;
   });
+  /** When it starts as stored, which only a colleague can change. */
+  readonly storedStart = computed(() => this.latest()?.localStart);
+  readonly removedMeanwhile = computed((): boolean => !!this.latest()?.deleted);
+  private readonly changedHere = computed(() => PARTS.filter((part) => !this.opened || this.fields[part].changed()));
+  readonly movedElsewhere = computed((): boolean => PARTS.some((part) => this.given()[part] !== this.start[part]));
   private readonly retimed = computed(() => TIME_PARTS.some((part) => this.changedHere().includes(part)));
 
   /** Where saving would put it. */
   readonly place = computed((): Place => {
-    const latest = this.latest();
-    const place = latest ? placeOf(latest) : { ...this.start };
-    for (const part of this.changedHere()) place[part] = this.fields[part].typed();
-    return place;
+    const { venueId, date, startTime, endTime } = this.fields;
+    return { venueId: venueId.typed(), date: date.typed(), startTime: startTime.typed(), endTime: endTime.typed() };
   });
 
   readonly nextDay = computed(() => endsNextDay(this.place()));
@@ -67,10 +71,7 @@ export class BlockDraft implements Draft {
   });
 
   /** Null if it goes by the event's. */
-  readonly pax = computed((): number | null => {
-    const latest = this.latest();
-    return latest && !this.fields.pax.changed() ? latest.pax : (this.fields.pax.value() ?? null);
-  });
+  readonly pax = computed((): number | null => this.fields.pax.value() ?? null);
 
   /** Undefined until it also has a venue. */
   readonly placement = computed(() => {
@@ -87,27 +88,34 @@ export class BlockDraft implements Draft {
   readonly title = computed((): Words => this.name() || this.venueName() || message('forms.schedule.untitled'));
   readonly hoursChanged = computed((): boolean => this.fields.startTime.changed() || this.fields.endTime.changed());
 
+  /** The venue's usual rental, if it has one and the block's differs. */
+  readonly otherRental = computed((): string => {
+    const usual = this.usualRental(this.place().venueId);
+    return usual === this.fields.rentalPrice.value() ? '' : usual;
+  });
+
   constructor(
-    private readonly start: Place & { setupStyle?: string },
+    private readonly start: Start,
     private readonly hotel: Hotel,
     readonly opened?: Row<'VenueBlock'>,
   ) {
     const rules = INPUTS.VenueBlock;
+    const given =
+      <Name extends keyof Start>(name: Name) =>
+      () =>
+        this.given()[name];
+    const venueId = requiredField(given('venueId'));
     this.id = (opened ?? newTarget()).id;
     this.fields = {
-      venueId: requiredField(start.venueId),
-      date: requiredField(start.date),
-      startTime: requiredField(start.startTime),
-      endTime: requiredField(start.endTime),
-      name: textField(rules.name, opened?.name),
-      pax: countField(rules.pax, opened?.pax),
-      setupStyle: textField(rules.setupStyle, opened?.setupStyle ?? start.setupStyle),
-      note: textField(rules.note, opened?.note),
-      rentalPrice: amountField(
-        rules.rentalPrice,
-        hotel.speaker(),
-        opened?.rentalPrice ?? this.usualRental(start.venueId),
-      ),
+      venueId,
+      date: requiredField(given('date')),
+      startTime: requiredField(given('startTime')),
+      endTime: requiredField(given('endTime')),
+      name: textField(rules.name, given('name')),
+      pax: countField(rules.pax, given('pax')),
+      setupStyle: textField(rules.setupStyle, given('setupStyle')),
+      note: textField(rules.note, given('note')),
+      rentalPrice: amountField(rules.rentalPrice, hotel.speaker(), () => this.rentalIn(venueId.typed())),
     };
     for (const part of TIME_PARTS) {
       this.fields[part].alsoCheck = () => {
@@ -115,33 +123,35 @@ export class BlockDraft implements Draft {
         return 'field' in times && times.field === part ? times.message : undefined;
       };
     }
-    if (!opened) this.fields.venueId.control.valueChanges.subscribe((venueId) => this.fillRental(venueId));
   }
 
   static of(block: Row<'VenueBlock'>, hotel: Hotel): BlockDraft {
     return new BlockDraft(placeOf(block), hotel, block);
   }
 
-  /** An older version tells the server that this replaces a part that a colleague set after the form was opened. */
+  /** An older version tells the server that this replaces a part that a colleague set after the user had. */
   get version(): number {
-    const replaces = this.changedElsewhere().some((part) => this.changedHere().includes(part));
+    const replaces = PARTS.some((part) => this.fields[part].overtaken());
     return (replaces ? this.opened : this.latest())?.version ?? 0;
   }
 
   copyOn(date: string): BlockDraft {
-    const place = { ...this.place(), date };
-    const copy = new BlockDraft(place, this.hotel);
-    for (const detail of DETAILS) copy.fields[detail].control.setValue(this.fields[detail].typed());
-    // An agreed rental counts as typed, and so outlasts a change of venue.
-    if (this.fields.rentalPrice.value() !== (this.usualRental(place.venueId) || '0.00'))
-      copy.fields.rentalPrice.control.markAsDirty();
+    const { name, setupStyle, note, rentalPrice } = this.fields;
+    const details = { name: name.typed(), pax: this.pax(), setupStyle: setupStyle.typed(), note: note.typed() };
+    const copy = new BlockDraft({ ...this.place(), ...details, date, rentalPrice: rentalPrice.value() }, this.hotel);
     copy.keepLength();
     return copy;
   }
 
   toSend(): FieldsToSend<'VenueBlock'> {
     const { date: _date, startTime: _startTime, endTime: _endTime, ...others } = this.fields;
-    return { ...fieldsToSend(others, !this.opened), ...(this.retimed() && this.times()) };
+    // A rental that came with a new venue was not typed, and is a change all the same.
+    const rentalPrice = others.rentalPrice.value();
+    return {
+      ...fieldsToSend(others, !this.opened),
+      ...(this.retimed() && this.times()),
+      ...(rentalPrice !== this.latest()?.rentalPrice && { rentalPrice }),
+    };
   }
 
   /** Empty if the venue has none. */
@@ -150,9 +160,12 @@ export class BlockDraft implements Draft {
     return rental === '0.00' ? '' : rental;
   }
 
-  private fillRental(venueId: string): void {
-    const [{ control }, usual] = [this.fields.rentalPrice, this.usualRental(venueId)];
-    if (control.pristine) control.setValue(usual && this.hotel.speaker().typedAmount(usual));
+  /** A rental that stood at its venue's usual one takes the next venue's. An agreed one stays. */
+  private rentalIn(venueId: string): string {
+    const { venueId: from, rentalPrice } = this.given();
+    if (rentalPrice === undefined) return this.usualRental(venueId);
+    const stoodAtUsual = rentalPrice === (this.usualRental(from) || '0.00');
+    return stoodAtUsual && venueId !== from ? this.usualRental(venueId) : rentalPrice;
   }
 
   /** The end follows the start, until an end is typed. */

@@ -41,6 +41,7 @@
     kind="amount"
     [label]="words.t('forms.block.rental', { currency: hotel.currency() })"
     [field]="fields.rentalPrice"
+    [hint]="block().otherRental() && words.t('forms.block.usualRental', { amount: block().otherRental() })"
   />
   <app-disclosure
     #more

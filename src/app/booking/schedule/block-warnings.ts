@@ -56,10 +56,12 @@ export class BlockWarnings {
     ...bookingWarnings(this.hotel.view().records, this.booking(), this.hotel.zone()),
   ]);
 
-  /** The inputs keep what they opened with, so a colleague's move has to be told. */
+  /** Inputs that change by themselves are easily missed. */
   private colleaguesMove(): Message[] {
     const block = this.block();
-    if (block.changedElsewhere().length === 0 || this.saving()) return [];
+    if (this.saving()) return [];
+    if (block.removedMeanwhile()) return [message('forms.line.removedMeanwhile')];
+    if (!block.movedElsewhere()) return [];
     const when = block.placement();
     return [when ? message('forms.block.movedTo', { venue: block.venueName(), when }) : message('forms.block.moved')];
   }

@@ -1,12 +1,12 @@
 import { computed, type Signal, signal } from '@angular/core';
-import { blockOf, headCount } from '../../../rules/booking/functions';
+import { blockOf, countedBy, headCount } from '../../../rules/booking/functions';
 import { changeTo } from '../../../rules/records/changes';
 import type { EventFile } from '../../../rules/records/event-file';
 import { INPUTS } from '../../../rules/records/inputs';
-import { lineName } from '../../../rules/records/record-source';
+import { findRow, lineName } from '../../../rules/records/record-source';
 import type { Change, Row } from '../../../rules/records/records';
 import type { Hotel } from '../../data/hotel';
-import { type Field, optionalField } from '../../ui/field';
+import { type Field, type Given, optionalField } from '../../ui/field';
 import { newTarget } from '../../ui/new-target';
 import { isPerPerson } from '../lines/line-draft';
 
@@ -18,14 +18,14 @@ export interface CarriedLine {
   stored: StoredLine;
   name: string;
   blockId: string | null;
-  /** It is priced per person, and stands at its function's head count. */
-  perHead: boolean;
+  /** The head count that it stands at, if it is priced per person. */
+  follows: 'function' | 'event' | undefined;
   /** Only a line that has a time gets the field. */
   time: Field<string | null> | undefined;
 }
 
 const entityOf = (line: StoredLine) => ('menuItemId' in line ? 'EventMenuLine' : 'EventRequirement');
-const timeField = (time: string | null) => optionalField(INPUTS.EventMenuLine.time, time);
+const timeField = (time: Given<string | null>) => optionalField(INPUTS.EventMenuLine.time, time);
 
 const itemOf = (line: StoredLine) =>
   'menuItemId' in line
@@ -45,13 +45,19 @@ export class CarriedLines {
     const { records } = this.hotel.view();
     return [...menu, ...requirements].map((stored): CarriedLine => {
       const block = blockOf(stored, blocks);
-      if (stored.time !== null && !this.times.has(stored.id)) this.times.set(stored.id, timeField(stored.time));
+      const counted = event && countedBy(stored, blocks, event);
+      const perHead = event && isPerPerson(stored, this.hotel) && stored.quantity === headCount(counted, event);
+      if (stored.time !== null && !this.times.has(stored.id))
+        this.times.set(
+          stored.id,
+          timeField(() => this.latest(stored).time),
+        );
       return {
         id: stored.id,
         stored,
         name: lineName(records, stored),
         blockId: block?.id ?? null,
-        perHead: isPerPerson(stored, this.hotel) && !!event && stored.quantity === headCount(block, event),
+        follows: perHead ? (counted ? 'function' : 'event') : undefined,
         time: this.times.get(stored.id),
       };
     });
@@ -62,7 +68,9 @@ export class CarriedLines {
     [...new Map([...this.held(), ...this.copies()].map((line) => [line.id, line])).values()].flatMap((line) => {
       if (!this.sentTo().has(line.id)) return line;
       const blockId = this.sentTo().get(line.id);
-      return blockId === undefined ? [] : { ...line, blockId };
+      if (blockId === undefined) return [];
+      // If a colleague removes the function that it was sent to, the user is asked again.
+      return findRow(this.hotel.view().records, 'VenueBlock', blockId)?.deleted ? line : { ...line, blockId };
     }),
   );
 
@@ -100,7 +108,7 @@ export class CarriedLines {
     const removals = this.held()
       .filter(({ id }) => !kept.has(id))
       .flatMap(({ stored }) => changeTo(entityOf(stored), stored, { deleted: true }));
-    const writes = this.all().flatMap(({ id, stored, blockId, perHead, time }) => {
+    const writes = this.all().flatMap(({ id, stored, blockId, follows, time }) => {
       if (id === stored.id) {
         const moves = blockId !== stored.blockId && (several || this.sentTo().has(id));
         return changeTo(entityOf(stored), stored, {
@@ -109,10 +117,14 @@ export class CarriedLines {
         });
       }
       const { eventId, unitPrice, note } = stored;
-      const quantity = perHead ? headCountOf(blockId) : stored.quantity;
+      const quantity = follows ? headCountOf(follows === 'function' ? blockId : null) : stored.quantity;
       const fields = { ...itemOf(stored), eventId, blockId, quantity, unitPrice, note, time: time?.value() ?? null };
       return changeTo(entityOf(stored), { id, version: 0 }, fields);
     });
     return [...removals, ...writes];
+  }
+
+  private latest(line: StoredLine): StoredLine {
+    return findRow(this.hotel.view().records, entityOf(line), line.id) ?? line;
   }
 }

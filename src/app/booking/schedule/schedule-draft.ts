@@ -39,11 +39,18 @@ export class ScheduleDraft {
   constructor(
     readonly event: Signal<TypedEvent>,
     file: Signal<EventFile>,
-    blocks: BlockDraft[],
+    blanks: BlockDraft[],
     private readonly hotel: Hotel,
   ) {
-    this.blocks = new DraftList('VenueBlock', blocks);
+    this.blocks = new DraftList(
+      'VenueBlock',
+      () => file().blocks,
+      (block) => BlockDraft.of(block, hotel),
+      blanks,
+    );
     this.lines = new CarriedLines(file, hotel);
+    // An only function stays open if a colleague adds a second.
+    if (!this.several()) this.open.set(this.blocks.drafts()[0]);
   }
 
   fields(): AnyField[] {

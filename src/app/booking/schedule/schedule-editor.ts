@@ -30,10 +30,12 @@ export class ScheduleEditor {
   protected readonly words = inject(Language);
   private readonly dialogs = inject(Dialogs);
 
-  // Sorted anew only when a row is added, removed, opened or closed, so that none moves while its times are typed.
+  // Sorted anew only when a row is added, removed, opened, closed or moved by a colleague, so that none moves while
+  // its times are typed.
   protected readonly days = computed(() => {
     const blocks = this.schedule().blocks.drafts();
     this.schedule().open();
+    for (const block of blocks) block.storedStart();
     return untracked(() => {
       const sorted = inTimeOrder(blocks);
       return [...new Set(sorted.map((block) => block.place().date))].map((date) => ({
