@@ -1,6 +1,6 @@
-import { gala } from '../test/support/changes';
+import { booking, gala, patch } from '../test/support/changes';
 import { statuses } from './support/events';
-import { EVENING, expect, test } from './support/fixtures';
+import { DAY, EVENING, expect, test } from './support/fixtures';
 
 test('a booking can be saved before the first download is over, and no total is shown until it is', async ({
   hotel,
@@ -32,4 +32,30 @@ test('a booking can be saved before the first download is over, and no total is 
   await sales.sees('12,300.00');
   await sales.synced();
   expect(await statuses(hotel)).toEqual({ 'Coming gala': 'definite', 'Early bird': 'hold' });
+});
+
+test('while a first download stands still, a colleague’s sale, change and order arrive, and notices show', async ({
+  hotel,
+  newPhone,
+}) => {
+  const [colleague, { user }] = [await hotel.as('coordinator'), await hotel.as('approver')];
+  const option = { name: 'Old option', status: 'hold', optionDate: '2020-01-01', ownerId: user.id };
+  await colleague.save(...booking(hotel.salon, `${DAY} 09:00-10:00`, option));
+  const approver = await newPhone();
+  await approver.holdFirstDownload();
+  await approver.signIn(hotel.email('approver'));
+  await approver.tab('Events');
+  await expect(approver.page.locator('app-notice-list').filter({ visible: true })).toContainText('Old option');
+
+  const [event, ...parts] = gala(hotel, EVENING, { name: 'Just sold' });
+  await colleague.save(event, ...parts);
+  await approver.openEvent('Just sold');
+  await approver.sees('12,300.00');
+  await colleague.save(patch(event, { pax: 220 }));
+  await approver.sees('13,300.00');
+  await hotel.submitted(event);
+  await approver.back('Events');
+  await approver.tab('Approvals');
+  await expect(approver.orderRow('Just sold')).toBeVisible();
+  await approver.sees('Downloading the hotel’s records');
 });

@@ -207,7 +207,7 @@ test('a new user whose save lost its reply is not taken for a twin of itself', a
     await route.abort();
   });
   await admin.tap('Save');
-  await admin.sees('This needs a connection');
+  await admin.sees('this may have gone through');
   // The first pull brings the user, and the second starts once that is stored.
   for (let pulls = 0; pulls < 2; pulls++) {
     const pull = admin.page.waitForResponse(/\/sync\?/);

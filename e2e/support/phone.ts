@@ -226,11 +226,12 @@ export class Phone {
     }
   }
 
-  /** Stops a first download once the upcoming bookings have come. Returns how to let the rest through. */
+  /** Stops a first download once the upcoming bookings have come, but not its news. Returns how to let the rest through. */
   async holdFirstDownload() {
     let [upcomingSent, release] = [false, undefined];
     const released = new Promise((resolve) => (release = resolve));
     await this.page.route('**/sync?*', async (route) => {
+      if (new URL(route.request().url()).searchParams.has('news')) return route.continue();
       if (upcomingSent) return released.then(() => route.continue());
       const response = await route.fetch();
       upcomingSent = 'heldFrom' in (await response.json());

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { changeTo } from '../../rules/records/changes';
+import { mayAdminister } from '../../rules/records/permissions';
 import { formatted, message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
 import { entryName, Hotel } from '../data/hotel';
@@ -75,12 +76,36 @@ export class EntryPage extends FormScreen {
     return super.showProblems();
   }
 
+  savesDirectly(): boolean {
+    const password = this.inputs['password'];
+    return !!password && (!this.held || password.field.changed());
+  }
+
+  private toSend(): Record<string, unknown> {
+    return fieldsToSend(Object.fromEntries(this.shown().map(({ name, field }) => [name, field])), !this.held);
+  }
+
+  /** An admin cannot undo their own deactivation or demotion. The last one is refused, and so is not asked. */
+  protected override async mayProceed(): Promise<boolean> {
+    const admins = this.hotel.users().filter(({ active, role }) => active && mayAdminister(role));
+    if (this.id !== this.hotel.me().id || admins.length < 2) return true;
+    const fields = this.toSend();
+    const leaves = fields['active'] === false;
+    if (!leaves && !('role' in fields)) return true;
+    return this.dialogs.confirm({
+      header: message(leaves ? 'shell.ownAccount.deactivate' : 'shell.ownAccount.demote'),
+      message: message(leaves ? 'shell.ownAccount.deactivated' : 'shell.ownAccount.demoted'),
+      confirm: message('shell.ownAccount.confirm'),
+      decline: message('shell.leave.stay'),
+    });
+  }
+
   protected save(): Promise<unknown> {
-    const fields = fieldsToSend(Object.fromEntries(this.shown().map(({ name, field }) => [name, field])), !this.held);
+    const fields = this.toSend();
     // A new entry is already there if an earlier try was saved and only its reply was lost.
     const target = this.held ?? this.hotel.view().records.get(this.target.id) ?? this.target;
     const changes = changeTo(this.catalogue.entity, target, fields);
-    if ('password' in fields) return this.connection.saveDirectly(changes);
+    if (this.savesDirectly()) return this.connection.saveDirectly(changes);
     return this.connection.save({
       title: this.held ? formatted('dots', [this.heading, entryName(this.held)]) : this.heading,
       changes,

@@ -39,6 +39,8 @@ export class Unreachable extends NotAnswered {
 
 export class SignedOut extends NotAnswered {}
 
+export class Deactivated extends SignedOut {}
+
 /** Saves wait while the app and what it works with are of different releases, since either could misread them. */
 export class OtherRelease extends NotAnswered {
   constructor(readonly appIsOlder = true) {
@@ -53,6 +55,9 @@ export interface ServerNews {
 }
 
 export type PulledPage = Page & { dismissed?: Dismissals };
+
+/** What has changed since a first download began, with its place in the server's history. */
+export type NewsPage = PulledPage & { mark: string };
 
 export interface SignIn {
   server: string;
@@ -79,6 +84,7 @@ async function call<Reply>(
     // A server of another release may have a sentence that this app lacks.
     const sent = reply['problem'] as Words | undefined;
     const problem = sent && ENGLISH.knows(sent) ? sent : inEnglish;
+    if (error === 'inactive') throw new Deactivated(problem);
     if (refusingStatuses.includes(status)) throw new Refusal(error as RefusalCode, problem);
     if (status === 401 && error === 'unauthorized') throw new SignedOut(problem);
     if (error === 'app_outdated') throw new OtherRelease();
@@ -95,6 +101,11 @@ export async function logIn(
   const request = { method: 'POST', url: `${server}/auth/login`, body: credentials } as const;
   const { reply } = await call<SignIn>(transport, request, 'refreshToken', [...FINAL_STATUSES, 401, 429]);
   return { server, refreshToken: reply.refreshToken, user: reply.user };
+}
+
+export async function logOut(transport: Transport, { server, refreshToken }: Omit<SignIn, 'user'>): Promise<void> {
+  const { status } = await transport({ method: 'POST', url: `${server}/auth/logout`, body: { refreshToken } });
+  if (status !== 204) throw new Unreachable();
 }
 
 /** The server, as one sign-in sees it. It holds its own tokens, so nothing can be sent as another user. */
@@ -124,6 +135,12 @@ export class Api {
       ...(marks.length > 0 && { saved: marks.join() }),
     });
     return (await this.authorized<Page>({ method: 'GET', url: `${this.signIn.server}/sync?${query}` }, 'cursor')).reply;
+  }
+
+  async news(cursor: string, dismissedUpTo: number): Promise<NewsPage> {
+    const query = new URLSearchParams({ since: cursor, news: '', dismissed: String(dismissedUpTo) });
+    const request = { method: 'GET', url: `${this.signIn.server}/sync?${query}` } as const;
+    return (await this.authorized<NewsPage>(request, 'cursor')).reply;
   }
 
   async push(save: Save): Promise<{ save: Save; records: Stored[]; mark: string }> {
@@ -161,21 +178,8 @@ export class Api {
     return this.post<Claim>('push/claim', { keys }, 'granted');
   }
 
-  /** Without a connection the device just forgets its token, and the server lets it expire. */
-  async logOut(): Promise<void> {
-    await this.transport(this.sessionRequest('logout')).catch(() => undefined);
-  }
-
   private async post<Reply>(path: string, body: object, proof: keyof Reply & string): Promise<Reply> {
     return (await this.authorized<Reply>({ method: 'POST', url: `${this.signIn.server}/${path}`, body }, proof)).reply;
-  }
-
-  private sessionRequest(route: 'refresh' | 'logout'): ApiRequest {
-    return {
-      method: 'POST',
-      url: `${this.signIn.server}/auth/${route}`,
-      body: { refreshToken: this.signIn.refreshToken },
-    };
   }
 
   private async call<Reply>(request: ApiRequest, proof: keyof Reply & string) {
@@ -196,7 +200,9 @@ export class Api {
     } catch (error) {
       if (!(error instanceof SignedOut)) throw error;
     }
-    const { reply } = await this.call<{ accessToken: string }>(this.sessionRequest('refresh'), 'accessToken');
+    const { server, refreshToken, user } = this.signIn;
+    const renewal = { method: 'POST', url: `${server}/auth/refresh`, body: { refreshToken, userId: user.id } } as const;
+    const { reply } = await this.call<{ accessToken: string }>(renewal, 'accessToken');
     this.token = reply.accessToken;
     return send();
   }

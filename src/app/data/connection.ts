@@ -1,14 +1,27 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { filter, fromEvent, interval, merge, retry, Subject, Subscription, tap } from 'rxjs';
+import {
+  distinctUntilKeyChanged,
+  filter,
+  first,
+  fromEvent,
+  interval,
+  merge,
+  type Observable,
+  retry,
+  skip,
+  Subject,
+  Subscription,
+  tap,
+} from 'rxjs';
 import { FORMAT } from '../../rules/records/format';
-import { type Change, sameValue, type Save } from '../../rules/records/records';
+import { type Change, sameValue } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
 import type { Span } from '../../rules/time/property-time';
-import type { Message } from '../../rules/words/message';
-import { Api, OtherRelease, type ServerNews, SignedOut, type SignIn } from './api';
+import { type Message, message } from '../../rules/words/message';
+import { Api, Deactivated, OtherRelease, type ServerNews, SignedOut, type SignIn } from './api';
 import { Clock } from './clock';
+import { DirectSaves } from './direct-saves';
 import { TRANSPORT } from './http-transport';
-import { newId } from './ids';
 import { LocalDatabase } from './local-database';
 import { NewVersion } from './new-version';
 import { type Trouble, troubleOf } from './problems';
@@ -16,15 +29,16 @@ import type { QueuedSave } from './queued-save';
 import { RaisedNotices } from './raised-notices';
 import { Safekeeping } from './safekeeping';
 import type { SaveRequest } from './save-request';
-import { Session } from './session';
+import { type Ending, Session } from './session';
 import { Store } from './store';
 import { Sync } from './sync';
 import { keepInSync } from './sync-schedule';
 import { Typing } from './typing';
-import { noteWaitingWork } from './unsent-marks';
+import { adoptWaitingWork, noteWaitingWork } from './waiting-work';
 
 const STORAGE_RETRY_MS = 3000;
 const SIGN_OUT_WAIT_MS = 3000;
+const FORM_WATCH_MS = 250;
 /** A tab in the background still shows a count in its title, and raises notifications. */
 const HIDDEN_POLL_MS = 30_000;
 
@@ -40,12 +54,11 @@ export class Connection {
   private readonly database = new LocalDatabase(this.signIn);
   private readonly saved = new Subject<void>();
   private readonly running = new Subscription();
-  /** The last direct save, until the server has answered it. */
-  private unanswered: Save | undefined;
+  private readonly directSaves = new DirectSaves(this.database, this.api);
   /** The last saves, if the device's storage failed to take them. */
   private unstored: QueuedSave[] = [];
   readonly store = new Store(this.database, this.signIn.user, this.clock.now);
-  readonly safekeeping = new Safekeeping(this.signIn, this.database, this.store);
+  readonly safekeeping = new Safekeeping(this.signIn.user.id, this.database, this.store);
   readonly raised = new RaisedNotices(this.database);
   readonly ended = signal(false);
   /** Why the last sync failed, if it did. */
@@ -54,6 +67,11 @@ export class Connection {
   private readonly saveTrouble = signal<Trouble | undefined>(undefined);
   readonly trouble = computed(() => this.saveTrouble() ?? this.syncTrouble());
   readonly offline = computed(() => this.trouble()?.kind === 'offline');
+
+  /** The user as they are now. */
+  private get author(): SignIn {
+    return { ...this.signIn, user: this.store.view$.value.me };
+  }
 
   async start(firstSpan: Span): Promise<void> {
     const sync = new Sync(this.database, this.api);
@@ -79,8 +97,26 @@ export class Connection {
         .subscribe(),
     );
     // The refresh comes first, so that a database that the browser has cleared gets its unsent work back.
-    const run = () => this.store.refresh().then(() => sync.run());
+    const run = async () => {
+      await this.store.refresh();
+      await adoptWaitingWork(this.author, this.database);
+      await sync.run();
+    };
     this.running.add(keepInSync({ run, wakeUps, visible, failed }).subscribe(() => this.syncTrouble.set(undefined)));
+    this.followNews(sync, wakeUps, visible);
+  }
+
+  /** A first download is one long run, so its news keep a schedule of their own. */
+  private followNews(sync: Sync, wakeUps: Observable<unknown>, visible: () => boolean): void {
+    const { view$ } = this.store;
+    const news = keepInSync({
+      run: () => (view$.value.downloaded === null ? Promise.resolve() : sync.pullNews()),
+      wakeUps: merge(wakeUps, view$.pipe(distinctUntilKeyChanged('holdsUpcoming'), skip(1))),
+      visible,
+      // Any other trouble is the download's to report, since only its end would clear it.
+      failed: (error) => error instanceof SignedOut && this.failed(error),
+    });
+    this.running.add(news.subscribe());
   }
 
   loadAll(): void {
@@ -108,20 +144,9 @@ export class Connection {
     }
   }
 
-  /** For a save that holds a password, which must never rest in the outbox. */
+  /** For a save that holds a password. */
   async saveDirectly(changes: Change[]): Promise<void> {
-    // A retry keeps its id, so that it gets the first outcome if only the reply was lost.
-    const meaning = (list: Change[] = []) => list.map(({ id, fields }) => [id, fields]);
-    const save = sameValue(meaning(this.unanswered?.changes), meaning(changes)) ? this.unanswered : undefined;
-    this.unanswered = save ?? { saveId: newId(), changes };
-    const { resets } = await this.database.syncState();
-    try {
-      await this.database.settle([await this.api.push(this.unanswered)], resets);
-    } catch (error) {
-      if (error instanceof Refusal) this.unanswered = undefined;
-      throw error;
-    }
-    this.unanswered = undefined;
+    await this.directSaves.send(changes);
     await this.store.refresh();
   }
 
@@ -149,16 +174,17 @@ export class Connection {
     this.database.forgetRefused(saveId).catch((error: unknown) => this.failed(error));
   }
 
-  signOut(reason: 'signed-out' | 'expired' = 'signed-out'): Promise<void> {
+  async signOut(reason: Ending = 'signed-out'): Promise<void> {
+    if (this.ended()) return;
     this.running.unsubscribe();
     this.ended.set(true);
     const silence = import('../device/notifications').then(({ notifications }) => notifications.stop());
     const patience = new Promise((resolve) => setTimeout(resolve, SIGN_OUT_WAIT_MS));
-    const signIn = { ...this.signIn, user: this.store.view$.value.me };
-    return this.session.end(reason, () =>
+    const { author } = this;
+    await this.session.end(reason, () =>
       Promise.all([
-        this.database.keepOnlyUnsent().then((count) => noteWaitingWork(signIn, count)),
-        Promise.race([Promise.allSettled([this.api.logOut(), silence]), patience]),
+        this.database.keepOnlyUnsent().then((count) => noteWaitingWork(author, count)),
+        Promise.race([Promise.allSettled([this.session.tellServer(), silence]), patience]),
       ]),
     );
   }
@@ -170,8 +196,18 @@ export class Connection {
 
   private failed(error: unknown): void {
     if (error instanceof OtherRelease && error.appIsOlder) this.newVersion.require();
-    // An open form is left to be saved to the outbox first. The next attempt to sync then ends the sign-in.
-    if (error instanceof SignedOut && !this.typing.inProgress()) void this.signOut('expired');
+    if (error instanceof SignedOut) this.signInEnded(error);
     else this.syncTrouble.set(troubleOf(error));
+  }
+
+  /** Someone who can sign in again is left to save an open form to the outbox first. */
+  private signInEnded(error: SignedOut): void {
+    const { typing } = this;
+    if (error instanceof Deactivated) return void this.signOut('deactivated');
+    if (!typing.inProgress()) return void this.signOut('expired');
+    const problem = message(typing.canBeQueued() ? 'shell.sync.signedOut' : 'shell.direct.signedOut');
+    this.syncTrouble.set({ kind: 'server', problem });
+    const formsClosed = interval(FORM_WATCH_MS).pipe(first(() => !typing.inProgress()));
+    this.running.add(formsClosed.subscribe(() => void this.signOut('expired')));
   }
 }

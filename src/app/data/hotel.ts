@@ -45,6 +45,7 @@ export class Hotel {
   readonly speaker = this.language.speaker;
   readonly today = computed(() => todayAt(this.now().toISOString(), this.zone()), { equal: sameValue });
   readonly complete = computed(() => this.view().complete);
+  readonly holdsUpcoming = computed(() => this.view().holdsUpcoming);
   /** A first download brings the rooms before the menus, so an event's total is too low until it is over. */
   readonly hasLines = computed(() => this.view().downloaded === null);
 
@@ -63,14 +64,14 @@ export class Hotel {
     const known: KnownNotices = new WeakMap();
     return { me: this.me(), today: this.today(), zone: this.zone(), known };
   });
-  /** Empty until every event is in memory. */
+  /** Empty until every upcoming event is in memory. */
   readonly notices = computed(
     () => {
       // Whatever changes the records or the dismissals renews the summaries too.
       const { records, dismissed } = untracked(this.view);
       const { me, known, ...day } = this.reader();
       const summaries = this.summaries();
-      const all = this.complete() ? noticesFor(me, summaries, { source: records, ...day }, known) : [];
+      const all = this.holdsUpcoming() ? noticesFor(me, summaries, { source: records, ...day }, known) : [];
       return all.filter(({ key }) => !dismissed.has(key));
     },
     { equal: (was, is) => was.length === is.length && was.every((notice, index) => sameValue(notice, is[index])) },

@@ -1,15 +1,15 @@
 import { Dexie, type DexieOptions, type Table } from 'dexie';
 import { EDITION, FORMAT } from '../../rules/records/format';
-import type { Stored } from '../../rules/records/records';
+import type { Actor, Stored } from '../../rules/records/records';
 import type { Span } from '../../rules/time/property-time';
-import type { PulledPage, SignIn } from './api';
+import type { NewsPage, PulledPage } from './api';
 import type { Filing } from './filing';
 import type { Answer, QueuedSave, RefusedSave, Unsent } from './queued-save';
 import { fileIdOf, type StoredSummary, weekOf } from './stored-files';
 
 export interface SyncState {
   cursor: string;
-  /** The server's marks for the saves that it has confirmed since the last pull. */
+  /** The server's marks for what has come beside the cursor since the last pull: confirmed saves, and a download's news. */
   marks: string[];
   /** How far this device has heard of the user's dismissals. */
   dismissedUpTo: number;
@@ -21,6 +21,8 @@ export interface SyncState {
   /** During that download: the date from which every block is here, and the file that the last page may have cut short. */
   heldFrom: string | null;
   cutShort: string | null;
+  /** How far it has followed what has changed since that download began, if at all. */
+  newsCursor: string | null;
   /** Whatever was written up to this stamp is of this edition. An older tab may have written since. */
   upgraded: { edition: string; stamp: number };
   /** When the first write was made, which tells a database from one that the browser has cleared and begun again. */
@@ -41,6 +43,7 @@ const NEVER_SYNCED: SyncState = {
   downloaded: 0,
   heldFrom: null,
   cutShort: null,
+  newsCursor: null,
   upgraded: { edition: '', stamp: 0 },
   begunAt: 0,
 };
@@ -48,7 +51,7 @@ const NEVER_SYNCED: SyncState = {
 export const isBehind = ({ upgraded, stamp }: SyncState): boolean =>
   stamp > 0 && (upgraded.edition < EDITION || (upgraded.edition === EDITION && upgraded.stamp < stamp));
 
-const epochOf = (mark: string) => mark.split('.')[0];
+const lastOfEachEpoch = (marks: string[]) => [...new Map(marks.map((mark) => [mark.split('.')[0], mark])).values()];
 
 /**
  * One user's copy of one server's records, and that user's unsent saves. Each method is one transaction.
@@ -67,7 +70,7 @@ export class LocalDatabase extends Dexie {
   declare state: Table<SyncState, 'sync'>;
   readonly propertyId: string;
 
-  constructor({ server, user }: SignIn, options?: DexieOptions) {
+  constructor({ server, user }: { server: string; user: Pick<Actor, 'id' | 'propertyId'> }, options?: DexieOptions) {
     super(`banquet ${server} ${user.id}`, { chromeTransactionDurability: 'strict', cache: 'disabled', ...options });
     this.propertyId = user.propertyId;
     // Dexie lets an older tab go on writing after an upgrade, so what the tables hold is upgraded in `change` instead.
@@ -141,6 +144,11 @@ export class LocalDatabase extends Dexie {
     return this.change(() => Promise.all([addNew(this.outbox, outbox), addNew(this.refused, refused)]));
   }
 
+  async unsent(): Promise<Unsent> {
+    await this.catchUp();
+    return { outbox: await this.outbox.toArray(), refused: await this.refused.toArray() };
+  }
+
   oldestSaves(count: number): Promise<{ saves: QueuedSave[]; resets: number }> {
     return this.transaction('r', this.outbox, this.state, async () => ({
       saves: await this.outbox.limit(count).toArray(),
@@ -160,8 +168,7 @@ export class LocalDatabase extends Dexie {
       );
       await this.refused.bulkAdd(refused);
       const confirmed = answers.filter((answer) => 'records' in answer);
-      const marks = [...state.marks, ...confirmed.map(({ mark }) => mark)];
-      state.marks = [...new Map(marks.map((mark) => [epochOf(mark), mark])).values()];
+      state.marks = lastOfEachEpoch([...state.marks, ...confirmed.map(({ mark }) => mark)]);
       return filing.storeRecords(
         confirmed.flatMap(({ records }) => records),
         state.stamp,
@@ -176,8 +183,7 @@ export class LocalDatabase extends Dexie {
       if (state.cursor !== asked.cursor || (nothingNew && !page.dismissed)) return false;
       if (page.reset) await this.dropRecords(state);
       if (!page.more) state.marks = state.marks.filter((mark) => !asked.marks.includes(mark));
-      if (page.dismissed) await this.dismissed.bulkPut(page.dismissed.keys.map((key) => ({ key, shared: true })));
-      state.dismissedUpTo = page.dismissed?.upTo ?? state.dismissedUpTo;
+      await this.storeDismissals(page, state);
       state.cursor = page.cursor;
       // Catching up on many changes takes several pages too, but leaves the device usable meanwhile.
       state.downloaded = page.more && state.downloaded !== null ? state.downloaded + page.records.length : null;
@@ -185,6 +191,24 @@ export class LocalDatabase extends Dexie {
       state.cutShort = page.records.slice(-1).map(fileIdOf)[0] ?? null;
       return filing.storeRecords(page.records, state.stamp);
     });
+  }
+
+  /** The page is dropped if another tab was first with it, or if the download that it belongs to is over. */
+  storeNews(page: NewsPage, asked: Pick<SyncState, 'newsCursor' | 'resets'>): Promise<void> {
+    return this.change(async (state, filing) => {
+      if (state.resets !== asked.resets || state.newsCursor !== asked.newsCursor || state.downloaded === null)
+        return false;
+      await this.storeDismissals(page, state);
+      state.newsCursor = page.cursor;
+      state.marks = lastOfEachEpoch([...state.marks, page.mark]);
+      return filing.storeRecords(page.records, state.stamp);
+    });
+  }
+
+  private async storeDismissals({ dismissed }: PulledPage, state: SyncState): Promise<void> {
+    if (!dismissed) return;
+    await this.markShared(dismissed.keys);
+    state.dismissedUpTo = dismissed.upTo;
   }
 
   forgetRefused(saveId: string): Promise<void> {
@@ -221,6 +245,13 @@ export class LocalDatabase extends Dexie {
 
   private async dropRecords(state: SyncState): Promise<void> {
     await Promise.all([this.files.clear(), this.summaries.clear(), this.raised.clear()]);
-    Object.assign(state, { cursor: '', marks: [], downloaded: 0, heldFrom: null, resets: state.resets + 1 });
+    Object.assign(state, {
+      cursor: '',
+      marks: [],
+      downloaded: 0,
+      heldFrom: null,
+      newsCursor: null,
+      resets: state.resets + 1,
+    });
   }
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '../../rules/records/refusal';
 import { message, type Words } from '../../rules/words/message';
-import { NotAnswered, OtherRelease, SignedOut, Unreachable } from './api';
+import { NotAnswered, OtherRelease, Unreachable } from './api';
 
 /** Any error as a sentence for the user. `what` says what it means when neither the server nor the network is the cause. */
 export function problemOf(error: unknown, what: Words = message('shell.storage.failed')): Words {
@@ -17,7 +17,6 @@ export interface Trouble {
 }
 
 export function troubleOf(error: unknown): Trouble {
-  if (error instanceof SignedOut) return { kind: 'server', problem: message('shell.sync.signedOut') };
   const problem = problemOf(error);
   if (error instanceof Unreachable) return { kind: 'offline', problem };
   if (error instanceof OtherRelease && error.appIsOlder) return { kind: 'release', problem };

@@ -1,6 +1,5 @@
 import { signal } from '@angular/core';
 import { distinctUntilChanged, map, type Subscription } from 'rxjs';
-import type { SignIn } from './api';
 import type { LocalDatabase } from './local-database';
 import type { QueuedSave } from './queued-save';
 import type { Store } from './store';
@@ -15,20 +14,20 @@ export class Safekeeping {
   private readonly handOverKey: string;
 
   constructor(
-    private readonly signIn: SignIn,
+    private readonly userId: string,
     private readonly database: LocalDatabase,
     private readonly store: Store,
   ) {
-    this.handOverKey = `banquet.handOver.${signIn.user.id}`;
+    this.handOverKey = `banquet.handOver.${userId}`;
   }
 
   /** Call it after the first read, and before the first sync. */
   async watch(): Promise<Subscription> {
-    const { signIn, store } = this;
-    const tallied = readTally(signIn, 'unsent');
+    const { userId, store } = this;
+    const tallied = readTally(userId, 'unsent');
     const gone = tallied > 0 && (await this.database.syncState()).stamp === 0 ? tallied : 0;
-    const lost = readTally(signIn, 'lost') + gone;
-    writeTally(signIn, 'lost', lost);
+    const lost = readTally(userId, 'lost') + gone;
+    writeTally(userId, 'lost', lost);
     if (lost > 0) this.cleared.set({ lost });
     await this.takeOver();
 
@@ -38,7 +37,7 @@ export class Safekeeping {
         distinctUntilChanged(),
       )
       .subscribe((count) => {
-        writeTally(signIn, 'unsent', count);
+        writeTally(userId, 'unsent', count);
         if (count > 0) void this.checkPersistence();
       });
     watching.add(store.recovered$.subscribe(() => this.cleared.set({ lost: 0 })));
@@ -46,7 +45,7 @@ export class Safekeeping {
   }
 
   acknowledgeClearing(): void {
-    writeTally(this.signIn, 'lost', 0);
+    writeTally(this.userId, 'lost', 0);
     this.cleared.set(undefined);
   }
 

@@ -1,21 +1,32 @@
 import { inject, Injectable } from '@angular/core';
+import { fromEvent, take } from 'rxjs';
 import { logIn, type SignIn } from './api';
 import { TRANSPORT } from './http-transport';
-import { noteWaitingWork } from './unsent-marks';
+import { noteSignOut, tellOfSignOuts } from './sign-outs';
+import { keepInSync } from './sync-schedule';
+import { Typing } from './typing';
+import { noteWaitingWork } from './waiting-work';
 
 const SIGN_IN_KEY = 'banquet.signIn';
 const SERVER_KEY = 'banquet.server';
+
+export type Ending = 'signed-out' | 'expired' | 'deactivated';
 
 /** Who is signed in on this device. A tab serves one sign-in, and loads afresh when that ends, so nothing of it stays in memory. */
 @Injectable({ providedIn: 'root' })
 export class Session {
   private readonly transport = inject(TRANSPORT);
+  private readonly typing = inject(Typing);
   current = JSON.parse(localStorage.getItem(SIGN_IN_KEY) ?? 'null') as SignIn | null;
 
   constructor() {
     addEventListener('storage', ({ key }) => {
-      if (key === SIGN_IN_KEY) location.replace('/');
+      if (key === SIGN_IN_KEY) this.loadAfresh('/');
     });
+    const wakeUps = fromEvent(window, 'online');
+    keepInSync({ run: () => this.tellServer(), wakeUps, visible: () => true, failed: () => undefined })
+      .pipe(take(1))
+      .subscribe();
   }
 
   /** The address that was last signed in to, so that it is typed only once. */
@@ -33,12 +44,23 @@ export class Session {
     void (navigator.storage as StorageManager | undefined)?.persist();
   }
 
-  async end(reason: 'signed-out' | 'expired', cleanUp: () => Promise<unknown>): Promise<void> {
+  async end(reason: Ending, cleanUp: () => Promise<unknown>): Promise<void> {
+    if (reason === 'signed-out' && this.current) noteSignOut(this.current);
     if (localStorage.getItem(SIGN_IN_KEY) === JSON.stringify(this.current)) localStorage.removeItem(SIGN_IN_KEY);
     try {
       await cleanUp();
     } finally {
-      location.replace(reason === 'expired' ? '/sign-in?expired' : '/sign-in');
+      this.loadAfresh(reason === 'signed-out' ? '/sign-in' : `/sign-in?${reason}`);
     }
+  }
+
+  tellServer(): Promise<void> {
+    return tellOfSignOuts(this.transport);
+  }
+
+  /** The browser's question about an open form would let its user stay, with the hotel still in memory. */
+  private loadAfresh(address: string): void {
+    this.typing.abandon();
+    location.replace(address);
   }
 }

@@ -2,7 +2,7 @@ import { liveQuery } from 'dexie';
 import { BehaviorSubject, concatMap, distinctUntilChanged, from, type Observable, Subject, throttleTime } from 'rxjs';
 import { type EventFile, eventFile } from '../../rules/records/event-file';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
-import type { Actor, Stored } from '../../rules/records/records';
+import { type Actor, sameValue, type Stored } from '../../rules/records/records';
 import type { EventSummary } from '../../rules/records/summary';
 import type { Span } from '../../rules/time/property-time';
 import type { Message } from '../../rules/words/message';
@@ -23,7 +23,8 @@ const FILES_KEPT_OPEN = 8;
 /** Redrawing for every page of a first download would slow the download. */
 function littleMoreDownloaded(was: SyncState, is: SyncState): boolean {
   const more = (is.downloaded ?? 0) - (was.downloaded ?? 0);
-  return was.resets === is.resets && was.heldFrom === is.heldFrom && more > 0 && more < RECORDS_PER_REDRAW;
+  const nothingElse = was.resets === is.resets && was.heldFrom === is.heldFrom && sameValue(was.marks, is.marks);
+  return nothingElse && more > 0 && more < RECORDS_PER_REDRAW;
 }
 
 const isCreation = ({ entity, fields }: Stored): boolean => entity === 'HistoryEntry' && fields.field === 'event';
@@ -37,6 +38,8 @@ export interface View extends Unsent {
   summaries: EventSummary[];
   /** False while only the summaries of the first span are in memory, and until the first download is over. */
   complete: boolean;
+  /** Whether every event that is not over is in memory, if only with its blocks. */
+  holdsUpcoming: boolean;
   /** Whether every block in the span is in memory yet. */
   covers: (span: Span) => boolean;
   /** Whether an opened event has all of its records yet. */
@@ -278,6 +281,7 @@ export class Store {
           .filter(({ id }) => !summaries.has(id))
           .concat(Array.from(summaries.values())),
       complete: allRead && downloaded === null,
+      holdsUpcoming: allRead && (downloaded === null || !!heldFrom),
       covers: ({ start, end }) =>
         (allRead || (start >= firstSpan.start && end <= firstSpan.end)) &&
         (downloaded === null || (!!heldFrom && start >= heldFrom)),

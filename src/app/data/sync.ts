@@ -63,6 +63,20 @@ export class Sync {
     return (await this.database.oldestSaves(1)).saves.length > 0;
   }
 
+  /** A first download may take minutes, so what colleagues change meanwhile is asked for beside it. */
+  async pullNews(): Promise<void> {
+    for (let more = true; more;) {
+      const asked = await this.database.syncState();
+      // Until the upcoming bookings are here, the device vouches for nothing.
+      if (asked.downloaded === null || !asked.heldFrom) return;
+      const page = await this.api.news(asked.newsCursor ?? asked.cursor, asked.dismissedUpTo);
+      // The download meets a reset with its own next page.
+      if (page.reset || (page.records.length === 0 && !page.dismissed)) return;
+      await this.database.storeNews(page, asked);
+      more = page.more;
+    }
+  }
+
   /** Says whether it gave way before the last page, as a long download does to a save. */
   async pull(givesWay?: () => Promise<boolean>): Promise<boolean> {
     let asked = await this.database.syncState();

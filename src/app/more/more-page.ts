@@ -87,12 +87,13 @@ export class MorePage {
   protected async signOut(): Promise<void> {
     const { outbox, refused } = this.hotel.view();
     const unsent = outbox.length + refused.length;
+    const offline = this.connection.offline() || !navigator.onLine;
     const question = {
-      header: message('shell.more.unsent', { count: unsent }),
-      message: message('shell.more.unsentStays'),
+      header: unsent > 0 ? message('shell.more.unsent', { count: unsent }) : message('shell.more.offline'),
+      message: message(unsent > 0 ? 'shell.more.unsentStays' : 'shell.more.noWayBack'),
       confirm: message('shell.more.signOut'),
       decline: message('shell.more.stay'),
     };
-    if (unsent === 0 || (await this.dialogs.confirm(question))) await this.connection.signOut();
+    if ((unsent === 0 && !offline) || (await this.dialogs.confirm(question))) await this.connection.signOut();
   }
 }

@@ -63,6 +63,10 @@ export class PasswordPage extends FormScreen {
     return [...Object.values(this.form), this.again];
   }
 
+  savesDirectly(): boolean {
+    return true;
+  }
+
   /** Only the server knows the current password, but its refusal belongs beside that field. */
   override async submit(): Promise<void> {
     const tried = this.form.currentPassword.typed();

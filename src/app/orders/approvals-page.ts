@@ -25,7 +25,7 @@ type Shown = List | 'daySheet';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let list = shown();
-    <app-page [heading]="words.t('shell.tab.approvals')" [loading]="!hotel.complete()">
+    <app-page [heading]="words.t('shell.tab.approvals')" [loading]="!hotel.holdsUpcoming()">
       <div class="column stack">
         <app-notice-list tab="approvals" />
         <app-segments
@@ -49,7 +49,9 @@ type Shown = List | 'daySheet';
               <app-order-row [entry]="entry" [dated]="entry.past || !byDay()" />
             </ng-template>
           </app-paged-list>
-          @if (entries().length === 0) {
+          @if (!hotel.complete()) {
+            <p class="empty">{{ words.t('shell.loading') }}</p>
+          } @else if (entries().length === 0) {
             <p class="empty">{{ words.t(emptyKeys[list]) }}</p>
           }
         }

@@ -1,10 +1,10 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { message } from '../../rules/words/message';
 import { Unreachable } from '../data/api';
 import { Session } from '../data/session';
-import { waitingWork } from '../data/unsent-marks';
+import { discardWork, type WaitingWork, waitingWork } from '../data/waiting-work';
 import { inNativeShell } from '../device/shell';
 import { type AnyField, Field, requiredField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
@@ -27,12 +27,15 @@ import { readServerAddress } from './server-address';
           <p class="muted">{{ words.t('shell.tagline') }}</p>
         </header>
         <app-update-offer (reload)="reload()" />
-        @if (expired) {
+        @if (ending.has('deactivated')) {
+          <p class="message caution">{{ words.t('rules.server.inactive') }}</p>
+        } @else if (ending.has('expired')) {
           <p class="message caution">{{ words.t('shell.signIn.ended') }}</p>
         }
-        @for (work of waiting; track $index) {
+        @for (work of waiting(); track work.userId) {
           <p class="message">
-            {{ words.t('shell.signIn.waiting', work) }}
+            {{ words.t('shell.signIn.waiting', { name: work.name, count: work.count }) }}
+            <button class="action" type="button" (click)="discard(work)">{{ words.t('terms.button.discard') }}</button>
           </p>
         }
         @if (server) {
@@ -82,8 +85,8 @@ export class SignInPage extends InputScreen {
   protected readonly words = inject(Language);
   private readonly session = inject(Session);
   private readonly navigation = inject(NavController);
-  protected readonly expired = inject(ActivatedRoute).snapshot.queryParamMap.has('expired');
-  protected readonly waiting = waitingWork();
+  protected readonly ending = inject(ActivatedRoute).snapshot.queryParamMap;
+  protected readonly waiting = signal(waitingWork());
 
   /** In a browser the server is wherever the app came from. */
   protected readonly server = inNativeShell() ? new Field(this.session.lastServer, readServerAddress) : undefined;
@@ -101,6 +104,18 @@ export class SignInPage extends InputScreen {
 
   protected reload(): void {
     location.reload();
+  }
+
+  protected async discard(work: WaitingWork): Promise<void> {
+    const question = {
+      header: message('shell.signIn.discard', { name: work.name, count: work.count }),
+      message: message('shell.signIn.onlyCopy'),
+      confirm: message('terms.button.discard'),
+      decline: message('shell.unsent.keep'),
+    };
+    if (!(await this.dialogs.confirm(question))) return;
+    await this.attempt.run(() => discardWork(work, this.session.lastServer));
+    this.waiting.set(waitingWork());
   }
 
   protected async signIn(): Promise<void> {
