@@ -1,8 +1,11 @@
 // A department that missed revisions, work that has no department, and long or right-to-left changes on paper.
 import { writeFileSync } from 'node:fs';
-import { acknowledgement, create, gala, menuLine, patch } from '../test/support/changes';
+import { acknowledgement, block, create, gala, menuLine, patch } from '../test/support/changes';
 import { bookGala } from './support/events';
 import { EVENING, expect, test } from './support/fixtures';
+
+const requirementsOf = async (hotel) =>
+  (await (await hotel.as('sales')).all('EventRequirement')).map(({ fields }) => fields);
 
 test('a cook reads what she missed, opens earlier revisions, and acknowledges after a billing note', async ({
   hotel,
@@ -53,8 +56,29 @@ test('a custom requirement is not saved until the form is told whose work it is'
   await sales.sees('Choose who does this, or that it is only a charge.');
   await sales.fill({ Department: 'Nobody, a charge only' }, sales.group('Corkage'));
   await sales.submit({});
-  const stored = async () => (await (await hotel.as('sales')).all('EventRequirement')).map(({ fields }) => fields);
-  await expect.poll(stored).toContainEqual(expect.objectContaining({ customName: 'Corkage', department: 'none' }));
+  await expect
+    .poll(() => requirementsOf(hotel))
+    .toContainEqual(expect.objectContaining({ customName: 'Corkage', department: 'none' }));
+});
+
+test('a custom requirement for several functions is asked for its department once', async ({ hotel, phoneOf }) => {
+  const event = await bookGala(hotel);
+  await (await hotel.as('sales')).save(block(event, hotel.salon, EVENING, { name: 'Disco' }));
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.follow('Edit requirements');
+  await sales.tap('Add a custom item');
+  const panel = sales.group('For which functions?');
+  await sales.fill({ 'Item name': 'Dance floor' }, panel);
+  await sales.press(panel.getByRole('checkbox', { name: /Disco/ }));
+  await sales.tap('Done');
+  await expect(panel).toContainText('Choose who does this');
+  await sales.fill({ Department: 'Setup' }, panel);
+  await sales.tap('Done');
+  await sales.submit({});
+  await expect
+    .poll(() => requirementsOf(hotel))
+    .toContainEqual(expect.objectContaining({ customName: 'Dance floor', department: 'setup' }));
 });
 
 test('long notes run on from the first page, and a page that continues a function names it', async ({

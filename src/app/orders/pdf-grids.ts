@@ -113,7 +113,7 @@ export function gridOf(part: SheetPart, next: SheetPart | undefined, measure: Me
     case 'heading':
       return { ...whole({ text: part.text, style: HEADING, rule: 1.2 }), gap: 12, leads: true };
     case 'text':
-      return whole({ text: part.text, style: part.tone ? STRONG : BODY });
+      return { ...whole({ text: part.text, style: part.tone ? STRONG : BODY }), wholeRows: true };
     case 'facts':
       return {
         widths: [Math.max(90, measure(part.facts.map(({ label }) => ({ text: label })))), undefined],
