@@ -54,7 +54,7 @@ function amend(work, changes, thatRevision) {
     );
   };
   for (const { step, field, is, place } of changes.filter(({ line }) => !line)) {
-    if (step === 'removed') delete work.functions[place.id];
+    if (step === 'removed') Reflect.deleteProperty(work.functions, place.id);
     else if (step === 'added') work.functions[place.id] = thatRevision.functions[place.id];
     else Object.assign(place ? work.functions[place.id] : work.event, field === 'when' ? is : { [field]: is });
     if (field === 'pax' && !place)
