@@ -99,3 +99,68 @@ test('an older event is offered the hotel’s rates, which it can then change an
     .toContainEqual(expect.objectContaining({ field: 'rates', newValue: '' }));
   expect((await server.read(hotel.property)).rates.food.tax).toBe('20');
 });
+
+test('turning rates on gives them to the ticked events, whose lines take their items’ categories', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const server = await hotel.as('admin');
+  const event = (name, status, date) => booking(hotel.salon, `${date} 12:00-14:00`, { name, status, pax: 20 });
+  const [hold, tentative, definite] = [
+    event('Tasting', 'hold', '2038-03-01'),
+    event('Lunch', 'tentative', '2038-03-02'),
+    event('Board', 'definite', '2038-03-03'),
+  ];
+  const lines = [hold, tentative].map(([{ id }]) => menuLine({ id }, hotel.cake, 1));
+  await server.save(
+    ...hold,
+    ...tentative,
+    ...definite,
+    ...lines,
+    ...event('Gone', 'lost', '2038-03-04'),
+    ...event('Over', 'hold', '2020-03-04'),
+  );
+  await server.save(patch(hotel.cake, { category: 'beverage' }));
+  const orders = [await hotel.dispatched(hold[0]), await hotel.dispatched(definite[0])];
+  const admin = await phoneOf('admin');
+  await admin.tab('More');
+  await admin.follow('Property');
+  await typeRates(admin, { Beverage: ['10', '20'] });
+  const box = (name) => admin.page.getByRole('checkbox', { name });
+  await expect(admin.page.locator('app-unrated-list strong')).toHaveText(['Tasting', 'Lunch', 'Board']);
+  await admin.sees(/2 events take these rates.\s*That outdates 1 event order\./);
+  await admin.press(box('Lunch'));
+  await admin.press(box('Board'));
+  await admin.sees(/2 events take these rates.\s*That outdates 2 event orders/);
+  await admin.submit({}, 'More');
+  await admin.synced();
+  const stored = (records, read) => Promise.all(records.map(async (record) => read(await server.read(record))));
+  await expect
+    .poll(() => stored([hold[0], tentative[0], definite[0]], ({ rates }) => rates?.beverage.tax))
+    .toEqual(['20', undefined, '20']);
+  expect(await stored(lines, ({ category }) => category)).toEqual(['beverage', 'food']);
+  expect(await stored(orders, ({ outdated }) => outdated)).toEqual([true, true]);
+});
+
+test('a copy of an exempt event asks whose rates it takes', async ({ hotel, phoneOf }) => {
+  const server = await hotel.as('admin');
+  await server.save(patch(hotel.property, { rates: { rental: { service: '18.5', tax: '9.4' }, serviceTaxed: true } }));
+  await server.save(
+    ...booking(hotel.salon, EVENING, { name: 'Embassy', pax: 20, rentalPrice: '1125.00', rates: null }),
+  );
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Embassy');
+  for (const [whose, date, due] of [
+    ['This event’s', '2038-05-04', /before service charge and tax\s*EUR\s1,125.00/],
+    ['The hotel’s', '2038-05-11', /Payable\s*EUR\s1,458.44/],
+  ]) {
+    await sales.follow('Copy');
+    await sales.sees(/Payable at this event’s rates\s*EUR\s1,125.00/);
+    await sales.sees(/Payable at the hotel’s rates\s*EUR\s1,458.44/);
+    await sales.fill({ Date: date });
+    await sales.tap('Save');
+    await expect(sales.field('Service charge and tax')).toHaveAttribute('aria-invalid', 'true');
+    await sales.submit({ 'Service charge and tax': whose });
+    await bill(sales).toContainText(due);
+  }
+});

@@ -1,9 +1,11 @@
 // What an admin can list and edit, declared once for the list screen and the entry form.
+import { computed } from '@angular/core';
 import { setupCapacity } from '../../rules/booking/rooms';
 import { emailTaken, INPUTS } from '../../rules/records/inputs';
 import { mayAcknowledge } from '../../rules/records/permissions';
 import type { Row } from '../../rules/records/records';
 import { nameTaken, twinOf } from '../../rules/records/twins';
+import { retiredTwinOf } from '../../rules/save/save-venues';
 import { formatted, message, type Words } from '../../rules/words/message';
 import { MENU_CATEGORIES, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
 import { eventTypeSheet, menuSheet, requirementSheet, venueSheet } from '../../sheets/export/catalogue-sheets';
@@ -30,6 +32,8 @@ export type EntryInput = (PlainInput | ({ kind: 'parts' } & Parts) | { kind: 'ca
   hidden?: () => boolean;
   /** Goes behind the disclosure. */
   further?: true;
+  /** An inactive entry that the user may have meant, which the form offers to reactivate. */
+  retired?: () => Named | undefined;
 };
 
 export interface Catalogue<E extends CatalogueEntity = CatalogueEntity> {
@@ -48,19 +52,29 @@ export interface EntryContext {
   /** A new entry has its id too: a save whose reply was lost can come back while its form is open. */
   id: string;
   active: () => boolean;
+  now: () => string;
 }
 
 type Named = Row<Exclude<CatalogueEntity, 'User'>>;
 
-function nameInput(rows: () => Named[], held: Named | undefined, { id, active }: EntryContext) {
+function nameInput(rows: () => Named[], held: Named | undefined, { hotel, id, active, now }: EntryContext) {
   const field = textField(INPUTS.Venue.name, held?.name);
-  field.alsoCheck = () => {
+  const twins = computed(() => {
     const latest = rows().find((row) => row.id === id);
     const name = latest && !field.changed() ? latest.name : (field.value() ?? '');
-    const twin = twinOf({ id, name, active: active() }, latest, rows());
-    return twin && nameTaken(twin.name);
+    const entry = { id, name, active: active() };
+    const twin = twinOf(entry, latest, rows());
+    // Only a venue has bookings, so no other entry is ever retired in this sense.
+    return {
+      twin,
+      retired: twin ? undefined : retiredTwinOf(entry, latest, rows(), { source: hotel.view().records, now: now() }),
+    };
+  });
+  field.alsoCheck = () => {
+    const { twin, retired } = twins();
+    return twin ? nameTaken(twin.name) : retired && message('events.property.retired', { name: retired.name });
   };
-  return { field };
+  return { field, retired: () => twins().retired };
 }
 
 const venues: Catalogue<'Venue'> = {

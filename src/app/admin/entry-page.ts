@@ -1,8 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
-import { changeTo } from '../../rules/records/changes';
+import { changeTo, type Target } from '../../rules/records/changes';
 import { mayAdminister } from '../../rules/records/permissions';
 import { formatted, message } from '../../rules/words/message';
+import { Clock } from '../data/clock';
 import { Connection } from '../data/connection';
 import { entryName, Hotel } from '../data/hotel';
 import { type AnyField, fieldsToSend, flagField } from '../ui/field';
@@ -24,6 +25,16 @@ import { routedCatalogue } from './routed-catalogue';
         @if (!input.further) {
           <app-entry-field [name]="input.name" [input]="input" />
         }
+        @if (input.retired?.(); as retired) {
+          <button
+            class="button outline"
+            type="button"
+            (mousedown)="$event.preventDefault()"
+            (click)="reactivate(retired)"
+          >
+            {{ words.t('events.property.reactivate', { name: retired.name }) }}
+          </button>
+        }
       }
       @if (catalogue.further; as further) {
         <details #details [open]="open()" (toggle)="open.set(details.open)">
@@ -44,6 +55,7 @@ import { routedCatalogue } from './routed-catalogue';
 export class EntryPage extends FormScreen {
   private readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
+  private readonly clock = inject(Clock);
   protected readonly words = inject(Language);
   protected readonly catalogue = routedCatalogue();
   private readonly id = inject(ActivatedRoute).snapshot.paramMap.get('id');
@@ -55,7 +67,12 @@ export class EntryPage extends FormScreen {
 
   private readonly active = flagField(this.held?.active ?? true);
   private readonly inputs: Record<string, EntryInput> = {
-    ...this.catalogue.inputs(this.held, { hotel: this.hotel, id: this.target.id, active: this.active.typed }),
+    ...this.catalogue.inputs(this.held, {
+      hotel: this.hotel,
+      id: this.target.id,
+      active: this.active.typed,
+      now: () => this.clock.ticks().toISOString(),
+    }),
     active: {
       field: this.active,
       kind: 'flag',
@@ -97,6 +114,19 @@ export class EntryPage extends FormScreen {
       message: message(leaves ? 'shell.ownAccount.deactivated' : 'shell.ownAccount.demoted'),
       confirm: message('shell.ownAccount.confirm'),
       decline: message('shell.leave.stay'),
+    });
+  }
+
+  /** A new entry was only going to stand in for that one, so its form closes. */
+  protected reactivate(retired: Target & { name: string }): Promise<void> {
+    return this.attempt.run(async () => {
+      await this.connection.save({
+        title: message('events.property.reactivate', { name: retired.name }),
+        changes: changeTo(this.catalogue.entity, retired, { active: true }),
+      });
+      if (this.held) return;
+      this.saved = true;
+      await this.leave();
     });
   }
 
