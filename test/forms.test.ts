@@ -4,9 +4,12 @@ import { describe, expect, test } from 'vitest';
 import { block, create, menuLine, patch, requirement, when } from './support/changes';
 import { openForms, type } from './support/forms';
 import { Batch } from '../src/app/booking/lines/batch';
+import { amountField } from '../src/app/ui/field';
 import { blockOf } from '../src/rules/booking/functions';
 import { lineAmount, sum } from '../src/rules/money/money';
+import { INPUTS } from '../src/rules/records/inputs';
 import { Refusal } from '../src/rules/records/refusal';
+import { speakerFor } from '../src/rules/words/speaker';
 
 const venue = (name, rentalPrice) => create('Venue', { name, capacity: 200, rentalPrice });
 const [terrace, boardroom, foyer] = [venue('Terrace', '1200.50'), venue('Boardroom', '200.00'), venue('Foyer', '0.00')];
@@ -22,6 +25,16 @@ const lineIn = (held, item, quantity) =>
 const meal = lineIn(plenary, lunch, 100);
 
 const summit = (...more) => openForms(terrace, boardroom, foyer, lunch, cake, event, plenary, breakout, meal, ...more);
+
+test.each([
+  ['de-DE', '1250.00'],
+  ['es-ES', '1250.00'],
+  ['en-US', undefined],
+])('in %s, the amount 1.250 is %s', (locale, amount) => {
+  const field = amountField(INPUTS.VenueBlock.rentalPrice, speakerFor('en', locale, 'EUR'));
+  type(field, '1.250');
+  expect(field.value()).toBe(amount);
+});
 
 describe('the menu', () => {
   test.each([
