@@ -41,7 +41,7 @@ export class SignedOut extends NotAnswered {}
 
 export class Deactivated extends SignedOut {}
 
-/** Saves wait while the app and what it works with are of different releases, since either could misread them. */
+/** Syncing waits while the app and what it works with are of different releases, since either could misread the other. */
 export class OtherRelease extends NotAnswered {
   constructor(readonly appIsOlder = true) {
     super(message(appIsOlder ? 'shell.update.needed' : 'shell.sync.serverOlder'));
@@ -111,7 +111,6 @@ export async function logOut(transport: Transport, { server, refreshToken }: Omi
 /** The server, as one sign-in sees it. It holds its own tokens, so nothing can be sent as another user. */
 export class Api {
   private token: string | undefined;
-  private serverFormat = FORMAT;
 
   constructor(
     private readonly transport: Transport,
@@ -184,17 +183,16 @@ export class Api {
 
   private async call<Reply>(request: ApiRequest, proof: keyof Reply & string) {
     const answer = await call<Reply>(this.transport, request, proof);
-    // 0.1.0 names no format.
-    this.serverFormat = Number(answer.header('format') || 1);
-    this.heard?.({ format: this.serverFormat, time: answer.header('time') });
-    return answer;
+    const format = Number(answer.header('format'));
+    this.heard?.({ format, time: answer.header('time') });
+    if (format >= FORMAT) return answer;
+    // With no token, nothing but its renewal is sent until the server has been upgraded.
+    this.token = undefined;
+    throw new OtherRelease(false);
   }
 
   private async authorized<Reply>(request: ApiRequest, proof: keyof Reply & string) {
-    const send = async () => {
-      if (request.method === 'POST' && this.serverFormat < FORMAT) throw new OtherRelease(false);
-      return this.call<Reply>({ ...request, token: this.token }, proof);
-    };
+    const send = () => this.call<Reply>({ ...request, token: this.token }, proof);
     try {
       if (this.token) return await send();
     } catch (error) {

@@ -1,10 +1,9 @@
 import { eventFile } from '../../rules/records/event-file';
-import { EDITION } from '../../rules/records/format';
 import type { Stored } from '../../rules/records/records';
 import { summarize } from '../../rules/records/summary';
-import { type Surroundings, surroundingsOf, upgradeRecord, upgradeSave } from '../../rules/records/upgrade';
-import type { LocalDatabase, SyncState } from './local-database';
-import type { QueuedSave } from './queued-save';
+import { surroundingsOf, upgradeRecord, upgradeSave } from '../../rules/records/upgrade';
+import { OtherRelease } from './api';
+import type { LocalDatabase } from './local-database';
 import { byFile, CATALOGUE, type StoredSummary, weekOf } from './stored-files';
 
 const MANY_FILES = 50;
@@ -29,36 +28,22 @@ function merged(held: Stored[], arrived: Stored[]): Stored[] {
   return changed ? [...records.values()] : held;
 }
 
-/** In 0.1.0 a save had one file. */
-function upgradeQueuedSave(
-  { fileId, ...save }: QueuedSave & { fileId?: string },
-  surroundings: Surroundings,
-): QueuedSave {
-  return upgradeSave(fileId === undefined ? save : { ...save, fileIds: [fileId] }, surroundings);
-}
-
-/** Puts records into their files, in this release's format. Use it inside one of the database's write transactions. */
+/** Puts records into their files. Use it inside one of the database's write transactions. */
 export class Filing {
   constructor(private readonly database: LocalDatabase) {}
 
-  private async surroundings(arriving: Stored[] = []): Promise<Surroundings> {
-    const [held = []] = await this.database.readFiles([CATALOGUE]);
-    const records = new Map(merged(held, arriving).map((record) => [record.id, record]));
-    return surroundingsOf(records, this.database.propertyId);
-  }
-
-  async upgradeStored({ upgraded, stamp }: SyncState): Promise<void> {
-    const surroundings = await this.surroundings();
-    const since = upgraded.edition === EDITION ? upgraded.stamp : -1;
-    const ids = await this.database.summaries.where('stamp').above(since).primaryKeys();
+  async upgradeStored(stamp: number): Promise<void> {
+    const { database } = this;
+    const [catalogue = []] = await database.readFiles([CATALOGUE]);
+    const surroundings = surroundingsOf(new Map(catalogue.map((record) => [record.id, record])), database.propertyId);
+    const upgraded = (file: Stored[] = []) => file.map((record) => upgradeRecord(record, surroundings));
+    const ids = await database.files.toCollection().primaryKeys();
     while (ids.length > 0) {
       const step = ids.splice(0, FILES_PER_UPGRADE_STEP);
-      const files = await this.database.readFiles(step);
-      await this.writeFiles(new Map(step.map((id, index) => [id, files[index] ?? []])), surroundings, stamp);
+      const files = await database.readFiles(step);
+      await this.writeFiles(new Map(step.map((id, index) => [id, upgraded(files[index])])), stamp);
     }
-    await this.database.outbox
-      .toCollection()
-      .modify((save, row) => void (row.value = upgradeQueuedSave(save, surroundings)));
+    await database.outbox.toCollection().modify((save, row) => void (row.value = upgradeSave(save, surroundings)));
   }
 
   /** A first download brings many files in order of id and nearly all new, so one look at the keys saves a read of each. */
@@ -72,8 +57,9 @@ export class Filing {
   }
 
   async storeRecords(records: Stored[], stamp: number): Promise<void> {
+    // A later release upgrades the database once, so nothing of this one may follow.
+    if (this.database.isNewerThanApp) throw new OtherRelease();
     const files = byFile(records);
-    const surroundings = await this.surroundings(files.get(CATALOGUE));
     const heldIds = await this.possiblyHeld([...files.keys()]);
     const heldFiles = await this.database.readFiles(heldIds);
     for (const [index, id] of heldIds.entries()) {
@@ -81,21 +67,16 @@ export class Filing {
       if (file === heldFiles[index]) files.delete(id);
       else files.set(id, file);
     }
-    await this.writeFiles(files, surroundings, stamp);
+    await this.writeFiles(files, stamp);
   }
 
-  /** Arrivals are upgraded too, because a phone build may be newer than its server. */
-  private async writeFiles(files: Map<string, Stored[]>, surroundings: Surroundings, stamp: number): Promise<void> {
-    const upgraded = [...files].map(([id, file]) => ({
-      id,
-      file: file.map((record) => upgradeRecord(record, surroundings)),
-    }));
+  private async writeFiles(files: Map<string, Stored[]>, stamp: number): Promise<void> {
     await Promise.all([
       this.database.files.bulkPut(
-        upgraded.map(({ file }) => JSON.stringify(file)),
+        [...files.values()].map((file) => JSON.stringify(file)),
         [...files.keys()],
       ),
-      this.database.summaries.bulkPut(upgraded.map(({ id, file }) => storedSummary(id, file, stamp))),
+      this.database.summaries.bulkPut([...files].map(([id, file]) => storedSummary(id, file, stamp))),
     ]);
   }
 }

@@ -23,8 +23,8 @@ export interface SyncState {
   cutShort: string | null;
   /** How far it has followed what has changed since that download began, if at all. */
   newsCursor: string | null;
-  /** Whatever was written up to this stamp is of this edition. An older tab may have written since. */
-  upgraded: { edition: string; stamp: number };
+  /** The edition of what is stored. */
+  upgraded: { edition: string };
   /** When the first write was made, which tells a database from one that the browser has cleared and begun again. */
   begunAt: number;
 }
@@ -44,12 +44,15 @@ const NEVER_SYNCED: SyncState = {
   heldFrom: null,
   cutShort: null,
   newsCursor: null,
-  upgraded: { edition: '', stamp: 0 },
+  upgraded: { edition: '' },
   begunAt: 0,
 };
 
-export const isBehind = ({ upgraded, stamp }: SyncState): boolean =>
-  stamp > 0 && (upgraded.edition < EDITION || (upgraded.edition === EDITION && upgraded.stamp < stamp));
+export const isBehind = ({ upgraded, stamp }: SyncState): boolean => stamp > 0 && upgraded.edition < EDITION;
+
+/** In 0.1.0 a save had one file. */
+const withFileIds = ({ fileId, ...save }: QueuedSave & { fileId?: string }): QueuedSave =>
+  fileId === undefined ? save : { ...save, fileIds: [fileId] };
 
 const lastOfEachEpoch = (marks: string[]) => [...new Map(marks.map((mark) => [mark.split('.')[0], mark])).values()];
 
@@ -73,7 +76,7 @@ export class LocalDatabase extends Dexie {
   constructor({ server, user }: { server: string; user: Pick<Actor, 'id' | 'propertyId'> }, options?: DexieOptions) {
     super(`banquet ${server} ${user.id}`, { chromeTransactionDurability: 'strict', cache: 'disabled', ...options });
     this.propertyId = user.propertyId;
-    // Dexie lets an older tab go on writing after an upgrade, so what the tables hold is upgraded in `change` instead.
+    // New zone data changes no version, so what the tables hold is upgraded in `change` instead.
     this.version(FORMAT).stores({
       files: '',
       summaries: 'id, stamp, *weeks',
@@ -83,6 +86,7 @@ export class LocalDatabase extends Dexie {
       raised: '',
       state: '',
     });
+    for (const saves of [this.outbox, this.refused]) saves.hook('reading', withFileIds);
   }
 
   /** Whether a later release has opened this database. Dexie counts its versions in tens. */
@@ -115,8 +119,8 @@ export class LocalDatabase extends Dexie {
     return this.transaction('rw', this.tables, async () => {
       const held = await this.syncState();
       const state = { ...held, stamp: held.stamp + 1, begunAt: held.begunAt || Date.now() };
-      if (isBehind(held)) await filing.upgradeStored(state);
-      if (held.upgraded.edition <= EDITION) state.upgraded = { edition: EDITION, stamp: state.stamp };
+      if (isBehind(held)) await filing.upgradeStored(state.stamp);
+      if (held.upgraded.edition < EDITION) state.upgraded = { edition: EDITION };
       if ((await work(state, filing)) !== false || isBehind(held)) await this.state.put(state, 'sync');
     });
   }

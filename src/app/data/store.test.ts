@@ -161,4 +161,6 @@ test('a tab whose database a later release has opened stores and sends nothing m
   const [[event, room]] = bookings(1);
   await expect(tab.save(event, event, room)).rejects.toThrow(OtherRelease);
   await expect(tab.sync.run()).rejects.toThrow(OtherRelease);
+  await sales.save(event, room);
+  await expect(tab.sync.pull()).rejects.toThrow(OtherRelease);
 });

@@ -5,6 +5,7 @@ import { byId, openTab, signInOf } from '../../../test/support/device';
 import { inEnglish } from '../../../test/support/in-english';
 import { startServer } from '../../../test/support/server';
 import { bookingWarnings } from '../../rules/booking/conflicts';
+import { FORMAT } from '../../rules/records/format';
 import { NotAnswered, OtherRelease, SignedOut, Unreachable } from './api';
 
 const server = await startServer({ pageSize: 7 });
@@ -112,14 +113,43 @@ describe('sending', () => {
     expect(await tab.view()).toMatchObject({ outbox: [{}], refused: [] });
   });
 
-  test('saves wait while the server is of a later or an earlier release', async () => {
+  test('saves wait while the server is of a later release', async () => {
     await tab.save(event, patch(event, { name: 'Queued' }));
     interfere = (request) => overHttp({ ...request, headers: { 'banquet-format': '1' } });
     await expect(tab.sync.run()).rejects.toStrictEqual(new OtherRelease());
-    const withoutHeaders = async (request) => ({ ...(await overHttp(request)) });
-    const ahead = await openTab(signInOf(sales), { disk: tab.disk, transport: withoutHeaders });
-    await expect(ahead.sync.run()).rejects.toStrictEqual(new OtherRelease(false));
     expect(await tab.view()).toMatchObject({ outbox: [{}], refused: [] });
+  });
+
+  test('with a server of an earlier release nothing moves either way, until it is upgraded', async () => {
+    let format = FORMAT;
+    const transport = async (request) => ({
+      ...(await overHttp(request)),
+      headers: new Map([['banquet-format', String(format)]]),
+    });
+    const ahead = await openTab(signInOf(sales), { disk: tab.disk, transport });
+    await ahead.sync.run();
+    format = FORMAT - 1;
+    await sales.save(patch(event, { pax: 5 }));
+    await expect(ahead.sync.run()).rejects.toStrictEqual(new OtherRelease(false));
+    await tab.save(event, patch(event, { name: 'Queued' }));
+    await expect(ahead.sync.run()).rejects.toStrictEqual(new OtherRelease(false));
+    expect([(await shown()).pax, (await sales.read(event)).name]).toEqual([200, 'Spring gala']);
+
+    format = FORMAT;
+    await ahead.sync.run();
+    expect([(await shown()).pax, (await sales.read(event)).name]).toEqual([5, 'Queued']);
+  });
+
+  test('a save in 0.1.0’s form is shown and sent, though it was queued after the upgrade', async () => {
+    await tab.save(event, patch(event, { name: 'Late' }));
+    await tab.database.outbox.toCollection().modify((save) => {
+      [save.fileId] = save.fileIds;
+      delete save.fileIds;
+    });
+    tab = await openTab(signInOf(sales), { disk: tab.disk });
+    expect((await shown()).name).toBe('Late');
+    await tab.sync.run();
+    expect((await sales.read(event)).name).toBe('Late');
   });
 
   test('a save whose reply was lost shows once, and is applied once', async () => {
