@@ -9,6 +9,8 @@ import { HTTP_STATUS, Refusal, tooLarge } from '../rules/records/refusal';
 import { message, type Words } from '../rules/words/message';
 import { ENGLISH } from '../rules/words/speaker';
 import { authRoutes } from './auth';
+import type { AutomaticBackups } from './backups/automatic-backups';
+import { backupRoutes } from './backups/backup-routes';
 import type { Database } from './database/database';
 import { isFullDisk } from './database/full-disk';
 import { dismissalRoutes } from './notices/dismissals';
@@ -32,6 +34,7 @@ export interface AppOptions {
   requestTimeoutMs?: number;
   now?: () => Date;
   push?: PushOptions;
+  backups?: AutomaticBackups;
 }
 
 export async function createApp({
@@ -42,6 +45,7 @@ export async function createApp({
   requestTimeoutMs = 60_000,
   now = () => new Date(),
   push = {},
+  backups,
 }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: 1024 * 1024,
@@ -62,7 +66,7 @@ export async function createApp({
   await app.register(jwt, { secret: database.setting('signingSecret') });
 
   const services = { database, now, checkPassword: await guardPasswords(app) };
-  const sender = new PushSender(database, now, push, (error) => app.log.error(error));
+  const sender = new PushSender(database, now, push, app.log);
   app.addHook('preClose', () => sender.stop());
   await app.register((api, _options, done) => {
     api.addHook('onRequest', async (_request, reply) => {
@@ -76,6 +80,7 @@ export async function createApp({
     syncRoutes(api, services, pageSize);
     dismissalRoutes(api, services);
     pushRoutes(api, services, sender);
+    backupRoutes(api, services, backups);
     done();
   });
 

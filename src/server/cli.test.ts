@@ -71,6 +71,7 @@ test('a bad command names its cause and fails', () => {
     [banquet(['backup', '--data', nowhere, '--to', join(folder, 'copy.db')]), /no database/],
     [banquet(['backup', '--data', data, '--to', join(data, 'banquet.db')]), /already exists/],
     [banquet(['serve', '--port', 'eighty']), /port is a number/],
+    [banquet(['serve', '--data', nowhere, '--push-contact', 'it@hotel.local']), /address on the internet/],
   ];
   for (const [{ status, stderr }, cause] of failures)
     expect([status, stderr]).toEqual([1, expect.stringMatching(cause)]);

@@ -8,6 +8,7 @@ import { type Kind, KINDS } from '../sheets/columns';
 import { ANSWERS } from '../sheets/read/conventions';
 import { AnyRelease } from './database/any-release';
 import { Database } from './database/database';
+import { isContact } from './notices/vapid';
 import { generatePassword } from './passwords';
 import { addProperty, resetPassword, UNNAMED_PROPERTY } from './properties';
 import { openToServe, serve, type ServeOptions } from './serve';
@@ -62,6 +63,13 @@ function readPort(text: string): number {
   return Number(text);
 }
 
+function readContact(text: string): string {
+  const address = text.includes(':') ? text : `mailto:${text}`;
+  if (!isContact(address))
+    throw new InvalidArgumentError('Give an email or https address on the internet, and not on .local or localhost.');
+  return address;
+}
+
 const program = new Command('banquet').description('The server of the Banquet app.').version(version);
 const command = (name: string, description: string) =>
   program.command(name).description(description).option('--data <dir>', 'the folder that holds banquet.db', './data');
@@ -71,6 +79,8 @@ command('serve', 'serve the API and the app')
   .option('--host <host>', 'the address to listen on', '127.0.0.1')
   .option('--trust-proxy', 'take client addresses from the reverse proxy in front')
   .option('--backups <dir>', 'the folder for backups (default: "backups" in the data folder)')
+  .option('--no-backups', 'make no hourly backups')
+  .option('--push-contact <address>', 'an email or https address at which push services can reach you', readContact)
   .action(async ({ data, ...options }: ServeOptions & { data: string }) => {
     // A log on a full disk must not take the server down.
     process.stdout.on('error', () => undefined);

@@ -28,6 +28,7 @@ export function takeOverFromBackup(database: Database, now: Date): { numbersSkip
     database.accounts.endAllSessions();
     database.draw('cursorKey');
     database.set('backupTakenAt', '');
+    database.set('restoredAt', context.now);
   });
   return { numbersSkipped };
 }

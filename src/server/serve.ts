@@ -3,7 +3,9 @@ import { dirname, join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { createApp } from './app';
+import { AutomaticBackups } from './backups/automatic-backups';
 import { BackupFolder } from './backups/backup-folder';
+import { backUpBeside } from './backups/backup-process';
 import { AnyRelease } from './database/any-release';
 import { Database } from './database/database';
 import { takeOverFromBackup } from './restore';
@@ -14,7 +16,9 @@ export interface ServeOptions {
   port: number;
   host: string;
   trustProxy?: boolean;
-  backups?: string;
+  /** The folder, or false for no automatic backups. */
+  backups?: string | false;
+  pushContact?: string;
 }
 
 const backupFolderOf = (database: AnyRelease, { backups }: ServeOptions) =>
@@ -61,19 +65,34 @@ export async function openToServe(file: string, options: ServeOptions): Promise<
   return database;
 }
 
+function automaticBackups(database: Database, options: ServeOptions): AutomaticBackups | undefined {
+  if (options.backups === false) return undefined;
+  // The build joins the server into one file, so this file is the command.
+  const cli = fileURLToPath(import.meta.url);
+  return new AutomaticBackups(database, {
+    folder: backupFolderOf(database, options),
+    copy: (to, signal) => backUpBeside(cli, database.file, to, signal),
+    report: console.log,
+  });
+}
+
 export async function serve(database: Database, options: ServeOptions): Promise<void> {
-  const { port, host, trustProxy } = options;
+  const { port, host, trustProxy, pushContact } = options;
+  const backups = automaticBackups(database, options);
   const app = await createApp({
     database,
+    backups,
     trustProxy,
+    push: { contact: pushContact },
     appFolder: fileURLToPath(new URL('../../dist/app', import.meta.url)),
   });
   const stop = async () => {
     // Closing waits for every open request, and one that was half sent may never end.
-    await Promise.race([app.close(), setTimeout(SHUTDOWN_GRACE_MS)]);
+    await Promise.race([Promise.all([app.close(), backups?.stop()]), setTimeout(SHUTDOWN_GRACE_MS)]);
     database.close();
     process.exit();
   };
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
   console.log(`Banquet is running at ${await app.listen({ port, host })}`);
+  backups?.start();
 }

@@ -10,9 +10,12 @@ const environment = (password) => ({ ...process.env, BANQUET_PASSWORD: password 
 export const banquet = (args, password = PASSWORD) =>
   spawnSync(process.execPath, [CLI, ...args], { env: environment(password), encoding: 'utf8' });
 
-/** `node` is the command that runs the script, with its own arguments. */
-export async function serve(data, { port = 0, password = PASSWORD, cli = CLI, node = [process.execPath] } = {}) {
-  const child = spawn(node[0], [...node.slice(1), cli, 'serve', '--data', data, '--port', String(port)], {
+/** `node` is the command that runs the script, with its own arguments. `options` are those of `serve`. */
+export async function serve(
+  data,
+  { port = 0, password = PASSWORD, cli = CLI, node = [process.execPath], options = [] } = {},
+) {
+  const child = spawn(node[0], [...node.slice(1), cli, 'serve', '--data', data, '--port', String(port), ...options], {
     env: environment(password),
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -11,12 +11,12 @@ export async function startPushService() {
   const browsers = new Map();
   const server = createServer(async (request, reply) => {
     const browser = browsers.get(request.url);
-    const { privateKey, authSecret, answer } = browser;
+    const { privateKey, authSecret, answer, headers, reason } = browser;
     const payload = ece.decrypt(await buffer(request), { version: 'aes128gcm', privateKey, authSecret }).toString();
     browser.attempts.push(request.headers);
     if (answer === 'hang') return;
     if (answer === 201) browser.received.push(JSON.parse(payload).notification);
-    reply.writeHead(answer).end();
+    reply.writeHead(answer, headers).end(reason);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const agent = Object.assign(new Agent(), { createConnection: () => connect(server.address().port, '127.0.0.1') });

@@ -36,7 +36,7 @@ export function notificationsFor(notices: readonly Notice[], words: Speaker): De
   ];
 }
 
-/** In the form that Angular's service worker shows, and follows when it is tapped. */
+/** In the form that Angular's service worker shows. scripts/worker-preamble.js follows a tap. */
 export const forServiceWorker = ({ title, body, tag, lang, path }: DeviceNotification) => ({
   title,
   body,
@@ -46,10 +46,21 @@ export const forServiceWorker = ({ title, body, tag, lang, path }: DeviceNotific
   data: { onActionClick: { default: { operation: 'navigateLastFocusedOrOpen', url: path } } },
 });
 
-/** What a device tells the server, to be pushed to. */
-export interface PushRequest {
+/** A browser's subscription. */
+export interface PushAddress {
   endpoint: string;
   keys: { p256dh: string; auth: string };
+}
+
+export interface PushStatus {
+  /** Turns false by itself when the push service says that the address has lapsed. */
+  subscribed: boolean;
+  /** The push service did not take the last push. */
+  failing: boolean;
+}
+
+/** What a device tells the server, to be pushed to. */
+export interface PushRequest extends PushAddress {
   language: LanguageCode;
   locale: string;
   muted: NoticeKind[];

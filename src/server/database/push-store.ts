@@ -1,8 +1,17 @@
-import type { PushRequest } from '../../rules/notices/notifications';
+import type { PushAddress, PushRequest, PushStatus } from '../../rules/notices/notifications';
 import type { Connection } from './connection';
+
+/** Far more than can be standing at once on all of a user's devices. */
+const CLAIMS_PER_USER = 5000;
 
 /** `origin` is where the app is served, by which a push service can tell whose server is calling. */
 export type PushTarget = PushRequest & { origin: string };
+
+/** What the push service last answered for an address. It is stored in the target, and so goes with the address. */
+interface LastAnswer {
+  failing: boolean;
+  pausedUntil: number;
+}
 
 /** How far a subscription's notices have been looked for: up to which change, on which day, and under which role. */
 export interface Watermark {
@@ -40,10 +49,37 @@ export class PushStore {
       connection
         .sql(
           `INSERT INTO subscriptions (session_id, endpoint, target) VALUES (?, ?, ?)
-           ON CONFLICT (session_id) DO UPDATE SET endpoint = excluded.endpoint, target = excluded.target`,
+           ON CONFLICT (session_id) DO UPDATE SET endpoint = excluded.endpoint,
+             target = iif(endpoint = excluded.endpoint, json_patch(target, excluded.target), excluded.target)`,
         )
         .run(sessionId, target.endpoint, JSON.stringify(target));
     });
+  }
+
+  /** Moves a subscription to a new address. Knowing the old one's secret is the proof of being its browser. */
+  renew(old: PushAddress, { endpoint, keys }: PushAddress): boolean {
+    const held = this.connection
+      .sql<{ sessionId: string; target: string }>(
+        `SELECT session_id AS sessionId, json_remove(target, '$.last') AS target FROM subscriptions
+         WHERE endpoint = ? AND target ->> '$.keys.auth' = ?`,
+      )
+      .get(old.endpoint, old.keys.auth);
+    if (held) this.subscribe(held.sessionId, { ...(JSON.parse(held.target) as PushTarget), endpoint, keys });
+    return held !== undefined;
+  }
+
+  statusOf(sessionId: string): PushStatus {
+    const failing = this.connection
+      .sql<number | null>(`SELECT target ->> '$.last.failing' FROM subscriptions WHERE session_id = ?`)
+      .pluck()
+      .get(sessionId);
+    return { subscribed: failing !== undefined, failing: failing === 1 };
+  }
+
+  noteAnswer(endpoint: string, last: LastAnswer): void {
+    this.connection
+      .sql('UPDATE subscriptions SET target = json_patch(target, ?) WHERE endpoint = ?')
+      .run(JSON.stringify({ last }), endpoint);
   }
 
   unsubscribe(sessionId: string): void {
@@ -77,6 +113,20 @@ export class PushStore {
        SELECT session_id, ?, ?, ? FROM subscriptions WHERE session_id = ?`,
     );
     return insert.run(key, eventId, state, sessionId).changes > 0;
+  }
+
+  /** A claim can be ahead of the server's own look, so any key is taken, and only the latest are kept. */
+  claim(sessionId: string, keys: readonly string[]): void {
+    for (const key of keys) this.add(sessionId, { key, eventId: '' }, 'claimed');
+    this.mark(sessionId, keys, 'claimed');
+    this.connection
+      .sql(
+        `DELETE FROM pushes WHERE rowid IN
+         (SELECT pushes.rowid FROM sessions CROSS JOIN pushes ON session_id = id
+          WHERE user_id = (SELECT user_id FROM sessions WHERE id = ?) AND event_id = ''
+          ORDER BY pushes.rowid DESC LIMIT -1 OFFSET ${CLAIMS_PER_USER})`,
+      )
+      .run(sessionId);
   }
 
   stateOf(sessionId: string, key: string): PushState | undefined {
@@ -113,8 +163,8 @@ export class PushStore {
   due(sessionId: string, now: Date): QueuedPush[] {
     return this.connection
       .sql<QueuedPush>(
-        `SELECT key, event_id AS eventId, attempts FROM pushes INDEXED BY queued_pushes
-         WHERE session_id = ? AND state = 'queued' AND due_at <= ?`,
+        `SELECT key, event_id AS eventId, attempts FROM pushes INDEXED BY queued_pushes JOIN subscriptions USING (session_id)
+         WHERE session_id = ? AND state = 'queued' AND max(due_at, coalesce(target ->> '$.last.pausedUntil', 0)) <= ?`,
       )
       .all(sessionId, now.getTime());
   }

@@ -9,10 +9,8 @@ import { accountOf, type Services, sessionOf } from '../auth';
 import { readBody } from '../request-body';
 import { NOTICE_KEYS } from './dismissals';
 import type { PushSender } from './push-sender';
-import { isPushService, pushKeys } from './push-service';
-
-/** For a caller that is not a page served over https. Push services insist on some address. */
-const UNKNOWN_ORIGIN = 'https://banquet.invalid';
+import { isPushService } from './push-service';
+import { pushKeys } from './vapid';
 
 const readableBy = (read: (text: string) => unknown) =>
   z.refine<string>((text) => {
@@ -24,7 +22,7 @@ const readableBy = (read: (text: string) => unknown) =>
     }
   });
 
-const SUBSCRIPTION = z.object({
+const ADDRESS = z.object({
   endpoint: z.string().check(z.maxLength(2000)),
   keys: z.object({
     p256dh: z.string().check(
@@ -33,6 +31,11 @@ const SUBSCRIPTION = z.object({
     ),
     auth: z.string().check(z.regex(/^[\w-]{22}(==)?$/)),
   }),
+});
+
+const RENEWAL = z.object({ old: ADDRESS, renewed: ADDRESS });
+
+const SUBSCRIPTION = z.extend(ADDRESS, {
   language: z.enum(LANGUAGE_CODES),
   locale: z.string().check(
     z.maxLength(50),
@@ -40,6 +43,10 @@ const SUBSCRIPTION = z.object({
   ),
   muted: z.array(z.enum(NOTICE_KINDS)).check(z.maxLength(NOTICE_KINDS.length)),
 });
+
+function requirePushService(endpoint: string): void {
+  if (!isPushService(endpoint)) throw new Refusal('invalid', message('notices.badEndpoint'));
+}
 
 export function pushRoutes(app: FastifyInstance, { database }: Services, sender: PushSender): void {
   function sessionIdOf(request: FastifyRequest): string {
@@ -56,14 +63,21 @@ export function pushRoutes(app: FastifyInstance, { database }: Services, sender:
   app.post('/push/subscribe', async (request) => {
     const sessionId = sessionIdOf(request);
     const subscription = readBody(SUBSCRIPTION, request.body);
-    if (!isPushService(subscription.endpoint)) throw new Refusal('invalid', message('notices.badEndpoint'));
-    const { origin = '' } = request.headers;
-    const isPage = origin.startsWith('https://') && URL.canParse(origin);
-    database.pushes.subscribe(sessionId, { ...subscription, origin: isPage ? origin : UNKNOWN_ORIGIN });
+    requirePushService(subscription.endpoint);
+    database.pushes.subscribe(sessionId, { ...subscription, origin: request.headers.origin ?? '' });
     // Whatever happens after this reply is news.
     await sender.look();
     return { subscribed: true };
   });
+
+  // The service worker calls this while the app is closed, and has no token.
+  app.post('/push/renew', (request) => {
+    const { old, renewed } = readBody(RENEWAL, request.body);
+    requirePushService(renewed.endpoint);
+    return { subscribed: database.pushes.renew(old, renewed) };
+  });
+
+  app.get('/push/status', (request) => database.pushes.statusOf(sessionIdOf(request)));
 
   app.post('/push/unsubscribe', (request) => {
     database.pushes.unsubscribe(sessionIdOf(request));

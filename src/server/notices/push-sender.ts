@@ -1,17 +1,21 @@
 import type { Agent } from 'node:https';
 import { setTimeout } from 'node:timers/promises';
+import type { FastifyBaseLogger } from 'fastify';
 import { type Claim, type DeviceNotification, notificationsFor } from '../../rules/notices/notifications';
 import { loadLanguage } from '../../rules/words/languages';
 import { speakerFor } from '../../rules/words/speaker';
 import type { Database } from '../database/database';
 import type { QueuedPush, Subscription } from '../database/push-store';
 import { NoticeReader } from './notice-reader';
-import { push, pushKeys } from './push-service';
+import { type Answer, push, waitAskedFor } from './push-service';
 import { queuePushes } from './queue-pushes';
+import { VapidTokens } from './vapid';
 
 export interface PushOptions {
   /** Makes the connections to the push services. */
   agent?: Agent;
+  /** A mailto: or https: address at which the push services can reach whoever runs the server. */
+  contact?: string;
   lookEveryMs?: number;
   timeoutMs?: number;
 }
@@ -26,6 +30,8 @@ const STOP_GRACE_MS = 1000;
 /** Works through the queue of pushes beside the API. Each device has its own turn, so a slow service holds up no other. */
 export class PushSender {
   private readonly timer: NodeJS.Timeout;
+  private readonly tokens: VapidTokens;
+  private readonly report = (error: unknown) => this.log.error(error);
   private turn: Promise<void> = Promise.resolve();
   private looksWaiting = 0;
   private looksHeld = new Map<string, number>();
@@ -38,8 +44,9 @@ export class PushSender {
     private readonly database: Database,
     private readonly now: () => Date,
     private readonly options: PushOptions,
-    private readonly report: (error: unknown) => void,
+    private readonly log: FastifyBaseLogger,
   ) {
+    this.tokens = new VapidTokens(database, options.contact);
     this.timer = setInterval(() => this.looksWaiting === 0 && void this.look(), options.lookEveryMs ?? 500).unref();
   }
 
@@ -60,8 +67,7 @@ export class PushSender {
     return this.database.transaction(() => {
       const pushed = keys.filter((key) => pushes.stateOf(sessionId, key) === 'pushed');
       const granted = keys.filter((key) => !pushed.includes(key) && !this.onTheWay.get(sessionId)?.includes(key));
-      for (const key of granted) pushes.add(sessionId, { key, eventId: '' }, 'claimed');
-      pushes.mark(sessionId, granted, 'claimed');
+      pushes.claim(sessionId, granted);
       return { granted, pushed };
     });
   }
@@ -118,19 +124,38 @@ export class PushSender {
     return notificationsFor(notices, speakerFor(target.language, target.locale));
   }
 
-  private async send({ sessionId, target }: Subscription, notification: DeviceNotification, attempts: number) {
+  private async send(subscription: Subscription, notification: DeviceNotification, attempts: number) {
+    const { sessionId, target } = subscription;
     const { pushes } = this.database;
     const { agent, timeoutMs = 10_000 } = this.options;
     // Counted first, so that a crash or a full disk cannot repeat a push without end.
     pushes.countAttempt(sessionId, notification.keys, this.now().getTime() + timeoutMs + waitAfter(attempts));
     this.onTheWay.set(sessionId, notification.keys);
     try {
-      const delivery = await push(target, notification, { keys: pushKeys(this.database), agent, timeoutMs });
-      if (this.state === 'stopped' || delivery === 'failed') return;
-      if (delivery === 'unsubscribed') pushes.dropEndpoint(target.endpoint);
-      else pushes.mark(sessionId, notification.keys, delivery === 'accepted' ? 'pushed' : 'skipped');
+      const authorization = this.tokens.headerFor(target, this.now());
+      const answer = await push(target, notification, { authorization, agent, timeoutMs });
+      if (answer.delivery !== 'accepted') {
+        // The rest of an endpoint is the device's secret.
+        const { host } = new URL(target.endpoint);
+        this.log.error({ host, status: answer.status, reason: answer.reason }, 'A push was not delivered.');
+      }
+      if (this.state !== 'stopped')
+        this.database.transaction(() => this.settle(subscription, notification.keys, answer, attempts));
     } finally {
       this.onTheWay.delete(sessionId);
     }
+  }
+
+  private settle({ sessionId, target }: Subscription, keys: string[], answer: Answer, attempts: number): void {
+    const { pushes } = this.database;
+    const { delivery } = answer;
+    if (delivery === 'unsubscribed') return pushes.dropEndpoint(target.endpoint);
+    if (delivery === 'accepted') pushes.mark(sessionId, keys, 'pushed');
+    if (delivery === 'refused') pushes.mark(sessionId, keys, 'skipped');
+    const pause = waitAskedFor(answer, this.now()) || (delivery === 'throttled' ? waitAfter(attempts) : 0);
+    pushes.noteAnswer(target.endpoint, {
+      failing: delivery !== 'accepted',
+      pausedUntil: pause && this.now().getTime() + pause,
+    });
   }
 }

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { acknowledgement, booking, gala, PASSWORD, patch } from '../../../test/support/changes';
 import { Client } from '../../../test/support/client';
 import { openHotel } from '../../../test/support/hotel';
@@ -11,6 +11,7 @@ import { writeChanges } from '../commit';
 import { Database } from '../database/database';
 import { resetPassword } from '../properties';
 import { takeOverFromBackup } from '../restore';
+import { VapidTokens } from './vapid';
 
 const service = await startPushService();
 afterAll(service.stop);
@@ -242,8 +243,56 @@ describe('a push service in trouble', () => {
     expect(kitchen.attempts).toHaveLength(1);
   });
 
-  test.each([404, 410])('that answers %i loses the subscription', async (status) => {
-    kitchen.answer = status;
+  const status = async () => (await cook.request('GET', '/push/status')).body;
+  async function dispatchedInto(answer) {
+    const log = vi.spyOn(server.app.log, 'error').mockImplementation(() => undefined);
+    onTestFinished(() => log.mockRestore());
+    Object.assign(kitchen, answer);
+    const order = await hotel.dispatched(event);
+    await expect.poll(status, { timeout: 10_000 }).toEqual({ subscribed: true, failing: true });
+    Object.assign(kitchen, { answer: 201, headers: undefined });
+    return { order, logged: log.mock.calls.map(([facts]) => facts) };
+  }
+
+  test.each([401, 403, 406, 429])('that answers %i is logged, owned up to, and tried again', async (answer) => {
+    const { logged } = await dispatchedInto({ answer, reason: `{"reason":"Because"}${' '.repeat(100_000)}and more` });
+    expect(logged).toEqual([{ host: 'fcm.googleapis.com', status: answer, reason: '{"reason":"Because"}' }]);
+    await subscribe(cook, kitchen);
+    expect(await status()).toMatchObject({ failing: true });
+    later(1);
+    await settled();
+    expect([titles(kitchen), await status()]).toEqual([
+      ['New order to acknowledge'],
+      { subscribed: true, failing: false },
+    ]);
+  });
+
+  test.each([400, 413])('that answers %i is logged and owned up to, and the open app tells instead', async (answer) => {
+    const { order, logged } = await dispatchedInto({ answer, headers: { 'X-WNS-Error-Description': 'Too odd' } });
+    expect(logged).toEqual([{ host: 'fcm.googleapis.com', status: answer, reason: 'Too odd' }]);
+    later(60);
+    await settled();
+    expect(kitchen.attempts).toHaveLength(1);
+    expect((await claim(`${order.id} dispatched`)).granted).toHaveLength(1);
+    await browserOf(cook);
+    expect(await status()).toEqual({ subscribed: true, failing: false });
+  });
+
+  test.each(['1800', 'Tue, 05 Jan 2027 12:30:00 GMT'])('that asks for a rest until %s gets one', async (until) => {
+    const av = await browserOf('av');
+    await dispatchedInto({ answer: 406, headers: { 'Retry-After': until } });
+    later(29);
+    await hotel.dispatched((await booked('2027-03-21 18:00-22:00'))[0]);
+    await attempted(av, 2);
+    await setTimeout(100);
+    expect(kitchen.attempts).toHaveLength(1);
+    later(1);
+    await settled();
+    expect(kitchen.received).toHaveLength(2);
+  });
+
+  test.each([404, 410])('that answers %i loses the subscription', async (answer) => {
+    kitchen.answer = answer;
     await hotel.dispatched(event);
     await attempted(kitchen, 1);
     await settled();
@@ -251,7 +300,65 @@ describe('a push service in trouble', () => {
     later(1);
     await settled();
     expect(kitchen.attempts).toHaveLength(1);
+    expect(await status()).toEqual({ subscribed: false, failing: false });
   });
+});
+
+const tokensOf = ({ attempts }) => attempts.map(({ authorization }) => /t=([^,]+)/.exec(authorization)[1]);
+const claimsIn = (token) => JSON.parse(Buffer.from(token.split('.')[1], 'base64url').toString());
+
+test('one token serves a push service for an hour', async () => {
+  // A token that an earlier test left behind is spent by then.
+  later(600);
+  const kitchen = await browserOf('kitchen');
+  for (const [index, minutes] of [0, 59, 1].entries()) {
+    later(minutes);
+    await hotel.dispatched((await booked(`2027-03-2${index} 18:00-22:00`))[0]);
+    await attempted(kitchen, index + 1);
+  }
+  const [first, second, third] = tokensOf(kitchen);
+  expect([second === first, third === first]).toEqual([true, false]);
+  expect(claimsIn(first).aud).toBe('https://fcm.googleapis.com');
+});
+
+test.each([
+  ['https://banquet.aurora.de', undefined, 'https://banquet.aurora.de'],
+  ['https://banquet.aurora.de', 'mailto:it@aurora.de', 'mailto:it@aurora.de'],
+  ...['https://banquet.invalid', 'https://banquet.local', 'https://localhost:8443', 'https://10.0.0.5', ''].map(
+    (origin) => [origin, undefined, 'mailto:banquet@example.com'],
+  ),
+])('an app at “%s” with the contact %s signs as %s', (origin, contact, subject) => {
+  const { endpoint } = service.newBrowser().subscription;
+  const authorization = new VapidTokens(server.database, contact).headerFor({ endpoint, origin }, new Date());
+  expect(claimsIn(tokensOf({ attempts: [{ authorization }] })[0]).sub).toBe(subject);
+});
+
+test('a browser that knows its old secret moves its subscription, with no token', async () => {
+  const old = await browserOf('kitchen', { language: 'es', locale: 'es-ES' });
+  const renewed = service.newBrowser();
+  const renew = async (from, to) =>
+    (await new Client(server.url, {}).request('POST', '/push/renew', { old: from, renewed: to })).body;
+  expect(await renew({ ...old.subscription, keys: renewed.subscription.keys }, renewed.subscription)).toEqual({
+    subscribed: false,
+  });
+  const elsewhere = { ...renewed.subscription, endpoint: 'https://hotel.example/a' };
+  expect(await renew(old.subscription, elsewhere)).toMatchObject({ error: 'invalid' });
+  expect(await renew(old.subscription, renewed.subscription)).toEqual({ subscribed: true });
+  await hotel.dispatched((await booked())[0]);
+  await settled();
+  expect([titles(old), titles(renewed)]).toEqual([[], ['Nueva orden: acuse recibo']]);
+});
+
+test('only a user’s latest 5,000 claims are kept, over all of their sign-ins', async () => {
+  const cooks = [await hotel.as('kitchen'), await Client.signIn(server.url, hotel.email('kitchen'))];
+  for (const client of [sales, ...cooks]) await browserOf(client);
+  await sales.request('POST', '/push/claim', { keys: ['theirs'] });
+  for (let round = 0; round < 7; round++) {
+    const keys = Array.from({ length: 1000 }, (_, index) => `${round} ${index}`);
+    expect((await cooks[round % 2].request('POST', '/push/claim', { keys })).body.granted).toEqual(keys);
+  }
+  const kept = server.database.sql('SELECT key FROM pushes ORDER BY key').pluck().all();
+  expect([kept.length, kept[0], kept.at(-1)]).toEqual([5001, '2 0', 'theirs']);
 });
 
 test('a restart sends what was unsent or was written meanwhile, and repeats nothing', async () => {
