@@ -47,7 +47,7 @@ export const shell = translation('de', 'shell', {
     signedOut:
       'Ihre Anmeldung ist beendet. Speichern Sie Ihre Eingaben: Sie werden nach der nächsten Anmeldung gesendet.',
     serverOlder:
-      'Der Server ist älter als diese App. Ihre Änderungen bleiben erhalten und werden nach seinem Update gesendet.',
+      'Der Server ist älter als diese App. Bis zu seinem Update wird nichts gesendet oder empfangen. Ihre Änderungen bleiben erhalten.',
     refused_one: '{{count}} Änderung wurde nicht gespeichert.',
     refused_other: '{{count}} Änderungen wurden nicht gespeichert.',
     seeWhy: 'Grund ansehen',

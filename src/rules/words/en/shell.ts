@@ -42,7 +42,8 @@ export const shell = {
     pending: 'Pending sync: {{saves}}',
     unreachable: 'This needs a connection, and the server cannot be reached. Try again when it can.',
     signedOut: 'Your sign-in has ended. Save what you are typing: it is sent when you sign in again.',
-    serverOlder: 'The server is older than this app. Your changes are kept, and are sent once it has been upgraded.',
+    serverOlder:
+      'The server is older than this app, so nothing is sent or received until it has been upgraded. Your changes are kept.',
     refused_one: '{{count}} change was not saved.',
     refused_other: '{{count}} changes were not saved.',
     seeWhy: 'See why',

@@ -45,7 +45,7 @@ export const shell = translation('es', 'shell', {
     unreachable: 'Esto necesita conexión y no se puede acceder al servidor. Inténtelo más tarde.',
     signedOut: 'Su sesión ha terminado. Guarde lo que está escribiendo: se enviará cuando vuelva a iniciar sesión.',
     serverOlder:
-      'El servidor es más antiguo que esta aplicación. Sus cambios se conservan y se enviarán cuando se actualice.',
+      'El servidor es más antiguo que esta aplicación: no se envía ni se recibe nada hasta que se actualice. Sus cambios se conservan.',
     refused_one: '{{count}} cambio no se guardó.',
     refused_other: '{{count}} cambios no se guardaron.',
     seeWhy: 'Ver motivo',

@@ -44,7 +44,7 @@ export const shell = translation('zh', 'shell', {
     pending: '待同步：{{saves}}',
     unreachable: '此操作需要联网，但目前无法连接服务器。请稍后重试。',
     signedOut: '登录已结束。请保存正在输入的内容，重新登录后会自动发送。',
-    serverOlder: '服务器版本低于此应用。您的更改已保留，服务器升级后会自动发送。',
+    serverOlder: '服务器版本低于此应用，升级前不会收发任何内容。您的更改已保留。',
     refused_other: '有 {{count}} 项更改未保存。',
     seeWhy: '查看原因',
     downloading: '正在下载酒店数据：已完成 {{records}} 条。',
