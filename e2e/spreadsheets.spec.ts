@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
-import readXlsxFile from 'read-excel-file/universal';
+import { readXlsx } from 'hucre/xlsx';
 import { booking } from '../test/support/changes';
+import { workbook } from '../test/support/spreadsheets';
 import { bookGala, statuses } from './support/events';
 import { DAY, EVENING, expect, test } from './support/fixtures';
 import { bookingsFrom, chooseFile, MENU, VENUES } from './support/spreadsheets';
@@ -10,8 +11,8 @@ const FINISHED = 'all of it is on the server';
 async function download(phone, button) {
   const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
   const bytes = readFileSync(await file.path());
-  const sheets = await readXlsxFile(new Blob([bytes]));
-  return { bytes, sheets: Object.fromEntries(sheets.map(({ sheet, data }) => [sheet, data])) };
+  const { sheets } = await readXlsx(bytes);
+  return { bytes, sheets: Object.fromEntries(sheets.map(({ name, rows }) => [name, rows])) };
 }
 
 test('a hotel moves in from its spreadsheets, and the same files then change nothing', async ({ hotel, phoneOf }) => {
@@ -87,6 +88,54 @@ test('the preview asks, takes a picked column, follows a colleague, and imports 
   await admin.back('More');
   await admin.goOnline();
   await expect.poll(() => statuses(hotel)).toEqual({ 'Spring gala': 'definite', Quiz: 'tentative' });
+});
+
+test('the preview takes picked sheets, a clock, an evening, an encoding and a pricing', async ({ hotel, phoneOf }) => {
+  const admin = await phoneOf('admin');
+  const choose = (role, name) => admin.press(admin.page.getByRole(role, { name }));
+  const header = ['Reference', 'Event', 'Pax', 'Venue', 'Date', 'Start', 'End'];
+  const diary = (pax) =>
+    workbook(
+      ['March', header, ['B-41', 'Lunch', pax, 'Salon B', '2031-03-20', '12:00', '1:30']],
+      ['April', header, ['B-42', 'Quiz', 40, 'Salon B', '2031-04-03', '7', '11']],
+    );
+  await admin.page.goto('/admin/import');
+  await chooseFile(admin, 'Bookings', await diary(20), 'diary.xlsx');
+  await admin.sees('Only the sheet “March” was read.');
+  await choose('checkbox', 'April');
+  await admin.sees('Row 2 (March): No time in this file says am or pm.');
+  await choose('radio', '12-hour clock');
+  await choose('checkbox', /Quiz/);
+  await admin.sees(/20 Mar 2031, 12:00–13:30/);
+  await admin.sees(/3 Apr 2031, 19:00–23:00/);
+  await admin.tap('Import');
+  await admin.sees(FINISHED);
+
+  await admin.tap('Import another file');
+  await chooseFile(admin, 'Bookings', await diary(25), 'diary.xlsx');
+  await choose('radio', '12-hour clock');
+  await admin.sees('Pax: 25 in the file, 20 in the hotel');
+  await admin.sees('An import never changes those');
+  await expect(admin.button('Import')).toBeDisabled();
+
+  await chooseFile(admin, 'Menu', Buffer.from('Name,Price\nF\xf5\xe9tel,30', 'latin1'));
+  await admin.sees('which gives “Fõétel”');
+  await admin.field('Encoding').selectOption('windows-1250');
+  await admin.sees('such as “Főétel”');
+  await choose('radio', 'Per person');
+  await admin.sees('To add: 1');
+  await admin.tap('Import');
+  await admin.sees(FINISHED);
+  expect(await (await hotel.as('sales')).all('MenuItem')).toContainEqual(
+    expect.objectContaining({ fields: expect.objectContaining({ name: 'Főétel', perPerson: true }) }),
+  );
+
+  await admin.back('More');
+  await admin.tab('Events');
+  await admin.sees('Lunch');
+  await admin.fill({ 'Search events': 'b-42' });
+  await admin.doesNotSee('Lunch');
+  await admin.sees('Quiz');
 });
 
 test('the listed events, a catalogue and a template download as workbooks', async ({ hotel, phoneOf }) => {

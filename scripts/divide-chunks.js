@@ -5,7 +5,7 @@ const { LANGUAGE_CODES } = await tsImport('../src/rules/words/languages.ts', imp
 
 /** Large, and seldom used. These stay modules, and are fetched when they are first asked for. */
 const LOADED_ON_DEMAND = [
-  /node_modules\/(jspdf|chart\.js|papaparse|(read|write)-excel-file)/,
+  /node_modules\/(jspdf|chart\.js|papaparse|hucre)/,
   /sheets\/(import\/preview|export\/event-sheets)/,
   new RegExp(`words/(${LANGUAGE_CODES.join('|')})/`),
 ];

@@ -5,6 +5,7 @@ import { booking } from '../../test/support/changes';
 import { banquet } from '../../test/support/command-line';
 import { openHotel } from '../../test/support/hotel';
 import { running, scratchFolder } from '../../test/support/server';
+import { workbook } from '../../test/support/spreadsheets';
 import { Database } from './database/database';
 
 const folder = scratchFolder();
@@ -52,6 +53,25 @@ test('import and export work beside a live server, whatever the machine’s zone
   hotel.run('export', 'events', '--to', text);
   expect(readFileSync(text, 'utf8')).toMatch(/Gala,,Definite.*\s+.*Spring gala,,Tentative/);
   vi.unstubAllEnvs();
+  hotel.database.close();
+}, 60_000);
+
+test('import takes a clock, sheets, an encoding and a moved Reference as options', async () => {
+  const hotel = await liveHotel('options');
+  const diary = (date) => fileOf('diary.csv', `Ref,Event,Pax,Venue,Date,Start,End\n7,Talk,9,Salon B,${date},9,5`);
+  const asked = hotel.run('import', 'bookings', diary('2031-04-03'));
+  expect([asked.status, asked.stdout]).toEqual([1, expect.stringContaining('--clock 12 or --clock 24')]);
+  expect(hotel.run('import', 'bookings', diary('2031-04-03'), '--clock', '12').stdout).toContain('09:00–17:00');
+  const moved = (...options) => hotel.run('import', 'bookings', diary('2031-04-04'), '--clock', '12', ...options);
+  expect(moved().stdout).toContain('--moved same or --moved new');
+  expect(moved('--moved', 'same').stdout).toMatch(/Time: Fri 4 Apr.*differs from 1 .*1 to skip/s);
+
+  const sheets = await workbook(...['A', 'B', 'C'].map((name) => [name, ['Name', 'Price'], [`Tea ${name}`, 3]]));
+  expect(hotel.run('import', 'menu', fileOf('menu.xlsx', sheets), '--sheet', 'A', '--sheet', 'C').stdout).toMatch(
+    /Row 2 \(C\): add “Tea C”.*flat price.*2 to add/s,
+  );
+  const hungarian = fileOf('menu.csv', Buffer.from('Name,Price\nF\xf5\xe9tel,30', 'latin1'));
+  expect(hotel.run('import', 'menu', hungarian, '--encoding', 'windows-1250').stdout).toContain('add “Főétel”');
   hotel.database.close();
 }, 60_000);
 

@@ -1,30 +1,32 @@
 // What `banquet import` and `banquet export` do with a database.
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, statSync } from 'node:fs';
+import { open, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, extname, resolve } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import { type EventFile, eventFile, wholeSpan } from '../rules/records/event-file';
+import { type EventFile, eventFile } from '../rules/records/event-file';
 import { normalEmail } from '../rules/records/inputs';
 import { mayAdminister } from '../rules/records/permissions';
 import { findRow } from '../rules/records/record-source';
-import { type Actor, byStart, rowsOf } from '../rules/records/records';
+import { type Actor, rowsOf, type Stored } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
 import { todayAt } from '../rules/time/property-time';
 import { message, type Words } from '../rules/words/message';
 import { ENGLISH } from '../rules/words/speaker';
 import { type Kind, KINDS } from '../sheets/columns';
 import { menuSheet, requirementSheet, venueSheet } from '../sheets/export/catalogue-sheets';
-import { EVENT_TABLES, eventSheets, type EventTable } from '../sheets/export/event-sheets';
+import { EVENT_TABLES, eventSheet, type EventTable } from '../sheets/export/event-sheets';
 import type { Sheet } from '../sheets/export/sheet';
 import { writeCsv, writeXlsx } from '../sheets/export/write';
 import { type KnownEvent, OUTCOMES, type PlannedSave } from '../sheets/import/plan';
 import { type Preview, previewImport } from '../sheets/import/preview';
 import { ANSWERS, type Answers } from '../sheets/read/conventions';
+import { placeName } from '../sheets/read/places';
 import { describeProblem } from '../sheets/read/problems';
 import { openTable, sizeProblem } from '../sheets/read/table';
 import { writeChanges } from './commit';
 import type { Database } from './database/database';
-import { eventIdsIn } from './database/event-ids';
+import { bookingRecords, eventIdsByStart, eventIdsIn } from './database/event-ids';
 
 export type ExportKind = Kind | EventTable;
 export const EXPORT_KINDS = [...new Set([...KINDS, ...EVENT_TABLES])];
@@ -41,8 +43,8 @@ function hotelOf(database: Database, email: string) {
   const property = findRow(source, 'Property', actor.propertyId);
   // Until then its currency and zone are stand-ins, which the first event would fix for good.
   if (!property?.name) throw new Error('This hotel is not set up yet. Sign in, and choose its currency and time zone.');
-  function* files(): Iterable<EventFile> {
-    for (const id of eventIdsIn(database, source.propertyId)) yield eventFile(source.ofEvent(id));
+  function* files(ids: string[]): Iterable<EventFile> {
+    for (const id of ids) yield eventFile(bookingRecords(database, source.propertyId, id));
   }
   return { actor, source, property, files };
 }
@@ -53,11 +55,13 @@ function* knownEvents(files: Iterable<EventFile>): Iterable<KnownEvent> {
 
 function printPreview({ entries, notes, demoted, questions, problems }: Preview): void {
   const print = (label: string, words: Words) => console.log(`${label}: ${ENGLISH.say(words).replaceAll('\n', ' / ')}`);
-  for (const { row, outcome, name, details } of entries) {
-    console.log(`Row ${row}: ${outcome} “${name}”`);
+  for (const { outcome, name, details, ...place } of entries) {
+    console.log(`Row ${ENGLISH.say(placeName(place))}: ${outcome} “${name}”`);
     for (const detail of details) console.log(`  ${ENGLISH.say(detail).replaceAll('\n', ' / ')}`);
   }
   for (const note of notes) print('Note', note);
+  const differing = entries.filter(({ differs }) => differs).length;
+  if (differing > 0) print('Note', `The file differs from ${differing} of the hotel’s events, which stay as they are.`);
   for (const event of demoted) print('Tentative', describeProblem(event));
   for (const problem of problems) print('Problem', describeProblem(problem));
   for (const question of questions) {
@@ -105,23 +109,32 @@ function fail(why: string): void {
 export interface ImportOptions extends Answers {
   email: string;
   dryRun?: boolean;
+  sheet?: string[];
+  encoding?: string;
 }
 
 export async function importFile(database: Database, kind: Kind, file: string, options: ImportOptions): Promise<void> {
   const { actor, source, files } = hotelOf(database, options.email);
   if (!existsSync(file) || statSync(file).isDirectory()) throw new Error(`There is no file at ${resolve(file)}.`);
   const problem = sizeProblem(statSync(file).size);
-  const table = problem ? { problem } : await openTable(kind, readFileSync(file), basename(file));
+  if (problem) throw new Refusal('invalid', problem);
+  const picks = { sheets: options.sheet, encoding: options.encoding };
+  const table = await openTable(kind, readFileSync(file), basename(file), picks);
   if ('problem' in table) throw new Refusal('invalid', table.problem);
 
   const now = new Date().toISOString();
-  const preview = await previewImport(table, options, {
-    source,
-    events: knownEvents(files()),
-    actor,
-    now,
-    newId: randomUUID,
-  });
+  const preview = await previewImport(
+    table,
+    { ...options, unattended: true },
+    {
+      source,
+      events: knownEvents(files(eventIdsIn(database, source.propertyId))),
+      filesOf: (ids) => [...files(ids)],
+      actor,
+      now,
+      newId: randomUUID,
+    },
+  );
   printPreview(preview);
   if (preview.problems.length + preview.questions.length > 0)
     return fail('Nothing was written. Mend the problems above, and run it again.');
@@ -131,16 +144,22 @@ export async function importFile(database: Database, kind: Kind, file: string, o
   console.log(preview.saves.length > 0 ? 'Imported.' : 'Nothing needed to be written.');
 }
 
-async function sheetFor(kind: ExportKind, { source, property, files }: ReturnType<typeof hotelOf>): Promise<Sheet> {
+function sheetFor(
+  database: Database,
+  kind: ExportKind,
+  { source, property, files }: ReturnType<typeof hotelOf>,
+): Sheet {
   const entries = <E extends 'Venue' | 'MenuItem' | 'RequirementItem'>(entity: E) =>
     rowsOf(source.entries(entity), entity).sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
   if (kind === 'venues') return venueSheet(entries('Venue'), source);
   if (kind === 'menu') return menuSheet(entries('MenuItem'));
   if (kind === 'requirements') return requirementSheet(entries('RequirementItem'));
-  // Orders are most of a file's size, and no table has them.
-  const byDate = Array.from(files(), (file) => ({ ...file, ...wholeSpan(file.blocks), orders: [] })).sort(byStart);
+  const ids = eventIdsByStart(database, source.propertyId);
   const today = todayAt(new Date().toISOString(), property.timezone);
-  return (await eventSheets(byDate, { source, currency: property.currency, today }))[kind];
+  // Every row names venues, users and catalogue entries, of which a hotel has a limited number.
+  const named = new Map<string, Stored | undefined>();
+  const get = (id: string) => named.get(id) ?? named.set(id, source.get(id)).get(id);
+  return eventSheet(kind, () => files(ids), { source: { get }, currency: property.currency, today });
 }
 
 export async function exportFile(database: Database, kind: ExportKind, { email, to }: { email: string; to: string }) {
@@ -148,9 +167,27 @@ export async function exportFile(database: Database, kind: ExportKind, { email, 
   if (ending !== '.xlsx' && ending !== '.csv') throw new Error('The file’s name must end in .xlsx or .csv.');
   if (existsSync(to)) throw new Error(`${resolve(to)} already exists. Choose a new file name.`);
   const hotel = hotelOf(database, email);
-  const [sheet, speaker] = [await sheetFor(kind, hotel), ENGLISH.inCurrency(hotel.property.currency)];
-  const blob = ending === '.xlsx' ? await writeXlsx([sheet], speaker) : writeCsv(sheet, speaker);
+  const sheet = sheetFor(database, kind, hotel);
+  const speaker = ENGLISH.inCurrency(hotel.property.currency);
+  let count = 0;
+  function* rows() {
+    count = 0;
+    for (const row of sheet.rows) {
+      count++;
+      yield row;
+    }
+  }
+  const write = ending === '.xlsx' ? writeXlsx : writeCsv;
   mkdirSync(dirname(to), { recursive: true });
-  writeFileSync(to, new Uint8Array(await blob.arrayBuffer()));
-  console.log(`Exported ${sheet.rows.length} ${sheet.rows.length === 1 ? 'row' : 'rows'} to ${resolve(to)}`);
+  const output = await open(to, 'wx');
+  try {
+    await writeFile(output, write({ ...sheet, rows: { [Symbol.iterator]: rows } }, speaker));
+  } catch (error) {
+    // Part of a table would pass for the whole.
+    await rm(to);
+    throw error;
+  } finally {
+    await output.close();
+  }
+  console.log(`Exported ${count} ${count === 1 ? 'row' : 'rows'} to ${resolve(to)}`);
 }

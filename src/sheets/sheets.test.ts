@@ -1,45 +1,20 @@
 import fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strToU8 } from 'fflate';
+import { writeXlsx as writeWorkbook } from 'hucre/xlsx';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { bytesOf, read, withSheetXml, workbook } from '../../test/support/spreadsheets';
 import { formatAmount } from '../rules/money/money';
 import { LANGUAGE_CODES, localeFor } from '../rules/words/languages';
 import { ENGLISH, speakerFor } from '../rules/words/speaker';
 import { sheetOf } from './export/sheet';
+import { workbookOf } from './export/workbook';
 import { writeCsv, writeXlsx } from './export/write';
 import { assignColumn } from './read/assign-column';
 import { loadLexicon } from './read/lexicon';
-import { describeProblem } from './read/problems';
 import { readRows } from './read/read-rows';
 import { openTable } from './read/table';
 
 beforeAll(loadLexicon);
-
-const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
-const workbook = async (...sheets) =>
-  bytesOf(
-    await writeXlsx(
-      sheets.map(([name, headers, ...rows]) => ({ name, headers, rows })),
-      ENGLISH,
-    ),
-  );
-
-function withSheetXml(bytes, change) {
-  const parts = unzipSync(bytes);
-  const name = 'xl/worksheets/sheet1.xml';
-  return zipSync({ ...parts, [name]: strToU8(change(strFromU8(parts[name]))) }, { level: 1 });
-}
-
-async function read(kind, file, answers = {}) {
-  const table = await openTable(kind, typeof file === 'string' ? strToU8(file) : file, 'list');
-  if ('problem' in table) return { refused: ENGLISH.say(table.problem) };
-  const { rows, problems, questions, notes } = readRows(table, { currency: 'EUR', ...answers });
-  return {
-    values: rows.map(({ values }) => values),
-    rows: rows.map(({ row }) => row),
-    stops: [...problems, ...questions].map(describeProblem).map(ENGLISH.say),
-    notes: notes.map(ENGLISH.say),
-  };
-}
 
 /** Reads cells as one column of a booking list, from CSV if they are all text. */
 async function column(header, field, cells, answers = {}) {
@@ -48,7 +23,7 @@ async function column(header, field, cells, answers = {}) {
   const rows = cells.map((cell) => Object.values({ ...base, [header]: cell }));
   const file = cells.every((cell) => typeof cell === 'string')
     ? [headers, ...rows].map((row) => row.join('\t')).join('\n')
-    : await workbook(['Sheet', headers, ...rows]);
+    : await writeWorkbook({ sheets: [{ name: 'Sheet', rows: [headers, ...rows] }] });
   const { values, stops } = await read('bookings', file, answers);
   return stops.length > 0 ? stops : values.map((row) => row[field]);
 }
@@ -87,9 +62,53 @@ describe('files', () => {
     ['牡丹厅', 'c4b5b5a4ccfc', 'GB18030'],
     ['Чай с лимоном', 'd7e0e920f120ebe8eceeedeeec', 'windows-1251'],
     ['コーヒー', '8352815b8371815b', 'Shift_JIS'],
-  ])('decodes %s, and names its guess', async (name, hex, encoding) => {
+  ])('decodes %s, and shows it with its guess', async (name, hex, encoding) => {
     const file = Buffer.concat([Buffer.from('Name,Price\n'), Buffer.from(hex, 'hex'), Buffer.from(',3\n')]);
-    expect(await read('menu', file)).toMatchObject({ values: [{ name }], notes: [expect.stringContaining(encoding)] });
+    expect(await read('menu', file)).toMatchObject({
+      values: [{ name }],
+      notes: [expect.stringContaining(`${encoding}, which gives “${name}”`)],
+    });
+  });
+
+  test('another encoding can be picked', async () => {
+    const file = Buffer.from('Név,Name,Price\n,Tea,2\n,T\xf6lt\xf6tt f\xf5\xe9tel,3\n', 'latin1');
+    const { encodings } = await openTable('menu', file, '');
+    expect(encodings[0]).toEqual({ encoding: 'windows-1252', sample: 'Töltött fõétel' });
+    expect(encodings).toContainEqual({ encoding: 'windows-1250', sample: 'Töltött főétel' });
+    expect((await read('menu', file, { encoding: 'cp1250' })).values[1].name).toBe('Töltött főétel');
+    expect((await read('menu', file, { encoding: 'utf-8' })).refused).toContain('cannot be read as utf-8');
+    expect((await read('menu', file, { encoding: 'morse' })).refused).toContain('“morse” is not a known encoding');
+    expect((await read('menu', '\ufeffName,Price\nKäse,3', { encoding: 'cp1250' })).values[0].name).toBe('Käse');
+  });
+
+  test('headings and units are skipped with a note, and a row that lacks a value is not', async () => {
+    expect(
+      await read('venues', 'Name,Capacity,Rental,Turnaround\n,persons,EUR,(min)\nFloor 2,,,\nOak,40,90,30'),
+    ).toEqual({
+      values: [{ name: 'Oak', capacity: 40, rentalPrice: '90.00', turnaroundMinutes: 30 }],
+      rows: [4],
+      stops: [],
+      notes: ['Row 2 gives units, and is left out.', expect.stringContaining('Row 3 holds only “Floor 2”')],
+    });
+    for (const rows of [',4\nTea,3', 'Soup,on request\nTea,3', 'Soup,-\nTea,3', 'Tea,3\nCake,'])
+      expect((await read('menu', `Name,Price\n${rows}`)).stops).toHaveLength(1);
+    expect((await read('venues', 'Name,Capacity,Turnaround\n,persons,(hours)\nOak,40,1')).stops).not.toEqual([]);
+  });
+
+  test.each([
+    ['Name,Price (per person)\nTea,3', true],
+    ['Name,Price per head\nTea,3', true],
+    ['Name;Preis pro Person\nTea;3', true],
+    ['Name;Preis p. P. (€)\nTea;3', true],
+    ['Name,Price (EUR/pax)\nTea,3', true],
+    ['名称,单价（元/人）\nTea,3', true],
+    ['Name,Price\n,per person\nTea,3', true],
+    ['Name,Price (per person),Per person\nTea,3,', true],
+    ['Name,Price (per person),Per person\nTea,3,no', false],
+    ['Name;Preis;Preis pro Person\nTea;3;Nein', false],
+    ['Name,Price (for 10 pax)\nTea,3', undefined],
+  ])('in %j, per person is %s', async (file, perPerson) => {
+    expect((await read('menu', file)).values).toEqual([{ name: 'Tea', unitPrice: '3.00', perPerson }]);
   });
 
   test('reads UTF-16', async () => {
@@ -169,7 +188,7 @@ describe('cells', () => {
     const cells = ['2027-03-05', '2027/3/5', '20270305', '46451', '5 Mar 2027', 'Friday, March 5th, 2027', '05-Mar-27'];
     cells.push('Fr., 5. März 2027', '5 de marzo de 2027', '2027年3月5日周五', '2027-03-05 00:00:00');
     expect(await dates(cells)).toEqual(cells.map(() => '2027-03-05'));
-    expect(await dates([{ date: '2027-03-05' }, 46451])).toEqual(['2027-03-05', '2027-03-05']);
+    expect(await dates([new Date('2027-03-05'), 46451])).toEqual(['2027-03-05', '2027-03-05']);
     expect(await dates(['30/02/2027', '5 March', '1.1.2050', '2027-03-05T23:00:00Z', '13/13/27'])).toEqual(
       Array(5).fill(expect.stringContaining('not a date')),
     );
@@ -191,14 +210,14 @@ describe('cells', () => {
     expect(await rentals(['12.500', '40'])).toEqual([expect.stringContaining('thousands or decimals?')]);
     expect(await rentals(['12.500'], { decimal: 'comma' })).toEqual(['12500.00']);
     expect(await rentals(['$12'])).toEqual([expect.stringContaining('Prices here are in EUR')]);
-    expect(await rentals([12.345, -1, 'n/a'])).toEqual(Array(3).fill(expect.stringContaining('not an amount')));
+    expect(await rentals([12.345, -1, 'tbc'])).toEqual(Array(3).fill(expect.stringContaining('not an amount')));
     expect(await column('Pax', 'pax', ['1,200', '2,000', '12'])).toEqual([1200, 2000, 12]);
     expect(await column('Pax', 'pax', ['12.5'])).toEqual([expect.stringContaining('not a whole number')]);
   });
 
   test.each([
     ['09:00', ['9:00', '9.00', '9 AM', '9', '0900', '09:00:00', '9h', '9 Uhr', '上午9点', '0.375']],
-    ['09:00', [{ time: '09:00' }, 9, 900, 0.375]],
+    ['09:00', [new Date('1899-12-31T09:00Z'), 9, 900, 0.375]],
     ['21:30', ['9:30 p. m.', '9.30pm', '21h30', '晚上9点半', '21：30', '2027-03-20 21:30', 21.3]],
     ['00:00', ['12 AM', '24:00', 'midnight']],
     ['12:00', ['12 PM', 'noon', '中午12:00', 0.5]],
@@ -212,6 +231,50 @@ describe('cells', () => {
     expect(await column('End', 'endTime', unclear)).toEqual(unclear.map(() => expect.stringContaining('not a clear')));
     expect(await column('End', 'endTime', ['2027-03-22 17:00'])).toEqual([expect.stringContaining('another day')]);
     expect(await column('Start', 'startTime', ['25:00'])).toEqual([expect.stringContaining('another day')]);
+  });
+
+  test('an optional cell that says “none” is empty', async () => {
+    const cells = ['n/a', 'N/A', '-', '$-', '$ -', '– €'];
+    expect(await rentals(cells)).toEqual(cells.map(() => null));
+    expect(await column('Reference', 'reference', cells)).toEqual(cells.map(() => null));
+    expect(await column('Pax', 'pax', ['n/a'])).toEqual([expect.stringContaining('needs a value')]);
+  });
+
+  describe('times with no am or pm', () => {
+    async function hours(spans, answers) {
+      const rows = spans.map((span) => `Talk,9,A,2027-03-22,${span.replace('-', ',')}`);
+      const { values, stops } = await read('bookings', ['Event,Pax,Venue,Date,Start,End', ...rows].join('\n'), answers);
+      return stops.length > 0 ? stops : values.map(({ startTime, endTime }) => `${startTime}-${endTime}`);
+    }
+    const asked = [expect.stringContaining('Which clock')];
+
+    test('are asked about, unless one time of the file settles it', async () => {
+      expect(await hours(['9:00-11:00'])).toEqual(asked);
+      expect(await hours(['noon-1:30'])).toEqual(asked);
+      for (const clear of ['09:00-11:00', '9:00-13:00', '9 am-11'])
+        expect((await hours(['2:00-5:00', clear], { clock: '12' }))[0]).toBe('02:00-05:00');
+    });
+
+    test('with nobody to ask, stand unless a row starts before six or ends the next day', async () => {
+      expect(await hours(['6:00-11:00'], { unattended: true })).toEqual(['06:00-11:00']);
+      for (const odd of ['5:59-11:00', '9-5']) expect(await hours(['9-11', odd], { unattended: true })).toEqual(asked);
+    });
+
+    test('are read on the clock that is named', async () => {
+      expect(await hours(['12:00-1:30'], { clock: '24' })).toEqual(['12:00-01:30']);
+      expect(await hours(['12:00-1:30', '9-5', '5:59-1', '6-6', '8-12', '1-12', '10-11'], { clock: '12' })).toEqual([
+        '12:00-13:30',
+        '09:00-17:00',
+        '17:59-01:00',
+        '06:00-18:00',
+        '08:00-12:00',
+        '13:00-00:00',
+        '10:00-11:00',
+      ]);
+      expect(
+        await hours(['7-11', '7-midnight', '7-11'], { clock: '12', ticks: { clock: { 2: true, 3: true } } }),
+      ).toEqual(['19:00-23:00', '19:00-00:00', '07:00-11:00']);
+    });
   });
 
   test('choices in any language', async () => {
@@ -234,7 +297,7 @@ describe.each(LANGUAGE_CODES)('what is written in %s', (language) => {
     "'=1",
     '+49 30',
     '@x',
-    '-',
+    '-5',
     '007',
     'A "B", C; D',
     '<b>&amp;',
@@ -306,8 +369,9 @@ describe.each(LANGUAGE_CODES)('what is written in %s', (language) => {
   test.each(Object.keys(rowsOf))('reads back unchanged: %s', async (kind) => {
     const values = fc.sample(record(rowsOf[kind]), { seed: 1, numRuns: 60 });
     const sheet = sheetOf(kind, values);
-    for (const blob of [writeCsv(sheet, speaker), await writeXlsx([sheet], speaker)]) {
-      const { rows, ...reading } = await read(kind, await bytesOf(blob));
+    const whole = [await writeWorkbook(workbookOf([sheet], speaker))];
+    for (const pieces of [writeCsv(sheet, speaker), writeXlsx(sheet, speaker), whole]) {
+      const { rows, ...reading } = await read(kind, await bytesOf(pieces));
       expect(reading).toEqual({ values, stops: [], notes: [] });
     }
   });
@@ -315,5 +379,5 @@ describe.each(LANGUAGE_CODES)('what is written in %s', (language) => {
 
 test('CSV keeps a formula from running', async () => {
   const sheet = { name: '', headers: ['A', 'B'], rows: [['=1+1', { amount: '1250.50' }]] };
-  expect(await writeCsv(sheet, ENGLISH).text()).toContain(`"'=1+1",1250.50`);
+  expect([...writeCsv(sheet, ENGLISH)].join('')).toContain(`"'=1+1",1250.50`);
 });

@@ -1,9 +1,9 @@
-import writeXlsxFile from 'write-excel-file/universal';
+import { writeXlsx } from 'hucre/xlsx';
 import type { Workbook } from '../../sheets/export/workbook';
+
+const type = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 addEventListener('message', ({ data }: MessageEvent<Workbook>) => {
   // A rejection would not reach the page, but a reported error does.
-  writeXlsxFile(data)
-    .toBlob()
-    .then((blob) => postMessage(blob), reportError);
+  writeXlsx(data).then((bytes) => postMessage(new Blob([bytes as Uint8Array<ArrayBuffer>], { type })), reportError);
 });

@@ -21,16 +21,19 @@ export interface Surroundings {
   today: Today;
 }
 
+type Line = Row<'EventMenuLine'> | Row<'EventRequirement'>;
+
 interface Booked {
   source: Surroundings['source'];
   event: Row<'Event'>;
   blocks: Row<'VenueBlock'>[];
+  lines: Line[];
   status: EventStatus;
   bill: Bill;
 }
 
 interface Ordered extends Booked {
-  line: Row<'EventMenuLine'> | Row<'EventRequirement'>;
+  line: Line;
   block: Row<'VenueBlock'> | undefined;
 }
 
@@ -114,29 +117,60 @@ function functionsOf(booked: Booked): Values<'bookings'>[] {
   }));
 }
 
+const TABLES: Record<EventTable, Omit<Sheet, 'rows'> & { rowsOf: (booked: Booked) => Iterable<SheetCell[]> }> = {
+  events: {
+    name: message('terms.entities.Event'),
+    headers: EVENT_COLUMNS.map(([title]) => title),
+    rowsOf: (booked) => [EVENT_COLUMNS.map(([, cellOf]) => cellOf(booked))],
+  },
+  bookings: { ...sheetOf('bookings', []), rowsOf: (booked) => sheetOf('bookings', functionsOf(booked)).rows },
+  lines: {
+    name: message('sheets.export.lines'),
+    headers: LINE_COLUMNS.map(([title]) => title),
+    rowsOf: (booked) =>
+      booked.lines.map((line) => {
+        const ordered = { ...booked, line, block: blockOf(line, booked.blocks) };
+        return LINE_COLUMNS.map(([, cellOf]) => cellOf(ordered));
+      }),
+  },
+};
+
+function bookedIn(file: EventFile, { source, currency, today }: Surroundings): Booked | undefined {
+  const { event, blocks, menu, requirements } = file;
+  if (!event) return undefined;
+  const status = shownStatus({ status: event.status, end: wholeSpan(blocks).end }, today);
+  return {
+    source,
+    event,
+    blocks,
+    lines: [...menu, ...requirements],
+    status,
+    bill: billOf(file, event.rates, currency),
+  };
+}
+
+/** One table, which keeps nothing: it reads the files as its rows are asked for. */
+export function eventSheet(table: EventTable, files: () => Iterable<EventFile>, surroundings: Surroundings): Sheet {
+  const { name, headers, rowsOf } = TABLES[table];
+  function* rows() {
+    for (const file of files()) {
+      const booked = bookedIn(file, surroundings);
+      if (booked) yield* rowsOf(booked);
+    }
+  }
+  return { name, headers, rows: { [Symbol.iterator]: rows } };
+}
+
 /** Takes each file once and keeps only its cells, so that the files can be read a few at a time. */
 export async function eventSheets(
   files: Iterable<EventFile> | AsyncIterable<EventFile>,
-  { source, currency, today }: Surroundings,
+  surroundings: Surroundings,
 ): Promise<Record<EventTable, Sheet>> {
-  const [events, lines]: [SheetCell[][], SheetCell[][]] = [[], []];
-  const functions: Values<'bookings'>[] = [];
+  const empty = (table: EventTable) => ({ ...TABLES[table], rows: [] as SheetCell[][] });
+  const sheets = { events: empty('events'), bookings: empty('bookings'), lines: empty('lines') };
   for await (const file of files) {
-    const { event, blocks, menu, requirements } = file;
-    if (!event) continue;
-    const status = shownStatus({ status: event.status, end: wholeSpan(blocks).end }, today);
-    const bill = billOf(file, event.rates, currency);
-    const booked = { source, event, blocks, status, bill };
-    events.push(EVENT_COLUMNS.map(([, cellOf]) => cellOf(booked)));
-    functions.push(...functionsOf(booked));
-    for (const line of [...menu, ...requirements]) {
-      const ordered = { source, event, blocks, status, bill, line, block: blockOf(line, blocks) };
-      lines.push(LINE_COLUMNS.map(([, cellOf]) => cellOf(ordered)));
-    }
+    const booked = bookedIn(file, surroundings);
+    if (booked) for (const { rows, rowsOf } of Object.values(sheets)) rows.push(...rowsOf(booked));
   }
-  return {
-    events: { name: message('terms.entities.Event'), headers: EVENT_COLUMNS.map(([title]) => title), rows: events },
-    bookings: sheetOf('bookings', functions),
-    lines: { name: message('sheets.export.lines'), headers: LINE_COLUMNS.map(([title]) => title), rows: lines },
-  };
+  return sheets;
 }

@@ -10,7 +10,8 @@ export type SheetCell = Words | number | null | { amount: string } | { date: str
 export interface Sheet {
   name: Words;
   headers: Words[];
-  rows: SheetCell[][];
+  /** They may be gone through more than once. */
+  rows: Iterable<SheetCell[]>;
 }
 
 export function cellText(cell: SheetCell, speaker: Speaker): string {

@@ -1,18 +1,27 @@
+// One table as a file, piece by piece, so that a table of any length takes little memory.
+import { writeXlsxStream } from 'hucre/xlsx';
 import Papa from 'papaparse';
-import writeXlsxFile from 'write-excel-file/universal';
 import type { Speaker } from '../../rules/words/speaker';
 import { NEEDS_GUARD } from '../formula-guard';
-import { cellText, type Sheet } from './sheet';
-import { workbookOf } from './workbook';
+import { cellText, type Sheet, type SheetCell } from './sheet';
+import { layoutOf, valuesOf } from './workbook';
 
-/** Excel needs the byte-order mark to see UTF-8. */
-export function writeCsv({ headers, rows }: Sheet, speaker: Speaker): Blob {
-  const text = Papa.unparse(
-    [headers, ...rows].map((row) => row.map((cell) => cellText(cell, speaker))),
-    { escapeFormulae: NEEDS_GUARD },
-  );
-  return new Blob(['\ufeff', text, '\r\n'], { type: 'text/csv' });
+const PIECE_LENGTH = 65_536;
+
+export function* writeCsv({ headers, rows }: Sheet, speaker: Speaker): Iterable<string> {
+  const lineOf = (row: SheetCell[]) =>
+    `${Papa.unparse([row.map((cell) => cellText(cell, speaker))], { escapeFormulae: NEEDS_GUARD })}\r\n`;
+  // Excel needs the byte-order mark to see UTF-8.
+  let piece = `\ufeff${lineOf(headers)}`;
+  for (const row of rows) {
+    piece += lineOf(row);
+    if (piece.length < PIECE_LENGTH) continue;
+    yield piece;
+    piece = '';
+  }
+  yield piece;
 }
 
-export const writeXlsx = (sheets: Sheet[], speaker: Speaker): Promise<Blob> =>
-  writeXlsxFile(workbookOf(sheets, speaker)).toBlob();
+export const writeXlsx = (sheet: Sheet, speaker: Speaker) =>
+  // Node's streams can be iterated, which the browser's types do not say.
+  writeXlsxStream(valuesOf(sheet, speaker), layoutOf(sheet, speaker)) as unknown as AsyncIterable<Uint8Array>;

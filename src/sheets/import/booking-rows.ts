@@ -36,6 +36,8 @@ export type FunctionRow = BookingRow & Times & { venueId: string };
 export interface Booking {
   /** The first of its rows. */
   row: number;
+  /** Empty if it has none. */
+  reference: string;
   cells: EventCells;
   /** In order of start. */
   functions: FunctionRow[];
@@ -59,7 +61,7 @@ function eventCells(planning: Planning, rows: BookingRow[]): EventCells {
     for (const { row, cell } of others) {
       if (cell === first.cell || nameKey(String(cell)) === nameKey(String(first.cell))) continue;
       const problem = column === 'pax' ? 'sheets.plan.otherPax' : 'sheets.plan.disagrees';
-      planning.refuse(row, column, message(problem, { row: String(first.row) }));
+      planning.refuse(row, column, message(problem, { row: planning.rowName(first.row) }));
     }
     return first.cell;
   };
@@ -82,7 +84,10 @@ export function bookingOf(
   venues: Map<string, Row<'Venue'>[]>,
 ): Booking | undefined {
   const problemsBefore = planning.plan.problems.length;
+  const [{ row, values }] = rows;
+  const reference = values.reference ?? '';
+  planning.fits(row, 'reference', INPUTS.Event.reference, reference);
   const cells = eventCells(planning, rows);
-  const functions = rows.flatMap((row) => functionOf(planning, row, venues)).sort(byStart);
-  return planning.plan.problems.length > problemsBefore ? undefined : { row: rows[0].row, cells, functions };
+  const functions = rows.flatMap((each) => functionOf(planning, each, venues)).sort(byStart);
+  return planning.plan.problems.length > problemsBefore ? undefined : { row, reference, cells, functions };
 }

@@ -34,7 +34,7 @@ export const menuFields = (values: Values<'menu'>, held: Row<'MenuItem'> | undef
   unitPrice: values.unitPrice,
   kind: values.kind ?? held?.kind ?? 'item',
   perPerson: orElse(values.perPerson, false),
-  category: orElse(values.category, 'food'),
+  category: values.category ?? held?.category ?? 'food',
   description: orElse(values.description, ''),
 });
 

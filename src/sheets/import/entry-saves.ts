@@ -1,4 +1,4 @@
-// Catalogue entries travel several to a save, because every save of one reads the whole catalogue.
+// Catalogue entries travel several to a save, since each save is a round of checks, an outcome and a row of the outbox.
 import type { Change } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
 import { message } from '../../rules/words/message';

@@ -2,6 +2,7 @@
 import { clashMessage } from '../../rules/booking/conflicts';
 import { blockValues, DESCRIBE } from '../../rules/history/values';
 import { changeTo, type FieldsToSend } from '../../rules/records/changes';
+import { eventFile } from '../../rules/records/event-file';
 import { groupBy } from '../../rules/records/group-by';
 import { normalEmail } from '../../rules/records/inputs';
 import { mayBook } from '../../rules/records/permissions';
@@ -10,17 +11,20 @@ import { type Change, rowsOf } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
 import { nameKey } from '../../rules/records/twins';
 import type { Outcome } from '../../rules/save/save';
+import { clockOf, MINUTE_MS } from '../../rules/time/property-time';
 import { formatted, message, type Words } from '../../rules/words/message';
 import { fieldLabel, type StoredStatus } from '../../rules/words/vocabulary';
+import { titleOf } from '../columns';
+import { few } from '../read/problems';
 import type { Reading } from '../read/read-rows';
 import { type Booking, bookingOf, rowsByEvent } from './booking-rows';
 import { planEntrySaves } from './entry-saves';
-import { type Identified, idFor, sortOut } from './known-events';
+import { differences, differs } from './event-differences';
+import { type Identified, idFor, type Sorted, sortOut } from './known-events';
 import { type Planning } from './plan';
 
-/** A note names no more than this, since a column that was picked by mistake has a new value on every row. */
-const MOST_NAMED = 20;
-const few = (names: string[]) => (names.length > MOST_NAMED ? [...names.slice(0, MOST_NAMED), '…'] : names);
+const LONGEST_LIKELY_HOURS = 14;
+const FILES_PER_READ = 200;
 
 async function addTypes(planning: Planning, bookings: Booking[]): Promise<void> {
   const held = planning.named('EventType');
@@ -36,14 +40,16 @@ async function addTypes(planning: Planning, bookings: Booking[]): Promise<void> 
 }
 
 /** User ids by email. Whoever cannot see events cannot own one. */
-function ownersFor({ records, plan }: Planning, bookings: Booking[]): Map<string, string> {
+function ownersOf({ records }: Planning): Map<string, string> {
   const users = rowsOf(records.entries('User'), 'User').filter(({ role }) => mayBook(role));
-  const owners = new Map(users.map(({ email, id }) => [email, id]));
+  return new Map(users.map(({ email, id }) => [email, id]));
+}
+
+function noteUnknownOwners({ plan }: Planning, bookings: Booking[], owners: Map<string, string>): void {
   const unknown = new Set(
     bookings.flatMap(({ cells: { owner } }) => (owner && !owners.has(normalEmail(owner)) ? owner : [])),
   );
   if (unknown.size > 0) plan.notes.push(message('sheets.plan.unknownOwners', { names: few([...unknown]) }));
-  return owners;
 }
 
 const blocksOf = ({ id: eventId, functions }: Identified): Change[] =>
@@ -74,6 +80,7 @@ function detailsOf({ records }: Planning, { writes }: Outcome): Words[] {
       formatted('dots', [
         message(`terms.status.${event.status}`),
         message('terms.pax', { count: event.pax }),
+        labelled('reference', event.reference),
         event.clientName,
         event.clientNote,
         nameOf(records, event.typeId),
@@ -100,17 +107,74 @@ function planEvent(planning: Planning, booking: Identified, fields: FieldsToSend
 }
 
 /** A row that was pasted twice would charge its rental twice. A room can be meant twice, so it is only pointed out. */
-function noteRepeats({ plan }: Planning, bookings: Booking[]): void {
+function noteRepeats(planning: Planning, bookings: Booking[]): void {
   const rows = bookings.flatMap(({ functions }) =>
     [...groupBy(functions, ({ venueId, start, end }) => `${venueId} ${start} ${end}`).values()].flatMap((same) =>
-      same.slice(1).map(({ row }) => String(row)),
+      same.slice(1).map(({ row }) => planning.rowName(row)),
     ),
   );
-  if (rows.length > 0) plan.notes.push(message('sheets.plan.repeats', { rows: few(rows) }));
+  if (rows.length > 0) planning.plan.notes.push(message('sheets.plan.repeats', { rows: few(rows) }));
+}
+
+function noteLongFunctions(planning: Planning, bookings: Booking[]): void {
+  const rows = bookings
+    .flatMap(({ functions }) => functions)
+    .filter(({ start, end }) => Date.parse(end) - Date.parse(start) > LONGEST_LIKELY_HOURS * 60 * MINUTE_MS)
+    .map(({ row }) => planning.rowName(row));
+  if (rows.length > 0)
+    planning.plan.notes.push(message('sheets.plan.long', { hours: LONGEST_LIKELY_HOURS, rows: few(rows) }));
+}
+
+/** A Reference may have been given again, as for a yearly dinner, or the event's date corrected. */
+function settleMoved(planning: Planning, { fresh, known, moved }: Sorted): void {
+  const { plan, answers } = planning;
+  for (const booking of moved) {
+    const { row, reference, cells, functions, heldId, heldDate } = booking;
+    const filed = clockOf(functions[0]?.localStart ?? '').date;
+    if (!answers.moved) {
+      const question = message('sheets.question.moved', { name: cells.event, reference, held: heldDate, filed });
+      plan.questions.push({ row, topic: 'moved', message: question });
+      continue;
+    }
+    const isNew = answers.ticks?.moved?.[row] ?? answers.moved === 'new';
+    if (isNew) fresh.push(booking);
+    else known.push({ ...booking, id: heldId });
+    const dates = differs(titleOf('date'), formatted('date', filed), formatted('date', heldDate));
+    const problem = formatted('dots', [cells.event, reference, dates]);
+    const label = message('sheets.table.atRow', { row: planning.rowName(row), problem });
+    if (moved.length > 1) plan.ticks.push({ topic: 'moved', key: row, label, ticked: isNew });
+  }
+  fresh.sort((a, b) => a.row - b.row);
+}
+
+/** Comes after the new events are planned, since a row may repeat one of those. */
+async function listKnown({ hotel, plan, records }: Planning, known: Identified[], owners: Map<string, string>) {
+  for (let first = 0; first < known.length; first += FILES_PER_READ) {
+    await hotel.pause?.();
+    const batch = known.slice(first, first + FILES_PER_READ);
+    const files = await hotel.filesOf(batch.map(({ id }) => id));
+    for (const [at, booking] of batch.entries()) {
+      const { row, id, cells, functions } = booking;
+      const file = files[at]?.event ? files[at] : eventFile(records.ofEvent(id));
+      const found = differences(records, booking, file, owners);
+      const start = functions
+        .slice(0, 1)
+        .map(({ venueId, localStart }) =>
+          formatted('dots', [nameOf(records, venueId), formatted('dateTime', localStart)]),
+        );
+      plan.entries.push({
+        row,
+        outcome: 'skip',
+        name: cells.event,
+        details: [...start, ...found],
+        differs: found.length > 0,
+      });
+    }
+  }
 }
 
 export async function planBookings(planning: Planning, rows: Reading<'bookings'>['rows']): Promise<void> {
-  const { hotel, plan, records } = planning;
+  const { hotel, plan } = planning;
   const venues = planning.named('Venue');
   const bookings: Booking[] = [];
   for (const eventRows of rowsByEvent(rows)) {
@@ -119,22 +183,23 @@ export async function planBookings(planning: Planning, rows: Reading<'bookings'>
     if (booking) bookings.push(booking);
   }
 
-  const { fresh, known } = sortOut(bookings, hotel);
-  for (const { row, cells, functions } of known) {
-    const details = functions
-      .slice(0, 1)
-      .map((first) => formatted('dots', [nameOf(records, first.venueId), formatted('dateTime', first.localStart)]));
-    plan.entries.push({ row, outcome: 'skip', name: cells.event, details });
-  }
+  const sorted = sortOut(bookings, hotel);
+  settleMoved(planning, sorted);
+  if (plan.questions.length > 0) return;
+  const { fresh, known } = sorted;
 
   await addTypes(planning, fresh);
+  const types = planning.named('EventType');
+  const owners = ownersOf(planning);
   noteRepeats(planning, fresh);
-  const [types, owners] = [planning.named('EventType'), ownersFor(planning, fresh)];
+  noteLongFunctions(planning, fresh);
+  noteUnknownOwners(planning, fresh, owners);
   for (const booking of fresh) {
     await hotel.pause?.();
     const { event, clientName, clientNote, type, status, pax, optionDate, owner } = booking.cells;
     planEvent(planning, booking, {
       name: event,
+      reference: booking.reference,
       clientName: clientName ?? '',
       clientNote: clientNote ?? '',
       typeId: types.get(nameKey(type ?? ''))?.[0]?.id ?? null,
@@ -144,4 +209,5 @@ export async function planBookings(planning: Planning, rows: Reading<'bookings'>
       ownerId: owners.get(normalEmail(owner ?? '')) ?? hotel.actor.id,
     });
   }
+  await listKnown(planning, known, owners);
 }

@@ -7,6 +7,7 @@ import { nameKey } from '../../rules/records/twins';
 import { message, type Words } from '../../rules/words/message';
 import { fieldLabel } from '../../rules/words/vocabulary';
 import type { Column, Values } from '../columns';
+import { few } from '../read/problems';
 import type { Reading } from '../read/read-rows';
 import { menuFields, requirementFields, venueFields } from './entry-fields';
 import { type EntryChange, planEntrySaves } from './entry-saves';
@@ -36,13 +37,17 @@ function matchRows<K extends CatalogueKind>(planning: Planning, kind: K, rows: R
   const matches = [...groupBy(named, ({ values }) => nameKey(values.name))].flatMap(([key, namesakes]) =>
     namesakes.flatMap(({ row, values }, at) => {
       if (at > 0 && values.active !== false) {
-        planning.refuse(row, 'name', message('sheets.plan.twice', { row: String(namesakes[0].row) }));
+        planning.refuse(row, 'name', message('sheets.plan.twice', { row: planning.rowName(namesakes[0].row) }));
         return [];
       }
       const held = catalogue.get(key)?.[at];
       return { row, values, held, id: held?.id ?? planning.hotel.newId() };
     }),
   );
+  const inactive = matches.flatMap(({ values, held }) =>
+    held?.active === false && (values.active ?? null) === null ? held.name : [],
+  );
+  if (inactive.length > 0) planning.plan.notes.push(message('sheets.plan.stayInactive', { names: few(inactive) }));
   return matches.sort((a, b) => a.row - b.row);
 }
 
@@ -94,20 +99,32 @@ function listChanges({ plan, records, hotel }: Planning, changes: EntryChange[])
 async function planItems<K extends 'menu' | 'requirements'>(
   planning: Planning,
   kind: K,
-  rows: Rows<K>,
+  matches: Match<K>[],
   fieldsOf: (values: Values<K>, held: Match<K>['held']) => Fields,
 ): Promise<void> {
-  const changes = matchRows(planning, kind, rows).flatMap(
+  const changes = matches.flatMap(
     (match) => changeFor(planning, kind, match, fieldsOf(match.values, match.held)) ?? [],
   );
   await planEntrySaves(planning, changes);
   listChanges(planning, changes);
 }
 
-export const planMenu = (planning: Planning, rows: Rows<'menu'>) => planItems(planning, 'menu', rows, menuFields);
+export async function planMenu(planning: Planning, rows: Rows<'menu'>): Promise<void> {
+  const { plan, answers } = planning;
+  const matches = matchRows(planning, 'menu', rows);
+  const saysNothing = rows.every(({ values }) => typeof values.perPerson !== 'boolean');
+  const open = saysNothing ? matches.filter(({ held }) => !held) : [];
+  if (answers.pricing) for (const { values } of open) values.perPerson = answers.pricing === 'person';
+  else if (open[0] && answers.unattended) plan.notes.push(message('sheets.plan.flatPrices'));
+  else if (open[0]) {
+    const question = message('sheets.question.pricing', { name: open[0].values.name });
+    return void plan.questions.push({ topic: 'pricing', message: question });
+  }
+  await planItems(planning, 'menu', matches, menuFields);
+}
 
 export const planRequirements = (planning: Planning, rows: Rows<'requirements'>) =>
-  planItems(planning, 'requirements', rows, requirementFields);
+  planItems(planning, 'requirements', matchRows(planning, 'requirements', rows), requirementFields);
 
 export async function planVenues(planning: Planning, rows: Rows<'venues'>): Promise<void> {
   const matches = matchRows(planning, 'venues', rows);

@@ -1,5 +1,6 @@
 // What a file's rows would do to a hotel, worked out without changing it.
 import type { WritableEntity } from '../../rules/records/entities';
+import type { EventFile } from '../../rules/records/event-file';
 import { groupBy } from '../../rules/records/group-by';
 import { against, type FieldRule, INPUTS } from '../../rules/records/inputs';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
@@ -9,12 +10,14 @@ import type { EventBrief } from '../../rules/records/summary';
 import { nameKey } from '../../rules/records/twins';
 import { applySave, type Outcome } from '../../rules/save/save';
 import { missing } from '../../rules/save/saving';
-import type { Message, Words } from '../../rules/words/message';
+import type { Words } from '../../rules/words/message';
 import type { Column } from '../columns';
-import type { Problem } from '../read/problems';
-import type { Heading } from '../read/table';
+import type { Answers } from '../read/conventions';
+import { type Place, rowName } from '../read/places';
+import type { Findings, Problem } from '../read/problems';
+import type { Table } from '../read/table';
 
-export type KnownEvent = Pick<EventBrief, 'id' | 'name' | 'clientName' | 'status'> & {
+export type KnownEvent = Pick<EventBrief, 'id' | 'name' | 'clientName' | 'reference' | 'status'> & {
   blocks: readonly { venueId: string; localStart: string }[];
 };
 
@@ -23,6 +26,7 @@ export interface Destination {
   source: RecordSource;
   /** Every one of them, since a device's source holds only a few. */
   events: Iterable<KnownEvent>;
+  filesOf: (eventIds: string[]) => EventFile[] | Promise<EventFile[]>;
   actor: Actor;
   now: string;
   newId: () => string;
@@ -33,11 +37,12 @@ export interface Destination {
 export const OUTCOMES = ['add', 'update', 'skip'] as const;
 
 /** One catalogue entry or event, under the first of its rows. */
-export interface Entry {
-  row: number;
+export interface Entry extends Place {
   outcome: (typeof OUTCOMES)[number];
   name: string;
   details: Words[];
+  /** Of an event that is skipped, though its rows say something else than the hotel has. */
+  differs?: boolean;
 }
 
 export interface PlannedSave {
@@ -45,25 +50,24 @@ export interface PlannedSave {
   changes: Change[];
 }
 
-export interface Plan {
+export interface Plan extends Findings {
   entries: Entry[];
-  problems: Problem[];
   /** The definites that come in as tentative, each with what it clashes with. */
   demoted: Problem[];
-  notes: Message[];
   /** In the order in which they must be made. */
   saves: PlannedSave[];
 }
 
 /** A plan in the making, with the hotel's records as its saves so far would leave them. */
 export class Planning {
-  readonly plan: Plan = { entries: [], problems: [], demoted: [], notes: [], saves: [] };
+  readonly plan: Plan = { entries: [], problems: [], questions: [], ticks: [], demoted: [], notes: [], saves: [] };
   readonly records: Overlay;
   readonly property: Row<'Property'>;
 
   constructor(
     readonly hotel: Destination,
-    private readonly headings: Heading[],
+    private readonly table: Table,
+    readonly answers: Answers,
   ) {
     this.records = new Overlay(hotel.source);
     const property = findRow(hotel.source, 'Property', hotel.actor.propertyId);
@@ -71,8 +75,12 @@ export class Planning {
     this.property = property;
   }
 
+  rowName(row: number): Words {
+    return rowName(this.table.sheets, row);
+  }
+
   refuse(row: number, column: Column | undefined, message: Words): void {
-    const header = column && this.headings.find((heading) => heading.column === column)?.header;
+    const header = column && this.table.headings.find((heading) => heading.column === column)?.header;
     this.plan.problems.push({ row, header, message });
   }
 

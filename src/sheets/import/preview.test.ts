@@ -1,71 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
-import { afterAll, describe, expect, test } from 'vitest';
-import { booking, create, gala, PASSWORD, patch, ZONE } from '../../../test/support/changes';
-import { scratchFolder } from '../../../test/support/server';
-import { eventFile } from '../../rules/records/event-file';
-import { rowsOf } from '../../rules/records/records';
-import { todayAt } from '../../rules/time/property-time';
+import { describe, expect, test } from 'vitest';
+import { booking, create, gala, PASSWORD, patch } from '../../../test/support/changes';
+import { bookings, newHotel } from '../../../test/support/importing';
+import { bytesOf, workbook } from '../../../test/support/spreadsheets';
 import { ENGLISH } from '../../rules/words/speaker';
-import { writeChanges } from '../../server/commit';
-import { Database } from '../../server/database/database';
-import { eventIdsIn } from '../../server/database/event-ids';
-import { addProperty } from '../../server/properties';
-import { menuSheet, requirementSheet, venueSheet } from '../export/catalogue-sheets';
-import { eventSheets } from '../export/event-sheets';
 import { writeCsv, writeXlsx } from '../export/write';
-import { describeProblem } from '../read/problems';
-import { openTable } from '../read/table';
-import { previewImport } from './preview';
-
-const NOW = '2027-01-05T12:00:00.000Z';
-const database = new Database(join(scratchFolder(), 'banquet.db'));
-afterAll(() => database.close());
-
-const VENUES = 'Name,Capacity,Parts\nBallroom,500,a + B\nA,200,\nB,200,\nCellar,40,';
-const HEADER = 'Reference,Event,Client,Status,Pax,Venue,Date,Start,End';
-const bookings = (...rows) => [HEADER, ...rows].join('\n');
-
-async function newHotel(venues = VENUES) {
-  const actor = await addProperty(
-    database,
-    { name: 'Aurora', currency: 'EUR', timezone: ZONE },
-    { email: `${randomUUID()}@example.com`, password: PASSWORD },
-  );
-  const source = database.records(actor.propertyId);
-  const save = (...changes) => database.transaction(() => writeChanges(database, actor, changes, new Date(NOW)));
-  const files = () => eventIdsIn(database, actor.propertyId).map((id) => eventFile(source.ofEvent(id)));
-  const entries = (entity) => rowsOf(source.entries(entity), entity).sort((a, b) => a.name.localeCompare(b.name));
-
-  async function preview(kind, file) {
-    const table = await openTable(kind, typeof file === 'string' ? Buffer.from(file) : file, 'list');
-    const events = files().map(({ event, blocks }) => ({ ...event, blocks }));
-    const plan = await previewImport(table, {}, { source, events, actor, now: NOW, newId: randomUUID });
-    return {
-      saves: plan.saves,
-      outcomes: plan.entries.map(({ outcome }) => outcome),
-      details: plan.entries.map(({ details }) => details.map(ENGLISH.say)),
-      problems: plan.problems.map(describeProblem).map(ENGLISH.say),
-      demoted: plan.demoted.map(describeProblem).map(ENGLISH.say),
-      notes: plan.notes.map(ENGLISH.say),
-    };
-  }
-  async function take(kind, file) {
-    const plan = await preview(kind, file);
-    expect(plan.problems).toEqual([]);
-    for (const { changes } of plan.saves) save(...changes);
-    return plan;
-  }
-  const sheets = async () => ({
-    venues: venueSheet(entries('Venue'), source),
-    menu: menuSheet(entries('MenuItem')),
-    requirements: requirementSheet(entries('RequirementItem')),
-    ...(await eventSheets(files(), { source, currency: 'EUR', today: todayAt(NOW, ZONE) })),
-  });
-  if (venues) await take('venues', venues);
-  const venue = (name) => entries('Venue').find((row) => row.name === name);
-  return { actor, save, files, entries, venue, preview, take, sheets };
-}
 
 describe('catalogues', () => {
   test('a match is updated only in the columns that the file has', async () => {
@@ -88,6 +26,40 @@ describe('catalogues', () => {
     await hotel.take('menu', 'Name,Price,Active,Description\nGala dinner,50,no,Soup');
     await hotel.take('menu', 'Name,Price,Active,Description\nGALA  dinner,55,,');
     expect(hotel.entries('MenuItem')).toMatchObject([{ unitPrice: '55.00', active: false, description: '' }]);
+  });
+
+  test('new menu items that say nothing of their pricing are asked about', async () => {
+    const hotel = await newHotel('');
+    const onScreen = { unattended: false };
+    expect((await hotel.take('menu', 'Name,Price\nCake,70')).notes).toEqual([expect.stringContaining('a flat price')]);
+    expect((await hotel.take('menu', 'Name,Price\nCake,75', onScreen)).outcomes).toEqual(['update']);
+    const file = 'Name,Price\nCake,75\nLunch,30';
+    expect(await hotel.preview('menu', file, onScreen)).toMatchObject({
+      questions: [expect.stringContaining('“Lunch”')],
+      saves: [],
+    });
+    await hotel.take('menu', file, { ...onScreen, pricing: 'person' });
+    expect(hotel.entries('MenuItem').map(({ perPerson }) => perPerson)).toEqual([false, true]);
+  });
+
+  test('an empty Category changes nothing', async () => {
+    const hotel = await newHotel('');
+    await hotel.take('menu', 'Name,Price,Category\nPils,4,Beverage');
+    await hotel.take('menu', 'Name,Price,Category\nPils,5,\nSoup,6,');
+    expect(hotel.entries('MenuItem').map(({ category }) => category)).toEqual(['beverage', 'food']);
+  });
+
+  test('a row with a retired venue’s name is that venue, and is told how to bring it back', async () => {
+    const hotel = await newHotel();
+    const { id } = hotel.venue('Cellar');
+    hotel.save(...booking(hotel.venue('Cellar'), '2027-03-20 18:00-22:00'));
+    await hotel.take('venues', 'Name,Capacity,Active\nCellar,40,no');
+    expect(await hotel.take('venues', 'Name,Capacity\nCellar,40')).toMatchObject({
+      outcomes: ['skip'],
+      notes: [expect.stringContaining('inactive: Cellar. To bring one back')],
+    });
+    await hotel.take('venues', 'Name,Capacity,Active\nCellar,40,yes');
+    expect(hotel.entries('Venue').filter(({ name }) => name === 'Cellar')).toMatchObject([{ id, active: true }]);
   });
 
   test.each([
@@ -195,11 +167,49 @@ describe('bookings', () => {
     expect(notes).toEqual([expect.stringContaining('Wedding'), expect.stringContaining('Kim')]);
   });
 
+  test('an event is never given to operations staff', async () => {
+    const hotel = await newHotel();
+    const cook = { email: 'cook@import.example', displayName: 'Cook', role: 'operations', department: 'kitchen' };
+    hotel.save(create('User', { ...cook, password: PASSWORD }));
+    const file = `Event,Owner,Pax,Venue,Date,Start,End\nOne,${cook.email},9,A,2027-03-20,8:00,9:00`;
+    expect((await hotel.take('bookings', file)).notes).toEqual([expect.stringContaining(cook.email)]);
+    expect(hotel.files()[0].event.ownerId).toBe(hotel.actor.id);
+  });
+
+  test('a function of over 14 hours is pointed out', async () => {
+    const file = bookings(',One,,,9,A,2027-03-20,08:00,22:00', ',Two,,,9,B,2027-03-20,08:00,22:01');
+    expect((await (await newHotel()).preview('bookings', file)).notes).toEqual([
+      expect.stringMatching(/over 14 hours.*: 3\.$/),
+    ]);
+  });
+
+  test('picked sheets are one table, whose rows are named with their sheet', async () => {
+    const hotel = await newHotel();
+    const sheet = (name, ...rows) => [
+      name,
+      ...bookings(...rows)
+        .split('\n')
+        .map((row) => row.split(',')),
+    ];
+    const file = (pax) =>
+      workbook(
+        sheet('March', '7,Fair,,,9,A,2027-03-31,08:00,18:00'),
+        ['Notes', ['Ask Kim']],
+        sheet('April', `7,Fair,,,${pax},A,2027-04-01,08:00,18:00`),
+      );
+    const picks = { sheets: ['March', 'april'] };
+    expect((await hotel.preview('bookings', await file(10), picks)).problems).toEqual([
+      expect.stringMatching(/^Row 2 \(April\), column “Pax”: This differs from row 2 \(March\)/),
+    ]);
+    await hotel.take('bookings', await file(9), picks);
+    expect(hotel.files().map(({ blocks }) => blocks.length)).toEqual([2]);
+  });
+
   test('wherever a run stopped, another finishes it and books nothing twice', async () => {
     const file = bookings(
       '1,Gala,Acme,Cancelled,9,A,2027-03-20,18:00,22:00',
       '2,Gala,Acme,Definite,9,A,2027-03-20,18:00,22:00',
-      '3,GALA,Acme,Definite,9,A,2027-03-20,18:00,23:00',
+      ',GALA,Acme,Definite,9,A,2027-03-20,18:00,23:00',
       '4,Gala,Other,Hold,9,A,2027-03-20,18:00,22:00',
     );
     for (const stop of [0, 1, 2, 3]) {
@@ -224,10 +234,10 @@ describe('bookings', () => {
 });
 
 describe('exports', () => {
-  const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+  const csvOf = (sheet) => [...writeCsv(sheet, ENGLISH)].join('');
 
   test.each([
-    ['.xlsx', (sheet) => writeXlsx([sheet], ENGLISH)],
+    ['.xlsx', (sheet) => writeXlsx(sheet, ENGLISH)],
     ['CSV', (sheet) => writeCsv(sheet, ENGLISH)],
   ])('import into another hotel unchanged as %s', async (_, write) => {
     const [from, to] = [await newHotel(), await newHotel('')];
@@ -248,14 +258,14 @@ describe('exports', () => {
     );
     const sent = await from.sheets();
     for (const kind of ['venues', 'menu', 'requirements', 'bookings'])
-      await to.take(kind, await bytesOf(await write(sent[kind])));
+      await to.take(kind, await bytesOf(write(sent[kind])));
     const got = await to.sheets();
-    const text = async (sheet) =>
-      (await writeCsv(sheet, ENGLISH).text())
+    const text = (sheet) =>
+      csvOf(sheet)
         .replace(/[\da-f-]{36}/g, '')
         .split('\r\n')
         .sort();
-    for (const kind of Object.keys(sent)) expect(await text(got[kind])).toEqual(await text(sent[kind]));
+    for (const kind of Object.keys(sent)) expect(text(got[kind])).toEqual(text(sent[kind]));
   });
 
   test('give each event’s charges, and its lines', async () => {
@@ -269,10 +279,10 @@ describe('exports', () => {
       ...gala({ ballroom: hotel.venue('A'), dinner, projector }, '2027-03-20 18:00-22:00', { rates }),
     );
     const { events, lines } = await hotel.sheets();
-    expect(await writeCsv(events, ENGLISH).text()).toMatch(
+    expect(csvOf(events)).toMatch(
       /Rental,Food,Beverage,Other,Total,Service charge,Tax,Payable.*\s+.*,2000.00,10000.00,0.00,300.00,12300.00,1000.00,700.00,14000.00,No/,
     );
-    expect(await writeCsv(lines, ENGLISH).text()).toMatch(
+    expect(csvOf(lines)).toMatch(
       /2027-03-20,,,A,Dinner,Food,Kitchen,200,50.00,10000.00,\s.*Projector,Other,AV,1,300.00,300.00/s,
     );
   });

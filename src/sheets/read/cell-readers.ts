@@ -2,7 +2,7 @@ import { readAmount } from '../../rules/money/typed-numbers';
 import type { PlainKey } from '../../rules/words/catalogue';
 import { type Message, message } from '../../rules/words/message';
 import { CHOICES, type ChoiceType, type ValueType } from '../columns';
-import { plainly, type Sense, type Topic } from './conventions';
+import { type CellTopic, plainly, type Sense } from './conventions';
 import { senseDate } from './dates';
 import { type Cell, textOf } from './grid';
 import { wordKey, wordsFor } from './lexicon';
@@ -13,7 +13,7 @@ export interface CellReader {
   sense: (cell: Cell) => Sense<unknown>;
   /** Says why a cell is unreadable. Text always reads. */
   problem?: (value: string) => Message;
-  topic?: Topic;
+  topic?: CellTopic;
 }
 
 const oneLine = (cell: Cell) => textOf(cell).replace(/\s*[\n\t]\s*/g, ' ');

@@ -1,4 +1,7 @@
 import { analyse } from 'chardet';
+import { best } from './best';
+import { tidy } from './grid';
+import { quoted } from './problems';
 
 const CHINESE = 'GB18030';
 const EAST_ASIAN = [CHINESE, 'Big5', 'Shift_JIS', 'EUC-KR'];
@@ -39,16 +42,71 @@ function legacyEncoding(bytes: Uint8Array): string {
   return matches.some(({ name }) => name === CHINESE) ? CHINESE : CYRILLIC;
 }
 
-/** `guessed` names the encoding of a file that does not declare one and is not UTF-8. */
-export function decode(bytes: Uint8Array): { text: string; guessed?: string } {
-  const as = (encoding: string) => new TextDecoder(encoding).decode(bytes);
-  if (bytes[0] === 0xff && bytes[1] === 0xfe) return { text: as('utf-16le') };
-  if (bytes[0] === 0xfe && bytes[1] === 0xff) return { text: as('utf-16be') };
+/** The encodings that spreadsheets on Windows and the Mac write CSV in. */
+const USUAL = [
+  WESTERN,
+  CENTRAL,
+  CYRILLIC,
+  ...[1253, 1254, 1255, 1256, 1257, 1258, 874].map((page) => `windows-${page}`),
+];
+const OFFERED = [...USUAL, 'macintosh', ...EAST_ASIAN];
+
+export interface Guess {
+  encoding: string;
+  /** A cell of the file, as this encoding reads it. */
+  sample: string;
+}
+
+/** Undefined if the bytes are not text in that encoding. */
+function strictly(encoding: string, bytes: Uint8Array): string | undefined {
+  const decoder = new TextDecoder(encoding, { fatal: true });
   try {
-    return { text: new TextDecoder('utf-8', { fatal: true }).decode(bytes) };
-  } catch {
-    const guessed = legacyEncoding(bytes);
     // Unless it streams, Node 20 reads windows-1252 as Latin-1, which has no euro sign.
-    return { text: new TextDecoder(guessed).decode(bytes, { stream: true }), guessed };
+    return decoder.decode(bytes, { stream: true }) + decoder.decode();
+  } catch {
+    return undefined;
   }
+}
+
+export function isEncoding(name: string): boolean {
+  try {
+    return Boolean(new TextDecoder(name));
+  } catch {
+    return false;
+  }
+}
+
+/** The cell that depends most on the encoding: a short one below the first line, with the most kinds of accent. */
+function tellingCell(bytes: Uint8Array): Uint8Array {
+  const accent = bytes.findIndex((byte) => byte > 0x7f);
+  const start = Math.max(bytes.lastIndexOf(0x0a, Math.max(0, accent)) + 1, accent - 1000);
+  const text = String.fromCharCode(...bytes.subarray(start, start + SAMPLE_BYTES));
+  const firstLineEnd = start === 0 ? text.search(/[\r\n]/) : 0;
+  const cells = [...text.matchAll(/[^\t\r\n,;"]+/g)].filter(([cell]) => /[\x80-\xff]/.test(cell));
+  const score = ({ 0: cell, index }: RegExpExecArray) =>
+    new Set(cell.match(/[\x80-\xff]/g)).size + (index > firstLineEnd ? 512 : 0) + (cell.length <= 60 ? 256 : 0);
+  return Uint8Array.from(best(cells, score)?.[0] ?? '', (letter) => letter.charCodeAt(0));
+}
+
+/** The encoding that was used, and then the others that can read the file's sample. */
+function guessesFor(bytes: Uint8Array, used: string): Guess[] {
+  const cell = tellingCell(bytes);
+  const sample = new TextDecoder(used).decode(cell, { stream: true });
+  const others = OFFERED.filter((encoding) => encoding !== used).flatMap((encoding) => {
+    const text = strictly(encoding, cell);
+    return text === undefined ? [] : { encoding, sample: quoted(tidy(text)) };
+  });
+  return [{ encoding: used, sample: quoted(tidy(sample)) }, ...others];
+}
+
+/** A byte-order mark outranks a chosen encoding. There is no text if the chosen one cannot read the file. */
+export function decode(bytes: Uint8Array, chosen?: string): { text?: string; guesses: Guess[] } {
+  const marked = (...mark: number[]) => mark.every((byte, index) => bytes[index] === byte);
+  if (marked(0xff, 0xfe)) return { text: new TextDecoder('utf-16le').decode(bytes), guesses: [] };
+  if (marked(0xfe, 0xff)) return { text: new TextDecoder('utf-16be').decode(bytes), guesses: [] };
+  const unicode = strictly('utf-8', bytes);
+  if (unicode !== undefined && (!chosen || marked(0xef, 0xbb, 0xbf))) return { text: unicode, guesses: [] };
+  const encoding = chosen ?? legacyEncoding(bytes);
+  const text = chosen ? strictly(chosen, bytes) : new TextDecoder(encoding).decode(bytes, { stream: true });
+  return { text, guesses: unicode === undefined ? guessesFor(bytes, encoding) : [] };
 }

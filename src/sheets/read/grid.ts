@@ -11,10 +11,21 @@ export const TOP_ROWS = 50;
 /** Empty is ''. A Date is a spreadsheet's date or time, with its clock reading as UTC. */
 export type Cell = string | number | boolean | Date;
 
+interface Origin {
+  /** Merged down from a row above. */
+  carried?: boolean;
+  /** An unsolved one has no stored result. */
+  formula?: 'solved' | 'unsolved';
+}
+
 export interface GridRow {
   /** As a spreadsheet numbers it, counting titles and empty rows. */
   row: number;
   cells: Cell[];
+  /** By index, for the cells that were not simply typed. */
+  origins?: Record<number, Origin>;
+  hidden?: boolean;
+  mergedAcross?: boolean;
 }
 
 /** One sheet, without its empty rows. */
@@ -23,9 +34,15 @@ export interface Grid {
   rows: GridRow[];
 }
 
+/** A workbook's sheet, whether or not it was read. */
+export interface Tab {
+  name: string;
+  hidden: boolean;
+}
+
 export interface Contents {
+  tabs: Tab[];
   grids: Grid[];
-  notes: Message[];
   /** Whether a sheet was passed over for its size. */
   oversized: boolean;
 }

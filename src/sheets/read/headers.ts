@@ -8,6 +8,19 @@ const SETUP = /^([^:：]+)[:：]\s*(\S.*)$/;
 const DIRECTION_MARKS = /[\u2066-\u2069]/g;
 const LONGEST_HEADER = 250;
 
+const priceWords = () => wordsFor('sheets.alsoHeaded.unitPrice', 'sheets.column.unitPrice');
+const CURRENCY = /\p{Sc}|\b(?!PAX)[A-Z]{3}\b|元/gu;
+
+/** As "Price (per person)", "Preis p. P." and "EUR/person" do, and "Price (for 10 people)" does not. */
+export function saysPerPerson(header: string): boolean {
+  const phrases = wordsFor('sheets.alsoTyped.perPerson');
+  const price = new RegExp(priceWords().join('|'));
+  return header
+    .slice(0, LONGEST_HEADER)
+    .split(/[()（）[\],;/／]/)
+    .some((part) => phrases.includes(wordKey(part.replace(CURRENCY, '')).replace(price, '')));
+}
+
 /** Gives the column that each cell of a header row stands for, or undefined where it is not known. */
 export function headerMatcher(kind: Kind): (cells: Cell[]) => (Column | undefined)[] {
   const fieldsBy = (group: string) =>
@@ -28,10 +41,15 @@ export function headerMatcher(kind: Kind): (cells: Cell[]) => (Column | undefine
     const keys = headers.map((header) => wordKey(header.replace(UNIT, '')));
     const titled = keys.map((key) => titles.get(key));
     // Another name for a column counts only if no header has its proper title.
-    return headers.map((header, index) => {
+    const columns = headers.map((header, index) => {
       const other = otherNames.get(keys[index] ?? '');
       return titled[index] ?? (other && !titled.includes(other) ? other : setupColumn(header));
     });
+    if (kind !== 'menu' || columns.includes('unitPrice')) return columns;
+    // Beside a price, "Price per person" heads a Yes or No. Alone it is the price.
+    const isPrice = (header: string) => priceWords().some((word) => wordKey(header).includes(word));
+    const price = headers.findIndex((header) => isPrice(header) && saysPerPerson(header));
+    return columns.map((column, index) => (index === price ? 'unitPrice' : column));
   };
 }
 

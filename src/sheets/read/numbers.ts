@@ -19,6 +19,9 @@ function amountIn(text: string, currency: string): string | undefined {
 /** Drops zeros past the second decimal, which say nothing. */
 const shortened = (text: string) => text.replace(/(?<=[.,]\d\d)0{2,}(?=\D*$)|(?<=^\D*0[.,]\d\d)0(?=\D*$)/, '');
 
+/** Half up. Fifteen digits hide the binary noise that would round 1.005 down. */
+export const toCents = (amount: number): number => Math.round(Number((amount * 100).toPrecision(15))) / 100;
+
 export function senseAmount(cell: Cell, currency: string): Sense<string> {
   const text = textOf(cell).normalize('NFKC');
   if (typeof cell === 'number' || EXPONENT.test(text)) {

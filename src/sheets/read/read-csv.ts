@@ -2,7 +2,6 @@ import Papa from 'papaparse';
 import { message } from '../../rules/words/message';
 import { unguarded } from '../formula-guard';
 import { best } from './best';
-import { decode } from './decode';
 import {
   type Contents,
   type GridRow,
@@ -36,12 +35,7 @@ function separatorOf(text: string, knownHeaders: (cells: string[]) => number): s
   return best(SEPARATORS, score) ?? ',';
 }
 
-export function readCsv(
-  bytes: Uint8Array,
-  file: string,
-  knownHeaders: (cells: string[]) => number,
-): Contents | Refused {
-  const { text: decoded, guessed } = decode(bytes);
+export function readCsv(decoded: string, file: string, knownHeaders: (cells: string[]) => number): Contents | Refused {
   if (looksBinary(decoded)) return unreadable(file);
   const lines = decoded.replace(/\r\n?/g, '\n');
   const delimiter = separatorOf(lines, knownHeaders);
@@ -63,6 +57,5 @@ export function readCsv(
       if (refused) parser.abort();
     },
   });
-  const notes = guessed ? [message('sheets.note.encoding', { encoding: guessed })] : [];
-  return refused ?? { grids: [{ name: '', rows }], notes, oversized: false };
+  return refused ?? { tabs: [], grids: [{ name: '', rows }], oversized: false };
 }

@@ -21,14 +21,18 @@
         } @else {
           <p role="status">{{ words.t(status()) }}</p>
         }
+        @if (offers(); as offered) {
+          <app-file-picks [offers]="offered" [read]="asRead()?.sheets ?? []" [(picks)]="picks" />
+        }
         @for (question of questions(); track question.topic) {
           <p class="message caution" [id]="'question-' + question.topic">{{ words.say(describe(question)) }}</p>
           <app-segments
             [attr.aria-labelledby]="'question-' + question.topic"
-            [choices]="choices[question.topic]"
+            [choices]="choices.get(question.topic) ?? []"
             [value]="answers()[question.topic]"
             (valueChange)="answer(question.topic, $event)"
           />
+          <app-row-ticks [topic]="question.topic" [ticks]="ticks()" (changed)="tick($event)" />
         }
         @if (table(); as current) {
           <app-column-picker

@@ -2,12 +2,14 @@ import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, res
 import { sameValue } from '../../../rules/records/records';
 import { Refusal } from '../../../rules/records/refusal';
 import { message } from '../../../rules/words/message';
+import { keysOf } from '../../../rules/words/vocabulary';
 import { type Kind, KINDS, neededBy, titleOf } from '../../../sheets/columns';
 import { type Sheet, sheetOf } from '../../../sheets/export/sheet';
 import type { Preview } from '../../../sheets/import/preview';
-import { ANSWERS, type Answers, type Convention, type Topic } from '../../../sheets/read/conventions';
-import { describeProblem, type Question } from '../../../sheets/read/problems';
-import type { Table } from '../../../sheets/read/table';
+import { type Answer, ANSWERS, type Answers, type Topic } from '../../../sheets/read/conventions';
+import type { Refused } from '../../../sheets/read/grid';
+import { describeProblem, type Question, type Tick } from '../../../sheets/read/problems';
+import type { Offers, Picks, Table } from '../../../sheets/read/table';
 import { Clock } from '../../data/clock';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
@@ -21,25 +23,29 @@ import { Segments } from '../../ui/segments';
 import { ExportButton } from '../export-button';
 import { breather } from './breather';
 import { ColumnPicker } from './column-picker';
+import { FilePicks } from './file-picks';
 import { PreviewView } from './preview-view';
 import { ProgressView, type Queued } from './progress-view';
+import { RowTicks } from './row-ticks';
 
-async function tableIn(kind: Kind, file: File): Promise<Table> {
+async function tableIn(kind: Kind, file: File, picks: Picks): Promise<(Table | Refused) & Offers> {
   const { openTable, sizeProblem } = await import('../../../sheets/read/table');
   const problem = sizeProblem(file.size);
-  const table = problem ? { problem } : await openTable(kind, new Uint8Array(await file.arrayBuffer()), file.name);
-  if ('problem' in table) throw new Refusal('invalid', table.problem);
-  return table;
+  if (problem) throw new Refusal('invalid', problem);
+  return openTable(kind, new Uint8Array(await file.arrayBuffer()), file.name, picks);
 }
+
+const choicesOn = (topic: Topic) =>
+  ANSWERS[topic].map((value) => ({ value, label: message(`sheets.answer.${value}`) }));
 
 const layoutOf = ({ kind, headings }: Table) => [kind, headings.map(({ index, header }) => [index, header])];
 
 /** What the admin agreed to, which leaves out the ids that each planning draws anew. */
-const gistOf = ({ entries, problems, demoted }: Preview) => [entries, problems, demoted];
+const gistOf = ({ entries, problems, questions, demoted }: Preview) => [entries, problems, questions, demoted];
 
 @Component({
   selector: 'app-import-page',
-  imports: [Page, Segments, ExportButton, ColumnPicker, PreviewView, ProgressView],
+  imports: [Page, Segments, ExportButton, ColumnPicker, FilePicks, PreviewView, ProgressView, RowTicks],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './import-page.html',
   styles: `
@@ -67,11 +73,22 @@ export class ImportPage {
   protected readonly attempt = new Attempt();
   protected readonly queued = signal<Queued | undefined>(undefined);
 
-  protected readonly opened = resource({
-    params: () => this.file() && { kind: this.kind(), file: this.file() as File },
-    loader: ({ params }) => tableIn(params.kind, params.file),
+  protected readonly picks = linkedSignal({ source: () => [this.file(), this.kind()], computation: (): Picks => ({}) });
+  private readonly opening = resource({
+    params: () => this.file() && { kind: this.kind(), file: this.file() as File, picks: this.picks() },
+    loader: ({ params }) => tableIn(params.kind, params.file, params.picks),
   });
-  protected readonly asRead = computed(() => (this.opened.hasValue() ? this.opened.value() : undefined));
+  private readonly opened = computed(() => (this.opening.hasValue() ? this.opening.value() : undefined));
+  protected readonly asRead = computed(() => {
+    const opened = this.opened();
+    return opened && !('problem' in opened) ? opened : undefined;
+  });
+  /** They stay on the screen while the file is read again with another pick. */
+  protected readonly offers = linkedSignal<{ file?: File; offers?: Offers }, Offers | undefined>({
+    source: () => ({ file: this.file(), offers: this.opened() }),
+    computation: ({ file, offers }, previous) =>
+      offers ?? (previous?.source.file === file ? previous?.value : undefined),
+  });
   /** The last table whose columns the admin picked. They hold for its file when that is mended and chosen again. */
   protected readonly assigned = signal<Table | undefined>(undefined);
   protected readonly table = computed(() => {
@@ -99,8 +116,17 @@ export class ImportPage {
       ),
   });
 
+  /** They too stay while the preview is worked out again. */
+  protected readonly ticks = linkedSignal<{ table?: Table; ticks?: Tick[] }, Tick[]>({
+    source: () => ({ table: this.asRead(), ticks: this.preview()?.ticks }),
+    computation: ({ table, ticks }, previous) =>
+      ticks ?? (previous && previous.source.table === table ? previous.value : []),
+  });
+
   protected readonly failure = computed(() => {
-    const error = this.opened.error() ?? this.planned.error();
+    const opened = this.opened();
+    if (opened && 'problem' in opened) return opened.problem;
+    const error = this.opening.error() ?? this.planned.error();
     return error && problemOf(error, message('admin.import.unreadable'));
   });
 
@@ -112,14 +138,12 @@ export class ImportPage {
     if (columns.includes(undefined) && !neededBy(this.kind()).every((field) => columns.includes(field)))
       return 'admin.import.assign';
     if (preview.problems.length > 0) return 'admin.import.mend';
-    return preview.saves.length > 0 ? 'admin.import.ready' : 'admin.import.nothing';
+    if (preview.saves.length > 0) return 'admin.import.ready';
+    return preview.entries.some(({ differs }) => differs) ? 'admin.import.onlyDiffers' : 'admin.import.nothing';
   });
 
   protected readonly describe = describeProblem;
-  protected readonly choices = {
-    dates: ANSWERS.dates.map((value) => ({ value, label: message(`sheets.answer.${value}`) })),
-    decimal: ANSWERS.decimal.map((value) => ({ value, label: message(`sheets.answer.${value}`) })),
-  };
+  protected readonly choices = new Map(keysOf(ANSWERS).map((topic) => [topic, choicesOn(topic)]));
 
   protected readonly template = (): Promise<[Sheet]> => {
     const held = this.hotel.venues().flatMap(({ setupStyles }) => setupStyles);
@@ -137,8 +161,15 @@ export class ImportPage {
     this.file.set(file);
   }
 
-  protected answer(topic: Topic, convention: Convention | undefined): void {
-    this.answers.update((answers) => ({ ...answers, [topic]: convention }));
+  protected answer(topic: Topic, answer: Answer | undefined): void {
+    this.answers.update((answers) => ({ ...answers, [topic]: answer, ticks: { ...answers.ticks, [topic]: {} } }));
+  }
+
+  protected tick({ topic, key, ticked }: Tick): void {
+    this.answers.update(({ ticks, ...answers }) => ({
+      ...answers,
+      ticks: { ...ticks, [topic]: { ...ticks?.[topic], [key]: ticked } },
+    }));
   }
 
   /** The saves are queued all at once or not at all. From there the outbox sends them, wherever the user goes. */
@@ -165,9 +196,18 @@ export class ImportPage {
     const { previewImport } = await import('../../../sheets/import/preview');
     const { records: source, me: actor, summaries } = this.hotel.view();
     const [events, now] = [this.hotel.events(), this.clock.now().toISOString()];
+    const filesOf = (ids: string[]) => this.connection.store.filesOf(ids);
     return {
       summaries,
-      preview: await previewImport(table, answers, { source, events, actor, now, newId, pause: breather(wanted) }),
+      preview: await previewImport(table, answers, {
+        source,
+        events,
+        filesOf,
+        actor,
+        now,
+        newId,
+        pause: breather(wanted),
+      }),
     };
   }
 }

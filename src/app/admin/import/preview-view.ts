@@ -3,6 +3,7 @@ import { message } from '../../../rules/words/message';
 import { keysOf } from '../../../rules/words/vocabulary';
 import type { Entry } from '../../../sheets/import/plan';
 import type { Preview } from '../../../sheets/import/preview';
+import { placeName } from '../../../sheets/read/places';
 import { describeProblem } from '../../../sheets/read/problems';
 import { Language } from '../../ui/language';
 import { PagedList } from '../../ui/paged-list';
@@ -39,7 +40,7 @@ import { Segments } from '../../ui/segments';
             <span class="grow">
               <span class="name">
                 <strong>{{ entry.name }}</strong>
-                <span class="stamp">{{ words.t('admin.import.row', { row: '' + entry.row }) }}</span>
+                <span class="stamp">{{ words.t('admin.import.row', { row: placeName(entry) }) }}</span>
               </span>
               @for (line of entry.details; track $index) {
                 <span class="muted">{{ words.say(line) }}</span>
@@ -69,10 +70,12 @@ export class PreviewView {
   readonly preview = input.required<Preview>();
 
   protected readonly describe = describeProblem;
+  protected readonly placeName = placeName;
   protected readonly lists = computed(() => {
     const { problems, demoted, entries } = this.preview();
-    const to = (outcome: Entry['outcome']) => entries.filter((entry) => entry.outcome === outcome);
-    return { problems, demoted, add: to('add'), update: to('update'), skip: to('skip') };
+    const to = (outcome: Entry['outcome']) => entries.filter((entry) => entry.outcome === outcome && !entry.differs);
+    const differs = entries.filter((entry) => entry.differs);
+    return { problems, demoted, differs, add: to('add'), update: to('update'), skip: to('skip') };
   });
   protected readonly tabs = computed(() =>
     keysOf(this.lists())

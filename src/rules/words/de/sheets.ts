@@ -90,8 +90,6 @@ export const sheets = translation('de', 'sheets', {
     notInEncoding: '{{file}} lässt sich nicht als {{encoding}} lesen. Wählen Sie eine andere Zeichenkodierung.',
   },
   note: {
-    encoding:
-      'Diese Datei ist nicht in UTF-8 und wurde als {{encoding}} gelesen. Falls ein Name falsch aussieht, speichern Sie sie als .xlsx oder „CSV UTF-8“.',
     sheet: 'Nur das Blatt „{{sheet}}“ wurde gelesen.',
     ignored_one: 'Diese Spalte ist unbekannt und wird übergangen: {{columns, commas}}.',
     ignored_other: 'Diese Spalten sind unbekannt und werden übergangen: {{columns, commas}}.',
@@ -140,8 +138,8 @@ export const sheets = translation('de', 'sheets', {
     mdy: 'Monat zuerst',
     point: 'Dezimalpunkt: 1,250.00',
     comma: 'Dezimalkomma: 1.250,00',
-    12: '12-Stunden-Uhr',
-    24: '24-Stunden-Uhr',
+    '12': '12-Stunden-Uhr',
+    '24': '24-Stunden-Uhr',
     person: 'Pro Person',
     flat: 'Pauschal',
     same: 'Dieselbe',

@@ -87,8 +87,6 @@ export const sheets = {
     notInEncoding: '{{file}} cannot be read as {{encoding}}. Choose another encoding.',
   },
   note: {
-    encoding:
-      'This file is not in UTF-8, and was read as {{encoding}}. If any name looks wrong, save it as .xlsx or “CSV UTF-8”.',
     sheet: 'Only the sheet “{{sheet}}” was read.',
     ignored_one: 'This column is not known, and is ignored: {{columns, commas}}.',
     ignored_other: 'These columns are not known, and are ignored: {{columns, commas}}.',
@@ -136,8 +134,8 @@ export const sheets = {
     mdy: 'Month first',
     point: 'Decimal point: 1,250.00',
     comma: 'Decimal comma: 1.250,00',
-    12: '12-hour clock',
-    24: '24-hour clock',
+    '12': '12-hour clock',
+    '24': '24-hour clock',
     person: 'Per person',
     flat: 'Flat price',
     same: 'The same event',

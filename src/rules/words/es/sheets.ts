@@ -89,8 +89,6 @@ export const sheets = translation('es', 'sheets', {
     notInEncoding: '{{file}} no puede leerse como {{encoding}}. Elija otra codificación.',
   },
   note: {
-    encoding:
-      'Este archivo no está en UTF-8 y se leyó como {{encoding}}. Si algún nombre se ve mal, guárdelo como .xlsx o «CSV UTF-8».',
     sheet: 'Solo se leyó la hoja «{{sheet}}».',
     ignored_one: 'Esta columna no se reconoce y se omite: {{columns, commas}}.',
     ignored_other: 'Estas columnas no se reconocen y se omiten: {{columns, commas}}.',
@@ -139,8 +137,8 @@ export const sheets = translation('es', 'sheets', {
     mdy: 'Primero el mes',
     point: 'Punto decimal: 1,250.00',
     comma: 'Coma decimal: 1.250,00',
-    12: '12 horas',
-    24: '24 horas',
+    '12': '12 horas',
+    '24': '24 horas',
     person: 'Por persona',
     flat: 'Precio fijo',
     same: 'El mismo evento',

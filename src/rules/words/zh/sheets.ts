@@ -86,7 +86,6 @@ export const sheets = translation('zh', 'sheets', {
     notInEncoding: '无法按 {{encoding}} 读取 {{file}}，请选择其他编码。',
   },
   note: {
-    encoding: '此文件不是 UTF-8 编码，已按 {{encoding}} 读取。如有乱码，请另存为 .xlsx 或“CSV UTF-8”。',
     sheet: '仅读取了工作表“{{sheet}}”。',
     ignored_other: '以下列无法识别，已忽略：{{columns, commas}}。',
     totalRow: '第 {{row}} 行是合计行，已略过。',
@@ -129,8 +128,8 @@ export const sheets = translation('zh', 'sheets', {
     mdy: '月在前',
     point: '小数点为句点：1,250.00',
     comma: '小数点为逗号：1.250,00',
-    12: '12 小时制',
-    24: '24 小时制',
+    '12': '12 小时制',
+    '24': '24 小时制',
     person: '按人计价',
     flat: '固定价格',
     same: '同一场活动',
