@@ -11,7 +11,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  const retired = room ? [patch(room, { active: false })] : [];
+  const retired = room ? [patch(room, { name: room.id, active: false })] : [];
   room = create('Venue', { name: 'Ballroom', capacity: 300 });
   await (await hotel.as('admin')).save(room, ...retired);
 });
