@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { eventWarnings } from '../src/rules/booking/event-warnings';
+import { dateWarnings } from '../src/rules/booking/move';
 import { eventFile } from '../src/rules/records/event-file';
 import { todayAt } from '../src/rules/time/property-time';
 import { block, booking, patch, requirement, ZONE } from './support/changes';
@@ -8,16 +9,23 @@ import { inEnglish } from './support/in-english';
 import { startServer } from './support/server';
 
 const server = await startServer();
+const NOW = '2037-01-05T12:00:00.000Z';
 let hotel, admin, wedding, party;
 
-/** What a device that has not made the saves itself would show. */
-async function shown(now = '2037-01-05T12:00:00.000Z') {
+const clockAt = (now) => ({ today: todayAt(now, ZONE), zone: ZONE });
+
+/** As a device that has not made the saves itself holds it. */
+async function held() {
   const tab = await openTab(signInOf(admin));
   await tab.sync.run();
   await tab.store.open(wedding.id);
   const { records } = await tab.view();
-  const file = eventFile(records.ofEvent(wedding.id));
-  return inEnglish(eventWarnings(records, file, { today: todayAt(now, ZONE), zone: ZONE }));
+  return { records, file: eventFile(records.ofEvent(wedding.id)) };
+}
+
+async function shown(now = NOW) {
+  const { records, file } = await held();
+  return inEnglish(eventWarnings(records, file, clockAt(now)));
 }
 
 beforeEach(async () => {
@@ -49,6 +57,13 @@ test('a line outside its function is pointed out, and one after midnight is insi
   ]);
   await admin.save(patch(wedding, { status: 'cancelled' }));
   expect(await shown()).toEqual([]);
+});
+
+test('a setup that the venue does not list is pointed out on the event, and not on each new date', async () => {
+  await admin.save(patch(party, { setupStyle: 'Classroom' }));
+  expect(await shown()).toEqual([expect.stringContaining('but not Classroom')]);
+  const { records, file } = await held();
+  expect(dateWarnings(records, file.event, file.blocks, clockAt(NOW))).toEqual([]);
 });
 
 test('an event in an inactive venue says so', async () => {

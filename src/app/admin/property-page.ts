@@ -55,6 +55,11 @@ import { Language } from '../ui/language';
       }
     </app-form-page>
   `,
+  styles: `
+    .subtotal {
+      flex-basis: 16rem;
+    }
+  `,
 })
 export class PropertyPage extends FormScreen {
   protected readonly words = inject(Language);

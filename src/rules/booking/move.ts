@@ -71,7 +71,11 @@ export function dateWarnings(
   shifted: readonly Block[],
   { today, zone }: { today: Today; zone: string },
 ): Message[] {
-  // Nobody is counted, because a room that is too small is so on any date.
-  const booking = { ...event, pax: 0, blocks: shifted.map((block) => ({ ...block, pax: null, redated: true })) };
+  // Head counts and setups are left out, because a room that does not suit is no better on another date.
+  const booking = {
+    ...event,
+    pax: 0,
+    blocks: shifted.map((block) => ({ ...block, pax: null, setupStyle: '', redated: true })),
+  };
   return [...bookingSlips(source, booking, today), ...bookingWarnings(source, booking, zone)];
 }

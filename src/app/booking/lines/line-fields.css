@@ -19,7 +19,7 @@
 }
 
 .message {
-  margin-top: 0.5rem;
+  margin-block: 0.5rem;
 }
 
 .cluster {
