@@ -134,7 +134,7 @@ export const events = translation('de', 'events', {
     edit: 'Sätze bearbeiten',
     useHotels: 'Sätze des Hotels übernehmen',
     charged: 'Servicezuschlag und Steuer berechnen',
-    hotelHint: 'Neue Veranstaltungen übernehmen diese Sätze. Bestehende behalten ihre eigenen.',
+    hotelHint: 'Neue Veranstaltungen übernehmen diese Sätze. Veranstaltungen mit eigenen Sätzen behalten diese.',
     eventHint: 'Diese Sätze gelten nur für diese Veranstaltung.',
     service: 'Service (%)',
     tax: 'Steuer (%)',

@@ -127,7 +127,7 @@ export const events = {
     edit: 'Edit rates',
     useHotels: 'Use the hotel’s rates',
     charged: 'Add service charge and tax',
-    hotelHint: 'New events take these rates. Events that exist keep their own.',
+    hotelHint: 'New events take these rates. Events that have rates keep their own.',
     eventHint: 'These rates apply to this event only.',
     service: 'Service (%)',
     tax: 'Tax (%)',

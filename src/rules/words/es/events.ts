@@ -130,7 +130,7 @@ export const events = translation('es', 'events', {
     edit: 'Editar porcentajes',
     useHotels: 'Usar los porcentajes del hotel',
     charged: 'Añadir cargo por servicio e impuestos',
-    hotelHint: 'Los eventos nuevos toman estos porcentajes. Los existentes conservan los suyos.',
+    hotelHint: 'Los eventos nuevos toman estos porcentajes. Los que ya tienen porcentajes conservan los suyos.',
     eventHint: 'Estos porcentajes solo se aplican a este evento.',
     service: 'Servicio (%)',
     tax: 'Impuesto (%)',

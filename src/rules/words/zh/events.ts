@@ -118,7 +118,7 @@ export const events = translation('zh', 'events', {
     edit: '编辑费率',
     useHotels: '使用酒店费率',
     charged: '计收服务费和税费',
-    hotelHint: '新活动采用这些费率，已有活动保持不变。',
+    hotelHint: '新活动采用这些费率，已有费率的活动保持不变。',
     eventHint: '这些费率仅适用于此活动。',
     service: '服务费（%）',
     tax: '税率（%）',
