@@ -78,7 +78,7 @@ describe.each(['0.1.0', '0.1.1', '0.2.0'])('from %s', (release) => {
     const file = oldDatabase();
     const before = rowsIn(file);
     new Database(file).close();
-    const after = rowsIn(file);
+    const after = rowsIn(file).filter(({ entity }) => entity !== 'EventSchedule');
     const withoutFormat = (_key, value) => (value?.format ? { ...value, format: undefined } : value);
     expect(after).toMatchObject(JSON.parse(JSON.stringify(before, withoutFormat)));
     const clockTimes = { localStart: '2027-03-20T18:00', localEnd: '2027-03-21T02:00' };

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
+import { scheduleFor } from '../rules/orders/schedule';
 import { asOperationsGet, mayBook } from '../rules/records/permissions';
-import { addDays, isSupportedDate } from '../rules/time/property-time';
+import { findRow } from '../rules/records/record-source';
+import { addDays, clockAt, isSupportedDate } from '../rules/time/property-time';
 import { ByteWriter } from './byte-writer';
 import type { Account } from './database/account-store';
 import type { Database } from './database/database';
@@ -70,8 +72,12 @@ function* recordsAfter(
   if (!upcomingFrom) yield* store.changedAfter(seq, forOperations);
 }
 
-function forDepartment(user: Account['user'], json: string, store: RecordStore): string | undefined {
+function forDepartment(user: Account['user'], json: string, store: RecordStore, today: string): string | undefined {
   const record = parseRecord(json);
+  if (record.entity === 'EventSchedule') {
+    const fields = scheduleFor(user.department, record.fields, today);
+    return fields && JSON.stringify({ ...record, fields });
+  }
   const sent = asOperationsGet(user, record, store);
   return sent === record ? json : sent && JSON.stringify(sent);
 }
@@ -88,6 +94,7 @@ export function pullPage(
   { user, cursorKey }: Account,
   { cursor, marks, dismissedUpTo, upcomingAt, onlyNews }: Holding,
   mostRecords: number,
+  now: Date,
 ): Buffer {
   const { epochs } = database;
   const store = database.records(user.propertyId);
@@ -98,6 +105,8 @@ export function pullPage(
   const reset = !given || !marks.every((mark) => epochs.hasReached(mark));
   const upcomingFrom = upcomingAt && addDays(upcomingAt.toISOString(), -DAYS_BACK);
   const beginning = seesAll ? { seq: store.lastSeq(), place: OUTSET, upcomingFrom } : { seq: 0 };
+  const zone = findRow(store, 'Property', user.propertyId)?.timezone ?? 'UTC';
+  const today = clockAt(now.toISOString(), zone).date;
 
   const page = new ByteWriter();
   let position: Position = reset ? beginning : onlyNews ? { seq: given.seq } : given;
@@ -112,7 +121,11 @@ export function pullPage(
     position = row;
     scanned.rows += 1;
     scanned.bytes += row.json.length;
-    const json = seesAll ? (onlyNews ? withItsEvent(row.json, store) : row.json) : forDepartment(user, row.json, store);
+    const json = seesAll
+      ? onlyNews
+        ? withItsEvent(row.json, store)
+        : row.json
+      : forDepartment(user, row.json, store, today);
     if (json) page.write(sent++ === 0 ? json : `,${json}`);
   }
   const heldFrom = more ? undefined : position.upcomingFrom;

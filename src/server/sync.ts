@@ -49,7 +49,7 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
       upcomingAt: upcoming === undefined ? undefined : now(),
       onlyNews: news !== undefined,
     };
-    const page = pullPage(database, accountOf(database, sessionOf(request)), holding, pageSize);
+    const page = pullPage(database, accountOf(database, sessionOf(request)), holding, pageSize, now());
     return reply.type('application/json; charset=utf-8').send(page);
   });
 

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { switchMap } from 'rxjs';
+import { descriptionsIn } from '../../rules/orders/dishes';
 import type { EventFile } from '../../rules/records/event-file';
 import { addDays, localTimeAt, mondayOf, startOfDay } from '../../rules/time/property-time';
 import { message, type Words } from '../../rules/words/message';
@@ -123,6 +124,7 @@ export class DaySheetView {
         department: this.department(),
         hotelName: hotel.property()?.name ?? '',
         now: localTimeAt(this.clock.now().toISOString(), hotel.zone()),
+        descriptionOf: descriptionsIn(hotel.view().catalogue),
         nameOf: (id) => hotel.nameOf(id),
         isPending: (id) => hotel.isPending(id),
       },

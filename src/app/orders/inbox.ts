@@ -1,25 +1,27 @@
 // Where each order stands in a list: under the day of its event's next function.
-import type { BriefBlock, OrderBrief } from '../../rules/orders/order-brief';
+import type { OrderBrief, PresentBlock } from '../../rules/orders/order-brief';
 import { ascending } from '../../rules/records/records';
 import { addDays, localTimeAt } from '../../rules/time/property-time';
 import type { Speaker } from '../../rules/words/speaker';
 
 export interface InboxEntry {
   order: OrderBrief;
-  /** Missing under a date to which the event has moved, whose times the order does not know. */
-  block?: BriefBlock;
+  /** Missing where only the date to which the event has moved is known. */
+  block?: PresentBlock;
   date: string;
   over: boolean;
   past: boolean;
 }
 
 function entryFor(order: OrderBrief, now: string, today: string, zone: string): InboxEntry {
-  const next = order.blocks.find(({ end }) => end > now);
-  const block = next ?? order.blocks.at(-1);
+  const blocks = order.present ?? order.blocks;
+  const next = blocks.find(({ end }) => end > now);
+  const block = next ?? blocks.at(-1);
   const starts = localTimeAt(block?.start ?? order.start, zone).slice(0, 10);
   // A party that runs past midnight is today's work until it ends.
   const date = next && starts < today ? today : starts;
-  const moved = order.state === 'cancelled' ? undefined : order.newDates?.find((day) => day >= today);
+  // Bookers are sent no schedule, and follow the order's own mark.
+  const moved = order.present ? undefined : order.newDates?.find((day) => day >= today);
   if (moved && (date < today || moved < date)) return { order, date: moved, over: false, past: false };
   return { order, block, date, over: !next, past: date < today };
 }
@@ -36,6 +38,12 @@ export function inboxOf(orders: readonly OrderBrief[], now: string, zone: string
     ...entries.filter(({ past }) => !past).sort(sooner),
     ...entries.filter(({ past }) => past).sort((a, b) => sooner(b, a)),
   ];
+}
+
+/** The later dates on which the entry's event has a function. */
+export function laterDates({ order, block, date }: InboxEntry, zone: string): string[] {
+  const dates = (order.present ?? order.blocks).map(({ start }) => localTimeAt(start, zone).slice(0, 10));
+  return block ? [...new Set(dates)].filter((day) => day > date) : [];
 }
 
 export function dayHeading({ date, past }: InboxEntry, today: string, speaker: Speaker): string {

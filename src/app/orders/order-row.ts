@@ -3,14 +3,14 @@ import { RouterLink } from '@angular/router';
 import { NUMBER_PENDING } from '../../rules/orders/orders';
 import { mayAcknowledge } from '../../rules/records/permissions';
 import { localTimeAt } from '../../rules/time/property-time';
-import { message } from '../../rules/words/message';
+import { formatted, message } from '../../rules/words/message';
 import { Hotel } from '../data/hotel';
 import { DateMark } from '../ui/date-mark';
 import { Language } from '../ui/language';
 import { OrderStamps } from '../ui/order-stamps';
-import type { InboxEntry } from './inbox';
+import { type InboxEntry, laterDates } from './inbox';
 import { dutyOf, newDatesInWords } from './order-caution';
-import { departmentList } from './sheet';
+import { datesInWords, departmentList } from './sheet';
 
 @Component({
   selector: 'app-order-row',
@@ -30,14 +30,26 @@ import { departmentList } from './sheet';
         @if (later(); as functions) {
           <span class="muted">{{ functions }}</span>
         }
+        @if (continues(); as days) {
+          <span class="muted">{{ days }}</span>
+        }
         @if (newDates(); as dates) {
           <b class="where">{{ dates }}</b>
+        }
+        @if (onOrder(); as facts) {
+          <span class="muted">{{ facts }}</span>
         }
         @if (!forOperations()) {
           <span class="muted">{{ edition() }}</span>
         }
         <span class="muted marks">
+          @if (option(); as status) {
+            <span class="stamp caution">{{ status }}</span>
+          }
           <app-order-stamps [orderId]="brief.id" [state]="brief.state" [reworded]="inboxStamp()" />
+          @if (forOperations() && brief.state === 'outdated' && brief.carryOn) {
+            <span class="stamp plain">{{ words.t('orders.inbox.carryOn') }}</span>
+          }
           {{ remark() }}
         </span>
       </span>
@@ -79,7 +91,7 @@ export class OrderRow {
   readonly dated = input(false);
 
   private readonly hotel = inject(Hotel);
-  private readonly words = inject(Language);
+  protected readonly words = inject(Language);
   protected readonly forOperations = computed(() => mayAcknowledge(this.hotel.me().role));
 
   protected readonly time = computed(() => {
@@ -95,12 +107,31 @@ export class OrderRow {
   protected readonly later = computed(() => {
     const { order, block, date } = this.entry();
     if (!block || this.dated()) return '';
-    const functions = order.blocks.slice(order.blocks.indexOf(block) + 1).flatMap(({ start, name, venueName }) => {
+    const blocks = order.present ?? order.blocks;
+    const functions = blocks.slice(blocks.indexOf(block) + 1).flatMap(({ start, name, venueName }) => {
       const time = localTimeAt(start, this.hotel.zone());
       return time.startsWith(date) ? message('orders.inbox.function', { time, name: name ?? venueName }) : [];
     });
     const few = functions.length > 4 ? [...functions.slice(0, 2), '…', ...functions.slice(-1)] : functions;
     return few.length > 0 ? this.words.t('orders.inbox.later', { functions: few }) : '';
+  });
+  protected readonly continues = computed(() => {
+    const dates = this.dated() ? [] : laterDates(this.entry(), this.hotel.zone());
+    if (dates.length === 0) return '';
+    return this.words.t('orders.inbox.continues', { dates: datesInWords(dates, this.words.speaker(), 'day') });
+  });
+  /** What the order says of this function, where the event no longer agrees. */
+  protected readonly onOrder = computed(() => {
+    const ordered = this.entry().block?.ordered;
+    if (!ordered) return ordered === null ? this.words.t('orders.daySheet.awaiting') : '';
+    const start = localTimeAt(ordered.start, this.hotel.zone());
+    const pax = message('terms.pax', { count: ordered.pax ?? this.entry().order.pax });
+    const facts = [formatted('day', start), formatted('time', start), ordered.venueName, pax];
+    return this.words.t('orders.onOrder', { facts });
+  });
+  protected readonly option = computed(() => {
+    const { option, state } = this.entry().order;
+    return option && state !== 'cancelled' && this.forOperations() ? this.words.t(`terms.status.${option}`) : '';
   });
   protected readonly newDates = computed(() => {
     const { newDates, state } = this.entry().order;
@@ -110,11 +141,7 @@ export class OrderRow {
   protected readonly inboxStamp = computed(() => {
     const [{ department }, { state, awaited, departments, carryOn }] = [this.hotel.me(), this.entry().order];
     if (!this.forOperations() || state === 'cancelled') return undefined;
-    if (state === 'outdated') {
-      return carryOn
-        ? { text: message('orders.inbox.carryOn'), tone: 'caution' }
-        : { text: message('orders.inbox.outdated'), tone: 'danger' };
-    }
+    if (!carryOn) return { text: message('orders.inbox.outdated'), tone: 'danger' };
     const allIn = state === 'acknowledged' && departments.includes(department);
     return allIn ? undefined : dutyOf(department, { departments, awaited });
   });

@@ -1,3 +1,4 @@
+import type { OrderBrief } from '../orders/order-brief';
 import { mayBook } from '../records/permissions';
 import { type Actor, ascending } from '../records/records';
 import type { EventSummary } from '../records/summary';
@@ -13,10 +14,15 @@ export type KnownNotices = WeakMap<EventSummary, readonly Notice[]>;
 
 const NONE: readonly Notice[] = [];
 
-function noticesOf(me: Actor, { event, orders }: EventSummary, around: Around): readonly Notice[] {
+function noticesOf(me: Actor, summary: EventSummary, around: Around): readonly Notice[] {
+  const { event, orders } = summary;
   const isAhead = ({ end }: Span) => end > around.today.start;
   const ofEvent = event && isAhead(event) && mayBook(me.role) ? eventNotices(me.id, event, around) : NONE;
-  return orders.some(isAhead) ? ofEvent.concat(orderNotices(me, orders, around)) : ofEvent;
+  // Nearly all of a hotel's orders are long over, and are passed by at a glance.
+  const mayStand = (order: OrderBrief) => isAhead(order) || order.state === 'submitted' || order.present?.some(isAhead);
+  return orders.some(mayStand) || (event && isAhead(event) && orders.length > 0)
+    ? ofEvent.concat(orderNotices(me, summary, around))
+    : ofEvent;
 }
 
 /** These tell of other events, or name people and venues, and so can change while their own event does not. */

@@ -2,10 +2,15 @@ import type { OrderBrief } from '../orders/order-brief';
 import { orderTitle } from '../orders/orders';
 import { hasOrder, mayAcknowledge, mayApprove } from '../records/permissions';
 import type { Actor } from '../records/records';
-import { clockAt } from '../time/property-time';
-import { formatted, type Message, message } from '../words/message';
+import type { EventSummary } from '../records/summary';
+import { clockAt, DAY_MS, type Span } from '../time/property-time';
+import { formatted, type Message, message, type Words } from '../words/message';
 import type { Department } from '../words/vocabulary';
 import type { Around, Notice, NoticeKind } from './notice';
+
+/** How long an order that awaits approval goes on badging its approvers once it is over. */
+const APPROVAL_GRACE_DAYS = 7;
+const MOST_DATES_NAMED = 4;
 
 /** What is to be told about an order. */
 interface News {
@@ -15,29 +20,37 @@ interface News {
   occurrence?: string;
   headline?: Message;
   forInformation?: boolean;
-  text?: (about: { name: string; date: string }) => Message;
+  text?: (about: { name: string; date: string; dates: Words[] }) => Message;
 }
 
-/** `orders` are one event's, oldest revision first. */
-export function orderNotices(me: Actor, orders: readonly OrderBrief[], { today, zone }: Around): Notice[] {
+export function orderNotices(me: Actor, { event, orders }: EventSummary, { today, zone }: Around): Notice[] {
   const news = mayAcknowledge(me.role)
-    ? [forDepartment(me.department, orders)]
+    ? [forDepartment(me.department, orders, zone)]
     : [forApprover(me, orders), forSender(me.id, orders)];
+  const isAhead = ({ end }: Span) => end > today.start;
   return news.flatMap((item) => {
-    if (!item || item.order.end <= today.start) return [];
-    const { order, kind, occurrence, forInformation, headline = message(`notices.headline.${kind}`), text } = item;
-    const { start } = order.blocks.find(({ end }) => end > today.start) ?? order;
-    const about = { name: order.eventName, date: clockAt(start, zone).date };
+    if (!item) return [];
+    const { order, kind, occurrence, forInformation, headline, text } = item;
+    const present: Span[] = event?.blocks ?? order.present ?? order.blocks;
+    const grace = kind === 'submitted' ? APPROVAL_GRACE_DAYS * DAY_MS : 0;
+    const stands = ({ end }: Span) => Date.parse(end) + grace > Date.parse(today.start);
+    if (!stands(order) && !present.some(stands)) return [];
+
+    const named = present.some(isAhead) ? present.filter(isAhead) : present.slice(-1);
+    const { start } = named[0] ?? order;
+    const date = clockAt(start, zone).date;
+    const dates = [...new Set([date, ...named.map((block) => clockAt(block.start, zone).date)])];
+    const few = dates.slice(0, MOST_DATES_NAMED).map((day) => formatted('day', day));
     return {
       key: occurrence ? `${order.id} ${kind} ${occurrence}` : `${order.id} ${kind}`,
       kind,
       eventId: order.eventId,
       path: `/order/${order.eventId}/${order.id}`,
       start,
-      text: text?.(about),
-      headline,
+      text: text?.({ name: order.eventName, date, dates: dates.length > few.length ? [...few, '…'] : few }),
+      headline: headline ?? message(`notices.headline.${kind}`),
       forInformation,
-      subject: formatted('dots', [about.name, formatted('day', about.date), orderTitle(order)]),
+      subject: formatted('dots', [order.eventName, formatted('day', date), orderTitle(order)]),
     };
   });
 }
@@ -63,16 +76,23 @@ function forSender(userId: string, orders: readonly OrderBrief[]): News | undefi
   return { order, kind: 'withdrawn', text: (about) => message(`notices.text.${why}`, about) };
 }
 
-function forDepartment(department: Department, orders: readonly OrderBrief[]): News | undefined {
+function whatBecameOf({ state, reinstated, newDates, present }: OrderBrief, zone: string) {
+  if (state === 'cancelled') return 'cancelled';
+  if (reinstated) return 'reinstated';
+  const dateOf = ({ start }: Span) => clockAt(start, zone).date;
+  const hasMoved = newDates ?? present?.some((block) => block.ordered && dateOf(block.ordered) !== dateOf(block));
+  return hasMoved ? 'moved' : 'outdated';
+}
+
+function forDepartment(department: Department, orders: readonly OrderBrief[], zone: string): News | undefined {
   const order = orders.findLast((order) => order.status === 'dispatched' && hasOrder(department, order));
   if (!order) return undefined;
-  if (order.state === 'cancelled' || order.state === 'outdated') {
-    const said = order.carryOn ? 'carryOn' : order.state;
+  if (!order.carryOn) {
+    const said = whatBecameOf(order, zone);
     return {
       order,
-      kind: order.state,
-      forInformation: order.carryOn,
-      occurrence: `${order.markedAt ?? 'unmarked'}${order.carryOn ? ' billing' : ''}`,
+      kind: said === 'cancelled' ? 'cancelled' : 'outdated',
+      occurrence: order.markedAt ?? 'unmarked',
       headline: message(`notices.headline.${said}`),
       text: (about) => message(`notices.text.${said}`, about),
     };

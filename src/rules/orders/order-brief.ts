@@ -1,13 +1,20 @@
 // The little of an order that lists and notices need.
+import { isOption } from '../booking/event-status';
 import { type EventFile, wholeSpan } from '../records/event-file';
-import type { Order } from '../records/records';
+import { byStart, type Order } from '../records/records';
 import type { Span } from '../time/property-time';
-import type { Department } from '../words/vocabulary';
-import { awaitedDepartments, type OrderState, orderState } from './orders';
+import type { Department, StoredStatus } from '../words/vocabulary';
+import { awaitedDepartments, lastDispatched, type OrderState, orderState } from './orders';
 import { mayCarryOn } from './outdating';
+import type { Schedule } from './schedule';
+import type { FrozenBlock } from './snapshot';
+import { isAsOrdered, type Outline, presentStatus, standingOf } from './standing';
 
 /** A device holds thousands, so a name and a head count are there only if the function has its own. */
 export type BriefBlock = Span & { venueName: string; name?: string; pax?: number };
+
+/** A function as it is now, with the order's own if that differs, or null if the order does not have it. */
+export type PresentBlock = BriefBlock & { ordered?: BriefBlock | null };
 
 export type OrderBrief = Span &
   Pick<
@@ -24,6 +31,12 @@ export type OrderBrief = Span &
     | 'outdatedByUser'
   > & {
     blocks: BriefBlock[];
+    /** Only for the revision that a department has, and only if the event's functions are no longer its own. */
+    present?: PresentBlock[];
+    /** Only if the event is a hold or tentative. */
+    option?: StoredStatus;
+    /** Only if the event has been cancelled and reinstated since. */
+    reinstated?: true;
     /** Only if the event has moved to other dates. */
     newDates?: string[];
     eventName: string;
@@ -34,8 +47,31 @@ export type OrderBrief = Span &
     awaited: Department[];
   };
 
-export function orderBrief(order: Order, { acknowledgements }: EventFile): OrderBrief {
+const briefBlock = ({ start, end, venueName, name, pax }: FrozenBlock | Outline): BriefBlock => ({
+  start,
+  end,
+  venueName,
+  ...(name && { name }),
+  ...(pax !== null && { pax }),
+});
+
+function presentBlocks(order: Order, schedule: Schedule): PresentBlock[] | undefined {
+  const standings = standingOf(order, schedule);
+  if (standings.every(isAsOrdered)) return undefined;
+  return standings
+    .flatMap((standing): PresentBlock[] => {
+      const { ordered, present } = standing;
+      if (!present) return [];
+      const block = briefBlock(present);
+      return [isAsOrdered(standing) ? block : { ...block, ordered: ordered ? briefBlock(ordered) : null }];
+    })
+    .sort(byStart);
+}
+
+export function orderBrief(order: Order, { orders, acknowledgements, schedule }: EventFile): OrderBrief {
   const { snapshot } = order;
+  const present = schedule && order === lastDispatched(orders) ? presentBlocks(order, schedule) : undefined;
+  const status = presentStatus(order, schedule);
   return {
     id: order.id,
     eventId: order.eventId,
@@ -48,13 +84,10 @@ export function orderBrief(order: Order, { acknowledgements }: EventFile): Order
     markedAt: order.markedAt,
     outdatedByUser: order.outdatedByUser,
     ...wholeSpan(snapshot.blocks),
-    blocks: snapshot.blocks.map(({ start, end, venueName, name, pax }) => ({
-      start,
-      end,
-      venueName,
-      ...(name && { name }),
-      ...(pax !== null && { pax }),
-    })),
+    blocks: snapshot.blocks.map(briefBlock),
+    ...(present && { present }),
+    ...(isOption(status) && { option: status }),
+    ...(order.outdatedBy.includes('reinstated') && { reinstated: true }),
     ...(order.newDates.length > 0 && { newDates: order.newDates }),
     eventName: snapshot.name,
     pax: snapshot.pax,

@@ -55,12 +55,16 @@ type Likeness<Part> = (part: Part) => unknown;
  * Finds the earlier self of each later part, by one likeness after another. The parts of an order that 0.1.0
  * generated have no ids, so they skip `byId`, and the `guesses` are only for them.
  */
-function earlierSelves<Part extends { id: string | null }>(
-  earlier: readonly Part[],
-  later: readonly Part[],
-  { byId, sure, guesses }: { byId: Likeness<Part> } & Record<'sure' | 'guesses', Likeness<Part>[]>,
-): { selves: Map<Part, Part>; gone: Part[] } {
-  const selves = new Map<Part, Part>();
+function earlierSelves<Earlier extends { id: string | null }, Later extends { id: string | null }>(
+  earlier: readonly Earlier[],
+  later: readonly Later[],
+  {
+    byId,
+    sure,
+    guesses,
+  }: { byId: Likeness<Earlier | Later> } & Record<'sure' | 'guesses', Likeness<Earlier | Later>[]>,
+): { selves: Map<Later, Earlier>; gone: Earlier[] } {
+  const selves = new Map<Later, Earlier>();
   const left = new Set(earlier);
   for (const likeness of [byId, ...sure, ...guesses]) {
     const candidates = [...left].filter(({ id }) => (id === null ? likeness !== byId : !guesses.includes(likeness)));
@@ -95,8 +99,11 @@ export function changesSince({ revision, snapshot, outdatedBy }: Order, later: O
   return { since: revision, list: changesBetween(known, later) };
 }
 
-export function changesBetween(earlier: OrderSnapshot, later: OrderSnapshot): OrderChange[] {
-  const blocks = earlierSelves(earlier.blocks, later.blocks, {
+export const earlierFunctions = <Earlier extends Place, Later extends Place>(
+  earlier: readonly Earlier[],
+  later: readonly Later[],
+) =>
+  earlierSelves(earlier, later, {
     byId: ({ id }) => id,
     sure: [(block) => [block.venueName, spanOf(block)]],
     guesses: [
@@ -106,6 +113,9 @@ export function changesBetween(earlier: OrderSnapshot, later: OrderSnapshot): Or
       () => 'any',
     ],
   });
+
+export function changesBetween(earlier: OrderSnapshot, later: OrderSnapshot): OrderChange[] {
+  const blocks = earlierFunctions(earlier.blocks, later.blocks);
   const successors = new Map([...blocks.selves].map(([is, was]) => [was, is]));
   const ofFunctions = [
     ...blocks.gone.map((block): OrderChange => ({ step: 'removed', place: placeOf(block) })),

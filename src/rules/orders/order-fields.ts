@@ -17,7 +17,7 @@ export interface OrderFields {
   /** The dates that the event has now, if they are not the snapshot's. Operations hold no event to read them from. */
   newDates: string[];
   cancelled: boolean;
-  /** When it was last outdated, cancelled or reinstated, or stopped being safe to carry on with. */
+  /** When it was last outdated, cancelled, reinstated or given other dates, or stopped being safe to carry on with. */
   markedAt: string | null;
   /** Whose save first outdated it. */
   outdatedByUser: string | null;

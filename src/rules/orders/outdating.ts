@@ -33,6 +33,16 @@ export interface EventChange {
   cancelled?: boolean;
   /** As they are after the change. */
   blocks?: readonly LocalSpan[];
+  redated?: boolean;
+}
+
+/** Whether a function has gone to another date, or the event has gained or lost one. */
+export function isRedated(before: EventFile, after: EventFile): boolean {
+  const dates = new Map(before.blocks.map(({ id, localStart }) => [id, localStart.slice(0, 10)]));
+  return (
+    !sameValue(datesOf(before.blocks), datesOf(after.blocks)) ||
+    after.blocks.some(({ id, localStart }) => !localStart.startsWith(dates.get(id) ?? ''))
+  );
 }
 
 function newDatesOf({ snapshot }: Order, blocks: readonly LocalSpan[]): string[] {
@@ -43,7 +53,7 @@ function newDatesOf({ snapshot }: Order, blocks: readonly LocalSpan[]): string[]
 /** The fields that mark an order after a change. A rejected one stays rejected. */
 export function marksAfter(
   order: Order,
-  { causes, cancelled = order.cancelled, blocks }: EventChange,
+  { causes, cancelled = order.cancelled, blocks, redated }: EventChange,
   { now, userId }: { now: string; userId: string | null },
 ): Partial<OrderFields> {
   if (order.status === 'rejected') return { cancelled };
@@ -56,7 +66,10 @@ export function marksAfter(
     newDates: causes.includes('revision') ? [] : blocks ? newDatesOf(order, blocks) : order.newDates,
   };
   if (!order.outdated) return { ...marks, markedAt: now, outdatedByUser: userId };
-  return cancelled === order.cancelled && mayCarryOn(marks) === mayCarryOn(order) ? marks : { ...marks, markedAt: now };
+  if (!redated && cancelled === order.cancelled && mayCarryOn(marks) === mayCarryOn(order)) return marks;
+  // The time tells one notice from the next, so it rises even if the clock has not.
+  const markedAt = Math.max(Date.parse(now), order.markedAt ? Date.parse(order.markedAt) + 1 : 0);
+  return { ...marks, markedAt: new Date(markedAt).toISOString() };
 }
 
 export const awaitingApproval = ({ orders }: Pick<EventFile, 'orders'>): Order | undefined =>

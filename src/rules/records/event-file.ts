@@ -1,3 +1,4 @@
+import type { Schedule } from '../orders/schedule';
 import type { Span } from '../time/property-time';
 import { byStart, type Order, type Row, rowsOf, type Stored } from './records';
 
@@ -9,6 +10,8 @@ export interface EventFile {
   requirements: Row<'EventRequirement'>[];
   orders: Order[];
   acknowledgements: Row<'Acknowledgement'>[];
+  /** What operations hold in place of the event and its blocks. */
+  schedule?: Schedule;
 }
 
 const live = <T extends { deleted?: boolean; position: number }>(rows: T[]): T[] =>
@@ -22,6 +25,7 @@ export function eventFile(records: readonly Stored[]): EventFile {
     requirements: live(rowsOf(records, 'EventRequirement')),
     orders: rowsOf(records, 'EventOrder').sort((a, b) => a.revision - b.revision),
     acknowledgements: rowsOf(records, 'Acknowledgement'),
+    schedule: rowsOf(records, 'EventSchedule')[0]?.schedule ?? undefined,
   };
 }
 

@@ -9,13 +9,22 @@ export const mayAcknowledge = (role: Role): boolean => role === 'operations';
 export const mayAdminister = (role: Role): boolean => role === 'admin';
 
 /** The only entities of which operations staff receive any record. */
-export const OPERATIONS_ENTITIES: Entity[] = ['Property', 'User', 'MenuItem', 'EventOrder', 'Acknowledgement'];
+export const OPERATIONS_ENTITIES: Entity[] = [
+  'Property',
+  'User',
+  'MenuItem',
+  'EventOrder',
+  'Acknowledgement',
+  'EventSchedule',
+];
 
 /** Setup has every dispatched order: if not as a recipient, then for information. */
 export const hasOrder = (department: Department, order: Pick<Order, 'status' | 'departments'>): boolean =>
   order.departments.includes(department) || (department === 'setup' && order.status === 'dispatched');
 
 export function mayPull(actor: Actor, record: Stored, source: RecordSource): boolean {
+  // Bookers have the event itself, and a department gets only what `scheduleFor` leaves.
+  if (record.entity === 'EventSchedule') return false;
   if (mayBook(actor.role)) return true;
   if (record.entity === 'EventOrder') return hasOrder(actor.department, record.fields);
   if (record.entity === 'Acknowledgement') {

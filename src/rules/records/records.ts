@@ -1,5 +1,6 @@
 import type { Recorded } from '../history/entries';
 import type { OrderFields } from '../orders/order-fields';
+import type { ScheduleFields } from '../orders/schedule';
 import type { LocalSpan, Span } from '../time/property-time';
 import type { Department } from '../words/vocabulary';
 import type { Input } from './inputs';
@@ -49,6 +50,7 @@ export interface FieldsOf {
   EventMenuLine: Input<'EventMenuLine'> & Pick<Input<'MenuItem'>, 'category'> & Positioned;
   EventRequirement: Input<'EventRequirement'> & Positioned;
   EventOrder: OrderFields;
+  EventSchedule: ScheduleFields;
   Acknowledgement: { eventId: string; eventOrderId: string; department: Department; userId: string; at: string };
   HistoryEntry: Recorded & { eventId: string; userId: string | null; at: string };
 }

@@ -14,6 +14,7 @@ import {
 } from '../orders/orders';
 import {
   type EventChange,
+  isRedated,
   marksAfter,
   outdatingCauses,
   type Seen,
@@ -174,7 +175,12 @@ export function markOrders(saving: Saving, eventId: string, before: EventFile): 
   const causes = outdatingCauses(differences(before, after));
   const cancelled = isClosed(saving.require('Event', eventId).status);
   if (causes.length === 0) return;
-  mark(saving, unreplaced(before.orders), { causes, cancelled, blocks: after.blocks });
+  mark(saving, unreplaced(before.orders), {
+    causes,
+    cancelled,
+    blocks: after.blocks,
+    redated: isRedated(before, after),
+  });
   // Releases before 0.2.1 cancelled replaced revisions too.
   if (!cancelled)
     for (const { id } of before.orders.filter((order) => order.cancelled))

@@ -12,6 +12,7 @@ import { settleEvents } from './save-events';
 import { checkChangeCount, checkLimits } from './save-limits';
 import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
 import { writeRecord } from './save-record';
+import { schedulesAfter } from './save-schedules';
 import { checkParts, checkRetiredNames, checkSharedRooms } from './save-venues';
 import { missing, type SaveContext, Saving } from './saving';
 
@@ -65,7 +66,9 @@ export function applySave(source: RecordSource, changes: readonly Change[], cont
   // Order steps come last, so that they meet the event as this save leaves it.
   for (const change of checked.filter(isOrderStep)) applyChange(saving, change);
 
-  return { writes: [...saving.after.written.values()], notes: saving.notes, clashes: saving.clashes };
+  // Only the server, which has the registry, serves operations.
+  const schedules = context.registry ? schedulesAfter(saving) : [];
+  return { writes: [...saving.after.written.values(), ...schedules], notes: saving.notes, clashes: saving.clashes };
 }
 
 function applyChange(saving: Saving, change: CheckedChange): void {

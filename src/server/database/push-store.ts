@@ -169,6 +169,13 @@ export class PushStore {
       .all(sessionId, now.getTime());
   }
 
+  eventsToldOf(sessionId: string): string[] {
+    return this.connection
+      .sql<string>('SELECT DISTINCT event_id FROM pushes WHERE session_id = ?')
+      .pluck()
+      .all(sessionId);
+  }
+
   eventsChangedAfter(propertyId: string, seq: number): string[] {
     return this.connection
       .sql<string>(

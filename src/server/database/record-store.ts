@@ -5,7 +5,7 @@ import type { Registry } from '../../rules/save/saving';
 import type { Span } from '../../rules/time/property-time';
 import type { Connection } from './connection';
 import type { Epochs } from './epochs';
-import { FOR_OPERATIONS } from './schema';
+import { FOR_BOOKERS, FOR_OPERATIONS } from './schema';
 
 const FREEZES = `entity IN ('${Object.keys(FROZEN).join("', '")}')`;
 
@@ -199,7 +199,7 @@ export class RecordStore implements RecordSource, Registry {
     return this.connection
       .sql<PulledRow>(
         `SELECT seq, ${RECORD_JSON} AS json FROM records
-         WHERE property_id = ? AND seq > ? ${forOperations ? `AND ${FOR_OPERATIONS}` : ''} ORDER BY seq`,
+         WHERE property_id = ? AND seq > ? AND ${forOperations ? FOR_OPERATIONS : FOR_BOOKERS} ORDER BY seq`,
       )
       .iterate(this.propertyId, seq);
   }
@@ -209,7 +209,7 @@ export class RecordStore implements RecordSource, Registry {
     return this.connection
       .sql<PulledRow & Place>(
         `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_file
-         WHERE property_id = ? AND (event_id, seq) > (?, ?) ORDER BY event_id, seq`,
+         WHERE property_id = ? AND (event_id, seq) > (?, ?) AND ${FOR_BOOKERS} ORDER BY event_id, seq`,
       )
       .iterate(this.propertyId, place.eventId, place.seq);
   }

@@ -1,6 +1,7 @@
 import { OPERATIONS_ENTITIES } from '../../rules/records/permissions';
 
 export const FOR_OPERATIONS = `entity IN (${OPERATIONS_ENTITIES.map((entity) => `'${entity}'`).join(', ')})`;
+export const FOR_BOOKERS = `entity <> 'EventSchedule'`;
 
 /** Covers the records that were written before there were epochs. */
 export const FIRST_EPOCH = '0';
@@ -111,7 +112,7 @@ export const MIGRATIONS = [
   -- Operations now get more kinds of record, so their devices download afresh.
   DROP INDEX records_for_operations;
   CREATE INDEX records_for_operations ON records (property_id, seq)
-    WHERE entity IN ('Property', 'User', 'MenuItem', 'EventOrder', 'Acknowledgement');
+    WHERE entity IN ('Property', 'User', 'MenuItem', 'EventOrder', 'Acknowledgement', 'EventSchedule');
   UPDATE accounts SET cursor_key = hex(randomblob(16))
     WHERE user_id IN (SELECT id FROM records WHERE entity = 'User' AND fields ->> 'role' = 'operations');
 

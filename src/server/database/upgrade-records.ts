@@ -1,3 +1,5 @@
+import { rescheduled } from '../../rules/orders/schedule';
+import { eventFile } from '../../rules/records/event-file';
 import { frozenFields } from '../../rules/records/frozen';
 import type { Stored } from '../../rules/records/records';
 import { surroundingsOf, upgradeRecord } from '../../rules/records/upgrade';
@@ -8,10 +10,14 @@ const instantsOf = ({ entity, fields }: Stored) => (entity === 'VenueBlock' ? fi
 /** Devices fill in their own copies, so a record is sent again only if new zone rules have moved its hold on a room. */
 export function upgradeRecords(store: RecordStore): void {
   const surroundings = surroundingsOf(store, store.propertyId);
+  const eventIds = new Set<string>();
   for (const record of store.allButHistory()) {
+    if (record.entity === 'Event') eventIds.add(record.id);
     const upgraded = upgradeRecord(record, surroundings);
     if (instantsOf(upgraded) !== instantsOf(record)) store.put({ ...upgraded, version: record.version + 1 });
     // Earlier releases kept what is frozen inside its record, and writing it sets that apart.
     else if (upgraded !== record || frozenFields(record).length > 0) store.rewrite(upgraded);
   }
+  for (const id of eventIds)
+    for (const schedule of rescheduled(store, eventFile(store.ofEvent(id)))) store.put(schedule);
 }

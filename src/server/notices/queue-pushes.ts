@@ -46,6 +46,8 @@ async function look(
   const eventIds = [
     ...new Set([
       ...(looksAtAll ? pushes.eventsStartingAfter(user.propertyId, earliestStart) : []),
+      // A notice can outlast its event, and would be pushed again if it were forgotten.
+      ...(looksAtAll ? pushes.eventsToldOf(sessionId) : []),
       ...(isFirst ? [] : pushes.eventsChangedAfter(user.propertyId, subscription.seq)),
     ]),
   ];

@@ -1,0 +1,42 @@
+// How a function reads on anyone's day sheet, and which day it is on.
+import type { Outline } from '../../rules/orders/standing';
+import { ascending } from '../../rules/records/records';
+import { addDays } from '../../rules/time/property-time';
+import { message } from '../../rules/words/message';
+import type { Speaker } from '../../rules/words/speaker';
+import type { SheetFunction } from './sheet';
+
+export const whereAndHowMany = ({ venueName, setupStyle, pax }: Outline, { list }: Speaker): string =>
+  list([venueName, setupStyle, message('terms.pax', { count: pax })], 'dots');
+
+/** Under any date but its own, it is a function that began the night before. */
+export function functionOn(
+  date: string,
+  eventName: string,
+  block: Outline,
+  speaker: Speaker,
+): Omit<SheetFunction, 'stamps'> {
+  const { t, hours, list } = speaker;
+  return {
+    kind: 'function',
+    hours: block.localStart.startsWith(date)
+      ? hours(block)
+      : t('orders.daySheet.sinceLastNight', { end: block.localEnd }),
+    title: list([eventName, block.name], 'dots'),
+    details: [whereAndHowMany(block, speaker)],
+  };
+}
+
+export const startingOn = <Entry extends { block: Outline }>(date: string, entries: readonly Entry[]): Entry[] =>
+  entries
+    .filter(({ block }) => block.localStart.startsWith(date))
+    .sort(
+      (a, b) =>
+        ascending(a.block.localStart, b.block.localStart) ||
+        ascending(a.block.name || a.block.venueName, b.block.name || b.block.venueName),
+    );
+
+export const nightBefore = <Entry extends { block: Outline }>(date: string, entries: readonly Entry[]): Entry[] =>
+  startingOn(addDays(date, -1), entries);
+
+export const runsInto = (date: string, { localEnd }: Outline): boolean => localEnd > `${date}T00:00`;

@@ -1,0 +1,194 @@
+// A department's days: the work of its orders, under the dates that their functions have now.
+import { isOption } from '../../rules/booking/event-status';
+import { lineTime } from '../../rules/booking/functions';
+import { correctedLines, type Descriptions } from '../../rules/orders/dishes';
+import { awaitedDepartments, datesOf, lastDispatched } from '../../rules/orders/orders';
+import { mayCarryOn } from '../../rules/orders/outdating';
+import { isWorkOf, type WorkLine } from '../../rules/orders/snapshot';
+import { isAsOrdered, type Outline, presentStatus, type Standing, standingOf } from '../../rules/orders/standing';
+import type { EventFile } from '../../rules/records/event-file';
+import type { Order } from '../../rules/records/records';
+import { distinct, formatted, message } from '../../rules/words/message';
+import type { Speaker } from '../../rules/words/speaker';
+import type { Department, StoredStatus } from '../../rules/words/vocabulary';
+import { functionOn, nightBefore, runsInto, startingOn, whereAndHowMany } from './day-functions';
+import { cautionFor, dutyOf, newDatesInWords } from './order-caution';
+import { linesOf, workColumns, workRow } from './schedule-parts';
+import { datesInWords, grouped, section, type SheetFunction, type SheetPart, type Stamp, textPart } from './sheet';
+
+/** An event, by the revision that the department has. */
+interface Ordered {
+  order: Order;
+  status: StoredStatus;
+  standings: Standing[];
+  lines: WorkLine[];
+  stamp: Stamp;
+}
+
+/** A function on one date. One that has moved has two entries: it has `left` its old date, and `arrived` on its new. */
+interface Entry {
+  event: Ordered;
+  standing: Standing;
+  block: Outline;
+  step: 'stays' | 'left' | 'arrived';
+  lines: WorkLine[];
+}
+
+function stampFor(department: Department, order: Order, file: EventFile, speaker: Speaker): Stamp {
+  const caution = mayCarryOn(order) ? undefined : cautionFor(order, false, speaker);
+  if (caution) return caution;
+  const awaited = awaitedDepartments(order, file.acknowledgements);
+  const { text, tone } = dutyOf(department, { departments: order.departments, awaited });
+  return { text: speaker.t('orders.daySheet.revision', { revision: order.revision, state: text }), tone };
+}
+
+function entriesOf(event: Ordered): Entry[] {
+  return event.standings.flatMap((standing): Entry[] => {
+    const { ordered, present } = standing;
+    const lines = ordered ? linesOf(ordered, event.lines, event.order.snapshot) : [];
+    if (present && ordered?.localStart.startsWith(present.localStart.slice(0, 10)))
+      return [{ event, standing, block: present, step: 'stays', lines }];
+    return [
+      ...(ordered ? [{ event, standing, block: ordered, step: 'left' as const, lines: [] }] : []),
+      ...(present ? [{ event, standing, block: present, step: 'arrived' as const, lines }] : []),
+    ];
+  });
+}
+
+const statusStamps = ({ status }: Ordered, { t }: Speaker): Stamp[] =>
+  isOption(status) ? [{ text: t(`terms.status.${status}`), tone: 'caution' }] : [];
+
+function stampsOf({ event, standing: { present }, step }: Entry, speaker: Speaker): Stamp[] {
+  const { t } = speaker;
+  const { cancelled } = event.order;
+  if (step === 'left') {
+    const text = present ? t('orders.daySheet.movedTo', { date: present.localStart }) : t('orders.daySheet.removed');
+    return [{ text, tone: 'danger' }, ...(cancelled ? [event.stamp] : [])];
+  }
+  const awaits = step === 'arrived' && !cancelled;
+  return [
+    ...statusStamps(event, speaker),
+    awaits ? { text: t('orders.daySheet.awaiting'), tone: 'danger' } : event.stamp,
+  ];
+}
+
+function headOf(date: string, entry: Entry, speaker: Speaker): Omit<SheetFunction, 'link'> {
+  const { event, standing, block, step } = entry;
+  const { ordered } = standing;
+  const head = functionOn(date, event.order.snapshot.name, block, speaker);
+  if (ordered && step !== 'left') {
+    const when = formatted(step === 'stays' ? 'hours' : 'span', ordered);
+    const facts = [when, ordered.name === block.name ? '' : ordered.name, whereAndHowMany(ordered, speaker)];
+    if (!isAsOrdered(standing)) head.details.push(speaker.t('orders.onOrder', { facts }));
+    if (ordered.note) head.details.push(ordered.note);
+  }
+  // Until its schedule has arrived, as on a phone that was upgraded offline, only the order knows of a move.
+  const { newDates, cancelled } = event.order;
+  if (ordered === standing.present && newDates.length > 0 && !cancelled)
+    head.details.push(newDatesInWords(newDates, speaker));
+  return { ...head, stamps: stampsOf(entry, speaker) };
+}
+
+function totalsTable(title: string, lines: WorkLine[], { number }: Speaker): SheetPart[] {
+  const rows = grouped(lines, ({ name }) => name).map((same) => ({
+    cells: [number(same.reduce((total, { quantity }) => total + quantity, 0)), same[0].name],
+  }));
+  return rows.length > 0 ? [{ kind: 'table', title, columns: workColumns(false), rows }] : [];
+}
+
+const eventsOf = (entries: Entry[]): Ordered[] => [...new Set(entries.map(({ event }) => event))];
+
+const wholeEventLines = ({ lines, order }: Ordered): WorkLine[] => linesOf(undefined, lines, order.snapshot);
+
+/** `entries` are one day's. */
+function totalsOf(entries: Entry[], speaker: Speaker): SheetPart[] {
+  const { t } = speaker;
+  const tables = (titles: 'firm' | 'notFirm', counts: (event: Ordered) => boolean) => {
+    const counted = entries.filter(({ event }) => mayCarryOn(event.order) && counts(event));
+    const [ofFunctions, ofEvents] = [counted.flatMap(({ lines }) => lines), eventsOf(counted).flatMap(wholeEventLines)];
+    return [
+      ...totalsTable(t(`orders.daySheet.${titles}.functions`), ofFunctions, speaker),
+      ...totalsTable(t(`orders.daySheet.${titles}.wholeEvents`), ofEvents, speaker),
+    ];
+  };
+  const awaits = ({ step, event }: Entry) => step === 'arrived' && !event.order.cancelled;
+  const events = eventsOf(entries.filter((entry) => !awaits(entry) && !mayCarryOn(entry.event.order))).map(
+    ({ order }) => order.snapshot.name,
+  );
+  const functions = distinct(
+    entries.filter(awaits).map(({ event, block }) => {
+      const pax = message('terms.pax', { count: block.pax });
+      return formatted('dots', [event.order.snapshot.name, block.name, pax]);
+    }),
+  );
+  return [
+    ...tables('firm', ({ status }) => !isOption(status)),
+    ...tables('notFirm', ({ status }) => isOption(status)),
+    ...textPart(functions.length > 0 ? t('orders.daySheet.leftOutAwaiting', { functions }) : '', 'danger'),
+    ...textPart(events.length > 0 ? t('orders.daySheet.leftOut', { events }) : '', 'danger'),
+  ];
+}
+
+export function departmentDays(
+  department: Department,
+  { files, descriptionOf }: { files: EventFile[]; descriptionOf: Descriptions },
+  speaker: Speaker,
+): (date: string) => SheetPart[] {
+  const { t } = speaker;
+  const events = files.flatMap((file): Ordered[] => {
+    const order = lastDispatched(file.orders);
+    if (!order) return [];
+    const lines = order.cancelled ? [] : correctedLines(order.snapshot, descriptionOf);
+    return [
+      {
+        order,
+        status: presentStatus(order, file.schedule),
+        standings: standingOf(order, file.schedule),
+        lines: lines.filter((line) => isWorkOf(department, line)),
+        stamp: stampFor(department, order, file, speaker),
+      },
+    ];
+  });
+  const timed = events.some(({ lines }) => lines.some(({ time }) => time));
+  const entries = events.flatMap(entriesOf);
+
+  function withLines({ order }: Ordered, head: Omit<SheetFunction, 'link'>, lines: WorkLine[]): SheetPart[] {
+    const part = { ...head, link: ['/order', order.eventId, order.id] };
+    const mark = mayCarryOn(order) ? undefined : t('terms.orderState.outdated');
+    const rows = lines.map((line) => Object.assign(workRow(line, timed, speaker), { mark }));
+    return rows.length > 0
+      ? [part, { kind: 'table', title: head.title, untitled: true, columns: workColumns(timed), rows }]
+      : [part];
+  }
+
+  function sinceLastNight(date: string, entry: Entry): SheetPart[] {
+    const { event, block, step } = entry;
+    if (step === 'left' || event.order.cancelled) return [];
+    const lines = entry.lines.filter(({ time }) => time && lineTime(time, block).startsWith(date));
+    return lines.length > 0 || runsInto(date, block) ? withLines(event, headOf(date, entry, speaker), lines) : [];
+  }
+
+  function wholeEvent(event: Ordered): SheetPart[] {
+    const lines = wholeEventLines(event);
+    if (lines.length === 0) return [];
+    const dates = datesOf(event.standings.flatMap(({ present }) => present ?? [])).sort();
+    const head = {
+      kind: 'function' as const,
+      hours: t('terms.wholeEvent'),
+      title: event.order.snapshot.name,
+      details: [datesInWords(dates, speaker, 'day')],
+      stamps: [...statusStamps(event, speaker), event.stamp],
+    };
+    return withLines(event, head, lines);
+  }
+
+  return (date) => {
+    const functions = startingOn(date, entries);
+    return [
+      ...nightBefore(date, entries).flatMap((entry) => sinceLastNight(date, entry)),
+      ...functions.flatMap((entry) => withLines(entry.event, headOf(date, entry, speaker), entry.lines)),
+      ...eventsOf(functions.filter(({ step }) => step !== 'left')).flatMap(wholeEvent),
+      ...section(t('orders.daySheet.totalsOn', { date }), totalsOf(functions, speaker)),
+    ];
+  };
+}

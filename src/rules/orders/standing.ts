@@ -1,0 +1,53 @@
+// An order's functions beside the event's present ones.
+import { headCount } from '../booking/functions';
+import { type Order, sameValue } from '../records/records';
+import { earlierFunctions } from './order-changes';
+import { mayCarryOn } from './outdating';
+import type { Schedule, ScheduledFunction } from './schedule';
+import type { FrozenBlock } from './snapshot';
+
+/** When, where and for how many. */
+export type Outline = Omit<ScheduledFunction, 'id' | 'venueId'>;
+
+/** A function that has been added has no `ordered`, and one that has been removed no `present`. */
+export interface Standing {
+  ordered?: FrozenBlock & Outline;
+  present?: Outline;
+}
+
+const factsOf = ({ localStart, localEnd, name, venueName, setupStyle, pax }: Outline) => [
+  [localStart, localEnd],
+  [name, venueName, setupStyle, pax],
+];
+
+export const isAsOrdered = ({ ordered, present }: Standing): boolean =>
+  !!ordered && !!present && sameValue(factsOf(ordered), factsOf(present));
+
+/** With no schedule, as for an event that is long over, the order is all that is known. */
+export function standingOf(order: Order, schedule: Schedule | undefined): Standing[] {
+  const { snapshot } = order;
+  const blocks = snapshot.blocks.map((block) => Object.assign({}, block, { pax: headCount(block, snapshot) }));
+  if (!schedule) return blocks.map((ordered) => ({ ordered, present: ordered }));
+  const { functions, cutAt = '' } = schedule;
+  // An order that stands can differ only in its rooms' names. Any other difference is a schedule that is yet to arrive.
+  if (mayCarryOn(order)) {
+    const names = new Map(functions.map(({ id, venueName }) => [id as string | null, venueName]));
+    return blocks.map((ordered) => ({
+      ordered,
+      present: Object.assign({}, ordered, { venueName: names.get(ordered.id) ?? ordered.venueName }),
+    }));
+  }
+  const unlisted = blocks.filter(({ id, localStart }) => localStart < cutAt && !functions.some((one) => one.id === id));
+  const { selves, gone } = earlierFunctions(
+    blocks.filter((block) => !unlisted.includes(block)),
+    functions,
+  );
+  return [
+    ...unlisted.map((ordered) => ({ ordered, present: ordered })),
+    ...functions.map((present) => ({ ordered: selves.get(present), present })),
+    ...gone.map((ordered) => ({ ordered })),
+  ];
+}
+
+export const presentStatus = (order: Order, schedule: Schedule | undefined) =>
+  (mayCarryOn(order) ? undefined : schedule?.status) ?? order.snapshot.status;
