@@ -98,7 +98,8 @@ export class World {
 
   private startSync(tab) {
     tab.running ??= tab.sync
-      .run()
+      .pullNews()
+      .then(() => tab.sync.run())
       .catch((error) => {
         if (error.constructor !== Unreachable && tab.database.isOpen()) this.failure = error;
       })

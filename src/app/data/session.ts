@@ -9,6 +9,8 @@ import { noteWaitingWork } from './waiting-work';
 
 const SIGN_IN_KEY = 'banquet.signIn';
 const SERVER_KEY = 'banquet.server';
+/** Why the last sign-in ended, for the other tabs. */
+const ENDING_KEY = 'banquet.ending';
 
 export type Ending = 'signed-out' | 'expired' | 'deactivated';
 
@@ -45,6 +47,7 @@ export class Session {
   }
 
   async end(reason: Ending, cleanUp: () => Promise<unknown>): Promise<void> {
+    localStorage.setItem(ENDING_KEY, reason);
     if (reason === 'signed-out' && this.current) noteSignOut(this.current);
     if (localStorage.getItem(SIGN_IN_KEY) === JSON.stringify(this.current)) localStorage.removeItem(SIGN_IN_KEY);
     try {
@@ -58,9 +61,9 @@ export class Session {
     return tellOfSignOuts(this.transport);
   }
 
-  /** The browser's question about an open form would let its user stay, with the hotel still in memory. */
   private loadAfresh(address: string): void {
-    this.typing.abandon();
+    // The browser's question about an open form would let a leaver stay, with the hotel still in memory.
+    if (localStorage.getItem(ENDING_KEY) === 'deactivated') this.typing.abandon();
     location.replace(address);
   }
 }
