@@ -44,6 +44,8 @@ export const notices = translation('de', 'notices', {
     pushed: 'Sie werden auch bei geschlossener App benachrichtigt.',
     openOnly:
       'Vorerst werden Sie nur bei geöffneter App benachrichtigt, weil der Push-Dienst dieses Browsers nicht eingerichtet werden konnte.',
+    failing:
+      'Der Push-Dienst dieses Browsers hat die letzte Benachrichtigung nicht angenommen. Verlassen Sie sich vorerst nur bei geöffneter App darauf. Bleibt es dabei, informieren Sie die Serververwaltung.',
     whileOpen: 'Sie werden benachrichtigt, solange die App geöffnet ist.',
     nativeWithOptions:
       'Sie werden benachrichtigt, solange die App geöffnet ist, bei abgelaufenen Optionen auch danach.',

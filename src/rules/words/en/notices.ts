@@ -41,6 +41,8 @@ export const notices = {
     pushed: 'You are notified even while the app is closed.',
     openOnly:
       'For now you are notified only while the app is open, because this browser’s push service could not be set up.',
+    failing:
+      'This browser’s push service did not take the last notification. For now, count on them only while the app is open. If this lasts, tell whoever runs the server.',
     whileOpen: 'You are notified while the app is open.',
     nativeWithOptions: 'You are notified while the app is open, and of expired options even while it is closed.',
     unsupported:

@@ -44,6 +44,8 @@ export const notices = translation('es', 'notices', {
     pushed: 'Recibirá notificaciones aunque la aplicación esté cerrada.',
     openOnly:
       'Por ahora solo recibirá notificaciones con la aplicación abierta, porque no se pudo configurar el servicio push de este navegador.',
+    failing:
+      'El servicio push de este navegador no aceptó la última notificación. Por ahora, cuente con ellas solo con la aplicación abierta. Si persiste, avise a quien administra el servidor.',
     whileOpen: 'Recibirá notificaciones mientras la aplicación esté abierta.',
     nativeWithOptions:
       'Recibirá notificaciones mientras la aplicación esté abierta, y de las opciones vencidas aunque esté cerrada.',

@@ -40,6 +40,7 @@ export const notices = translation('zh', 'notices', {
     off: '提醒始终显示在应用内。通知不会显示价格或备注。',
     pushed: '即使应用已关闭，您也会收到通知。',
     openOnly: '由于无法设置此浏览器的推送服务，目前仅在应用打开时通知您。',
+    failing: '此浏览器的推送服务未接受上一条通知。目前仅在应用打开时能确保收到通知。如持续如此，请告知服务器管理员。',
     whileOpen: '应用打开时会通知您。',
     nativeWithOptions: '应用打开时会通知您；保留到期时，即使应用已关闭也会通知。',
     unsupported: '此浏览器无法在这里显示通知。通知需要 https:// 地址；在 iPhone 或 iPad 上，还需将应用添加到主屏幕。',
