@@ -1,4 +1,5 @@
 import { LockIndex } from '../../rules/records/lock-index';
+import { NameIndex } from '../../rules/records/name-index';
 import { isWholeVenue, type Lock, locksOf, type RecordSource } from '../../rules/records/record-source';
 import type { Entity, Stored } from '../../rules/records/records';
 import type { EventSummary } from '../../rules/records/summary';
@@ -12,6 +13,8 @@ export class HeldRecords implements RecordSource {
   private readonly records = new Map<string, Stored>();
   private readonly locks = new LockIndex();
   private wholes: Stored[] = [];
+  /** Made when a catalogue is first saved to, since launch has no use for it. */
+  private index: NameIndex | undefined;
 
   holdSummaries(summaries: EventSummary[]): void {
     for (const summary of summaries) {
@@ -22,7 +25,10 @@ export class HeldRecords implements RecordSource {
 
   holdFile(id: string, records: Stored[]): void {
     this.files.set(id, records);
-    if (id === CATALOGUE) this.wholes = records.filter(isWholeVenue);
+    if (id === CATALOGUE) {
+      this.wholes = records.filter(isWholeVenue);
+      this.index = undefined;
+    }
     for (const record of records) this.records.set(record.id, record);
   }
 
@@ -44,6 +50,18 @@ export class HeldRecords implements RecordSource {
 
   entries(entity: Entity): Stored[] {
     return this.files.get(CATALOGUE)?.filter((record) => record.entity === entity) ?? [];
+  }
+
+  private names(): NameIndex {
+    return (this.index ??= new NameIndex(this.files.get(CATALOGUE)));
+  }
+
+  countOf(entity: Entity): number {
+    return this.names().countOf(entity);
+  }
+
+  namesakes(entity: Entity, key: string): Stored[] {
+    return this.names().namesakes(entity, key);
   }
 
   wholeVenues(): Stored[] {

@@ -2,6 +2,7 @@ import type { Span } from '../time/property-time';
 import type { StoredStatus } from '../words/vocabulary';
 import { type EventFile, eventFile } from './event-file';
 import { LockIndex } from './lock-index';
+import { NameIndex } from './name-index';
 import { type Entity, eventIdOf, type Row, rowOf, type Stored } from './records';
 
 /** A live block, with as much of its event as a conflict check needs. */
@@ -19,6 +20,9 @@ export interface RecordSource {
   ofEvent(eventId: string): Stored[];
   /** The users, or the entries of one catalogue. */
   entries(entity: Entity): Stored[];
+  countOf(entity: Entity): number;
+  /** The entries of one catalogue whose name has this `nameKey`. */
+  namesakes(entity: Entity, key: string): Stored[];
   /** The venues that are made of parts. */
   wholeVenues(): Stored[];
   hasEvents(): boolean;
@@ -56,6 +60,8 @@ export class Overlay implements RecordSource {
   private readonly events = new Map<string, Map<string, Stored>>();
   private readonly files = new Map<string, EventFile>();
   private readonly outsideEvents = new Map<string, Stored>();
+  private readonly names = new NameIndex();
+  private readonly added = new Map<Entity, number>();
   private readonly locksByVenue = new Map<string, LockIndex>();
 
   constructor(private readonly base: RecordSource) {}
@@ -63,7 +69,7 @@ export class Overlay implements RecordSource {
   put(record: Stored): void {
     this.written.set(record.id, record);
     const eventId = eventIdOf(record);
-    if (eventId === undefined) return void this.outsideEvents.set(record.id, record);
+    if (eventId === undefined) return this.putOutsideEvents(record);
     const records = this.events.get(eventId) ?? new Map<string, Stored>();
     for (const held of records.size === 0 ? [...this.base.ofEvent(eventId), record] : [record]) {
       records.set(held.id, held);
@@ -71,6 +77,13 @@ export class Overlay implements RecordSource {
     }
     this.events.set(eventId, records);
     if (record.entity !== 'HistoryEntry') this.files.delete(eventId);
+  }
+
+  private putOutsideEvents(record: Stored): void {
+    const { id, entity } = record;
+    if (!this.outsideEvents.has(id) && !this.base.get(id)) this.added.set(entity, (this.added.get(entity) ?? 0) + 1);
+    this.outsideEvents.set(id, record);
+    this.names.put(record);
   }
 
   private locksIn(venueId: string): LockIndex {
@@ -117,6 +130,15 @@ export class Overlay implements RecordSource {
   entries(entity: Entity): Stored[] {
     const unchanged = this.base.entries(entity).filter((entry) => !this.written.has(entry.id));
     return [...unchanged, ...this.writtenOutsideEvents().filter((record) => record.entity === entity)];
+  }
+
+  countOf(entity: Entity): number {
+    return this.base.countOf(entity) + (this.added.get(entity) ?? 0);
+  }
+
+  namesakes(entity: Entity, key: string): Stored[] {
+    const unchanged = this.base.namesakes(entity, key).filter((entry) => !this.written.has(entry.id));
+    return [...unchanged, ...this.names.namesakes(entity, key)];
   }
 
   wholeVenues(): Stored[] {

@@ -1,5 +1,4 @@
 // What must still hold for the property, its users and its catalogues once a save's changes are in.
-import { groupBy } from '../records/group-by';
 import { emailTaken } from '../records/inputs';
 import { findRow } from '../records/record-source';
 import { type Change, type Row, rowsOf } from '../records/records';
@@ -37,11 +36,9 @@ export function checkTypedUnder({ context: { typedUnder }, property }: Saving, c
 
 export function checkNames({ before, after }: Saving): void {
   for (const entity of ['Venue', 'EventType', 'MenuItem', 'RequirementItem'] as const) {
-    const changed = rowsOf(after.writtenOutsideEvents(), entity);
-    if (changed.length === 0) continue;
-    const byName = groupBy(rowsOf(after.entries(entity), entity), ({ name }) => nameKey(name));
-    for (const entry of changed) {
-      const twin = twinOf(entry, findRow(before, entity, entry.id), byName.get(nameKey(entry.name)) ?? []);
+    for (const entry of rowsOf(after.writtenOutsideEvents(), entity)) {
+      const namesakes = rowsOf(after.namesakes(entity, nameKey(entry.name)), entity);
+      const twin = twinOf(entry, findRow(before, entity, entry.id), namesakes);
       if (twin) throw new Refusal('invalid', nameTaken(twin.name));
     }
   }

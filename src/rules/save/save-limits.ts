@@ -43,8 +43,7 @@ export function checkLimits(source: RecordSource, changes: readonly Change[]): v
   for (const { entity, limit, problem } of PER_PROPERTY) {
     const most = LIMITS[limit];
     const added = among(creates, [entity]).length;
-    if (added > 0 && added + source.entries(entity).length > most)
-      throw new Refusal('invalid', message(problem, { most }));
+    if (added > 0 && added + source.countOf(entity) > most) throw new Refusal('invalid', message(problem, { most }));
   }
 
   const eventOf = ({ id, version, fields }: Change) => {

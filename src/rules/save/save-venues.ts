@@ -2,7 +2,6 @@
 import { type LockSource, LONGEST_BLOCK_MINUTES, minutesLater, rivalLocks } from '../booking/conflicts';
 import { isClosed } from '../booking/event-status';
 import { venuesSharing } from '../booking/rooms';
-import { groupBy } from '../records/group-by';
 import { findRow, type RecordSource } from '../records/record-source';
 import { type Row, rowsOf, sameValue } from '../records/records';
 import { Refusal } from '../records/refusal';
@@ -34,12 +33,8 @@ export function retiredTwinOf<Other extends Named>(
 }
 
 export function checkRetiredNames({ before, after, context: { now } }: Saving): void {
-  const changed = rowsOf(after.writtenOutsideEvents(), 'Venue');
-  if (changed.length === 0) return;
-  const retired = rowsOf(after.entries('Venue'), 'Venue').filter(({ active }) => !active);
-  const byName = groupBy(retired, ({ name }) => nameKey(name));
-  for (const venue of changed) {
-    const namesakes = byName.get(nameKey(venue.name)) ?? [];
+  for (const venue of rowsOf(after.writtenOutsideEvents(), 'Venue')) {
+    const namesakes = rowsOf(after.namesakes('Venue', nameKey(venue.name)), 'Venue');
     const twin = retiredTwinOf(venue, findRow(before, 'Venue', venue.id), namesakes, { source: after, now });
     if (twin) throw new Refusal('invalid', message('events.property.retired', { name: twin.name }));
   }

@@ -1,4 +1,5 @@
 import { deferred, FROZEN, frozenFields, isDeferred } from '../../rules/records/frozen';
+import { nameKeyOf } from '../../rules/records/name-index';
 import type { Lock, RecordSource } from '../../rules/records/record-source';
 import { type Entity, eventIdOf, type Stored } from '../../rules/records/records';
 import type { Registry } from '../../rules/save/saving';
@@ -114,6 +115,26 @@ export class RecordStore implements RecordSource, Registry {
       .map(parseRecord);
   }
 
+  countOf(entity: Entity): number {
+    return this.connection
+      .sql<number>(
+        `SELECT count(*) FROM records INDEXED BY entries_by_name WHERE property_id = ? AND event_id = '' AND entity = ?`,
+      )
+      .pluck()
+      .get(this.propertyId, entity) as number;
+  }
+
+  namesakes(entity: Entity, key: string): Stored[] {
+    return this.connection
+      .sql<string>(
+        `SELECT ${RECORD_JSON} FROM records INDEXED BY entries_by_name
+         WHERE property_id = ? AND event_id = '' AND entity = ? AND name_key = ?`,
+      )
+      .pluck()
+      .all(this.propertyId, entity, key)
+      .map(parseRecord);
+  }
+
   wholeVenues(): Stored[] {
     return this.connection
       .sql<string>(
@@ -166,8 +187,9 @@ export class RecordStore implements RecordSource, Registry {
     this.epochs.beginOwn();
     this.connection
       .sql(
-        `INSERT INTO records (id, property_id, entity, version, event_id, fields) VALUES (?, ?, ?, ?, ?, ?)
-         ON CONFLICT (id) DO UPDATE SET seq = (SELECT max(seq) + 1 FROM records), version = excluded.version, fields = excluded.fields`,
+        `INSERT INTO records (id, property_id, entity, version, event_id, name_key, fields) VALUES (?, ?, ?, ?, ?, ?, ?)
+         ON CONFLICT (id) DO UPDATE SET seq = (SELECT max(seq) + 1 FROM records), version = excluded.version,
+           name_key = excluded.name_key, fields = excluded.fields`,
       )
       .run(
         record.id,
@@ -175,6 +197,7 @@ export class RecordStore implements RecordSource, Registry {
         record.entity,
         record.version,
         eventIdOf(record) ?? '',
+        nameKeyOf(record),
         this.setFrozenApart(record),
       );
   }
@@ -182,8 +205,8 @@ export class RecordStore implements RecordSource, Registry {
   /** Keeps the version and the seq, so no device is sent the change. */
   rewrite(record: Stored): void {
     this.connection
-      .sql('UPDATE records SET fields = ? WHERE id = ? AND property_id = ?')
-      .run(this.setFrozenApart(record), record.id, this.propertyId);
+      .sql('UPDATE records SET name_key = ?, fields = ? WHERE id = ? AND property_id = ?')
+      .run(nameKeyOf(record), this.setFrozenApart(record), record.id, this.propertyId);
   }
 
   lastSeq(): number {

@@ -124,5 +124,9 @@ export const MIGRATIONS = [
     value TEXT NOT NULL,
     PRIMARY KEY (record_id, field)
   ) STRICT;
+
+  -- A catalogue entry's name, whatever its case and spacing. The upgrade of the records fills it in.
+  ALTER TABLE records ADD COLUMN name_key TEXT;
+  CREATE INDEX entries_by_name ON records (property_id, entity, name_key) WHERE event_id = '';
   `,
 ];

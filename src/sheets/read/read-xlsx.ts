@@ -21,6 +21,8 @@ const MOST_ROWS = LIMITS.rows + TOP_ROWS;
 const LAST_ROW = 3 * LIMITS.rows;
 /** Of all the sheets that are read. */
 const MOST_CELLS = MOST_ROWS * LIMITS.columns;
+/** Of one sheet. Even row by row, so many take seconds. */
+const MOST_FORMATTED_CELLS = 100_000_000;
 const DEFLATE_RATIO = 1032;
 const TAB_WITHOUT_CELLS = /(chart|dialog|macro)sheets\/[^/]+\.xml$/;
 const ISO_TIME = /^(?:(\d{4}-\d\d-\d\d)T)?(\d\d:\d\d:\d\d(?:\.\d+)?)Z?$/;
@@ -56,7 +58,9 @@ async function tabsOf(bytes: Uint8Array): Promise<Tab[]> {
 async function rangeOf(bytes: Uint8Array, sheet: string, room: number): Promise<string | undefined> {
   let rows = 0;
   let width = 1;
+  let seen = 0;
   for await (const { index, values } of streamXlsxRows(bytes, { sheet })) {
+    if ((seen += values.length) > MOST_FORMATTED_CELLS) return undefined;
     const length = values.findLastIndex((value) => value !== null && value !== '') + 1;
     if (length === 0) continue;
     width = Math.max(width, length);
