@@ -3,6 +3,7 @@ import { LONGEST_BLOCK_MINUTES, minutesLater } from '../../rules/booking/conflic
 import { headCount } from '../../rules/booking/functions';
 import type { Descriptions } from '../../rules/orders/dishes';
 import { awaitedDepartments, lastDispatched, orderState } from '../../rules/orders/orders';
+import { takesAcknowledgements } from '../../rules/orders/outdating';
 import type { EventFile } from '../../rules/records/event-file';
 import type { EventSummary } from '../../rules/records/summary';
 import type { Span } from '../../rules/time/property-time';
@@ -50,18 +51,21 @@ export function isOnDaySheet({ event, orders }: EventSummary, days: Span, forOpe
 function orderStamps({ orders, acknowledgements }: EventFile, request: DaySheetRequest, { t }: Speaker): Stamp[] {
   const revisions = [...new Set([lastDispatched(orders), orders.at(-1)])].filter((order) => order !== undefined);
   if (revisions.length === 0) return [{ text: t('orders.daySheet.noOrder'), tone: 'danger' }];
-  return revisions.map((order) => {
+  return revisions.flatMap((order): Stamp[] => {
     const held = orderState(order, acknowledgements);
     const state = held === 'dispatched' && request.isPending(order.id) ? 'approved' : held;
-    if (state === 'dispatched') {
-      const departments = departmentList(awaitedDepartments(order, acknowledgements));
-      return { text: t('orders.waitingFor', { departments }), tone: 'caution' };
-    }
+    const awaited =
+      state !== 'approved' && takesAcknowledgements(order) ? awaitedDepartments(order, acknowledgements) : [];
+    const waiting: Stamp[] =
+      awaited.length > 0
+        ? [{ text: t('orders.waitingFor', { departments: departmentList(awaited) }), tone: 'caution' }]
+        : [];
+    if (state === 'dispatched') return waiting;
     const text = t('orders.daySheet.revision', {
       revision: order.revision,
       state: message(`terms.orderState.${state}`),
     });
-    return { text, tone: STATE_TONES[state] };
+    return [{ text, tone: STATE_TONES[state] }, ...waiting];
   });
 }
 

@@ -151,10 +151,10 @@ export class OrderRow {
     return this.words.list([number ?? NUMBER_PENDING, message('rules.order.unnumbered', { revision })], 'dots');
   });
   protected readonly remark = computed(() => {
-    const [{ t, list }, { state, awaited, submittedBy, comment, revision }] = [this.words, this.entry().order];
+    const [{ t, list }, { state, carryOn, awaited, submittedBy, comment, revision }] = [this.words, this.entry().order];
     if (this.forOperations()) return t('rules.order.unnumbered', { revision });
     if (state === 'submitted') return t('orders.submittedBy', { name: this.hotel.nameOf(submittedBy) });
     if (state === 'rejected') return list([comment ?? '']);
-    return state === 'dispatched' ? t('orders.waitingFor', { departments: departmentList(awaited) }) : '';
+    return carryOn && awaited.length > 0 ? t('orders.waitingFor', { departments: departmentList(awaited) }) : '';
   });
 }

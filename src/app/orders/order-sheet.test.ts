@@ -155,7 +155,7 @@ describe('a revised congress', () => {
       );
     expect((await dayOf(sales, '2027-03-02')).slice(1).map((line) => line.replace(/ Room.*pax[^[]*/, ' '))).toEqual([
       '07:00–08:00 Board [Revision 1: Fully acknowledged]',
-      '08:00–09:00 Billed [Revision 1: Outdated]',
+      '08:00–09:00 Billed [Revision 1: Outdated] [Waiting for Kitchen]',
       '09:00–17:00 Cardiology congress · Plenary [Waiting for Setup, AV]',
       '10:00–11:00 Grown [Revision 1: Outdated]',
       '12:00–13:00 Unordered [Tentative] [No order]',
