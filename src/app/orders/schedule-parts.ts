@@ -17,7 +17,7 @@ import {
 /** A function's lines in time order, or with no function, the whole event's. */
 export const linesOf = (block: FrozenBlock | undefined, lines: readonly WorkLine[], { blocks }: OrderSnapshot) =>
   linesByTime(
-    lines.filter((line) => (line.blockId === null ? blockOf(line, blocks) === block : line.blockId === block?.id)),
+    lines.filter((line) => (line.blockId ?? blockOf(line, blocks)?.id) === block?.id),
     block,
   );
 
