@@ -1,6 +1,6 @@
 // What a department reads: its inbox, its orders and its day sheet.
 import { addDays } from '../src/rules/time/property-time';
-import { booking, gala, menuLine, patch } from '../test/support/changes';
+import { block, booking, gala, menuLine, patch, when } from '../test/support/changes';
 import { bookCongress } from '../test/support/congress';
 import { bookGala } from './support/events';
 import { DAY, EVENING, expect, test, TODAY } from './support/fixtures';
@@ -83,6 +83,27 @@ test('Setup reads an order that asks nothing of it, with nothing to acknowledge'
   await setup.sees('There is nothing to acknowledge');
   await setup.sees('18 rounds of 10');
   await expect(setup.button('Acknowledge')).toBeHidden();
+});
+
+test('the kitchen sees at once that a hold has moved to another day', async ({ hotel, phoneOf }) => {
+  const sales = await hotel.as('sales');
+  const [event, room, ...lines] = gala(hotel, `${addDays(DAY, 3)} 19:00-03:00`, { status: 'hold' });
+  await sales.save(event, room, ...lines, block(event, hotel.salon, `${addDays(DAY, 4)} 10:00-12:00`));
+  await hotel.dispatched(event);
+  const kitchen = await phoneOf('kitchen');
+  const row = kitchen.page.locator('app-order-row');
+  await expect(row).toContainText(/Continues.*Hold\s*To acknowledge/);
+
+  await sales.save(patch(room, { venueId: hotel.salon.id, ...when(`${DAY} 20:00-02:00`) }));
+  await kitchen.sees('has changed its dates');
+  await expect(row).toContainText(/20:00\s*Spring gala\s*Salon B.*The order says: .*19:00 · Ballroom A/);
+  await choose(kitchen, 'Day sheet');
+  await kitchen.tap(/^Go to date/);
+  await kitchen.fill({ 'Go to date': DAY });
+  await kitchen.sees(/^Awaiting an order$/);
+  await kitchen.sees('The totals leave out functions that await an order: Spring gala · 200 pax.');
+  await kitchen.tap('Next day');
+  await kitchen.sees('Since last night, until 02:00');
 });
 
 test('a cook with 40 orders sees today’s work at once', async ({ hotel, phoneOf }) => {

@@ -58,6 +58,7 @@ test.each(['0.1.0', '0.1.1', '0.2.0'])('an order from %s is followed by its even
   const [sales, kitchen] = [await as('sales'), await as('kitchen')];
   expect((await dayOf(kitchen, '2027-04-12'))[1]).toMatch(/Summit Ballroom A · 220 pax The order says: .* 200 pax/);
   expect((await dayOf(kitchen, '2027-04-13'))[1]).toMatch(/Summit Salon B.*\[Removed from the event]/);
+  expect((await dayOf(kitchen, '2027-03-20')).slice(-2)).toEqual(['This day’s functions', '200 Gala dinner']);
   const blocks = await sales.all('VenueBlock');
   const room = blocks.find(({ fields }) => fields.localStart === '2027-03-20T18:00');
   await sales.save(patch(room, when('2027-03-06 18:00-23:00')));

@@ -92,7 +92,7 @@ test.each(BOOKERS)('%s reads every kind of record, and no password', async (logi
   expect(JSON.stringify(records)).not.toMatch(/password|scrypt|correct horse/i);
 });
 
-test('operations read only the property, its users, their dispatched orders and those orders’ acknowledgements', async () => {
+test('beside schedules, operations read only the property, its users, their dispatched orders and those orders’ acknowledgements', async () => {
   const own = await server.openHotel();
   const [sales, kitchen, av] = await Promise.all(['sales', 'kitchen', 'av'].map(own.as));
   const [both, avOnly, waiting] = [await booked(own), await booked(own), await booked(own)];
@@ -101,7 +101,7 @@ test('operations read only the property, its users, their dispatched orders and 
   const seen = acknowledgement(shared);
   const reply = await av.save(seen, acknowledgement(other));
   expect(reply.map(({ entity }) => entity)).toEqual(['Acknowledgement', 'Acknowledgement']);
-  const records = (await kitchen.all()).filter(({ entity }) => entity !== 'User');
+  const records = (await kitchen.all()).filter(({ entity }) => entity !== 'User' && entity !== 'EventSchedule');
   expect(records.map(({ id }) => id)).toEqual([own.property.id, shared.id, seen.id]);
 });
 

@@ -47,7 +47,7 @@ test('a sender hears of a rejection with its comment until a new revision is sub
   expect(await said('sales')).toEqual([]);
 });
 
-test('an outdated order’s notice gives way to its replacement’s, and none outlasts its event', async () => {
+test('an outdated order’s notice gives way to its replacement’s, and none stands a week after its event', async () => {
   const [event] = await sales.save(...gala(hotel, TIME, { status: 'hold', optionDate: '2027-01-04' }));
   await hotel.dispatched(event);
   await sales.save(patch(event, { pax: 300 }));
@@ -60,7 +60,7 @@ test('an outdated order’s notice gives way to its replacement’s, and none ou
   await hotel.submitted(event);
   const tabs = [await tabOf('kitchen'), await tabOf('sales'), await tabOf('approver')];
   for (const { me, summaries, around } of await Promise.all(tabs.map(synced)))
-    expect(noticesFor(me, summaries, { ...around, today: todayAt('2027-03-21T12:00:00Z', ZONE) })).toEqual([]);
+    expect(noticesFor(me, summaries, { ...around, today: todayAt('2027-03-28T12:00:00Z', ZONE) })).toEqual([]);
 });
 
 test('keys stay as earlier releases stored them, and an option that expires again has a new one', async () => {

@@ -48,7 +48,7 @@ function lineOf(event, room, item, quantity, fields = {}) {
 
 async function dispatchedMeal(name, venue, time, pax, fields = {}) {
   const [event, room] = booking(venue, time, { name, pax, ...fields });
-  await sales.save(event, room, lineOf(event, room, hotel.dinner, pax));
+  await sales.save(event, room, menuLine(event, hotel.dinner, pax));
   return { event, room, order: await hotel.dispatched(event) };
 }
 

@@ -45,7 +45,7 @@ function stampFor(department: Department, order: Order, file: EventFile, speaker
 function entriesOf(event: Ordered): Entry[] {
   return event.standings.flatMap((standing): Entry[] => {
     const { ordered, present } = standing;
-    const lines = ordered ? linesOf(ordered, event.lines, event.order.snapshot) : [];
+    const lines = ordered ? linesOf(ordered.frozen, event.lines, event.order.snapshot) : [];
     if (present && ordered?.localStart.startsWith(present.localStart.slice(0, 10)))
       return [{ event, standing, block: present, step: 'stays', lines }];
     return [
@@ -80,7 +80,7 @@ function headOf(date: string, entry: Entry, speaker: Speaker): Omit<SheetFunctio
     const when = formatted(step === 'stays' ? 'hours' : 'span', ordered);
     const facts = [when, ordered.name === block.name ? '' : ordered.name, whereAndHowMany(ordered, speaker)];
     if (!isAsOrdered(standing)) head.details.push(speaker.t('orders.onOrder', { facts }));
-    if (ordered.note) head.details.push(ordered.note);
+    if (ordered.frozen.note) head.details.push(ordered.frozen.note);
   }
   // Until its schedule has arrived, as on a phone that was upgraded offline, only the order knows of a move.
   const { newDates, cancelled } = event.order;

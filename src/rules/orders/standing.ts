@@ -11,7 +11,7 @@ export type Outline = Omit<ScheduledFunction, 'id' | 'venueId'>;
 
 /** A function that has been added has no `ordered`, and one that has been removed no `present`. */
 export interface Standing {
-  ordered?: FrozenBlock & Outline;
+  ordered?: Outline & { frozen: FrozenBlock };
   present?: Outline;
 }
 
@@ -26,7 +26,9 @@ export const isAsOrdered = ({ ordered, present }: Standing): boolean =>
 /** With no schedule, as for an event that is long over, the order is all that is known. */
 export function standingOf(order: Order, schedule: Schedule | undefined): Standing[] {
   const { snapshot } = order;
-  const blocks = snapshot.blocks.map((block) => Object.assign({}, block, { pax: headCount(block, snapshot) }));
+  const blocks = snapshot.blocks.map((frozen) =>
+    Object.assign({ frozen }, frozen, { pax: headCount(frozen, snapshot) }),
+  );
   if (!schedule) return blocks.map((ordered) => ({ ordered, present: ordered }));
   const { functions, cutAt = '' } = schedule;
   // An order that stands can differ only in its rooms' names. Any other difference is a schedule that is yet to arrive.
