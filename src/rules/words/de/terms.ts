@@ -138,6 +138,7 @@ export const terms = translation('de', 'terms', {
     approve: 'Freigeben',
     back: 'Zurück',
     cancel: 'Abbrechen',
+    clear: 'Leeren',
     close: 'Schließen',
     discard: 'Verwerfen',
     dismiss: 'Ausblenden',

@@ -136,6 +136,7 @@ export const terms = {
     approve: 'Approve',
     back: 'Back',
     cancel: 'Cancel',
+    clear: 'Clear',
     close: 'Close',
     discard: 'Discard',
     dismiss: 'Dismiss',

@@ -138,6 +138,7 @@ export const terms = translation('es', 'terms', {
     approve: 'Aprobar',
     back: 'Atrás',
     cancel: 'Cancelar',
+    clear: 'Borrar',
     close: 'Cerrar',
     discard: 'Descartar',
     dismiss: 'Ocultar',

@@ -138,6 +138,7 @@ export const terms = translation('zh', 'terms', {
     approve: '批准',
     back: '返回',
     cancel: '取消',
+    clear: '清除',
     close: '关闭',
     discard: '放弃',
     dismiss: '忽略',
