@@ -27,11 +27,12 @@ test('a leaver’s device keeps only unsent work, whatever forms are open, and S
   const [admin, { user }] = [await hotel.as('admin'), await hotel.as('sales')];
   const sales = await phoneOf('sales');
   await bookUnsent(sales, 'Parting gift');
+  await sales.back('Events');
   const otherTab = new Phone(await sales.page.context().newPage());
   await otherTab.page.goto('/');
-  await sales.back('Events');
   const questions = [];
   for (const tab of [sales, otherTab]) {
+    await tab.page.bringToFront();
     await tab.startBooking({ 'Event name': 'x' });
     tab.page.on('dialog', (dialog) => (questions.push(dialog.type()), dialog.dismiss()));
   }
@@ -42,6 +43,7 @@ test('a leaver’s device keeps only unsent work, whatever forms are open, and S
   await sales.sees(/Sam Sales\s*has 1 unsent change/);
   expect([await rowsHeld(sales), questions]).toEqual([[0, 0, 1], []]);
 
+  await otherTab.page.close();
   await sales.tap('Discard');
   await sales.answer('Keep');
   await sales.tap('Discard');

@@ -156,7 +156,7 @@ describe.each(['0.1.0', '0.1.1', '0.2.0'])('from %s', (release) => {
     expect(await kitchen.read(order)).toMatchObject({ number: 'EO-2027-0002', revision: 2, snapshot: { pax: 220 } });
   });
 
-  test('a phone shows its records and unsent work offline, then sends that work and downloads nothing again', async () => {
+  test('a phone shows its records and unsent work offline, then sends that work and ends up whole', async () => {
     const { as, openPhone } = await upgraded();
     const [sales, phone] = [await as('sales'), await openPhone()];
     const offline = await phone.view();
@@ -176,7 +176,12 @@ describe.each(['0.1.0', '0.1.1', '0.2.0'])('from %s', (release) => {
     const records = await sales.all();
     expect(await phone.view()).toMatchObject({ outbox: [], refused: savesIn('refused') });
     expect(byId(await phone.records())).toEqual(byId(records));
-    expect((await phone.database.syncState()).resets).toBe(device.tables.state.values[0].resets);
+    // Only a cursor that names no epoch costs a fresh download.
+    const downloads = (await phone.database.syncState()).resets - device.tables.state.values[0].resets;
+    expect(downloads).toBe(release === '0.1.0' ? 1 : 0);
+    expect((await phone.view()).refused).toMatchObject(
+      savesIn('refused').map(() => ({ fileIds: [expect.any(String)] })),
+    );
     expect(fileOf(records, 'Summit').blocks).toMatchObject([{ localStart: '2027-04-19T09:00' }]);
     expect(fileOf(records, 'Basement party').orders).toMatchObject([
       { number: 'EO-2027-0003', status: 'submitted', submittedBy: signIn.user.id },

@@ -8,7 +8,6 @@ import type { Account } from './database/account-store';
 import type { Database } from './database/database';
 import type { Epochs } from './database/epochs';
 import { parseRecord, type Place, type RecordStore } from './database/record-store';
-import { FIRST_EPOCH } from './database/schema';
 
 const PAGE_BYTES = 4_000_000;
 const DAYS_BACK = 31;
@@ -39,12 +38,10 @@ export interface Holding {
   onlyNews?: boolean;
 }
 
-const CURSOR =
-  /^(\w+)(?:-(\w+))?\.(\d{1,15})(?:\.([\w-]*)\.(\d{1,15})(?:\.(\d{1,15})(?:\.(20\d\d-[01]\d-[0-3]\d))?)?)?$/;
+const CURSOR = /^(\w+)-(\w+)\.(\d{1,15})(?:\.([\w-]*)\.(\d{1,15})(?:\.(\d{1,15})(?:\.(20\d\d-[01]\d-[0-3]\d))?)?)?$/;
 
 function readCursor(cursor: string, key: string, epochs: Epochs): Position | undefined {
-  const [, givenKey, epoch = FIRST_EPOCH, newest, eventId, placeSeq, seq = newest, upcomingFrom] =
-    CURSOR.exec(cursor) ?? [];
+  const [, givenKey, epoch, newest, eventId, placeSeq, seq = newest, upcomingFrom] = CURSOR.exec(cursor) ?? [];
   if (givenKey !== key || !epochs.hasReached(`${epoch}.${newest}`) || (upcomingFrom && !isSupportedDate(upcomingFrom)))
     return undefined;
   return {
@@ -108,6 +105,11 @@ export function pullPage(
   const zone = findRow(store, 'Property', user.propertyId)?.timezone ?? 'UTC';
   const today = clockAt(now.toISOString(), zone).date;
 
+  const asSent = (json: string) => {
+    if (!seesAll) return forDepartment(user, json, store, today);
+    return onlyNews ? withItsEvent(json, store) : json;
+  };
+
   const page = new ByteWriter();
   let position: Position = reset ? beginning : onlyNews ? { seq: given.seq } : given;
   // Rows that are withheld count too, or a department with few orders would have every order read in one go.
@@ -121,11 +123,7 @@ export function pullPage(
     position = row;
     scanned.rows += 1;
     scanned.bytes += row.json.length;
-    const json = seesAll
-      ? onlyNews
-        ? withItsEvent(row.json, store)
-        : row.json
-      : forDepartment(user, row.json, store, today);
+    const json = asSent(row.json);
     if (json) page.write(sent++ === 0 ? json : `,${json}`);
   }
   const heldFrom = more ? undefined : position.upcomingFrom;
