@@ -34,7 +34,7 @@ test('a cook reads what she missed, opens earlier revisions, and acknowledges af
   expect(printed).toMatch(/Added: 40 × Vegan plate.*Contains pine nuts/s);
   expect(printed).not.toMatch(/\d\.\d\d|Payable|4471/);
 
-  await kitchen.follow('Revision 1');
+  await kitchen.follow('Open revision 1');
   await kitchen.sees('A newer revision replaces this one.');
   await expect(kitchen.button('Acknowledge')).toBeHidden();
   await kitchen.follow('Open revision 3');

@@ -55,7 +55,7 @@
           </div>
           @for (earlier of view.earlier; track earlier.id) {
             <a class="row" [routerLink]="['/order', earlier.eventId, earlier.id]" [replaceUrl]="true">
-              <span class="grow">{{ words.t('rules.order.unnumbered', { revision: earlier.revision }) }}</span>
+              <span class="grow">{{ words.t('orders.openRevision', { revision: earlier.revision }) }}</span>
             </a>
           }
         </nav>
