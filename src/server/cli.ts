@@ -117,11 +117,11 @@ command('reset-password', 'set a new password and sign that user out everywhere'
 
 command('backup', 'write a consistent copy of the database')
   .requiredOption('--to <file>', 'the file to create')
-  .action(({ data, to }: { data: string; to: string }) => {
+  .action(async ({ data, to }: { data: string; to: string }) => {
     if (existsSync(to)) throw new Error(`${resolve(to)} already exists. Choose a new file name.`);
     const database = new AnyRelease(databaseIn(data));
     mkdirSync(dirname(to), { recursive: true });
-    database.backUpTo(to, new Date());
+    await database.backUpTo(to, new Date());
     database.close();
     console.log(`Backed up to ${resolve(to)}`);
   });

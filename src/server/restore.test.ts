@@ -27,7 +27,7 @@ beforeAll(async () => {
   await (await hotel.as('approver')).save(patch(orders.rejected, { status: 'rejected', comment: 'No' }));
   orders.dispatched = await hotel.dispatched(ahead);
   orders.submitted = await hotel.submitted(ahead);
-  server.database.backUpTo(backup, new Date(TAKEN_AT));
+  await server.database.backUpTo(backup, new Date(TAKEN_AT));
 });
 
 async function restoreAfter(minutes) {

@@ -1,11 +1,12 @@
 // What `banquet serve` does, from opening the database to stopping.
+import { execFile } from 'node:child_process';
 import { dirname, join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { createApp } from './app';
 import { AutomaticBackups } from './backups/automatic-backups';
 import { BackupFolder } from './backups/backup-folder';
-import { backUpBeside } from './backups/backup-process';
 import { AnyRelease } from './database/any-release';
 import { Database } from './database/database';
 import { takeOverFromBackup } from './restore';
@@ -33,7 +34,7 @@ async function backUpBeforeUpgrade(old: AnyRelease, folder: BackupFolder): Promi
   const file = folder.fileFor(now, { beforeUpgrade: true });
   try {
     await folder.prepare();
-    old.backUpTo(file, now);
+    await old.backUpTo(file, now);
   } catch (cause) {
     throw new Error(
       `The database was not upgraded, because it could not be backed up first. ${(cause as Error).message}\n` +
@@ -68,10 +69,10 @@ export async function openToServe(file: string, options: ServeOptions): Promise<
 function automaticBackups(database: Database, options: ServeOptions): AutomaticBackups | undefined {
   if (options.backups === false) return undefined;
   // The build joins the server into one file, so this file is the command.
-  const cli = fileURLToPath(import.meta.url);
+  const command = [fileURLToPath(import.meta.url), 'backup', '--data', dirname(database.file), '--to'];
   return new AutomaticBackups(database, {
     folder: backupFolderOf(database, options),
-    copy: (to, signal) => backUpBeside(cli, database.file, to, signal),
+    copy: (to, signal) => promisify(execFile)(process.execPath, [...command, to], { signal }),
     report: console.log,
   });
 }

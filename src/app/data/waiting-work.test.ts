@@ -42,7 +42,7 @@ beforeEach(async () => {
   hotel = await server.openHotel();
   url = server.url;
   const backup = join(folder, `${randomUUID()}.db`);
-  server.database.backUpTo(backup, NOW);
+  await server.database.backUpTo(backup, NOW);
 
   const admin = await hotel.as('admin');
   const cellar = create('Venue', { name: 'Cellar', capacity: 40 });

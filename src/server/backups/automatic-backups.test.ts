@@ -1,4 +1,14 @@
-import { copyFileSync, existsSync, mkdirSync, mkdtempSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  existsSync,
+  linkSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
@@ -25,7 +35,7 @@ function open(name = 'banquet.db') {
   onTestFinished(() => database.close());
   takeOverFromBackup(database, now);
   const folder = new BackupFolder(path, database);
-  const copy = async (to) => database.backUpTo(to, now);
+  const copy = (to) => database.backUpTo(to, now);
   const backups = new AutomaticBackups(database, { folder, copy, now: () => now, report: (it) => reported.push(it) });
   return { database, folder, backups };
 }
@@ -90,6 +100,15 @@ test('the last three and one for each of seven days are kept, and nobody else’
   expect(await kept()).toHaveLength(9);
 });
 
+test('a large backup is deleted whole, and a hard link to one is spared', async () => {
+  const [first] = readdirSync(path);
+  await after(1);
+  for (const name of readdirSync(path)) truncateSync(join(path, name), 40e6);
+  linkSync(join(path, first), join(data, 'linked.db'));
+  for (let turn = 0; turn < 3; turn++) await after(1);
+  expect([readdirSync(path).length, statSync(join(data, 'linked.db')).size, reported]).toEqual([3, 40e6, []]);
+});
+
 test('one from before an upgrade is kept for 30 days', async () => {
   await after(0.5, () => server.database.backUpTo(server.folder.fileFor(now, { beforeUpgrade: true }), now));
   const isKept = () => readdirSync(path).some((name) => name.includes('before-upgrade'));
@@ -105,7 +124,7 @@ test.each(['a restore', 'a file copy'])('all from before %s are kept for 30 days
   if (way === 'a file copy') server.database.sql('VACUUM INTO ?').run(earlier);
   await after(1);
   await after(1);
-  if (way === 'a restore') server.database.backUpTo(earlier, now);
+  if (way === 'a restore') await server.database.backUpTo(earlier, now);
   const before = await kept();
   now = new Date(now.getTime() + HOUR);
   server = open('earlier.db');
@@ -119,7 +138,7 @@ test.each(['a restore', 'a file copy'])('all from before %s are kept for 30 days
 test('a copy that cannot be read back is reported, and costs no older backup', async () => {
   await after(1);
   await after(1);
-  // VACUUM copies rows as they are, so a row that breaks its table's rules comes out at the check.
+  // A row that breaks its table's rules comes out at the check.
   server.database.sql('CREATE TABLE damaged (amount CHECK (amount > 0))').run();
   server.database.sql('PRAGMA ignore_check_constraints = ON').run();
   server.database.sql('INSERT INTO damaged VALUES (0)').run();

@@ -11,7 +11,7 @@ const RETRY_MS = 10 * MINUTE_MS;
 export interface BackupOptions {
   folder: BackupFolder;
   /** Writes a checked backup without holding up this thread. */
-  copy: (to: string, signal: AbortSignal) => Promise<void>;
+  copy: (to: string, signal: AbortSignal) => Promise<unknown>;
   report: (problem: string) => void;
   now?: () => Date;
 }

@@ -3,6 +3,7 @@ import { mkdir, readdir, rm, stat, statfs } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { DAY_MS } from '../../rules/time/property-time';
 import type { AnyRelease } from '../database/any-release';
+import { deleteGently } from './delete-gently';
 
 const LEAST_LEFT_FREE = 100e6;
 const LATEST_KEPT = 3;
@@ -81,7 +82,8 @@ export class BackupFolder {
     const restoredAt = Date.parse(this.database.setting('restoredAt'));
     const isHeld = ({ at, beforeUpgrade }: Backup) =>
       (beforeUpgrade && isRecent(at)) || (at < restoredAt && isRecent(restoredAt));
-    for (const backup of backups) if (!kept.has(backup) && !isHeld(backup)) await rm(join(this.path, backup.name));
+    for (const backup of backups)
+      if (!kept.has(backup) && !isHeld(backup)) await deleteGently(join(this.path, backup.name));
   }
 
   async deleteUnfinished(): Promise<void> {

@@ -1,4 +1,4 @@
-import { closeSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
+import { closeSync, fdatasyncSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { EDITION } from '../../rules/records/format';
@@ -8,8 +8,8 @@ import { MIGRATIONS } from './schema';
 export type Setting =
   'signingSecret' | 'cursorKey' | 'backupTakenAt' | 'restoredAt' | 'lastBackup' | 'edition' | 'pushKeys';
 
-/** A backup has this name until it is whole, readable and marked. */
-export const partialOf = (file: string): string => `${file}.partial`;
+/** A megabyte. */
+const PAGES_PER_STEP = 256;
 
 /** A database of this release or an older one, opened without changing it. */
 export class AnyRelease extends Connection {
@@ -55,17 +55,36 @@ export class AnyRelease extends Connection {
     this.sql('INSERT OR REPLACE INTO settings VALUES (?, ?)').run(name, value);
   }
 
-  backUpTo(file: string, now: Date): void {
-    const partial = partialOf(file);
-    rmSync(partial, { force: true });
+  /** This connection must not write until it is done. */
+  async backUpTo(file: string, now: Date): Promise<void> {
+    // The copy gets its name only once it is whole, readable and marked.
+    const partial = `${file}.partial`;
     try {
-      this.sql('VACUUM INTO ?').run(partial);
+      await this.copyTo(partial);
       markAndCheck(partial, now);
       renameSync(partial, file);
     } finally {
       rmSync(partial, { force: true });
     }
     syncFolder(dirname(file));
+  }
+
+  /** Each step waits for the disk, so that a live server's saves never queue behind more than one. */
+  private async copyTo(file: string): Promise<void> {
+    const handle = openSync(file, 'w');
+    // Without one view of the database to read from, the copy would begin again after every save.
+    this.sqlite.exec('BEGIN; SELECT 1 FROM settings LIMIT 1');
+    try {
+      await this.sqlite.backup(file, {
+        progress() {
+          fdatasyncSync(handle);
+          return PAGES_PER_STEP;
+        },
+      });
+    } finally {
+      this.sqlite.exec('ROLLBACK');
+      closeSync(handle);
+    }
   }
 }
 

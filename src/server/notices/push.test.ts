@@ -183,7 +183,7 @@ test.each([
 
 test('a restored backup has no subscriptions', async () => {
   await browserOf('kitchen');
-  server.database.backUpTo(join(folder, 'backup.db'), new Date(server.clock.now));
+  await server.database.backUpTo(join(folder, 'backup.db'), new Date(server.clock.now));
   const restored = new Database(join(folder, 'backup.db'));
   const count = () => restored.sql('SELECT count(*) FROM subscriptions').pluck().get();
   expect(count()).toBe(1);
