@@ -17,6 +17,7 @@ function standInForAndroid() {
         ...notifications.map((one) => ({ ...one, schedule: one.schedule && { at: one.schedule.at.getTime() } })),
       ]),
     cancel: ({ notifications }) => hold(held().filter(({ id }) => !notifications.some((one) => one.id === id))),
+    getDeliveredNotifications: () => ({ notifications: held().filter(({ schedule }) => !schedule) }),
     cancelAll: () => hold(held().filter(({ schedule }) => !schedule)),
     removeAllDeliveredNotifications: () => hold(held().filter(({ schedule }) => schedule)),
   };
@@ -131,6 +132,7 @@ test('the native shell notifies, schedules an option’s expiry ahead, and takes
   const expiry = (date) => ({
     title: 'Option expired',
     isExactNotification: false,
+    sound: 'default',
     // The app corrects for the device's clock, by a few milliseconds here.
     schedule: { at: expect.closeTo(Date.parse(startOfDay(addDays(date, 1), ZONE)), -3) },
   });
@@ -153,3 +155,39 @@ test('the native shell notifies, schedules an option’s expiry ahead, and takes
   await held().toEqual([]);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
+
+for (const skipped of [true, false]) {
+  test(`an expiry that Android ${skipped ? 'skipped while it was off' : 'is showing'} is told once`, async ({
+    server,
+    hotel,
+    newPhone,
+  }) => {
+    const event = await bookGala(hotel, { status: 'hold', optionDate: addDays(DAY, -3) });
+    const order = await hotel.submitted(event);
+    const phone = await inShell(newPhone, server);
+    const { page } = phone;
+    const held = () => page.evaluate(() => JSON.parse(sessionStorage.notifications ?? '[]'));
+    await phone.signIn(hotel.email('sales'), { 'Server address': 'hotel.example' });
+    await phone.tab('More');
+    await phone.press(phone.field('Notify me on this device'));
+    await expect.poll(held).toHaveLength(1);
+    const [{ schedule, ...expiry }] = await held();
+
+    // The phone wakes after the expiry, and so does the server as the app hears it.
+    const time = new Date(schedule.at + 3_600_000);
+    await page.route('https://hotel.example/**', async (route) => {
+      const url = route.request().url().replace('https://hotel.example', server.url);
+      const response = await route.fetch({ url, headers: await route.request().allHeaders() });
+      await route.fulfill({ response, headers: { ...response.headers(), 'banquet-time': time.toISOString() } });
+    });
+    await page.evaluate((list) => (sessionStorage.notifications = JSON.stringify(list)), skipped ? [] : [expiry]);
+    await page.clock.setSystemTime(time);
+    await page.reload();
+    await expect(page).toHaveTitle('(1) Banquet');
+    await (await hotel.as('approver')).save(patch(order, { status: 'rejected', comment: 'Add wine' }));
+    await expect
+      .poll(async () => (await held()).map(({ title }) => title).sort())
+      .toEqual(['Option expired', 'Your order was rejected']);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  });
+}

@@ -3,6 +3,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { forServiceWorker } from '../src/rules/notices/notifications';
 import { createApp } from '../src/server/app';
 import { Database } from '../src/server/database/database';
 import { booking, patch } from '../test/support/changes';
@@ -34,7 +35,10 @@ const test = base.extend({
 /** Gives the page this subscription, or none, and counts what the page itself shows and asks. */
 function standInForPush(subscription) {
   if (location.href === 'about:blank') return;
-  const held = { toJSON: () => subscription, unsubscribe: async () => (localStorage.unsubscribed = true) };
+  const held = {
+    toJSON: () => JSON.parse(localStorage.address ?? JSON.stringify(subscription)),
+    unsubscribe: async () => localStorage.nextAddress && (localStorage.address = localStorage.nextAddress),
+  };
   PushManager.prototype.subscribe = async () => (subscription ? held : Promise.reject(new Error('No push service')));
   PushManager.prototype.getSubscription = async () => subscription && held;
   const { showNotification } = ServiceWorkerRegistration.prototype;
@@ -182,6 +186,91 @@ test('a push with the page closed shows a notification, once, and a tap opens th
   browser.answer = 503;
   await (await hotel.as('sales')).save(patch(event, { status: 'cancelled' }));
   await expect.poll(() => blank.evaluate('raised'), { timeout: 45_000 }).toEqual(['Evento cancelado']);
+});
+
+test('More owns up to a refused push, and an address that is gone or changed is replaced', async ({
+  server,
+  hotel,
+  newPhone,
+}) => {
+  const [first, second, third] = [0, 1, 2].map(() => server.service.newBrowser());
+  const phone = await notified(newPhone, hotel.email('setup'), first.subscription);
+  const { page } = phone;
+  const [worker] = page.context().serviceWorkers();
+  const addresses = () =>
+    expect.poll(() => server.database.pushes.subscriptions(new Date()).map(({ target }) => target.endpoint));
+  const sales = await hotel.as('sales');
+  async function pushWhileClosed(browser, answer, hour) {
+    await page.goto('about:blank');
+    browser.answer = answer;
+    const before = browser.attempts.length;
+    await hotel.dispatched((await sales.save(...booking(hotel.salon, `${DAY} ${hour}:00-${hour}:30`)))[0]);
+    await expect.poll(() => browser.attempts.length).toBeGreaterThan(before);
+    await page.goto('/more');
+  }
+  await addresses().toContain(first.subscription.endpoint);
+  await page.evaluate((address) => (localStorage.nextAddress = address), JSON.stringify(second.subscription));
+
+  await pushWhileClosed(first, 400, 10);
+  await phone.sees('did not take the last notification');
+  await phone.doesNotSee('even while the app is closed');
+  await pushWhileClosed(first, 410, 11);
+  await addresses().toContain(second.subscription.endpoint);
+  await phone.sees('even while the app is closed');
+
+  await page.goto('about:blank');
+  await worker.evaluate(
+    ([oldSubscription, newSubscription]) =>
+      new Promise((waitUntil) =>
+        self.dispatchEvent(
+          Object.assign(new Event('pushsubscriptionchange'), { oldSubscription, newSubscription, waitUntil }),
+        ),
+      ),
+    [second.subscription, third.subscription],
+  );
+  await addresses().toContain(third.subscription.endpoint);
+});
+
+test('a tap brings the open app forward with no reload, and is followed by one that opens at its start', async ({
+  hotel,
+  newPhone,
+}) => {
+  const event = await bookGala(hotel);
+  const path = `/order/${event.id}/${(await hotel.dispatched(event)).id}`;
+  const phone = await notified(newPhone, hotel.email('kitchen'));
+  const { page } = phone;
+  const [worker] = page.context().serviceWorkers();
+  // Only a real tap may focus or open a window, so this notes which of them the worker asks for.
+  const tap = () =>
+    worker.evaluate(
+      async ({ title, ...options }) => {
+        let asked;
+        self.WindowClient.prototype.focus = async () => (asked = 'focus');
+        self.clients.openWindow = async () => (asked = 'open');
+        await self.registration.showNotification(title, options);
+        const [notification] = await self.registration.getNotifications();
+        await new Promise((waitUntil) =>
+          self.dispatchEvent(
+            Object.assign(new NotificationEvent('notificationclick', { notification }), { waitUntil }),
+          ),
+        );
+        return asked;
+      },
+      forServiceWorker({ title: 'New order', body: '', tag: 'order', keys: [], lang: 'en', path }),
+    );
+
+  await page.evaluate(() => (window.sinceLoad = true));
+  expect(await tap()).toBe('focus');
+  await phone.isOn('Event order');
+  expect(await page.evaluate('window.sinceLoad')).toBe(true);
+  await expect.poll(() => page.evaluate(() => caches.has('banquet-tap'))).toBe(false);
+
+  await page.close();
+  await expect.poll(() => worker.evaluate(async () => (await self.clients.matchAll()).length)).toBe(0);
+  expect(await tap()).toBe('open');
+  const opened = await page.context().newPage();
+  await opened.goto('/');
+  await expect(opened).toHaveURL(path);
 });
 
 test('permission is asked only from a tap, and a refusal leaves the inbox working under a banner', async ({

@@ -26,3 +26,38 @@
     );
   });
 }
+
+// Angular's own handler either reloads the page, losing what was typed, or leaves it where it is.
+{
+  /** The page takes the address from here, in web-notifications.ts, since iOS may open a closed app at its start page. */
+  async function noteTap(path) {
+    const cache = await caches.open('banquet-tap');
+    await cache.put('/tap', new Response(JSON.stringify({ path, at: Date.now() })));
+  }
+
+  async function follow(path) {
+    const noted = noteTap(path);
+    const [page] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+    // Only the first thing done after a tap may bring an installed Android app to the front.
+    await Promise.allSettled([page ? page.focus() : self.clients.openWindow(new URL(path, self.location).href), noted]);
+    page?.postMessage({ tapped: path });
+  }
+
+  self.addEventListener('notificationclick', (event) => {
+    event.stopImmediatePropagation();
+    event.notification.close();
+    event.waitUntil(follow(event.notification.data.onActionClick.default.url));
+  });
+}
+
+// A browser may replace its push subscription while the app is closed. If this fails, the app's next start mends it.
+{
+  async function renew({ oldSubscription: old, newSubscription }) {
+    if (!old) return;
+    const renewed = newSubscription ?? (await self.registration.pushManager.subscribe(old.options));
+    const body = JSON.stringify({ old, renewed });
+    await fetch('/push/renew', { method: 'POST', headers: { 'content-type': 'application/json' }, body });
+  }
+
+  self.addEventListener('pushsubscriptionchange', (event) => event.waitUntil(renew(event)));
+}

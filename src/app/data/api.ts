@@ -1,5 +1,6 @@
+import type { BackupStatus } from '../../rules/backup-status';
 import type { Dismissals } from '../../rules/notices/notice';
-import type { Claim, PushRequest } from '../../rules/notices/notifications';
+import type { Claim, PushRequest, PushStatus } from '../../rules/notices/notifications';
 import { FORMAT } from '../../rules/records/format';
 import type { Actor, Page, Save, Stored } from '../../rules/records/records';
 import { Refusal, type RefusalCode } from '../../rules/records/refusal';
@@ -161,8 +162,15 @@ export class Api {
   }
 
   async pushKey(): Promise<string> {
-    const request = { method: 'GET', url: `${this.signIn.server}/push/key` } as const;
-    return (await this.authorized<{ publicKey: string }>(request, 'publicKey')).reply.publicKey;
+    return (await this.get<{ publicKey: string }>('push/key', 'publicKey')).publicKey;
+  }
+
+  pushStatus(): Promise<PushStatus> {
+    return this.get<PushStatus>('push/status', 'subscribed');
+  }
+
+  backups(): Promise<BackupStatus> {
+    return this.get<BackupStatus>('backups', 'automatic');
   }
 
   async subscribe(subscription: PushRequest): Promise<void> {
@@ -175,6 +183,10 @@ export class Api {
 
   claim(keys: string[]): Promise<Claim> {
     return this.post<Claim>('push/claim', { keys }, 'granted');
+  }
+
+  private async get<Reply>(path: string, proof: keyof Reply & string): Promise<Reply> {
+    return (await this.authorized<Reply>({ method: 'GET', url: `${this.signIn.server}/${path}` }, proof)).reply;
   }
 
   private async post<Reply>(path: string, body: object, proof: keyof Reply & string): Promise<Reply> {

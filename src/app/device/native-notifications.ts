@@ -1,3 +1,4 @@
+import { Capacitor } from '@capacitor/core';
 import {
   LocalNotifications,
   type LocalNotificationSchema,
@@ -20,12 +21,14 @@ const permissionOf = ({ display }: PermissionStatus): Permission =>
 const idOf = (tag: string) =>
   [...tag].reduce((hash, letter) => (Math.imul(hash, 31) + letter.charCodeAt(0)) >>> 0, 0) >>> 1;
 
-// An exact one would make Android open a settings page.
-const forPlugin = ({ tag, title, body, path }: DeviceNotification): LocalNotificationSchema => ({
+const forPlugin = ({ tag, keys, title, body, path }: DeviceNotification): LocalNotificationSchema => ({
   id: idOf(tag),
   title,
   body,
-  extra: { path },
+  extra: { path, keys },
+  // iOS is silent unless one is named, and both systems play their own for a name that is no file.
+  sound: 'default',
+  // An exact one would make Android open a settings page.
   isExactNotification: false,
 });
 
@@ -39,14 +42,30 @@ export const nativeNotifications: Notifications = {
     await LocalNotifications.schedule({ notifications: notifications.map(forPlugin) });
   },
 
+  // The plugin keeps a tap that launched the app until this listens.
+  onTap(open) {
+    void LocalNotifications.addListener('localNotificationActionPerformed', ({ notification }) => {
+      const { path, keys } = notification.extra as { path: string; keys?: string[] };
+      open(path, keys);
+    });
+  },
+
   async stop() {
     localStorage.removeItem(SCHEDULED_KEY);
     await Promise.all([LocalNotifications.cancelAll(), LocalNotifications.removeAllDeliveredNotifications()]);
   },
 };
 
-/** The notices that the phone has been left to tell of by `now`. */
-export const keysDueBy = (now: number): string[] => scheduled().flatMap(({ at, keys }) => (at <= now ? keys : []));
+/**
+ * The scheduled notices that the phone has told of by `now`. Android skips one whose time passed while it was off, and
+ * keeps no record of that, so there only those count that are still showing.
+ */
+export async function keysToldBy(now: number): Promise<string[]> {
+  const due = scheduled().filter(({ at }) => at <= now);
+  if (due.length === 0 || Capacitor.getPlatform() !== 'android') return due.flatMap(({ keys }) => keys);
+  const showing = (await LocalNotifications.getDeliveredNotifications()).notifications.map(({ id }) => id);
+  return due.flatMap(({ tag, keys }) => (showing.includes(idOf(tag)) ? keys : []));
+}
 
 /** Replaces what is scheduled after `now`. What is due is left alone: Android may not have shown it yet. */
 export async function scheduleAhead(soonestFirst: Scheduled[], now: number): Promise<void> {
@@ -59,11 +78,4 @@ export async function scheduleAhead(soonestFirst: Scheduled[], now: number): Pro
   }));
   if (wanted.length > 0) await LocalNotifications.schedule({ notifications });
   localStorage.setItem(SCHEDULED_KEY, JSON.stringify(wanted));
-}
-
-/** The plugin keeps a tap that launched the app until this listens. */
-export function onNotificationTap(open: (path: string) => void): void {
-  void LocalNotifications.addListener('localNotificationActionPerformed', ({ notification }) =>
-    open((notification.extra as { path: string }).path),
-  );
 }

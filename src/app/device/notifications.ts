@@ -10,6 +10,8 @@ export interface Notifications {
   /** Call it straight from a tap. */
   ask(): Promise<Permission>;
   show(notifications: DeviceNotification[]): Promise<void>;
+  /** Also hears of a tap that launched the app. `keys` are the notices that it told of, where they are known. */
+  onTap(open: (path: string, keys?: string[]) => void): void;
   /** Takes back what is showing, scheduled or subscribed to. */
   stop(): Promise<void>;
 }

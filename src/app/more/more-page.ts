@@ -9,11 +9,12 @@ import { Facts } from '../ui/facts';
 import { Language } from '../ui/language';
 import { LanguagePicker } from '../ui/language-picker';
 import { Page } from '../ui/page';
+import { BackupLine } from './backup-line';
 import { NotificationSwitches } from './notification-switches';
 
 @Component({
   selector: 'app-more-page',
-  imports: [LanguagePicker, NotificationSwitches, Page, RouterLink, Facts],
+  imports: [BackupLine, LanguagePicker, NotificationSwitches, Page, RouterLink, Facts],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="words.t('shell.tab.more')" [needsProperty]="false">
@@ -43,6 +44,7 @@ import { NotificationSwitches } from './notification-switches';
           <a class="row" routerLink="/admin/import">
             <span class="grow">{{ words.t('shell.more.import') }}</span>
           </a>
+          <app-backup-line />
         }
         <button class="button outline wide" type="button" (click)="signOut()">
           {{ words.t('shell.more.signOut') }}

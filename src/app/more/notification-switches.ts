@@ -20,7 +20,7 @@ import { Language } from '../ui/language';
         <input #box type="checkbox" aria-describedby="notifying" [checked]="settings.on()" (change)="turn(box)" />
       </label>
     }
-    <p id="notifying" aria-live="polite" [class]="state() === 'denied' ? 'message caution' : 'muted'">
+    <p id="notifying" aria-live="polite" [class]="warns() ? 'message caution' : 'muted'">
       {{ words.t(about()) }}
     </p>
     @if (attempt.problem(); as problem) {
@@ -82,9 +82,15 @@ export class NotificationSwitches {
     if (inNativeShell())
       return this.kinds().some(({ kind, wanted }) => kind === 'expired' && wanted) ? 'nativeWithOptions' : 'whileOpen';
     if (this.push.unavailable()) return 'openOnly';
-    return this.settings.pushed() ? 'pushed' : 'whileOpen';
+    if (!this.settings.pushed()) return 'whileOpen';
+    return this.push.failing() ? 'failing' : 'pushed';
   });
+  protected readonly warns = computed(() => ['denied', 'failing'].includes(this.state()));
   protected readonly about = computed(() => `notices.settings.${this.state()}` as const);
+
+  constructor() {
+    this.push.check();
+  }
 
   protected async turn(box: HTMLInputElement): Promise<void> {
     await this.attempt.run(() => (box.checked ? this.settings.turnOn() : this.settings.turnOff()));

@@ -7,7 +7,7 @@ import { sameValue } from '../../rules/records/records';
 import { Clock } from '../data/clock';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
-import { keysDueBy, onNotificationTap, scheduleAhead } from '../device/native-notifications';
+import { keysToldBy, scheduleAhead } from '../device/native-notifications';
 import { notifications } from '../device/notifications';
 import { inNativeShell } from '../device/shell';
 import { NotificationSettings } from './notification-settings';
@@ -33,17 +33,19 @@ export class Notifier {
       this.connection.offline();
       untracked(() => this.inTurn(() => this.raiseNews()));
     });
-    if (!inNativeShell()) return;
     const navigation = inject(NavController);
-    onNotificationTap((path) => void navigation.navigateForward(path));
-    this.scheduleExpiries();
+    notifications.onTap((path, keys = []) => {
+      this.inTurn(async () => void (await this.connection.raised.take(keys)));
+      void navigation.navigateForward(path);
+    });
+    if (inNativeShell()) this.scheduleExpiries();
   }
 
   private async raiseNews(): Promise<void> {
     if (!this.ready()) return;
     const { raised, api } = this.connection;
     const notices = this.hotel.notices();
-    if (inNativeShell()) await raised.take(keysDueBy(Date.now()));
+    if (inNativeShell()) await raised.take(await keysToldBy(Date.now()));
     const news = (await raised.newsAmong(notices.map(({ key }) => key))).slice(0, KEYS_PER_REQUEST);
     if (news.length === 0) return;
     // The server knows what it has pushed, and pushes nothing that it has granted.
@@ -78,7 +80,7 @@ export class Notifier {
       this.inTurn(async () => {
         const now = Date.now();
         const deviceAhead = now - this.clock.now().getTime();
-        await this.connection.raised.take(keysDueBy(now));
+        await this.connection.raised.take(await keysToldBy(now));
         if (this.ready())
           await scheduleAhead(
             wanted.map((one) => ({ ...one, at: one.at + deviceAhead })),

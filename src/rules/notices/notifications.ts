@@ -43,7 +43,7 @@ export const forServiceWorker = ({ title, body, tag, lang, path }: DeviceNotific
   tag,
   lang,
   icon: '/icon-192.png',
-  data: { onActionClick: { default: { operation: 'navigateLastFocusedOrOpen', url: path } } },
+  data: { onActionClick: { default: { operation: 'focusLastFocusedOrOpen', url: path } } },
 });
 
 /** A browser's subscription. */
