@@ -1,6 +1,7 @@
 import type { Agent } from 'node:https';
 import { setTimeout } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
+import type { Notice } from '../../rules/notices/notice';
 import { type Claim, type DeviceNotification, notificationsFor } from '../../rules/notices/notifications';
 import { loadLanguage } from '../../rules/words/languages';
 import { speakerFor } from '../../rules/words/speaker';
@@ -99,25 +100,37 @@ export class PushSender {
   private async sendAllDue(subscription: Subscription): Promise<void> {
     await loadLanguage(subscription.target.language);
     while (this.state === 'running') {
-      const due = this.database.pushes.due(subscription.sessionId, this.now());
-      const [notification] = this.worthSending(subscription, due);
+      const { due, notices } = await this.readDue(subscription);
+      const [notification] = this.state === 'running' ? this.worthSending(subscription, due, notices) : [];
       if (!notification) return;
       const attempts = due.filter(({ key }) => notification.keys.includes(key)).map(({ attempts }) => attempts);
       await this.send(subscription, notification, Math.min(...attempts));
     }
   }
 
-  /** Takes off the queue whatever has been dealt with, dismissed, switched off or tried too often. */
-  private worthSending({ sessionId, userId, target }: Subscription, due: QueuedPush[]): DeviceNotification[] {
+  /** Reading many events gives way to requests, so only what was due both before and after it counts. */
+  private async readDue({ sessionId, userId }: Subscription): Promise<{ due: QueuedPush[]; notices: Notice[] }> {
     const { database } = this;
     const user = database.accounts.byId(userId)?.user;
-    if (!user || due.length === 0) return [];
+    const before = database.pushes.due(sessionId, this.now());
+    if (!user || before.length === 0) return { due: [], notices: [] };
+    const reader = new NoticeReader(database.records(user.propertyId), this.now());
+    const notices = await reader.noticesOf(user, [...new Set(before.map(({ eventId }) => eventId))]);
+    const stillDue = new Set(database.pushes.due(sessionId, this.now()).map(({ key }) => key));
+    return { due: before.filter(({ key }) => stillDue.has(key)), notices };
+  }
+
+  /** Takes off the queue whatever has been dealt with, dismissed, switched off or tried too often. */
+  private worthSending(
+    { sessionId, userId, target }: Subscription,
+    due: QueuedPush[],
+    standing: Notice[],
+  ): DeviceNotification[] {
+    const { database } = this;
     const keys = new Set(due.filter(({ attempts }) => attempts < MOST_ATTEMPTS).map(({ key }) => key));
-    const notices = new NoticeReader(database.records(user.propertyId), this.now())
-      .noticesOf(user, [...new Set(due.map(({ eventId }) => eventId))])
-      .filter(
-        ({ key, kind }) => keys.has(key) && !target.muted.includes(kind) && !database.dismissals.has(userId, key),
-      );
+    const notices = standing.filter(
+      ({ key, kind }) => keys.has(key) && !target.muted.includes(kind) && !database.dismissals.has(userId, key),
+    );
     const kept = new Set(notices.map(({ key }) => key));
     const skipped = due.map(({ key }) => key).filter((key) => !kept.has(key));
     if (skipped.length > 0) database.pushes.mark(sessionId, skipped, 'skipped');

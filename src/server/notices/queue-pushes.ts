@@ -1,13 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { LONGEST_BLOCK_MINUTES, minutesLater } from '../../rules/booking/conflicts';
-import type { Notice } from '../../rules/notices/notice';
 import type { Account } from '../database/account-store';
 import type { Database } from '../database/database';
 import type { Subscription } from '../database/push-store';
 import { NoticeReader } from './notice-reader';
-
-/** Saves get their turn between the steps. */
-const EVENTS_PER_STEP = 25;
 
 /**
  * Queues the notices that each subscription has not had, and says which sign-ins got any. It follows the records and
@@ -51,11 +47,9 @@ async function look(
       ...(isFirst ? [] : pushes.eventsChangedAfter(user.propertyId, subscription.seq)),
     ]),
   ];
-  const notices: Notice[] = [];
-  while (eventIds.length > 0) {
-    notices.push(...reader.noticesOf(user, eventIds.splice(0, EVENTS_PER_STEP)));
-    await setImmediate();
-  }
+  const notices = await reader.noticesOf(user, eventIds);
+  // Saves get their turn between one subscription and the next.
+  await setImmediate();
   return () => {
     if (looksAtAll)
       pushes.keepOnly(
