@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { frozenFields } from '../rules/records/frozen';
+import { LIMITS } from '../rules/records/limits';
 import { mayPull } from '../rules/records/permissions';
 import { findRow } from '../rules/records/record-source';
 import { type Actor, type Change, rowsOf, type Save, type Stored, type TypedUnder } from '../rules/records/records';
@@ -6,6 +8,13 @@ import { Refusal } from '../rules/records/refusal';
 import { applySave } from '../rules/save/save';
 import type { Database, KeptOutcome } from './database/database';
 import { SaveStore } from './database/save-store';
+
+export interface Reply {
+  /** Each as JSON. */
+  records: string[];
+  /** Whether some were left for the next pull to bring. */
+  partial: boolean;
+}
 
 /** Runs the rules on the stored records and writes the result. Call it inside a transaction. */
 export function writeChanges(
@@ -36,13 +45,27 @@ export function writeChanges(
  * Runs `write` unless this save has an outcome already, and keeps the outcome, refusals included.
  * Call it inside a transaction. A refusal is returned and not thrown, so that its outcome commits.
  */
-export function commitOnce(database: Database, actor: Actor, save: Save, write: () => Stored[]): Stored[] | Refusal {
+export function commitOnce(database: Database, actor: Actor, save: Save, write: () => Stored[]): Reply | Refusal {
   const outcome = database.outcomeOf(actor.id, save.saveId) ?? attempt(database, actor, save, write);
   if ('error' in outcome) return new Refusal(outcome.error, outcome.message);
-  const store = database.records(actor.propertyId);
   // The save may have changed the caller's own role.
-  const caller = database.accounts.byId(actor.id)?.user ?? actor;
-  return outcome.touched.flatMap((id) => store.get(id) ?? []).filter((record) => mayPull(caller, record, store));
+  return replyWith(database, database.accounts.byId(actor.id)?.user ?? actor, outcome.touched);
+}
+
+/** A small save can name many large records, so its reply ends at the length that a save may write. */
+function replyWith(database: Database, caller: Actor, ids: readonly string[]): Reply {
+  const store = database.records(caller.propertyId);
+  const records: string[] = [];
+  let length = 0;
+  for (const id of ids) {
+    if (length > LIMITS.lengthWritten) return { records, partial: true };
+    const record = store.get(id);
+    if (!record || !mayPull(caller, record, store)) continue;
+    const json = frozenFields(record).length > 0 ? (store.jsonOf(id) as string) : JSON.stringify(record);
+    records.push(json);
+    length += json.length;
+  }
+  return { records, partial: false };
 }
 
 function attempt(database: Database, actor: Actor, save: Save, write: () => Stored[]): KeptOutcome {

@@ -14,6 +14,8 @@ import { hashPassword } from './passwords';
 import { pullPage } from './pull';
 import { readBody } from './request-body';
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
 const SAVE = z.object({
   saveId: z.string().check(z.minLength(1), z.maxLength(200)),
   changes: z.array(
@@ -50,7 +52,7 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
       onlyNews: news !== undefined,
     };
     const page = pullPage(database, accountOf(database, sessionOf(request)), holding, pageSize, now());
-    return reply.type('application/json; charset=utf-8').send(page);
+    return reply.type(JSON_TYPE).send(page);
   });
 
   app.post('/sync', { compress: false }, async (request, reply) => {
@@ -73,7 +75,8 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
     });
     if (result instanceof Refusal) throw result;
     void reply.header('Banquet-Mark', database.epochs.markAt(database.records(account.user.propertyId).lastSeq()));
-    return { saveId: save.saveId, records: result };
+    const [records, partial] = [result.records.join(), result.partial ? ',"partial":true' : ''];
+    return reply.type(JSON_TYPE).send(`{"saveId":${JSON.stringify(save.saveId)},"records":[${records}]${partial}}`);
   });
 
   async function hashPasswords(request: FastifyRequest, { user, passwordHash }: Account, changes: Change[]) {
