@@ -67,10 +67,11 @@ test('news are asked for only during a download, and their mark goes with its ne
   expect(newsAsked()).toBe(0);
 
   await downloadUntil(({ holdsUpcoming }) => holdsUpcoming);
-  const { headers } = await sales.send([patch(event, { name: 'Renamed' })]);
+  await sales.save(patch(event, { name: 'Renamed' }));
   await tab.sync.pullNews();
   await tab.sync.run();
-  expect(new URL(asked.at(-1)).searchParams.get('saved')).toBe(headers.get('banquet-mark'));
+  const [, lastMark] = (await tab.database.syncState()).cursor.split('-');
+  expect(new URL(asked.at(-1)).searchParams.get('saved')).toBe(lastMark);
   await tab.sync.pullNews();
   expect(newsAsked()).toBe(1);
 });

@@ -5,6 +5,7 @@ import { byId, openTab, signInOf } from '../../../test/support/device';
 import { inEnglish } from '../../../test/support/in-english';
 import { startServer } from '../../../test/support/server';
 import { bookingWarnings } from '../../rules/booking/conflicts';
+import { eventFile } from '../../rules/records/event-file';
 import { FORMAT } from '../../rules/records/format';
 import { NotAnswered, OtherRelease, SignedOut, Unreachable } from './api';
 
@@ -42,13 +43,16 @@ describe('saving on the device', () => {
       status: 'tentative',
     });
     await tab.save(option, option, room);
+    await tab.store.open(event.id);
     const { records } = await tab.view();
     const warnings = (booked) => inEnglish(bookingWarnings(records, booked, 'Europe/Berlin'));
-    expect(warnings({ id: option.id, status: 'tentative', pax: 301, blocks: [room.fields] })).toEqual([
+    expect(warnings({ id: option.id, status: 'tentative', pax: 301, blocks: [records.get(room.id).fields] })).toEqual([
       'Second option: “Spring gala” (Definite) also has Ballroom A on Sat 20 Mar 2027, 18:00–22:00.',
       'Over capacity: Ballroom A holds 300, and 301 pax are expected.',
     ]);
-    expect(warnings(await shown())).toEqual([expect.stringMatching(/^Second option: “Late party”/)]);
+    expect(warnings({ ...(await shown()), blocks: eventFile(records.ofEvent(event.id)).blocks })).toEqual([
+      expect.stringMatching(/^Second option: “Late party”/),
+    ]);
   });
 
   test('says which lines followed the pax and which did not', async () => {

@@ -4,7 +4,7 @@ export const FOR_OPERATIONS = `entity IN (${OPERATIONS_ENTITIES.map((entity) => 
 export const FOR_BOOKERS = `entity <> 'EventSchedule'`;
 
 /** Covers the records that were written before there were epochs. */
-export const FIRST_EPOCH = '0';
+const FIRST_EPOCH = '0';
 
 /** A database's `user_version` counts the migrations that it has had. Add to the end; never edit a released one. */
 export const MIGRATIONS = [
