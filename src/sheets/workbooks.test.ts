@@ -113,6 +113,14 @@ test('a time cell is on no 12-hour clock, and may pass midnight', async () => {
   expect((await read('bookings', late)).stops).toEqual([expect.stringContaining('another day')]);
 });
 
+test('an ISO cell keeps its day and minute', async () => {
+  const row = ['Gala', 9, 'A', '2027-03-20T23:59:59', '14:59:59.99999999', '23:59:59'];
+  const file = await sheetWith([['Event', 'Pax', 'Venue', 'Date', 'Start', 'End'], row]);
+  expect((await read('bookings', file)).values).toMatchObject([
+    { date: '2027-03-20', startTime: '15:00', endTime: '23:59' },
+  ]);
+});
+
 test('a hidden sheet can be picked, and a chart’s tab cannot', async () => {
   const [hidden, chart] = ['08-menu-hidden-sheet.xlsx', '05-menu-chart-sheet.xlsx'].map(sampleFile);
   expect((await read('menu', hidden, { sheets: ['Prices old'] })).values).toMatchObject([{ unitPrice: '29.00' }]);

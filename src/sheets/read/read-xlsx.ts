@@ -1,5 +1,6 @@
 import { unzipSync } from 'fflate';
 import { type CellValue, type MergeRange, readXlsx as parse, type Sheet, streamXlsxRows } from 'hucre/xlsx';
+import { MINUTE_MS } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
 import {
   type Cell,
@@ -77,8 +78,9 @@ function cellOf(value: CellValue): Cell {
   if (typeof value !== 'string') return value ?? '';
   // The parser gives ISO cells as text.
   const [, date = '1899-12-31', time] = ISO_TIME.exec(value) ?? [];
-  const instant = time ? Date.parse(`${date}T${time}Z`) : NaN;
-  return Number.isNaN(instant) ? tidy(value) : new Date(instant);
+  const seconds = time ? Math.round(Date.parse(`${date}T${time}Z`) / 1000) : NaN;
+  // 23:59:59 shows as 23:59, and must not become the next day.
+  return Number.isNaN(seconds) ? tidy(value) : new Date(Math.floor(seconds / 60) * MINUTE_MS);
 }
 
 function rowOf(sheet: Sheet, values: CellValue[], index: number): GridRow {

@@ -76,8 +76,8 @@ function headerOf(grid: Grid, match: Match) {
   );
 }
 
-function isTotal({ cells }: GridRow): boolean {
-  const [label, ...figures] = cells.filter(isFilled).map(textOf);
+function isTotal({ cells, origins }: GridRow): boolean {
+  const [label, ...figures] = cells.filter((cell, index) => isFilled(cell) && !origins?.[index]?.carried).map(textOf);
   return wordsFor('sheets.alsoTyped.total').includes(wordKey(label ?? '')) && !/\p{L}{4}/u.test(figures.join(' '));
 }
 

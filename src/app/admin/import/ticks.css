@@ -22,7 +22,9 @@ legend,
   display: flex;
   align-items: center;
   gap: 0.75rem;
+  box-sizing: border-box;
   min-height: var(--target);
+  padding-block: 0.375rem;
   overflow-wrap: anywhere;
 
   &:active {
