@@ -1,4 +1,5 @@
 import type { CapacitorConfig } from '@capacitor/cli';
+import { KeyboardResize } from '@capacitor/keyboard';
 
 const config: CapacitorConfig = {
   appId: 'com.conferencebanquet.app',
@@ -8,7 +9,11 @@ const config: CapacitorConfig = {
   loggingBehavior: 'none',
   // The oldest that the app is built for.
   android: { minWebViewVersion: 111 },
-  plugins: { LocalNotifications: { smallIcon: 'ic_stat_banquet', iconColor: '#1b2a47' } },
+  plugins: {
+    // The web view shrinks, which keeps a form's footer above the keyboard. On Android, Capacitor does that itself.
+    Keyboard: { resize: KeyboardResize.Native, autoBackdropColor: 'dom' },
+    LocalNotifications: { smallIcon: 'ic_stat_banquet', iconColor: '#1b2a47' },
+  },
 };
 
 export default config;

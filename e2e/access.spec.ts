@@ -3,12 +3,33 @@ import { addDays } from '../src/rules/time/property-time';
 import { booking, gala } from '../test/support/changes';
 import { expect, test, TODAY } from './support/fixtures';
 
+/** Runs in the page. Chinese breaks between any two characters, and a word of 30 letters has to break somewhere. */
+function brokenWords() {
+  const parts = document.querySelectorAll(
+    'button, ion-button, ion-segment-button, ion-tab-button, .stamp, h1, h2, h3, h4',
+  );
+  return [...parts].flatMap((part) => {
+    const broken = [];
+    const texts = document.createTreeWalker(part, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) {
+      for (const { 0: word, index } of texts.currentNode.data.matchAll(/\p{Script=Latin}{2,}/gu)) {
+        const range = new Range();
+        range.setStart(texts.currentNode, index);
+        range.setEnd(texts.currentNode, index + word.length);
+        const lines = new Set([...range.getClientRects()].map(({ top }) => Math.round(top)));
+        if (lines.size > 1 && word.length < 30) broken.push(`broken word: ${word}`);
+      }
+    }
+    return broken;
+  });
+}
+
 for (const [width, colorScheme, language] of [
   [390, 'light', 'en'],
   [320, 'dark', 'de'],
   [1280, 'light', 'en'],
 ]) {
-  test(`no screen has a serious axe violation, clips or scrolls sideways at ${width} px, ${colorScheme}, ${language}`, async ({
+  test(`no screen has a serious axe violation, clips, breaks a word or scrolls sideways at ${width} px, ${colorScheme}, ${language}`, async ({
     hotel,
     newPhone,
   }) => {
@@ -37,14 +58,16 @@ for (const [width, colorScheme, language] of [
         const { violations } = await window.axe.run();
         const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
         const wide = [
-          ...document.querySelectorAll('.column, footer, header, h1, .button, .action, ion-tab-button'),
+          ...document.querySelectorAll(
+            '.column, .foot, .bar, ion-header, h1, ion-button, ion-segment-button, ion-tab-button',
+          ),
         ].filter((part) => part.checkVisibility() && part.scrollWidth > part.clientWidth + 1);
         return [
           ...serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
           ...wide.map(({ outerHTML }) => `too wide: ${outerHTML.slice(0, 200)}`),
         ];
       });
-      expect.soft(found, screen).toEqual([]);
+      expect.soft([...found, ...(await page.evaluate(brokenWords))], screen).toEqual([]);
     }
 
     async function visit(...paths) {
@@ -66,9 +89,9 @@ for (const [width, colorScheme, language] of [
     await visit('/sign-in');
     await phone.signIn(hotel.email('approver'));
     await visit('/diary');
-    await page.getByRole('radio').first().check();
+    await phone.press(phone.segment(/./).first());
     await check('day');
-    await page.getByRole('radio').nth(2).check();
+    await phone.press(phone.segment(/./).nth(2));
     await check('day sheet');
     await visit(
       '/find',

@@ -5,7 +5,7 @@ import { bookCongress } from '../test/support/congress';
 import { bookGala } from './support/events';
 import { DAY, EVENING, expect, test, TODAY } from './support/fixtures';
 
-const choose = (phone, name) => phone.press(phone.page.getByRole('radio', { name, exact: true }));
+const choose = (phone, name) => phone.press(phone.segment(name));
 
 test('each department opens a revised congress on its own changes and work, and the day sheet works offline', async ({
   hotel,

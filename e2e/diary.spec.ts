@@ -70,7 +70,7 @@ test('a mark opens its booking, a crowded cell its day, and the day has every bo
   await sales.back('Diary');
 
   await sales.tap(/Run.*Tentative.*Wedding.*Definite/);
-  await expect(sales.page.getByRole('radio', { name: 'Day' })).toBeChecked();
+  await expect(sales.segment('Day')).toHaveAttribute('aria-selected', 'true');
   const wedding = sales.button(/^Wedding 200 pax · 18:00–02:00 next day Definite/);
   for (const mark of [wedding, sales.button(/^Run/)]) await expect(mark).toBeInViewport({ ratio: 0.99 });
   const [bar, eighteen] = [await wedding.locator('.block').boundingBox(), await sales.text(/^18:00$/).boundingBox()];
@@ -100,7 +100,7 @@ test('at a desk, a pointer picks one of a cell’s marks, and the keyboard opens
   const cell = sales.button(/^Run.*Wedding/);
   await expect(cell).toHaveAccessibleDescription(words.date(DAY, 'day'));
   await cell.press('Enter');
-  await expect(sales.page.getByRole('radio', { name: 'Day' })).toBeChecked();
+  await expect(sales.segment('Day')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('a room that is held through another says through which', async ({ hotel, phoneOf }) => {

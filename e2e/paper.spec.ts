@@ -88,7 +88,7 @@ test('an order for “Łódź 婚宴” with 60 lines and a long note loses noth
   const kitchen = await phoneOf('kitchen');
   await kitchen.openOrder('Łódź 婚宴');
   for (const name of scripts) await kitchen.sees(name);
-  await kitchen.press(kitchen.page.getByRole('radio', { name: 'Whole order' }));
+  await kitchen.press(kitchen.segment('Whole order'));
   const { pages, bytes } = await kitchen.sharePdf();
   writeFileSync(testInfo.outputPath('order.pdf'), bytes);
   expect(pages.length).toBeGreaterThan(2);

@@ -70,7 +70,7 @@ test('the preview asks, takes a picked column, follows a colleague, and imports 
       await admin.sees('The file needs a column for “Pax”.');
       await admin.fill({ Heads: 'Pax' });
     }
-    await admin.press(admin.page.getByRole('radio', { name: 'Day first' }));
+    await admin.press(admin.segment('Day first'));
     await admin.sees(
       room === 'Attic' ? 'Row 2, column “Room”: The hotel has no venue “Attic”' : /3 Apr 2031, 0?9:00–13:00/,
     );
@@ -104,7 +104,7 @@ test('the preview takes picked sheets, a clock, an evening, an encoding and a pr
   await admin.sees('Only the sheet “March” was read.');
   await choose('checkbox', 'April');
   await admin.sees('Row 2 (March): No time in this file says am or pm.');
-  await choose('radio', '12-hour clock');
+  await choose('tab', '12-hour clock');
   await choose('checkbox', /Quiz/);
   await admin.sees(/20 Mar 2031, 12:00–13:30/);
   await admin.sees(/3 Apr 2031, 19:00–23:00/);
@@ -113,7 +113,7 @@ test('the preview takes picked sheets, a clock, an evening, an encoding and a pr
 
   await admin.tap('Import another file');
   await chooseFile(admin, 'Bookings', await diary(25), 'diary.xlsx');
-  await choose('radio', '12-hour clock');
+  await choose('tab', '12-hour clock');
   await admin.sees('Pax: 25 in the file, 20 in the hotel');
   await admin.sees('An import never changes those');
   await expect(admin.button('Import')).toBeDisabled();
@@ -122,7 +122,7 @@ test('the preview takes picked sheets, a clock, an evening, an encoding and a pr
   await admin.sees('which gives “Fõétel”');
   await admin.field('Encoding').selectOption('windows-1250');
   await admin.sees('such as “Főétel”');
-  await choose('radio', 'Per person');
+  await choose('tab', 'Per person');
   await admin.sees('To add: 1');
   await admin.tap('Import');
   await admin.sees(FINISHED);

@@ -87,7 +87,7 @@ test('an item added far down a catalogue says so under the finger, and is added 
   const sales = await phoneOf('sales');
   await sales.openEvent('Spring gala');
   // As in Safari, which does not hold the scroll position when something is added above it.
-  await sales.page.addStyleTag({ content: '.content { overflow-anchor: none }' });
+  await sales.page.addStyleTag({ content: 'ion-content::part(scroll) { overflow-anchor: none }' });
   for (const screen of ['Edit menu', 'Edit requirements']) {
     await sales.follow(screen);
     await sales.button(/^Show more/).scrollIntoViewIfNeeded();

@@ -32,6 +32,10 @@ export class Phone {
     return this.page.getByRole('link', { name }).first();
   }
 
+  segment(name, within = this.page) {
+    return within.locator('ion-segment').getByRole('tab', { name, exact: typeof name === 'string' });
+  }
+
   orderRow(name) {
     return this.page.locator('app-order-row').getByRole('link', { name });
   }
@@ -73,9 +77,16 @@ export class Phone {
     await this.redrawn();
   }
 
-  /** A tap is answered in the next frame. Until then a field that it replaces is still there to be typed into. */
+  /**
+   * A tap is answered in the next frame, and the focus moves after that. Until then a field that it replaces is still
+   * there to be typed into.
+   */
   private redrawn() {
-    return this.page.waitForFunction(() => new Promise(requestAnimationFrame));
+    return this.page.waitForFunction(async () => {
+      for (const wait of [requestAnimationFrame, requestAnimationFrame, setTimeout])
+        await new Promise((done) => wait(done));
+      return true;
+    });
   }
 
   /** Two touches on one spot, whatever is there by the second. */
@@ -113,7 +124,7 @@ export class Phone {
   }
 
   async tab(name) {
-    await this.press(this.page.getByRole('tab', { name }));
+    await this.press(this.page.locator('ion-tab-bar').getByRole('tab', { name }));
     await this.isOn(name);
   }
 
@@ -130,7 +141,7 @@ export class Phone {
       const field = this.field(label, within);
       const kind = await field.evaluate((element) => element.type ?? element.role);
       if (kind === 'select-one') await this.choose(field, value);
-      else if (kind === 'radiogroup') await this.press(field.getByRole('radio', { name: value }));
+      else if (kind === 'group') await this.press(field.getByRole('tab', { name: value }));
       else if (kind === 'checkbox') await this.setChecked(field, value);
       else await field.fill(value);
     }

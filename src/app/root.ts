@@ -11,6 +11,7 @@ import { Session } from './data/session';
 import { inNativeShell } from './device/shell';
 import { dropDoubleTaps } from './ui/double-taps';
 import { keepFocusOnScreen } from './ui/screen-focus';
+import { markLeavingScreens } from './ui/sliding-taps';
 
 /** Long enough for the first screen to have been drawn. */
 const LAUNCH_MS = 800;
@@ -32,6 +33,7 @@ export class Root {
   constructor() {
     dropDoubleTaps();
     keepFocusOnScreen();
+    if (this.swipes) markLeavingScreens();
     this.watchNoticesAfterLaunch();
     const platform = inject(Platform);
     if (inNativeShell()) {

@@ -21,7 +21,8 @@ const FIND = `
   const [selector, words] = arguments;
   const showing = (element) => element.getClientRects().length > 0;
   if ([...document.querySelectorAll('h1')].filter(showing).length !== 1) return null;
-  const named = (element) => new RegExp(words).test((element.getAttribute('aria-label') ?? element.textContent).trim());
+  const labelOf = (element) => (element.shadowRoot?.querySelector('[part=native]') ?? element).getAttribute('aria-label');
+  const named = (element) => new RegExp(words).test((labelOf(element) ?? element.textContent).trim());
   const found = [...document.querySelectorAll(selector)].filter(showing).find(named);
   found?.scrollIntoView({ block: 'center' });
   return found?.control ?? found ?? null;`;
@@ -77,7 +78,7 @@ export async function openBrowser(name, address) {
     async tap(words) {
       // A quicker tap on a new control in the same place would be dropped as a slip.
       await setTimeout(DOUBLE_TAP.withinMs);
-      await withElement('a, button, ion-tab-button', words, (_, path) => send(`${path}/click`));
+      await withElement('a, button, ion-button, ion-tab-button', words, (_, path) => send(`${path}/click`));
     },
     type: (label, text) => withElement('label', `${label}$`, (_, path) => send(`${path}/value`, { text })),
     /** For selects, dates and times, whose pickers are outside the page. */

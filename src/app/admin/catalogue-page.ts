@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { message } from '../../rules/words/message';
 import type { Sheet } from '../../sheets/export/sheet';
 import { entryName, Hotel } from '../data/hotel';
@@ -12,7 +13,7 @@ import { routedCatalogue } from './routed-catalogue';
 
 @Component({
   selector: 'app-catalogue-page',
-  imports: [Page, PagedList, RouterLink, ExportButton],
+  imports: [IonButton, Page, PagedList, RouterLink, ExportButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="heading" back="/more">
@@ -47,7 +48,7 @@ import { routedCatalogue } from './routed-catalogue';
           <p class="empty">{{ words.t('admin.list.empty') }}</p>
         }
       </div>
-      <a class="button wide" footer [routerLink]="[catalogue.url, 'new']">{{ words.say(add) }}</a>
+      <ion-button expand="block" footer [routerLink]="[catalogue.url, 'new']">{{ words.say(add) }}</ion-button>
     </app-page>
   `,
 })

@@ -24,7 +24,7 @@ interface PlainInput {
   label?: Words;
   hint?: Words;
   choices?: Choice[];
-  autocomplete?: string;
+  autocomplete?: 'new-password';
 }
 
 export type EntryInput = (PlainInput | ({ kind: 'parts' } & Parts) | { kind: 'capacities'; field: SetupCapacities }) & {

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { changeTo, type Target } from '../../rules/records/changes';
 import { mayAdminister } from '../../rules/records/permissions';
 import { formatted, message } from '../../rules/words/message';
@@ -17,7 +18,7 @@ import { routedCatalogue } from './routed-catalogue';
 
 @Component({
   selector: 'app-entry-page',
-  imports: [FormPage, EntryField],
+  imports: [IonButton, FormPage, EntryField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-form-page [heading]="heading" [screen]="this">
@@ -26,14 +27,9 @@ import { routedCatalogue } from './routed-catalogue';
           <app-entry-field [name]="input.name" [input]="input" />
         }
         @if (input.retired?.(); as retired) {
-          <button
-            class="button outline"
-            type="button"
-            (mousedown)="$event.preventDefault()"
-            (click)="reactivate(retired)"
-          >
+          <ion-button fill="outline" (mousedown)="$event.preventDefault()" (click)="reactivate(retired)">
             {{ words.t('events.property.reactivate', { name: retired.name }) }}
-          </button>
+          </ion-button>
         }
       }
       @if (catalogue.further; as further) {

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { message, type Words } from '../../rules/words/message';
 import type { Sheet } from '../../sheets/export/sheet';
 import { Hotel } from '../data/hotel';
@@ -10,16 +11,12 @@ import { writeInWorker } from './write-in-worker';
 /** Shares or downloads a workbook, which is named after its first sheet. The libraries are fetched at the first tap. */
 @Component({
   selector: 'app-export-button',
+  imports: [IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <button class="action" type="button" [disabled]="disabled()" [attr.aria-busy]="attempt.busy()" (click)="share()">
+    <ion-button fill="clear" [disabled]="disabled()" [attr.aria-busy]="attempt.busy()" (click)="share()">
       {{ attempt.busy() ? words.t('admin.export.busy') : words.say(label()) }}
-    </button>
-  `,
-  styles: `
-    button:disabled {
-      opacity: 0.5;
-    }
+    </ion-button>
   `,
 })
 export class ExportButton {

@@ -4,7 +4,7 @@
       <h2>{{ words.t('forms.noVenue.heading') }}</h2>
       @if (hotel.isAdmin()) {
         <p>{{ words.t('forms.noVenue.admin') }}</p>
-        <a class="button" routerLink="/admin/venues/new">{{ words.t('forms.noVenue.add') }}</a>
+        <ion-button routerLink="/admin/venues/new">{{ words.t('forms.noVenue.add') }}</ion-button>
       } @else {
         <p>{{ words.t('forms.noVenue.others') }}</p>
       }

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { bookingSlips, otherMonth, pastDates } from '../../rules/booking/slips';
 import { datesOf } from '../../rules/orders/orders';
 import { mayBook } from '../../rules/records/permissions';
@@ -30,7 +31,7 @@ const daysOf = (blocks: LocalSpan[]): string => datesOf(blocks).sort().join();
 
 @Component({
   selector: 'app-booking-page',
-  imports: [Page, FormPage, FieldInput, Disclosure, ScheduleEditor, RouterLink],
+  imports: [IonButton, Page, FormPage, FieldInput, Disclosure, ScheduleEditor, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './booking-page.html',
   styleUrl: './wide-selects.css',

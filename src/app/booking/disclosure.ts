@@ -1,4 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { chevronDownSharp, chevronUpSharp } from 'ionicons/icons';
 import type { Words } from '../../rules/words/message';
 import type { AnyField } from '../ui/field';
 import { Language } from '../ui/language';
@@ -7,30 +10,22 @@ import { anyProblem } from './draft-list';
 /** The button for fields that most bookings leave alone. Its owner draws them while `open()`. */
 @Component({
   selector: 'app-disclosure',
+  imports: [IonIcon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <button class="action" type="button" [attr.aria-expanded]="open()" (click)="open.set(!open() || faulty())">
+    <ion-button fill="clear" [attr.aria-expanded]="open()" (click)="open.set(!open() || faulty())">
       {{ words.say(label()) }}
-    </button>
+      <ion-icon slot="end" aria-hidden="true" [icon]="open() ? icons.chevronUpSharp : icons.chevronDownSharp" />
+    </ion-button>
   `,
   styles: `
-    button {
-      max-width: 100%;
-      gap: 0.625rem;
-      padding-left: 0;
+    ion-button[fill] {
+      --padding-start: 0;
       text-align: start;
     }
-    button::after {
-      content: '';
-      flex: none;
-      width: 0.5rem;
-      height: 0.5rem;
-      border: solid var(--muted);
-      border-width: 0 1.5px 1.5px 0;
-      transform: translateY(-25%) rotate(45deg);
-    }
-    [aria-expanded='true']::after {
-      transform: translateY(25%) rotate(225deg);
+    ion-icon {
+      color: var(--muted);
+      font-size: 1rem;
     }
   `,
 })
@@ -42,6 +37,7 @@ export class Disclosure {
   readonly filled = input(false);
 
   protected readonly words = inject(Language);
+  protected readonly icons = { chevronDownSharp, chevronUpSharp };
   protected readonly faulty = computed(() => anyProblem(this.fields()));
   readonly open = linkedSignal<boolean[], boolean>({
     source: () => [this.filled(), this.faulty()],

@@ -4,7 +4,9 @@
   flex-wrap: wrap;
 
   > * {
+    --line: 0;
     flex: 1 1 5rem;
+    order: var(--line);
   }
 
   > :is([kind='date'], [kind='time']) {
@@ -17,5 +19,13 @@
 
   > .whole {
     flex-basis: 100%;
+  }
+
+  > .whole:not(:first-child) {
+    --line: 2;
+  }
+
+  > .whole:not(:first-child) ~ * {
+    --line: 4;
   }
 }

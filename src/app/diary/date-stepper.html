@@ -1,9 +1,6 @@
-<button
-  class="action step back"
-  type="button"
-  [attr.aria-label]="words.t(`diary.previous.${unit()}`)"
-  (click)="step(-1)"
-></button>
+<ion-button fill="clear" [attr.aria-label]="words.t(`diary.previous.${unit()}`)" (click)="step(-1)">
+  <ion-icon slot="icon-only" aria-hidden="true" [icon]="icons.chevronBackSharp" />
+</ion-button>
 @if (asked()) {
   <input
     #picker
@@ -17,19 +14,16 @@
     (blur)="asked.set(false)"
   />
 } @else {
-  <button
-    class="action date"
-    type="button"
+  <ion-button
+    class="date"
+    fill="clear"
     [attr.aria-label]="words.t('diary.goToFrom', { shown: label() })"
     (click)="asked.set(true)"
   >
     {{ label() }}
-  </button>
+  </ion-button>
 }
-<button
-  class="action step"
-  type="button"
-  [attr.aria-label]="words.t(`diary.next.${unit()}`)"
-  (click)="step(1)"
-></button>
-<button class="action" type="button" (click)="choose(today().date)">{{ words.t('diary.today') }}</button>
+<ion-button fill="clear" [attr.aria-label]="words.t(`diary.next.${unit()}`)" (click)="step(1)">
+  <ion-icon slot="icon-only" aria-hidden="true" [icon]="icons.chevronForwardSharp" />
+</ion-button>
+<ion-button fill="clear" (click)="choose(today().date)">{{ words.t('diary.today') }}</ion-button>

@@ -10,6 +10,9 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { chevronBackSharp, chevronForwardSharp } from 'ionicons/icons';
 import { addDays, FIRST_DATE, isSupportedDate, LAST_DATE, mondayOf } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
 import { Language } from '../ui/language';
@@ -17,6 +20,7 @@ import { Language } from '../ui/language';
 /** Steps through days or weeks. Its label turns into a date input when tapped: that is too slow to build at launch. */
 @Component({
   selector: 'app-date-stepper',
+  imports: [IonIcon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './date-stepper.html',
   styleUrl: './date-stepper.css',
@@ -29,6 +33,7 @@ export class DateStepper {
   protected readonly words = inject(Language);
   protected readonly today = inject(Hotel).today;
   protected readonly limits = { FIRST_DATE, LAST_DATE };
+  protected readonly icons = { chevronBackSharp, chevronForwardSharp };
   protected readonly asked = signal(false);
   private readonly picker = viewChild<ElementRef<HTMLInputElement>>('picker');
 

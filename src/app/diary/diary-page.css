@@ -21,25 +21,27 @@ app-date-stepper {
 }
 
 .find {
-  gap: 0.375rem;
+  --padding-start: 0.5rem;
+  --padding-end: 0.5rem;
   min-width: var(--target);
   margin-left: auto;
-  padding: 0 0.5rem;
   font-size: 0.8125rem;
   line-height: 1.1;
   text-align: start;
 
-  svg {
+  ion-icon {
     flex: none;
-    width: 1rem;
-    fill: none;
-    stroke: currentColor;
-    stroke-width: 1.5;
+    font-size: 1.125rem;
+  }
+
+  span {
+    margin-left: 0.375rem;
   }
 
   @container (max-width: 30rem) {
     span {
-      max-width: 3.125rem;
+      width: min-content;
+      min-width: 3.125rem;
     }
   }
 
@@ -87,8 +89,9 @@ app-date-stepper {
   }
 
   .find {
+    --padding-start: 0.875rem;
+    --padding-end: 0.875rem;
     margin-left: 0.5rem;
-    padding-inline: 0.875rem;
     font-size: 0.9375rem;
   }
 

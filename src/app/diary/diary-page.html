@@ -6,8 +6,8 @@
       <h2>{{ words.t('diary.empty.heading') }}</h2>
       @if (hotel.isAdmin()) {
         <p>{{ words.t('diary.empty.admin') }}</p>
-        <a class="button" routerLink="/admin/venues/new">{{ words.t('diary.empty.add') }}</a>
-        <a class="button outline" routerLink="/admin/import">{{ words.t('shell.more.import') }}</a>
+        <ion-button routerLink="/admin/venues/new">{{ words.t('diary.empty.add') }}</ion-button>
+        <ion-button fill="outline" routerLink="/admin/import">{{ words.t('shell.more.import') }}</ion-button>
       } @else {
         <p>{{ words.t('diary.empty.others') }}</p>
       }
@@ -16,15 +16,13 @@
     <div class="diary" [style.--longest-word]="longestWord()">
       <div class="controls">
         <app-date-stepper [date]="date()" [unit]="unit()" (dateChange)="jumpTo($event)" />
-        <a class="button outline find" routerLink="/find" [attr.aria-label]="words.t('diary.find.heading')">
-          <svg viewBox="0 0 16 16" aria-hidden="true">
-            <path d="M10.5 10.5 15 15M12 6.5a5.5 5.5 0 1 0-11 0 5.5 5.5 0 0 0 11 0" />
-          </svg>
+        <ion-button class="find" fill="outline" routerLink="/find" [attr.aria-label]="words.t('diary.find.heading')">
+          <ion-icon aria-hidden="true" [icon]="findIcon" />
           <span>{{ words.t('diary.find.heading') }}</span>
-        </a>
+        </ion-button>
       </div>
 
-      <div class="scroller">
+      <div class="scroller ion-content-scroll-host">
         @if (view() === 'sheet') {
           <div class="column">
             @defer (on immediate) {
@@ -55,15 +53,15 @@
             />
           }
           @if (rows().length > drawn()) {
-            <button
-              class="action more"
-              type="button"
+            <ion-button
+              class="more"
+              fill="clear"
               [appWhenSeen]="drawn()"
               (seen)="drawMoreVenues()"
               (click)="drawMoreVenues()"
             >
               {{ words.t('diary.moreVenues') }}
-            </button>
+            </ion-button>
           }
         }
       </div>

@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { searchSharp } from 'ionicons/icons';
 import { mondayOf, overlaps } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
 import { OPEN_STATUSES } from '../../rules/words/vocabulary';
@@ -24,13 +27,14 @@ const screenful = (atDesk: boolean): number => Math.max(1, Math.ceil((innerHeigh
 
 @Component({
   selector: 'app-diary-page',
-  imports: [Page, WhenSeen, RouterLink, Segments, DateStepper, WeekGrid, DayGrid, DaySheetView],
+  imports: [IonIcon, IonButton, Page, WhenSeen, RouterLink, Segments, DateStepper, WeekGrid, DayGrid, DaySheetView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './diary-page.html',
   styleUrl: './diary-page.css',
 })
 export class DiaryPage {
   protected readonly words = inject(Language);
+  protected readonly findIcon = searchSharp;
   protected readonly hotel = inject(Hotel);
   private readonly router = inject(Router);
   private readonly atDesk = atDesk();

@@ -10,16 +10,48 @@ fieldset {
   margin: 0;
   padding: 0;
   border: 0;
-
-  .segments label {
-    min-width: 2.375rem;
-  }
 }
 
 /* The form has to leave room for its answer, so its choices are set closer than elsewhere. */
-:host ::ng-deep .segments label {
-  padding: 0 0.25rem;
-  font-size: 0.8125rem;
+.stack {
+  --segment-padding: 0.25rem;
+  --segment-text: 0.8125rem;
+}
+
+/* These look like segments, but any number of them can be chosen. */
+.weekdays {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 1px;
+  border: 1px solid var(--ink);
+  background: var(--ink);
+
+  label {
+    position: relative;
+    display: grid;
+    flex: auto;
+    place-items: center;
+    min-width: 2.375rem;
+    min-height: var(--target);
+    padding: 0 var(--segment-padding);
+    background: var(--ground);
+    font-size: var(--segment-text);
+    font-weight: 600;
+  }
+
+  label:has(:checked) {
+    background: var(--ink);
+    color: var(--ground);
+  }
+
+  input {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    appearance: none;
+    cursor: pointer;
+  }
 }
 
 .lead {
@@ -27,6 +59,7 @@ fieldset {
   flex-wrap: wrap;
 
   > * {
+    --line: 0;
     flex: 1 1 4rem;
     min-width: 0;
   }

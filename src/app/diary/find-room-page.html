@@ -21,7 +21,7 @@
       }
       <fieldset>
         <legend>{{ words.t('diary.find.weekdays') }}</legend>
-        <div class="segments">
+        <div class="weekdays">
           @for (weekday of weekdays(); track $index) {
             <label>
               <input type="checkbox" (change)="form.toggleWeekday($index)" />

@@ -1,37 +1,26 @@
 <app-page [heading]="words.t('shell.tab.events')" [wide]="atDesk()" [loading]="loading()">
-  <a beside-heading class="action new" routerLink="/book" [attr.aria-label]="words.t('events.list.new')">
-    <svg viewBox="0 0 20 20" width="20" height="20" aria-hidden="true">
-      <path d="M10 3v14M3 10h14" stroke="currentColor" stroke-width="2" />
-    </svg>
-  </a>
+  <ion-button beside-heading routerLink="/book" [attr.aria-label]="words.t('events.list.new')">
+    <ion-icon slot="icon-only" aria-hidden="true" [icon]="addIcon" />
+  </ion-button>
   <div class="column stack">
     <app-notice-list />
     @if (hotel.events().length === 0) {
       <p class="empty">{{ words.t('events.list.empty') }}</p>
     } @else {
       <div class="cluster">
-        <input
-          #search
-          class="input grow"
-          type="search"
-          dir="auto"
-          [attr.aria-label]="words.t('events.list.search')"
-          [placeholder]="words.t('events.list.searchHint')"
-          [attr.value]="query()"
-          (input)="query.set(search.value)"
+        <app-search-box
+          class="grow"
+          [label]="words.t('events.list.search')"
+          [hint]="words.t('events.list.searchHint')"
+          [(query)]="query"
         />
-        <button
-          class="action"
-          type="button"
-          [attr.aria-expanded]="filtersOpen()"
-          (click)="filtersOpen.set(!filtersOpen())"
-        >
+        <ion-button fill="clear" [attr.aria-expanded]="filtersOpen()" (click)="filtersOpen.set(!filtersOpen())">
           {{
             filtersInUse()
               ? words.t('events.list.filtersInUse', { used: filtersInUse() })
               : words.t('events.list.filters')
           }}
-        </button>
+        </ion-button>
       </div>
       @if (filtersOpen()) {
         <div class="pair">
@@ -55,9 +44,9 @@
             [field]="filters.ownerId"
             [choices]="owners()"
           />
-          <button class="action at-foot" type="button" (click)="clearFilters()">
+          <ion-button class="at-foot" fill="clear" (click)="clearFilters()">
             {{ words.t('events.list.clear') }}
-          </button>
+          </ion-button>
         </div>
       }
       <div>

@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { addSharp } from 'ionicons/icons';
 import { mayBook } from '../../rules/records/permissions';
 import { message } from '../../rules/words/message';
 import { EVENT_STATUSES } from '../../rules/words/vocabulary';
@@ -14,6 +17,7 @@ import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
 import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
+import { SearchBox } from '../ui/search-box';
 import { periodsAround, upcomingThenPast } from '../ui/upcoming';
 import { sortedBy, type Sorting } from './list/event-columns';
 import {
@@ -32,13 +36,24 @@ const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: message('eve
 
 @Component({
   selector: 'app-events-page',
-  imports: [Page, PagedList, EventRow, FieldInput, NoticeList, RouterLink, EventTable, ExportEvents],
+  imports: [
+    IonIcon,
+    IonButton,
+    Page,
+    PagedList,
+    EventRow,
+    FieldInput,
+    NoticeList,
+    RouterLink,
+    EventTable,
+    ExportEvents,
+    SearchBox,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './events-page.html',
   styles: `
-    .new {
-      background: var(--ink);
-      color: var(--ground);
+    app-search-box {
+      flex-basis: 9rem;
     }
     .tally {
       flex: 1 1 10rem;
@@ -48,6 +63,7 @@ const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: message('eve
 export class EventsPage {
   protected readonly hotel = inject(Hotel);
   protected readonly words = inject(Language);
+  protected readonly addIcon = addSharp;
   protected readonly atDesk = atDesk();
   protected readonly sorting = signal<Sorting | undefined>(undefined);
   /** A first download can take a while, so its events are listed as they arrive. */

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { mayAcknowledge } from '../../rules/records/permissions';
 import { formatted, message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
@@ -14,7 +15,7 @@ import { NotificationSwitches } from './notification-switches';
 
 @Component({
   selector: 'app-more-page',
-  imports: [BackupLine, LanguagePicker, NotificationSwitches, Page, RouterLink, Facts],
+  imports: [IonButton, BackupLine, LanguagePicker, NotificationSwitches, Page, RouterLink, Facts],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="words.t('shell.tab.more')" [needsProperty]="false">
@@ -46,14 +47,14 @@ import { NotificationSwitches } from './notification-switches';
           </a>
           <app-backup-line />
         }
-        <button class="button outline wide" type="button" (click)="signOut()">
+        <ion-button fill="outline" expand="block" (click)="signOut()">
           {{ words.t('shell.more.signOut') }}
-        </button>
+        </ion-button>
       </div>
     </app-page>
   `,
   styles: `
-    .column .button {
+    .column ion-button {
       margin-top: 2rem;
     }
   `,

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { localTimeAt } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
@@ -12,7 +13,7 @@ import { PagedList } from '../ui/paged-list';
 
 @Component({
   selector: 'app-unsent-page',
-  imports: [Page, PagedList, RouterLink],
+  imports: [IonButton, Page, PagedList, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let view = hotel.view();
@@ -36,11 +37,13 @@ import { PagedList } from '../ui/paged-list';
                 }
                 <div class="answers">
                   @if (eventOf(save); as eventId) {
-                    <a class="action" [routerLink]="['/event', eventId]">{{ words.t('orders.openEvent') }}</a>
+                    <ion-button fill="clear" [routerLink]="['/event', eventId]">
+                      {{ words.t('orders.openEvent') }}
+                    </ion-button>
                   }
-                  <button class="action" type="button" (click)="forget(save.saveId)">
+                  <ion-button fill="clear" (click)="forget(save.saveId)">
                     {{ words.t('terms.button.discard') }}
-                  </button>
+                  </ion-button>
                 </div>
               </div>
             </div>
@@ -48,9 +51,9 @@ import { PagedList } from '../ui/paged-list';
         }
         <div class="heading">
           <h2>{{ words.t('terms.pendingSync') }}</h2>
-          <button class="action" type="button" (click)="connection.syncNow()">
+          <ion-button fill="clear" (click)="connection.syncNow()">
             {{ words.t('shell.unsent.syncNow') }}
-          </button>
+          </ion-button>
         </div>
         @if (connection.offline()) {
           <p class="message caution">

@@ -1,19 +1,20 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { Language } from '../ui/language';
 import { NotificationSettings } from './notification-settings';
 
 @Component({
   selector: 'app-blocked-banner',
-  imports: [RouterLink],
+  imports: [IonButton, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (settings.suggestsEnabling()) {
       <p class="message">
         <a routerLink="/more">{{ words.t('notices.blocked') }}</a>
-        <button class="action" type="button" (click)="settings.change({ bannerDismissed: true })">
+        <ion-button fill="clear" (click)="settings.change({ bannerDismissed: true })">
           {{ words.t('notices.notNow') }}
-        </button>
+        </ion-button>
       </p>
     }
   `,

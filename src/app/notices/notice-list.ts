@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { type NoticeTab, tabOf } from '../../rules/notices/notice';
 import { changeTo } from '../../rules/records/changes';
 import { message } from '../../rules/words/message';
@@ -15,7 +16,7 @@ const SHOWN_PER_TAP = 20;
 /** One tab's notices, but for the orders that its list already shows as waiting. */
 @Component({
   selector: 'app-notice-list',
-  imports: [BlockedBanner, RouterLink],
+  imports: [IonButton, BlockedBanner, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (notices().length > 0) {
@@ -27,24 +28,24 @@ const SHOWN_PER_TAP = 20;
             </a>
             <div class="answers">
               @if (notice.clashGone) {
-                <button class="action" type="button" (click)="makeDefinite(notice.eventId)">
+                <ion-button fill="clear" (click)="makeDefinite(notice.eventId)">
                   {{ words.t('notices.makeDefinite') }}
-                </button>
+                </ion-button>
               }
-              <button class="action" type="button" (click)="connection.dismiss([notice.key])">
+              <ion-button fill="clear" (click)="connection.dismiss([notice.key])">
                 {{ words.t('terms.button.dismiss') }}
-              </button>
+              </ion-button>
             </div>
           </div>
         }
         @if (notices().length > firstCount) {
           <div class="rest">
             @if (notices().length - shown().length; as rest) {
-              <button class="action" type="button" (click)="showMore()">
+              <ion-button fill="clear" (click)="showMore()">
                 {{ words.t('shell.showMore', { rest }) }}
-              </button>
+              </ion-button>
             }
-            <button class="action all" type="button" (click)="dismissAll()">{{ words.t('notices.dismissAll') }}</button>
+            <ion-button class="all" fill="clear" (click)="dismissAll()">{{ words.t('notices.dismissAll') }}</ion-button>
           </div>
         }
         @if (attempt.problem(); as problem) {

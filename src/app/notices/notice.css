@@ -5,7 +5,7 @@
   padding-block: 0.25rem;
   font-size: 0.875rem;
 
-  .action {
+  ion-button {
     margin-block: 0;
   }
 }

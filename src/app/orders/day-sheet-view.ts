@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { IonButton } from '@ionic/angular/ion-button';
 import { switchMap } from 'rxjs';
 import { descriptionsIn } from '../../rules/orders/dishes';
 import type { EventFile } from '../../rules/records/event-file';
@@ -23,7 +24,7 @@ const sameItems = <T>(a: T[] | undefined, b: T[] | undefined): boolean =>
 
 @Component({
   selector: 'app-day-sheet',
-  imports: [Segments, SheetView],
+  imports: [IonButton, Segments, SheetView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -34,9 +35,9 @@ const sameItems = <T>(a: T[] | undefined, b: T[] | undefined): boolean =>
         [choices]="spans"
         [(value)]="span"
       />
-      <button class="button outline" type="button" [disabled]="!sheet()" (click)="share()">
+      <ion-button fill="outline" [disabled]="!sheet()" (click)="share()">
         {{ words.t('terms.button.sharePdf') }}
-      </button>
+      </ion-button>
     </div>
     @if (attempt.problem() || read()?.problem; as problem) {
       <p class="message danger" role="alert">{{ words.say(problem) }}</p>
@@ -51,7 +52,7 @@ const sameItems = <T>(a: T[] | undefined, b: T[] | undefined): boolean =>
     .spans {
       flex: 1000 1 auto;
     }
-    .button {
+    ion-button {
       flex: auto;
     }
   `,

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
 import { message } from '../../rules/words/message';
 import { Unreachable } from '../data/api';
@@ -16,10 +18,10 @@ import { readServerAddress } from './server-address';
 
 @Component({
   selector: 'app-sign-in-page',
-  imports: [LanguagePicker, UpdateOffer, FieldInput],
+  imports: [IonContent, IonButton, LanguagePicker, UpdateOffer, FieldInput],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <div class="content">
+    <ion-content>
       <form class="column stack" novalidate (submit)="$event.preventDefault(); signIn()">
         <header>
           <img src="icon.svg" alt="" width="64" height="64" />
@@ -35,7 +37,7 @@ import { readServerAddress } from './server-address';
         @for (work of waiting(); track work.userId) {
           <p class="message">
             {{ words.t('shell.signIn.waiting', { name: work.name, count: work.count }) }}
-            <button class="action" type="button" (click)="discard(work)">{{ words.t('terms.button.discard') }}</button>
+            <ion-button fill="clear" (click)="discard(work)">{{ words.t('terms.button.discard') }}</ion-button>
           </p>
         }
         @if (server) {
@@ -57,12 +59,12 @@ import { readServerAddress } from './server-address';
         @if (attempt.problem(); as problem) {
           <p class="message danger" role="alert">{{ words.say(problem) }}</p>
         }
-        <button class="button" type="submit" (mousedown)="$event.preventDefault()">
+        <ion-button type="submit" (mousedown)="$event.preventDefault()">
           {{ words.t(attempt.busy() ? 'shell.signIn.busy' : 'shell.signIn.action') }}
-        </button>
+        </ion-button>
         <app-language-picker />
       </form>
-    </div>
+    </ion-content>
   `,
   styles: `
     form {

@@ -1,18 +1,5 @@
 /* How a screen is set out, and its text. */
 
-/* The part of a screen that scrolls. */
-.ion-page > .content {
-  position: relative;
-  flex: 1;
-  overflow: hidden auto;
-  overscroll-behavior: contain;
-  contain: strict;
-
-  &.fills {
-    overflow: hidden;
-  }
-}
-
 .column {
   max-width: var(--column);
   margin-inline: auto;
@@ -31,6 +18,28 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(8.5rem, 100%), 1fr));
   gap: 0.875rem 0.75rem;
+}
+
+/* A field's problem takes the width of the row, under the field and its neighbour. */
+:is(.pair, .row) > app-field:has(> .problem) {
+  display: contents;
+
+  > .problem {
+    /* A flex row numbers its lines of fields, so that the problem follows the whole line. */
+    order: calc(var(--line) + 1);
+    flex-basis: 100%;
+    grid-column: 1 / -1;
+    margin-top: -0.625rem;
+
+    &::before {
+      content: attr(data-label) ' · ';
+    }
+  }
+}
+
+.pair:has(> app-field > .problem) {
+  grid-auto-flow: dense;
+  grid-template-columns: repeat(auto-fit, minmax(clamp(min(8.5rem, 100%), 40%, 100%), 1fr));
 }
 
 .cluster {

@@ -5,15 +5,16 @@
   min-width: 0;
 }
 
-footer .grow {
+ion-footer .grow {
   flex: auto;
 }
 
 .heading {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 0.5rem;
+  gap: 0 0.5rem;
   min-height: var(--target);
   margin-top: 1.25rem;
   border-bottom: 1px solid var(--ink);
@@ -97,12 +98,12 @@ a.row::after {
   rotate: 45deg;
 }
 
-:is(a.row, button.row, .action):active {
+:is(a.row, button.row):active {
   background: var(--pressed);
 }
 
 @media (hover: hover) {
-  :is(a.row, button.row, .action):hover {
+  :is(a.row, button.row):hover {
     background: var(--pressed);
   }
 }

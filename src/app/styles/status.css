@@ -27,13 +27,12 @@
     color: var(--good);
   }
 
-  .action {
-    max-width: 100%;
+  ion-button {
     margin: -0.5rem 0 -0.5rem auto;
   }
 }
 
-app-page > header .message {
+ion-header .message {
   padding-inline: max(var(--gutter), (100% - var(--column)) / 2 + var(--gutter));
 }
 
@@ -53,6 +52,7 @@ app-order-stamps {
   line-height: 1.125rem;
   text-transform: uppercase;
   white-space: nowrap;
+  overflow-wrap: normal;
 
   &:is(.caution, .submitted) {
     background: var(--caution-wash);

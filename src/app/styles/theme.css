@@ -54,6 +54,7 @@
   --ion-color-primary-shade: var(--muted);
   --ion-color-primary-tint: var(--muted);
   --ion-color-primary-contrast: var(--ground);
+  --ion-color-danger: var(--danger);
   --ion-text-color-step-400: var(--muted);
   --ion-text-color-step-450: var(--muted);
   color-scheme: light dark;
@@ -86,11 +87,12 @@ body {
 
 h1,
 h2,
-h3,
-ion-alert .alert-title.alert-title {
+h3 {
   margin: 0;
   font-family: var(--serif);
   font-weight: 600;
+  max-width: 100%;
+  overflow-wrap: break-word;
 }
 
 p,

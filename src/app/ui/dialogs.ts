@@ -15,6 +15,11 @@ export interface Question {
 
 type Dialog = Pick<HTMLIonAlertElement, 'present' | 'dismiss' | 'remove' | 'onWillDismiss'>;
 
+const styled = <Button extends { role?: string }>(button: Button) => ({
+  ...button,
+  cssClass: button.role === 'destructive' ? 'answer danger' : 'answer',
+});
+
 /** One dialog at a time. It belongs to the screen that opened it, so any navigation closes it unanswered. */
 @Injectable({ providedIn: 'root' })
 export class Dialogs {
@@ -48,13 +53,21 @@ export class Dialogs {
     }));
     const sheet = this.sheets.create({
       header: this.words.say(header),
-      buttons: [...buttons, { text: this.words.t('terms.button.close'), role: 'cancel' }],
+      cssClass: 'dialog',
+      buttons: [...buttons, { text: this.words.t('terms.button.close'), role: 'cancel' }].map(styled),
     });
     return (await this.show<T>(sheet))?.data;
   }
 
   private alert(header: Words, message: Words, buttons: { text: string; role: string }[]): Promise<Dialog> {
-    return this.alerts.create({ header: this.words.say(header), message: this.words.say(message), buttons });
+    return this.alerts.create({
+      header: this.words.say(header),
+      message: this.words.say(message),
+      buttons: buttons.map(styled),
+      cssClass: 'dialog',
+      // No variable squares the corners of the other mode's.
+      mode: 'md',
+    });
   }
 
   private async show<T>(creating: Promise<Dialog>): Promise<{ role?: string; data?: T } | undefined> {

@@ -3,7 +3,7 @@
 
 export const DOUBLE_TAP = { withinMs: 1000, withinPx: 30 };
 
-const CONTROLS = 'a, button, label, canvas, ion-tab-button, ion-backdrop';
+const CONTROLS = 'a, button, label, canvas, ion-button, ion-segment-button, ion-tab-button, ion-backdrop';
 
 interface Tap {
   click: MouseEvent;

@@ -1,8 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, effect, input, inject } from '@angular/core';
-import { COMPOSITION_BUFFER_MODE, type FormControl, ReactiveFormsModule } from '@angular/forms';
+import { type FormControl, ReactiveFormsModule } from '@angular/forms';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonTextarea } from '@ionic/angular/ion-textarea';
 import type { Words } from '../../rules/words/message';
 import type { Field } from './field';
 import { Language } from './language';
+import { NativeInput } from './native-input';
 import { Segments } from './segments';
 
 export interface Choice {
@@ -13,28 +16,24 @@ export interface Choice {
 export const choicesOf = <Value extends string>(values: readonly Value[], labelOf: (value: Value) => Words): Choice[] =>
   values.map((value) => ({ value, label: labelOf(value) }));
 
-const LINE_INPUTS = {
-  text: { type: 'text', mode: null },
-  email: { type: 'text', mode: 'email' },
-  url: { type: 'text', mode: 'url' },
-  password: { type: 'password', mode: null },
-  // Numbers are typed as text, because a number input drops the decimal mark that the device's locale does not use.
-  count: { type: 'text', mode: 'numeric' },
-  amount: { type: 'text', mode: 'decimal' },
-  date: { type: 'date', mode: null },
-  time: { type: 'time', mode: null },
-};
+/** Numbers are typed as text, because a number input drops the decimal mark that the device's locale does not use. */
+const KEYPADS = {
+  text: 'text',
+  password: 'text',
+  email: 'email',
+  url: 'url',
+  count: 'numeric',
+  amount: 'decimal',
+} as const;
 
-export type FieldKind = keyof typeof LINE_INPUTS | 'note' | 'select' | 'segments' | 'flag';
+export type FieldKind = keyof typeof KEYPADS | 'date' | 'time' | 'note' | 'select' | 'segments' | 'flag';
 
 let instances = 0;
 
-/** A labelled input with its problem beside it. Native controls bring the platform's own pickers and draw quickly. */
+/** A labelled input with its problem beside it. Dates, times and lists keep the platform's own pickers. */
 @Component({
   selector: 'app-field',
-  imports: [ReactiveFormsModule, Segments],
-  // Angular would hold back a word that a keyboard is still composing, and Save would miss it.
-  providers: [{ provide: COMPOSITION_BUFFER_MODE, useValue: false }],
+  imports: [IonInput, IonTextarea, NativeInput, ReactiveFormsModule, Segments],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './field-input.html',
   styleUrl: './field-input.css',
@@ -47,11 +46,22 @@ export class FieldInput {
   readonly choices = input<Choice[]>([]);
   readonly suggestions = input<string[]>([]);
   readonly hint = input<Words>('');
-  readonly autocomplete = input('off');
+  readonly autocomplete = input<IonInput['autocomplete']>('off');
 
   protected readonly id = `field-${++instances}`;
   protected readonly control = computed((): FormControl<unknown> => this.field().control);
-  protected readonly line = computed(() => LINE_INPUTS[this.kind() as keyof typeof LINE_INPUTS]);
+  protected readonly widget = computed(() => (['date', 'time'].includes(this.kind()) ? 'picker' : this.kind()));
+  protected readonly keypad = computed(() => KEYPADS[this.kind() as keyof typeof KEYPADS]);
+  protected readonly describedBy = computed(() =>
+    this.field().shownProblem() || this.hint() ? `${this.id}-about` : null,
+  );
+  protected readonly attributes = computed(() => ({
+    'aria-labelledby': this.id,
+    'aria-describedby': this.describedBy(),
+    'aria-invalid': String(!!this.field().shownProblem()),
+    dir: ['text', 'note'].includes(this.kind()) ? 'auto' : null,
+    list: this.suggestions().length > 0 ? `${this.id}-list` : null,
+  }));
 
   constructor() {
     // Shows a value that the field has followed, without it counting as input.

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { Words } from '../../rules/words/message';
 import type { FormScreen } from './form-screen';
 import { Language } from './language';
@@ -6,7 +7,7 @@ import { Page } from './page';
 
 @Component({
   selector: 'app-form-page',
-  imports: [Page],
+  imports: [IonButton, Page],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'ion-page' },
   template: `
@@ -19,9 +20,9 @@ import { Page } from './page';
       <div footer class="cluster">
         <ng-content select="[beside-save]" />
         <!-- Keeping focus in the field stops its problem from appearing, and moving the button, mid-tap. -->
-        <button class="button grow" type="button" (mousedown)="$event.preventDefault()" (click)="screen().submit()">
+        <ion-button class="grow" (mousedown)="$event.preventDefault()" (click)="screen().submit()">
           {{ words.t(screen().attempt.busy() ? 'shell.saving' : 'terms.button.save') }}
-        </button>
+        </ion-button>
       </div>
     </app-page>
   `,

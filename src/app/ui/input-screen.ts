@@ -1,6 +1,7 @@
 import { afterNextRender, DestroyRef, Directive, effect, ElementRef, inject, Injector } from '@angular/core';
 import { message } from '../../rules/words/message';
 import { Typing } from '../data/typing';
+import { afterPaint } from './after-paint';
 import { Attempt } from './attempt';
 import { Dialogs } from './dialogs';
 import type { AnyField } from './field';
@@ -53,15 +54,14 @@ export abstract class InputScreen {
     return any;
   }
 
-  /** Focuses the first match once the screen has been redrawn. */
+  /** Focuses the first match once Angular, and then Ionic, have redrawn the screen. */
   protected focus(selector: string): void {
-    afterNextRender(
-      () => {
-        const input = this.element.querySelector<HTMLElement>(selector);
-        input?.focus({ preventScroll: true });
-        input?.scrollIntoView({ block: 'center' });
-      },
-      { injector: this.injector },
-    );
+    const focusMatch = () => {
+      const match = this.element.querySelector<HTMLElement>(selector);
+      // Ionic's buttons do not hand the focus on to the one inside them.
+      (match?.shadowRoot?.querySelector<HTMLElement>('[part="native"]') ?? match)?.focus({ preventScroll: true });
+      match?.scrollIntoView({ block: 'center' });
+    };
+    afterNextRender(() => afterPaint(focusMatch), { injector: this.injector });
   }
 }

@@ -6,9 +6,12 @@
   --column: 78rem;
 }
 
-header {
-  padding: var(--ion-safe-area-top) var(--ion-safe-area-right) 0 var(--ion-safe-area-left);
+ion-header {
   border-bottom: var(--double-rule);
+}
+
+.banners {
+  padding-inline: var(--ion-safe-area-left) var(--ion-safe-area-right);
 }
 
 .bar {
@@ -27,26 +30,13 @@ header {
 }
 
 h1 {
-  display: -webkit-box;
   flex: 1;
-  min-width: 3.75rem;
-  overflow: hidden;
-  font-size: min(1.375rem, 8vw);
+  font-size: min(1.375rem, 7vw);
   line-height: 1.25;
-  overflow-wrap: anywhere;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
 }
 
 .back {
   margin-inline: -0.75rem -0.375rem;
-
-  svg {
-    width: 1.5rem;
-    fill: none;
-    stroke: currentColor;
-    stroke-width: 2;
-  }
 }
 
 .sync {
@@ -59,7 +49,6 @@ h1 {
 @media (max-width: 23rem) {
   .sync .stamp {
     width: min-content;
-    min-width: 5rem;
     line-height: 1.25;
     white-space: normal;
   }
@@ -76,12 +65,19 @@ h1 {
   }
 }
 
-footer:has(> *) {
-  position: relative;
+ion-footer {
+  border-top: 1px solid var(--ink);
+
+  &:not(:has(.foot > *)) {
+    display: none;
+  }
+}
+
+.foot {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 0.875rem;
-  padding: 0.625rem max(var(--gutter), var(--ion-safe-area-left), (100% - var(--column)) / 2 + var(--gutter))
-    calc(0.625rem + var(--ion-safe-area-bottom));
-  border-top: 1px solid var(--ink);
+  max-width: var(--column);
+  margin-inline: auto;
+  padding: 0.625rem var(--gutter);
 }

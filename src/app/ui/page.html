@@ -1,40 +1,46 @@
 @let view = hotel.view();
-<header role="none">
-  <div class="bar" [class.wide]="fills()">
-    @if (back(); as href) {
-      <button class="action back" type="button" [attr.aria-label]="words.t('terms.button.back')" (click)="goBack(href)">
-        <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M20 12H5m6-7-7 7 7 7" /></svg>
-      </button>
-    }
-    <h1 tabindex="-1">{{ words.say(heading()) }}</h1>
-    @if (view.outbox.length > 0 || connection.offline()) {
-      <a class="sync" routerLink="/unsent" [class.expected]="!connection.trouble()">
-        @if (view.outbox.length > 0) {
-          <span class="stamp caution">{{ words.t('shell.sync.pending', { saves: view.outbox.length }) }}</span>
-        } @else {
-          <span class="stamp">{{ words.t('shell.sync.offline') }}</span>
-        }
-      </a>
-    }
-    <ng-content select="[beside-heading]" />
-  </div>
-  <div role="status">
+<ion-header class="ion-no-border">
+  <ion-toolbar>
+    <div class="bar" [class.wide]="fills()">
+      @if (back(); as href) {
+        <ion-button class="back" fill="clear" [attr.aria-label]="words.t('terms.button.back')" (click)="goBack(href)">
+          <ion-icon slot="icon-only" aria-hidden="true" [icon]="backIcon" />
+        </ion-button>
+      }
+      <h1 tabindex="-1">{{ words.say(heading()) }}</h1>
+      @if (view.outbox.length > 0 || connection.offline()) {
+        <a class="sync" routerLink="/unsent" [class.expected]="!connection.trouble()">
+          @if (view.outbox.length > 0) {
+            <span class="stamp caution">{{ words.t('shell.sync.pending', { saves: view.outbox.length }) }}</span>
+          } @else {
+            <span class="stamp">{{ words.t('shell.sync.offline') }}</span>
+          }
+        </a>
+      }
+      <ng-content select="[beside-heading]" />
+    </div>
+  </ion-toolbar>
+  <div role="status" class="banners">
     <app-sync-banners />
     <ng-content select="[pinned]" />
   </div>
-</header>
-<div class="content" [class.fills]="fills()">
+</ion-header>
+<ion-content [scrollY]="!fills()">
   @if (ready()) {
     <ng-content />
   } @else {
     <p class="empty">{{ words.t('shell.loading') }}</p>
   }
-</div>
-<footer>
-  @if (problem()) {
-    <p class="message danger" role="alert">{{ words.say(problem()) }}</p>
-  }
-  @if (ready()) {
-    <ng-content select="[footer]" />
-  }
-</footer>
+</ion-content>
+<ion-footer class="ion-no-border">
+  <ion-toolbar>
+    <div class="foot">
+      @if (problem()) {
+        <p class="message danger" role="alert">{{ words.say(problem()) }}</p>
+      }
+      @if (ready()) {
+        <ng-content select="[footer]" />
+      }
+    </div>
+  </ion-toolbar>
+</ion-footer>

@@ -1,7 +1,14 @@
-import { afterNextRender, ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { afterNextRender, ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonFooter } from '@ionic/angular/ion-footer';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { NavController } from '@ionic/angular/nav-controller';
+import { arrowBackSharp } from 'ionicons/icons';
 import type { Words } from '../../rules/words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
@@ -12,7 +19,7 @@ import { SyncBanners } from './sync-banners';
 /** The frame of every signed-in screen. It keeps unsent work and sync trouble in sight wherever the user is. */
 @Component({
   selector: 'app-page',
-  imports: [SyncBanners, RouterLink],
+  imports: [IonContent, IonFooter, IonHeader, IonIcon, IonToolbar, IonButton, SyncBanners, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'ion-page', '[class.desk]': 'wide()' },
   templateUrl: './page.html',
@@ -33,8 +40,10 @@ export class Page {
   /** Times and amounts mean nothing until the property has arrived, so most screens wait for it. */
   readonly needsProperty = input(true);
 
+  protected readonly backIcon = arrowBackSharp;
   protected readonly hotel = inject(Hotel);
   protected readonly connection = inject(Connection);
+  private readonly content = viewChild.required(IonContent);
   private readonly outlet = inject(IonRouterOutlet);
   private readonly navigation = inject(NavController);
   private readonly eventId = inject(ActivatedRoute).snapshot.paramMap.get('eventId');
@@ -50,6 +59,10 @@ export class Page {
   constructor() {
     // The rest of the events are read only once the first screen has been painted.
     afterNextRender(() => afterPaint(() => this.connection.loadAll()));
+  }
+
+  scrollToTop(): void {
+    void this.content().scrollToTop();
   }
 
   protected goBack(otherwise: string): void {

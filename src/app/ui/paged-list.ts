@@ -9,6 +9,7 @@ import {
   TemplateRef,
   inject,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { Language } from './language';
 import { WhenSeen } from './when-seen';
 
@@ -18,7 +19,7 @@ const MORE_ROWS = 20;
 /** Draws a screenful of a long list, and more as its end comes into sight. */
 @Component({
   selector: 'app-paged-list',
-  imports: [NgTemplateOutlet, WhenSeen],
+  imports: [IonButton, NgTemplateOutlet, WhenSeen],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <ul>
@@ -32,9 +33,9 @@ const MORE_ROWS = 20;
       }
     </ul>
     @if (items().length - shown().length; as rest) {
-      <button class="action" type="button" [appWhenSeen]="shown().length" (seen)="showMore()" (click)="showMore()">
+      <ion-button fill="clear" [appWhenSeen]="shown().length" (seen)="showMore()" (click)="showMore()">
         {{ words.t('shell.showMore', { rest }) }}
-      </button>
+      </ion-button>
     }
   `,
 })

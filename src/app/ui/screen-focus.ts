@@ -10,7 +10,10 @@ export function keepFocusOnScreen(): void {
     document.addEventListener(type, ({ target }) => act(target as Element), { capture: true });
 
   onScreens('ionViewWillLeave', (screen) => {
-    if (screen.contains(document.activeElement)) leftBy.set(screen, document.activeElement as HTMLElement);
+    const focused = document.activeElement;
+    // Ionic's buttons hold the focus inside them.
+    if (focused && screen.contains(focused))
+      leftBy.set(screen, (focused.shadowRoot?.activeElement ?? focused) as HTMLElement);
   });
   onScreens('ionViewDidEnter', (screen) =>
     afterPaint(() => {

@@ -1,20 +1,31 @@
-import { ChangeDetectionStrategy, Component, input, model, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
+import { IonSegment } from '@ionic/angular/ion-segment';
+import { IonSegmentButton } from '@ionic/angular/ion-segment-button';
 import type { Words } from '../../rules/words/message';
 import { Language } from './language';
 
-let instances = 0;
-
-/** A row of radio buttons that looks like one control. Give it an `aria-label` or `aria-labelledby`. */
+/** One choice out of a few, which may be values of any type. Give it an `aria-label` or `aria-labelledby`. */
 @Component({
   selector: 'app-segments',
+  imports: [IonSegment, IonSegmentButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'segments', role: 'radiogroup' },
+  host: { role: 'group' },
   template: `
-    @for (choice of choices(); track choice.value) {
-      <label>
-        <input type="radio" [name]="name" [checked]="choice.value === value()" (change)="value.set(choice.value)" />
-        {{ words.say(choice.label) }}
-      </label>
+    <ion-segment
+      mode="md"
+      [swipeGesture]="false"
+      [selectOnFocus]="true"
+      [value]="chosen()"
+      (ionChange)="choose($event.detail.value)"
+    >
+      @for (choice of choices(); track choice.value) {
+        <ion-segment-button mode="md" [value]="$index">{{ words.say(choice.label) }}</ion-segment-button>
+      }
+    </ion-segment>
+  `,
+  styles: `
+    :host {
+      display: block;
     }
   `,
 })
@@ -23,5 +34,10 @@ export class Segments<Value> {
   readonly choices = input.required<readonly { value: Value; label: Words }[]>();
   readonly value = model.required<Value>();
 
-  protected readonly name = `segments-${++instances}`;
+  protected readonly chosen = computed(() => this.choices().findIndex(({ value }) => value === this.value()));
+
+  protected choose(index: unknown): void {
+    const choice = this.choices()[Number(index)];
+    if (choice) this.value.set(choice.value);
+  }
 }

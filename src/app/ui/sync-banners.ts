@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { inNativeShell } from '../device/shell';
@@ -9,7 +10,7 @@ import { UpdateOffer } from './update-offer';
 /** Whatever stands between this device's work and the server. */
 @Component({
   selector: 'app-sync-banners',
-  imports: [RouterLink, UpdateOffer],
+  imports: [IonButton, RouterLink, UpdateOffer],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let view = hotel.view();
@@ -18,9 +19,9 @@ import { UpdateOffer } from './update-offer';
       <p class="message danger">
         {{ words.say(trouble.problem) }}
         @if (trouble.kind === 'storage') {
-          <button class="action" type="button" (click)="connection.reload()">
+          <ion-button fill="clear" (click)="connection.reload()">
             {{ words.t('shell.update.reload') }}
-          </button>
+          </ion-button>
         }
       </p>
     }
@@ -29,16 +30,16 @@ import { UpdateOffer } from './update-offer';
         {{
           cleared.lost > 0 ? words.t('shell.storage.lost', { count: cleared.lost }) : words.t('shell.storage.putBack')
         }}
-        <button class="action" type="button" (click)="safekeeping.acknowledgeClearing()">
+        <ion-button fill="clear" (click)="safekeeping.acknowledgeClearing()">
           {{ words.t('terms.button.dismiss') }}
-        </button>
+        </ion-button>
       </p>
     }
     @if (view.refused.length; as count) {
       <p class="message danger">
         {{ words.t('shell.sync.refused', { count }) }}
         @if (!onUnsentWork) {
-          <a class="action" routerLink="/unsent">{{ words.t('shell.sync.seeWhy') }}</a>
+          <ion-button fill="clear" routerLink="/unsent">{{ words.t('shell.sync.seeWhy') }}</ion-button>
         }
       </p>
     }

@@ -1,10 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { NewVersion } from '../data/new-version';
 import { inNativeShell } from '../device/shell';
 import { Language } from './language';
 
 @Component({
   selector: 'app-update-offer',
+  imports: [IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (version.needed() || version.ready()) {
@@ -15,7 +17,7 @@ import { Language } from './language';
           )
         }}
         @if (version.ready()) {
-          <button class="action" type="button" (click)="reload.emit()">{{ words.t('shell.update.reload') }}</button>
+          <ion-button fill="clear" (click)="reload.emit()">{{ words.t('shell.update.reload') }}</ion-button>
         }
       </p>
     }

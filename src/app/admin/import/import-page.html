@@ -14,7 +14,7 @@
       @if (file(); as picked) {
         <div class="row file">
           <strong class="grow">{{ picked.name }}</strong>
-          <button class="action" type="button" (click)="picker.click()">{{ words.t('admin.import.pickAgain') }}</button>
+          <ion-button fill="clear" (click)="picker.click()">{{ words.t('admin.import.pickAgain') }}</ion-button>
         </div>
         @if (failure(); as problem) {
           <p class="message danger" role="alert">{{ words.say(problem) }}</p>
@@ -55,15 +55,15 @@
   }
   <div footer class="cluster">
     @if (queued()) {
-      <button class="button outline grow" type="button" (click)="queued.set(undefined)">
+      <ion-button class="grow" fill="outline" (click)="queued.set(undefined)">
         {{ words.t('admin.import.another') }}
-      </button>
+      </ion-button>
     } @else if (file()) {
-      <button class="button grow" type="button" [disabled]="!preview()?.saves?.length" (click)="confirm()">
+      <ion-button class="grow" [disabled]="!preview()?.saves?.length" (click)="confirm()">
         {{ words.t(attempt.busy() ? 'shell.saving' : 'terms.button.import') }}
-      </button>
+      </ion-button>
     } @else {
-      <button class="button grow" type="button" (click)="picker.click()">{{ words.t('admin.import.pick') }}</button>
+      <ion-button class="grow" (click)="picker.click()">{{ words.t('admin.import.pick') }}</ion-button>
     }
   </div>
 </app-page>

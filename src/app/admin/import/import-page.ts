@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, resource, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { sameValue } from '../../../rules/records/records';
 import { Refusal } from '../../../rules/records/refusal';
 import { message } from '../../../rules/words/message';
@@ -45,7 +46,7 @@ const gistOf = ({ entries, problems, questions, demoted }: Preview) => [entries,
 
 @Component({
   selector: 'app-import-page',
-  imports: [Page, Segments, ExportButton, ColumnPicker, FilePicks, PreviewView, ProgressView, RowTicks],
+  imports: [IonButton, Page, Segments, ExportButton, ColumnPicker, FilePicks, PreviewView, ProgressView, RowTicks],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './import-page.html',
   styles: `

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
 import type { QueuedSave } from '../../data/queued-save';
@@ -15,7 +16,7 @@ export interface Queued {
 
 @Component({
   selector: 'app-progress-view',
-  imports: [RouterLink],
+  imports: [IonButton, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -27,7 +28,7 @@ export interface Queued {
     } @else if (refused() > 0) {
       <p class="message danger" role="alert">
         {{ words.t('admin.import.partly') }}
-        <a class="action" routerLink="/unsent">{{ words.t('shell.sync.seeWhy') }}</a>
+        <ion-button fill="clear" routerLink="/unsent">{{ words.t('shell.sync.seeWhy') }}</ion-button>
       </p>
     } @else {
       <p class="message good" role="status">{{ words.t('admin.import.finished') }}</p>

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, ElementRef, inject, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { headCount } from '../../../rules/booking/functions';
 import type { EventFile } from '../../../rules/records/event-file';
 import { clockOf } from '../../../rules/time/property-time';
@@ -12,7 +13,7 @@ import { placeKeeper } from './place-keeper';
 /** Asks which of an event's functions an item is for. */
 @Component({
   selector: 'app-batch-panel',
-  imports: [FieldInput],
+  imports: [IonButton, FieldInput],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack', role: 'group', '[attr.aria-label]': "words.t('forms.line.which')" },
   template: `
@@ -74,7 +75,7 @@ import { placeKeeper } from './place-keeper';
         }
       }
     </div>
-    <button class="button outline" type="button" (click)="done.emit()">{{ words.t('terms.button.done') }}</button>
+    <ion-button fill="outline" (click)="done.emit()">{{ words.t('terms.button.done') }}</ion-button>
   `,
   styleUrl: '../wide-selects.css',
   styles: `

@@ -12,6 +12,7 @@ import {
 import { matcher, searchKey } from '../../../rules/words/search';
 import { Language } from '../../ui/language';
 import { PagedList } from '../../ui/paged-list';
+import { SearchBox } from '../../ui/search-box';
 import type { Offer } from './line-kinds';
 import { placeKeeper } from './place-keeper';
 
@@ -19,30 +20,21 @@ const SEARCHED_FROM = 8;
 
 @Component({
   selector: 'app-catalogue-picker',
-  imports: [NgTemplateOutlet, PagedList],
+  imports: [NgTemplateOutlet, PagedList, SearchBox],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <div class="heading">
       <h2>{{ words.t('forms.catalogue.heading') }}</h2>
     </div>
     @if (searchable()) {
-      <input
-        #search
-        class="input"
-        type="search"
-        dir="auto"
-        [attr.aria-label]="words.t('forms.catalogue.search')"
-        [placeholder]="words.t('forms.catalogue.search')"
-        (input)="query.set(search.value); searched.emit()"
-        (keydown.enter)="$event.preventDefault()"
-      />
+      <app-search-box [label]="words.t('forms.catalogue.search')" [(query)]="query" (queryChange)="searched.emit()" />
     }
     <app-paged-list [items]="found()" [query]="query()">
       <ng-template let-offer>
         @let times = timesChosen(offer.id);
         @let asked = offer.id === askedAbout();
         <button #row class="row" type="button" [id]="offer.id" (click)="keepInPlace(row); picked.emit(offer)">
-          <span class="action">
+          <span class="row-action">
             {{ words.t(asked ? 'terms.button.close' : times ? 'forms.catalogue.again' : 'terms.button.add') }}
           </span>
           &ngsp;
@@ -80,10 +72,10 @@ const SEARCHED_FROM = 8;
     .grow {
       flex-basis: 9rem;
     }
-    .action {
+    .row-action {
       order: 1;
     }
-    .input {
+    app-search-box {
       margin-top: 0.75rem;
     }
   `,

@@ -50,7 +50,7 @@
     [fields]="tucked()"
     [filled]="filled()"
   />
-  <button class="action" type="button" (click)="removed.emit()">{{ words.t('terms.button.remove') }}</button>
+  <ion-button fill="clear" (click)="removed.emit()">{{ words.t('terms.button.remove') }}</ion-button>
 </div>
 @if (more.open()) {
   <div class="pair">

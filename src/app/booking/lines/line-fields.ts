@@ -1,5 +1,6 @@
 import { NgTemplateOutlet } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { lineTime } from '../../../rules/booking/functions';
 import { timedOutside } from '../../../rules/booking/slips';
 import { formatAmount } from '../../../rules/money/money';
@@ -16,7 +17,7 @@ import type { LineDraft } from './line-draft';
 /** One line's inputs. A requirement of a plain booking shows its price, department and note; the rest open on demand. */
 @Component({
   selector: 'app-line-fields',
-  imports: [FieldInput, Disclosure, NgTemplateOutlet],
+  imports: [IonButton, FieldInput, Disclosure, NgTemplateOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { role: 'group', '[id]': 'line().id', '[attr.aria-label]': 'words.say(title())' },
   templateUrl: './line-fields.html',

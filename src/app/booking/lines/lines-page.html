@@ -26,9 +26,9 @@
     }
   </div>
   @if (kind.custom; as custom) {
-    <button id="add-custom" class="button outline" type="button" (click)="add(custom, null)">
+    <ion-button id="add-custom" fill="outline" (click)="add(custom, null)">
       {{ words.t('forms.line.addCustom') }}
-    </button>
+    </ion-button>
     @if (batch()?.pattern?.itemId === null) {
       <ng-container [ngTemplateOutlet]="question" />
     }

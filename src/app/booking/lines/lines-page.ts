@@ -1,6 +1,7 @@
 import { NgTemplateOutlet } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { sum } from '../../../rules/money/money';
 import type { Row } from '../../../rules/records/records';
 import { message } from '../../../rules/words/message';
@@ -29,7 +30,7 @@ const WHOLE_EVENT: Choice = { value: '', label: message('terms.wholeEvent') };
 /** An event's menu or its requirements: priced lines by function, a running subtotal and one save. */
 @Component({
   selector: 'app-lines-page',
-  imports: [FormPage, LineFields, CataloguePicker, BatchPanel, NgTemplateOutlet],
+  imports: [IonButton, FormPage, LineFields, CataloguePicker, BatchPanel, NgTemplateOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './lines-page.html',
   styles: `
@@ -121,7 +122,7 @@ export class LinesPage extends FormScreen {
 
   /** A line that is given another function is drawn anew under that one's heading. */
   protected follow(line: LineDraft): void {
-    this.focus(`[id="${line.id}"] app-disclosure button`);
+    this.focus(`[id="${line.id}"] app-disclosure ion-button`);
   }
 
   private hasRoom(): boolean {

@@ -5,8 +5,13 @@ export function placeKeeper(): (element: Element) => void {
   const injector = inject(Injector);
   return (element) => {
     const { top } = element.getBoundingClientRect();
-    afterNextRender(() => element.closest('.content')?.scrollBy(0, element.getBoundingClientRect().top - top), {
-      injector,
-    });
+    afterNextRender(
+      // Ionic draws the new line's controls just after Angular has, and before the frame is painted.
+      () =>
+        requestAnimationFrame(
+          () => void element.closest('ion-content')?.scrollByPoint(0, element.getBoundingClientRect().top - top, 0),
+        ),
+      { injector },
+    );
   };
 }

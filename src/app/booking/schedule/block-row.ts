@@ -21,7 +21,7 @@ import type { ScheduleDraft } from './schedule-draft';
         }
       </span>
       &ngsp;
-      <span class="action">{{ words.t(open() ? 'terms.button.done' : 'terms.button.edit') }}</span>
+      <span class="row-action">{{ words.t(open() ? 'terms.button.done' : 'terms.button.edit') }}</span>
     </button>
   `,
   styles: `

@@ -1,10 +1,5 @@
-.heading {
-  flex-wrap: wrap;
-  row-gap: 0;
-}
-
 .open:not(.listed),
-.button {
+ion-button[expand] {
   margin-top: 0.875rem;
 }
 
@@ -32,7 +27,6 @@ app-block-row {
   gap: 0;
 }
 
-.action {
-  max-width: 100%;
+ion-button[fill='clear'] {
   text-align: start;
 }

@@ -5,7 +5,7 @@
       <h2>{{ words.t('terms.field.block') }}</h2>
     } @else if (day.valid) {
       <h2>{{ words.date(day.date) }}</h2>
-      <button class="action" type="button" (click)="repeatDay(day.date)">{{ words.t('forms.repeat.day') }}</button>
+      <ion-button fill="clear" (click)="repeatDay(day.date)">{{ words.t('forms.repeat.day') }}</ion-button>
     } @else {
       <h2>{{ words.t('forms.schedule.undated') }}</h2>
     }
@@ -26,14 +26,14 @@
         <app-block-fields [block]="block" [schedule]="schedule()">
           <app-block-warnings [block]="block" [schedule]="schedule()" [saving]="saving()" />
           <div class="cluster">
-            <button class="action" type="button" (click)="duplicate(block)">
+            <ion-button fill="clear" (click)="duplicate(block)">
               {{ words.t('forms.schedule.duplicate') }}
-            </button>
-            <button class="action" type="button" (click)="repeat([block])">
+            </ion-button>
+            <ion-button fill="clear" (click)="repeat([block])">
               {{ words.t('forms.repeat.function') }}
-            </button>
+            </ion-button>
             @if (several) {
-              <button class="action" type="button" (click)="remove(block)">{{ words.t('terms.button.remove') }}</button>
+              <ion-button fill="clear" (click)="remove(block)">{{ words.t('terms.button.remove') }}</ion-button>
             }
           </div>
         </app-block-fields>
@@ -44,4 +44,4 @@
   }
 }
 <ng-content />
-<button class="button outline wide" type="button" (click)="addBlank()">{{ words.t('forms.schedule.add') }}</button>
+<ion-button fill="outline" expand="block" (click)="addBlank()">{{ words.t('forms.schedule.add') }}</ion-button>

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output, untracked } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { addDays, isSupportedDate } from '../../../rules/time/property-time';
 import { message } from '../../../rules/words/message';
 import { Dialogs } from '../../ui/dialogs';
@@ -16,7 +17,7 @@ const FURTHER_DAYS = [1, 2, 3, 4, 5, 6];
 /** One block as plain inputs, or several as rows by day, of which one at a time is open. */
 @Component({
   selector: 'app-schedule-editor',
-  imports: [BlockFields, BlockRow, BlockWarnings],
+  imports: [IonButton, BlockFields, BlockRow, BlockWarnings],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './schedule-editor.html',
   styleUrl: './schedule-editor.css',

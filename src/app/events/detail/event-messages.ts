@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { eventWarnings } from '../../../rules/booking/event-warnings';
 import { reversionText } from '../../../rules/booking/notices';
 import type { EventFile } from '../../../rules/records/event-file';
@@ -14,15 +15,16 @@ const FIRST_WARNINGS = 3;
 /** What whoever opens the event should know first. */
 @Component({
   selector: 'app-event-messages',
+  imports: [IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (reversion(); as reverted) {
       <p class="message" [class]="reverted.clashGone ? 'caution' : 'danger'">
         {{ words.say(reverted.text) }}
         @if (reverted.clashGone) {
-          <button class="action" type="button" (click)="actions.changeStatus(event(), 'definite')">
+          <ion-button fill="clear" (click)="actions.changeStatus(event(), 'definite')">
             {{ words.t('events.status.make.definite') }}
-          </button>
+          </ion-button>
         }
       </p>
     }
@@ -37,18 +39,15 @@ const FIRST_WARNINGS = 3;
     }
     @if (warnings().length - shown().length; as rest) {
       <p>
-        <button class="action more" type="button" (click)="showsAll.set(true)">
+        <ion-button fill="clear" (click)="showsAll.set(true)">
           {{ words.t('events.detail.moreWarnings', { count: rest }) }}
-        </button>
+        </ion-button>
       </p>
     }
   `,
   styles: `
     :host {
       display: contents;
-    }
-    .more {
-      max-width: 100%;
     }
   `,
 })

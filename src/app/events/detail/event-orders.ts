@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { orderState } from '../../../rules/orders/orders';
 import type { EventFile } from '../../../rules/records/event-file';
 import type { Row } from '../../../rules/records/records';
@@ -10,15 +11,15 @@ import { EventActions } from './event-actions';
 /** The revisions of an event's order, newest first. */
 @Component({
   selector: 'app-event-orders',
-  imports: [RouterLink, OrderStamps],
+  imports: [IonButton, RouterLink, OrderStamps],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <div class="heading">
       <h3>{{ words.t('terms.entity.EventOrder') }}</h3>
       @if (actions.currentOrder()) {
-        <button class="action" type="button" (click)="actions.generateOrder(event())">
+        <ion-button fill="clear" (click)="actions.generateOrder(event())">
           {{ words.t('events.order.revise') }}
-        </button>
+        </ion-button>
       }
     </div>
     @for (order of orders(); track order.id) {

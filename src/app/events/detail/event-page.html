@@ -31,18 +31,18 @@
   @if (event) {
     <div footer class="cluster">
       @if (actions.nextStatuses().length > 0) {
-        <button class="button outline" type="button" (click)="actions.changeStatus(event)">
+        <ion-button fill="outline" (click)="actions.changeStatus(event)">
           {{ words.t(actions.closed() ? 'events.status.reinstate' : 'events.status.change') }}
-        </button>
+        </ion-button>
       }
       @if (actions.currentOrder(); as order) {
-        <button class="button" type="button" (click)="actions.openOrder(order.id)">
+        <ion-button (click)="actions.openOrder(order.id)">
           {{ words.t('events.order.open') }}
-        </button>
+        </ion-button>
       } @else if (!actions.closed()) {
-        <button class="button" type="button" (click)="actions.generateOrder(event)">
+        <ion-button (click)="actions.generateOrder(event)">
           {{ words.t('events.order.generate') }}
-        </button>
+        </ion-button>
       }
     </div>
   }

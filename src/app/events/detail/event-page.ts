@@ -1,5 +1,6 @@
-import { ChangeDetectionStrategy, Component, ElementRef, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { EventStamps } from '../../ui/event-stamps';
 import { Language } from '../../ui/language';
 import { NotHeld } from '../../ui/not-held';
@@ -15,6 +16,7 @@ import { EventSummary } from './event-summary';
 @Component({
   selector: 'app-event-page',
   imports: [
+    IonButton,
     Page,
     RouterLink,
     NotHeld,
@@ -40,10 +42,10 @@ import { EventSummary } from './event-summary';
     .sections {
       margin-top: 1rem;
     }
-    .button {
+    ion-button {
       flex: 9 1 auto;
     }
-    .button.outline {
+    ion-button[fill='outline'] {
       flex-grow: 1;
     }
     @media (min-width: 64rem) {
@@ -64,11 +66,11 @@ export class EventPage {
   protected readonly words = inject(Language);
   protected readonly actions = inject(EventActions);
   private readonly saveNotes = inject(SaveNotes);
-  private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly page = viewChild(Page);
 
   /** What a form's save had to tell is at the top. */
   ionViewWillEnter(): void {
-    if (this.saveNotes.about(this.actions.routed.id).length > 0) this.element.querySelector('.content')?.scrollTo(0, 0);
+    if (this.saveNotes.about(this.actions.routed.id).length > 0) this.page()?.scrollToTop();
   }
 
   ionViewDidLeave(): void {

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { EventFile } from '../../../rules/records/event-file';
 import type { Row } from '../../../rules/records/records';
 import { Hotel } from '../../data/hotel';
@@ -9,17 +10,19 @@ import { EventActions } from './event-actions';
 
 @Component({
   selector: 'app-event-revenue',
-  imports: [RouterLink, BillView],
+  imports: [IonButton, RouterLink, BillView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <div class="heading">
       <h3>{{ words.t('events.detail.revenue') }}</h3>
       @if (event().rates) {
-        <a class="action" [routerLink]="actions.routed.url + '/rates'">{{ words.t('events.rates.edit') }}</a>
+        <ion-button fill="clear" [routerLink]="actions.routed.url + '/rates'">
+          {{ words.t('events.rates.edit') }}
+        </ion-button>
       } @else if (hotel.property()?.rates) {
-        <button class="action" type="button" (click)="actions.takeHotelRates()">
+        <ion-button fill="clear" (click)="actions.takeHotelRates()">
           {{ words.t('events.rates.useHotels') }}
-        </button>
+        </ion-button>
       }
     </div>
     <app-bill [parts]="file()" [rates]="event().rates" />

@@ -1,5 +1,6 @@
 import { afterRenderEffect, ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { EventFile } from '../../../rules/records/event-file';
 import type { Row } from '../../../rules/records/records';
 import { Hotel } from '../../data/hotel';
@@ -15,7 +16,7 @@ const ROWS_PER_FRAME = 40;
 /** An event's functions and lines. A screenful is drawn at once, and the rest over the next frames. */
 @Component({
   selector: 'app-event-schedule',
-  imports: [RouterLink],
+  imports: [IonButton, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[class.by-day]': 'file().blocks.length > 1' },
   template: `
@@ -26,7 +27,9 @@ const ROWS_PER_FRAME = 40;
             <h3>{{ words.say(row.text) }}</h3>
             <span class="cluster">
               @for (edit of row.edits; track edit.path) {
-                <a class="action" [routerLink]="['/event', event().id, edit.path]">{{ words.say(edit.label) }}</a>
+                <ion-button fill="clear" [routerLink]="['/event', event().id, edit.path]">
+                  {{ words.say(edit.label) }}
+                </ion-button>
               }
             </span>
           </div>

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { isOption } from '../../../rules/booking/event-status';
 import { firstDate } from '../../../rules/booking/move';
 import type { Row } from '../../../rules/records/records';
@@ -11,22 +12,22 @@ import { EventActions } from './event-actions';
 
 @Component({
   selector: 'app-event-summary',
-  imports: [RouterLink, Facts],
+  imports: [IonButton, RouterLink, Facts],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let url = actions.routed.url;
     <div class="heading">
       <h3>{{ words.t('events.detail.summary') }}</h3>
-      <a class="action" [routerLink]="url + '/edit'">{{ words.t('events.detail.editBooking') }}</a>
+      <ion-button fill="clear" [routerLink]="url + '/edit'">{{ words.t('events.detail.editBooking') }}</ion-button>
     </div>
     <app-facts [facts]="facts()" />
     <p class="cluster">
-      <a class="action" [routerLink]="url + '/move'">{{ words.t('events.move.action') }}</a>
-      <a class="action" [routerLink]="url + '/copy'">{{ words.t('events.copy.action') }}</a>
+      <ion-button fill="clear" [routerLink]="url + '/move'">{{ words.t('events.move.action') }}</ion-button>
+      <ion-button fill="clear" [routerLink]="url + '/copy'">{{ words.t('events.copy.action') }}</ion-button>
       @if (!actions.closed()) {
-        <button class="action" type="button" (click)="actions.shareQuote()">
+        <ion-button fill="clear" (click)="actions.shareQuote()">
           {{ words.t('events.detail.shareQuote') }}
-        </button>
+        </ion-button>
       }
     </p>
   `,

@@ -1,13 +1,8 @@
-/* One part of an event's screen. A heading and its actions wrap, since German or large text can outgrow a line. */
-.heading {
-  flex-wrap: wrap;
-  row-gap: 0;
-}
-
+/* One part of an event's screen. */
 h3 {
   flex: auto;
 }
 
-.action {
+ion-button[fill='clear'] {
   flex: initial;
 }

@@ -37,7 +37,7 @@
   </tbody>
 </table>
 @if (rows().length - shown().length; as rest) {
-  <button class="action" type="button" [appWhenSeen]="shown().length" (seen)="showMore()" (click)="showMore()">
+  <ion-button fill="clear" [appWhenSeen]="shown().length" (seen)="showMore()" (click)="showMore()">
     {{ words.t('shell.showMore', { rest }) }}
-  </button>
+  </ion-button>
 }

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal, model } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { localTimeAt } from '../../../rules/time/property-time';
 import { keysOf } from '../../../rules/words/vocabulary';
 import { Hotel } from '../../data/hotel';
@@ -16,7 +17,7 @@ const MORE_ROWS = 30;
 /** The Events list at a desk. Like the phone's, it draws a screenful, and more as its end comes into sight. */
 @Component({
   selector: 'app-event-table',
-  imports: [RouterLink, EventStamps, WhenSeen],
+  imports: [IonButton, RouterLink, EventStamps, WhenSeen],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './event-table.html',
   styleUrl: './event-table.css',

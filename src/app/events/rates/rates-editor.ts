@@ -31,7 +31,7 @@ const EXAMPLE = {
           @let name = words.t(labels[row.category]);
           <div class="levies" role="group" [attr.aria-label]="name">
             <b aria-hidden="true">{{ name }}</b>
-            <div>
+            <div class="pair">
               <app-field kind="amount" [label]="words.t('events.rates.service')" [field]="row.service" />
               <app-field kind="amount" [label]="words.t('events.rates.tax')" [field]="row.tax" />
             </div>
@@ -78,8 +78,7 @@ const EXAMPLE = {
       align-self: center;
       font-weight: 600;
     }
-    .levies > div {
-      display: grid;
+    .levies > .pair {
       flex: 4 1 10rem;
       grid-template-columns: 1fr 1fr;
       gap: 0.5rem;

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { underRates } from '../../../rules/money/under-rates';
 import { sameValue } from '../../../rules/records/records';
 import { Connection } from '../../data/connection';
@@ -15,7 +16,7 @@ import { ratesSaves } from './rates-save';
 /** One event's own rates, as for a client who is exempt from tax. */
 @Component({
   selector: 'app-rates-page',
-  imports: [FormPage, RatesEditor],
+  imports: [IonButton, FormPage, RatesEditor],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-form-page [heading]="words.t('events.rates.heading')" [screen]="this">
@@ -24,9 +25,9 @@ import { ratesSaves } from './rates-save';
       </div>
       <app-rates-editor [draft]="draft" [hint]="words.t('events.rates.eventHint')" [file]="preview()" />
       @if (hotelsIfOther(); as rates) {
-        <button class="button outline" type="button" (click)="draft.fillIn(rates)">
+        <ion-button fill="outline" (click)="draft.fillIn(rates)">
           {{ words.t('events.rates.useHotels') }}
-        </button>
+        </ion-button>
       }
     </app-form-page>
   `,
