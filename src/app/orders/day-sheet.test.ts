@@ -12,11 +12,12 @@ import {
   ZONE,
 } from '../../../test/support/changes';
 import { startServer } from '../../../test/support/server';
-import { dayOf, english, held } from '../../../test/support/sheets';
+import { dayOf, english, held, linesOf } from '../../../test/support/sheets';
 import { noticesFor } from '../../rules/notices/notices';
 import { todayAt } from '../../rules/time/property-time';
 import { inboxOf, laterDates } from './inbox';
 import { dispatchedOrders } from './order-lists';
+import { orderSheet } from './order-sheet';
 
 const server = await startServer();
 let hotel, sales, kitchen;
@@ -89,6 +90,13 @@ test('added, removed and rehoused functions read as they are now, beside the ord
     '13:00–15:00 Spring gala Ballroom A · 80 pax The order says: 12:00–14:00 · Salon B · 60 pax [Outdated: do not work from this order]',
     '60 Gala dinner [Outdated]',
     '16:00–17:00 Spring gala · Tea Salon B · 60 pax [Removed from the event]',
+  ]);
+  const [{ file }] = await held(kitchen);
+  const page = linesOf(orderSheet(file.orders[0], english, { schedule: file.schedule }));
+  expect(page.slice(page.indexOf('As the event stands now') + 1).slice(0, 3)).toEqual([
+    expect.stringMatching(/08:00–09:00 · Breakfast · Salon B · 10 pax\nAwaiting an order$/),
+    expect.stringMatching(/13:00–15:00 · Ballroom A · 80 pax\nThe order says: .*12:00–14:00 · Salon B · 60 pax$/),
+    expect.stringMatching(/^Removed from the event\nThe order says: .* Tea /),
   ]);
   expect(await inboxOn('2027-02-09')).toMatchObject([
     { block: { venueName: 'Ballroom A', pax: 80, ordered: { venueName: 'Salon B', pax: 60 } } },

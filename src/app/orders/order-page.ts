@@ -114,6 +114,7 @@ export class OrderPage extends InputScreen {
         ownWork: this.ownWork(),
         changes: own && missedChanges(own, order, this.file()),
         descriptions: this.descriptions(),
+        schedule: this.file().schedule,
       }),
       earlier: own ? orders.filter(({ revision }) => revision < order.revision).reverse() : [],
       newer: orders.findLast(({ revision }) => revision > order.revision),

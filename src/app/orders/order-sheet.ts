@@ -4,6 +4,7 @@ import { correctedLines, type Descriptions } from '../../rules/orders/dishes';
 import { ownChanges, type RevisionChanges } from '../../rules/orders/missed-changes';
 import { altersWork } from '../../rules/orders/order-changes';
 import { datesOf, NUMBER_PENDING } from '../../rules/orders/orders';
+import type { Schedule } from '../../rules/orders/schedule';
 import { isWorkOf, type OrderSnapshot, type Signature } from '../../rules/orders/snapshot';
 import type { Order } from '../../rules/records/records';
 import { formatted } from '../../rules/words/message';
@@ -11,6 +12,7 @@ import type { Speaker } from '../../rules/words/speaker';
 import { type Department, DEPARTMENTS } from '../../rules/words/vocabulary';
 import { changeParts } from './change-parts';
 import { cautionFor, whyOutdated } from './order-caution';
+import { presentParts } from './present-parts';
 import {
   byDay,
   chargesParts,
@@ -46,6 +48,7 @@ export interface Reading {
   /** In place of the order's own, for a department that may have missed some. */
   changes?: RevisionChanges[];
   descriptions?: Descriptions;
+  schedule?: Schedule;
 }
 
 const GROUPS = [
@@ -182,6 +185,7 @@ export function orderSheet(order: Order, reader: Speaker, reading: Reading = {})
         dates: datesInWords(datesOf(snapshot.blocks), speaker),
       },
       ...textPart(whyOutdated(order, speaker), caution?.tone),
+      ...presentParts(order, reading.schedule, speaker),
       ...changes.first,
       ...(only
         ? [...work, ...section(t('terms.field.event'), [facts]), ...changes.rest]

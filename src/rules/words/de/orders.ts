@@ -28,6 +28,7 @@ export const orders = translation('de', 'orders', {
     noEvents: 'Keine definitiven Veranstaltungen oder Optionen an diesem Tag.',
     unreadable: 'Dieses Gerät konnte die Tagesübersicht nicht lesen. Laden Sie die App neu.',
   },
+  standsNow: 'Aktueller Stand der Veranstaltung',
   onOrder: 'Laut Function Sheet: {{facts, dots}}',
   shareFailed: 'Das PDF konnte nicht geteilt werden.',
   stretch: '{{first}} bis {{last}}',

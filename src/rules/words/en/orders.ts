@@ -26,6 +26,7 @@ export const orders = {
     noEvents: 'No definite or tentative events on this day.',
     unreadable: 'This device could not read the day sheet. Reload the app.',
   },
+  standsNow: 'As the event stands now',
   onOrder: 'The order says: {{facts, dots}}',
   shareFailed: 'The PDF could not be shared.',
   stretch: '{{first}} to {{last}}',

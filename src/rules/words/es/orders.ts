@@ -28,6 +28,7 @@ export const orders = translation('es', 'orders', {
     noEvents: 'No hay eventos confirmados ni tentativos este día.',
     unreadable: 'Este dispositivo no pudo leer la hoja del día. Recargue la aplicación.',
   },
+  standsNow: 'Situación actual del evento',
   onOrder: 'Según la orden: {{facts, dots}}',
   shareFailed: 'No se pudo compartir el PDF.',
   stretch: '{{first}} a {{last}}',

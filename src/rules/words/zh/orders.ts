@@ -28,6 +28,7 @@ export const orders = translation('zh', 'orders', {
     noEvents: '当天没有已确定或暂定的活动。',
     unreadable: '此设备无法读取每日活动表。请重新加载应用。',
   },
+  standsNow: '活动最新情况',
   onOrder: '通知单所载：{{facts, dots}}',
   shareFailed: '无法分享 PDF。',
   stretch: '{{first}}至{{last}}',
