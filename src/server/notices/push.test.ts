@@ -109,7 +109,7 @@ test('each step of an order and a booking reaches the right people once, and nob
 
   const departments = (title) => ({ kitchen: title, setup: title });
   await sales.save(patch(dinner, { unitPrice: '55.00' }));
-  expect(await told()).toEqual(departments('Only the billing has changed: carry on'));
+  expect(await told()).toEqual({});
   await sales.save(patch(event, { pax: 300 }));
   expect(await told()).toEqual(departments('Outdated: do not work from this order'));
   await sales.save(patch(event, { pax: 310 }));
