@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, signal, untracked } from '@angular/core';
+import { IonNote } from '@ionic/angular/ion-note';
 import type { BackupStatus } from '../../rules/backup-status';
 import { localTimeAt } from '../../rules/time/property-time';
 import { Clock } from '../data/clock';
@@ -9,17 +10,16 @@ import { Language } from '../ui/language';
 /** How the server's backups stand, for admins. */
 @Component({
   selector: 'app-backup-line',
+  imports: [IonNote],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (status(); as status) {
-      <p [class]="status.problem ? 'message danger' : 'muted'">{{ line() }}</p>
+      <ion-note [class]="status.problem ? 'message danger' : 'muted'">{{ line() }}</ion-note>
     }
   `,
   styles: `
-    :host {
+    ion-note {
       display: block;
-    }
-    p {
       margin-top: 0.75rem;
     }
   `,
