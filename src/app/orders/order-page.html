@@ -5,9 +5,9 @@
     <p pinned class="message" [class]="view.caution.tone">
       {{ view.caution.text }}
       @if (view.newer; as newer) {
-        <a class="action" [routerLink]="['/order', newer.eventId, newer.id]" [replaceUrl]="true">
+        <ion-button fill="clear" [routerLink]="['/order', newer.eventId, newer.id]" [replaceUrl]="true">
           {{ words.t('orders.openRevision', { revision: newer.revision }) }}
-        </a>
+        </ion-button>
       }
     </p>
   }
@@ -26,7 +26,9 @@
         @if (department()) {
           <app-segments [attr.aria-label]="words.t('orders.shows')" [choices]="extents()" [(value)]="ownWork" />
         } @else {
-          <a class="action" [routerLink]="['/event', view.order.eventId]">{{ words.t('orders.openEvent') }}</a>
+          <ion-button fill="clear" [routerLink]="['/event', view.order.eventId]">
+            {{ words.t('orders.openEvent') }}
+          </ion-button>
         }
       </div>
       @if (view.forInformation) {
@@ -78,32 +80,27 @@
         <p class="muted">{{ words.t('rules.order.own') }}</p>
       }
       <div class="cluster">
-        <button class="button outline share" type="button" (click)="share(view.sheet)">
+        <ion-button class="share" fill="outline" (click)="share(view.sheet)">
           {{ words.t('terms.button.sharePdf') }}
-        </button>
+        </ion-button>
         @switch (step()) {
           @case ('submit') {
-            <button class="button grow" type="button" (click)="submit(view.order)">
+            <ion-button class="grow" (click)="submit(view.order)">
               {{ words.t('orders.submit') }}
-            </button>
+            </ion-button>
           }
           @case ('decide') {
-            <button
-              class="button outline grow danger"
-              type="button"
-              [disabled]="ownSubmission()"
-              (click)="reject(view.order)"
-            >
+            <ion-button class="grow danger" fill="outline" [disabled]="ownSubmission()" (click)="reject(view.order)">
               {{ words.t('terms.button.reject') }}
-            </button>
-            <button class="button grow" type="button" [disabled]="ownSubmission()" (click)="approve(view.order)">
+            </ion-button>
+            <ion-button class="grow" [disabled]="ownSubmission()" (click)="approve(view.order)">
               {{ words.t('terms.button.approve') }}
-            </button>
+            </ion-button>
           }
           @case ('acknowledge') {
-            <button class="button grow" type="button" (click)="acknowledge(view.order)">
+            <ion-button class="grow" (click)="acknowledge(view.order)">
               {{ words.t('terms.button.acknowledge') }}
-            </button>
+            </ion-button>
           }
         }
       </div>

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { descriptionsIn } from '../../rules/orders/dishes';
 import { missedChanges } from '../../rules/orders/missed-changes';
 import {
@@ -39,7 +40,7 @@ import { SheetView } from './sheet-view';
 
 @Component({
   selector: 'app-order-page',
-  imports: [Page, SheetView, OrderStamps, FieldInput, RouterLink, Facts, NotHeld, Segments],
+  imports: [IonButton, Page, SheetView, OrderStamps, FieldInput, RouterLink, Facts, NotHeld, Segments],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './order-page.html',
   styles: `

@@ -91,8 +91,6 @@ h3 {
   margin: 0;
   font-family: var(--serif);
   font-weight: 600;
-  max-width: 100%;
-  overflow-wrap: break-word;
 }
 
 p,

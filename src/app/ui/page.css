@@ -31,8 +31,10 @@ ion-header {
 
 h1 {
   flex: 1;
+  max-width: 100%;
   font-size: min(1.375rem, 7vw);
   line-height: 1.25;
+  overflow-wrap: break-word;
 }
 
 .back {
