@@ -131,12 +131,12 @@ ion-icon {
   /* iOS zooms the page for anything smaller. */
   font-size: max(1rem, 16px);
 
-  &:is(:focus-visible, :has(:is(input, textarea):focus)) {
+  &:is(:focus-visible, :has(:where(input, textarea):focus)) {
     outline: 2px solid var(--ink);
     outline-offset: -1px;
   }
 
-  &:is(:disabled, :has(:is(input, textarea):disabled)) {
+  &:is(:disabled, :has(:where(input, textarea):disabled)) {
     background: var(--pressed);
     color: var(--muted);
     opacity: 1;
@@ -230,22 +230,4 @@ ion-segment-button::part(native) {
   outline: 2px solid var(--ink);
   outline-offset: -2px;
   box-shadow: inset 0 0 0 4px var(--ground);
-}
-
-/* Plain buttons that are not yet Ionic's. */
-:is(a, button):is(.button, .action) {
-  display: inline-flex;
-  align-items: center;
-  justify-content: center;
-  min-height: var(--target);
-  padding: 0.25rem 0.875rem;
-  background: var(--ink);
-  color: var(--ground);
-  font-weight: 600;
-
-  &:is(.outline, .action) {
-    border: 1px solid;
-    background: none;
-    color: inherit;
-  }
 }

@@ -22,7 +22,7 @@ ion-header {
   max-width: var(--column);
   min-height: 3.5rem;
   margin-inline: auto;
-  padding-inline: var(--gutter);
+  padding: 0.25rem var(--gutter);
 
   &.wide {
     max-width: none;
