@@ -1,6 +1,4 @@
-import { Directive, effect, ElementRef, inject, input } from '@angular/core';
-
-type IonicInput = Pick<HTMLIonInputElement | HTMLIonTextareaElement, 'getInputElement'>;
+import { afterNextRender, Directive, effect, ElementRef, inject, input } from '@angular/core';
 
 /** Keeps attributes on the input inside one of Ionic's, which passes few of them on, and those only once. */
 @Directive({ selector: '[appNativeInput]' })
@@ -9,17 +7,26 @@ export class NativeInput {
   /** A label outside Ionic's element, which can wrap as Ionic's own cannot. */
   readonly labelledBy = input<HTMLLabelElement>();
 
+  private readonly ionic = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+
   constructor() {
-    const ionic = inject<ElementRef<IonicInput>>(ElementRef).nativeElement;
-    effect(() => {
-      const [attributes, label] = [this.appNativeInput(), this.labelledBy()];
-      void ionic.getInputElement().then((native) => {
-        if (label) label.htmlFor = native.id;
-        for (const [name, value] of Object.entries(attributes)) {
-          if (value === null) native.removeAttribute(name);
-          else native.setAttribute(name, value);
-        }
-      });
+    effect(() => this.apply());
+    // Ionic makes the input once it is on the page. Before that, as on a loading screen, getInputElement() gives nothing.
+    const observer = new MutationObserver(() => this.apply());
+    afterNextRender(() => {
+      this.apply();
+      observer.observe(this.ionic, { childList: true });
     });
+  }
+
+  private apply(): void {
+    const [attributes, label] = [this.appNativeInput(), this.labelledBy()];
+    const native = this.ionic.querySelector('input, textarea');
+    if (!native) return;
+    if (label) label.htmlFor = native.id;
+    for (const [name, value] of Object.entries(attributes)) {
+      if (value === null) native.removeAttribute(name);
+      else native.setAttribute(name, value);
+    }
   }
 }
