@@ -139,10 +139,13 @@ export class World {
   private async checkEnd() {
     expect(this.failure).toBeUndefined();
     const records = this.records();
+    const schedules = records.filter(({ entity }) => entity === 'EventSchedule');
+    const others = records.filter((record) => !schedules.includes(record));
     const refused = new Set();
     for (const tab of this.tabs) {
       const view = await tab.view();
-      const readable = view.me.role === 'operations' ? records.filter(isForKitchen) : records;
+      const readable =
+        view.me.role === 'operations' ? [...others.filter(isForKitchen), ...schedules.flatMap(asKitchenGets)] : others;
       expect(view.outbox).toEqual([]);
       expect(byId(await tab.records()), 'the device has converged').toEqual(byId(readable));
       for (const id of new Set(readable.flatMap((record) => eventIdOf(record) ?? []))) {
@@ -202,3 +205,8 @@ export class World {
 // Every event here keeps a menu, so every dispatched order goes to the kitchen.
 const isForKitchen = ({ entity, fields }) =>
   ['Property', 'User', 'Acknowledgement'].includes(entity) || fields.status === 'dispatched';
+
+function asKitchenGets({ fields: { eventId, schedule, audience }, ...record }) {
+  const mayKnow = schedule?.status === 'definite' || audience.departments.includes('kitchen');
+  return mayKnow || audience.wasDefinite ? { ...record, fields: { eventId, schedule: mayKnow ? schedule : null } } : [];
+}
