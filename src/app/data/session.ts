@@ -22,8 +22,10 @@ export class Session {
   current = JSON.parse(localStorage.getItem(SIGN_IN_KEY) ?? 'null') as SignIn | null;
 
   constructor() {
-    addEventListener('storage', ({ key }) => {
-      if (key === SIGN_IN_KEY) this.loadAfresh('/');
+    addEventListener('storage', ({ key, newValue }) => {
+      if (key !== SIGN_IN_KEY) return;
+      if (newValue) location.replace('/');
+      else this.showSignIn(localStorage.getItem(ENDING_KEY) as Ending);
     });
     const wakeUps = fromEvent(window, 'online');
     keepInSync({ run: () => this.tellServer(), wakeUps, visible: () => true, failed: () => undefined })
@@ -53,7 +55,7 @@ export class Session {
     try {
       await cleanUp();
     } finally {
-      this.loadAfresh(reason === 'signed-out' ? '/sign-in' : `/sign-in?${reason}`);
+      this.showSignIn(reason);
     }
   }
 
@@ -61,9 +63,9 @@ export class Session {
     return tellOfSignOuts(this.transport);
   }
 
-  private loadAfresh(address: string): void {
+  private showSignIn(reason: Ending): void {
     // The browser's question about an open form would let a leaver stay, with the hotel still in memory.
-    if (localStorage.getItem(ENDING_KEY) === 'deactivated') this.typing.abandon();
-    location.replace(address);
+    if (reason === 'deactivated') this.typing.abandon();
+    location.replace(reason === 'signed-out' ? '/sign-in' : `/sign-in?${reason}`);
   }
 }
