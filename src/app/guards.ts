@@ -34,8 +34,7 @@ const holding =
   ({ paramMap }) => {
     const hotel = inject(Hotel);
     const id = parameter && paramMap.get(parameter);
-    const { records, isWhole } = hotel.view();
-    const isHeld = !id || (!!records.get(id) && (parameter !== 'eventId' || isWhole(id)));
+    const isHeld = !id || (!!hotel.view().records.get(id) && (parameter !== 'eventId' || !!hotel.recordsOf(id)));
     return (!!hotel.property() && isHeld) || inject(Router).parseUrl('/');
   };
 

@@ -9,6 +9,7 @@ import { DraftList } from '../../src/app/booking/draft-list';
 import { LineDraft } from '../../src/app/booking/lines/line-draft';
 import { Clock } from '../../src/app/data/clock';
 import { Connection } from '../../src/app/data/connection';
+import { Coverage } from '../../src/app/data/coverage';
 import { HeldRecords } from '../../src/app/data/held-records';
 import { Hotel } from '../../src/app/data/hotel';
 import { Language } from '../../src/app/ui/language';
@@ -22,28 +23,33 @@ const NOW = '2027-01-05T12:00:00.000Z';
 
 export const type = (field, typed) => field.control.setValue(String(typed));
 
+export function hotelOver(store) {
+  const speaker = signal(speakerFor('en', 'en-US', 'EUR'));
+  return Injector.create({
+    providers: [
+      { provide: Hotel, useFactory: () => new Hotel() },
+      { provide: Connection, useValue: { store, start() {} } },
+      { provide: Language, useValue: { speaker, followCurrency() {} } },
+      { provide: Clock, useValue: { ticks: signal(new Date(NOW)) } },
+    ],
+  }).get(Hotel);
+}
+
 export function openForms(...changes) {
   const records = new Overlay(new HeldRecords());
   const me = { id: randomUUID(), propertyId: randomUUID(), role: 'admin', displayName: 'Ann', active: true };
   const fields = { name: 'Aurora', currency: 'EUR', timezone: ZONE, rates: null };
   records.put({ entity: 'Property', id: me.propertyId, version: 1, fields });
   records.put({ entity: 'User', id: me.id, version: 1, fields: me });
-  const view$ = new BehaviorSubject({ records, me });
-  const speaker = signal(speakerFor('en', 'en-US', 'EUR'));
-  const hotel = Injector.create({
-    providers: [
-      { provide: Hotel, useFactory: () => new Hotel() },
-      { provide: Connection, useValue: { store: { view$ }, start() {} } },
-      { provide: Language, useValue: { speaker, followCurrency() {} } },
-      { provide: Clock, useValue: { ticks: signal(new Date(NOW)) } },
-    ],
-  }).get(Hotel);
+  const coverage = new Coverage({ downloaded: null }, 'all');
+  const view$ = new BehaviorSubject({ records, me, coverage });
+  const hotel = hotelOver({ view$ });
 
   /** Open forms see it, as they do a colleague's. Returns what its author is told. */
   function save(...changes) {
     const { writes, notes } = applySave(records, changes, { actor: me, now: NOW, newId: randomUUID });
     for (const record of writes) records.put(record);
-    view$.next({ records, me });
+    view$.next({ records, me, coverage });
     return inEnglish(notes);
   }
   save(...changes);

@@ -2,28 +2,26 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import type { EventFile } from '../../rules/records/event-file';
 import type { EventBrief } from '../../rules/records/summary';
 import type { Sheet } from '../../sheets/export/sheet';
-import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { ExportButton } from './export-button';
 
 const FILES_PER_READ = 200;
 
-/** Exports these events with their functions and lines. It waits for all of the hotel's, or the file would miss some. */
+/** Exports these events with their functions and lines. */
 @Component({
   selector: 'app-export-events',
   imports: [ExportButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-export-button [sheets]="sheets" [disabled]="events().length === 0 || !hotel.complete()" />
+    <app-export-button [sheets]="sheets" [disabled]="!events()?.length" />
   `,
 })
 export class ExportEvents {
-  protected readonly hotel = inject(Hotel);
-  private readonly store = inject(Connection).store;
-  readonly events = input.required<readonly EventBrief[]>();
+  private readonly hotel = inject(Hotel);
+  readonly events = input.required<readonly EventBrief[] | undefined>();
 
   protected readonly sheets = async (): Promise<[Sheet, Sheet, Sheet]> => {
-    const ids = this.events().map(({ id }) => id);
+    const ids = this.events()?.map(({ id }) => id) ?? [];
     const { eventSheets } = await import('../../sheets/export/event-sheets');
     const { events, bookings, lines } = await eventSheets(this.filesOf(ids), {
       source: this.hotel.view().records,
@@ -35,6 +33,6 @@ export class ExportEvents {
 
   private async *filesOf(ids: string[]): AsyncIterable<EventFile> {
     for (let first = 0; first < ids.length; first += FILES_PER_READ)
-      yield* await this.store.filesOf(ids.slice(first, first + FILES_PER_READ));
+      yield* await this.hotel.readFiles(ids.slice(first, first + FILES_PER_READ));
   }
 }

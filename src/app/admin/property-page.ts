@@ -67,7 +67,7 @@ export class PropertyPage extends FormScreen {
   private readonly connection = inject(Connection);
   private readonly held = this.hotel.property();
   protected readonly unnamed = this.held?.name === '';
-  protected readonly fixed = computed(() => this.hotel.events().length > 0);
+  protected readonly fixed = computed(() => this.hotel.eventsSoFar().length > 0);
   readonly back = this.unnamed ? undefined : '/more';
 
   /** A new hotel chooses its currency, and is offered the device's zone. */

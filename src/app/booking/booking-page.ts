@@ -9,7 +9,7 @@ import { message } from '../../rules/words/message';
 import { OPEN_STATUSES } from '../../rules/words/vocabulary';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
-import { routedEvent } from '../events/routed-event';
+import { editedEvent } from '../events/routed-event';
 import { SaveNotes } from '../events/save-notes';
 import { REDATING_QUESTION, statusOf } from '../events/standing';
 import type { AnyField } from '../ui/field';
@@ -47,7 +47,7 @@ export class BookingPage extends FormScreen {
   private readonly connection = inject(Connection);
   private readonly saveNotes = inject(SaveNotes);
 
-  private readonly file = routedEvent().file;
+  private readonly file = editedEvent().file;
   protected readonly held = this.file().event;
   readonly back = this.held ? `/event/${this.held.id}` : '/diary';
 

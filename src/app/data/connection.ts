@@ -1,10 +1,11 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import {
-  distinctUntilKeyChanged,
+  distinctUntilChanged,
   filter,
   first,
   fromEvent,
   interval,
+  map,
   merge,
   type Observable,
   retry,
@@ -111,7 +112,14 @@ export class Connection {
     const { view$ } = this.store;
     const news = keepInSync({
       run: () => (view$.value.downloaded === null ? Promise.resolve() : sync.pullNews()),
-      wakeUps: merge(wakeUps, view$.pipe(distinctUntilKeyChanged('holdsUpcoming'), skip(1))),
+      wakeUps: merge(
+        wakeUps,
+        view$.pipe(
+          map(({ coverage }) => coverage.holdsUpcoming),
+          distinctUntilChanged(),
+          skip(1),
+        ),
+      ),
       visible,
       // Any other trouble is the download's to report, since only its end would clear it.
       failed: (error) => error instanceof SignedOut && this.failed(error),

@@ -21,6 +21,7 @@ async function downloadUntil(isReached) {
   return tab.view();
 }
 
+const isWhole = ({ coverage, records }, { id }) => coverage.isWhole(id, records.ofEvent(id));
 const eventIn = ({ summaries }, { id }) => summaries.find((summary) => summary.id === id)?.event;
 
 async function longGala() {
@@ -34,7 +35,7 @@ async function longGala() {
 test('an event is whole only once its last record is here', async () => {
   const event = await longGala();
   const all = (await sales.all()).filter(({ id, fields }) => id === event.id || fields.eventId === event.id);
-  const { records } = await downloadUntil(({ isWhole }) => isWhole(event.id));
+  const { records } = await downloadUntil((view) => isWhole(view, event));
   expect(byId(records.ofEvent(event.id))).toEqual(byId(all));
 });
 
@@ -42,14 +43,14 @@ test('a colleague’s sale, change and move arrive while the download stands sti
   const event = await longGala();
   const [past, pastRoom] = booking(hotel.salon, '2026-06-20 18:00-22:00');
   await sales.save(past, pastRoom);
-  await downloadUntil(({ holdsUpcoming }) => holdsUpcoming);
+  await downloadUntil(({ coverage }) => coverage.holdsUpcoming);
   const sale = booking(hotel.ballroom, LUNCH, { name: 'Just sold' });
   await sales.save(...sale, patch(event, { pax: 250 }), patch(pastRoom, when(LUNCH)));
 
   await tab.sync.pullNews();
   await tab.store.open(sale[0].id);
   const view = await tab.view();
-  expect([view.complete, view.isWhole(sale[0].id), view.isWhole(event.id)]).toEqual([false, true, false]);
+  expect([view.coverage.holdsAll, isWhole(view, sale[0]), isWhole(view, event)]).toEqual([false, true, false]);
   expect(eventIn(view, event).pax).toBe(250);
   for (const venue of [hotel.ballroom, hotel.salon]) {
     const rival = booking(venue, LUNCH);
@@ -66,7 +67,7 @@ test('news are asked for only during a download, and their mark goes with its ne
   await tab.sync.pullNews();
   expect(newsAsked()).toBe(0);
 
-  await downloadUntil(({ holdsUpcoming }) => holdsUpcoming);
+  await downloadUntil(({ coverage }) => coverage.holdsUpcoming);
   await sales.save(patch(event, { name: 'Renamed' }));
   await tab.sync.pullNews();
   await tab.sync.run();

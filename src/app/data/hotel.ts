@@ -1,20 +1,30 @@
 import { computed, inject, Injectable, type Signal, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
+import type { LockSource } from '../../rules/booking/conflicts';
 import { type KnownNotices, noticesFor } from '../../rules/notices/notices';
 import { type EventFile, eventFile } from '../../rules/records/event-file';
-import { mayAdminister } from '../../rules/records/permissions';
+import { mayAcknowledge, mayAdminister } from '../../rules/records/permissions';
 import { findRow, nameOf } from '../../rules/records/record-source';
-import { type Row, rowsOf, sameValue } from '../../rules/records/records';
+import { type Row, rowsOf, sameValue, type Stored } from '../../rules/records/records';
+import { Refusal } from '../../rules/records/refusal';
+import type { EventBrief, EventSummary } from '../../rules/records/summary';
 import { addDays, type Span, todayAt } from '../../rules/time/property-time';
+import { message } from '../../rules/words/message';
 import { Language } from '../ui/language';
 import { Clock } from './clock';
 import { Connection } from './connection';
+import type { View } from './store';
 
 export type CatalogueEntity = 'User' | 'Venue' | 'EventType' | 'MenuItem' | 'RequirementItem';
 
+/** An event in a list that may be incomplete. It has no total until a first download is over. */
+export type ListedEvent = Omit<EventBrief, 'total'> & { total?: bigint };
+
+export type EventOrders = Pick<EventSummary, 'orders'>;
+
 export const entryName = (row: Row<CatalogueEntity>): string => ('displayName' in row ? row.displayName : row.name);
 
-/** What the device knows of the hotel, as signals for the screens. */
+/** What the device knows of the hotel, for the screens. A query gives `undefined` until its whole answer is here. */
 @Injectable({ providedIn: 'root' })
 export class Hotel {
   private readonly connection = inject(Connection);
@@ -24,7 +34,10 @@ export class Hotel {
   private readonly now = inject(Clock).ticks;
   // Each stays the same object until it changes, so that opening an event sets off no pass over all of them.
   private readonly catalogue = computed(() => this.view().catalogue);
-  private readonly summaries = computed(() => this.view().summaries);
+  private readonly summaries = computed(() => this.stored().summaries);
+  private readonly holdsAll = computed(() => this.stored().coverage.holdsAll);
+  private readonly holdsUpcoming = computed(() => this.stored().coverage.holdsUpcoming);
+  private readonly downloadIsOver = computed(() => this.stored().coverage.downloadIsOver);
 
   /** This week in any time zone: the property's own is not known until the first read is done. */
   private readonly firstSpan: Span = {
@@ -33,7 +46,8 @@ export class Hotel {
   };
   readonly started = this.connection.start(this.firstSpan);
 
-  readonly view = toSignal(this.connection.store.view$, { requireSync: true });
+  private readonly stored = toSignal(this.connection.store.view$, { requireSync: true });
+  readonly view: Signal<Omit<View, 'summaries' | 'coverage'>> = this.stored;
   readonly me = computed(() => this.view().me, { equal: sameValue });
   readonly isAdmin = computed(() => mayAdminister(this.me().role));
   readonly property = computed(() => findRow(this.view().records, 'Property', this.me().propertyId), {
@@ -44,10 +58,6 @@ export class Hotel {
   /** The reader's words and formats, in the hotel's currency. */
   readonly speaker = this.language.speaker;
   readonly today = computed(() => todayAt(this.now().toISOString(), this.zone()), { equal: sameValue });
-  readonly complete = computed(() => this.view().complete);
-  readonly holdsUpcoming = computed(() => this.view().holdsUpcoming);
-  /** A first download brings the rooms before the menus, so an event's total is too low until it is over. */
-  readonly hasLines = computed(() => this.view().downloaded === null);
 
   readonly users = this.sorted('User');
   readonly venues = this.sorted('Venue');
@@ -55,11 +65,22 @@ export class Hotel {
   readonly menuItems = this.sorted('MenuItem');
   readonly requirementItems = this.sorted('RequirementItem');
 
-  readonly events = computed(() =>
+  private readonly heldEvents = computed(() =>
     this.summaries()
       .map(({ event }) => event)
       .filter((event) => event !== undefined),
   );
+  /** Every event, with its total. */
+  readonly events = computed(() => (this.holdsAll() ? this.heldEvents() : undefined));
+  /** Those that have arrived, for a list that says that there may be more. */
+  readonly eventsSoFar = computed((): readonly ListedEvent[] =>
+    this.downloadIsOver() ? this.heldEvents() : this.heldEvents().map((event) => ({ ...event, total: undefined })),
+  );
+  /** Each event's orders, once the upcoming events are here. More may follow until `areAll`. */
+  readonly orders = computed((): { ofEvents: readonly EventOrders[]; areAll: boolean } | undefined =>
+    this.holdsUpcoming() ? { ofEvents: this.summaries(), areAll: this.holdsAll() } : undefined,
+  );
+
   private readonly reader = computed(() => {
     const known: KnownNotices = new WeakMap();
     return { me: this.me(), today: this.today(), zone: this.zone(), known };
@@ -85,14 +106,48 @@ export class Hotel {
     this.language.followCurrency(this.currency);
   }
 
-  /** Whether every event in the span is in memory yet. */
-  covers(span: Span): boolean {
-    return this.view().covers(span);
+  /** A choice from `eventsSoFar`, once none can be missing from it, and so it can be added up. */
+  totalled(chosen: readonly ListedEvent[]): readonly EventBrief[] | undefined {
+    return this.holdsAll() ? (chosen as readonly EventBrief[]) : undefined;
   }
 
-  /** The event must have been opened, which the guard of each event route does. */
-  file(eventId: string): Signal<EventFile> {
-    return computed(() => eventFile(this.view().records.ofEvent(eventId)));
+  /** For work that began once every event was here. It fails if a new download has begun since. */
+  async readFiles(eventIds: string[]): Promise<EventFile[]> {
+    const files = await this.connection.store.filesOf(eventIds);
+    if (!files) throw new Refusal('missing', message('shell.notHeld.event'));
+    return files;
+  }
+
+  /** What the rooms can be judged by during the span. */
+  locksIn(span: Span): LockSource | undefined {
+    const { coverage, records } = this.stored();
+    return coverage.holdsBlocksIn(span) ? records : undefined;
+  }
+
+  /** At least the events that have a block in the span. It is the same list for every span. */
+  eventsAround(span: Span): readonly ListedEvent[] | undefined {
+    return this.locksIn(span) && this.eventsSoFar();
+  }
+
+  /** The same with their totals and orders. Operations hold no blocks to be found by, so they wait for everything. */
+  summariesAround(span: Span): readonly EventSummary[] | undefined {
+    const isHeld = this.holdsAll() || (!mayAcknowledge(this.me().role) && this.downloadIsOver() && this.locksIn(span));
+    return isHeld ? this.summaries() : undefined;
+  }
+
+  /** All of an event's records. It must have been opened, which the guard of each event route does. */
+  recordsOf(eventId: string): Stored[] | undefined {
+    const { coverage, records } = this.stored();
+    const held = records.ofEvent(eventId);
+    return coverage.isWhole(eventId, held) ? held : undefined;
+  }
+
+  /** The same records, by kind. */
+  file(eventId: string): Signal<EventFile | undefined> {
+    return computed(() => {
+      const records = this.recordsOf(eventId);
+      return records && eventFile(records);
+    });
   }
 
   nameOf(id: string | null): string {

@@ -29,7 +29,9 @@ export interface SyncState {
   begunAt: number;
 }
 
-interface Queued {
+export interface Queued {
+  /** Whether the saves are all that has been written since the state that their tab had seen. */
+  wasCurrent: boolean;
   state: SyncState;
   added: [key: number, save: QueuedSave][];
 }
@@ -125,16 +127,18 @@ export class LocalDatabase extends Dexie {
     });
   }
 
-  /**
-   * Queues the saves only if nothing has been written since the state was `seen`, which is then all that they could have
-   * been checked against. Returns them by their keys, with the state that this left.
-   */
-  async queueAfter(seen: SyncState, saves: QueuedSave[]): Promise<Queued | undefined> {
+  /** Returns the saves by their keys, with the state that this left. `seen` is what they were checked against. */
+  async queue(
+    saves: QueuedSave[],
+    seen: SyncState | undefined,
+    { onlyIfCurrent = false },
+  ): Promise<Queued | undefined> {
     let queued: Queued | undefined;
     await this.change(async (state) => {
-      if (state.stamp !== seen.stamp + 1 || state.begunAt !== seen.begunAt || this.isNewerThanApp) return false;
+      const wasCurrent = state.stamp - 1 === seen?.stamp && state.begunAt === seen.begunAt && !this.isNewerThanApp;
+      if (onlyIfCurrent && !wasCurrent) return false;
       const keys = await this.outbox.bulkAdd(saves, { allKeys: true });
-      return (queued = { state, added: keys.map((key, index) => [key, saves[index] as QueuedSave]) });
+      return (queued = { wasCurrent, state, added: keys.map((key, index) => [key, saves[index] as QueuedSave]) });
     });
     return queued;
   }

@@ -49,18 +49,17 @@ test('a first download begins with the upcoming rooms, vouches only for what has
   ]);
   const [march, june] = [when('2027-03-20 10:00-11:00'), when('2026-06-20 10:00-11:00')];
   const fresh = await openTab(signInOf(sales));
-  expect((await fresh.view()).covers(march)).toBe(false);
+  expect((await fresh.view()).coverage.holdsBlocksIn(march)).toBe(false);
   expect(await fresh.sync.pull(async () => true)).toBe(true);
 
   const [[own, room]] = bookings(1);
   await fresh.save(own, own, room);
   await fresh.store.open(upcoming.id);
-  const known = ({ complete, covers, isWhole }) => [
-    complete,
-    covers(march),
-    covers(june),
-    isWhole(upcoming.id),
-    isWhole(own.id),
+  const known = ({ coverage, records }) => [
+    coverage.holdsAll,
+    coverage.holdsBlocksIn(march),
+    coverage.holdsBlocksIn(june),
+    ...[upcoming, own].map(({ id }) => coverage.isWhole(id, records.ofEvent(id))),
   ];
   expect(known(await fresh.view())).toEqual([false, true, false, false, true]);
   expect((await eventsOf(fresh)).map(({ id }) => id)).not.toContain(past.id);

@@ -7,8 +7,9 @@ import type { EventSummary } from '../../rules/records/summary';
 import type { Span } from '../../rules/time/property-time';
 import type { Message } from '../../rules/words/message';
 import { OtherRelease } from './api';
+import { Coverage } from './coverage';
 import { HeldRecords } from './held-records';
-import { isBehind, type LocalDatabase, type SyncState } from './local-database';
+import { isBehind, type LocalDatabase, type Queued, type SyncState } from './local-database';
 import type { QueuedSave, RefusedSave, Unsent } from './queued-save';
 import type { Replay } from './replay';
 import { eventIdsOf, type SaveRequest } from './save-request';
@@ -27,8 +28,6 @@ function littleMoreDownloaded(was: SyncState, is: SyncState): boolean {
   return nothingElse && more > 0 && more < RECORDS_PER_REDRAW;
 }
 
-const isCreation = ({ entity, fields }: Stored): boolean => entity === 'HistoryEntry' && fields.field === 'event';
-
 /** What the screens show: the server's records with the outbox replayed over them. */
 export interface View extends Unsent {
   me: Actor;
@@ -36,14 +35,7 @@ export interface View extends Unsent {
   records: RecordSource;
   catalogue: Stored[];
   summaries: EventSummary[];
-  /** False while only the summaries of the first span are in memory, and until the first download is over. */
-  complete: boolean;
-  /** Whether every event that is not over is in memory, if only with its blocks. */
-  holdsUpcoming: boolean;
-  /** Whether every block in the span is in memory yet. */
-  covers: (span: Span) => boolean;
-  /** Whether an opened event has all of its records yet. */
-  isWhole: (eventId: string) => boolean;
+  coverage: Coverage;
   /** The records and events that unsent saves have changed. */
   pending: Pick<ReadonlySet<string>, 'has'>;
   dismissed: ReadonlySet<string>;
@@ -75,8 +67,7 @@ export class Store {
   private queued = new Map<number, QueuedSave>();
   private local: Pick<View, 'outbox' | 'refused' | 'dismissed'> = { outbox: [], refused: [], dismissed: new Set() };
   private opened: string[] = [];
-  private firstSpan: Span = { start: '', end: '' };
-  private allRead = false;
+  private summariesRead: Span | 'all' | 'nothing' = 'nothing';
   private loading: Promise<void> | undefined;
   private turn: Promise<unknown> = Promise.resolve();
 
@@ -107,7 +98,7 @@ export class Store {
 
   /** Reads just enough to draw the Diary for one span, so that launch does not wait for every event. */
   start(firstSpan: Span): Promise<void> {
-    this.firstSpan = firstSpan;
+    if (this.summariesRead === 'nothing') this.summariesRead = firstSpan;
     return this.inTurn(() => this.read({ firstSpan }));
   }
 
@@ -121,11 +112,17 @@ export class Store {
     return this.held.files.has(eventId) ? Promise.resolve() : this.refresh();
   }
 
-  /** Many events as the screens would show them, unsent saves included. None of them stays in memory. */
-  async filesOf(eventIds: string[]): Promise<EventFile[]> {
-    const stored = await this.database.readFiles(eventIds);
+  /** Many events, unsent saves included, or nothing while one is incomplete. None of them stays in memory. */
+  async filesOf(eventIds: string[]): Promise<EventFile[] | undefined> {
+    const { database } = this;
+    const [state, stored] = await database.transaction('r', database.tables, () =>
+      Promise.all([database.syncState(), database.readFiles(eventIds)]),
+    );
+    const coverage = new Coverage(state, this.summariesRead);
     const { records } = this.replayed;
-    return eventIds.map((id, index) => eventFile(records.hasChanged(id) ? records.ofEvent(id) : (stored[index] ?? [])));
+    const files = eventIds.map((id, index) => (records.hasChanged(id) ? records.ofEvent(id) : (stored[index] ?? [])));
+    const areWhole = eventIds.every((id, index) => coverage.isWhole(id, files[index] ?? []));
+    return areWhole ? files.map((file) => eventFile(file)) : undefined;
   }
 
   loadAll(): Promise<void> {
@@ -141,17 +138,11 @@ export class Store {
     if (requests.length === 0) return [];
     // A conflict check against only some of the events would miss clashes.
     await this.loadAll();
-    return this.inTurn(async () => {
+    return this.inTurn(() => {
       // An event with no summary is new, and has no file to read.
       const known = (id: string) => this.held.summaries.has(id) || this.replayed.summaries.has(id);
-      const alsoFiles = requests.flatMap(eventIdsOf).filter(known);
-      const quickly = alsoFiles.every((id) => this.held.files.has(id)) && (await this.saveIfCurrent(requests));
-      if (quickly) return quickly;
-      await this.read({ alsoFiles });
-      const { saves, notes } = await this.prepare(requests);
-      await this.database.add({ outbox: saves, refused: [] });
-      await this.read();
-      return notes;
+      const lacksFile = requests.flatMap(eventIdsOf).some((id) => known(id) && !this.held.files.has(id));
+      return this.checkAndQueue(requests, { readFirst: lacksFile });
     });
   }
 
@@ -161,16 +152,26 @@ export class Store {
     return prepareSaves(this.replayed.records, requests, { actor: this.me, now: this.now().toISOString() });
   }
 
-  /** A tab is nearly always up to date. It finds that out as it writes, and then has nothing to read before or after. */
-  private async saveIfCurrent(requests: readonly SaveRequest[]): Promise<Message[] | undefined> {
-    // A refusal may rest on what is no longer so.
-    const prepared = await this.prepare(requests).catch(() => undefined);
-    const written = prepared && this.seen && (await this.database.queueAfter(this.seen, prepared.saves));
-    if (!written) return undefined;
-    const newIds = prepared.saves.flatMap(({ fileIds }) => fileIds).filter((id) => !this.held.files.has(id));
-    const [files, queued] = [new Map(newIds.map((id) => [id, []])), new Map([...this.queued, ...written.added])];
-    await this.show({ ...this.local, state: written.state, summaries: [], files, queued }, [...this.held.files.keys()]);
+  /**
+   * A tab is nearly always up to date. It finds that out as it writes, and then has nothing to read before or after.
+   * Otherwise it reads and goes again, and that verdict stands, or a busy download could hold a save off for ever.
+   */
+  private async checkAndQueue(requests: readonly SaveRequest[], { readFirst = false }): Promise<Message[]> {
+    if (readFirst) await this.read({ alsoFiles: requests.flatMap(eventIdsOf) });
+    const prepared = await this.prepare(requests).catch((refusal: unknown) => {
+      // Before a read, it may rest on what is no longer so.
+      if (readFirst) throw refusal;
+    });
+    const queued = prepared && (await this.database.queue(prepared.saves, this.seen, { onlyIfCurrent: !readFirst }));
+    if (!queued) return this.checkAndQueue(requests, { readFirst: true });
+    await (queued.wasCurrent ? this.showQueued(queued) : this.read());
     return prepared.notes;
+  }
+
+  private showQueued({ state, added }: Queued): Promise<void> {
+    const newIds = added.flatMap(([, { fileIds }]) => fileIds).filter((id) => !this.held.files.has(id));
+    const [files, queued] = [new Map(newIds.map((id) => [id, []])), new Map([...this.queued, ...added])];
+    return this.show({ ...this.local, state, summaries: [], files, queued }, [...this.held.files.keys()]);
   }
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
@@ -188,7 +189,7 @@ export class Store {
     });
     const last = batch[SUMMARIES_PER_READ - 1];
     if (last) return this.readSummariesAfter(last.id);
-    this.allRead = true;
+    this.summariesRead = 'all';
     this.view$.next(this.buildView());
   }
 
@@ -267,8 +268,7 @@ export class Store {
 
   private buildView(unchanged?: EventSummary[]): View {
     const { records, summaries } = this.replayed;
-    const { allRead, firstSpan } = this;
-    const { downloaded = 0, heldFrom, cutShort } = this.seen ?? {};
+    const { downloaded = 0 } = this.seen ?? {};
     const stored = this.held.files.get(CATALOGUE) ?? [];
     const unsent = records.writtenOutsideEvents();
     return {
@@ -280,13 +280,7 @@ export class Store {
         Array.from(this.held.summaries.values())
           .filter(({ id }) => !summaries.has(id))
           .concat(Array.from(summaries.values())),
-      complete: allRead && downloaded === null,
-      holdsUpcoming: allRead && (downloaded === null || !!heldFrom),
-      covers: ({ start, end }) =>
-        (allRead || (start >= firstSpan.start && end <= firstSpan.end)) &&
-        (downloaded === null || (!!heldFrom && start >= heldFrom)),
-      // The upcoming bookings come without their history, so its first entry shows that the rest has followed.
-      isWhole: (id) => downloaded === null || (id !== cutShort && records.ofEvent(id).some(isCreation)),
+      coverage: new Coverage(this.seen ?? {}, this.summariesRead),
       pending: { has: (id) => records.written.has(id) || summaries.has(id) },
       downloaded,
       ...this.local,

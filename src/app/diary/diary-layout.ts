@@ -3,7 +3,6 @@ import { isClosed, optionExpired, shownStatus } from '../../rules/booking/event-
 import { headCount } from '../../rules/booking/functions';
 import { venuesSharing } from '../../rules/booking/rooms';
 import { ascending, type Row } from '../../rules/records/records';
-import type { EventBrief } from '../../rules/records/summary';
 import {
   addDays,
   DAY_MS,
@@ -16,6 +15,7 @@ import {
   type Today,
 } from '../../rules/time/property-time';
 import type { EventStatus } from '../../rules/words/vocabulary';
+import type { ListedEvent } from '../data/hotel';
 
 type Venue = Row<'Venue'>;
 
@@ -86,7 +86,7 @@ export function listVenues(venues: readonly Venue[]): ListedVenue[] {
 /** A deactivated venue keeps its row for as long as it is booked itself. */
 export function venueRows(
   listed: readonly ListedVenue[],
-  events: readonly EventBrief[],
+  events: readonly ListedEvent[],
   span: Span,
   today: Today,
 ): VenueRow[] {

@@ -57,14 +57,15 @@ export class DiaryPage {
   private readonly span = computed(() =>
     this.unit() === 'week' ? weekSpan(this.monday(), this.hotel.zone()) : daySpan(this.date(), this.hotel.zone()),
   );
-  protected readonly loading = computed(() => !this.hotel.covers(this.span()));
+  private readonly events = computed(() => this.hotel.eventsAround(this.span()));
+  protected readonly loading = computed(() => !this.events());
   private readonly venues = computed(() => listVenues(this.hotel.venues()));
   protected readonly divisible = computed(() => this.venues().some(({ isPart }) => isPart));
   private readonly season = computed(() => seasonOf(this.date()));
   /** Spares most turns of the week a pass over all of the hotel's events. */
   private readonly nearby = computed(() => {
     const span = seasonSpan(this.season());
-    return this.hotel.events().filter((event) => overlaps(event, span));
+    return this.events()?.filter((event) => overlaps(event, span)) ?? [];
   });
   protected readonly rows = computed(() => venueRows(this.venues(), this.nearby(), this.span(), this.hotel.today()));
 

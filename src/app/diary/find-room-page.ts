@@ -67,7 +67,7 @@ export class FindRoomPage {
   protected readonly judged = computed(() => {
     const [search, zone] = [this.form.search(), this.hotel.zone()];
     const span = search && { start: daySpan(search.from, zone).start, end: daySpan(search.to, zone).end };
-    return span && this.hotel.covers(span) ? search : undefined;
+    return span && this.hotel.locksIn(span) ? search : undefined;
   });
   protected readonly candidates = computed(() => {
     const search = this.judged();

@@ -4,7 +4,7 @@
   </ion-button>
   <div class="column stack">
     <app-notice-list />
-    @if (hotel.events().length === 0) {
+    @if (hotel.eventsSoFar().length === 0) {
       <p class="empty">{{ words.t('events.list.empty') }}</p>
     } @else {
       <div class="cluster">

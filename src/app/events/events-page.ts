@@ -68,7 +68,7 @@ export class EventsPage {
   protected readonly sorting = signal<Sorting | undefined>(undefined);
   /** A first download can take a while, so its events are listed as they arrive. */
   protected readonly loading = computed(
-    () => !this.hotel.complete() && (this.hotel.hasLines() || this.hotel.events().length === 0),
+    () => !this.hotel.events() && (this.hotel.view().downloaded === null || this.hotel.eventsSoFar().length === 0),
   );
   protected readonly query = signal('');
   protected readonly filtersOpen = signal(false);
@@ -105,7 +105,7 @@ export class EventsPage {
   // Sorted apart from the search, so that a keystroke only filters.
   private readonly sorted = computed(() => {
     const clock = { zone: this.hotel.zone(), today: this.hotel.today() };
-    const rows = upcomingThenPast(eventsBetween(this.hotel.events(), this.dates(), clock), clock.today);
+    const rows = upcomingThenPast(eventsBetween(this.hotel.eventsSoFar(), this.dates(), clock), clock.today);
     const sorting = this.atDesk() && this.sorting();
     if (!sorting) return rows;
     const nameOf = (id: string | null) => this.hotel.nameOf(id);
@@ -116,13 +116,12 @@ export class EventsPage {
     source: () => ({ rows: this.filtered(), query: this.query() }),
     computation: eventsFound,
   });
-  protected readonly listed = computed(() => this.found().map(({ event }) => event));
+  protected readonly listed = computed(() => this.hotel.totalled(this.found().map(({ event }) => event)));
   protected readonly tally = computed(() => {
-    const count = this.found().length;
+    const [count, listed] = [this.found().length, this.listed()];
     if (this.backwards()) return [message('events.list.backwards')];
-    // A total of only some events would be wrong.
-    if (!this.hotel.complete()) return [message('events.list.soFar', { count })];
-    return count > 0 ? listedTotal(this.listed()) : [message('events.list.noMatch')];
+    if (!listed) return [message('events.list.soFar', { count })];
+    return count > 0 ? listedTotal(listed) : [message('events.list.noMatch')];
   });
   protected readonly periods = computed(() => periodsAround(this.hotel.today(), this.hotel.speaker()));
 

@@ -32,7 +32,7 @@ export class SaveNotes {
   }
 
   private countsAndTimesOf(eventId: string) {
-    const { event, blocks, menu, requirements } = eventFile(this.hotel.view().records.ofEvent(eventId));
+    const { event, blocks, menu, requirements } = eventFile(this.hotel.recordsOf(eventId) ?? []);
     return [
       event?.pax,
       blocks.map(({ localStart, localEnd, pax }) => [localStart, localEnd, pax]),

@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import { Hotel } from '../data/hotel';
 import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { Total } from '../ui/total';
@@ -28,11 +27,10 @@ import { ForecastChart } from './forecast-chart';
 })
 export class ForecastPage {
   protected readonly words = inject(Language);
-  protected readonly hotel = inject(Hotel);
   protected readonly forecast = inject(Forecast);
   private readonly router = inject(Router);
 
   protected openMonth(index: number): void {
-    void this.router.navigate([this.forecast.months()[index]?.url]);
+    void this.router.navigate([this.forecast.year()?.months[index]?.url]);
   }
 }

@@ -2,6 +2,7 @@ import { computed, inject, Injectable } from '@angular/core';
 import { shownStatus } from '../../rules/booking/event-status';
 import { forecastMonths, splitBy, WEIGHT_PERCENT, weightedTotal } from '../../rules/money/forecast';
 import { sum } from '../../rules/money/money';
+import type { EventBrief } from '../../rules/records/summary';
 import { Hotel } from '../data/hotel';
 import { Language } from '../ui/language';
 
@@ -11,22 +12,30 @@ export class Forecast {
   private readonly hotel = inject(Hotel);
   private readonly words = inject(Language);
 
-  readonly months = computed(() =>
-    forecastMonths(this.hotel.events(), this.hotel.today(), this.hotel.zone()).map(({ date, events }) => ({
+  /** Undefined until the device holds every event. */
+  readonly year = computed(() => {
+    const all = this.hotel.events();
+    if (!all) return undefined;
+    const months = this.monthsOf(all);
+    const events = months.flatMap((month) => month.events);
+    const total = sum(months.map((month) => month.total));
+    return { months, total, byStatus: this.byStatus(events), byType: this.byType(events) };
+  });
+
+  private monthsOf(all: readonly EventBrief[]) {
+    return forecastMonths(all, this.hotel.today(), this.hotel.zone()).map(({ date, events }) => ({
       events,
       byStatus: splitBy(events, ({ status }) => status),
       total: weightedTotal(events),
       url: `/month/${date.slice(0, 7)}`,
       name: this.words.date(date, 'fullMonthYear'),
       label: this.words.date(date, 'month'),
-    })),
-  );
-  private readonly events = computed(() => this.months().flatMap(({ events }) => events));
-  readonly total = computed(() => sum(this.months().map(({ total }) => total)));
+    }));
+  }
 
-  readonly byStatus = computed(() => {
+  private byStatus(events: readonly EventBrief[]) {
     const today = this.hotel.today();
-    const totals = splitBy(this.events(), (event) => shownStatus(event, today));
+    const totals = splitBy(events, (event) => shownStatus(event, today));
     return (['completed', 'definite', 'tentative', 'hold'] as const)
       .filter((status) => status !== 'completed' || totals.has(status))
       .map((status) => ({
@@ -34,15 +43,15 @@ export class Forecast {
         weight: String(WEIGHT_PERCENT[status === 'completed' ? 'definite' : status]),
         total: totals.get(status) ?? 0n,
       }));
-  });
+  }
 
-  readonly byType = computed(() =>
-    [...splitBy(this.events(), ({ typeId }) => typeId)]
+  private byType(events: readonly EventBrief[]) {
+    return [...splitBy(events, ({ typeId }) => typeId)]
       .map(([typeId, total]) => ({
         typeId,
         label: this.hotel.nameOf(typeId) || this.words.t('diary.forecast.noType'),
         total,
       }))
-      .sort((a, b) => Number(b.total - a.total)),
-  );
+      .sort((a, b) => Number(b.total - a.total));
+  }
 }

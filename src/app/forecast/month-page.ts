@@ -2,7 +2,6 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { ActivatedRoute } from '@angular/router';
 import { weightedAmount } from '../../rules/money/forecast';
 import { byStart } from '../../rules/records/records';
-import { Hotel } from '../data/hotel';
 import { EventRow } from '../ui/event-row';
 import { Language } from '../ui/language';
 import { Page } from '../ui/page';
@@ -15,7 +14,7 @@ import { Forecast } from './forecast';
   imports: [Page, PagedList, EventRow, Total],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-page [heading]="month()?.name ?? words.t('shell.tab.forecast')" back="/forecast" [loading]="!hotel.complete()">
+    <app-page [heading]="month()?.name ?? words.t('shell.tab.forecast')" back="/forecast" [loading]="!forecast.year()">
       @if (month(); as month) {
         <div class="column">
           <app-total
@@ -38,11 +37,10 @@ import { Forecast } from './forecast';
 })
 export class MonthPage {
   protected readonly words = inject(Language);
-  protected readonly hotel = inject(Hotel);
-  private readonly forecast = inject(Forecast);
+  protected readonly forecast = inject(Forecast);
   private readonly url = `/month/${inject(ActivatedRoute).snapshot.paramMap.get('month')}`;
   protected readonly weightedAmount = weightedAmount;
 
-  protected readonly month = computed(() => this.forecast.months().find(({ url }) => url === this.url));
+  protected readonly month = computed(() => this.forecast.year()?.months.find(({ url }) => url === this.url));
   protected readonly events = computed(() => this.month()?.events.toSorted(byStart) ?? []);
 }

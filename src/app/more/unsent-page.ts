@@ -108,7 +108,7 @@ export class UnsentPage {
   }
 
   protected eventOf({ fileIds }: RefusedSave): string | undefined {
-    return this.hotel.events().find(({ id }) => fileIds.includes(id))?.id;
+    return this.hotel.eventsSoFar().find(({ id }) => fileIds.includes(id))?.id;
   }
 
   protected async forget(saveId: string): Promise<void> {

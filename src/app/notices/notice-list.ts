@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { type NoticeTab, tabOf } from '../../rules/notices/notice';
 import { changeTo } from '../../rules/records/changes';
+import { findRow } from '../../rules/records/record-source';
 import { message } from '../../rules/words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
@@ -116,7 +117,7 @@ export class NoticeList {
   protected makeDefinite(eventId: string): Promise<void> {
     return this.attempt.run(async () => {
       await this.connection.store.open(eventId);
-      const { event } = this.hotel.file(eventId)();
+      const event = findRow(this.hotel.view().records, 'Event', eventId);
       if (!event) return;
       const changes = changeTo('Event', event, { status: 'definite' });
       await this.connection.save({ title: message('notices.makingDefinite', { name: event.name }), changes });

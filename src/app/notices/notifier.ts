@@ -22,7 +22,7 @@ export class Notifier {
   private readonly settings = inject(NotificationSettings);
   private readonly inTurn = oneAtATime();
 
-  private readonly ready = computed(() => this.settings.on() && this.hotel.complete());
+  private readonly ready = computed(() => this.settings.on() && !!this.hotel.events());
 
   constructor() {
     effect(() => {
@@ -61,11 +61,12 @@ export class Notifier {
     const { hotel } = this;
     const plan = computed(
       () => {
-        if (!this.ready()) return undefined;
+        const events = hotel.events();
+        if (!this.ready() || !events) return undefined;
         if (this.settings.muted().includes('expired')) return [];
         const { records, dismissed } = hotel.view();
         const around = { source: records, today: hotel.today(), zone: hotel.zone() };
-        return comingExpiries(hotel.me().id, hotel.events(), around).flatMap(([instant, notices]) =>
+        return comingExpiries(hotel.me().id, events, around).flatMap(([instant, notices]) =>
           notificationsFor(
             notices.filter(({ key }) => !dismissed.has(key)),
             hotel.speaker(),

@@ -25,7 +25,7 @@ type Shown = List | 'daySheet';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let list = shown();
-    <app-page [heading]="words.t('shell.tab.approvals')" [loading]="!hotel.holdsUpcoming()">
+    <app-page [heading]="words.t('shell.tab.approvals')" [loading]="!hotel.orders()">
       <div class="column stack">
         <app-notice-list tab="approvals" />
         <app-segments
@@ -49,7 +49,7 @@ type Shown = List | 'daySheet';
               <app-order-row [entry]="entry" [dated]="entry.past || !byDay()" />
             </ng-template>
           </app-paged-list>
-          @if (!hotel.complete()) {
+          @if (!hotel.orders()?.areAll) {
             <p class="empty">{{ words.t('shell.loading') }}</p>
           } @else if (entries().length === 0) {
             <p class="empty">{{ words.t(emptyKeys[list]) }}</p>
@@ -92,9 +92,9 @@ export class ApprovalsPage {
   protected readonly byDay = computed(() => this.shown() === 'inbox');
 
   private readonly orders = computed(() => {
-    const [list, me, { summaries }] = [this.shown(), this.hotel.me(), this.hotel.view()];
-    if (list === 'waiting') return waitingFor(me, summaries);
-    return list === 'submitted' ? submissionsOf(me, summaries) : dispatchedOrders(summaries);
+    const [list, me, events] = [this.shown(), this.hotel.me(), this.hotel.orders()?.ofEvents ?? []];
+    if (list === 'waiting') return waitingFor(me, events);
+    return list === 'submitted' ? submissionsOf(me, events) : dispatchedOrders(events);
   });
   protected readonly entries = computed(() => inboxOf(this.orders(), this.now().toISOString(), this.hotel.zone()));
   protected readonly headings = computed(() => {

@@ -85,10 +85,7 @@ export class DaySheetView {
         start: startOfDay(this.first(), zone),
         end: startOfDay(addDays(this.first(), this.dates().length), zone),
       };
-      const { complete, covers, summaries } = this.hotel.view();
-      // A first download brings the upcoming rooms long before their orders.
-      if (!complete && (forOperations || !this.hotel.hasLines() || !covers(days))) return undefined;
-      return summaries.filter((summary) => isOnDaySheet(summary, days, forOperations));
+      return this.hotel.summariesAround(days)?.filter((summary) => isOnDaySheet(summary, days, forOperations));
     },
     { equal: sameItems },
   );

@@ -77,7 +77,9 @@ export class OrderPage extends InputScreen {
   private readonly descriptions = computed(() => descriptionsIn(this.catalogue()));
 
   protected readonly shown = computed(() => {
-    const { orders, acknowledgements } = this.file();
+    const file = this.file();
+    if (!file) return undefined;
+    const { orders, acknowledgements } = file;
     const order = orders.find(({ id }) => id === this.address.get('orderId'));
     if (!order) return undefined;
     const [speaker, unsent, own] = [this.words.speaker(), this.hotel.isPending(order.id), this.department()];
@@ -113,9 +115,9 @@ export class OrderPage extends InputScreen {
         recipients,
         department: own,
         ownWork: this.ownWork(),
-        changes: own && missedChanges(own, order, this.file()),
+        changes: own && missedChanges(own, order, file),
         descriptions: this.descriptions(),
-        schedule: this.file().schedule,
+        schedule: file.schedule,
       }),
       earlier: own ? orders.filter(({ revision }) => revision < order.revision).reverse() : [],
       newer: orders.findLast(({ revision }) => revision > order.revision),
@@ -146,7 +148,7 @@ export class OrderPage extends InputScreen {
       const departments = departmentList(order.departments);
       return message('orders.done.dispatched', { name: order.signatures.approved?.name ?? '', departments });
     }
-    const { userId = null } = acknowledgementBy(department, order, this.file().acknowledgements) ?? {};
+    const { userId = null } = acknowledgementBy(department, order, this.file()?.acknowledgements ?? []) ?? {};
     return message('orders.done.acknowledged', {
       name: this.hotel.nameOf(userId),
       department: departmentName(department),

@@ -14,7 +14,7 @@ export class Quotes {
   /** Shares the event as it stands, unsent changes included. */
   async share(eventId: string): Promise<void> {
     const { hotel } = this;
-    const [{ quoteSheet }, [file]] = await Promise.all([
+    const [{ quoteSheet }, [file] = []] = await Promise.all([
       import('./quote-sheet'),
       this.connection.store.filesOf([eventId]),
     ]);

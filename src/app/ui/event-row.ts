@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { EventBrief } from '../../rules/records/summary';
-import { Hotel } from '../data/hotel';
+import { Hotel, type ListedEvent } from '../data/hotel';
 import { DateMark } from './date-mark';
 import { EventStamps } from './event-stamps';
 import { Language } from './language';
@@ -18,8 +17,9 @@ import { Language } from './language';
         <span class="muted">{{ about() }}</span>
         <span class="marks">
           <app-event-stamps [event]="event()" />
-          @if (hotel.hasLines()) {
-            <span class="amount">{{ words.amount(amount()) }}</span>
+          @let total = amount();
+          @if (total !== undefined) {
+            <span class="amount">{{ words.amount(total) }}</span>
           }
         </span>
       </span>
@@ -44,12 +44,12 @@ import { Language } from './language';
 })
 export class EventRow {
   protected readonly words = inject(Language);
-  readonly event = input.required<EventBrief>();
-  readonly amount = input.required<bigint>();
+  readonly event = input.required<ListedEvent>();
+  readonly amount = input.required<bigint | undefined>();
   /** The start of the block that the row stands for, if not the first. */
   readonly dated = input<string>();
 
-  protected readonly hotel = inject(Hotel);
+  private readonly hotel = inject(Hotel);
   protected readonly about = computed(() => {
     const { clientName, typeId, pax } = this.event();
     return this.words.list([clientName, this.hotel.nameOf(typeId), this.words.t('terms.pax', { count: pax })], 'dots');

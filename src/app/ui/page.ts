@@ -53,7 +53,7 @@ export class Page {
     () =>
       (!!this.hotel.property() || !this.needsProperty()) &&
       !this.loading() &&
-      (!this.eventId || this.hotel.view().isWhole(this.eventId)),
+      (!this.eventId || !!this.hotel.recordsOf(this.eventId)),
   );
 
   constructor() {

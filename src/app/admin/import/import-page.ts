@@ -101,9 +101,10 @@ export class ImportPage {
   protected readonly answers = linkedSignal({ source: this.asRead, computation: (): Answers => ({}) });
 
   /** Skips and clashes can be told only against every event. */
+  private readonly holdsEvents = computed(() => !!this.hotel.events());
   private readonly planned = resource({
     params: () =>
-      (this.hotel.complete() && this.table() && { table: this.table() as Table, answers: this.answers() }) || undefined,
+      (this.holdsEvents() && this.table() && { table: this.table() as Table, answers: this.answers() }) || undefined,
     loader: ({ params, abortSignal }) => this.plan(params.table, params.answers, abortSignal),
   });
   protected readonly preview = computed(() => (this.planned.hasValue() ? this.planned.value().preview : undefined));
@@ -133,7 +134,7 @@ export class ImportPage {
 
   protected readonly status = computed(() => {
     const preview = this.preview();
-    if (!preview) return this.hotel.complete() ? 'admin.import.reading' : 'admin.import.waiting';
+    if (!preview) return this.holdsEvents() ? 'admin.import.reading' : 'admin.import.waiting';
     if (preview.questions.length > 0) return 'admin.import.answer';
     const columns = this.table()?.headings.map(({ column }) => column) ?? [];
     if (columns.includes(undefined) && !neededBy(this.kind()).every((field) => columns.includes(field)))
@@ -179,7 +180,7 @@ export class ImportPage {
       const [table, shown] = [this.table(), this.planned.hasValue() ? this.planned.value() : undefined];
       if (!table || !shown) return;
       await new Promise<void>(afterPaint);
-      const isCurrent = shown.summaries === this.hotel.view().summaries;
+      const isCurrent = shown.events === this.hotel.events();
       const latest = isCurrent ? shown : await this.plan(table, this.answers(), new AbortController().signal);
       if (!isCurrent && !sameValue(gistOf(shown.preview), gistOf(latest.preview))) {
         this.planned.set(latest);
@@ -195,11 +196,12 @@ export class ImportPage {
 
   private async plan(table: Table, answers: Answers, wanted: AbortSignal) {
     const { previewImport } = await import('../../../sheets/import/preview');
-    const { records: source, me: actor, summaries } = this.hotel.view();
+    const { records: source, me: actor } = this.hotel.view();
     const [events, now] = [this.hotel.events(), this.clock.now().toISOString()];
-    const filesOf = (ids: string[]) => this.connection.store.filesOf(ids);
+    if (!events) throw new Refusal('missing', message('admin.import.waiting'));
+    const filesOf = (ids: string[]) => this.hotel.readFiles(ids);
     return {
-      summaries,
+      events,
       preview: await previewImport(table, answers, {
         source,
         events,

@@ -7,7 +7,7 @@ import type { Row } from '../../../rules/records/records';
 import { message } from '../../../rules/words/message';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
-import { routedEvent } from '../../events/routed-event';
+import { editedEvent } from '../../events/routed-event';
 import { SaveNotes } from '../../events/save-notes';
 import type { AnyField } from '../../ui/field';
 import type { Choice } from '../../ui/field-input';
@@ -47,7 +47,7 @@ export class LinesPage extends FormScreen {
   private readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
   private readonly saveNotes = inject(SaveNotes);
-  private readonly event = routedEvent();
+  private readonly event = editedEvent();
   protected readonly file = this.event.file;
   readonly back = this.event.url;
 

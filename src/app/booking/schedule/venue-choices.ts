@@ -14,8 +14,9 @@ export function venueChoices(hotel: Hotel, block: BlockDraft, eventId: string, p
 
   function standing(venueId: string): Words {
     // Until the events of that day are on the device, no room can be called free.
-    if (!when || !hotel.covers(when)) return '';
-    const rivals = rivalLocks(hotel.view().records, eventId, [{ start: when.start, end: when.end, venueId }]);
+    const locks = when && hotel.locksIn(when);
+    if (!locks) return '';
+    const rivals = rivalLocks(locks, eventId, [{ start: when.start, end: when.end, venueId }]);
     return message(`forms.venue.${stateOf(rivals)}`);
   }
 

@@ -47,6 +47,6 @@ export class CopyList {
   private readonly hotel = inject(Hotel);
 
   protected isChecked({ blocks }: PlannedCopy): boolean {
-    return this.hotel.covers(wholeSpan(blocks));
+    return !!this.hotel.locksIn(wholeSpan(blocks));
   }
 }

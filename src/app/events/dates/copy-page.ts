@@ -16,7 +16,7 @@ import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
 import { Language } from '../../ui/language';
 import { dropStaleRefusal } from '../drop-stale-refusal';
-import { routedEvent } from '../routed-event';
+import { editedEvent } from '../routed-event';
 import { SaveNotes } from '../save-notes';
 import { CopyList } from './copy-list';
 import { CopyPlan } from './copy-plan';
@@ -35,7 +35,7 @@ export class CopyPage extends FormScreen {
   protected readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
   private readonly saveNotes = inject(SaveNotes);
-  protected readonly routed = routedEvent();
+  protected readonly routed = editedEvent();
   readonly back = this.routed.url;
   /** A single copy is opened once it is saved. */
   private onlyCopyId: string | undefined;
@@ -105,7 +105,7 @@ export class CopyPage extends FormScreen {
     const ids = saves.map(({ changes }) => changes[0].id);
     this.onlyCopyId = first === last ? ids[0] : undefined;
     const { hotel, routed } = this;
-    const live = () => hotel.events().filter(({ status }) => !isClosed(status));
+    const live = () => hotel.eventsSoFar().filter(({ status }) => !isClosed(status));
     if (this.onlyCopyId) {
       const done = message('events.copy.doneOne', { date: firstDate(original.blocks) });
       this.saveNotes.tell(this.onlyCopyId, [done], () => live().find(({ id }) => id === routed.id)?.start);

@@ -15,7 +15,7 @@ import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
 import { Language } from '../../ui/language';
 import { dropStaleRefusal } from '../drop-stale-refusal';
-import { routedEvent } from '../routed-event';
+import { editedEvent } from '../routed-event';
 import { SaveNotes } from '../save-notes';
 import { currentOrderOf, REDATING_QUESTION, statusOf } from '../standing';
 import { NewDates } from './new-dates';
@@ -53,7 +53,7 @@ export class MovePage extends FormScreen {
   protected readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
   private readonly saveNotes = inject(SaveNotes);
-  protected readonly routed = routedEvent();
+  protected readonly routed = editedEvent();
   private readonly opened = this.routed.file();
   readonly back = this.routed.url;
 

@@ -45,5 +45,5 @@ export class NewDates {
 
   protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
-  protected readonly checked = computed(() => this.hotel.covers(wholeSpan(this.blocks())));
+  protected readonly checked = computed(() => !!this.hotel.locksIn(wholeSpan(this.blocks())));
 }

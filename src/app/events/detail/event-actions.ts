@@ -31,19 +31,22 @@ export class EventActions {
   readonly attempt = new Attempt();
 
   readonly event = computed(() => {
-    const { event, blocks } = this.routed.file();
-    return event && { ...event, ...wholeSpan(blocks) };
+    const file = this.routed.file();
+    return file?.event && { ...file.event, ...wholeSpan(file.blocks) };
   });
   readonly closed = computed(() => isClosed(this.event()?.status ?? 'hold'));
   readonly nextStatuses = computed(() => {
     const event = this.event();
     return event ? nextStatuses(shownStatus(event, this.hotel.today())) : [];
   });
-  readonly currentOrder = computed(() => currentOrderOf(this.routed.file()));
+  readonly currentOrder = computed(() => {
+    const file = this.routed.file();
+    return file && currentOrderOf(file);
+  });
 
   constructor() {
     dropStaleRefusal(this.attempt, () => {
-      const { event, blocks, orders } = this.routed.file();
+      const { event, blocks = [], orders = [] } = this.routed.file() ?? {};
       const clashes = clashesOf(this.hotel.view().records, { id: this.routed.id, status: 'definite', blocks });
       return [event?.status, clashes, orders.length];
     });
@@ -62,7 +65,8 @@ export class EventActions {
   }
 
   takeHotelRates(): Promise<void> {
-    const saves = ratesSaves(this.hotel.view().records, this.routed.file(), this.hotel.property()?.rates ?? null);
+    const file = this.routed.file();
+    const saves = file ? ratesSaves(this.hotel.view().records, file, this.hotel.property()?.rates ?? null) : [];
     return this.attempt.run(() => this.connection.save(...saves));
   }
 
@@ -73,6 +77,7 @@ export class EventActions {
   generateOrder({ id: eventId, name }: Row<'Event'>): Promise<void> {
     return this.attempt.run(async () => {
       const file = this.routed.file();
+      if (!file) return;
       const awaiting = awaitingApproval(file);
       if (awaiting && !(await this.mayWithdraw(awaiting))) return;
       const order = newTarget();

@@ -69,7 +69,7 @@ export class EventMessages {
   protected readonly reversion = computed(
     () =>
       this.event().reversion &&
-      this.hotel.complete() &&
+      this.hotel.events() &&
       reversionText(this.hotel.view().records, this.booking(), this.hotel.zone()),
   );
 

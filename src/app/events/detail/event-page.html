@@ -1,7 +1,7 @@
 @let event = actions.event();
 @let file = actions.routed.file();
 <app-page back="/events" [heading]="words.t('terms.entity.Event')" [wide]="true" [problem]="actions.attempt.problem()">
-  @if (event) {
+  @if (event && file) {
     <div class="column">
       <div class="stack">
         <h2 class="title" dir="auto">{{ event.name }}</h2>

@@ -101,7 +101,9 @@ export class HistoryPage {
   protected readonly steps = computed(() => {
     const { records } = this.hotel.view();
     const steps: Step[] = [];
-    for (const entry of rowsOf(records.ofEvent(this.event.id), 'HistoryEntry').sort((a, b) => ascending(a.at, b.at))) {
+    for (const entry of rowsOf(this.hotel.recordsOf(this.event.id) ?? [], 'HistoryEntry').sort((a, b) =>
+      ascending(a.at, b.at),
+    )) {
       const { at, userId } = entry;
       const key = `${at} ${userId}`;
       if (steps.at(-1)?.key !== key) {

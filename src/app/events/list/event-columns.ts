@@ -23,7 +23,7 @@ export const COLUMNS = {
     label: 'terms.field.status',
     keyOf: ({ event }, { today }) => EVENT_STATUSES.indexOf(shownStatus(event, today)),
   },
-  revenue: { label: 'events.list.revenue', keyOf: ({ event }) => event.total },
+  revenue: { label: 'events.list.revenue', keyOf: ({ event }) => event.total ?? '' },
 } as const satisfies Record<string, { label: string; keyOf: (row: DatedEvent, around: Surroundings) => SortKey }>;
 
 export type Column = keyof typeof COLUMNS;

@@ -1,14 +1,14 @@
 import { shownStatus } from '../../../rules/booking/event-status';
-import type { EventBrief } from '../../../rules/records/summary';
 import { addDays, isSupportedDate, type Span, startOfDay, type Today } from '../../../rules/time/property-time';
 import { matcher, searchKey } from '../../../rules/words/search';
+import type { ListedEvent } from '../../data/hotel';
 import { datingBlock } from '../../ui/upcoming';
 
 /** An empty value lets everything through. */
 export type EventFilter = Record<'status' | 'typeId' | 'ownerId', string>;
 
 /** An event, with the span of the block that dates its row. */
-export type DatedEvent = Span & { event: EventBrief };
+export type DatedEvent = Span & { event: ListedEvent };
 
 export const eventsMatching = (rows: readonly DatedEvent[], filter: EventFilter, today: Today): DatedEvent[] =>
   rows.filter(
@@ -35,7 +35,7 @@ export const isBackwards = (from: string, to: string): boolean =>
 
 /** The events that have a block between two dates, either of which may be empty. */
 export function eventsBetween(
-  events: readonly EventBrief[],
+  events: readonly ListedEvent[],
   dates: { from: string; to: string },
   clock: { zone: string; today: Today },
 ): DatedEvent[] {

@@ -47,7 +47,7 @@ export class EventTable {
       type: hotel.nameOf(event.typeId),
       owner: hotel.nameOf(event.ownerId),
       pax: words.number(event.pax),
-      total: hotel.hasLines() ? words.amount(event.total) : '',
+      total: event.total === undefined ? '' : words.amount(event.total),
     }));
   });
 

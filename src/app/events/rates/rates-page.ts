@@ -8,7 +8,7 @@ import type { AnyField } from '../../ui/field';
 import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
 import { Language } from '../../ui/language';
-import { routedEvent } from '../routed-event';
+import { editedEvent } from '../routed-event';
 import { RatesDraft } from './rates-draft';
 import { RatesEditor } from './rates-editor';
 import { ratesSaves } from './rates-save';
@@ -36,7 +36,7 @@ export class RatesPage extends FormScreen {
   protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
-  protected readonly routed = routedEvent();
+  protected readonly routed = editedEvent();
   readonly back = this.routed.url;
 
   protected readonly draft = new RatesDraft(this.routed.file().event?.rates ?? null, this.words.speaker());

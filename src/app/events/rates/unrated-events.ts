@@ -35,7 +35,7 @@ export class UnratedEvents {
 
   /** Nothing is read unless `wanted`. */
   constructor(wanted: Signal<boolean>) {
-    const ids = computed(() => (wanted() && this.hotel.complete() ? this.idsToCome() : undefined));
+    const ids = computed(() => (wanted() ? this.idsToCome() : undefined));
     this.files = toSignal(toObservable(ids).pipe(switchMap((ids) => (ids ? this.store.filesOf(ids) : of(undefined)))));
   }
 
@@ -48,11 +48,11 @@ export class UnratedEvents {
     return this.ticked().flatMap(({ file }) => ratesSaves(this.hotel.view().records, file, rates));
   }
 
-  private idsToCome(): string[] {
+  private idsToCome(): string[] | undefined {
     const { start } = this.hotel.today();
     return this.hotel
       .events()
-      .filter(({ status, end }) => !isClosed(status) && end >= start)
+      ?.filter(({ status, end }) => !isClosed(status) && end >= start)
       .sort(byStart)
       .map(({ id }) => id);
   }
