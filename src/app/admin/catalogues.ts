@@ -40,7 +40,8 @@ export interface Catalogue<E extends CatalogueEntity = CatalogueEntity> {
   entity: E;
   rows(hotel: Hotel): Row<E>[];
   about(row: Row<E>, hotel: Hotel): Words;
-  inputs(held: Row<E> | undefined, entry: EntryContext): Record<string, EntryInput>;
+  /** `held` gives the entry as it now stands, which untouched inputs follow. */
+  inputs(held: () => Row<E> | undefined, entry: EntryContext): Record<string, EntryInput>;
   /** The disclosure, which starts open where its inputs are in use. */
   further?: { label: Words; inUse(held: Row<E> | undefined, hotel: Hotel): boolean };
   sheet?: (hotel: Hotel) => Sheet;
@@ -57,8 +58,8 @@ export interface EntryContext {
 
 type Named = Row<Exclude<CatalogueEntity, 'User'>>;
 
-function nameInput(rows: () => Named[], held: Named | undefined, { hotel, id, active, now }: EntryContext) {
-  const field = textField(INPUTS.Venue.name, held?.name);
+function nameInput(rows: () => Named[], held: () => Named | undefined, { hotel, id, active, now }: EntryContext) {
+  const field = textField(INPUTS.Venue.name, () => held()?.name);
   const twins = computed(() => {
     const latest = rows().find((row) => row.id === id);
     const name = latest && !field.changed() ? latest.name : (field.value() ?? '');
@@ -91,28 +92,28 @@ const venues: Catalogue<'Venue'> = {
     ]),
   inputs(held, entry) {
     const name = nameInput(entry.hotel.venues, held, entry);
-    const setupStyles = listField(INPUTS.Venue.setupStyles, held?.setupStyles);
-    const { rentalPrice = '0.00', turnaroundMinutes = 0 } = held ?? {};
+    const setupStyles = listField(INPUTS.Venue.setupStyles, () => held()?.setupStyles);
+    const rentalPrice = () => (held()?.rentalPrice === '0.00' ? '' : held()?.rentalPrice);
     return {
       name,
-      capacity: { field: countField(INPUTS.Venue.capacity, held?.capacity), kind: 'count' },
+      capacity: { field: countField(INPUTS.Venue.capacity, () => held()?.capacity), kind: 'count' },
       setupStyles: { field: setupStyles, kind: 'note', hint: message('admin.venue.stylesHint') },
       capacities: { field: new SetupCapacities(setupStyles, held), kind: 'capacities', further: true },
       rentalPrice: {
-        field: amountField(INPUTS.Venue.rentalPrice, entry.hotel.speaker(), rentalPrice === '0.00' ? '' : rentalPrice),
+        field: amountField(INPUTS.Venue.rentalPrice, entry.hotel.speaker(), rentalPrice),
         kind: 'amount',
         label: message('admin.venue.rental'),
         hint: message('admin.venue.rentalHint'),
         further: true,
       },
       turnaroundMinutes: {
-        field: countField(INPUTS.Venue.turnaroundMinutes, turnaroundMinutes || null),
+        field: countField(INPUTS.Venue.turnaroundMinutes, () => held()?.turnaroundMinutes || null),
         kind: 'count',
         hint: message('admin.venue.turnaroundHint'),
         further: true,
       },
       partIds: {
-        field: partsField(entry.hotel, entry.id, name.field.typed, held?.partIds),
+        field: partsField(entry.hotel, entry.id, name.field.typed, () => held()?.partIds ?? []),
         venueId: entry.id,
         kind: 'parts',
         further: true,
@@ -136,25 +137,29 @@ const menuItems: Catalogue<'MenuItem'> = {
   inputs: (held, entry) => ({
     name: nameInput(entry.hotel.menuItems, held, entry),
     kind: {
-      field: textField(INPUTS.MenuItem.kind, held?.kind ?? 'package'),
+      field: textField(INPUTS.MenuItem.kind, () => held()?.kind ?? 'package'),
       kind: 'segments',
       choices: choicesOf(MENU_KINDS, (kind) => message(`terms.menuKind.${kind}`)),
     },
     unitPrice: {
-      field: amountField(INPUTS.MenuItem.unitPrice, entry.hotel.speaker(), held?.unitPrice),
+      field: amountField(INPUTS.MenuItem.unitPrice, entry.hotel.speaker(), () => held()?.unitPrice),
       kind: 'amount',
       hint: message('admin.item.priceHint'),
     },
-    perPerson: { field: flagField(held?.perPerson ?? true), kind: 'flag', hint: message('admin.item.perPersonHint') },
+    perPerson: {
+      field: flagField(() => held()?.perPerson ?? true),
+      kind: 'flag',
+      hint: message('admin.item.perPersonHint'),
+    },
     category: {
-      field: textField(INPUTS.MenuItem.category, held?.category ?? 'food'),
+      field: textField(INPUTS.MenuItem.category, () => held()?.category ?? 'food'),
       kind: 'segments',
       choices: choicesOf(MENU_CATEGORIES, (category) => message(`terms.category.${category}`)),
       hint: message('admin.item.categoryHint'),
       further: true,
     },
     description: {
-      field: textField(INPUTS.MenuItem.description, held?.description),
+      field: textField(INPUTS.MenuItem.description, () => held()?.description),
       kind: 'note',
       hint: message('admin.item.descriptionHint'),
       further: true,
@@ -177,11 +182,11 @@ const requirementItems: Catalogue<'RequirementItem'> = {
   inputs: (held, entry) => ({
     name: nameInput(entry.hotel.requirementItems, held, entry),
     unitPrice: {
-      field: amountField(INPUTS.RequirementItem.unitPrice, entry.hotel.speaker(), held?.unitPrice),
+      field: amountField(INPUTS.RequirementItem.unitPrice, entry.hotel.speaker(), () => held()?.unitPrice),
       kind: 'amount',
     },
     department: {
-      field: textField(INPUTS.RequirementItem.department, held?.department ?? 'none'),
+      field: textField(INPUTS.RequirementItem.department, () => held()?.department ?? 'none'),
       kind: 'select',
       choices: DEPARTMENT_CHOICES,
       hint: message('admin.item.departmentHint'),
@@ -204,17 +209,17 @@ const users: Catalogue<'User'> = {
   about: ({ role, department, email }) =>
     formatted('dots', [message(mayAcknowledge(role) ? `terms.department.${department}` : `terms.role.${role}`), email]),
   inputs(held, { hotel, id }) {
-    const email = textField(INPUTS.User.email, held?.email);
+    const email = textField(INPUTS.User.email, () => held()?.email);
     email.alsoCheck = () => {
       const other = hotel.users().find((user) => user.id !== id && user.email === email.value());
       return other && emailTaken(other.email);
     };
-    const role = textField(INPUTS.User.role, held?.role ?? 'sales');
-    const department = textField(INPUTS.User.department, held?.department ?? 'none');
+    const role = textField(INPUTS.User.role, () => held()?.role ?? 'sales');
+    const department = textField(INPUTS.User.department, () => held()?.department ?? 'none');
     department.alsoCheck = () => (department.value() === 'none' ? message('rules.hotel.needsDepartment') : undefined);
-    const password = exactField(INPUTS.User.password, { optional: held !== undefined });
+    const password = exactField(INPUTS.User.password, { optional: held() !== undefined });
     return {
-      displayName: { field: textField(INPUTS.User.displayName, held?.displayName) },
+      displayName: { field: textField(INPUTS.User.displayName, () => held()?.displayName) },
       email: { field: email, kind: 'email' },
       role: {
         field: role,
@@ -230,11 +235,11 @@ const users: Catalogue<'User'> = {
       password: {
         field: password,
         kind: 'password',
-        label: message(held ? 'shell.password.new' : 'terms.field.password'),
-        hint: message(held ? 'admin.user.keepPassword' : 'admin.user.firstPassword'),
+        label: message(held() ? 'shell.password.new' : 'terms.field.password'),
+        hint: message(held() ? 'admin.user.keepPassword' : 'admin.user.firstPassword'),
         autocomplete: 'new-password',
         // One's own is changed under More, which asks for the current one.
-        hidden: () => held?.id === hotel.me().id,
+        hidden: () => held()?.id === hotel.me().id,
       },
     };
   },

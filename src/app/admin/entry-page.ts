@@ -56,14 +56,17 @@ export class EntryPage extends FormScreen {
   protected readonly catalogue = routedCatalogue();
   private readonly id = inject(ActivatedRoute).snapshot.paramMap.get('id');
   private readonly held = this.catalogue.rows(this.hotel).find(({ id }) => id === this.id);
+  private readonly latest = computed(
+    () => this.catalogue.rows(this.hotel).find(({ id }) => id === this.id) ?? this.held,
+  );
   private readonly target = this.held ?? newTarget();
   readonly back = this.catalogue.url;
   protected readonly heading = message(`admin.${this.held ? 'edit' : 'new'}.${this.catalogue.entity}`);
   protected readonly open = signal(this.catalogue.further?.inUse(this.held, this.hotel) ?? false);
 
-  private readonly active = flagField(this.held?.active ?? true);
+  private readonly active = flagField(() => this.latest()?.active ?? true);
   private readonly inputs: Record<string, EntryInput> = {
-    ...this.catalogue.inputs(this.held, {
+    ...this.catalogue.inputs(this.latest, {
       hotel: this.hotel,
       id: this.target.id,
       active: this.active.typed,

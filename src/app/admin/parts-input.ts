@@ -11,7 +11,7 @@ export interface Parts {
   venueId: string;
 }
 
-export function partsField(hotel: Hotel, id: string, name: () => string, held: string[] = []): Parts['field'] {
+export function partsField(hotel: Hotel, id: string, name: () => string, held: () => string[]): Parts['field'] {
   const field = new Field(held, (ids) => against(INPUTS.Venue.partIds, ids));
   field.alsoCheck = () => partsProblem(hotel.view().records, { id, name: name(), partIds: field.typed() });
   return field;
@@ -98,7 +98,7 @@ export class PartsInput {
       .filter(
         ({ id, active, partIds }) =>
           this.field().typed().includes(id) ||
-          this.field().control.defaultValue.includes(id) ||
+          this.field().over().includes(id) ||
           (id !== this.venueId() && active && partIds.length === 0),
       ),
   );

@@ -38,7 +38,7 @@ import { Language } from '../ui/language';
         [label]="words.t('terms.field.timezone')"
         [hint]="words.t('events.property.zoneHint')"
         [field]="form.timezone"
-        [choices]="zones"
+        [choices]="zones()"
       />
       <p class="message">{{ words.t(fixed() ? 'events.property.fixed' : 'events.property.willBeFixed') }}</p>
       @if (!unnamed) {
@@ -71,36 +71,40 @@ export class PropertyPage extends FormScreen {
   readonly back = this.unnamed ? undefined : '/more';
 
   /** A new hotel chooses its currency, and is offered the device's zone. */
-  private readonly start =
-    this.unnamed && !this.fixed()
+  private readonly start = computed(() => {
+    const latest = this.hotel.property() ?? this.held;
+    return latest?.name === '' && !this.fixed()
       ? { name: '', currency: '', timezone: zoneName(Intl.DateTimeFormat().resolvedOptions().timeZone) }
-      : this.held;
+      : latest;
+  });
   protected readonly form = {
-    name: textField(INPUTS.Property.name, this.start?.name),
-    currency: textField(INPUTS.Property.currency, this.start?.currency),
-    timezone: textField(INPUTS.Property.timezone, this.start?.timezone),
+    name: textField(INPUTS.Property.name, () => this.start()?.name),
+    currency: textField(INPUTS.Property.currency, () => this.start()?.currency),
+    timezone: textField(INPUTS.Property.timezone, () => this.start()?.timezone),
   };
-  protected readonly rates = new RatesDraft(this.held?.rates ?? null, this.words.speaker());
-  protected readonly turningOn = computed(() => !this.held?.rates && this.rates.charged.typed());
+  protected readonly rates = new RatesDraft(() => this.hotel.property()?.rates, this.words.speaker());
+  protected readonly turningOn = computed(() => !this.hotel.property()?.rates && this.rates.charged.typed());
   protected readonly unrated = new UnratedEvents(this.turningOn);
 
   protected readonly currencies = computed(() => {
     const names = new Intl.DisplayNames(this.words.speaker().locale, { type: 'currency' });
     // A hotel keeps a currency that has since been withdrawn.
-    const codes = [...new Set([...CURRENCIES, this.start?.currency ?? ''])].filter((code) => code !== '');
+    const codes = [...new Set([...CURRENCIES, this.start()?.currency ?? ''])].filter((code) => code !== '');
     return [
       { value: '', label: message('shell.choose') },
       ...codes.map((code) => ({ value: code, label: `${code} · ${names.of(code)}` })),
     ];
   });
   // The rest are abbreviations and old aliases, some of which ignore summer time.
-  protected readonly zones = zoneNames()
-    .filter(
-      (zone) =>
-        /^(UTC$|(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/)/.test(zone) ||
-        zone === this.start?.timezone,
-    )
-    .map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }));
+  protected readonly zones = computed(() =>
+    zoneNames()
+      .filter(
+        (zone) =>
+          /^(UTC$|(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/)/.test(zone) ||
+          zone === this.start()?.timezone,
+      )
+      .map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') })),
+  );
 
   constructor() {
     super();

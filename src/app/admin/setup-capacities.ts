@@ -14,7 +14,7 @@ export class SetupCapacities implements AnyField {
   private readonly fields = new Map<string, Field<number | null>>();
 
   readonly setups = computed(() => {
-    const { held, styles } = this;
+    const [held, styles] = [this.held(), this.styles];
     const listed = (styles.changed() ? styles.value() : held?.setupStyles) ?? [];
     // The API can give a capacity to a style that the venue does not list.
     const wereListed = new Set(held?.setupStyles.map(nameKey));
@@ -36,16 +36,20 @@ export class SetupCapacities implements AnyField {
 
   constructor(
     private readonly styles: Field<string[]>,
-    private readonly held: Row<'Venue'> | undefined,
+    private readonly held: () => Row<'Venue'> | undefined,
   ) {}
 
   changed(): boolean {
-    const lostStyle = Object.keys(this.value()).length !== Object.keys(this.held?.capacities ?? {}).length;
+    const lostStyle = Object.keys(this.value()).length !== Object.keys(this.held()?.capacities ?? {}).length;
     return lostStyle || this.setups().some(({ field }) => field.changed());
   }
 
   private fieldFor(style: string): Field<number | null> {
-    const field = this.fields.get(nameKey(style)) ?? countField(CAPACITY, this.held && setupCapacity(this.held, style));
+    const given = () => {
+      const venue = this.held();
+      return venue && setupCapacity(venue, style);
+    };
+    const field = this.fields.get(nameKey(style)) ?? countField(CAPACITY, given);
     this.fields.set(nameKey(style), field);
     return field;
   }

@@ -113,15 +113,17 @@ export const requiredField = (given: Given<string> = '') =>
 export const optionalField = <T>(rule: FieldRule<T>, given?: Given<string | null | undefined>) =>
   new Field(asText(given), (typed) => against(rule, typed || null));
 
-export const listField = (rule: FieldRule<string[]>, initial: string[] = []) =>
-  new Field(initial.join('\n'), (typed) =>
-    against(
-      rule,
-      [...new Set(typed.split(/[\n,;，、]/).map((entry) => entry.trim()))].filter((entry) => entry !== ''),
-    ),
+export const listField = (rule: FieldRule<string[]>, given: Given<string[] | undefined>) =>
+  new Field(
+    asText<string[]>(given, (list) => list.join('\n')),
+    (typed) =>
+      against(
+        rule,
+        [...new Set(typed.split(/[\n,;，、]/).map((entry) => entry.trim()))].filter((entry) => entry !== ''),
+      ),
   );
 
-export const flagField = (initial: boolean) => new Field<boolean, boolean>(initial, (value) => ({ value }));
+export const flagField = (given: Given<boolean>) => new Field<boolean, boolean>(given, (value) => ({ value }));
 
 function numberField<T>(rule: FieldRule<T>, given: Given<string>, read: (typed: string) => Reading<unknown>): Field<T> {
   return new Field(given, (typed) => {
@@ -141,15 +143,15 @@ export const countField = <T extends number | null>(rule: FieldRule<T>, given?: 
 export function amountField(
   rule: FieldRule<string>,
   { currency, number, typedAmount }: Speaker,
-  given: Given<string> = '',
+  given: Given<string | undefined> = '',
 ) {
   // Some formats leave a thousand ungrouped.
   const groupMark = /\P{Nd}/u.exec(number(1_000_000))?.[0];
   return numberField(rule, asText<string>(given, typedAmount), (typed) => readAmount(typed, currency, groupMark));
 }
 
-export const percentField = (rule: FieldRule<string>, { typedNumber }: Speaker, initial = '') =>
-  numberField(rule, initial && typedNumber(initial), readPercent);
+export const percentField = (rule: FieldRule<string>, { typedNumber }: Speaker, given: Given<string> = '') =>
+  numberField(rule, asText<string>(given, typedNumber), readPercent);
 
 type ValuesOf<Fields> = {
   [Name in keyof Fields]?: NonNullable<Fields[Name]> extends { value: Signal<infer T> } ? T : never;

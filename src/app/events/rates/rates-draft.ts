@@ -33,17 +33,17 @@ export class RatesDraft {
   });
 
   constructor(
-    held: Rates | null,
+    held: () => Rates | null | undefined,
     private readonly speaker: Speaker,
   ) {
-    this.charged = flagField(held !== null);
+    this.charged = flagField(() => !!held());
     this.levies = CATEGORIES.map((category) => ({
       category,
-      service: percentField(PERCENT_OR_NONE, speaker, orBlank(held?.[category].service)),
-      tax: percentField(PERCENT_OR_NONE, speaker, orBlank(held?.[category].tax)),
+      service: percentField(PERCENT_OR_NONE, speaker, () => orBlank(held()?.[category].service)),
+      tax: percentField(PERCENT_OR_NONE, speaker, () => orBlank(held()?.[category].tax)),
     }));
-    this.serviceTaxed = flagField(held?.serviceTaxed ?? false);
-    this.taxIncluded = flagField(held?.taxIncluded ?? false);
+    this.serviceTaxed = flagField(() => held()?.serviceTaxed ?? false);
+    this.taxIncluded = flagField(() => held()?.taxIncluded ?? false);
   }
 
   fields(): AnyField[] {

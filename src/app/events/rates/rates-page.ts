@@ -39,7 +39,7 @@ export class RatesPage extends FormScreen {
   protected readonly routed = editedEvent();
   readonly back = this.routed.url;
 
-  protected readonly draft = new RatesDraft(this.routed.file().event?.rates ?? null, this.words.speaker());
+  protected readonly draft = new RatesDraft(() => this.routed.file().event?.rates, this.words.speaker());
   protected readonly preview = computed(() =>
     underRates(this.hotel.view().records, this.routed.file(), this.draft.value() ?? null),
   );
