@@ -1,4 +1,5 @@
 // What the app adds to Ionic's inputs and buttons.
+import { brokenWords } from './support/broken-words';
 import { bookGala } from './support/events';
 import { expect, test } from './support/fixtures';
 
@@ -48,4 +49,20 @@ test('a search is cleared by its button, and Back returns the focus to the butto
   await sales.isOn('New booking');
   await sales.back('Events');
   await expect(sales.link('New booking')).toBeFocused();
+});
+
+test('a small phone’s header keeps its words whole beside the count of unsent work', async ({ hotel, newPhone }) => {
+  const event = await bookGala(hotel);
+  const sales = await newPhone({ viewport: { width: 320, height: 640 }, locale: 'es' });
+  const t = await sales.speak('es');
+  await sales.signIn(hotel.email('sales'));
+  await sales.page.goto(`/event/${event.id}/edit`);
+  await sales.fill({ [t('terms.field.pax')]: '80' });
+  await sales.page.route('**/sync*', (route) => route.abort());
+  await sales.submit({}, t('terms.entity.Event'));
+  for (const path of [`/event/${event.id}/requirements`, '/diary', '/unsent']) {
+    await sales.page.goto(path);
+    await sales.sees(t('shell.sync.pending', { saves: 1 }));
+    expect(await sales.page.evaluate(brokenWords)).toEqual([]);
+  }
 });

@@ -15,7 +15,7 @@ async function goTo(phone, date) {
 }
 
 const show = (phone, view) => phone.fill({ 'Diary shows': view });
-const rowsOf = (phone) => phone.page.locator('app-diary-page').getByRole('group');
+const rowsOf = (phone) => phone.page.locator('app-diary-page ion-content').getByRole('group');
 
 test('the week shows seven days of ten rooms on a phone and fourteen at a desk, and further rooms as it is scrolled', async ({
   hotel,
@@ -158,7 +158,7 @@ test('a banquet for 180 on a Saturday in June is found and held offline in ten t
   // One tap opens the list, and one picks from it.
   taps += 2;
   await sales.fill({ Dates: words.date(june, 'fullMonthYear') });
-  for (const choice of ['Banquet', 'Sat', 'Evening']) await tap(sales.field(choice));
+  for (const choice of [sales.segment('Banquet'), sales.field('Sat'), sales.segment('Evening')]) await tap(choice);
   await expect(sales.page.locator('app-find-room-page h2').first()).toHaveText(words.date(saturday, 'full'));
   const found = sales.page.locator('app-found-room');
   for (const [index, text] of [

@@ -101,6 +101,6 @@ test('a language is fetched only when chosen, works offline, and rewords work th
   await phone.isOn('Más');
   await phone.goOnline();
   await phone.follow('Ver motivo');
-  await phone.sees('«Spring gala» está cancelado');
+  await phone.sees('«Spring gala» ha pasado entretanto a «Cancelado»');
   await phone.sees('Estado: Confirmado');
 });

@@ -48,8 +48,9 @@
       />
     }
     @case ('note') {
-      <label #caption class="label" [id]="id">{{ words.say(label()) }}</label>
+      <label class="label" [id]="id" [for]="native.id()">{{ words.say(label()) }}</label>
       <ion-textarea
+        #native="native"
         class="input"
         autocapitalize="sentences"
         [rows]="2"
@@ -57,14 +58,14 @@
         [spellcheck]="true"
         [formControl]="control()"
         [appNativeInput]="attributes()"
-        [labelledBy]="caption"
       />
     }
     @default {
       @let prose = kind() === 'text';
-      <label #caption class="label" [id]="id">{{ words.say(label()) }}</label>
+      <label class="label" [id]="id" [for]="native.id()">{{ words.say(label()) }}</label>
       <!-- Ionic passes on only a changed value, but typing the same number again is an entry too. -->
       <ion-input
+        #native="native"
         class="input"
         [type]="kind() === 'password' ? 'password' : 'text'"
         [inputmode]="keypad()"
@@ -75,7 +76,6 @@
         [clearOnEdit]="false"
         [formControl]="control()"
         [appNativeInput]="attributes()"
-        [labelledBy]="caption"
         (ionInput)="control().setValue($event.detail.value)"
       />
       @if (suggestions().length > 0) {

@@ -1,11 +1,11 @@
-import { afterNextRender, Directive, effect, ElementRef, inject, input } from '@angular/core';
+import { afterNextRender, Directive, effect, ElementRef, inject, input, signal } from '@angular/core';
 
 /** Keeps attributes on the input inside one of Ionic's, which passes few of them on, and those only once. */
-@Directive({ selector: '[appNativeInput]' })
+@Directive({ selector: '[appNativeInput]', exportAs: 'native' })
 export class NativeInput {
   readonly appNativeInput = input.required<Record<string, string | null>>();
-  /** A label outside Ionic's element, which can wrap as Ionic's own cannot. */
-  readonly labelledBy = input<HTMLLabelElement>();
+  /** For a label outside Ionic's element, which can wrap as Ionic's own cannot. */
+  readonly id = signal('');
 
   private readonly ionic = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
 
@@ -20,10 +20,10 @@ export class NativeInput {
   }
 
   private apply(): void {
-    const [attributes, label] = [this.appNativeInput(), this.labelledBy()];
+    const attributes = this.appNativeInput();
     const native = this.ionic.querySelector('input, textarea');
     if (!native) return;
-    if (label) label.htmlFor = native.id;
+    this.id.set(native.id);
     for (const [name, value] of Object.entries(attributes)) {
       if (value === null) native.removeAttribute(name);
       else native.setAttribute(name, value);

@@ -19,6 +19,7 @@ ion-header {
   flex-wrap: wrap;
   align-items: center;
   gap: 0 0.5rem;
+  width: 100%;
   max-width: var(--column);
   min-height: 3.5rem;
   margin-inline: auto;
@@ -38,7 +39,7 @@ h1 {
 }
 
 .back {
-  margin-inline: -0.75rem -0.375rem;
+  margin-inline: -12px -6px;
 }
 
 .sync {
