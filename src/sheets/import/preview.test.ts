@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { booking, create, gala, PASSWORD, patch } from '../../../test/support/changes';
 import { bookings, newHotel } from '../../../test/support/importing';
 import { bytesOf, workbook } from '../../../test/support/spreadsheets';
+import { LIMITS } from '../../rules/records/limits';
 import { ENGLISH } from '../../rules/words/speaker';
 import { writeCsv, writeXlsx } from '../export/write';
 
@@ -40,6 +41,14 @@ describe('catalogues', () => {
     });
     await hotel.take('menu', file, { ...onScreen, pricing: 'person' });
     expect(hotel.entries('MenuItem').map(({ perPerson }) => perPerson)).toEqual([false, true]);
+  });
+
+  test('a file that would overfill a catalogue is told so once, at the first row too many', async () => {
+    const hotel = await newHotel('');
+    const rooms = Array.from({ length: LIMITS.venues + 100 }, (_, index) => `Room ${index},20`);
+    expect((await hotel.preview('venues', ['Name,Capacity', ...rooms].join('\n'))).problems).toEqual([
+      expect.stringMatching(/^Row 502: .*at most 500 venues/),
+    ]);
   });
 
   test('an empty Category changes nothing', async () => {
