@@ -58,6 +58,26 @@ test('a status set offline, on the event or in its form, does not revive a cance
   await sales.sees('“Spring gala” was changed to “Cancelled” in the meantime');
 });
 
+test('Edit booking and Move say so when a colleague has cancelled or lost the event', async ({ hotel, phoneOf }) => {
+  const server = await hotel.as('coordinator');
+  const event = await bookGala(hotel, { status: 'hold' });
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.follow('Edit booking');
+  await sales.fill({ Status: 'Definite' });
+  await sales.hears(server.save(patch(event, { status: 'cancelled' })));
+  await sales.sees('status is “Cancelled”, so it holds no rooms');
+  await sales.submit({});
+  await sales.sees(/^Cancelled$/);
+
+  await sales.follow('Move');
+  await sales.isOn('Move event');
+  await sales.hears(server.save(patch(event, { status: 'hold' })));
+  await sales.doesNotSee('holds no rooms');
+  await sales.hears(server.save(patch(event, { status: 'lost' })));
+  await sales.sees('status is “Lost”, so it holds no rooms');
+});
+
 test('the forms warn of a line outside its function and of another month, and the event keeps saying so', async ({
   hotel,
   phoneOf,

@@ -20,6 +20,8 @@
     </div>
     @if (draft.statusIsOpen()) {
       <app-field kind="segments" [label]="words.t('terms.field.status')" [field]="form.status" [choices]="statuses" />
+    } @else if (closed(); as caution) {
+      <p class="message caution" role="status">{{ words.say(caution) }}</p>
     }
     <div class="pair">
       @if (draft.takesOption()) {

@@ -11,7 +11,7 @@ import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { editedEvent } from '../events/routed-event';
 import { SaveNotes } from '../events/save-notes';
-import { REDATING_QUESTION, statusOf } from '../events/standing';
+import { closedCaution, REDATING_QUESTION, statusOf } from '../events/standing';
 import type { AnyField } from '../ui/field';
 import { choicesOf, FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
@@ -72,6 +72,7 @@ export class BookingPage extends FormScreen {
       .map(choiceOf),
   );
   protected readonly statuses = choicesOf(OPEN_STATUSES, (status) => message(`terms.status.${status}`));
+  protected readonly closed = computed(() => closedCaution(this.file()));
 
   protected readonly slips = computed(() => [
     ...bookingSlips(

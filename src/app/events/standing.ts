@@ -1,14 +1,20 @@
 // Where an event stands, for the screens that change it.
-import { shownStatus } from '../../rules/booking/event-status';
+import { isClosed, shownStatus } from '../../rules/booking/event-status';
 import { type EventFile, wholeSpan } from '../../rules/records/event-file';
 import type { Order } from '../../rules/records/records';
 import type { Today } from '../../rules/time/property-time';
-import { message } from '../../rules/words/message';
+import { type Message, message } from '../../rules/words/message';
 import type { EventStatus } from '../../rules/words/vocabulary';
 
 /** An event that has yet to be saved counts as a hold. */
 export const statusOf = ({ event, blocks }: EventFile, today: Today): EventStatus =>
   event ? shownStatus({ ...event, ...wholeSpan(blocks) }, today) : 'hold';
+
+/** A colleague may cancel an event while its form is open. */
+export const closedCaution = ({ event }: EventFile): Message | undefined =>
+  event && isClosed(event.status)
+    ? message('events.status.closed', { status: message(`terms.status.${event.status}`) })
+    : undefined;
 
 export const currentOrderOf = ({ orders }: EventFile): Order | undefined =>
   orders.findLast(({ outdated, status }) => !outdated && status !== 'rejected');

@@ -17,7 +17,7 @@ import { Language } from '../../ui/language';
 import { dropStaleRefusal } from '../drop-stale-refusal';
 import { editedEvent } from '../routed-event';
 import { SaveNotes } from '../save-notes';
-import { currentOrderOf, REDATING_QUESTION, statusOf } from '../standing';
+import { closedCaution, currentOrderOf, REDATING_QUESTION, statusOf } from '../standing';
 import { NewDates } from './new-dates';
 import { previewUntil } from './preview';
 
@@ -36,6 +36,9 @@ const placesOf = ({ blocks }: EventFile) =>
         <h2>{{ hotel.nameOf(routed.id) }}</h2>
       </div>
       <app-field kind="date" [label]="words.t('events.move.date')" [hint]="move.hint" [field]="date" />
+      @if (move.closed; as caution) {
+        <p class="message caution" role="status">{{ words.say(caution) }}</p>
+      }
       @if (move.changedMeanwhile) {
         <p class="message caution" role="status">{{ words.t('events.move.changedMeanwhile') }}</p>
       }
@@ -67,6 +70,7 @@ export class MovePage extends FormScreen {
       return {
         from,
         hint: message(file.blocks.length > 1 ? 'events.move.hintMany' : 'events.move.hint', { date: from }),
+        closed: closedCaution(file),
         changedMeanwhile: !sameValue(placesOf(file), placesOf(this.opened)),
         ...this.judge(file),
       };

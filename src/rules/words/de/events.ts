@@ -42,6 +42,8 @@ export const events = translation('de', 'events', {
     released: 'Die Räume werden frei, und jede Abteilung mit dem Function Sheet sieht es als storniert.',
     keep: 'Veranstaltung behalten',
     title: '{{action}}: „{{name}}“',
+    closed:
+      'Diese Veranstaltung hat den Status „{{status}}“ und belegt keine Räume. Speichern merkt sie nicht wieder vor.',
     unseen:
       '„{{name}}“ wurde inzwischen auf „{{status}}“ gesetzt, daher wurde dies nicht gespeichert. Prüfen Sie die Veranstaltung und ändern Sie den Status bei Bedarf erneut.',
   },

@@ -39,6 +39,7 @@ export const events = {
     released: 'Its venues are released, and every department that has its order sees it as cancelled.',
     keep: 'Keep event',
     title: '{{action}}: “{{name}}”',
+    closed: 'This event’s status is “{{status}}”, so it holds no rooms. Saving does not reinstate it.',
     unseen:
       '“{{name}}” was changed to “{{status}}” in the meantime, so this was not saved. Check the event, and change its status again if you still mean to.',
   },

@@ -41,6 +41,7 @@ export const events = translation('es', 'events', {
     released: 'Sus salones quedan libres, y los departamentos que tienen su orden la verán como cancelada.',
     keep: 'Mantener evento',
     title: '{{action}}: «{{name}}»',
+    closed: 'El estado de este evento es «{{status}}», así que no ocupa ningún salón. Guardar no lo reactiva.',
     unseen:
       '«{{name}}» ha pasado entretanto a «{{status}}», así que esto no se ha guardado. Revise el evento y vuelva a cambiar su estado si aún lo desea.',
   },

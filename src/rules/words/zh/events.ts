@@ -39,6 +39,7 @@ export const events = translation('zh', 'events', {
     released: '其场地将被释放，所有已收到通知单的部门都会看到它已取消。',
     keep: '保留活动',
     title: '{{action}}：“{{name}}”',
+    closed: '此活动的状态为“{{status}}”，不占用任何场地。保存不会恢复该活动。',
     unseen: '“{{name}}”在此期间已改为“{{status}}”，因此本次更改未保存。请检查活动，如仍有需要再更改状态。',
   },
   order: {
