@@ -4,9 +4,10 @@ import { events } from './events';
 import { forms } from './forms';
 import { notices } from './notices';
 import { orders } from './orders';
+import { recovery } from './recovery';
 import { rules } from './rules';
 import { sheets } from './sheets';
 import { shell } from './shell';
 import { terms } from './terms';
 
-export default { admin, diary, events, forms, notices, orders, rules, sheets, shell, terms };
+export default { admin, diary, events, forms, notices, orders, recovery, rules, sheets, shell, terms };
