@@ -78,8 +78,11 @@ describe('warnings', () => {
     expect(warnings(rooms.A, TIME, { setupStyle: 'banquet' })).toEqual([
       'Over capacity: A holds 170 as banquet, and 180 pax are expected.',
     ]);
-    for (const fields of [{ setupStyle: 'Theatre' }, { setupStyle: 'Cabaret' }, { setupStyle: 'Banquet', pax: 30 }])
+    for (const fields of [{ setupStyle: 'Theatre' }, { setupStyle: 'Banquet', pax: 30 }])
       expect(warnings(rooms.A, TIME, fields)).toEqual([]);
+    expect(warnings(rooms.A, TIME, { setupStyle: 'Cabaret' })).toEqual([
+      'Setup not listed: A lists Theatre and Banquet, but not Cabaret.',
+    ]);
   });
 
   test('the longer turnaround of two venues that share a part counts, before and after', async () => {
