@@ -1,9 +1,8 @@
-import { resolve } from 'node:path';
 import angular from 'angular-eslint';
 import { Linter } from 'eslint';
-import ts from 'typescript';
 import { describe, expect, test } from 'vitest';
 import { wordsInCatalogues } from '../scripts/lint-words.js';
+import { linesFailing } from './support/type-check';
 
 describe('the type check', () => {
   const english = `export default { shop: {
@@ -49,16 +48,9 @@ describe('the type check', () => {
       ...passing,
       ...failing,
     ];
-    const trial = resolve('src/rules/words/trial.ts');
-    const files = { [trial]: lines.join(';\n'), [resolve('src/rules/words/en/index.ts')]: english };
-    const options = { strict: true, types: [], target: ts.ScriptTarget.ES2022, module: ts.ModuleKind.Preserve };
-    const host = ts.createCompilerHost(options);
-    host.readFile = (name) => files[resolve(name)] ?? ts.sys.readFile(name);
-    const program = ts.createProgram([trial], options, host);
-    const failed = program
-      .getSemanticDiagnostics(program.getSourceFile(trial))
-      .map(({ file, start }) => lines[file.getLineAndCharacterOfPosition(start).line]);
-    expect([...new Set(failed)]).toEqual(failing);
+    expect(linesFailing('src/rules/words/trial.ts', lines, { 'src/rules/words/en/index.ts': english })).toEqual(
+      failing,
+    );
   });
 });
 

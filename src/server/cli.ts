@@ -3,7 +3,7 @@ import { existsSync, mkdirSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { version } from '../../package.json';
-import { type Input, readFields } from '../rules/records/inputs';
+import { type Input, readChange } from '../rules/records/inputs';
 import { type Kind, KINDS } from '../sheets/columns';
 import { ANSWERS } from '../sheets/read/conventions';
 import { AnyRelease } from './database/any-release';
@@ -98,7 +98,7 @@ command('add-property', 'create an empty property and its admin')
   .requiredOption('--timezone <zone>', 'an IANA zone, such as Europe/Berlin')
   .requiredOption('--admin-email <email>', 'the first admin’s email')
   .action(async ({ data, adminEmail, ...typed }: { data: string; adminEmail: string }) => {
-    const property = readFields('Property', typed, true) as Input<'Property'>;
+    const property = readChange('Property', { id: '', version: 0, fields: typed }).fields as Input<'Property'>;
     const database = openDatabase(data, { create: true });
     const admin = await addProperty(database, property, { email: adminEmail, password });
     database.close();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { frozenFields } from '../rules/records/frozen';
 import { LIMITS } from '../rules/records/limits';
-import { mayPull } from '../rules/records/permissions';
+import { mayPull } from '../rules/records/readers';
 import { findRow } from '../rules/records/record-source';
 import { type Actor, type Change, rowsOf, type Save, type Stored, type TypedUnder } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { scheduleFor } from '../rules/orders/schedule';
-import { asOperationsGet, mayBook } from '../rules/records/permissions';
+import { mayBook } from '../rules/records/permissions';
+import { asOperationsGet } from '../rules/records/readers';
 import { findRow } from '../rules/records/record-source';
 import { addDays, clockAt, isSupportedDate } from '../rules/time/property-time';
 import { ByteWriter } from './byte-writer';

@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { FORMAT } from '../rules/records/format';
+import { changesTo } from '../rules/records/inputs';
 import type { Change, Save } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
 import { checkChanges } from '../rules/save/save';
@@ -83,9 +84,9 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
     const hashes: { userId: string; hash: string }[] = [];
     if (!changes.some(({ fields }) => 'password' in fields)) return hashes;
     try {
-      const setting = checkChanges(changes, user).filter(({ fields }) => 'password' in fields);
+      const setting = changesTo(checkChanges(changes, user), 'User').filter(({ commands }) => commands.password);
       // Only a user's last password is kept, so only that one is worth hashing.
-      for (const [id, { password, currentPassword }] of new Map(setting.map(({ id, fields }) => [id, fields]))) {
+      for (const [id, { password, currentPassword }] of new Map(setting.map(({ id, commands }) => [id, commands]))) {
         if (typeof password !== 'string') continue;
         if (id === user.id) {
           if (typeof currentPassword !== 'string')

@@ -1,5 +1,7 @@
-import { valueInWords } from '../../rules/history/in-words';
-import { blockValues, DESCRIBE, lineValues } from '../../rules/history/values';
+import { describePart, isPart, type Part, partValues } from '../../rules/history/parts';
+import { valueInWords } from '../../rules/history/value-words';
+import { fieldOf } from '../../rules/records/declared';
+import { ENTITIES } from '../../rules/records/entities';
 import { Overlay, type RecordSource } from '../../rules/records/record-source';
 import type { Change, Stored } from '../../rules/records/records';
 import { message, type Words } from '../../rules/words/message';
@@ -19,24 +21,17 @@ export function describeSave(before: RecordSource, changes: Change[], writes: St
         text: value,
       });
     };
-    switch (record?.entity) {
-      case 'VenueBlock':
-        return line('block', DESCRIBE.block(blockValues(after, record.fields)));
-      case 'EventMenuLine':
-        return line('menu', DESCRIBE.menu(lineValues(after, record.fields)));
-      case 'EventRequirement':
-        return line('requirement', DESCRIBE.requirement(lineValues(after, record.fields)));
-      case 'EventOrder':
-        return record.fields.comment ? line('comment', record.fields.comment) : [];
-      case 'Acknowledgement':
-      case undefined:
-        return [];
-      default:
-        return Object.entries(fields).flatMap(([field, value]) => {
-          if (field === 'seenBlocks' || field === 'seenStatus') return [];
-          const words = valueInWords(after, field, value);
-          return words !== '' || before.get(id) ? line(field, words || message('rules.history.cleared')) : [];
-        });
+    if (!record || record.entity === 'Acknowledgement') return [];
+    if (record.entity === 'EventOrder') return record.fields.comment ? line('comment', record.fields.comment) : [];
+    if (isPart(record.entity)) {
+      const { entity, fields: held } = record as Stored<Part>;
+      return line(ENTITIES[entity].history, describePart(entity, partValues(after, entity, held)));
     }
+    return Object.entries(fields).flatMap(([field, value]) => {
+      const declared = fieldOf(record.entity, field);
+      if (!declared) return [];
+      const words = valueInWords(after, declared, value);
+      return words !== '' || before.get(id) ? line(field, words || message('rules.history.cleared')) : [];
+    });
   });
 }

@@ -1,8 +1,8 @@
 import { computed, inject, Injectable, type Signal, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import type { LockSource } from '../../rules/booking/conflicts';
 import { type KnownNotices, noticesFor } from '../../rules/notices/notices';
 import { type EventFile, eventFile } from '../../rules/records/event-file';
+import type { LockSource } from '../../rules/records/locks';
 import { mayAcknowledge, mayAdminister } from '../../rules/records/permissions';
 import { findRow, nameOf } from '../../rules/records/record-source';
 import { type Row, rowsOf, sameValue, type Stored } from '../../rules/records/records';

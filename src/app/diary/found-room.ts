@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { RouterLink } from '@angular/router';
 import { availabilityOf, type Candidate, type RoomSearch } from '../../rules/booking/find-room';
 import { setupFit } from '../../rules/booking/rooms';
-import type { Lock } from '../../rules/records/record-source';
+import type { Lock } from '../../rules/records/locks';
 import { localSpanOf } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
 import { Language } from '../ui/language';
@@ -68,6 +68,6 @@ export class FoundRoom {
     const own = lock.venueId === this.candidate().venue.id;
     const through = own ? '' : t('diary.via', { venue: this.hotel.nameOf(lock.venueId) });
     const when = hours(localSpanOf(lock, this.hotel.zone()));
-    return list([lock.eventName, t(`terms.status.${lock.status}`), when, through], 'dots');
+    return list([lock.holder.name, t(`terms.status.${lock.status}`), when, through], 'dots');
   }
 }

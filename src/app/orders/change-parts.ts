@@ -1,73 +1,48 @@
 // What changed in one revision or in several, as its reader has it.
 import { diffArrays } from 'diff';
+import { keptInWords } from '../../rules/history/value-words';
+import { altersWork, concerns, factsOf, isAboutMoney } from '../../rules/orders/change-facts';
 import type { RevisionChanges } from '../../rules/orders/missed-changes';
-import {
-  altersWork,
-  type ChangedField,
-  type ChangedValue,
-  concerns,
-  type Edit,
-  isAboutMoney,
-  type OrderChange,
-  type Place,
-} from '../../rules/orders/order-changes';
+import type { ChangedField, ChangedValue, Edit, OrderChange, Place } from '../../rules/records/order-fields';
 import type { LocalSpan } from '../../rules/time/property-time';
 import type { PlainKey } from '../../rules/words/catalogue';
 import { formatted, message, type Words } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
-import type { Department, StoredStatus } from '../../rules/words/vocabulary';
+import { type Department, fieldLabel } from '../../rules/words/vocabulary';
 import { departmentName, grouped, section, type SheetPart, type SheetRow, textPart } from './sheet';
 
-const asTyped = (value: string): Words => value;
-const asAmount = (value: string): Words => formatted('amount', value);
-const asCount = (value: number): Words => message('orders.changes.figure', { value });
 const asPlace = ({ name, venueName, localStart }: Place): Words =>
   formatted('dots', [formatted('day', localStart), formatted('time', localStart), name || venueName]);
 
-const FIELDS: Record<ChangedField, [label: PlainKey, inWords: (value: never) => Words]> = {
-  pax: ['terms.field.pax', asCount],
-  status: ['orders.fact.status', (status: StoredStatus) => message(`terms.status.${status}`)],
-  name: ['terms.field.name', asTyped],
-  clientName: ['orders.fact.client', asTyped],
-  clientNote: ['orders.fact.contact', asTyped],
-  typeName: ['terms.field.typeId', asTyped],
-  billingNote: ['terms.field.billingNote', asTyped],
-  total: ['terms.field.total', asAmount],
-  service: ['terms.field.service', asAmount],
-  tax: ['terms.field.tax', asAmount],
-  payable: ['terms.field.payable', asAmount],
-  when: ['terms.field.date', (span: LocalSpan) => formatted('span', span)],
-  venueName: ['terms.field.venueId', asTyped],
-  setupStyle: ['terms.field.setupStyle', asTyped],
-  note: ['terms.field.note', asTyped],
-  rentalPrice: ['terms.field.rentalPrice', asAmount],
-  quantity: ['terms.field.quantity', asCount],
-  time: ['terms.field.time', (time: string) => formatted('time', time)],
-  description: ['terms.field.description', asTyped],
-  unitPrice: ['terms.field.unitPrice', asAmount],
-  function: ['terms.field.blockId', asPlace],
+/** Where an order has its own word for a field. */
+const LABELS: Partial<Record<ChangedField, PlainKey>> = {
+  status: 'orders.fact.status',
+  clientName: 'orders.fact.client',
+  clientNote: 'orders.fact.contact',
 };
 
-function editInWords({ field, was, is }: Edit): { field: Words; was: Words; is: Words } {
+function editInWords(change: OrderChange & Edit): { field: Words; was: Words; is: Words } {
+  const { field, was, is } = change;
+  const facts = factsOf(change);
   const dateOf = (span: ChangedValue) => (span as LocalSpan).localStart.slice(0, 10);
-  const [label, inWords] =
-    field === 'when' && dateOf(was) === dateOf(is)
-      ? (['terms.field.time', (span: LocalSpan) => formatted('hours', span)] as const)
-      : FIELDS[field];
-  const nothing = message(field === 'function' ? 'terms.wholeEvent' : 'orders.changes.empty');
-  const side = (value: ChangedValue) => (value ? inWords(value as never) : nothing);
-  return { field: message(label), was: side(was), is: side(is) };
+  const sameDay = field === 'when' && dateOf(was) === dateOf(is);
+  function side(value: ChangedValue): Words {
+    if (field === 'function') return value ? asPlace(value as Place) : message('terms.wholeEvent');
+    if (field === 'when') return formatted(sameDay ? 'hours' : 'span', value as LocalSpan);
+    if (typeof value === 'number') return message('orders.changes.figure', { value });
+    return keptInWords(facts, value) || message('orders.changes.empty');
+  }
+  const label = sameDay ? 'terms.field.time' : LABELS[field];
+  return { field: label ? message(label) : fieldLabel(facts.label), was: side(was), is: side(is) };
 }
-
-const NOTES: ChangedField[] = ['note', 'clientNote', 'billingNote', 'description'];
 
 type Stretch = Record<'removed' | 'added', string>;
 
 /** The stretches in which two notes differ, or none if they share no paragraph and are best read whole. */
-function differingParagraphs({ field, was, is }: Edit): Stretch[] {
-  if (!NOTES.includes(field)) return [];
+function differingParagraphs(change: OrderChange & Edit): Stretch[] {
+  if (factsOf(change).kind !== 'note') return [];
   const paragraphs = (note: ChangedValue) => (note as string).split(/\s*\n\s*/).filter(Boolean);
-  const runs = diffArrays(paragraphs(was), paragraphs(is));
+  const runs = diffArrays(paragraphs(change.was), paragraphs(change.is));
   if (runs.every(({ added, removed }) => added || removed)) return [];
   const stretches: Stretch[] = [];
   let stretch: Stretch | undefined;

@@ -1,10 +1,10 @@
 // Every function of some days, in time order: a department's from its orders, and anyone else's from the events.
-import { LONGEST_BLOCK_MINUTES, minutesLater } from '../../rules/booking/conflicts';
 import { headCount } from '../../rules/booking/functions';
 import type { Descriptions } from '../../rules/orders/dishes';
 import { awaitedDepartments, lastDispatched, orderState } from '../../rules/orders/orders';
 import { takesAcknowledgements } from '../../rules/orders/outdating';
 import type { EventFile } from '../../rules/records/event-file';
+import { LONGEST_BLOCK_MINUTES, minutesLater } from '../../rules/records/locks';
 import type { EventSummary } from '../../rules/records/summary';
 import type { Span } from '../../rules/time/property-time';
 import { message } from '../../rules/words/message';

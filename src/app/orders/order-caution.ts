@@ -1,7 +1,8 @@
 // Why an order is not one to work from, and what it asks of a department if it is.
 import type { OrderState } from '../../rules/orders/orders';
-import { mayCarryOn, type OutdatingCause } from '../../rules/orders/outdating';
-import type { ChangeKind } from '../../rules/records/entities';
+import { mayCarryOn } from '../../rules/orders/outdating';
+import type { ChangeKind } from '../../rules/records/declarations';
+import type { OutdatingCause } from '../../rules/records/order-fields';
 import type { Order } from '../../rules/records/records';
 import { message, type Words } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';

@@ -1,12 +1,13 @@
 // The event order: what changed, then the work, then the money.
 import { sum, toHundredths } from '../../rules/money/money';
+import { altersWork } from '../../rules/orders/change-facts';
 import { correctedLines, type Descriptions } from '../../rules/orders/dishes';
 import { ownChanges, type RevisionChanges } from '../../rules/orders/missed-changes';
-import { altersWork } from '../../rules/orders/order-changes';
 import { datesOf, NUMBER_PENDING } from '../../rules/orders/orders';
-import type { Schedule } from '../../rules/orders/schedule';
-import { isWorkOf, type OrderSnapshot, type Signature } from '../../rules/orders/snapshot';
+import { isWorkOf } from '../../rules/orders/snapshot';
+import type { OrderSnapshot, Signature } from '../../rules/records/order-fields';
 import type { Order } from '../../rules/records/records';
+import type { Schedule } from '../../rules/records/schedule-fields';
 import { formatted } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
 import { type Department, DEPARTMENTS } from '../../rules/words/vocabulary';

@@ -1,7 +1,7 @@
 // At the head of a department's order: the functions that are no longer as it has them.
-import type { Schedule } from '../../rules/orders/schedule';
 import { isAsOrdered, type Outline, standingOf } from '../../rules/orders/standing';
 import type { Order } from '../../rules/records/records';
+import type { Schedule } from '../../rules/records/schedule-fields';
 import type { Speaker } from '../../rules/words/speaker';
 import { whereAndHowMany } from './day-functions';
 import { section, type SheetPart, textPart } from './sheet';

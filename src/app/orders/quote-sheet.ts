@@ -1,7 +1,8 @@
 // The client's quote. It names each thing that it prints, so that no note meant for staff can slip in.
 import { isOption } from '../../rules/booking/event-status';
 import { datesOf } from '../../rules/orders/orders';
-import { type OrderSnapshot, workLines } from '../../rules/orders/snapshot';
+import { workLines } from '../../rules/orders/snapshot';
+import type { OrderSnapshot } from '../../rules/records/order-fields';
 import { formatted } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
 import { byDay, chargesParts, functionPart, linesOf, priceCells, priceColumns, rentalOf } from './schedule-parts';

@@ -1,6 +1,7 @@
 // What an order, a quote and a day sheet have in common: functions with their lines, and charges.
 import { blockOf, headCount, linesByTime } from '../../rules/booking/functions';
-import { type FrozenBlock, type OrderSnapshot, type WorkLine } from '../../rules/orders/snapshot';
+import type { WorkLine } from '../../rules/orders/snapshot';
+import type { FrozenBlock, OrderSnapshot } from '../../rules/records/order-fields';
 import { message } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
 import { billLines } from '../ui/bill-lines';

@@ -1,7 +1,8 @@
 import { LIMITS } from '../records/limits';
-import { findRow, type Lock, nameOf, type RecordSource } from '../records/record-source';
+import { type Lock, locksOn, type LockSource, minutesLater } from '../records/locks';
+import { findRow, nameOf, type RecordSource } from '../records/record-source';
 import { byStart, rowsOf } from '../records/records';
-import { localSpanOf, MINUTE_MS, overlaps, type Span } from '../time/property-time';
+import { localSpanOf, MINUTE_MS, type Span } from '../time/property-time';
 import { distinct, type Message, message } from '../words/message';
 import type { StoredStatus } from '../words/vocabulary';
 import { isClosed } from './event-status';
@@ -9,23 +10,15 @@ import { headCount } from './functions';
 import { setupCapacity, setupFit, setupsOf, venuesSharing } from './rooms';
 
 export type Placed = Span & { venueId: string };
-export type LockSource = Pick<RecordSource, 'wholeVenues' | 'locksStarting'>;
 
-// 30 hours by the clock, and room for any clock change in between.
-export const LONGEST_BLOCK_MINUTES = 34 * 60;
-
-export const minutesLater = (instant: string, minutes: number): string =>
-  new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
-
-/** Other events' locks that overlap these blocks, in their venues or in any that share a part with them. */
-export function rivalLocks(source: LockSource, eventId: string, blocks: readonly Placed[]): Lock[] {
+/** Other holders' locks that overlap these blocks, in their venues or in any that share a part with them. */
+export function rivalLocks(source: LockSource, holderId: string, blocks: readonly Placed[]): Lock[] {
   const wholes = blocks.length > 0 ? rowsOf(source.wholeVenues(), 'Venue') : [];
-  return blocks.flatMap((block) => {
-    const window = { start: minutesLater(block.start, -LONGEST_BLOCK_MINUTES), end: block.end };
-    return venuesSharing(block.venueId, wholes)
-      .flatMap((venueId) => source.locksStarting(venueId, window))
-      .filter((lock) => lock.eventId !== eventId && !isClosed(lock.status) && overlaps(lock, block));
-  });
+  return blocks.flatMap((block) =>
+    venuesSharing(block.venueId, wholes)
+      .flatMap((venueId) => locksOn(source, venueId, block))
+      .filter((lock) => lock.holder.id !== holderId && !isClosed(lock.status)),
+  );
 }
 
 export interface Booking {
@@ -42,7 +35,7 @@ export const clashesOf = (
 ): Lock[] => (status === 'definite' ? rivalLocks(source, id, blocks).filter((lock) => lock.status === 'definite') : []);
 
 const about = (source: RecordSource, lock: Lock, zone: string) => ({
-  event: lock.eventName,
+  event: lock.holder.name,
   venue: nameOf(source, lock.venueId),
   when: localSpanOf(lock, zone),
 });

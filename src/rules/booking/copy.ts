@@ -1,7 +1,7 @@
 // A copy is a separate hold with an event's blocks, lines and prices, made in a save of its own.
-import type { BookingEntity } from '../records/entities';
+import { copiedValues } from '../records/declared';
+import type { ContentEntity } from '../records/entities';
 import type { EventFile } from '../records/event-file';
-import { INPUTS } from '../records/inputs';
 import { isTooLargeToSend, LIMITS } from '../records/limits';
 import { mayBook } from '../records/permissions';
 import { findRow, Overlay, type RecordSource } from '../records/record-source';
@@ -29,13 +29,11 @@ export function weeklyDates(first: string, until: string): { dates: string[] } |
   return { dates: Array.from({ length: count }, (_, week) => dateOf(week)) };
 }
 
-const creation = (entity: BookingEntity, id: string, row: Record<string, unknown>): Change => ({
+const creation = (entity: ContentEntity, id: string, original: object, own: object): Change => ({
   entity,
   id,
   version: 0,
-  fields: Object.fromEntries(
-    Object.keys(INPUTS[entity]).flatMap((field) => (row[field] === undefined ? [] : [[field, row[field]]])),
-  ),
+  fields: { ...copiedValues(entity, original), ...own },
 });
 
 /** The event's create comes first. It names no owner who no longer books. */
@@ -45,22 +43,15 @@ export function copyChanges(
   newId: () => string,
 ): [Change, ...Change[]] {
   const eventId = newId();
-  const owner = findRow(source, 'User', event.ownerId);
-  const ownerId = owner?.active && mayBook(owner.role) ? owner.id : undefined;
+  const { ownerId, ...ownerless } = event;
+  const owner = findRow(source, 'User', ownerId);
   const copies = new Map<string | null, Change>(
-    blocks.map((block) => [block.id, creation('VenueBlock', newId(), { ...block, eventId })]),
+    blocks.map((block) => [block.id, creation('VenueBlock', newId(), block, { eventId })]),
   );
-  const line = (entity: BookingEntity, row: Row<'EventMenuLine'> | Row<'EventRequirement'>) =>
-    creation(entity, newId(), { ...row, eventId, blockId: copies.get(row.blockId)?.id ?? null });
+  const line = (entity: ContentEntity, row: Row<'EventMenuLine'> | Row<'EventRequirement'>) =>
+    creation(entity, newId(), row, { eventId, blockId: copies.get(row.blockId)?.id ?? null });
   return [
-    creation('Event', eventId, {
-      ...event,
-      status: 'hold',
-      optionDate: null,
-      reference: '',
-
-      ownerId,
-    }),
+    creation('Event', eventId, owner?.active && mayBook(owner.role) ? event : ownerless, { status: 'hold' }),
     ...copies.values(),
     ...menu.map((row) => line('EventMenuLine', row)),
     ...requirements.map((row) => line('EventRequirement', row)),

@@ -1,12 +1,7 @@
 // An order freezes a dish's description, but a corrected one may be about an allergy, so readers are shown both.
+import type { OrderSnapshot } from '../records/order-fields';
 import { type Row, rowsOf, type Stored } from '../records/records';
-import { type OrderSnapshot, type WorkLine, workLines } from './snapshot';
-
-/** What operations are sent in place of a menu item. */
-export function dishOf({ id, version, fields }: Stored<'MenuItem'>): Stored<'Dish'> {
-  const { name, description, active } = fields;
-  return { entity: 'Dish', id, version, fields: { name, description, active } };
-}
+import { type WorkLine, workLines } from './snapshot';
 
 /** The present description of a line's dish, if it is held. */
 export type Descriptions = (line: WorkLine) => string | undefined;

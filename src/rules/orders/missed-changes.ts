@@ -1,8 +1,9 @@
 // A revision stores only its own changes, but a department may not have read the ones before it.
 import type { EventFile } from '../records/event-file';
+import type { OrderChanges } from '../records/order-fields';
 import type { Order } from '../records/records';
 import type { Department } from '../words/vocabulary';
-import { changesBetween, type OrderChanges } from './order-changes';
+import { changesBetween } from './order-changes';
 import { acknowledgementBy } from './orders';
 
 export type RevisionChanges = OrderChanges & { revision: number };

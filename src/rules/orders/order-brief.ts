@@ -1,13 +1,13 @@
 // The little of an order that lists and notices need.
 import { isOption } from '../booking/event-status';
 import { type EventFile, wholeSpan } from '../records/event-file';
+import type { FrozenBlock } from '../records/order-fields';
 import { byStart, type Order } from '../records/records';
+import type { Schedule } from '../records/schedule-fields';
 import type { Span } from '../time/property-time';
 import type { Department, StoredStatus } from '../words/vocabulary';
 import { awaitedDepartments, lastDispatched, type OrderState, orderState } from './orders';
 import { mayCarryOn } from './outdating';
-import type { Schedule } from './schedule';
-import type { FrozenBlock } from './snapshot';
 import { isAsOrdered, type Outline, presentStatus, standingOf } from './standing';
 
 /** A device holds thousands, so a name and a head count are there only if the function has its own. */

@@ -2,52 +2,20 @@
 // is new to the event holds no earlier revision, and each reader has their own language.
 import { blockOf, headCount, lineTime } from '../booking/functions';
 import { groupBy } from '../records/group-by';
+import type {
+  ChangedField,
+  ChangedValue,
+  Edit,
+  FrozenBlock,
+  OrderChange,
+  OrderChanges,
+  OrderSnapshot,
+  Place,
+} from '../records/order-fields';
 import { ascending, type Order, sameValue } from '../records/records';
 import type { LocalSpan } from '../time/property-time';
-import type { Department } from '../words/vocabulary';
-import { type FrozenBlock, isWorkOf, type OrderSnapshot, type WorkLine, workLines } from './snapshot';
-
-/** Enough of a function to name it, even once it is gone. */
-export type Place = Pick<FrozenBlock, 'id' | 'name' | 'venueName' | 'localStart' | 'localEnd'>;
-
-const EVENT_FIELDS = ['status', 'pax', 'name', 'clientName', 'clientNote', 'typeName', 'billingNote', 'total'] as const;
-const LEVY_FIELDS = ['service', 'tax', 'payable'] as const;
-const BLOCK_FIELDS = ['venueName', 'setupStyle', 'name', 'note', 'rentalPrice'] as const;
-const LINE_FIELDS = ['quantity', 'time', 'name', 'description', 'note', 'unitPrice'] as const;
-
-export type ChangedField =
-  (typeof EVENT_FIELDS | typeof LEVY_FIELDS | typeof BLOCK_FIELDS | typeof LINE_FIELDS)[number] | 'when' | 'function';
-export type ChangedValue = string | number | LocalSpan | Place | null;
-
-export type Edit = { step: 'changed'; field: ChangedField; was: ChangedValue; is: ChangedValue };
-
-/** Of a line if it has one, else of a function if it has a place, else of the event. */
-export type OrderChange = (Edit | { step: 'added' | 'removed' }) & {
-  place: Place | null;
-  line?: Pick<WorkLine, 'id' | 'name' | 'quantity' | 'time' | 'note' | 'department'>;
-};
-
-export interface OrderChanges {
-  /** The revision that they are measured from. */
-  since: number;
-  /** The event's own first, then function by function, then the whole event's lines. */
-  list: OrderChange[];
-}
-
-const MONEY: ChangedField[] = ['unitPrice', 'rentalPrice', 'total', 'service', 'tax', 'payable', 'billingNote'];
-const OFFICE_ONLY: ChangedField[] = [...MONEY, 'clientName', 'typeName'];
-
-export const isAboutMoney = (change: OrderChange): boolean => change.step === 'changed' && MONEY.includes(change.field);
-
-/** Whether it alters anyone's work. */
-export const altersWork = (change: OrderChange): boolean =>
-  change.step !== 'changed' || !OFFICE_ONLY.includes(change.field);
-
-export function concerns(department: Department, change: OrderChange): boolean {
-  if (!altersWork(change)) return false;
-  if (change.line) return isWorkOf(department, change.line);
-  return change.step === 'changed' && change.field === 'note' ? department === 'setup' : true;
-}
+import { COMPARED } from './change-facts';
+import { workLines } from './snapshot';
 
 type Likeness<Part> = (part: Part) => unknown;
 
@@ -79,14 +47,17 @@ function earlierSelves<Earlier extends { id: string | null }, Later extends { id
   return { selves, gone: [...left] };
 }
 
-const edit = (field: ChangedField, was: ChangedValue, is: ChangedValue): Edit[] =>
-  sameValue(was, is) ? [] : [{ step: 'changed', field, was, is }];
+function edits(part: keyof typeof COMPARED, earlier: object, later: object): Edit[] {
+  return [...COMPARED[part].keys()].flatMap((field): Edit[] => {
+    const [was = null, is = null] = [earlier, later].map(
+      (side: Partial<Record<ChangedField, ChangedValue>>) => side[field],
+    );
+    return sameValue(was, is) ? [] : [{ step: 'changed', field, was, is }];
+  });
+}
 
-const edits = <Field extends ChangedField>(
-  fields: readonly Field[],
-  was: Record<Field, ChangedValue>,
-  is: Record<Field, ChangedValue>,
-): Edit[] => fields.flatMap((field) => edit(field, was[field], is[field]));
+/** Without rates, these say no more than the total does. */
+const LEVIES: ChangedField[] = ['service', 'tax', 'payable'];
 
 const spanOf = ({ localStart, localEnd }: LocalSpan): LocalSpan => ({ localStart, localEnd });
 
@@ -123,15 +94,18 @@ export function changesBetween(earlier: OrderSnapshot, later: OrderSnapshot): Or
       const [was, place] = [blocks.selves.get(is), placeOf(is)];
       if (!was) return [{ step: 'added', place }];
       const followsEvent = was.pax === null && is.pax === null;
-      return [
-        ...edit('when', spanOf(was), spanOf(is)),
-        ...(followsEvent ? [] : edit('pax', headCount(was, earlier), headCount(is, later))),
-        ...edits(BLOCK_FIELDS, was, is),
-      ].map((change) => ({ ...change, place }));
+      const side = (block: FrozenBlock, event: OrderSnapshot) => ({
+        ...block,
+        when: spanOf(block),
+        pax: followsEvent ? null : headCount(block, event),
+      });
+      return edits('block', side(was, earlier), side(is, later)).map((change) => ({ ...change, place }));
     }),
   ];
   const ofLines = lineChanges(earlier, later, (block) => successors.get(block) ?? block);
-  const ofEvent = edits([...EVENT_FIELDS, ...(earlier.rates || later.rates ? LEVY_FIELDS : [])], earlier, later);
+  const ofEvent = edits('event', earlier, later).filter(
+    ({ field }) => earlier.rates || later.rates || !LEVIES.includes(field),
+  );
   const rank = ({ place, line }: OrderChange) => {
     const time = line?.time ?? '';
     return place
@@ -176,8 +150,9 @@ function lineChanges(
     ...now.flatMap((is): OrderChange[] => {
       const was = selves.get(is);
       if (!was) return [{ step: 'added', ...about(is) }];
-      const moved = was.blockId === null && is.blockId === null ? [] : edit('function', was.place, is.place);
-      return [...edits(LINE_FIELDS, was, is), ...moved].map((change) => ({ ...change, ...about(is) }));
+      const ofWholeEvent = was.blockId === null && is.blockId === null;
+      const side = (line: typeof is) => ({ ...line, function: ofWholeEvent ? null : line.place });
+      return edits('line', side(was), side(is)).map((change) => ({ ...change, ...about(is) }));
     }),
   ];
 }

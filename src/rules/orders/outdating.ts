@@ -1,21 +1,21 @@
 // Which changes to an event make its orders untrue.
 import { NIL, v5 as digest } from 'uuid';
-import { bookingRows, type Difference } from '../records/differences';
-import { type BookingEntity, type ChangeKind, declarationOf } from '../records/entities';
+import type { ChangeKind } from '../records/declarations';
+import { contentFields, contentRows } from '../records/declared';
+import type { Difference } from '../records/differences';
+import { type ContentEntity, declarationOf } from '../records/entities';
 import type { EventFile } from '../records/event-file';
-import { defaultsOf, type Input } from '../records/inputs';
+import { defaultsOf, type Commands } from '../records/inputs';
+import type { OrderFields, OutdatingCause } from '../records/order-fields';
 import { ascending, type Order, sameValue } from '../records/records';
 import type { LocalSpan } from '../time/property-time';
-import type { OrderFields } from './order-fields';
 import { datesOf } from './orders';
-
-/** An order that 0.1.0 outdated has the cause `unknown`. */
-export type OutdatingCause = ChangeKind | 'reinstated' | 'revision' | 'restore' | 'unknown';
 
 export const outdatingCauses = (changed: readonly Difference[]): ChangeKind[] =>
   changed.flatMap(({ entity, was, is, fields }) => {
     const declared = declarationOf(entity);
-    return was && is ? fields.flatMap((field) => declared.fields[field]?.outdates ?? []) : (declared.outdates ?? []);
+    if (!declared.onOrders) return [];
+    return was && is ? fields.flatMap((field) => declared.fields[field]?.outdates ?? []) : declared.onOrders;
   });
 
 /** Whether an order's work stands: it is current, or is known to be outdated by billing alone. */
@@ -75,7 +75,7 @@ export function marksAfter(
 export const awaitingApproval = ({ orders }: Pick<EventFile, 'orders'>): Order | undefined =>
   orders.find(({ status, outdated }) => status === 'submitted' && !outdated);
 
-export type Seen = NonNullable<Input<'EventOrder'>['seen']>;
+export type Seen = NonNullable<Commands<'EventOrder'>['seen']>;
 
 /** Travels with a new order, so that the server can tell whether it would make the order that was previewed. */
 export const whatSenderSees = (file: EventFile): Seen => ({
@@ -89,10 +89,10 @@ let lastDigested: { content: string; digest: string } | undefined;
 
 /** Fields at their default are left out, so that a release which adds one does not refuse the orders queued before it. */
 function contentDigest(file: EventFile): string {
-  const values = Object.entries(bookingRows(file)).flatMap(([name, rows]: [string, { id: string }[]]) => {
-    const entity = name as BookingEntity;
+  const values = Object.entries(contentRows(file)).flatMap(([name, rows]: [string, { id: string }[]]) => {
+    const entity = name as ContentEntity;
     const defaults = defaultsOf(entity);
-    const printed = Object.entries(declarationOf(entity).fields).filter(([, { outdates }]) => outdates);
+    const printed = contentFields(entity).filter(([, { outdates }]) => outdates);
     return rows.flatMap((row: Record<string, unknown> & { id: string }) =>
       printed
         .filter(([field]) => !sameValue(row[field], defaults[field]))

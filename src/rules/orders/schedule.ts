@@ -1,41 +1,15 @@
 // Where an event stands now, for operations, who hold no event. The server derives it, beside the frozen orders.
 import { headCount } from '../booking/functions';
+import { presentValues } from '../records/declared';
 import type { EventFile } from '../records/event-file';
 import { hasOrder } from '../records/permissions';
-import { nameOf, type RecordSource } from '../records/record-source';
-import { type Row, sameValue, type Stored } from '../records/records';
-import { addDays, type Times } from '../time/property-time';
-import { type Department, DEPARTMENTS, type StoredStatus } from '../words/vocabulary';
+import type { RecordSource } from '../records/record-source';
+import { sameValue, type Stored } from '../records/records';
+import type { ScheduleFields } from '../records/schedule-fields';
+import { addDays } from '../time/property-time';
+import { type Department, DEPARTMENTS } from '../words/vocabulary';
 
 const DAYS_BACK = 31;
-
-export type ScheduledFunction = Times &
-  Pick<Row<'VenueBlock'>, 'id' | 'name' | 'venueId' | 'setupStyle'> & { venueName: string; pax: number };
-
-export interface Schedule {
-  name: string;
-  status: StoredStatus;
-  functions: ScheduledFunction[];
-  /** Only if functions before this date were left out, which must not be taken for their removal. */
-  cutAt?: string;
-}
-
-interface Audience {
-  /** Those that have been sent an order. */
-  departments: Department[];
-  /** If so, any department may hold a copy, and has to be told to drop it. */
-  wasDefinite: boolean;
-  /** The latest date that it has ever had. Once that is out of reach, so is every copy that was sent. */
-  until: string;
-}
-
-export interface ScheduleFields {
-  eventId: string;
-  /** Null once its reader may no longer know of the event. */
-  schedule: Schedule | null;
-  /** Stays on the server. */
-  audience?: Audience;
-}
 
 /** No client can create a record with this id, which is no UUID. */
 export const scheduleIdOf = (eventId: string): string => `schedule-${eventId}`;
@@ -64,16 +38,16 @@ export function rescheduled(source: Pick<RecordSource, 'get'>, { event, blocks, 
   if (!isDefinite && departments.length === 0)
     return held ? nextSchedule(held, { ...held.fields, schedule: null }) : [];
 
-  const functions = blocks.map((block): ScheduledFunction => {
-    const { id, name, venueId, setupStyle, start, end, localStart, localEnd } = block;
-    const [venueName, pax] = [nameOf(source, venueId), headCount(block, event)];
-    return { id, name, start, end, localStart, localEnd, venueId, venueName, setupStyle, pax };
-  });
+  const functions = blocks.map((block) => ({
+    id: block.id,
+    ...presentValues(source, 'VenueBlock', block),
+    pax: headCount(block, event),
+  }));
   const { wasDefinite = false, until = '' } = held?.fields.audience ?? {};
   const lastDate = blocks.at(-1)?.localStart.slice(0, 10) ?? '';
   return nextSchedule(held, {
     eventId: event.id,
-    schedule: { name: event.name, status: event.status, functions },
+    schedule: { ...presentValues(source, 'Event', event), functions },
     audience: { departments, wasDefinite: wasDefinite || isDefinite, until: lastDate > until ? lastDate : until },
   });
 }

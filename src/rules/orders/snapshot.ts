@@ -1,50 +1,14 @@
 // What an order freezes: every name, clock time and amount that it prints.
-import { formatAmount, lineAmount, type PricedLine } from '../money/money';
-import { type Bill, billOf, type Rates } from '../money/rates';
+import { formatAmount, lineAmount } from '../money/money';
+import { billOf } from '../money/rates';
+import { printedValues } from '../records/declared';
 import type { EventFile } from '../records/event-file';
-import { findRow, lineName, nameOf, type RecordSource } from '../records/record-source';
+import type { FrozenDish, FrozenLine, OrderSnapshot } from '../records/order-fields';
+import { findRow, lineName, type RecordSource } from '../records/record-source';
 import type { Row } from '../records/records';
-import type { Times } from '../time/property-time';
-import type { Department, StoredStatus } from '../words/vocabulary';
+import type { Department } from '../words/vocabulary';
 
 const SNAPSHOT_FORMAT = 3;
-
-interface FrozenPart {
-  /** The block or line that it was taken from. Null in an order that 0.1.0 generated. */
-  id: string | null;
-}
-
-export type FrozenBlock = FrozenPart &
-  Times &
-  Pick<Row<'VenueBlock'>, 'name' | 'pax' | 'setupStyle' | 'note' | 'rentalPrice'> & { venueName: string };
-export type FrozenLine = FrozenPart &
-  PricedLine &
-  Pick<Row<'EventMenuLine'>, 'blockId' | 'time' | 'note'> & { name: string; amount: string };
-
-interface FrozenDish {
-  description: string;
-  /** Missing in an order from before 0.2.1. */
-  menuItemId?: string;
-}
-
-export interface OrderSnapshot extends Bill {
-  format: number;
-  propertyName: string;
-  currency: string;
-  timezone: string;
-  name: string;
-  typeName: string;
-  status: StoredStatus;
-  pax: number;
-  clientName: string;
-  clientNote: string;
-  billingNote: string;
-  ownerName: string;
-  blocks: FrozenBlock[];
-  menu: (FrozenLine & FrozenDish & Pick<Row<'MenuItem'>, 'category'>)[];
-  requirements: (FrozenLine & { department: Department })[];
-  rates: Rates | null;
-}
 
 /** A menu line or a requirement, with the department whose work it is. */
 export type WorkLine = FrozenLine &
@@ -64,28 +28,14 @@ export const workLines = ({ menu, requirements }: OrderSnapshot): WorkLine[] => 
   ...requirements.map((line) => Object.assign({ kind: 'requirements', description: '' } as const, line)),
 ];
 
-/** Who took a step, and when by the hotel's clock. */
-export interface Signature {
-  name: string;
-  at: string;
-}
-
-export type Signatures = { generated: Signature } & Partial<Record<'submitted' | 'approved' | 'rejected', Signature>>;
-
 export function snapshotOf(
   source: RecordSource,
   property: Row<'Property'>,
   file: EventFile & { event: Row<'Event'> },
 ): OrderSnapshot {
-  const { name, status, pax, clientName, clientNote, billingNote, typeId, ownerId, rates } = file.event;
-  const frozenLine = (line: Row<'EventMenuLine'> | Row<'EventRequirement'>): FrozenLine => ({
+  const derived = (line: Row<'EventMenuLine'> | Row<'EventRequirement'>) => ({
     id: line.id,
     name: lineName(source, line),
-    blockId: line.blockId,
-    time: line.time,
-    note: line.note,
-    quantity: line.quantity,
-    unitPrice: line.unitPrice,
     amount: formatAmount(lineAmount(line)),
   });
   return {
@@ -93,35 +43,17 @@ export function snapshotOf(
     propertyName: property.name,
     currency: property.currency,
     timezone: property.timezone,
-    name,
-    typeName: nameOf(source, typeId),
-    status,
-    pax,
-    clientName,
-    clientNote,
-    billingNote,
-    ownerName: nameOf(source, ownerId),
-    blocks: file.blocks.map((block) => ({
-      id: block.id,
-      name: block.name,
-      venueName: nameOf(source, block.venueId),
-      start: block.start,
-      end: block.end,
-      localStart: block.localStart,
-      localEnd: block.localEnd,
-      pax: block.pax,
-      setupStyle: block.setupStyle,
-      note: block.note,
-      rentalPrice: block.rentalPrice,
-    })),
+    ...printedValues(source, 'Event', file.event),
+    blocks: file.blocks.map((block) => ({ id: block.id, ...printedValues(source, 'VenueBlock', block) })),
     menu: file.menu.map((line) => ({
-      ...frozenLine(line),
-      menuItemId: line.menuItemId,
-      category: line.category,
+      ...printedValues(source, 'EventMenuLine', line),
+      ...derived(line),
       description: findRow(source, 'MenuItem', line.menuItemId)?.description ?? '',
     })),
-    requirements: file.requirements.map((line) => ({ ...frozenLine(line), department: line.department })),
-    rates,
-    ...billOf(file, rates, property.currency),
+    requirements: file.requirements.map((line) => ({
+      ...printedValues(source, 'EventRequirement', line),
+      ...derived(line),
+    })),
+    ...billOf(file, file.event.rates, property.currency),
   };
 }

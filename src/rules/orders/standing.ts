@@ -1,10 +1,11 @@
 // An order's functions beside the event's present ones.
 import { headCount } from '../booking/functions';
+import { contentFields } from '../records/declared';
+import type { FrozenBlock } from '../records/order-fields';
 import { type Order, sameValue } from '../records/records';
+import type { Schedule, ScheduledFunction } from '../records/schedule-fields';
 import { earlierFunctions } from './order-changes';
 import { mayCarryOn } from './outdating';
-import type { Schedule, ScheduledFunction } from './schedule';
-import type { FrozenBlock } from './snapshot';
 
 /** When, where and for how many. */
 export type Outline = Omit<ScheduledFunction, 'id' | 'venueId'>;
@@ -15,13 +16,13 @@ export interface Standing {
   present?: Outline;
 }
 
-const factsOf = ({ localStart, localEnd, name, venueName, setupStyle, pax }: Outline) => [
-  [localStart, localEnd],
-  [name, venueName, setupStyle, pax],
-];
+/** Instants only follow from the clock times. */
+const FACTS = contentFields('VenueBlock').flatMap(([field, { operations, prints, kind }]) =>
+  operations === 'asItStands' && kind !== 'instant' ? ((prints === true ? field : prints) as keyof Outline) : [],
+);
 
 export const isAsOrdered = ({ ordered, present }: Standing): boolean =>
-  !!ordered && !!present && sameValue(factsOf(ordered), factsOf(present));
+  !!ordered && !!present && FACTS.every((fact) => sameValue(ordered[fact], present[fact]));
 
 /** With no schedule, as for an event that is long over, the order is all that is known. */
 export function standingOf(order: Order, schedule: Schedule | undefined): Standing[] {

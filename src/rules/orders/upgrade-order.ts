@@ -1,20 +1,37 @@
 import { formatAmount, lineAmount, type PricedLine } from '../money/money';
 import { billOf } from '../money/rates';
+import { contentFields } from '../records/declared';
+import type { ContentEntity } from '../records/entities';
+import { defaultsOf } from '../records/inputs';
+import type { OrderFields, OrderSnapshot, Signatures } from '../records/order-fields';
 import type { Surroundings } from '../records/upgrade';
 import { anchored, firstReleaseClock, firstReleaseLocalTime } from '../time/property-time';
-import type { OrderFields } from './order-fields';
-import type { OrderSnapshot, Signatures } from './snapshot';
+import { keysOf } from '../words/vocabulary';
 
 /** Returns the order itself if it needs nothing. */
 export function upgradeOrder(stored: OrderFields, surroundings: Surroundings): OrderFields {
   let order = stored.snapshot.format === undefined ? toFormat2(stored, surroundings) : stored;
   if (order.snapshot.format === 2) order = { ...order, snapshot: toFormat3(order.snapshot) };
   if (!Object.hasOwn(order, 'changes')) order = { ...order, changes: null, newDates: [] };
-  const { snapshot } = order;
-  const blocks = snapshot.blocks.map((block) => anchored(block, snapshot.timezone));
-  return blocks.every((block, index) => block === snapshot.blocks[index])
-    ? order
-    : { ...order, snapshot: { ...snapshot, blocks } };
+  const held = order.snapshot;
+  const lists = {
+    blocks: filledIn('VenueBlock', held.blocks).map((block) => anchored(block, held.timezone)),
+    menu: filledIn('EventMenuLine', held.menu),
+    requirements: filledIn('EventRequirement', held.requirements),
+  };
+  const [snapshot = held] = filledIn('Event', [held]);
+  const isSame = keysOf(lists).every((list) => lists[list].every((part, index) => part === held[list][index]));
+  return isSame && snapshot === held ? order : { ...order, snapshot: { ...snapshot, ...lists } };
+}
+
+/** A field that was declared after the order was made has its default there, so that it is not taken for a change. */
+function filledIn<Part extends object>(entity: ContentEntity, parts: Part[]): Part[] {
+  const defaults = defaultsOf(entity);
+  const printed = contentFields(entity).filter(([field, { prints }]) => prints === true && field in defaults);
+  return parts.map((part) => {
+    const missing = printed.filter(([field]) => !(field in part)).map(([field]) => [field, defaults[field]] as const);
+    return missing.length > 0 ? { ...part, ...Object.fromEntries(missing) } : part;
+  });
 }
 
 /** Freezes what 0.1.0 worked out each time that it showed an order. */

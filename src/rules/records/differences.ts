@@ -1,33 +1,30 @@
-// How a booking differs from what it was, by the fields that its entities declare.
-import { type BookingEntity, declarationOf } from './entities';
-import type { EventFile } from './event-file';
-import { type Row, sameValue } from './records';
-
-type Rows = { [E in BookingEntity]: Row<E>[] };
-
-export const bookingRows = ({ event, blocks, menu, requirements }: EventFile): Rows => ({
-  Event: event ? [event] : [],
-  VenueBlock: blocks,
-  EventMenuLine: menu,
-  EventRequirement: requirements,
-});
+// How an event's records differ from what they were, by the fields that their entities declare.
+import { valueOf } from './declared';
+import { declarationOf, entitiesThat, type HistoryEntity } from './entities';
+import { liveRows } from './event-file';
+import { type Row, sameValue, type Stored } from './records';
 
 /** One record that was added (no `was`), removed (no `is`) or changed in the named fields. */
-export type Difference<E extends BookingEntity = BookingEntity> = {
+export type Difference<E extends HistoryEntity = HistoryEntity> = {
   [K in E]: { entity: K; was: Row<K> | undefined; is: Row<K> | undefined; fields: string[] };
 }[E];
 
-type AnyRow = Record<string, unknown> & { id: string };
+const WITH_HISTORY = entitiesThat<HistoryEntity>(({ history }) => history);
 
-export function differences(before: EventFile, after: EventFile): Difference[] {
-  const [earlier, later] = [bookingRows(before), bookingRows(after)];
-  return (Object.keys(later) as BookingEntity[]).flatMap((entity) => {
-    const byId = (rows: { id: string }[]) => new Map(rows.map((row) => [row.id, row as AnyRow]));
-    const [wasById, isById] = [byId(earlier[entity]), byId(later[entity])];
+function without(records: readonly Stored[], others: readonly Stored[]): Stored[] {
+  const untouched = new Set(others);
+  return records.filter((record) => !untouched.has(record));
+}
+
+export function differences(before: readonly Stored[], after: readonly Stored[]): Difference[] {
+  const [earlier, later] = [without(before, after), without(after, before)];
+  return WITH_HISTORY.flatMap((entity) => {
+    const byId = (records: Stored[]) => new Map(liveRows(records, entity).map((row) => [row.id, row]));
+    const [wasById, isById] = [byId(earlier), byId(later)];
     const declared = Object.keys(declarationOf(entity).fields);
     return [...new Set([...wasById.keys(), ...isById.keys()])].flatMap((id) => {
       const [was, is] = [wasById.get(id), isById.get(id)];
-      const fields = was && is ? declared.filter((field) => !sameValue(was[field], is[field])) : [];
+      const fields = was && is ? declared.filter((field) => !sameValue(valueOf(was, field), valueOf(is, field))) : [];
       return was && is && fields.length === 0 ? [] : ({ entity, was, is, fields } as Difference);
     });
   });

@@ -1,6 +1,6 @@
-import type { Schedule } from '../orders/schedule';
 import type { Span } from '../time/property-time';
-import { byStart, type Order, type Row, rowsOf, type Stored } from './records';
+import { ascending, type Entity, type Order, type Row, rowsOf, type Stored } from './records';
+import type { Schedule } from './schedule-fields';
 
 /** Everything about one event, in reading order. A device may hold any part without the others. */
 export interface EventFile {
@@ -14,15 +14,20 @@ export interface EventFile {
   schedule?: Schedule;
 }
 
-const live = <T extends { deleted?: boolean; position: number }>(rows: T[]): T[] =>
-  rows.filter((row) => !row.deleted).sort((a, b) => a.position - b.position);
+type Listed = Partial<Span & { deleted: boolean; position: number }>;
+
+/** Those that have not been removed: by their start if they have one, and then as they were added. */
+export function liveRows<E extends Entity>(records: readonly Stored[], entity: E): Row<E>[] {
+  const rows = (rowsOf(records, entity) as (Row<E> & Listed)[]).filter((row) => !row.deleted);
+  return rows.sort((a, b) => ascending(a.start ?? '', b.start ?? '') || (a.position ?? 0) - (b.position ?? 0));
+}
 
 export function eventFile(records: readonly Stored[]): EventFile {
   return {
     event: rowsOf(records, 'Event')[0],
-    blocks: live(rowsOf(records, 'VenueBlock')).sort(byStart),
-    menu: live(rowsOf(records, 'EventMenuLine')),
-    requirements: live(rowsOf(records, 'EventRequirement')),
+    blocks: liveRows(records, 'VenueBlock'),
+    menu: liveRows(records, 'EventMenuLine'),
+    requirements: liveRows(records, 'EventRequirement'),
     orders: rowsOf(records, 'EventOrder').sort((a, b) => a.revision - b.revision),
     acknowledgements: rowsOf(records, 'Acknowledgement'),
     schedule: rowsOf(records, 'EventSchedule')[0]?.schedule ?? undefined,

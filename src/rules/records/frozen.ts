@@ -1,10 +1,8 @@
+import { declarationOf } from './entities';
+import type { Entity, Stored } from './records';
 // What a record freezes is large, and most saves have no use for it. The server keeps it apart until it is looked into.
-import type { Entity, FieldsOf, Stored } from './records';
 
-/** Each of these fields is an object or null, and no save changes it once its record has been created. */
-export const FROZEN: { [E in Entity]?: (keyof FieldsOf[E])[] } = { EventOrder: ['snapshot', 'changes'] };
-
-export const frozenFields = ({ entity }: Pick<Stored, 'entity'>): string[] => FROZEN[entity] ?? [];
+export const frozenFields = ({ entity }: Pick<Stored, 'entity'>): readonly string[] => declarationOf(entity).frozen;
 
 const lengths = new WeakMap<object, number>();
 const standIns = new WeakSet<object>();

@@ -3,27 +3,43 @@ import * as z from 'zod/mini';
 import type { Reading } from '../money/typed-numbers';
 import { type Message, message } from '../words/message';
 import { fieldLabel } from '../words/vocabulary';
-import { declarationOf, ENTITIES, type WritableEntity } from './entities';
+import { type Declared, declarationOf, WRITABLE, type WritableEntity } from './entities';
 import { type FieldRule, problemIn } from './field-rules';
+import type { Change, Entity } from './records';
 import { Refusal } from './refusal';
 
 export type { WritableEntity } from './entities';
 export { type FieldRule, normalEmail, REQUIRED } from './field-rules';
 
-type FieldsDeclared<E extends WritableEntity> = (typeof ENTITIES)[E]['fields'];
-type Rules<E extends WritableEntity> = {
-  -readonly [F in keyof FieldsDeclared<E>]: FieldsDeclared<E>[F] extends { rule: infer Rule } ? Rule : never;
+type FieldRules<E extends WritableEntity> = {
+  -readonly [F in keyof Declared[E]['fields']]: Declared[E]['fields'][F] extends { rule: infer Rule } ? Rule : never;
 };
+type CommandRules<E extends WritableEntity> = Declared[E] extends { commands: infer Rules }
+  ? { -readonly [C in keyof Rules]: Rules[C] }
+  : Record<never, never>;
+type Read<Rules> = z.output<z.ZodMiniObject<Extract<Rules, z.core.$ZodShape>>>;
 
-const mapValues = <From, To>(table: Record<string, From>, change: (value: From) => To): Record<string, To> =>
-  Object.fromEntries(Object.entries(table).map(([key, value]) => [key, change(value)]));
+/** The fields that a client sets. */
+export type Values<E extends WritableEntity> = Read<FieldRules<E>>;
+export type Commands<E extends WritableEntity> = Read<CommandRules<E>>;
+/** On the wire, commands travel among the fields. */
+export type Input<E extends WritableEntity> = Read<FieldRules<E> & CommandRules<E>>;
 
-/** The rule of each field, by entity. */
-export const INPUTS = mapValues<{ fields: Record<string, { rule: FieldRule }> }, object>(ENTITIES, ({ fields }) =>
-  mapValues(fields, ({ rule }) => rule),
-) as { [E in WritableEntity]: Rules<E> };
+export type CheckedChange<E extends WritableEntity = WritableEntity> = {
+  [K in E]: Pick<Change, 'id' | 'version'> & { entity: K; fields: Partial<Values<K>>; commands: Partial<Commands<K>> };
+}[E];
 
-export type Input<E extends WritableEntity> = z.output<z.ZodMiniObject<Extract<Rules<E>, z.core.$ZodShape>>>;
+export const changesTo = <E extends WritableEntity>(changes: readonly CheckedChange[], entity: E) =>
+  changes.filter((change) => change.entity === entity) as CheckedChange<E>[];
+
+/** The rule of each field and command, by entity. */
+export const INPUTS = Object.fromEntries(
+  WRITABLE.map((entity) => {
+    const { fields, commands } = declarationOf(entity);
+    const rules = Object.entries(fields).map(([field, { rule }]) => [field, rule] as const);
+    return [entity, { ...Object.fromEntries(rules), ...commands }];
+  }),
+) as { [E in WritableEntity]: FieldRules<E> & CommandRules<E> };
 
 export const isRecordId = (id: string): boolean => z.regexes.guid.test(id);
 
@@ -41,26 +57,26 @@ export function readField<T>(field: string, rule: FieldRule<T>, value: unknown):
 
 export const emailTaken = (email: string): Message => message('rules.hotel.emailTaken', { email });
 
-/** Checks the fields of a change. A create also gets the default of each field that it leaves out. */
-export function readFields(
+/** Checks what a change sends. A create also gets the default of each field that it leaves out. */
+export function readChange(
   entity: WritableEntity,
-  sent: Record<string, unknown>,
-  creating: boolean,
-): Record<string, unknown> {
+  { id, version, fields: sent }: Omit<Change, 'entity'>,
+): CheckedChange {
   const rules: Record<string, FieldRule> = INPUTS[entity];
   const unknown = Object.keys(sent).find((field) => !Object.hasOwn(rules, field));
   if (unknown !== undefined)
     throw new Refusal('invalid', message('rules.field.unknown', { entity, field: unknown.slice(0, 50) }));
-  return Object.fromEntries(
-    Object.entries(rules)
-      .filter(([field]) => creating || field in sent)
-      .map(([field, rule]) => [field, readField(field, rule, sent[field])] as const)
-      .filter(([, value]) => value !== undefined),
-  );
+  const declared = declarationOf(entity).fields;
+  const read: Record<'fields' | 'commands', Record<string, unknown>> = { fields: {}, commands: {} };
+  for (const [name, rule] of Object.entries(rules)) {
+    const value = version === 0 || name in sent ? readField(name, rule, sent[name]) : undefined;
+    if (value !== undefined) read[name in declared ? 'fields' : 'commands'][name] = value;
+  }
+  return { entity, id, version, ...read } as CheckedChange;
 }
 
 /** What each field reads as until it is given a value. */
-export function defaultsOf(entity: WritableEntity): Record<string, unknown> {
+export function defaultsOf(entity: Entity): Record<string, unknown> {
   const { fields, initial } = declarationOf(entity);
   const declared = Object.entries(fields).flatMap(([field, { rule }]) =>
     rule instanceof z.ZodMiniDefault ? [[field, rule.def.defaultValue] as const] : [],

@@ -1,17 +1,9 @@
 import type { Span } from '../time/property-time';
-import type { StoredStatus } from '../words/vocabulary';
 import { type EventFile, eventFile } from './event-file';
 import { LockIndex } from './lock-index';
+import { type Lock, locksOf } from './locks';
 import { NameIndex } from './name-index';
 import { type Entity, eventIdOf, type Row, rowOf, type Stored } from './records';
-
-/** A live block, with as much of its event as a conflict check needs. */
-export interface Lock extends Span {
-  venueId: string;
-  eventId: string;
-  eventName: string;
-  status: StoredStatus;
-}
 
 /** One property's records, as the rules read them: from SQLite on the server, from memory on a device. */
 export interface RecordSource {
@@ -26,7 +18,7 @@ export interface RecordSource {
   /** The venues that are made of parts. */
   wholeVenues(): Stored[];
   hasEvents(): boolean;
-  /** At least every lock on the venue that starts within the window. The rules decide which of them overlap. */
+  /** At least the lock of every live block in the venue that starts within the window. Ask through `locksOn`. */
   locksStarting(venueId: string, window: Span): Lock[];
 }
 
@@ -151,7 +143,7 @@ export class Overlay implements RecordSource {
   }
 
   locksStarting(venueId: string, window: Span): Lock[] {
-    const unchanged = this.base.locksStarting(venueId, window).filter((lock) => !this.events.has(lock.eventId));
+    const unchanged = this.base.locksStarting(venueId, window).filter((lock) => !this.events.has(lock.holder.id));
     const changed = (this.locksByVenue.get(venueId)?.eventsStarting(window) ?? [])
       .filter((eventId) => this.events.has(eventId))
       .flatMap((eventId) => {
@@ -161,12 +153,3 @@ export class Overlay implements RecordSource {
     return [...unchanged, ...changed];
   }
 }
-
-export const locksOf = (
-  event: Pick<Row<'Event'>, 'id' | 'name' | 'status'>,
-  blocks: readonly (Span & { venueId: string })[],
-  venueId: string,
-): Lock[] =>
-  blocks
-    .filter((block) => block.venueId === venueId)
-    .map(({ start, end }) => ({ start, end, venueId, eventId: event.id, eventName: event.name, status: event.status }));

@@ -1,9 +1,9 @@
-import type { Recorded } from '../history/entries';
-import type { OrderFields } from '../orders/order-fields';
-import type { ScheduleFields } from '../orders/schedule';
 import type { LocalSpan, Span } from '../time/property-time';
 import type { Department } from '../words/vocabulary';
-import type { Input } from './inputs';
+import type { PresentValues } from './declared';
+import type { Values } from './inputs';
+import type { OrderFields } from './order-fields';
+import type { ScheduleFields } from './schedule-fields';
 
 interface InProperty {
   propertyId: string;
@@ -35,20 +35,28 @@ interface Moves {
   replacedMove: ReplacedMove | null;
 }
 
+export interface Recorded {
+  field: string;
+  /** In English, or for a field of the event as it was held. */
+  oldValue: string;
+  newValue: string;
+  /** What a reader's own language is worded from. Releases before 0.2.0 stored none. */
+  values?: { was?: object; is?: object };
+}
+
 export interface FieldsOf {
-  Property: Input<'Property'>;
-  User: Omit<Input<'User'>, 'password' | 'currentPassword'> & InProperty;
-  Venue: Input<'Venue'> & InProperty;
-  EventType: Input<'EventType'> & InProperty;
-  MenuItem: Input<'MenuItem'> & InProperty;
+  Property: Values<'Property'>;
+  User: Values<'User'> & InProperty;
+  Venue: Values<'Venue'> & InProperty;
+  EventType: Values<'EventType'> & InProperty;
+  MenuItem: Values<'MenuItem'> & InProperty;
   /** Is never stored on the server, which makes it from the menu item for operations. */
-  Dish: Pick<Input<'MenuItem'>, 'name' | 'description' | 'active'>;
-  RequirementItem: Input<'RequirementItem'> & InProperty;
-  Event: Required<Omit<Input<'Event'>, 'seenBlocks' | 'seenStatus'>> &
-    InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
-  VenueBlock: Input<'VenueBlock'> & LocalSpan & Positioned & Moves;
-  EventMenuLine: Input<'EventMenuLine'> & Pick<Input<'MenuItem'>, 'category'> & Positioned;
-  EventRequirement: Input<'EventRequirement'> & Positioned;
+  Dish: PresentValues<'MenuItem'>;
+  RequirementItem: Values<'RequirementItem'> & InProperty;
+  Event: Required<Values<'Event'>> & InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
+  VenueBlock: Values<'VenueBlock'> & LocalSpan & Positioned & Moves;
+  EventMenuLine: Values<'EventMenuLine'> & Pick<Values<'MenuItem'>, 'category'> & Positioned;
+  EventRequirement: Values<'EventRequirement'> & Positioned;
   EventOrder: OrderFields;
   EventSchedule: ScheduleFields;
   Acknowledgement: { eventId: string; eventOrderId: string; department: Department; userId: string; at: string };

@@ -1,12 +1,11 @@
 // What follows for each event once a save's changes are in: status rules, pax, conflicts, history and its orders.
 import { clashesOf, clashMessage } from '../booking/conflicts';
 import { isOption, nextStatuses, shownStatus } from '../booking/event-status';
-import { leftBehind, type SeenBlocks } from '../booking/left-behind';
+import { leftBehind } from '../booking/left-behind';
 import { historyOf } from '../history/entries';
-import { differences } from '../records/differences';
 import { type EventFile, eventFile, wholeSpan } from '../records/event-file';
-import type { Lock } from '../records/record-source';
-import type { Change } from '../records/records';
+import { changesTo, type CheckedChange } from '../records/inputs';
+import type { Lock } from '../records/locks';
 import { Refusal } from '../records/refusal';
 import { todayAt } from '../time/property-time';
 import { message } from '../words/message';
@@ -15,24 +14,27 @@ import { checkLineBlocks, followHeadCounts } from './save-lines';
 import { markOrders } from './save-orders';
 import type { Saving } from './saving';
 
-export function settleEvents(saving: Saving, edits: readonly Change[]): void {
+type EventEdits = readonly CheckedChange<'Event'>[];
+
+export function settleEvents(saving: Saving, edits: readonly CheckedChange[]): void {
   const events = saving.after.changedEventIds().map((id) => {
     const before = eventFile(saving.before.ofEvent(id));
     return { id, before, promoted: before.event?.status !== 'definite' };
   });
   // Events that were already definite keep their rooms, so the others hold nothing until their turn has come.
   const waiting = new Set(events.filter(({ promoted }) => promoted).map(({ id }) => id));
+  const eventEdits = changesTo(edits, 'Event');
   const quantitiesSet = new Set(edits.filter(({ fields }) => 'quantity' in fields).map(({ id }) => id));
 
   for (const { id, before } of events.sort((a, b) => Number(a.promoted) - Number(b.promoted))) {
     const edited = saving.file(id);
     if (edited.blocks.length === 0) throw new Refusal('invalid', message('rules.event.needsBlock'));
     checkLineBlocks(saving, before, edited);
-    checkNoneLeftBehind(before, edited, edits);
-    checkStatusSeen(before, edited, edits);
+    checkNoneLeftBehind(before, edited, eventEdits);
+    checkStatusSeen(before, edited, eventEdits);
     moveStatus(saving, id, before);
     followHeadCounts(saving, before, edited, quantitiesSet);
-    for (const difference of differences(before, saving.file(id)))
+    for (const difference of saving.differences(id))
       for (const entry of historyOf(saving.after, difference)) saving.log({ eventId: id, ...entry });
     const clashes = findClashes(saving, id, waiting);
     if (clashes.length > 0) settleClashes(saving, id, before, clashes);
@@ -41,16 +43,16 @@ export function settleEvents(saving: Saving, edits: readonly Change[]): void {
   }
 }
 
-function checkNoneLeftBehind(before: EventFile, { event, blocks }: EventFile, edits: readonly Change[]): void {
-  const seen = edits.find(({ id }) => id === event?.id)?.fields['seenBlocks'] as SeenBlocks | undefined;
+function checkNoneLeftBehind(before: EventFile, { event, blocks }: EventFile, edits: EventEdits): void {
+  const seen = edits.find(({ id }) => id === event?.id)?.commands.seenBlocks;
   const problem = event && seen && leftBehind(event.name, seen, { before: before.blocks, after: blocks });
   if (problem) throw new Refusal('outdated', problem);
 }
 
 /** Nobody undoes a sale or its end without having seen it. An option can be overwritten, since nothing rests on it. */
-function checkStatusSeen({ event: was }: EventFile, { event: is }: EventFile, edits: readonly Change[]): void {
+function checkStatusSeen({ event: was }: EventFile, { event: is }: EventFile, edits: EventEdits): void {
   if (!was || isOption(was.status) || is?.status === was.status) return;
-  const seen = edits.find(({ id, fields }) => id === was.id && 'seenStatus' in fields)?.fields['seenStatus'];
+  const seen = edits.find(({ id, commands }) => id === was.id && commands.seenStatus)?.commands.seenStatus;
   if (seen === undefined || seen === was.status) return;
   const status = message(`terms.status.${was.status}`);
   throw new Refusal('outdated', message('events.status.unseen', { name: was.name, status }));
@@ -72,7 +74,7 @@ function findClashes(saving: Saving, id: string, waiting: Set<string>): Lock[] {
   const { blocks } = saving.file(id);
   const claimed = waiting.has(id) ? blocks : blocks.filter((block) => saving.after.written.has(block.id));
   const { status } = saving.require('Event', id);
-  return clashesOf(saving.after, { id, status, blocks: claimed }).filter((lock) => !waiting.has(lock.eventId));
+  return clashesOf(saving.after, { id, status, blocks: claimed }).filter((lock) => !waiting.has(lock.holder.id));
 }
 
 function settleClashes(saving: Saving, id: string, before: EventFile, clashes: Lock[]): void {

@@ -7,6 +7,10 @@ import { Refusal } from '../records/refusal';
 import { distinct, type Message, message } from '../words/message';
 import type { Saving } from './saving';
 
+export function checkNamed({ requirementItemId, customName }: Row<'EventRequirement'>): void {
+  if (requirementItemId === null && customName === null) throw new Refusal('invalid', message('rules.line.needsName'));
+}
+
 /** Nothing cascades: whoever removes a block says what becomes of its lines. */
 export function checkLineBlocks({ after: source }: Saving, before: EventFile, after: EventFile): void {
   const strays = [...after.menu, ...after.requirements].filter(

@@ -21,21 +21,21 @@ import {
   takesAcknowledgements,
   whatSenderSees,
 } from '../orders/outdating';
-import { type Signature, snapshotOf } from '../orders/snapshot';
-import { differences } from '../records/differences';
+import { snapshotOf } from '../orders/snapshot';
 import type { EventFile } from '../records/event-file';
 import { frozenLength } from '../records/frozen';
-import type { Input } from '../records/inputs';
+import type { CheckedChange, Values } from '../records/inputs';
 import { LIMITS } from '../records/limits';
-import type { Change, Order } from '../records/records';
+import type { Signature } from '../records/order-fields';
+import type { Order } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { clockAt, localTimeAt } from '../time/property-time';
 import { message } from '../words/message';
 import type { OrderStatus } from '../words/vocabulary';
 import type { Saving } from './saving';
 
-export function generateOrder(saving: Saving, { id, fields }: Change): void {
-  const { eventId, seen, ...rest } = fields as Input<'EventOrder'>;
+export function generateOrder(saving: Saving, { id, fields, commands: { seen } }: CheckedChange<'EventOrder'>): void {
+  const { eventId, ...rest } = fields as Values<'EventOrder'>;
   if (Object.keys(rest).length > 0) throw new Refusal('invalid', message('rules.order.namesOnlyEvent'));
   const event = saving.require('Event', eventId);
   if (isClosed(event.status))
@@ -96,9 +96,9 @@ function numberFor({ context, property }: Saving, latest: Order | undefined): st
   return `EO-${year}-${String(context.registry.takeOrderNumber(year)).padStart(4, '0')}`;
 }
 
-export function advanceOrder(saving: Saving, { id, fields }: Change): void {
+export function advanceOrder(saving: Saving, { id, fields, commands: { seen } }: CheckedChange<'EventOrder'>): void {
   const order = saving.require('EventOrder', id);
-  const { status, comment: typed, seen } = fields as Partial<Input<'EventOrder'>>;
+  const { status, comment: typed } = fields;
   if (seen) throw new Refusal('invalid', message('rules.order.seenOnlyWhenNew'));
   const comment = typed?.trim() ?? '';
   const { actor, now } = saving.context;
@@ -135,9 +135,9 @@ export function advanceOrder(saving: Saving, { id, fields }: Change): void {
   }
 }
 
-export function acknowledgeOrder(saving: Saving, { id, version, fields }: Change): void {
+export function acknowledgeOrder(saving: Saving, { id, version, fields }: CheckedChange<'Acknowledgement'>): void {
   if (version > 0) throw new Refusal('invalid', message('rules.order.acknowledgementFixed'));
-  const order = saving.require('EventOrder', (fields as Input<'Acknowledgement'>).eventOrderId);
+  const order = saving.require('EventOrder', (fields as Values<'Acknowledgement'>).eventOrderId);
   const { department, id: userId } = saving.context.actor;
   if (order.status !== 'dispatched') throw new Refusal('bad_transition', message('rules.order.notDispatched'));
   if (!order.departments.includes(department)) throw new Refusal('forbidden', message('rules.order.otherDepartment'));
@@ -172,7 +172,7 @@ function requireCurrent(
 export function markOrders(saving: Saving, eventId: string, before: EventFile): void {
   if (before.orders.length === 0) return;
   const after = saving.file(eventId);
-  const causes = outdatingCauses(differences(before, after));
+  const causes = outdatingCauses(saving.differences(eventId));
   const cancelled = isClosed(saving.require('Event', eventId).status);
   if (causes.length === 0) return;
   mark(saving, unreplaced(before.orders), {

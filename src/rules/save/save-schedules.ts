@@ -1,5 +1,6 @@
 // Keeps operations' schedules in step with what a save has changed.
 import { earliestScheduled, heldSchedule, nextSchedule, rescheduled } from '../orders/schedule';
+import { locksOn } from '../records/locks';
 import { findRow } from '../records/record-source';
 import { rowsOf, type Stored } from '../records/records';
 import { addDays, clockAt, LAST_DATE } from '../time/property-time';
@@ -20,8 +21,8 @@ function withRenamedVenues({ before, after, context, property }: Saving): Stored
   if (names.size === 0) return [];
   // A day's margin at each end covers every time zone.
   const start = addDays(earliestScheduled(clockAt(context.now, property.timezone).date), -1);
-  const locks = [...names.keys()].flatMap((id) => before.locksStarting(id, { start, end: addDays(LAST_DATE, 2) }));
-  return [...new Set(locks.map(({ eventId }) => eventId))].flatMap((eventId) => {
+  const locks = [...names.keys()].flatMap((id) => locksOn(before, id, { start, end: addDays(LAST_DATE, 2) }));
+  return [...new Set(locks.map(({ holder }) => holder.id))].flatMap((eventId) => {
     const held = after.hasChanged(eventId) ? undefined : heldSchedule(before, eventId);
     if (!held?.fields.schedule) return [];
     const { schedule } = held.fields;

@@ -1,7 +1,8 @@
 // What must hold for venues once a save's changes are in.
-import { type LockSource, LONGEST_BLOCK_MINUTES, minutesLater, rivalLocks } from '../booking/conflicts';
+import { rivalLocks } from '../booking/conflicts';
 import { isClosed } from '../booking/event-status';
 import { venuesSharing } from '../booking/rooms';
+import { locksOn, type LockSource } from '../records/locks';
 import { findRow, type RecordSource } from '../records/record-source';
 import { type Row, rowsOf, sameValue } from '../records/records';
 import { Refusal } from '../records/refusal';
@@ -10,8 +11,7 @@ import { addDays, clockAt, LAST_DATE } from '../time/property-time';
 import { distinct, type Message, message } from '../words/message';
 import type { Saving } from './saving';
 
-/** Every block that has not ended starts within it. */
-const stillToCome = (now: string) => ({ start: minutesLater(now, -LONGEST_BLOCK_MINUTES), end: addDays(LAST_DATE, 2) });
+const stillToCome = (now: string) => ({ start: now, end: addDays(LAST_DATE, 2) });
 
 type Named = Pick<Row<'Venue'>, 'id' | 'name' | 'active'>;
 
@@ -28,7 +28,7 @@ export function retiredTwinOf<Other extends Named>(
   const key = nameKey(venue.name);
   if (was && nameKey(was.name) === key && (was.active || !venue.active)) return undefined;
   const isBooked = (venueId: string) =>
-    source.locksStarting(venueId, stillToCome(now)).some(({ status, end }) => !isClosed(status) && end > now);
+    locksOn(source, venueId, stillToCome(now)).some(({ status }) => !isClosed(status));
   return others.find(({ id, name, active }) => !active && id !== venue.id && nameKey(name) === key && isBooked(id));
 }
 
@@ -75,15 +75,14 @@ export function checkSharedRooms(saving: Saving): void {
   const pairs = redivided(saving).flatMap(({ id }) => {
     const sharedBefore = venuesSharing(id, rowsOf(before.wholeVenues(), 'Venue'));
     const stands = ({ status, end }: { status: string; end: string }) => status === 'definite' && end > context.now;
-    return after
-      .locksStarting(id, stillToCome(context.now))
+    return locksOn(after, id, stillToCome(context.now))
       .filter(stands)
       .flatMap((lock) =>
-        rivalLocks(after, lock.eventId, [lock])
+        rivalLocks(after, lock.holder.id, [lock])
           .filter((rival) => stands(rival) && !sharedBefore.includes(rival.venueId))
           .map((rival) => {
             const { date } = clockAt(lock.start, saving.property.timezone);
-            return message('rules.parts.pair', { first: lock.eventName, second: rival.eventName, date });
+            return message('rules.parts.pair', { first: lock.holder.name, second: rival.holder.name, date });
           }),
       );
   });

@@ -1,7 +1,9 @@
+import { type Difference, differences } from '../records/differences';
 import type { WritableEntity } from '../records/entities';
 import { type EventFile, eventFile } from '../records/event-file';
 import { LIMITS } from '../records/limits';
-import { findRow, type Lock, Overlay, type RecordSource } from '../records/record-source';
+import type { Lock } from '../records/locks';
+import { findRow, Overlay, type RecordSource } from '../records/record-source';
 import {
   type Actor,
   type Entity,
@@ -66,6 +68,10 @@ export class Saving {
     return file;
   }
 
+  differences(eventId: string): Difference[] {
+    return differences(this.before.ofEvent(eventId), this.after.ofEvent(eventId));
+  }
+
   write<E extends Entity>(entity: E, id: string, fields: FieldsOf[E]): void {
     this.after.put({ entity, id, version: (this.before.get(id)?.version ?? 0) + 1, fields } as Stored);
     if (this.after.written.size > LIMITS.recordsWritten) throw tooMuchWork();
@@ -75,7 +81,7 @@ export class Saving {
   patch<E extends Entity>(entity: E, id: string, patch: Partial<FieldsOf[E]>): void {
     const held: Record<string, unknown> = { ...this.after.get(id)?.fields };
     if (Object.entries(patch).every(([field, value]) => sameValue(held[field], value))) return;
-    const stamp = entity === 'Event' ? { updatedAt: this.context.now } : {};
+    const stamp = 'updatedAt' in held ? { updatedAt: this.context.now } : {};
     this.write(entity, id, { ...held, ...patch, ...stamp } as FieldsOf[E]);
   }
 

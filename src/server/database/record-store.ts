@@ -1,6 +1,8 @@
-import { deferred, FROZEN, frozenFields, isDeferred } from '../../rules/records/frozen';
+import { entitiesThat } from '../../rules/records/entities';
+import { deferred, frozenFields, isDeferred } from '../../rules/records/frozen';
+import { blockLock, type Lock } from '../../rules/records/locks';
 import { nameKeyOf } from '../../rules/records/name-index';
-import type { Lock, RecordSource } from '../../rules/records/record-source';
+import type { RecordSource } from '../../rules/records/record-source';
 import { type Entity, eventIdOf, type Stored } from '../../rules/records/records';
 import type { Registry } from '../../rules/save/saving';
 import type { Span } from '../../rules/time/property-time';
@@ -8,7 +10,7 @@ import type { Connection } from './connection';
 import type { Epochs } from './epochs';
 import { FOR_BOOKERS, FOR_OPERATIONS } from './schema';
 
-const FREEZES = `entity IN ('${Object.keys(FROZEN).join("', '")}')`;
+const FREEZES = `entity IN ('${entitiesThat(({ frozen }) => frozen.length > 0).join("', '")}')`;
 
 // Records are built as JSON in SQL, so that a page is sent without being parsed. Ids and entities need no escaping.
 const recordJson = (frozenAs: 'value' | 'length') =>
@@ -154,14 +156,15 @@ export class RecordStore implements RecordSource, Registry {
 
   locksStarting(venueId: string, window: Span): Lock[] {
     return this.connection
-      .sql<Lock>(
+      .sql<Omit<Lock, 'holder'> & { id: string; name: string }>(
         `SELECT block.fields ->> 'venueId' AS venueId, block.fields ->> 'start' AS start, block.fields ->> 'end' AS "end",
-                event.id AS eventId, event.fields ->> 'name' AS eventName, event.fields ->> 'status' AS status
+                event.id AS id, event.fields ->> 'name' AS name, event.fields ->> 'status' AS status
          FROM records block INDEXED BY blocks_by_venue JOIN records event ON event.id = block.event_id
          WHERE block.entity = 'VenueBlock' AND block.property_id = ? AND block.fields ->> 'venueId' = ?
            AND block.fields ->> 'start' BETWEEN ? AND ? AND block.fields ->> 'deleted' IS NULL`,
       )
-      .all(this.propertyId, venueId, window.start, window.end);
+      .all(this.propertyId, venueId, window.start, window.end)
+      .map((row) => blockLock(row, row));
   }
 
   /** Reads one record at a time, and lets the caller write in between. */

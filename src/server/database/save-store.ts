@@ -1,5 +1,5 @@
 import { LIMITS } from '../../rules/records/limits';
-import type { Lock } from '../../rules/records/record-source';
+import type { Lock } from '../../rules/records/locks';
 import type { Entity, Stored } from '../../rules/records/records';
 import { tooMuchWork } from '../../rules/save/save-limits';
 import type { Span } from '../../rules/time/property-time';

@@ -1,4 +1,4 @@
-import { OPERATIONS_ENTITIES } from '../../rules/records/permissions';
+import { OPERATIONS_ENTITIES } from '../../rules/records/readers';
 
 export const FOR_OPERATIONS = `entity IN (${OPERATIONS_ENTITIES.map((entity) => `'${entity}'`).join(', ')})`;
 export const FOR_BOOKERS = `entity <> 'EventSchedule'`;

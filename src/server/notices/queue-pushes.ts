@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { LONGEST_BLOCK_MINUTES, minutesLater } from '../../rules/booking/conflicts';
+import { LONGEST_BLOCK_MINUTES, minutesLater } from '../../rules/records/locks';
 import type { Account } from '../database/account-store';
 import type { Database } from '../database/database';
 import type { Subscription } from '../database/push-store';

@@ -1,5 +1,6 @@
 // How a file's rows differ from the event that the hotel has. A cell that is empty, or not in the file, differs from nothing.
-import { valueInWords } from '../../rules/history/in-words';
+import { TEXT, valueInWords } from '../../rules/history/value-words';
+import { BLOCK_FIELDS, EVENT_FIELDS } from '../../rules/records/booking-fields';
 import type { EventFile } from '../../rules/records/event-file';
 import { normalEmail } from '../../rules/records/inputs';
 import { nameOf, type RecordSource } from '../../rules/records/record-source';
@@ -42,9 +43,9 @@ export function differences(
   owners: ReadonlyMap<string, string>,
 ): Words[] {
   if (!event) return [];
-  function compare(column: Field, filed: Value, held: Value): Words[] {
+  function compare(column: Field, filed: Value, held: Value, kind = TEXT): Words[] {
     if (filed === null || filed === undefined || nameKey(String(filed)) === nameKey(String(held ?? ''))) return [];
-    return [differs(titleOf(column), valueInWords(source, column, filed), valueInWords(source, column, held))];
+    return [differs(titleOf(column), valueInWords(source, kind, filed), valueInWords(source, kind, held))];
   }
   const where = (placed: Placed) => formatted('dots', [nameOf(source, placed.venueId), spanOf(placed)]);
 
@@ -57,7 +58,7 @@ export function differences(
       ...compare('functionName', row.values.functionName, block.name),
       ...compare('functionPax', row.values.functionPax, block.pax ?? pax),
       ...compare('setupStyle', row.values.setupStyle, block.setupStyle),
-      ...compare('rentalPrice', row.values.rentalPrice, block.rentalPrice),
+      ...compare('rentalPrice', row.values.rentalPrice, block.rentalPrice, BLOCK_FIELDS.rentalPrice),
     ];
     return blocks.length > 1 ? lines.map((line) => formatted('dots', [where(block), line])) : lines;
   }
@@ -69,9 +70,9 @@ export function differences(
     ...compare('clientName', cells.clientName, event.clientName),
     ...compare('clientNote', cells.clientNote, event.clientNote),
     ...compare('type', cells.type, nameOf(source, event.typeId)),
-    ...compare('status', cells.status, event.status),
+    ...compare('status', cells.status, event.status, EVENT_FIELDS.status),
     ...compare('pax', cells.pax, event.pax),
-    ...compare('optionDate', cells.optionDate, event.optionDate),
+    ...compare('optionDate', cells.optionDate, event.optionDate, EVENT_FIELDS.optionDate),
     ...compare('owner', ownerId && nameOf(source, ownerId), nameOf(source, event.ownerId)),
     ...functions.flatMap((row) => ofFunction(row, pairs.get(row), event.pax)),
     ...[...left].map((block) => message('sheets.plan.onlyHeld', { what: where(block) })),

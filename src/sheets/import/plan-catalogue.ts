@@ -1,5 +1,6 @@
 // Rows are matched to a catalogue's entries by name.
-import { valueInWords } from '../../rules/history/in-words';
+import { TEXT, valueInWords } from '../../rules/history/value-words';
+import { fieldOf } from '../../rules/records/declared';
 import { groupBy } from '../../rules/records/group-by';
 import { INPUTS } from '../../rules/records/inputs';
 import { type Row, sameValue } from '../../rules/records/records';
@@ -85,9 +86,10 @@ function listChanges({ plan, records, hotel }: Planning, changes: EntryChange[])
     const was = hotel.source.get(change.id)?.fields as Fields | undefined;
     const details = Object.entries(change.fields).flatMap(([field, value]): Words[] => {
       const label = fieldLabel(field);
+      const declared = fieldOf(change.entity as (typeof ENTITY)[CatalogueKind], field) ?? TEXT;
       const isEmpty = (held: unknown) =>
         held === '' || (typeof held === 'object' && Object.keys(held ?? {}).length === 0);
-      const inWords = (held: unknown) => (isEmpty(held) ? '–' : valueInWords(records, field, held));
+      const inWords = (held: unknown) => (isEmpty(held) ? '–' : valueInWords(records, declared, held));
       if (was) return [message('sheets.plan.changed', { label, was: inWords(was[field]), is: inWords(value) })];
       const goesWithoutSaying = field === 'name' || (field === 'active' && value) || isEmpty(value);
       return goesWithoutSaying ? [] : [message('rules.field.labelled', { label, text: inWords(value) })];

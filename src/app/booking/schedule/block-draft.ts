@@ -1,5 +1,6 @@
 import { computed } from '@angular/core';
 import type { FieldsToSend } from '../../../rules/records/changes';
+import { copiedValues, fieldOf } from '../../../rules/records/declared';
 import { INPUTS } from '../../../rules/records/inputs';
 import { findRow } from '../../../rules/records/record-source';
 import { ascending, type Row } from '../../../rules/records/records';
@@ -21,7 +22,7 @@ import type { Draft } from '../draft-list';
 export type Place = TypedSpan & { venueId: string };
 
 /** What a block starts from. Without a rental, it has its venue's usual one. */
-type Start = Place & Partial<Pick<Row<'VenueBlock'>, 'name' | 'pax' | 'setupStyle' | 'note' | 'rentalPrice'>>;
+type Start = Place & Partial<Row<'VenueBlock'>>;
 
 const TIME_PARTS = ['date', 'startTime', 'endTime'] as const;
 const PARTS = ['venueId', ...TIME_PARTS] as const;
@@ -136,9 +137,15 @@ export class BlockDraft implements Draft {
   }
 
   copyOn(date: string): BlockDraft {
-    const { name, setupStyle, note, rentalPrice } = this.fields;
-    const details = { name: name.typed(), pax: this.pax(), setupStyle: setupStyle.typed(), note: note.typed() };
-    const copy = new BlockDraft({ ...this.place(), ...details, date, rentalPrice: rentalPrice.value() }, this.hotel);
+    // Text comes along as it was typed, even if it is too long to save.
+    const shown = Object.entries(this.fields).map(([name, field]) => {
+      const kind = fieldOf('VenueBlock', name)?.kind;
+      return [name, kind === 'text' || kind === 'note' ? field.typed() : field.value()] as const;
+    });
+    const copy = new BlockDraft(
+      { ...copiedValues('VenueBlock', Object.fromEntries(shown)), ...this.place(), date },
+      this.hotel,
+    );
     copy.keepLength();
     return copy;
   }

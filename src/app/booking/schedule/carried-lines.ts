@@ -1,6 +1,7 @@
 import { computed, type Signal, signal } from '@angular/core';
 import { blockOf, countedBy, headCount } from '../../../rules/booking/functions';
 import { changeTo } from '../../../rules/records/changes';
+import { copiedValues } from '../../../rules/records/declared';
 import type { EventFile } from '../../../rules/records/event-file';
 import { INPUTS } from '../../../rules/records/inputs';
 import { findRow, lineName } from '../../../rules/records/record-source';
@@ -26,11 +27,6 @@ export interface CarriedLine {
 
 const entityOf = (line: StoredLine) => ('menuItemId' in line ? 'EventMenuLine' : 'EventRequirement');
 const timeField = (time: Given<string | null>) => optionalField(INPUTS.EventMenuLine.time, time);
-
-const itemOf = (line: StoredLine) =>
-  'menuItemId' in line
-    ? { menuItemId: line.menuItemId, category: line.category }
-    : { requirementItemId: line.requirementItemId, customName: line.customName, department: line.department };
 
 /** An event's lines, which the booking form copies, moves and removes along with their functions. */
 export class CarriedLines {
@@ -116,9 +112,14 @@ export class CarriedLines {
           ...(time?.changed() && { time: time.value() }),
         });
       }
-      const { eventId, unitPrice, note } = stored;
       const quantity = follows ? headCountOf(follows === 'function' ? blockId : null) : stored.quantity;
-      const fields = { ...itemOf(stored), eventId, blockId, quantity, unitPrice, note, time: time?.value() ?? null };
+      const fields = {
+        ...copiedValues(entityOf(stored), stored),
+        eventId: stored.eventId,
+        blockId,
+        quantity,
+        time: time?.value() ?? null,
+      };
       return changeTo(entityOf(stored), { id, version: 0 }, fields);
     });
     return [...removals, ...writes];

@@ -1,0 +1,49 @@
+// Who holds a venue, and when.
+import { MINUTE_MS, overlaps, type Span } from '../time/property-time';
+import type { StoredStatus } from '../words/vocabulary';
+import type { RecordSource } from './record-source';
+import type { Row } from './records';
+
+export interface Holder {
+  entity: 'Event';
+  id: string;
+  name: string;
+}
+
+export interface Lock extends Span {
+  venueId: string;
+  holder: Holder;
+  /** How firmly the venue is held. */
+  status: StoredStatus;
+}
+
+export type LockSource = Pick<RecordSource, 'wholeVenues' | 'locksStarting'>;
+
+// 30 hours by the clock, and room for any clock change in between.
+export const LONGEST_BLOCK_MINUTES = 34 * 60;
+
+export const minutesLater = (instant: string, minutes: number): string =>
+  new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
+
+export const blockLock = (
+  { id, name, status }: Pick<Row<'Event'>, 'id' | 'name' | 'status'>,
+  { venueId, start, end }: Span & { venueId: string },
+): Lock => ({ venueId, start, end, holder: { entity: 'Event', id, name }, status });
+
+export const locksOf = (
+  event: Pick<Row<'Event'>, 'id' | 'name' | 'status'>,
+  blocks: readonly (Span & { venueId: string })[],
+  venueId: string,
+): Lock[] => blocks.filter((block) => block.venueId === venueId).map((block) => blockLock(event, block));
+
+/** How each kind of holder is found: at least its locks on the venue that overlap the span. */
+const FINDERS: Record<Holder['entity'], (source: LockSource, venueId: string, span: Span) => Lock[]> = {
+  Event: (source, venueId, { start, end }) =>
+    source.locksStarting(venueId, { start: minutesLater(start, -LONGEST_BLOCK_MINUTES), end }),
+};
+
+/** The one way in which the rules ask. It includes the locks of cancelled and lost events. */
+export const locksOn = (source: LockSource, venueId: string, span: Span): Lock[] =>
+  Object.values(FINDERS)
+    .flatMap((find) => find(source, venueId, span))
+    .filter((lock) => overlaps(lock, span));

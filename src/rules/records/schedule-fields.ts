@@ -1,0 +1,29 @@
+// An event's schedule as it is stored.
+import type { Department } from '../words/vocabulary';
+import type { PresentValues } from './declared';
+
+/** Its `pax` is its head count, which may be the event's. */
+export type ScheduledFunction = Omit<PresentValues<'VenueBlock'>, 'pax'> & { id: string; pax: number };
+
+export interface Schedule extends PresentValues<'Event'> {
+  functions: ScheduledFunction[];
+  /** Only if functions before this date were left out, which must not be taken for their removal. */
+  cutAt?: string;
+}
+
+interface Audience {
+  /** Those that have been sent an order. */
+  departments: Department[];
+  /** If so, any department may hold a copy, and has to be told to drop it. */
+  wasDefinite: boolean;
+  /** The latest date that it has ever had. Once that is out of reach, so is every copy that was sent. */
+  until: string;
+}
+
+export interface ScheduleFields {
+  eventId: string;
+  /** Null once its reader may no longer know of the event. */
+  schedule: Schedule | null;
+  /** Stays on the server. */
+  audience?: Audience;
+}

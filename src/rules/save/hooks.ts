@@ -1,0 +1,73 @@
+// What is particular to each entity in a save. An entity with no hooks is saved by its declaration alone.
+import type { Writer } from '../records/declarations';
+import type { WritableEntity } from '../records/entities';
+import type { CheckedChange, Values } from '../records/inputs';
+import type { Actor, Change, FieldsOf, Row } from '../records/records';
+import { Refusal } from '../records/refusal';
+import { message } from '../words/message';
+import { checkProperty, checkUsers, isOwnPassword } from './save-admin';
+import { noteMove, withTimes } from './save-blocks';
+import { checkNamed } from './save-lines';
+import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
+import { checkParts, checkRetiredNames, checkSharedRooms } from './save-venues';
+import type { Saving } from './saving';
+
+/** In the order in which a save calls them. */
+interface Hooks<E extends WritableEntity> {
+  /** Who may make this change, if not the declared writers. */
+  writersOf?(change: Change, actor: Actor): Writer | 'approvers' | 'anyone' | undefined;
+  /** What a create is taken to have sent, unless it says otherwise. */
+  presumed?(actor: Actor): Partial<Values<E>>;
+  /** The sent fields as they are to be stored. */
+  prepare?(saving: Saving, sent: Partial<Values<E>>): Partial<FieldsOf[E]>;
+  /** What a new record gets from the moment and from other records, unless its create says otherwise. */
+  starting?(saving: Saving, sent: Values<E>): Partial<FieldsOf[E]>;
+  patched?(saving: Saving, was: Row<E>, versionSeen: number): void;
+  /** Checks one record as merged. */
+  checkRecord?(row: Row<E>): void;
+  /** Runs once in every save, when all its edits are in. */
+  checkEdited?(saving: Saving): void;
+  /** Runs once in every save, when its events are settled too. */
+  checkSettled?(saving: Saving): void;
+  /** Applies a change in place of the plain write. Steps come last, so that they meet the event as the save leaves it. */
+  step?(saving: Saving, change: CheckedChange<E>): void;
+}
+
+const HOOKS: { [E in WritableEntity]: Hooks<E> } = {
+  Property: {
+    starting() {
+      throw new Refusal('forbidden', message('rules.hotel.addedByCommand'));
+    },
+    checkEdited: checkProperty,
+  },
+  User: {
+    writersOf: (change, actor) => (isOwnPassword(change, actor) ? 'anyone' : undefined),
+    checkEdited: checkUsers,
+  },
+  Venue: {
+    checkEdited(saving) {
+      checkRetiredNames(saving);
+      checkParts(saving);
+    },
+    checkSettled: checkSharedRooms,
+  },
+  EventType: {},
+  MenuItem: {},
+  RequirementItem: {},
+  Event: {
+    presumed: ({ id }) => ({ ownerId: id }),
+    starting: ({ context: { now }, property }) => ({ createdAt: now, updatedAt: now, rates: property.rates }),
+  },
+  VenueBlock: { prepare: ({ property }, sent) => withTimes(sent, property.timezone), patched: noteMove },
+  EventMenuLine: {
+    starting: (saving, { menuItemId }) => ({ category: saving.require('MenuItem', menuItemId).category }),
+  },
+  EventRequirement: { checkRecord: checkNamed },
+  EventOrder: {
+    writersOf: ({ fields: { status } }) => (status === 'approved' || status === 'rejected' ? 'approvers' : undefined),
+    step: (saving, change) => (change.version === 0 ? generateOrder : advanceOrder)(saving, change),
+  },
+  Acknowledgement: { step: acknowledgeOrder },
+};
+
+export const hooksOf = <E extends WritableEntity>(entity: E): Hooks<E> => HOOKS[entity];
