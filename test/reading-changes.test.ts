@@ -11,7 +11,7 @@ import { eventFile } from '../src/rules/records/event-file';
 import { eventIdOf } from '../src/rules/records/records';
 import { Database } from '../src/server/database/database';
 import { storedBy, WRITTEN_AT } from './fixtures/released';
-import { acknowledgement, create, gala, menuLine, patch, requirement } from './support/changes';
+import { acknowledgement, block, create, gala, menuLine, patch, requirement } from './support/changes';
 import { Client, overHttp } from './support/client';
 import { openTab } from './support/device';
 import { scratchFolder, serving, startServer } from './support/server';
@@ -252,4 +252,26 @@ describe('what a release stored', () => {
       /40 Vegan plate Description corrected: Contains pine nuts/,
     );
   });
+});
+
+test('a whole-event line is shown as moved when its event goes from one function to several, and back', async () => {
+  const { hotel, kitchen, event, room, revised } = await bookedDinner();
+  await kitchen.save(acknowledgement(await hotel.dispatched(event)));
+  const second = await revised(block(event, hotel.salon, '2027-03-21 12:00-14:00', { name: 'Lunch', pax: 60 }));
+  expect((await read(kitchen, second)).own().slice(-2)).toEqual([
+    'Whole event',
+    'Gala dinner · Function: Sat 20 Mar · 18:00 · Ballroom A → Whole event',
+  ]);
+  await kitchen.save(acknowledgement(second));
+
+  const third = await read(kitchen, await revised(patch(room, { deleted: true })));
+  expect(third.own().at(-1)).toBe('Gala dinner · Function: Whole event → Sun 21 Mar · 12:00 · Lunch');
+  expect(third.lines).toContain('200 Gala dinner [Changed]');
+});
+
+test('a department’s order stamps each function of a hold, until a revision makes it definite', async () => {
+  const { hotel, kitchen, event, revised } = await bookedDinner({ status: 'hold' });
+  expect((await read(kitchen, await hotel.dispatched(event))).lines).toContain('18:00–22:00 Ballroom A 200 pax [Hold]');
+  const firm = await revised(patch(event, { status: 'definite' }));
+  expect((await read(kitchen, firm)).lines).toContain('18:00–22:00 Ballroom A 200 pax');
 });

@@ -12,7 +12,7 @@ import { distinct, formatted, message } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
 import type { Department, StoredStatus } from '../../rules/words/vocabulary';
 import { functionOn, nightBefore, runsInto, startingOn, whereAndHowMany } from './day-functions';
-import { cautionFor, dutyOf, newDatesInWords } from './order-caution';
+import { cautionFor, dutyOf, newDatesInWords, optionStamps } from './order-caution';
 import { linesOf, workColumns, workRow } from './schedule-parts';
 import { datesInWords, grouped, section, type SheetFunction, type SheetPart, type Stamp, textPart } from './sheet';
 
@@ -55,9 +55,6 @@ function entriesOf(event: Ordered): Entry[] {
   });
 }
 
-const statusStamps = ({ status }: Ordered, { t }: Speaker): Stamp[] =>
-  isOption(status) ? [{ text: t(`terms.status.${status}`), tone: 'caution' }] : [];
-
 function stampsOf({ event, standing: { present }, step }: Entry, speaker: Speaker): Stamp[] {
   const { t } = speaker;
   const { cancelled } = event.order;
@@ -67,7 +64,7 @@ function stampsOf({ event, standing: { present }, step }: Entry, speaker: Speake
   }
   const awaits = step === 'arrived' && !cancelled;
   return [
-    ...statusStamps(event, speaker),
+    ...optionStamps(event.status, speaker),
     awaits ? { text: t('orders.daySheet.awaiting'), tone: 'danger' } : event.stamp,
   ];
 }
@@ -177,7 +174,7 @@ export function departmentDays(
       hours: t('terms.wholeEvent'),
       title: event.order.snapshot.name,
       details: [datesInWords(dates, speaker, 'day')],
-      stamps: [...statusStamps(event, speaker), event.stamp],
+      stamps: [...optionStamps(event.status, speaker), event.stamp],
     };
     return withLines(event, head, lines);
   }

@@ -1,4 +1,5 @@
 // Why an order is not one to work from, and what it asks of a department if it is.
+import { isOption } from '../../rules/booking/event-status';
 import type { OrderState } from '../../rules/orders/orders';
 import { mayCarryOn } from '../../rules/orders/outdating';
 import type { ChangeKind } from '../../rules/records/declarations';
@@ -6,7 +7,7 @@ import type { OutdatingCause } from '../../rules/records/order-fields';
 import type { Order } from '../../rules/records/records';
 import { message, type Words } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
-import type { Department } from '../../rules/words/vocabulary';
+import type { Department, StoredStatus } from '../../rules/words/vocabulary';
 import { datesInWords, type Stamp, type Tone } from './sheet';
 
 const KINDS: ChangeKind[] = ['time', 'room', 'pax', 'menu', 'requirements', 'status', 'notes', 'billing'];
@@ -36,6 +37,10 @@ export function dutyOf(
     ? { text: message('orders.inbox.toAcknowledge'), tone: 'caution' }
     : { text: message('orders.inbox.acknowledged'), tone: 'good' };
 }
+
+/** A hold or tentative is not yet firm work. */
+export const optionStamps = (status: StoredStatus, { t }: Speaker): Stamp[] =>
+  isOption(status) ? [{ text: t(`terms.status.${status}`), tone: 'caution' }] : [];
 
 export const newDatesInWords = (dates: readonly string[], speaker: Speaker): string =>
   speaker.t('orders.why.newDates', { count: dates.length, dates: datesInWords(dates, speaker, 'date') });

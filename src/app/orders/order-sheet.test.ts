@@ -237,6 +237,7 @@ describe('a dinner', () => {
         'Pax: 200 → 50',
         'Venue: Ballroom A → Salon B',
       ],
+      ...['Whole event', 'Projector · Function: Sat 20 Mar · 19:00 · Salon B → Whole event'],
     ]);
   });
 

@@ -12,7 +12,7 @@ import { formatted } from '../../rules/words/message';
 import type { Speaker } from '../../rules/words/speaker';
 import { type Department, DEPARTMENTS } from '../../rules/words/vocabulary';
 import { changeParts } from './change-parts';
-import { cautionFor, whyOutdated } from './order-caution';
+import { cautionFor, optionStamps, whyOutdated } from './order-caution';
 import { presentParts } from './present-parts';
 import {
   byDay,
@@ -98,6 +98,8 @@ function workParts(
     if (!block) return tables;
     const [part, mark] = [functionPart(block, snapshot, speaker), marks.get(block.id)];
     if (block.note) part.details.push(block.note);
+    // A department's view has the event's status only after the work.
+    if (only) part.stamps.push(...optionStamps(snapshot.status, speaker));
     if (mark) part.stamps.push({ text: mark, tone: 'caution' });
     return [part, ...tables];
   });

@@ -150,8 +150,7 @@ function lineChanges(
     ...now.flatMap((is): OrderChange[] => {
       const was = selves.get(is);
       if (!was) return [{ step: 'added', ...about(is) }];
-      const ofWholeEvent = was.blockId === null && is.blockId === null;
-      const side = (line: typeof is) => ({ ...line, function: ofWholeEvent ? null : line.place });
+      const side = (line: typeof is) => ({ ...line, function: line.place });
       return edits('line', side(was), side(is)).map((change) => ({ ...change, ...about(is) }));
     }),
   ];
