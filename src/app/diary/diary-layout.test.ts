@@ -107,3 +107,9 @@ test('a deactivated venue keeps its row only while it is booked', () => {
   const rows = (monday) => rowsOf([{ ...venue('Hall'), active: false }], weekSpan(monday, ZONE), gala);
   expect([rows('2027-03-15').length, rows('2027-03-22').length]).toEqual([1, 0]);
 });
+
+test('a booking in a retired venue shades the venue that took its name', () => {
+  const venues = [venue('Hall'), { ...venue('Old'), name: 'hall', active: false }, venue('Cellar')];
+  const rows = rowsOf(venues, daySpan(DATE, ZONE), event('Ball', 'definite', block(`${DATE} 18:00-22:00`, 'Old')));
+  expect(rows.map(({ blocks }) => blocks.map(({ through }) => through))).toEqual([['hall'], [undefined], []]);
+});

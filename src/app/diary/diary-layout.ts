@@ -1,8 +1,10 @@
 // What holds each venue, and where that goes on the Diary's grids. All times here are the property's clock.
 import { isClosed, optionExpired, shownStatus } from '../../rules/booking/event-status';
 import { headCount } from '../../rules/booking/functions';
-import { venuesSharing } from '../../rules/booking/rooms';
+import { roomsSharing, sameRoom, venuesSharing } from '../../rules/booking/rooms';
+import { groupBy } from '../../rules/records/group-by';
 import { ascending, type Row } from '../../rules/records/records';
+import { nameKey } from '../../rules/records/twins';
 import {
   addDays,
   DAY_MS,
@@ -90,12 +92,15 @@ export function venueRows(
   span: Span,
   today: Today,
 ): VenueRow[] {
-  const wholes = listed.map(({ venue }) => venue).filter(({ partIds }) => partIds.length > 0);
+  const venues = listed.map(({ venue }) => venue);
+  const wholes = venues.filter(({ partIds }) => partIds.length > 0);
+  const namesakes = [...groupBy(venues, ({ name }) => nameKey(name)).values()];
+  const rooms = new Map(namesakes.flatMap((all) => all.map((venue) => [venue.id, sameRoom(venue, all)] as const)));
   const rows = new Map(listed.map(({ venue, isPart }) => [venue.id, { venue, isPart, blocks: [] as DiaryBlock[] }]));
   for (const event of events) {
     if (!overlaps(event, span) || isClosed(event.status)) continue;
     for (const block of event.blocks.filter((candidate) => overlaps(candidate, span))) {
-      for (const venueId of venuesSharing(block.venueId, wholes)) {
+      for (const venueId of roomsSharing(block.venueId, wholes, (id) => rooms.get(id) ?? [id])) {
         rows.get(venueId)?.blocks.push({
           eventId: event.id,
           name: event.name,

@@ -2,20 +2,26 @@ import { LIMITS } from '../records/limits';
 import { type Lock, locksOn, type LockSource, minutesLater } from '../records/locks';
 import { findRow, nameOf, type RecordSource } from '../records/record-source';
 import { byStart, rowsOf } from '../records/records';
+import { nameKey } from '../records/twins';
 import { localSpanOf, MINUTE_MS, type Span } from '../time/property-time';
 import { distinct, type Message, message } from '../words/message';
 import type { StoredStatus } from '../words/vocabulary';
 import { isClosed } from './event-status';
 import { headCount } from './functions';
-import { setupCapacity, setupFit, setupsOf, venuesSharing } from './rooms';
+import { roomsSharing, sameRoom, setupCapacity, setupFit, setupsOf } from './rooms';
 
 export type Placed = Span & { venueId: string };
+
+function idsOfRoom(source: LockSource, venueId: string): string[] {
+  const venue = findRow(source, 'Venue', venueId);
+  return venue ? sameRoom(venue, rowsOf(source.namesakes('Venue', nameKey(venue.name)), 'Venue')) : [venueId];
+}
 
 /** Other holders' locks that overlap these blocks, in their venues or in any that share a part with them. */
 export function rivalLocks(source: LockSource, holderId: string, blocks: readonly Placed[]): Lock[] {
   const wholes = blocks.length > 0 ? rowsOf(source.wholeVenues(), 'Venue') : [];
   return blocks.flatMap((block) =>
-    venuesSharing(block.venueId, wholes)
+    roomsSharing(block.venueId, wholes, (id) => idsOfRoom(source, id))
       .flatMap((venueId) => locksOn(source, venueId, block))
       .filter((lock) => lock.holder.id !== holderId && !isClosed(lock.status)),
   );

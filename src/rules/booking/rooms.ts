@@ -11,6 +11,21 @@ export function venuesSharing(venueId: string, wholes: readonly Whole[]): string
   return [...new Set([venueId, ...parts, ...others.map(({ id }) => id)])];
 }
 
+type Named = Pick<Row<'Venue'>, 'id' | 'active'>;
+
+/**
+ * A venue that took the name of an inactive one is that room, into which an old event can still be copied or reinstated.
+ * Two active venues of one name, which the first release allowed, stay apart.
+ */
+export const sameRoom = (venue: Named, namesakes: readonly Named[]): string[] =>
+  namesakes.filter(({ id, active }) => id === venue.id || !(active && venue.active)).map(({ id }) => id);
+
+/** Like `venuesSharing`, under every id that `idsOf` gives for a room. */
+export function roomsSharing(venueId: string, wholes: readonly Whole[], idsOf: (id: string) => string[]): string[] {
+  const sharing = idsOf(venueId).flatMap((id) => venuesSharing(id, wholes));
+  return [...new Set(sharing.flatMap(idsOf))];
+}
+
 type Sized = Pick<Row<'Venue'>, 'capacity' | 'capacities'>;
 
 /** A block's setup is free text, so it is matched as names are. */

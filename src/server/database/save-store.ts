@@ -51,6 +51,10 @@ export class SaveStore extends RecordStore {
     return remembered(this.lists, entity, () => super.entries(entity));
   }
 
+  override namesakes(entity: Entity, key: string): Stored[] {
+    return remembered(this.lists, `${entity} named ${key}`, () => super.namesakes(entity, key));
+  }
+
   override wholeVenues(): Stored[] {
     return remembered(this.lists, 'wholes', () => super.wholeVenues());
   }
