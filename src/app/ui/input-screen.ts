@@ -1,4 +1,5 @@
-import { afterNextRender, DestroyRef, Directive, effect, ElementRef, inject, Injector } from '@angular/core';
+import { afterNextRender, computed, DestroyRef, Directive, effect, ElementRef, inject, Injector } from '@angular/core';
+import { sameValue } from '../../rules/records/records';
 import { message } from '../../rules/words/message';
 import { Typing } from '../data/typing';
 import { afterPaint } from './after-paint';
@@ -19,9 +20,10 @@ export abstract class InputScreen {
     const { screens } = inject(Typing);
     screens.add(this);
     inject(DestroyRef).onDestroy(() => screens.delete(this));
-    // A refusal is about the form as it was sent.
+    // A refusal is about the form as it was sent. The list of fields is renewed by any sync, so only values count.
+    const typed = computed(() => this.fields().map((field) => field.typed()), { equal: sameValue });
     effect(() => {
-      for (const field of this.fields()) field.typed();
+      typed();
       this.attempt.problem.set('');
     });
   }
