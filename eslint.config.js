@@ -3,6 +3,7 @@ import angular from 'angular-eslint';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { oneWayFloors } from './scripts/lint-floors.js';
 import { wordsInCatalogues } from './scripts/lint-words.js';
 
 const TESTS = ['**/*.test.ts', 'test/**', 'e2e/**', 'bench/**'];
@@ -44,6 +45,7 @@ export default defineConfig(
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
   },
   wordsInCatalogues,
+  oneWayFloors,
 
   zone('src/app/**/*.ts', SERVER, STORAGE, CAPACITOR),
   zone('src/app/data/**/*.ts', SERVER, CAPACITOR),
@@ -53,12 +55,12 @@ export default defineConfig(
     regex: '/(app|server)/|^node:|^@angular/',
     message: 'Spreadsheets serve both the app and the command line.',
   }),
-  zone('src/rules/**/*.ts', {
+  zone('src/{rules,words}/**/*.ts', {
     regex: '^(?!\\.\\.?/|zod/|uuid$)|/(app|server)/',
     message: 'The rules are pure: they import only zod and uuid.',
   }),
   {
-    files: ['src/rules/**/*.ts'],
+    files: ['src/{rules,words}/**/*.ts'],
     ignores: TESTS,
     rules: {
       'no-restricted-globals': [

@@ -1,5 +1,5 @@
 import { addDays, addMonths, mondayOf } from '../src/rules/time/property-time';
-import { speakerFor } from '../src/rules/words/speaker';
+import { speakerFor } from '../src/words/speaker';
 import { booking, create, gala } from '../test/support/changes';
 import { DAY, EVENING, expect, MONTH, test, TODAY } from './support/fixtures';
 

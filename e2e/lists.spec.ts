@@ -1,5 +1,5 @@
 import { addDays } from '../src/rules/time/property-time';
-import { speakerFor } from '../src/rules/words/speaker';
+import { speakerFor } from '../src/words/speaker';
 import { block, booking } from '../test/support/changes';
 import { DAY, expect, test, TODAY } from './support/fixtures';
 

@@ -1,5 +1,5 @@
 // An invented hotel: its rooms, staff, price lists and the kinds of event that it sells.
-import type { Department, Role } from '../src/rules/words/vocabulary';
+import type { Department, Role } from '../src/rules/records/vocabulary';
 
 export const PROPERTY = { name: 'Hotel Lindenhof', currency: 'EUR', timezone: 'Europe/Berlin' };
 

@@ -3,10 +3,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { ENGLISH } from '../src/rules/words/speaker';
+import { generatePassword } from '../src/server/access/passwords';
 import { createApp } from '../src/server/app';
 import { Database } from '../src/server/database/database';
-import { generatePassword } from '../src/server/passwords';
+import { ENGLISH } from '../src/words/speaker';
 import { PROPERTY, STAFF } from './catalogue';
 import { emailOf, fillSampleHotel } from './hotel';
 

@@ -1,9 +1,9 @@
 // Fills a database with an invented hotel, through the real rules and in the order in which its staff would have worked.
 import { type Actor, type Change, rowsOf } from '../src/rules/records/records';
 import { addDays, DAY_MS, todayAt } from '../src/rules/time/property-time';
+import { hashPassword } from '../src/server/access/passwords';
 import { writeChanges } from '../src/server/commit';
 import type { Database } from '../src/server/database/database';
-import { hashPassword } from '../src/server/passwords';
 import { addProperty } from '../src/server/properties';
 import {
   BALLROOM_PARTS,

@@ -1,7 +1,7 @@
 // Decides which of Angular's chunks a launch needs, which the other screens do, and which stay modules.
 import { tsImport } from 'tsx/esm/api';
 
-const { LANGUAGE_CODES } = await tsImport('../src/rules/words/languages.ts', import.meta.url);
+const { LANGUAGE_CODES } = await tsImport('../src/words/languages.ts', import.meta.url);
 
 /** Large, and seldom used. These stay modules, and are fetched when they are first asked for. */
 const LOADED_ON_DEMAND = [

@@ -33,7 +33,7 @@ function literalsIn(node) {
 }
 
 const noLiteralText = {
-  meta: { type: 'problem', messages: { literal: 'Move “{{text}}” to a catalogue in src/rules/words.' } },
+  meta: { type: 'problem', messages: { literal: 'Move “{{text}}” to a catalogue in src/words.' } },
   create(context) {
     function check(value, { sourceSpan }) {
       const text = literalsIn(value).find((literal) => /\p{L}/u.test(literal));

@@ -1,15 +1,15 @@
 // What a form shows before Save is what is stored.
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { block, create, menuLine, patch, requirement, when } from './support/changes';
-import { openForms, type } from './support/forms';
 import { Batch } from '../src/app/booking/lines/batch';
 import { amountField } from '../src/app/ui/field';
 import { blockOf } from '../src/rules/booking/functions';
 import { lineAmount, sum } from '../src/rules/money/money';
 import { INPUTS } from '../src/rules/records/inputs';
 import { Refusal } from '../src/rules/records/refusal';
-import { speakerFor } from '../src/rules/words/speaker';
+import { speakerFor } from '../src/words/speaker';
+import { block, create, menuLine, patch, requirement, when } from './support/changes';
+import { openForms, type } from './support/forms';
 
 const venue = (name, rentalPrice) => create('Venue', { name, capacity: 200, rentalPrice });
 const [terrace, boardroom, foyer] = [venue('Terrace', '1200.50'), venue('Boardroom', '200.00'), venue('Foyer', '0.00')];

@@ -2,7 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { blocksSeen } from '../src/rules/booking/left-behind';
 import { moveChanges, shiftedTo } from '../src/rules/booking/move';
 import { eventFile } from '../src/rules/records/event-file';
-import { ENGLISH } from '../src/rules/words/speaker';
+import { ENGLISH } from '../src/words/speaker';
 import { block, booking, patch, ZONE } from './support/changes';
 import { openTab, signInOf } from './support/device';
 import { startServer } from './support/server';

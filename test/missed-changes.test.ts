@@ -10,7 +10,7 @@ import { eventFile } from '../src/rules/records/event-file';
 import { groupBy } from '../src/rules/records/group-by';
 import { mayPull } from '../src/rules/records/readers';
 import { addDays } from '../src/rules/time/property-time';
-import { ENGLISH } from '../src/rules/words/speaker';
+import { ENGLISH } from '../src/words/speaker';
 import { acknowledgement, block, booking, menuLine, patch, requirement, when } from './support/changes';
 import { startServer } from './support/server';
 import { linesOf } from './support/sheets';

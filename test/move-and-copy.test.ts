@@ -11,7 +11,7 @@ import {
 import { dateWarnings, moveChanges, shiftedTo } from '../src/rules/booking/move';
 import { eventFile } from '../src/rules/records/event-file';
 import { todayAt } from '../src/rules/time/property-time';
-import { ENGLISH } from '../src/rules/words/speaker';
+import { ENGLISH } from '../src/words/speaker';
 import { block, booking, gala, menuLine, patch, requirement, ZONE } from './support/changes';
 import { openTab, signInOf } from './support/device';
 import { startServer } from './support/server';

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { ENGLISH } from '../src/rules/words/speaker';
+import { ENGLISH } from '../src/words/speaker';
 import { booking, patch } from './support/changes';
 import { openTab, signInOf } from './support/device';
 import { startServer } from './support/server';

@@ -48,9 +48,7 @@ describe('the type check', () => {
       ...passing,
       ...failing,
     ];
-    expect(linesFailing('src/rules/words/trial.ts', lines, { 'src/rules/words/en/index.ts': english })).toEqual(
-      failing,
-    );
+    expect(linesFailing('src/words/trial.ts', lines, { 'src/words/en/index.ts': english })).toEqual(failing);
   });
 });
 

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { extractText } from 'unpdf';
 import { DOUBLE_TAP } from '../../src/app/ui/double-taps';
-import { loadLanguage } from '../../src/rules/words/languages';
-import { speakerFor } from '../../src/rules/words/speaker';
+import { loadLanguage } from '../../src/words/languages';
+import { speakerFor } from '../../src/words/speaker';
 import { PASSWORD } from '../../test/support/changes';
 
 /** Drives the app as a person does: by the words on the screen that is showing. */

@@ -14,7 +14,7 @@ import {
 import { type NoticeTab, tabOf } from '../rules/notices/notice';
 import { mayBook } from '../rules/records/permissions';
 import { Hotel } from './data/hotel';
-import { Language } from './ui/language';
+import { Language } from './data/language';
 
 @Component({
   selector: 'app-home',

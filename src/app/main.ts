@@ -6,11 +6,11 @@ import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { NavController } from '@ionic/angular/nav-controller';
 import { provideIonicAngular } from '@ionic/angular/provide';
 import { provideHttpTransport } from './data/http-transport';
+import { provideLanguage } from './data/language';
 import { inNativeShell } from './device/shell';
 import { PreloadAfterLaunch } from './preload';
 import { Root } from './root';
 import { ROUTES } from './routes';
-import { provideLanguage } from './ui/language';
 import { Retracing } from './ui/retracing';
 
 new Worker(new URL('./locale-data.worker', import.meta.url), { type: 'module' });

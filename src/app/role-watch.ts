@@ -2,8 +2,8 @@ import { computed, effect, inject, Injectable, Injector, untracked } from '@angu
 import { type ActivatedRouteSnapshot, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { mayBook } from '../rules/records/permissions';
-import { message } from '../rules/words/message';
-import { type Role } from '../rules/words/vocabulary';
+import { type Role } from '../rules/records/vocabulary';
+import { message } from '../words/message';
 import { Hotel } from './data/hotel';
 import { Typing } from './data/typing';
 

@@ -1,7 +1,7 @@
 import type { Routes } from '@angular/router';
 import { mayAdminister, mayBook } from '../rules/records/permissions';
 import { DiaryPage } from './diary/diary-page';
-import { bookingPage, EVENT_SCREENS } from './events/routes';
+import { bookingPage, EVENT_SCREENS } from './event-routes';
 import { confirmLeaving, formRoute, only, openEvent, signedIn, signedOut } from './guards';
 import { Home } from './home';
 
@@ -56,7 +56,7 @@ export const ROUTES: Routes = [
       {
         path: 'admin',
         ...only(mayAdminister),
-        loadChildren: () => import('./admin/routes').then((file) => file.ADMIN_SCREENS),
+        loadChildren: () => import('./admin-routes').then((file) => file.ADMIN_SCREENS),
       },
     ],
   },

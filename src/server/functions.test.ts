@@ -2,8 +2,8 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { block, booking, create, menuLine, orderFor, patch, requirement } from '../../test/support/changes';
 import { startServer } from '../../test/support/server';
 import { entryInWords } from '../rules/history/in-words';
-import { loadLanguage } from '../rules/words/languages';
-import { speakerFor } from '../rules/words/speaker';
+import { loadLanguage } from '../words/languages';
+import { speakerFor } from '../words/speaker';
 
 const server = await startServer();
 let hotel, sales, event, plenary, breakout;

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { emailTaken, INPUTS, readField } from '../rules/records/inputs';
 import type { Actor, FieldsOf } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
-import { message } from '../rules/words/message';
+import { message } from '../words/message';
+import { hashPassword } from './access/passwords';
 import type { Database } from './database/database';
-import { hashPassword } from './passwords';
 
 /** The app asks the admin of a property without a name for all three. */
 export const UNNAMED_PROPERTY = { name: '', currency: 'USD', timezone: 'UTC' };

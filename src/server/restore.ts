@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { outdateAfterRestore } from '../rules/orders/restore';
+import { outdateAfterRestore } from '../rules/save/restore';
 import { DAY_MS } from '../rules/time/property-time';
 import type { Database } from './database/database';
 

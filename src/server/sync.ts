@@ -6,14 +6,14 @@ import type { Change, Save } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
 import { checkChanges } from '../rules/save/save';
 import { checkChangeCount } from '../rules/save/save-limits';
-import { message } from '../rules/words/message';
-import { accountOf, type Services, sessionOf } from './auth';
+import { message } from '../words/message';
+import { accountOf, type Services, sessionOf } from './access/auth';
+import { hashPassword } from './access/passwords';
+import { readBody } from './access/request-body';
 import { commitOnce, writeChanges } from './commit';
 import type { Account } from './database/account-store';
 import { GroupCommit } from './database/group-commit';
-import { hashPassword } from './passwords';
 import { pullPage } from './pull';
-import { readBody } from './request-body';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 

@@ -1,6 +1,6 @@
 // The columns of each kind of table, for reading and for writing.
-import type { PlainKey } from '../rules/words/catalogue';
-import { type Message, message } from '../rules/words/message';
+import type { PlainKey } from '../words/catalogue';
+import { type Message, message } from '../words/message';
 
 /** Each choice with its label, and then any other words that people type for it. */
 export const CHOICES = {

@@ -2,10 +2,10 @@
 import { IDBFactory } from 'fake-indexeddb';
 import { expect } from 'vitest';
 import { Unreachable } from '../../src/app/data/api';
+import { summarize } from '../../src/rules/overview/summary';
 import { eventFile } from '../../src/rules/records/event-file';
 import { eventIdOf } from '../../src/rules/records/records';
 import { Refusal } from '../../src/rules/records/refusal';
-import { summarize } from '../../src/rules/records/summary';
 import { createApp } from '../../src/server/app';
 import { Database } from '../../src/server/database/database';
 import { byId, openTab } from '../support/device';

@@ -12,10 +12,10 @@ import { Connection } from '../../src/app/data/connection';
 import { Coverage } from '../../src/app/data/coverage';
 import { HeldRecords } from '../../src/app/data/held-records';
 import { Hotel } from '../../src/app/data/hotel';
-import { Language } from '../../src/app/ui/language';
+import { Language } from '../../src/app/data/language';
 import { Overlay } from '../../src/rules/records/record-source';
 import { applySave } from '../../src/rules/save/save';
-import { speakerFor } from '../../src/rules/words/speaker';
+import { speakerFor } from '../../src/words/speaker';
 import { ZONE } from './changes';
 import { inEnglish } from './in-english';
 

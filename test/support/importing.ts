@@ -5,7 +5,6 @@ import { afterAll, expect } from 'vitest';
 import { eventFile } from '../../src/rules/records/event-file';
 import { rowsOf } from '../../src/rules/records/records';
 import { todayAt } from '../../src/rules/time/property-time';
-import { ENGLISH } from '../../src/rules/words/speaker';
 import { writeChanges } from '../../src/server/commit';
 import { Database } from '../../src/server/database/database';
 import { eventIdsIn } from '../../src/server/database/event-ids';
@@ -15,6 +14,7 @@ import { eventSheets } from '../../src/sheets/export/event-sheets';
 import { previewImport } from '../../src/sheets/import/preview';
 import { describeProblem } from '../../src/sheets/read/problems';
 import { openTable } from '../../src/sheets/read/table';
+import { ENGLISH } from '../../src/words/speaker';
 import { PASSWORD, ZONE } from './changes';
 import { scratchFolder } from './server';
 

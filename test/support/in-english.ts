@@ -1,4 +1,4 @@
-import { ENGLISH } from '../../src/rules/words/speaker';
+import { ENGLISH } from '../../src/words/speaker';
 
 /** The value, with every message in it worded. */
 export function inEnglish(value) {

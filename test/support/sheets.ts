@@ -3,10 +3,10 @@ import { expect } from 'vitest';
 import { byFile, CATALOGUE } from '../../src/app/data/stored-files';
 import { daySheet, isOnDaySheet } from '../../src/app/orders/day-sheet';
 import { descriptionsIn } from '../../src/rules/orders/dishes';
+import { summarize } from '../../src/rules/overview/summary';
 import { eventFile } from '../../src/rules/records/event-file';
-import { summarize } from '../../src/rules/records/summary';
 import { addDays, startOfDay } from '../../src/rules/time/property-time';
-import { speakerFor } from '../../src/rules/words/speaker';
+import { speakerFor } from '../../src/words/speaker';
 import { ZONE } from './changes';
 
 export const english = speakerFor('en', 'en-GB', 'EUR');

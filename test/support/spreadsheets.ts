@@ -3,12 +3,12 @@ import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { writeXlsx } from 'hucre/xlsx';
-import { ENGLISH } from '../../src/rules/words/speaker';
 import { workbookOf } from '../../src/sheets/export/workbook';
 import { placeOf } from '../../src/sheets/read/places';
 import { describeProblem } from '../../src/sheets/read/problems';
 import { readRows } from '../../src/sheets/read/read-rows';
 import { openTable } from '../../src/sheets/read/table';
+import { ENGLISH } from '../../src/words/speaker';
 
 export const sampleFile = (name) => readFileSync(`test/fixtures/spreadsheets/${name}`);
 

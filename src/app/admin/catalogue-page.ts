@@ -1,14 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import { message } from '../../rules/words/message';
 import type { Sheet } from '../../sheets/export/sheet';
+import { message } from '../../words/message';
 import { entryName, Hotel } from '../data/hotel';
-import { Language } from '../ui/language';
+import { Language } from '../data/language';
+import { ExportButton } from '../export/export-button';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import type { Catalogue } from './catalogues';
-import { ExportButton } from './export-button';
 import { routedCatalogue } from './routed-catalogue';
 
 @Component({

@@ -1,15 +1,16 @@
 // What an admin can list and edit, declared once for the list screen and the entry form.
 import { computed } from '@angular/core';
 import { setupCapacity } from '../../rules/booking/rooms';
+import { MENU_CATEGORIES } from '../../rules/money/categories';
 import { emailTaken, INPUTS } from '../../rules/records/inputs';
 import { mayAcknowledge } from '../../rules/records/permissions';
 import type { Row } from '../../rules/records/records';
 import { nameTaken, twinOf } from '../../rules/records/twins';
+import { MENU_KINDS, ROLES } from '../../rules/records/vocabulary';
 import { retiredTwinOf } from '../../rules/save/save-venues';
-import { formatted, message, type Words } from '../../rules/words/message';
-import { MENU_CATEGORIES, MENU_KINDS, ROLES } from '../../rules/words/vocabulary';
 import { eventTypeSheet, menuSheet, requirementSheet, venueSheet } from '../../sheets/export/catalogue-sheets';
 import type { Sheet } from '../../sheets/export/sheet';
+import { formatted, message, type Words } from '../../words/message';
 import type { CatalogueEntity, Hotel } from '../data/hotel';
 import { DEPARTMENT_CHOICES } from '../ui/department-choices';
 import { amountField, countField, exactField, type Field, flagField, listField, textField } from '../ui/field';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { fieldLabel } from '../../rules/words/vocabulary';
+import { fieldLabel } from '../../words/field-label';
+import { Language } from '../data/language';
 import { FieldInput } from '../ui/field-input';
-import { Language } from '../ui/language';
 import type { EntryInput } from './catalogues';
 import { PartsInput } from './parts-input';
 

@@ -2,8 +2,8 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { against, INPUTS } from '../../rules/records/inputs';
 import { partsProblem } from '../../rules/save/save-venues';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { Field } from '../ui/field';
-import { Language } from '../ui/language';
 
 export interface Parts {
   field: Field<string[], string[]>;

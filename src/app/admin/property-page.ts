@@ -3,9 +3,10 @@ import { CURRENCIES } from '../../rules/money/currencies';
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import { zoneName, zoneNames } from '../../rules/time/property-time';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { RatesDraft } from '../events/rates/rates-draft';
 import { RatesEditor } from '../events/rates/rates-editor';
 import { UnratedEvents } from '../events/rates/unrated-events';
@@ -14,7 +15,6 @@ import { type AnyField, fieldsToSend, textField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
-import { Language } from '../ui/language';
 
 @Component({
   selector: 'app-property-page',

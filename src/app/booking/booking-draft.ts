@@ -5,14 +5,14 @@ import { changeTo, type Target } from '../../rules/records/changes';
 import type { EventFile } from '../../rules/records/event-file';
 import { INPUTS } from '../../rules/records/inputs';
 import { type Change, type Row, sameValue } from '../../rules/records/records';
-import { OPEN_STATUSES, type StoredStatus } from '../../rules/words/vocabulary';
+import { OPEN_STATUSES, type StoredStatus } from '../../rules/records/vocabulary';
 import type { Hotel } from '../data/hotel';
-import { statusOf } from '../events/standing';
 import { type AnyField, countField, fieldsToSend, optionalField, textField } from '../ui/field';
 import { newTarget } from '../ui/new-target';
 import type { Slot } from './asked-slot';
 import { BlockDraft } from './schedule/block-draft';
 import { ScheduleDraft, type TypedEvent } from './schedule/schedule-draft';
+import { statusOf } from './standing';
 
 /** An event and its functions while the booking form edits them. `slot` is what a new one starts with. */
 export class BookingDraft {

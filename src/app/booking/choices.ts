@@ -1,6 +1,6 @@
 import type { Row } from '../../rules/records/records';
 import { clockOf, type LocalSpan } from '../../rules/time/property-time';
-import { formatted, type Words } from '../../rules/words/message';
+import { formatted, type Words } from '../../words/message';
 import { type CatalogueEntity, entryName } from '../data/hotel';
 import type { Choice } from '../ui/field-input';
 

@@ -2,9 +2,9 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSign
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronDownSharp, chevronUpSharp } from 'ionicons/icons';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
+import { Language } from '../data/language';
 import type { AnyField } from '../ui/field';
-import { Language } from '../ui/language';
 import { anyProblem } from './draft-list';
 
 /** The button for fields that most bookings leave alone. Its owner draws them while `open()`. */

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../rules/records/limits';
-import { type Message, message } from '../../rules/words/message';
+import { type Message, message } from '../../words/message';
 
 /** Why a save with these totals would be refused. Forms ask before they add, so that nobody types what cannot be kept. */
 export function limitPassed({

@@ -1,11 +1,11 @@
-import type { BackupStatus } from '../../rules/backup-status';
 import type { Dismissals } from '../../rules/notices/notice';
 import type { Claim, PushRequest, PushStatus } from '../../rules/notices/notifications';
+import type { BackupStatus } from '../../rules/records/backup-status';
 import { FORMAT } from '../../rules/records/format';
 import type { Actor, Page, Save, Stored } from '../../rules/records/records';
 import { Refusal, type RefusalCode } from '../../rules/records/refusal';
-import { message, type Words } from '../../rules/words/message';
-import { ENGLISH } from '../../rules/words/speaker';
+import { message, type Words } from '../../words/message';
+import { ENGLISH } from '../../words/speaker';
 
 export interface ApiRequest {
   method: 'GET' | 'POST';

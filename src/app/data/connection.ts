@@ -18,7 +18,7 @@ import { FORMAT } from '../../rules/records/format';
 import { type Change, sameValue } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
 import type { Span } from '../../rules/time/property-time';
-import { type Message, message } from '../../rules/words/message';
+import { type Message, message } from '../../words/message';
 import { Api, Deactivated, OtherRelease, type ServerNews, SignedOut, type SignIn } from './api';
 import { Clock } from './clock';
 import { DirectSaves } from './direct-saves';

@@ -4,8 +4,8 @@ import { fieldOf } from '../../rules/records/declared';
 import { ENTITIES } from '../../rules/records/entities';
 import { Overlay, type RecordSource } from '../../rules/records/record-source';
 import type { Change, Stored } from '../../rules/records/records';
-import { message, type Words } from '../../rules/words/message';
-import { fieldLabel } from '../../rules/words/vocabulary';
+import { fieldLabel } from '../../words/field-label';
+import { message, type Words } from '../../words/message';
 
 /** Everything that a save holds, a line each, so that it can be typed again if the server refuses it. */
 export function describeSave(before: RecordSource, changes: Change[], writes: Stored[]): Words[] {

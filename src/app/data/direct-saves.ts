@@ -1,6 +1,6 @@
 import { type Change, sameValue, type Save } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import { type Api, NotAnswered, OtherRelease, SignedOut, Unreachable } from './api';
 import { newId } from './ids';
 import type { LocalDatabase } from './local-database';

@@ -1,7 +1,7 @@
+import { summarize } from '../../rules/overview/summary';
 import { eventFile } from '../../rules/records/event-file';
 import type { Stored } from '../../rules/records/records';
-import { summarize } from '../../rules/records/summary';
-import { surroundingsOf, upgradeRecord, upgradeSave } from '../../rules/records/upgrade';
+import { surroundingsOf, upgradeRecord, upgradeSave } from '../../rules/upgrade/upgrade';
 import { OtherRelease } from './api';
 import type { LocalDatabase } from './local-database';
 import { byFile, CATALOGUE, type StoredSummary, weekOf } from './stored-files';

@@ -1,9 +1,9 @@
+import type { EventSummary } from '../../rules/overview/summary';
 import { LockIndex } from '../../rules/records/lock-index';
 import { type Lock, locksOf } from '../../rules/records/locks';
 import { NameIndex } from '../../rules/records/name-index';
 import { isWholeVenue, type RecordSource } from '../../rules/records/record-source';
 import type { Entity, Stored } from '../../rules/records/records';
-import type { EventSummary } from '../../rules/records/summary';
 import type { Span } from '../../rules/time/property-time';
 import { CATALOGUE } from './stored-files';
 

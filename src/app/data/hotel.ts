@@ -1,18 +1,18 @@
 import { computed, inject, Injectable, type Signal, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { type KnownNotices, noticesFor } from '../../rules/notices/notices';
+import type { EventBrief, EventSummary } from '../../rules/overview/summary';
 import { type EventFile, eventFile } from '../../rules/records/event-file';
 import type { LockSource } from '../../rules/records/locks';
 import { mayAcknowledge, mayAdminister } from '../../rules/records/permissions';
 import { findRow, nameOf } from '../../rules/records/record-source';
 import { type Row, rowsOf, sameValue, type Stored } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
-import type { EventBrief, EventSummary } from '../../rules/records/summary';
 import { addDays, type Span, todayAt } from '../../rules/time/property-time';
-import { message } from '../../rules/words/message';
-import { Language } from '../ui/language';
+import { message } from '../../words/message';
 import { Clock } from './clock';
 import { Connection } from './connection';
+import { Language } from './language';
 import type { View } from './store';
 
 export type CatalogueEntity = 'User' | 'Venue' | 'EventType' | 'MenuItem' | 'RequirementItem';

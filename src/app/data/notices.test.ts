@@ -7,7 +7,7 @@ import { startServer } from '../../../test/support/server';
 import { comingExpiries } from '../../rules/notices/expiries';
 import { noticesFor } from '../../rules/notices/notices';
 import { todayAt } from '../../rules/time/property-time';
-import { ENGLISH } from '../../rules/words/speaker';
+import { ENGLISH } from '../../words/speaker';
 import { RaisedNotices } from './raised-notices';
 
 const server = await startServer();

@@ -4,7 +4,7 @@ import { findRow, Overlay, type RecordSource } from '../../rules/records/record-
 import type { Actor } from '../../rules/records/records';
 import { Refusal, tooLarge } from '../../rules/records/refusal';
 import { applySave } from '../../rules/save/save';
-import type { Message } from '../../rules/words/message';
+import type { Message } from '../../words/message';
 import { describeSave } from './describe-save';
 import { newId } from './ids';
 import type { QueuedSave } from './queued-save';

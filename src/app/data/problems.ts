@@ -1,5 +1,5 @@
 import { Refusal } from '../../rules/records/refusal';
-import { message, type Words } from '../../rules/words/message';
+import { message, type Words } from '../../words/message';
 import { NotAnswered, OtherRelease, Unreachable } from './api';
 
 /** Any error as a sentence for the user. `what` says what it means when neither the server nor the network is the cause. */

@@ -1,5 +1,5 @@
 import type { Save, Stored } from '../../rules/records/records';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
 
 export interface QueuedSave extends Save {
   /** The files that it reads and changes. */

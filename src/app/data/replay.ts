@@ -1,8 +1,8 @@
+import { type EventSummary, summarize } from '../../rules/overview/summary';
 import { eventFile } from '../../rules/records/event-file';
 import { Overlay, type RecordSource } from '../../rules/records/record-source';
 import type { Actor } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
-import { type EventSummary, summarize } from '../../rules/records/summary';
 import { applySave } from '../../rules/save/save';
 import type { QueuedSave } from './queued-save';
 import { CATALOGUE } from './stored-files';

@@ -1,5 +1,5 @@
 import type { Change } from '../../rules/records/records';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
 
 export interface SaveRequest {
   /** The event that the changes concern, in case none of them names it. */

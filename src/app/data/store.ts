@@ -1,11 +1,11 @@
 import { liveQuery } from 'dexie';
 import { BehaviorSubject, concatMap, distinctUntilChanged, from, type Observable, Subject, throttleTime } from 'rxjs';
+import type { EventSummary } from '../../rules/overview/summary';
 import { type EventFile, eventFile } from '../../rules/records/event-file';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
 import { type Actor, sameValue, type Stored } from '../../rules/records/records';
-import type { EventSummary } from '../../rules/records/summary';
 import type { Span } from '../../rules/time/property-time';
-import type { Message } from '../../rules/words/message';
+import type { Message } from '../../words/message';
 import { OtherRelease } from './api';
 import { Coverage } from './coverage';
 import { HeldRecords } from './held-records';

@@ -1,7 +1,7 @@
 // How records are kept on a device: a file for each event, and a summary of it.
+import type { EventSummary } from '../../rules/overview/summary';
 import { groupBy } from '../../rules/records/group-by';
 import { eventIdOf, type Stored } from '../../rules/records/records';
-import type { EventSummary } from '../../rules/records/summary';
 import { DAY_MS } from '../../rules/time/property-time';
 
 /** The one file that is not an event's: the property, its users and its catalogues. */

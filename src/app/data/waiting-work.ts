@@ -2,7 +2,7 @@
 // person may be added again as another user. It rests in the database of the user who made it.
 import { mayBook } from '../../rules/records/permissions';
 import type { Actor } from '../../rules/records/records';
-import type { Role } from '../../rules/words/vocabulary';
+import type { Role } from '../../rules/records/vocabulary';
 import { LocalDatabase } from './local-database';
 import type { QueuedSave } from './queued-save';
 import { writeTally } from './unsent-marks';

@@ -1,4 +1,4 @@
-import type { Speaker } from '../../rules/words/speaker';
+import type { Speaker } from '../../words/speaker';
 import { type DiaryBlock, startsBefore } from './diary-layout';
 
 /** How a block reads on one of its days. The label says in words all that colour and pattern show. */

@@ -14,7 +14,7 @@ import {
   viewChildren,
 } from '@angular/core';
 import { addDays, timeAtHour } from '../../rules/time/property-time';
-import { Language } from '../ui/language';
+import { Language } from '../data/language';
 import { blockWords } from './block-words';
 import { hoursShown, placeInLanes } from './day-layout';
 import type { Slot, VenueRow } from './diary-layout';

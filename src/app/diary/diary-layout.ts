@@ -5,6 +5,7 @@ import { roomsSharing, sameRoom, venuesSharing } from '../../rules/booking/rooms
 import { groupBy } from '../../rules/records/group-by';
 import { ascending, type Row } from '../../rules/records/records';
 import { nameKey } from '../../rules/records/twins';
+import type { EventStatus } from '../../rules/records/vocabulary';
 import {
   addDays,
   DAY_MS,
@@ -16,7 +17,6 @@ import {
   startOfDay,
   type Today,
 } from '../../rules/time/property-time';
-import type { EventStatus } from '../../rules/words/vocabulary';
 import type { ListedEvent } from '../data/hotel';
 
 type Venue = Row<'Venue'>;

@@ -2,12 +2,12 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { type Candidate, candidatesFor, roomsBySize } from '../../rules/booking/find-room';
 import { setupsOf } from '../../rules/booking/rooms';
 import { nameKey } from '../../rules/records/twins';
+import { keysOf } from '../../rules/records/vocabulary';
 import { addDays, addMonths, mondayOf } from '../../rules/time/property-time';
-import { message } from '../../rules/words/message';
-import { keysOf } from '../../rules/words/vocabulary';
+import { message } from '../../words/message';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { choicesOf, FieldInput } from '../ui/field-input';
-import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { daySpan } from './diary-layout';

@@ -5,7 +5,7 @@ import { setupFit } from '../../rules/booking/rooms';
 import type { Lock } from '../../rules/records/locks';
 import { localSpanOf } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
-import { Language } from '../ui/language';
+import { Language } from '../data/language';
 
 const STAMPS = {
   free: { look: 'good', label: 'diary.find.state.free' },

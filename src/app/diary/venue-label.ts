@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import type { Row } from '../../rules/records/records';
-import { Language } from '../ui/language';
+import { Language } from '../data/language';
 import { longestWord } from './longest-word';
 
 @Component({

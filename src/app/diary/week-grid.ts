@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { addDays } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { atDesk } from '../ui/at-desk';
-import { Language } from '../ui/language';
 import type { Slot, VenueRow } from './diary-layout';
 import { VenueLabel } from './venue-label';
 import { type Cell, type CellTap, WeekCells } from './week-cells';

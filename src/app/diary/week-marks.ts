@@ -1,5 +1,5 @@
 // How a day's bookings of one venue read in the week.
-import type { Speaker } from '../../rules/words/speaker';
+import type { Speaker } from '../../words/speaker';
 import { blockWords } from './block-words';
 import { type DiaryBlock, eventsOn, startsBefore } from './diary-layout';
 

@@ -1,6 +1,6 @@
 import { effect } from '@angular/core';
 import { sameValue } from '../../rules/records/records';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
 import type { Attempt } from '../ui/attempt';
 
 /** Takes a refusal off the screen once the `grounds` that it can rest on have changed. Call it in a constructor. */

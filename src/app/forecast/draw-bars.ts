@@ -1,5 +1,5 @@
 import { BarController, BarElement, CategoryScale, Chart, LinearScale } from 'chart.js';
-import { OPEN_STATUSES, type StoredStatus } from '../../rules/words/vocabulary';
+import { OPEN_STATUSES, type StoredStatus } from '../../rules/records/vocabulary';
 
 Chart.register(BarController, BarElement, CategoryScale, LinearScale);
 

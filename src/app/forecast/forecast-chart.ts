@@ -12,8 +12,8 @@ import {
 } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { fromEvent } from 'rxjs';
+import { Language } from '../data/language';
 import { afterPaint } from '../ui/after-paint';
-import { Language } from '../ui/language';
 import { type Bar, drawBars } from './draw-bars';
 
 @Component({

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
-import { Language } from '../ui/language';
+import { Language } from '../data/language';
 import { Page } from '../ui/page';
 import { Total } from '../ui/total';
 import { Forecast } from './forecast';

@@ -1,10 +1,10 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { shownStatus } from '../../rules/booking/event-status';
-import { forecastMonths, splitBy, WEIGHT_PERCENT, weightedTotal } from '../../rules/money/forecast';
 import { sum } from '../../rules/money/money';
-import type { EventBrief } from '../../rules/records/summary';
+import { forecastMonths, splitBy, WEIGHT_PERCENT, weightedTotal } from '../../rules/overview/forecast';
+import type { EventBrief } from '../../rules/overview/summary';
 import { Hotel } from '../data/hotel';
-import { Language } from '../ui/language';
+import { Language } from '../data/language';
 
 /** The figures of the Forecast and of its months' screens. */
 @Injectable({ providedIn: 'root' })

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
-import { weightedAmount } from '../../rules/money/forecast';
+import { weightedAmount } from '../../rules/overview/forecast';
 import { byStart } from '../../rules/records/records';
+import { Language } from '../data/language';
 import { EventRow } from '../ui/event-row';
-import { Language } from '../ui/language';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { Total } from '../ui/total';

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, signal, untracked } from '@angular/core';
 import { IonNote } from '@ionic/angular/ion-note';
-import type { BackupStatus } from '../../rules/backup-status';
+import type { BackupStatus } from '../../rules/records/backup-status';
 import { localTimeAt } from '../../rules/time/property-time';
 import { Clock } from '../data/clock';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
-import { Language } from '../ui/language';
+import { Language } from '../data/language';
 
 /** How the server's backups stand, for admins. */
 @Component({

@@ -2,12 +2,12 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { mayAcknowledge } from '../../rules/records/permissions';
-import { formatted, message } from '../../rules/words/message';
+import { formatted, message } from '../../words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { Dialogs } from '../ui/dialogs';
 import { Facts } from '../ui/facts';
-import { Language } from '../ui/language';
 import { LanguagePicker } from '../ui/language-picker';
 import { Page } from '../ui/page';
 import { BackupLine } from './backup-line';

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { kindsFor } from '../../rules/notices/notice';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { inNativeShell } from '../device/shell';
 import { NotificationSettings } from '../notices/notification-settings';
 import { PushLink } from '../notices/push-link';
 import { Attempt } from '../ui/attempt';
-import { Language } from '../ui/language';
 
 @Component({
   selector: 'app-notification-switches',

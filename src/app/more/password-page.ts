@@ -2,14 +2,14 @@ import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/cor
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import { sameValue } from '../../rules/records/records';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { type AnyField, exactField, fieldsToSend, requiredField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
-import { Language } from '../ui/language';
 
 const WRONG_PASSWORD = message('rules.server.wrongCurrentPassword');
 

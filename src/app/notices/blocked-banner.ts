@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import { Language } from '../ui/language';
+import { Language } from '../data/language';
 import { NotificationSettings } from './notification-settings';
 
 @Component({

@@ -4,11 +4,11 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { type NoticeTab, tabOf } from '../../rules/notices/notice';
 import { changeTo } from '../../rules/records/changes';
 import { findRow } from '../../rules/records/record-source';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { Attempt } from '../ui/attempt';
-import { Language } from '../ui/language';
 import { BlockedBanner } from './blocked-banner';
 
 const SHOWN_AT_FIRST = 2;

@@ -2,7 +2,7 @@ import { effect, inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
-import { Language } from '../ui/language';
+import { Language } from '../data/language';
 import { Notifier } from './notifier';
 import { PushLink } from './push-link';
 

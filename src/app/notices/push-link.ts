@@ -3,9 +3,9 @@ import { SwPush } from '@angular/service-worker';
 import { Refusal } from '../../rules/records/refusal';
 import { Clock } from '../data/clock';
 import { Connection } from '../data/connection';
+import { Language } from '../data/language';
 import { inNativeShell } from '../device/shell';
 import { subscribeToPush } from '../device/web-notifications';
-import { Language } from '../ui/language';
 import { NotificationSettings } from './notification-settings';
 import { oneAtATime } from './one-at-a-time';
 

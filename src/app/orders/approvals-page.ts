@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { mayAcknowledge, mayApprove } from '../../rules/records/permissions';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import { Clock } from '../data/clock';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
-import { DateStepper } from '../diary/date-stepper';
+import { Language } from '../data/language';
 import { NoticeList } from '../notices/notice-list';
-import { Language } from '../ui/language';
+import { DateStepper } from '../ui/date-stepper';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { Segments } from '../ui/segments';

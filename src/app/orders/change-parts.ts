@@ -4,11 +4,12 @@ import { keptInWords } from '../../rules/history/value-words';
 import { altersWork, concerns, factsOf, isAboutMoney } from '../../rules/orders/change-facts';
 import type { RevisionChanges } from '../../rules/orders/missed-changes';
 import type { ChangedField, ChangedValue, Edit, OrderChange, Place } from '../../rules/records/order-fields';
+import type { Department } from '../../rules/records/vocabulary';
 import type { LocalSpan } from '../../rules/time/property-time';
-import type { PlainKey } from '../../rules/words/catalogue';
-import { formatted, message, type Words } from '../../rules/words/message';
-import type { Speaker } from '../../rules/words/speaker';
-import { type Department, fieldLabel } from '../../rules/words/vocabulary';
+import type { PlainKey } from '../../words/catalogue';
+import { fieldLabel } from '../../words/field-label';
+import { formatted, message, type Words } from '../../words/message';
+import type { Speaker } from '../../words/speaker';
 import { departmentName, grouped, section, type SheetPart, type SheetRow, textPart } from './sheet';
 
 const asPlace = ({ name, venueName, localStart }: Place): Words =>

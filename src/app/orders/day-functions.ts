@@ -2,8 +2,8 @@
 import type { Outline } from '../../rules/orders/standing';
 import { ascending } from '../../rules/records/records';
 import { addDays } from '../../rules/time/property-time';
-import { message } from '../../rules/words/message';
-import type { Speaker } from '../../rules/words/speaker';
+import { message } from '../../words/message';
+import type { Speaker } from '../../words/speaker';
 import type { SheetFunction } from './sheet';
 
 export const whereAndHowMany = ({ venueName, setupStyle, pax }: Outline, { list }: Speaker): string =>

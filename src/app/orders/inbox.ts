@@ -2,7 +2,7 @@
 import type { OrderBrief, PresentBlock } from '../../rules/orders/order-brief';
 import { ascending } from '../../rules/records/records';
 import { addDays, localTimeAt } from '../../rules/time/property-time';
-import type { Speaker } from '../../rules/words/speaker';
+import type { Speaker } from '../../words/speaker';
 
 export interface InboxEntry {
   order: OrderBrief;

@@ -5,9 +5,9 @@ import { mayCarryOn } from '../../rules/orders/outdating';
 import type { ChangeKind } from '../../rules/records/declarations';
 import type { OutdatingCause } from '../../rules/records/order-fields';
 import type { Order } from '../../rules/records/records';
-import { message, type Words } from '../../rules/words/message';
-import type { Speaker } from '../../rules/words/speaker';
-import type { Department, StoredStatus } from '../../rules/words/vocabulary';
+import type { Department, StoredStatus } from '../../rules/records/vocabulary';
+import { message, type Words } from '../../words/message';
+import type { Speaker } from '../../words/speaker';
 import { datesInWords, type Stamp, type Tone } from './sheet';
 
 const KINDS: ChangeKind[] = ['time', 'room', 'pax', 'menu', 'requirements', 'status', 'notes', 'billing'];

@@ -3,7 +3,7 @@ import type { OrderBrief } from '../../rules/orders/order-brief';
 import { lastDispatched } from '../../rules/orders/orders';
 import { mayAcknowledge } from '../../rules/records/permissions';
 import type { Actor } from '../../rules/records/records';
-import type { Department } from '../../rules/words/vocabulary';
+import type { Department } from '../../rules/records/vocabulary';
 import type { EventOrders } from '../data/hotel';
 
 /** Only operations read orders as a department. */

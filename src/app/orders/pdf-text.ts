@@ -2,7 +2,7 @@
 // Built-in fonts garble everything else, so other lines are drawn by the device on a canvas and placed as pictures.
 import { encode } from 'fast-png';
 import type { jsPDF } from 'jspdf';
-import { leftOpen, runsRightToLeft, withFixedDirections } from '../../rules/words/direction';
+import { leftOpen, runsRightToLeft, withFixedDirections } from '../../words/direction';
 
 export interface TextStyle {
   size: number;

@@ -2,7 +2,7 @@
 import { isAsOrdered, type Outline, standingOf } from '../../rules/orders/standing';
 import type { Order } from '../../rules/records/records';
 import type { Schedule } from '../../rules/records/schedule-fields';
-import type { Speaker } from '../../rules/words/speaker';
+import type { Speaker } from '../../words/speaker';
 import { whereAndHowMany } from './day-functions';
 import { section, type SheetPart, textPart } from './sheet';
 

@@ -3,8 +3,8 @@ import { isOption } from '../../rules/booking/event-status';
 import { datesOf } from '../../rules/orders/orders';
 import { workLines } from '../../rules/orders/snapshot';
 import type { OrderSnapshot } from '../../rules/records/order-fields';
-import { formatted } from '../../rules/words/message';
-import type { Speaker } from '../../rules/words/speaker';
+import { formatted } from '../../words/message';
+import type { Speaker } from '../../words/speaker';
 import { byDay, chargesParts, functionPart, linesOf, priceCells, priceColumns, rentalOf } from './schedule-parts';
 import { datesInWords, factsPart, type Sheet, type SheetPart } from './sheet';
 

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { snapshotOf } from '../../rules/orders/snapshot';
 import { Refusal } from '../../rules/records/refusal';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { shareSheet } from './share-sheet';

@@ -2,8 +2,8 @@
 import { blockOf, headCount, linesByTime } from '../../rules/booking/functions';
 import type { WorkLine } from '../../rules/orders/snapshot';
 import type { FrozenBlock, OrderSnapshot } from '../../rules/records/order-fields';
-import { message } from '../../rules/words/message';
-import type { Speaker } from '../../rules/words/speaker';
+import { message } from '../../words/message';
+import type { Speaker } from '../../words/speaker';
 import { billLines } from '../ui/bill-lines';
 import {
   grouped,

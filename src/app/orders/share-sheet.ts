@@ -1,4 +1,4 @@
-import type { Speaker } from '../../rules/words/speaker';
+import type { Speaker } from '../../words/speaker';
 import type { Sheet } from './sheet';
 
 /** The PDF code is large, so it is loaded on first use. */

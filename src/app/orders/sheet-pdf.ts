@@ -1,7 +1,7 @@
 // Lays a sheet out on the reader's size of paper.
 import { jsPDF } from 'jspdf';
 import { autoTable, type CellDef, type CellHookData } from 'jspdf-autotable';
-import type { Speaker } from '../../rules/words/speaker';
+import type { Speaker } from '../../words/speaker';
 import { BODY, type Cell, type Grid, gridOf, HEADING, SMALL, STRONG } from './pdf-grids';
 import { LINE_HEIGHT, PdfText, type TextStyle } from './pdf-text';
 import type { Sheet } from './sheet';

@@ -1,10 +1,10 @@
 // An order, a quote or a day sheet as words and tables. The screen and the PDF both draw this, so they cannot disagree.
 import { groupBy } from '../../rules/records/group-by';
+import type { Department } from '../../rules/records/vocabulary';
 import { addDays } from '../../rules/time/property-time';
-import { formatted, message, type Words } from '../../rules/words/message';
-import type { DateStyle } from '../../rules/words/notation';
-import type { Speaker } from '../../rules/words/speaker';
-import type { Department } from '../../rules/words/vocabulary';
+import { formatted, message, type Words } from '../../words/message';
+import type { DateStyle } from '../../words/notation';
+import type { Speaker } from '../../words/speaker';
 
 export type Tone = 'plain' | 'good' | 'caution' | 'danger';
 

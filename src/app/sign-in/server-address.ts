@@ -1,5 +1,5 @@
 import type { Reading } from '../../rules/money/typed-numbers';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 
 /** The origin of an address as people type or paste it: with or without https://, and with any path. */
 export function readServerAddress(typed: string): Reading<string> {

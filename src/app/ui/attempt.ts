@@ -1,6 +1,6 @@
 import { signal } from '@angular/core';
 import { Refusal } from '../../rules/records/refusal';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
 import { problemOf } from '../data/problems';
 import { buzzRefused } from '../device/haptics';
 

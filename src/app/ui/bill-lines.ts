@@ -1,7 +1,7 @@
+import { CATEGORIES, type Category } from '../../rules/money/categories';
 import { formatAmount, toHundredths } from '../../rules/money/money';
 import { type Bill, type Rates, servicesByCategory } from '../../rules/money/rates';
-import { formatted, message, type Words } from '../../rules/words/message';
-import { CATEGORIES, type Category } from '../../rules/words/vocabulary';
+import { formatted, message, type Words } from '../../words/message';
 import type { Fact } from './facts';
 
 export const CATEGORY_LABELS = {

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { billOf, type Rates } from '../../rules/money/rates';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { billLines } from './bill-lines';
-import { Language } from './language';
 import { Total } from './total';
 
 @Component({

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { clockAt } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
-import { Language } from './language';
+import { Language } from '../data/language';
 
 /** The date in the margin of a ledger row. */
 @Component({

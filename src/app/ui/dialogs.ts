@@ -3,8 +3,8 @@ import { NavigationEnd, NavigationStart, Router } from '@angular/router';
 import { ActionSheetController } from '@ionic/angular/action-sheet-controller';
 import { AlertController } from '@ionic/angular/alert-controller';
 import { filter, merge, Subject, take } from 'rxjs';
-import type { Words } from '../../rules/words/message';
-import { Language } from './language';
+import type { Words } from '../../words/message';
+import { Language } from '../data/language';
 
 export interface Question {
   header: Words;

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Hotel, type ListedEvent } from '../data/hotel';
+import { Language } from '../data/language';
 import { DateMark } from './date-mark';
 import { EventStamps } from './event-stamps';
-import { Language } from './language';
 
 @Component({
   selector: 'app-event-row',

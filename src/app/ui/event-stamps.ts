@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { optionExpired, shownStatus } from '../../rules/booking/event-status';
-import type { EventBrief } from '../../rules/records/summary';
+import type { EventBrief } from '../../rules/overview/summary';
 import { Hotel } from '../data/hotel';
-import { Language } from './language';
+import { Language } from '../data/language';
 
 @Component({
   selector: 'app-event-stamps',

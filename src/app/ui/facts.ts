@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input, inject } from '@angular/core';
-import type { Words } from '../../rules/words/message';
-import { Language } from './language';
+import type { Words } from '../../words/message';
+import { Language } from '../data/language';
 
 export interface Fact {
   label: Words;

@@ -2,9 +2,9 @@ import { ChangeDetectionStrategy, Component, computed, effect, input, inject } f
 import { type FormControl, ReactiveFormsModule } from '@angular/forms';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonTextarea } from '@ionic/angular/ion-textarea';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
+import { Language } from '../data/language';
 import type { Field } from './field';
-import { Language } from './language';
 import { NativeInput } from './native-input';
 import { Segments } from './segments';
 

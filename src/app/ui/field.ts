@@ -5,8 +5,8 @@ import { readAmount, readCount, readPercent, type Reading } from '../../rules/mo
 import { type FieldRule, REQUIRED } from '../../rules/records/field-rules';
 import { against } from '../../rules/records/inputs';
 import { sameValue } from '../../rules/records/records';
-import { message, type Words } from '../../rules/words/message';
-import type { Speaker } from '../../rules/words/speaker';
+import { message, type Words } from '../../words/message';
+import type { Speaker } from '../../words/speaker';
 
 /** What a field holds until its user changes it. Given as a function, it is followed while the form is open. */
 export type Given<T> = T | (() => T);

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, input, inject } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
+import { Language } from '../data/language';
 import type { FormScreen } from './form-screen';
-import { Language } from './language';
 import { Page } from './page';
 
 @Component({

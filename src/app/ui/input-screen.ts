@@ -1,6 +1,6 @@
 import { afterNextRender, computed, DestroyRef, Directive, effect, ElementRef, inject, Injector } from '@angular/core';
 import { sameValue } from '../../rules/records/records';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import { Typing } from '../data/typing';
 import { afterPaint } from './after-paint';
 import { Attempt } from './attempt';

@@ -1,5 +1,5 @@
 import type { Row } from '../../rules/records/records';
-import { formatted, type Message, message } from '../../rules/words/message';
+import { formatted, type Message, message } from '../../words/message';
 
 export const aboutMenuItem = ({ kind, unitPrice: price, perPerson, category }: Row<'MenuItem'>): Message =>
   formatted('dots', [

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
-import { type LanguageCode, LANGUAGES } from '../../rules/words/languages';
-import { Language } from './language';
+import { type LanguageCode, LANGUAGES } from '../../words/languages';
+import { Language } from '../data/language';
 
 @Component({
   selector: 'app-language-picker',

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, inject } from '@angular/core';
-import { Language } from './language';
+import { Language } from '../data/language';
 
 @Component({
   selector: 'app-not-held',

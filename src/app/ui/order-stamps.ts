@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { OrderState } from '../../rules/orders/orders';
-import { message, type Words } from '../../rules/words/message';
+import { message, type Words } from '../../words/message';
 import { Hotel } from '../data/hotel';
-import { Language } from './language';
+import { Language } from '../data/language';
 
 @Component({
   selector: 'app-order-stamps',

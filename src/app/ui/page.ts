@@ -9,11 +9,11 @@ import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { NavController } from '@ionic/angular/nav-controller';
 import { arrowBackSharp } from 'ionicons/icons';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { afterPaint } from './after-paint';
-import { Language } from './language';
 import { SyncBanners } from './sync-banners';
 
 /** The frame of every signed-in screen. It keeps unsent work and sync trouble in sight wherever the user is. */

@@ -10,7 +10,7 @@ import {
   inject,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { Language } from './language';
+import { Language } from '../data/language';
 import { WhenSeen } from './when-seen';
 
 const FIRST_ROWS = 10;

@@ -3,7 +3,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonSearchbar } from '@ionic/angular/ion-searchbar';
 import { closeSharp } from 'ionicons/icons';
-import { Language } from './language';
+import { Language } from '../data/language';
 import { NativeInput } from './native-input';
 
 /** Ionic's search bar names its input and its clear button in English alone, so this brings its own of both. */

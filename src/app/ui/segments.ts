@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
 import { IonSegment } from '@ionic/angular/ion-segment';
 import { IonSegmentButton } from '@ionic/angular/ion-segment-button';
-import type { Words } from '../../rules/words/message';
-import { Language } from './language';
+import type { Words } from '../../words/message';
+import { Language } from '../data/language';
 
 /** One choice out of a few, which may be values of any type. Give it an `aria-label` or `aria-labelledby`. */
 @Component({

@@ -3,8 +3,8 @@ import { ActivatedRoute, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { inNativeShell } from '../device/shell';
-import { Language } from './language';
 import { UpdateOffer } from './update-offer';
 
 /** Whatever stands between this device's work and the server. */

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import type { Words } from '../../rules/words/message';
-import { Language } from './language';
+import type { Words } from '../../words/message';
+import { Language } from '../data/language';
 
 @Component({
   selector: 'app-total',

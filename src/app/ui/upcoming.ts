@@ -1,6 +1,6 @@
 import { byStart } from '../../rules/records/records';
 import type { Span, Today } from '../../rules/time/property-time';
-import type { Speaker } from '../../rules/words/speaker';
+import type { Speaker } from '../../words/speaker';
 
 const isUpcoming = ({ end }: Span, today: Today): boolean => end > today.start;
 

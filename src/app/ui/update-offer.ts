@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject, output } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
+import { Language } from '../data/language';
 import { NewVersion } from '../data/new-version';
 import { inNativeShell } from '../device/shell';
-import { Language } from './language';
 
 @Component({
   selector: 'app-update-offer',

@@ -1,11 +1,11 @@
+import { distinct, type Message, message } from '../../words/message';
 import { LIMITS } from '../records/limits';
 import { type Lock, locksOn, type LockSource, minutesLater } from '../records/locks';
 import { findRow, nameOf, type RecordSource } from '../records/record-source';
 import { byStart, rowsOf } from '../records/records';
 import { nameKey } from '../records/twins';
+import type { StoredStatus } from '../records/vocabulary';
 import { localSpanOf, MINUTE_MS, type Span } from '../time/property-time';
-import { distinct, type Message, message } from '../words/message';
-import type { StoredStatus } from '../words/vocabulary';
 import { isClosed } from './event-status';
 import { headCount } from './functions';
 import { roomsSharing, sameRoom, setupCapacity, setupFit, setupsOf } from './rooms';

@@ -1,4 +1,5 @@
 // A copy is a separate hold with an event's blocks, lines and prices, made in a save of its own.
+import { type Message, message } from '../../words/message';
 import { copiedValues } from '../records/declared';
 import type { ContentEntity } from '../records/entities';
 import type { EventFile } from '../records/event-file';
@@ -7,7 +8,6 @@ import { mayBook } from '../records/permissions';
 import { findRow, Overlay, type RecordSource } from '../records/record-source';
 import type { Change, Row } from '../records/records';
 import { addDays, type Today } from '../time/property-time';
-import { type Message, message } from '../words/message';
 import { dateWarnings, daysBetween } from './move';
 
 const MOST_COPIES = 60;

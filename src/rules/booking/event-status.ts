@@ -1,5 +1,5 @@
+import { type EventStatus, STORED_STATUSES, type StoredStatus } from '../records/vocabulary';
 import type { Today } from '../time/property-time';
-import { type EventStatus, STORED_STATUSES, type StoredStatus } from '../words/vocabulary';
 
 export const isClosed = (status: EventStatus): boolean => status === 'cancelled' || status === 'lost';
 

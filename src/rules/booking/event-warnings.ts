@@ -1,8 +1,8 @@
 // What whoever opens a stored event should check. None of it is stored, so each warning lasts as long as its cause.
+import { distinct, type Message, message } from '../../words/message';
 import { type EventFile, wholeSpan } from '../records/event-file';
 import { findRow, lineName, type RecordSource } from '../records/record-source';
 import type { Today } from '../time/property-time';
-import { distinct, type Message, message } from '../words/message';
 import { bookingWarnings } from './conflicts';
 import { isClosed, isOption } from './event-status';
 import { blockOf } from './functions';

@@ -1,8 +1,8 @@
 // Which venues could take a function, and what stands in its way in each.
+import { type Message, message } from '../../words/message';
 import type { Lock, LockSource } from '../records/locks';
 import { byStart, type Row } from '../records/records';
 import { addDays, addMonths, readSpan, weekdayOf } from '../time/property-time';
-import { type Message, message } from '../words/message';
 import { rivalLocks } from './conflicts';
 import { capacityFor, setupFit } from './rooms';
 

@@ -1,7 +1,7 @@
 // One person moves an event while another adds a function to it. Whichever save arrives second is refused.
+import { type Message, message } from '../../words/message';
 import type { Row } from '../records/records';
 import { clockOf } from '../time/property-time';
-import { type Message, message } from '../words/message';
 
 type Block = Pick<Row<'VenueBlock'>, 'id' | 'localStart'>;
 

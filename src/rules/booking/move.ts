@@ -1,4 +1,5 @@
 // Shifts a whole event by days. Clock times stay as they were agreed, whatever the clocks do in between.
+import { formatted, type Message, message } from '../../words/message';
 import { changeTo } from '../records/changes';
 import type { RecordSource } from '../records/record-source';
 import type { Change, Row } from '../records/records';
@@ -15,7 +16,6 @@ import {
   type Times,
   type Today,
 } from '../time/property-time';
-import { formatted, type Message, message } from '../words/message';
 import { bookingWarnings } from './conflicts';
 import { bookingSlips } from './slips';
 

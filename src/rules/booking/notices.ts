@@ -1,6 +1,6 @@
+import { type Message, message } from '../../words/message';
 import { nameOf, type RecordSource } from '../records/record-source';
 import type { ReplacedMove } from '../records/records';
-import { type Message, message } from '../words/message';
 import { clashesOf, clashMessage, type Placed } from './conflicts';
 
 /** Tells of the clashes that the event has now, which may no longer be those that made it tentative. */

@@ -1,8 +1,8 @@
+import { distinct, type Message, message, type Words } from '../../words/message';
 import { nameOf, type RecordSource } from '../records/record-source';
 import { rowsOf } from '../records/records';
+import type { StoredStatus } from '../records/vocabulary';
 import { type LocalSpan, overlaps, type Times, type Today } from '../time/property-time';
-import { distinct, type Message, message, type Words } from '../words/message';
-import type { StoredStatus } from '../words/vocabulary';
 import { isOption } from './event-status';
 import { lineTime } from './functions';
 import { venuesSharing } from './rooms';

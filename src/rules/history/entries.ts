@@ -1,10 +1,10 @@
 // The history entries that a change leaves.
+import type { Words } from '../../words/message';
+import { ENGLISH } from '../../words/speaker';
 import type { Difference } from '../records/differences';
 import { ENTITIES } from '../records/entities';
 import type { RecordSource } from '../records/record-source';
 import type { Recorded } from '../records/records';
-import type { Words } from '../words/message';
-import { ENGLISH } from '../words/speaker';
 import { describePart, type Part, partValues } from './parts';
 import { DESCRIBE, type ValuesOf } from './values';
 

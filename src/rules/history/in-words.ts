@@ -1,10 +1,10 @@
 // History as a person reads it.
+import { fieldLabel } from '../../words/field-label';
+import { formatted, message, type Words } from '../../words/message';
 import type { ValueKind } from '../records/declarations';
 import { fieldOf } from '../records/declared';
 import type { RecordSource } from '../records/record-source';
 import type { Recorded } from '../records/records';
-import { formatted, message, type Words } from '../words/message';
-import { fieldLabel } from '../words/vocabulary';
 import { describePart, partLabelled } from './parts';
 import { TEXT, valueInWords } from './value-words';
 import { DESCRIBE, type ValuesOf } from './values';

@@ -1,12 +1,12 @@
 // What history keeps of a part of an event, and how that reads. A field that no phrase tells follows under its label.
+import { fieldLabel } from '../../words/field-label';
+import { formatted, type Message, message, type Words } from '../../words/message';
 import { PART_OF_EVENT } from '../records/booking-fields';
 import { valueOf } from '../records/declared';
 import { declarationOf, entitiesThat, type EntityThat, type HistoryEntity } from '../records/entities';
 import { defaultsOf } from '../records/inputs';
 import type { RecordSource } from '../records/record-source';
 import { type Entity, type FieldsOf, sameValue } from '../records/records';
-import { formatted, type Message, message, type Words } from '../words/message';
-import { fieldLabel } from '../words/vocabulary';
 import { keptInWords, withNames } from './value-words';
 import { blockValues, DESCRIBE, lineValues } from './values';
 

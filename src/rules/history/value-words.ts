@@ -1,9 +1,9 @@
 // A value as people say it, by the kind that its field declares.
+import { formatted, type Message, message, type Words } from '../../words/message';
+import { CATEGORIES } from '../money/categories';
 import type { Rates } from '../money/rates';
 import type { ValueKind } from '../records/declarations';
 import { nameOf, type RecordSource } from '../records/record-source';
-import { formatted, type Message, message, type Words } from '../words/message';
-import { CATEGORIES } from '../words/vocabulary';
 
 export const TEXT: ValueKind = { kind: 'text' };
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { ENGLISH } from '../words/speaker';
+import { ENGLISH } from '../../words/speaker';
 import { DESCRIBE, lineValues } from './values';
 
 const party = { name: 'Party', localStart: '2027-03-20T12:00', localEnd: '2027-03-21T03:00' };

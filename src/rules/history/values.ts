@@ -1,11 +1,11 @@
 // What a history entry keeps of a block, a line or a step of an order, and how each reads.
+import { formatted, type Message, message, type Words } from '../../words/message';
 import { lineTime } from '../booking/functions';
 import { orderTitle } from '../orders/orders';
 import { findRow, lineName, nameOf, type RecordSource } from '../records/record-source';
 import type { FieldsOf, Order } from '../records/records';
+import type { Department, StoredStatus } from '../records/vocabulary';
 import type { LocalSpan } from '../time/property-time';
-import { formatted, type Message, message, type Words } from '../words/message';
-import type { Department, StoredStatus } from '../words/vocabulary';
 
 export interface EventValues {
   name: string;

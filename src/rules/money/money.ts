@@ -1,11 +1,8 @@
 // Amounts are "50.00" in records and bigint hundredths in arithmetic, so that nothing is ever rounded by accident.
 
-export const toHundredths = (amount: string): bigint => BigInt(amount.replace('.', ''));
+export { formatAmount } from '../../words/amounts';
 
-export function formatAmount(hundredths: bigint): string {
-  const digits = hundredths.toString().padStart(3, '0');
-  return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
-}
+export const toHundredths = (amount: string): bigint => BigInt(amount.replace('.', ''));
 
 export const sum = (amounts: bigint[]): bigint => amounts.reduce((total, amount) => total + amount, 0n);
 

@@ -1,6 +1,6 @@
 // Service charge and tax, exact to the last unit.
-import { type Category, CATEGORIES } from '../words/vocabulary';
-import { isWholeCurrency } from '../words/whole-currencies';
+import { isWholeCurrency } from '../../words/amounts';
+import { type Category, CATEGORIES } from './categories';
 import { formatAmount, lineAmount, type PricedParts, sum, toHundredths } from './money';
 
 /** Percentages are text, such as "7.3". */

@@ -1,5 +1,5 @@
 // Reads numbers as people type or paste them, in any script's digits and either decimal convention.
-import { type Message, message } from '../words/message';
+import { type Message, message } from '../../words/message';
 import { currencySigns } from './currency-signs';
 import { formatAmount } from './money';
 

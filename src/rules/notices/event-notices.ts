@@ -1,7 +1,7 @@
+import { formatted, type Message, message } from '../../words/message';
 import { isClosed, optionExpired } from '../booking/event-status';
 import { replacedMoveText, reversionText } from '../booking/notices';
-import type { EventBrief } from '../records/summary';
-import { formatted, type Message, message } from '../words/message';
+import type { EventBrief } from '../overview/summary';
 import type { Around, Notice } from './notice';
 
 export function eventNotices(userId: string, event: EventBrief, { source, today, zone }: Around): Notice[] {

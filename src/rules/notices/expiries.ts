@@ -1,6 +1,6 @@
 import { isOption } from '../booking/event-status';
+import type { EventBrief } from '../overview/summary';
 import { ascending } from '../records/records';
-import type { EventBrief } from '../records/summary';
 import { addDays, startOfDay } from '../time/property-time';
 import { eventNotices } from './event-notices';
 import type { Around, Notice } from './notice';

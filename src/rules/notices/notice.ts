@@ -1,8 +1,8 @@
+import type { Message } from '../../words/message';
 import { mayAcknowledge, mayApprove, mayBook } from '../records/permissions';
 import type { RecordSource } from '../records/record-source';
+import { keysOf, type Role } from '../records/vocabulary';
 import type { Today } from '../time/property-time';
-import type { Message } from '../words/message';
-import { keysOf, type Role } from '../words/vocabulary';
 
 /** Each kind's tab, and the roles that can get it. */
 const KINDS = {

@@ -1,7 +1,7 @@
 import type { OrderBrief } from '../orders/order-brief';
+import type { EventSummary } from '../overview/summary';
 import { mayBook } from '../records/permissions';
 import { type Actor, ascending } from '../records/records';
-import type { EventSummary } from '../records/summary';
 import type { Span } from '../time/property-time';
 import { eventNotices } from './event-notices';
 import type { Around, Notice } from './notice';

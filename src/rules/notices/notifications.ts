@@ -1,6 +1,6 @@
 // How notices read on a lock screen, whether the device raises them or the server pushes them.
-import type { LanguageCode } from '../words/languages';
-import type { Speaker } from '../words/speaker';
+import type { LanguageCode } from '../../words/languages';
+import type { Speaker } from '../../words/speaker';
 import { type Notice, type NoticeKind, tabOf } from './notice';
 
 const MOST_AT_ONCE = 5;

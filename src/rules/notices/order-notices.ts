@@ -1,11 +1,11 @@
+import { formatted, type Message, message, type Words } from '../../words/message';
 import type { OrderBrief } from '../orders/order-brief';
 import { orderTitle } from '../orders/orders';
+import type { EventSummary } from '../overview/summary';
 import { hasOrder, mayAcknowledge, mayApprove } from '../records/permissions';
 import type { Actor } from '../records/records';
-import type { EventSummary } from '../records/summary';
+import type { Department } from '../records/vocabulary';
 import { clockAt, DAY_MS, type Span } from '../time/property-time';
-import { formatted, type Message, message, type Words } from '../words/message';
-import type { Department } from '../words/vocabulary';
 import type { Around, Notice, NoticeKind } from './notice';
 
 /** How long an order that awaits approval goes on badging its approvers once it is over. */

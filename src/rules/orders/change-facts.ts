@@ -3,7 +3,7 @@ import type { Concern, ValueKind } from '../records/declarations';
 import { contentFields } from '../records/declared';
 import type { ContentEntity } from '../records/entities';
 import type { ChangedField, Edit, OrderChange } from '../records/order-fields';
-import type { Department } from '../words/vocabulary';
+import type { Department } from '../records/vocabulary';
 import { isWorkOf } from './snapshot';
 
 /** `label` is the field that it is named after. */

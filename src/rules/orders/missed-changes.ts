@@ -2,7 +2,7 @@
 import type { EventFile } from '../records/event-file';
 import type { OrderChanges } from '../records/order-fields';
 import type { Order } from '../records/records';
-import type { Department } from '../words/vocabulary';
+import type { Department } from '../records/vocabulary';
 import { changesBetween } from './order-changes';
 import { acknowledgementBy } from './orders';
 

@@ -1,8 +1,8 @@
+import { type Message, message } from '../../words/message';
 import type { OrderSnapshot } from '../records/order-fields';
 import type { Order, Row } from '../records/records';
+import { type Department, DEPARTMENTS, type OrderStatus } from '../records/vocabulary';
 import type { LocalSpan } from '../time/property-time';
-import { type Message, message } from '../words/message';
-import { type Department, DEPARTMENTS, type OrderStatus } from '../words/vocabulary';
 
 export const NUMBER_PENDING = message('rules.order.numberPending');
 export const REJECTION_NEEDS_COMMENT = message('rules.order.needsComment');

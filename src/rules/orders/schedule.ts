@@ -6,8 +6,8 @@ import { hasOrder } from '../records/permissions';
 import type { RecordSource } from '../records/record-source';
 import { sameValue, type Stored } from '../records/records';
 import type { ScheduleFields } from '../records/schedule-fields';
+import { type Department, DEPARTMENTS } from '../records/vocabulary';
 import { addDays } from '../time/property-time';
-import { type Department, DEPARTMENTS } from '../words/vocabulary';
 
 const DAYS_BACK = 31;
 

@@ -6,7 +6,7 @@ import type { EventFile } from '../records/event-file';
 import type { FrozenDish, FrozenLine, OrderSnapshot } from '../records/order-fields';
 import { findRow, lineName, type RecordSource } from '../records/record-source';
 import type { Row } from '../records/records';
-import type { Department } from '../words/vocabulary';
+import type { Department } from '../records/vocabulary';
 
 const SNAPSHOT_FORMAT = 3;
 

@@ -1,8 +1,9 @@
 // The fields of an event, its blocks and its lines: what orders are made from.
 import * as z from 'zod/mini';
-import { DEPARTMENTS, MENU_CATEGORIES, STORED_STATUSES } from '../words/vocabulary';
+import { MENU_CATEGORIES } from '../money/categories';
 import type { ChangeKind, Concern, ContentField, LineField } from './declarations';
 import * as is from './field-rules';
+import { DEPARTMENTS, STORED_STATUSES } from './vocabulary';
 
 const UNPRINTED = { prints: false, outdates: null, concerns: null, operations: 'never' } as const;
 

@@ -1,8 +1,8 @@
 // The questions that every entity and every field has to answer. `entities.ts` has the answers.
-import type { terms } from '../words/en/terms';
-import type { Department } from '../words/vocabulary';
+import type { terms } from '../../words/en/terms';
 import type { FieldRule } from './field-rules';
 import type { Entity } from './records';
+import type { Department } from './vocabulary';
 
 type Terms = typeof terms;
 

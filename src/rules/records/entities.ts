@@ -1,12 +1,13 @@
 // Every entity, and each field that a client can send, declared once. A field that a later release adds needs a
 // default: records stored before it then read as if they had it.
 import * as z from 'zod/mini';
-import { keysOf, MENU_CATEGORIES, MENU_KINDS, ORDER_STATUSES, ROLES, STORED_STATUSES } from '../words/vocabulary';
+import { MENU_CATEGORIES } from '../money/categories';
 import { BLOCK_FIELDS, DEPARTMENT, EVENT_FIELDS, MENU_LINE_FIELDS, REQUIREMENT_FIELDS } from './booking-fields';
 import type { EntityDeclaration, Writer } from './declarations';
 import * as is from './field-rules';
 import { LIMITS } from './limits';
 import type { Entity } from './records';
+import { keysOf, MENU_KINDS, ORDER_STATUSES, ROLES, STORED_STATUSES } from './vocabulary';
 
 const name = { rule: is.name, kind: 'text' } as const;
 const active = { rule: z._default(is.flag, true), kind: 'flag' } as const;

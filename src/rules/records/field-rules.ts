@@ -1,8 +1,8 @@
 // What a single value may be. Forms and the server check against these same rules.
 import * as z from 'zod/mini';
+import { type Message, message } from '../../words/message';
 import { CURRENCIES } from '../money/currencies';
 import { DATE_RANGE_PROBLEM, isSupportedDate, zoneName } from '../time/property-time';
-import { type Message, message } from '../words/message';
 import { LIMITS } from './limits';
 
 export type FieldRule<T = unknown> = z.ZodMiniType<T>;

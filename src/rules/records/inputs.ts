@@ -1,8 +1,8 @@
 // Reads what a device sends against the declarations of its entity.
 import * as z from 'zod/mini';
+import { fieldLabel } from '../../words/field-label';
+import { type Message, message } from '../../words/message';
 import type { Reading } from '../money/typed-numbers';
-import { type Message, message } from '../words/message';
-import { fieldLabel } from '../words/vocabulary';
 import { type Declared, declarationOf, WRITABLE, type WritableEntity } from './entities';
 import { type FieldRule, problemIn } from './field-rules';
 import type { Change, Entity } from './records';

@@ -1,8 +1,8 @@
 // Who holds a venue, and when.
 import { MINUTE_MS, overlaps, type Span } from '../time/property-time';
-import type { StoredStatus } from '../words/vocabulary';
 import type { RecordSource } from './record-source';
 import type { Row } from './records';
+import type { StoredStatus } from './vocabulary';
 
 export interface Holder {
   entity: 'Event';

@@ -1,10 +1,10 @@
 // An order as it is stored.
 import type { Bill } from '../money/rates';
 import type { LocalSpan } from '../time/property-time';
-import type { Department, OrderStatus } from '../words/vocabulary';
 import type { ChangeKind } from './declarations';
 import type { PrintedValues } from './declared';
 import type { ContentEntity } from './entities';
+import type { Department, OrderStatus } from './vocabulary';
 
 interface FrozenPart {
   /** The block or line that it was taken from. Null in an order that 0.1.0 generated. */

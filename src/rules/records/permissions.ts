@@ -1,5 +1,5 @@
-import type { Department, Role } from '../words/vocabulary';
 import type { Order } from './records';
+import type { Department, Role } from './vocabulary';
 
 export const mayBook = (role: Role): boolean => role !== 'operations';
 export const mayApprove = (role: Role): boolean => role === 'approver';

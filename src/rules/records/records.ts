@@ -1,9 +1,9 @@
 import type { LocalSpan, Span } from '../time/property-time';
-import type { Department } from '../words/vocabulary';
 import type { PresentValues } from './declared';
 import type { Values } from './inputs';
 import type { OrderFields } from './order-fields';
 import type { ScheduleFields } from './schedule-fields';
+import type { Department } from './vocabulary';
 
 interface InProperty {
   propertyId: string;

@@ -1,5 +1,5 @@
-import { message, type Words } from '../words/message';
-import { ENGLISH } from '../words/speaker';
+import { message, type Words } from '../../words/message';
+import { ENGLISH } from '../../words/speaker';
 
 export const HTTP_STATUS = {
   malformed: 400,

@@ -1,6 +1,6 @@
 // An event's schedule as it is stored.
-import type { Department } from '../words/vocabulary';
 import type { PresentValues } from './declared';
+import type { Department } from './vocabulary';
 
 /** Its `pax` is its head count, which may be the event's. */
 export type ScheduledFunction = Omit<PresentValues<'VenueBlock'>, 'pax'> & { id: string; pax: number };

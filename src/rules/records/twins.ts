@@ -1,4 +1,4 @@
-import { type Message, message } from '../words/message';
+import { type Message, message } from '../../words/message';
 
 interface Entry {
   id: string;

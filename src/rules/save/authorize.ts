@@ -1,10 +1,10 @@
+import { message } from '../../words/message';
 import type { Writer } from '../records/declarations';
 import { ENTITIES, type WritableEntity } from '../records/entities';
 import { mayAcknowledge, mayAdminister, mayApprove, mayBook } from '../records/permissions';
 import type { Actor, Change } from '../records/records';
 import { Refusal } from '../records/refusal';
-import { message } from '../words/message';
-import type { Role } from '../words/vocabulary';
+import type { Role } from '../records/vocabulary';
 import { hooksOf } from './hooks';
 
 const WRITERS: Record<Writer | 'approvers', (role: Role) => boolean> = {

@@ -1,10 +1,10 @@
 // What is particular to each entity in a save. An entity with no hooks is saved by its declaration alone.
+import { message } from '../../words/message';
 import type { Writer } from '../records/declarations';
 import type { WritableEntity } from '../records/entities';
 import type { CheckedChange, Values } from '../records/inputs';
 import type { Actor, Change, FieldsOf, Row } from '../records/records';
 import { Refusal } from '../records/refusal';
-import { message } from '../words/message';
 import { checkProperty, checkUsers, isOwnPassword } from './save-admin';
 import { noteMove, withTimes } from './save-blocks';
 import { checkNamed } from './save-lines';

@@ -1,4 +1,5 @@
 // What must still hold for the property, its users and its catalogues once a save's changes are in.
+import { message } from '../../words/message';
 import type { ValueKind } from '../records/declarations';
 import { fieldOf } from '../records/declared';
 import { declarationOf, type EntityThat, type WritableEntity } from '../records/entities';
@@ -7,7 +8,6 @@ import { findRow } from '../records/record-source';
 import { type Actor, type Change, type Row, rowsOf } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { nameKey, nameTaken, twinOf } from '../records/twins';
-import { message } from '../words/message';
 import type { Saving } from './saving';
 
 export function checkProperty({ before, property }: Saving): void {

@@ -1,8 +1,8 @@
 // Where and when a block is. Its venue and its times are saved apart, so that two people can each change one.
+import { message } from '../../words/message';
 import type { FieldsOf, Row } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { anchored, localSpanOf, spanProblem, type Times } from '../time/property-time';
-import { message } from '../words/message';
 import type { Saving } from './saving';
 
 type Block = FieldsOf['VenueBlock'];

@@ -1,4 +1,6 @@
 // What follows for each event once a save's changes are in: status rules, pax, conflicts, history and its orders.
+import { message } from '../../words/message';
+import { ENGLISH } from '../../words/speaker';
 import { clashesOf, clashMessage } from '../booking/conflicts';
 import { isOption, nextStatuses, shownStatus } from '../booking/event-status';
 import { leftBehind } from '../booking/left-behind';
@@ -8,8 +10,6 @@ import { changesTo, type CheckedChange } from '../records/inputs';
 import type { Lock } from '../records/locks';
 import { Refusal } from '../records/refusal';
 import { todayAt } from '../time/property-time';
-import { message } from '../words/message';
-import { ENGLISH } from '../words/speaker';
 import { checkLineBlocks, followHeadCounts } from './save-lines';
 import { markOrders } from './save-orders';
 import type { Saving } from './saving';

@@ -1,5 +1,6 @@
 // Refuses a save that would make an event or a hotel too large, before any of its work is done. What is already past
 // a limit can still be edited, as long as it does not grow.
+import { message } from '../../words/message';
 import type { CountLimit } from '../records/declarations';
 import { fieldOf } from '../records/declared';
 import { declarationOf } from '../records/entities';
@@ -9,8 +10,7 @@ import { LIMITS } from '../records/limits';
 import { findRow, type RecordSource } from '../records/record-source';
 import { type Entity, eventIdOf } from '../records/records';
 import { Refusal } from '../records/refusal';
-import { message } from '../words/message';
-import { keysOf } from '../words/vocabulary';
+import { keysOf } from '../records/vocabulary';
 
 /** A hotel's limit is for each entity apart. The others are shared by the entities that name them. */
 const COUNTS = {

@@ -1,10 +1,10 @@
 // What follows for an event's lines once a save's changes are in.
+import { distinct, type Message, message } from '../../words/message';
 import { blockOf, countedBy, headCount } from '../booking/functions';
 import type { EventFile } from '../records/event-file';
 import { findRow, lineName } from '../records/record-source';
 import type { Row } from '../records/records';
 import { Refusal } from '../records/refusal';
-import { distinct, type Message, message } from '../words/message';
 import type { Saving } from './saving';
 
 export function checkNamed({ requirementItemId, customName }: Row<'EventRequirement'>): void {

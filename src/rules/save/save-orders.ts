@@ -1,4 +1,5 @@
 // The steps of an event order: generate, submit, approve or reject, acknowledge.
+import { message } from '../../words/message';
 import { isClosed } from '../booking/event-status';
 import { recorded } from '../history/entries';
 import type { OrderStep } from '../history/values';
@@ -29,9 +30,8 @@ import { LIMITS } from '../records/limits';
 import type { Signature } from '../records/order-fields';
 import type { Order } from '../records/records';
 import { Refusal } from '../records/refusal';
+import type { OrderStatus } from '../records/vocabulary';
 import { clockAt, localTimeAt } from '../time/property-time';
-import { message } from '../words/message';
-import type { OrderStatus } from '../words/vocabulary';
 import type { Saving } from './saving';
 
 export function generateOrder(saving: Saving, { id, fields, commands: { seen } }: CheckedChange<'EventOrder'>): void {

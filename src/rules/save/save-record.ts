@@ -1,10 +1,10 @@
 // Creates or patches one record of the catalogues or of a booking, and checks it as merged.
+import { message } from '../../words/message';
 import { fieldOf } from '../records/declared';
 import { declarationOf, isWritable, type WritableEntity } from '../records/entities';
 import type { CheckedChange, Values } from '../records/inputs';
 import type { FieldsOf } from '../records/records';
 import { Refusal } from '../records/refusal';
-import { message } from '../words/message';
 import { hooksOf } from './hooks';
 import type { Saving } from './saving';
 

@@ -1,4 +1,5 @@
 // What must hold for venues once a save's changes are in.
+import { distinct, type Message, message } from '../../words/message';
 import { rivalLocks } from '../booking/conflicts';
 import { isClosed } from '../booking/event-status';
 import { venuesSharing } from '../booking/rooms';
@@ -8,7 +9,6 @@ import { type Row, rowsOf, sameValue } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { nameKey } from '../records/twins';
 import { addDays, clockAt, LAST_DATE } from '../time/property-time';
-import { distinct, type Message, message } from '../words/message';
 import type { Saving } from './saving';
 
 const stillToCome = (now: string) => ({ start: now, end: addDays(LAST_DATE, 2) });

@@ -1,11 +1,11 @@
 // Every change to a record goes through here twice: on the device for the screen, then on the server for good.
+import { type Message, message } from '../../words/message';
 import { isWritable, WRITABLE } from '../records/entities';
 import { type CheckedChange, isRecordId, readChange } from '../records/inputs';
 import type { Lock } from '../records/locks';
 import type { RecordSource } from '../records/record-source';
 import type { Actor, Change, Stored } from '../records/records';
 import { Refusal } from '../records/refusal';
-import { type Message, message } from '../words/message';
 import { authorize } from './authorize';
 import { hooksOf } from './hooks';
 import { checkTypedUnder, checkUnique } from './save-admin';

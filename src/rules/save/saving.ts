@@ -1,3 +1,4 @@
+import { type Message, message } from '../../words/message';
 import { type Difference, differences } from '../records/differences';
 import type { WritableEntity } from '../records/entities';
 import { type EventFile, eventFile } from '../records/event-file';
@@ -14,7 +15,6 @@ import {
   type TypedUnder,
 } from '../records/records';
 import { Refusal } from '../records/refusal';
-import { type Message, message } from '../words/message';
 import { tooMuchWork } from './save-limits';
 
 /** What only the server knows. A device leaves these questions to it. */

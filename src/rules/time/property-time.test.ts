@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import moment from 'moment-timezone';
 import { describe, expect, test } from 'vitest';
 import { inEnglish } from '../../../test/support/in-english';
-import { ENGLISH } from '../words/speaker';
+import { ENGLISH } from '../../words/speaker';
 import { clockAt, instantAt, mondayOf, overlaps, readSpan, todayAt } from './property-time';
 
 const berlin = (date, startTime, endTime) => inEnglish(readSpan({ date, startTime, endTime }, 'Europe/Berlin'));

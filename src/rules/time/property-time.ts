@@ -1,5 +1,5 @@
 // Dates (YYYY-MM-DD) and clock times (HH:mm) are the property's; instants are UTC ISO strings, which sort as text.
-import { type Message, message } from '../words/message';
+import { type LocalSpan, type Message, message } from '../../words/message';
 import { aheadAt, aheadWhenClockReads, allZoneNames, isZone } from './zones';
 
 /** A zone whose rules have changed since 0.1.0 is also held as it was then, under this prefix. */
@@ -10,12 +10,7 @@ export interface Span {
   end: string;
 }
 
-/** A span by the hotel's clock, as YYYY-MM-DDTHH:mm. */
-export interface LocalSpan {
-  localStart: string;
-  localEnd: string;
-}
-
+export type { LocalSpan };
 export type Times = Span & LocalSpan;
 
 export interface ClockTime {

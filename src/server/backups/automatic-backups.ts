@@ -1,5 +1,5 @@
 import { basename } from 'node:path';
-import type { BackupStatus } from '../../rules/backup-status';
+import type { BackupStatus } from '../../rules/records/backup-status';
 import { MINUTE_MS } from '../../rules/time/property-time';
 import type { Database } from '../database/database';
 import { fingerprintOf } from '../database/fingerprint';

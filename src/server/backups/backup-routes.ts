@@ -1,9 +1,9 @@
 import type { FastifyInstance } from 'fastify';
-import type { BackupStatus } from '../../rules/backup-status';
+import type { BackupStatus } from '../../rules/records/backup-status';
 import { mayAdminister } from '../../rules/records/permissions';
 import { Refusal } from '../../rules/records/refusal';
-import { message } from '../../rules/words/message';
-import { accountOf, type Services, sessionOf } from '../auth';
+import { message } from '../../words/message';
+import { accountOf, type Services, sessionOf } from '../access/auth';
 import type { AutomaticBackups } from './automatic-backups';
 
 const TURNED_OFF: BackupStatus = { automatic: false, lastAt: null, problem: null, sharesDisk: false };

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { EDITION } from '../../rules/records/format';
 import type { RefusalCode } from '../../rules/records/refusal';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
 import { AccountStore } from './account-store';
 import { AnyRelease, type Setting } from './any-release';
 import { DismissalStore } from './dismissal-store';

@@ -3,7 +3,7 @@ import { eventFile } from '../../rules/records/event-file';
 import { frozenFields } from '../../rules/records/frozen';
 import { nameKeyOf } from '../../rules/records/name-index';
 import type { Stored } from '../../rules/records/records';
-import { surroundingsOf, upgradeRecord } from '../../rules/records/upgrade';
+import { surroundingsOf, upgradeRecord } from '../../rules/upgrade/upgrade';
 import type { RecordStore } from './record-store';
 
 const instantsOf = ({ entity, fields }: Stored) => (entity === 'VenueBlock' ? fields.start + fields.end : '');

@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod/mini';
 import { KEYS_PER_REQUEST } from '../../rules/notices/notice';
-import { accountOf, type Services, sessionOf } from '../auth';
-import { readBody } from '../request-body';
+import { accountOf, type Services, sessionOf } from '../access/auth';
+import { readBody } from '../access/request-body';
 
 export const NOTICE_KEYS = z.object({
   keys: z.array(z.string().check(z.maxLength(500))).check(z.maxLength(KEYS_PER_REQUEST)),

@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Around, Notice } from '../../rules/notices/notice';
 import { noticesFor } from '../../rules/notices/notices';
+import { type EventSummary, summarize } from '../../rules/overview/summary';
 import { eventFile } from '../../rules/records/event-file';
 import { findRow } from '../../rules/records/record-source';
 import type { Actor, Order } from '../../rules/records/records';
-import { type EventSummary, summarize } from '../../rules/records/summary';
 import { todayAt } from '../../rules/time/property-time';
 import type { RecordStore } from '../database/record-store';
 

@@ -2,7 +2,7 @@ import { setupCapacity, setupsOf } from '../../rules/booking/rooms';
 import { nameOf, type RecordSource } from '../../rules/records/record-source';
 import type { Row } from '../../rules/records/records';
 import { nameKey } from '../../rules/records/twins';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import { titleOf } from '../columns';
 import { type Sheet, sheetOf, yesOrNo } from './sheet';
 

@@ -1,14 +1,15 @@
 // Events, their functions and their lines, as three tables that share a Reference.
 import { shownStatus } from '../../rules/booking/event-status';
 import { blockOf, lineTime } from '../../rules/booking/functions';
+import { CATEGORIES } from '../../rules/money/categories';
 import { formatAmount, lineAmount } from '../../rules/money/money';
 import { type Bill, billOf } from '../../rules/money/rates';
 import { type EventFile, wholeSpan } from '../../rules/records/event-file';
 import { findRow, lineName, nameOf, type RecordSource } from '../../rules/records/record-source';
 import type { Row } from '../../rules/records/records';
+import type { EventStatus } from '../../rules/records/vocabulary';
 import { clockOf, type Today } from '../../rules/time/property-time';
-import { message, type Words } from '../../rules/words/message';
-import { CATEGORIES, type EventStatus } from '../../rules/words/vocabulary';
+import { message, type Words } from '../../words/message';
 import { titleOf, type Values } from '../columns';
 import { type Sheet, type SheetCell, sheetOf, yesOrNo } from './sheet';
 

@@ -1,7 +1,7 @@
 // A table to be written, in neither format yet.
-import type { PlainKey } from '../../rules/words/catalogue';
-import { message, type Words } from '../../rules/words/message';
-import type { Speaker } from '../../rules/words/speaker';
+import type { PlainKey } from '../../words/catalogue';
+import { message, type Words } from '../../words/message';
+import type { Speaker } from '../../words/speaker';
 import { CHOICES, type Column, fieldsOf, type Kind, setupStyleOf, titleOf, typeOf, type Values } from '../columns';
 
 /** Null is empty, and a number is a count. */

@@ -1,8 +1,8 @@
 // Sheets as the plain data that hucre writes, which can be handed to a worker.
 import type { CellValue, ColumnDef, WriteSheet } from 'hucre/xlsx';
 import { DAY_MS } from '../../rules/time/property-time';
-import type { Speaker } from '../../rules/words/speaker';
-import { isWholeCurrency } from '../../rules/words/whole-currencies';
+import { isWholeCurrency } from '../../words/amounts';
+import type { Speaker } from '../../words/speaker';
 import { cellText, type Sheet, type SheetCell } from './sheet';
 
 const WIDTHS = { least: 12, most: 50, rowsMeasured: 200 };

@@ -1,7 +1,7 @@
 // One table as a file, piece by piece, so that a table of any length takes little memory.
 import { writeXlsxStream } from 'hucre/xlsx';
 import Papa from 'papaparse';
-import type { Speaker } from '../../rules/words/speaker';
+import type { Speaker } from '../../words/speaker';
 import { NEEDS_GUARD } from '../formula-guard';
 import { cellText, type Sheet, type SheetCell } from './sheet';
 import { layoutOf, valuesOf } from './workbook';

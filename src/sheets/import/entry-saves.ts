@@ -1,7 +1,7 @@
 // Catalogue entries travel several to a save, since each save is a round of checks, an outcome and a row of the outbox.
 import type { Change } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
-import { message, type Words } from '../../rules/words/message';
+import { message, type Words } from '../../words/message';
 import type { Column } from '../columns';
 import type { Planning } from './plan';
 

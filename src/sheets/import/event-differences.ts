@@ -7,7 +7,7 @@ import { nameOf, type RecordSource } from '../../rules/records/record-source';
 import type { Row } from '../../rules/records/records';
 import { nameKey } from '../../rules/records/twins';
 import type { LocalSpan } from '../../rules/time/property-time';
-import { formatted, message, type Words } from '../../rules/words/message';
+import { formatted, message, type Words } from '../../words/message';
 import { type Field, titleOf } from '../columns';
 import type { Booking, FunctionRow } from './booking-rows';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { booking, patch } from '../../../test/support/changes';
 import { bookings, newHotel } from '../../../test/support/importing';
-import { summarize } from '../../rules/records/summary';
+import { summarize } from '../../rules/overview/summary';
 
 const HOLD = 'R1,Gala,Acme,Hold,9,A,2027-03-20,18:00,22:00';
 const DEFINITE = 'R2,Gala,Acme,Definite,9,A,2027-03-20,18:00,22:00';

@@ -1,4 +1,5 @@
 // What a file's rows would do to a hotel, worked out without changing it.
+import type { EventBrief } from '../../rules/overview/summary';
 import type { WritableEntity } from '../../rules/records/entities';
 import type { EventFile } from '../../rules/records/event-file';
 import { groupBy } from '../../rules/records/group-by';
@@ -6,11 +7,10 @@ import { against, type FieldRule, INPUTS } from '../../rules/records/inputs';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
 import { type Actor, type Change, type Row, rowsOf } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
-import type { EventBrief } from '../../rules/records/summary';
 import { nameKey } from '../../rules/records/twins';
 import { applySave, type Outcome } from '../../rules/save/save';
 import { missing } from '../../rules/save/saving';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
 import type { Column } from '../columns';
 import type { Answers } from '../read/conventions';
 import { type Place, rowName } from '../read/places';

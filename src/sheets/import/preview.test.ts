@@ -3,7 +3,7 @@ import { booking, create, gala, PASSWORD, patch } from '../../../test/support/ch
 import { bookings, newHotel } from '../../../test/support/importing';
 import { bytesOf, workbook } from '../../../test/support/spreadsheets';
 import { LIMITS } from '../../rules/records/limits';
-import { ENGLISH } from '../../rules/words/speaker';
+import { ENGLISH } from '../../words/speaker';
 import { writeCsv, writeXlsx } from '../export/write';
 
 describe('catalogues', () => {

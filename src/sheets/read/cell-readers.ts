@@ -1,6 +1,6 @@
 import { readAmount } from '../../rules/money/typed-numbers';
-import type { PlainKey } from '../../rules/words/catalogue';
-import { type Message, message } from '../../rules/words/message';
+import type { PlainKey } from '../../words/catalogue';
+import { type Message, message } from '../../words/message';
 import { CHOICES, type ChoiceType, type ValueType } from '../columns';
 import { type CellTopic, plainly, type Sense } from './conventions';
 import { senseDate } from './dates';

@@ -1,6 +1,6 @@
 // Times such as 2:00 to 5:00 read two ways. Any one time of the file can settle which, or else the user is asked.
 import { endsNextDay } from '../../rules/time/property-time';
-import { formatted, message } from '../../rules/words/message';
+import { formatted, message } from '../../words/message';
 import type { Values } from '../columns';
 import type { Answers } from './conventions';
 import type { GridRow } from './grid';

@@ -1,6 +1,6 @@
 import { addDays, isSupportedDate } from '../../rules/time/property-time';
-import { LANGUAGE_CODES } from '../../rules/words/languages';
-import { searchKey } from '../../rules/words/search';
+import { LANGUAGE_CODES } from '../../words/languages';
+import { searchKey } from '../../words/search';
 import { plainly, type Sense } from './conventions';
 import { type Cell, clockOf, textOf } from './grid';
 

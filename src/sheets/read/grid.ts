@@ -1,6 +1,6 @@
 // What a file holds, before anything is known about its columns.
 import { MINUTE_MS } from '../../rules/time/property-time';
-import { type Message, message } from '../../rules/words/message';
+import { type Message, message } from '../../words/message';
 
 export const MEGABYTE = 1024 * 1024;
 export const LIMITS = { megabytes: 10, unpackedMegabytes: 80, rows: 20_000, columns: 256 };

@@ -1,6 +1,6 @@
 // A file may be in any of the app's languages, whichever its reader uses.
-import { LANGUAGE_CODES, loadLanguage, sentenceFor } from '../../rules/words/languages';
-import { searchKey } from '../../rules/words/search';
+import { LANGUAGE_CODES, loadLanguage, sentenceFor } from '../../words/languages';
+import { searchKey } from '../../words/search';
 
 export const loadLexicon = () => Promise.all(LANGUAGE_CODES.map(loadLanguage));
 

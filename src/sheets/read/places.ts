@@ -1,5 +1,5 @@
 // A table of several sheets numbers its rows straight through. People are told each row's own sheet and number.
-import { message, type Words } from '../../rules/words/message';
+import { message, type Words } from '../../words/message';
 
 export interface TableSheet {
   name: string;

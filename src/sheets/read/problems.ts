@@ -1,4 +1,4 @@
-import { type Message, message, type Words } from '../../rules/words/message';
+import { type Message, message, type Words } from '../../words/message';
 import type { RowTopic, Topic } from './conventions';
 import { type Cell, textOf } from './grid';
 import { type Place, placeName } from './places';

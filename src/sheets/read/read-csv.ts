@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import { unguarded } from '../formula-guard';
 import { best } from './best';
 import {

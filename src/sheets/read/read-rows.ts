@@ -1,6 +1,6 @@
 // From a table's cells to values. Whether the hotel can take them is for the write path to say.
 import { addDays } from '../../rules/time/property-time';
-import { type Message, message } from '../../rules/words/message';
+import { type Message, message } from '../../words/message';
 import { type Column, type Kind, neededBy, setupStyleOf, titleOf, typeOf, type Values } from '../columns';
 import { readerFor } from './cell-readers';
 import { settleClock } from './clock';

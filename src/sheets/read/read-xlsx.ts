@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import { type CellValue, type MergeRange, readXlsx as parse, type Sheet, streamXlsxRows } from 'hucre/xlsx';
 import { MINUTE_MS } from '../../rules/time/property-time';
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import {
   type Cell,
   columnLetters,

@@ -1,5 +1,5 @@
 // Tells a table's data from the rows that only dress it: units, headings, and what is left of merged cells.
-import { message } from '../../rules/words/message';
+import { message } from '../../words/message';
 import { typeOf } from '../columns';
 import { type GridRow, isFilled, textOf } from './grid';
 import { saysPerPerson } from './headers';

@@ -1,5 +1,5 @@
 // From a file's bytes to the one table in it, with what each of its columns stands for.
-import { type Message, message } from '../../rules/words/message';
+import { type Message, message } from '../../words/message';
 import { type Column, type Kind, neededBy } from '../columns';
 import { best } from './best';
 import { decode, type Guess, isEncoding } from './decode';

@@ -3,7 +3,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, model } fr
 import { type Column, fieldsOf, setupStyleOf, titleOf } from '../../../sheets/columns';
 import { assignColumn } from '../../../sheets/read/assign-column';
 import type { Heading, Table } from '../../../sheets/read/table';
-import { Language } from '../../ui/language';
+import { Language } from '../../data/language';
 
 /** Asks what each header that was not recognised stands for. The others can be changed too. */
 @Component({

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
 import type { Offers, Picks } from '../../../sheets/read/table';
-import { Language } from '../../ui/language';
+import { Language } from '../../data/language';
 
 /** Which sheets of a workbook are read, or in which encoding a CSV file is. Most files have no such choice. */
 @Component({

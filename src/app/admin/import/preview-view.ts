@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal } from '@angular/core';
-import { message } from '../../../rules/words/message';
-import { keysOf } from '../../../rules/words/vocabulary';
+import { keysOf } from '../../../rules/records/vocabulary';
 import type { Entry } from '../../../sheets/import/plan';
 import type { Preview } from '../../../sheets/import/preview';
 import { placeName } from '../../../sheets/read/places';
 import { describeProblem } from '../../../sheets/read/problems';
-import { Language } from '../../ui/language';
+import { message } from '../../../words/message';
+import { Language } from '../../data/language';
 import { PagedList } from '../../ui/paged-list';
 import { Segments } from '../../ui/segments';
 

@@ -3,8 +3,8 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
+import { Language } from '../../data/language';
 import type { QueuedSave } from '../../data/queued-save';
-import { Language } from '../../ui/language';
 
 /** An import whose saves are all in the outbox. */
 export interface Queued {

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import type { Topic } from '../../../sheets/read/conventions';
 import type { Tick } from '../../../sheets/read/problems';
-import { Language } from '../../ui/language';
+import { Language } from '../../data/language';
 import { PagedList } from '../../ui/paged-list';
 
 /** The rows that can each be answered otherwise than their question was. */

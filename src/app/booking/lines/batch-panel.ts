@@ -4,9 +4,9 @@ import { headCount } from '../../../rules/booking/functions';
 import type { EventFile } from '../../../rules/records/event-file';
 import { clockOf } from '../../../rules/time/property-time';
 import { Hotel } from '../../data/hotel';
+import { Language } from '../../data/language';
 import { afterPaint } from '../../ui/after-paint';
 import { FieldInput } from '../../ui/field-input';
-import { Language } from '../../ui/language';
 import type { Batch } from './batch';
 import { placeKeeper } from './place-keeper';
 

@@ -9,8 +9,8 @@ import {
   signal,
   type TemplateRef,
 } from '@angular/core';
-import { matcher, searchKey } from '../../../rules/words/search';
-import { Language } from '../../ui/language';
+import { matcher, searchKey } from '../../../words/search';
+import { Language } from '../../data/language';
 import { PagedList } from '../../ui/paged-list';
 import { SearchBox } from '../../ui/search-box';
 import type { Offer } from './line-kinds';

@@ -3,14 +3,14 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, output } f
 import { IonButton } from '@ionic/angular/ion-button';
 import { lineTime } from '../../../rules/booking/functions';
 import { timedOutside } from '../../../rules/booking/slips';
+import { MENU_CATEGORIES } from '../../../rules/money/categories';
 import { formatAmount } from '../../../rules/money/money';
 import { findRow } from '../../../rules/records/record-source';
 import { clockOf } from '../../../rules/time/property-time';
-import { message } from '../../../rules/words/message';
-import { MENU_CATEGORIES } from '../../../rules/words/vocabulary';
+import { message } from '../../../words/message';
 import { Hotel } from '../../data/hotel';
+import { Language } from '../../data/language';
 import { type Choice, choicesOf, FieldInput } from '../../ui/field-input';
-import { Language } from '../../ui/language';
 import { Disclosure } from '../disclosure';
 import type { LineDraft } from './line-draft';
 

@@ -1,4 +1,4 @@
-import { message, type Words } from '../../../rules/words/message';
+import { message, type Words } from '../../../words/message';
 import type { Hotel } from '../../data/hotel';
 import { aboutMenuItem, aboutRequirementItem } from '../../ui/item-words';
 import { pickable } from '../choices';

@@ -12,7 +12,7 @@ import {
   type Times,
   type TypedSpan,
 } from '../../../rules/time/property-time';
-import { message, type Words } from '../../../rules/words/message';
+import { message, type Words } from '../../../words/message';
 import type { Hotel } from '../../data/hotel';
 import { amountField, countField, fieldsToSend, requiredField, textField } from '../../ui/field';
 import { newTarget } from '../../ui/new-target';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
-import { Language } from '../../ui/language';
+import { Language } from '../../data/language';
 import { anyProblem } from '../draft-list';
 import type { BlockDraft } from './block-draft';
 import type { ScheduleDraft } from './schedule-draft';

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { bookingWarnings, clashesOf, clashMessage } from '../../../rules/booking/conflicts';
 import { timedOutside } from '../../../rules/booking/slips';
-import { type Message, message } from '../../../rules/words/message';
+import { type Message, message } from '../../../words/message';
 import { Hotel } from '../../data/hotel';
-import { Language } from '../../ui/language';
+import { Language } from '../../data/language';
 import type { BlockDraft } from './block-draft';
 import type { ScheduleDraft } from './schedule-draft';
 

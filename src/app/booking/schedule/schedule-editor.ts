@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output, untracked } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { addDays, isSupportedDate } from '../../../rules/time/property-time';
-import { message } from '../../../rules/words/message';
+import { message } from '../../../words/message';
+import { Language } from '../../data/language';
 import { Dialogs } from '../../ui/dialogs';
-import { Language } from '../../ui/language';
 import { anyProblem } from '../draft-list';
 import { type BlockDraft, inTimeOrder } from './block-draft';
 import { BlockFields } from './block-fields';

@@ -1,4 +1,4 @@
-import { message } from '../../../rules/words/message';
+import { message } from '../../../words/message';
 import type { Dialogs } from '../../ui/dialogs';
 import { functionLabel } from '../choices';
 import { type BlockDraft, inTimeOrder } from './block-draft';

@@ -2,7 +2,7 @@ import { rivalLocks } from '../../../rules/booking/conflicts';
 import { stateOf } from '../../../rules/booking/find-room';
 import { capacityFor, setupFit } from '../../../rules/booking/rooms';
 import type { Row } from '../../../rules/records/records';
-import { formatted, message, type Words } from '../../../rules/words/message';
+import { formatted, message, type Words } from '../../../words/message';
 import type { Hotel } from '../../data/hotel';
 import type { Choice } from '../../ui/field-input';
 import { pickable } from '../choices';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
 import { wholeSpan } from '../../../rules/records/event-file';
 import { Hotel } from '../../data/hotel';
-import { Language } from '../../ui/language';
+import { Language } from '../../data/language';
 import type { PlannedCopy } from './copy-plan';
 
 /** The dates of weekly copies, to tick or untick. One that a definite has taken starts unticked. */

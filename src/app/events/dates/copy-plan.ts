@@ -6,7 +6,7 @@ import type { EventFile } from '../../../rules/records/event-file';
 import { date as dateRule } from '../../../rules/records/field-rules';
 import { against, REQUIRED } from '../../../rules/records/inputs';
 import type { Row } from '../../../rules/records/records';
-import type { Message } from '../../../rules/words/message';
+import type { Message } from '../../../words/message';
 import type { Hotel } from '../../data/hotel';
 import { type AnyField, Field, requiredField } from '../../ui/field';
 import { previewUntil } from './preview';

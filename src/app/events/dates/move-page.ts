@@ -6,18 +6,18 @@ import { dateWarnings, firstDate, moveChanges, shiftedTo } from '../../../rules/
 import { changeTo } from '../../../rules/records/changes';
 import type { EventFile } from '../../../rules/records/event-file';
 import { sameValue } from '../../../rules/records/records';
-import { message } from '../../../rules/words/message';
+import { message } from '../../../words/message';
+import { editedEvent } from '../../booking/routed-event';
+import { SaveNotes } from '../../booking/save-notes';
+import { closedCaution, currentOrderOf, REDATING_QUESTION, statusOf } from '../../booking/standing';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
+import { Language } from '../../data/language';
 import { type AnyField, requiredField } from '../../ui/field';
 import { FieldInput } from '../../ui/field-input';
 import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
-import { Language } from '../../ui/language';
 import { dropStaleRefusal } from '../drop-stale-refusal';
-import { editedEvent } from '../routed-event';
-import { SaveNotes } from '../save-notes';
-import { closedCaution, currentOrderOf, REDATING_QUESTION, statusOf } from '../standing';
 import { NewDates } from './new-dates';
 import { previewUntil } from './preview';
 

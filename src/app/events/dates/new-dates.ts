@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { wholeSpan } from '../../../rules/records/event-file';
 import type { Row } from '../../../rules/records/records';
-import type { Words } from '../../../rules/words/message';
+import type { Words } from '../../../words/message';
 import { Hotel } from '../../data/hotel';
-import { Language } from '../../ui/language';
+import { Language } from '../../data/language';
 
 /** Where a move or a copy would put an event's functions, under whatever is in their way. */
 @Component({

@@ -6,8 +6,10 @@ import { awaitingApproval, whatSenderSees } from '../../../rules/orders/outdatin
 import { changeTo } from '../../../rules/records/changes';
 import { wholeSpan } from '../../../rules/records/event-file';
 import type { Order, Row } from '../../../rules/records/records';
-import { message } from '../../../rules/words/message';
-import type { StoredStatus } from '../../../rules/words/vocabulary';
+import type { StoredStatus } from '../../../rules/records/vocabulary';
+import { message } from '../../../words/message';
+import { routedEvent } from '../../booking/routed-event';
+import { currentOrderOf } from '../../booking/standing';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
 import { Quotes } from '../../orders/quotes';
@@ -16,8 +18,6 @@ import { Dialogs } from '../../ui/dialogs';
 import { newTarget } from '../../ui/new-target';
 import { dropStaleRefusal } from '../drop-stale-refusal';
 import { ratesSaves } from '../rates/rates-save';
-import { routedEvent } from '../routed-event';
-import { currentOrderOf } from '../standing';
 
 /** What can be done on an event's screen. Its parts share one, so that one action runs at a time. */
 @Injectable()

@@ -4,9 +4,9 @@ import { eventWarnings } from '../../../rules/booking/event-warnings';
 import { reversionText } from '../../../rules/booking/notices';
 import type { EventFile } from '../../../rules/records/event-file';
 import { type Row, sameValue } from '../../../rules/records/records';
+import { SaveNotes } from '../../booking/save-notes';
 import { Hotel } from '../../data/hotel';
-import { Language } from '../../ui/language';
-import { SaveNotes } from '../save-notes';
+import { Language } from '../../data/language';
 import { EventActions } from './event-actions';
 
 /** Any more would push the event itself off a phone's first screen. */

@@ -4,7 +4,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { orderState } from '../../../rules/orders/orders';
 import type { EventFile } from '../../../rules/records/event-file';
 import type { Row } from '../../../rules/records/records';
-import { Language } from '../../ui/language';
+import { Language } from '../../data/language';
 import { OrderStamps } from '../../ui/order-stamps';
 import { EventActions } from './event-actions';
 

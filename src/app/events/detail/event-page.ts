@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
+import { SaveNotes } from '../../booking/save-notes';
+import { Language } from '../../data/language';
 import { EventStamps } from '../../ui/event-stamps';
-import { Language } from '../../ui/language';
 import { NotHeld } from '../../ui/not-held';
 import { Page } from '../../ui/page';
-import { SaveNotes } from '../save-notes';
 import { EventActions } from './event-actions';
 import { EventMessages } from './event-messages';
 import { EventOrders } from './event-orders';

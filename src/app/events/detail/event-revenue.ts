@@ -4,8 +4,8 @@ import { IonButton } from '@ionic/angular/ion-button';
 import type { EventFile } from '../../../rules/records/event-file';
 import type { Row } from '../../../rules/records/records';
 import { Hotel } from '../../data/hotel';
+import { Language } from '../../data/language';
 import { BillView } from '../../ui/bill-view';
-import { Language } from '../../ui/language';
 import { EventActions } from './event-actions';
 
 @Component({

@@ -4,8 +4,8 @@ import { IonButton } from '@ionic/angular/ion-button';
 import type { EventFile } from '../../../rules/records/event-file';
 import type { Row } from '../../../rules/records/records';
 import { Hotel } from '../../data/hotel';
+import { Language } from '../../data/language';
 import { afterPaint } from '../../ui/after-paint';
-import { Language } from '../../ui/language';
 import { functionEntry, lineEntry } from './schedule-entry';
 import { scheduleRows } from './schedule-rows';
 

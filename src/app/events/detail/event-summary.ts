@@ -4,10 +4,10 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { isOption } from '../../../rules/booking/event-status';
 import { firstDate } from '../../../rules/booking/move';
 import type { Row } from '../../../rules/records/records';
-import { formatted, message } from '../../../rules/words/message';
+import { formatted, message } from '../../../words/message';
 import { Hotel } from '../../data/hotel';
+import { Language } from '../../data/language';
 import { Facts, filledIn } from '../../ui/facts';
-import { Language } from '../../ui/language';
 import { EventActions } from './event-actions';
 
 @Component({

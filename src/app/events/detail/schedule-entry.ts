@@ -3,7 +3,7 @@ import { headCount } from '../../../rules/booking/functions';
 import { lineAmount } from '../../../rules/money/money';
 import { lineName, nameOf, type RecordSource } from '../../../rules/records/record-source';
 import type { Row } from '../../../rules/records/records';
-import type { Speaker } from '../../../rules/words/speaker';
+import type { Speaker } from '../../../words/speaker';
 import type { Line } from './schedule-rows';
 
 export type ScheduleEntry = Record<'title' | 'about' | 'place' | 'note' | 'amount', string>;

@@ -3,7 +3,7 @@ import { blockOf, linesByTime } from '../../../rules/booking/functions';
 import type { EventFile } from '../../../rules/records/event-file';
 import type { Row } from '../../../rules/records/records';
 import { clockOf } from '../../../rules/time/property-time';
-import { formatted, type Message, message } from '../../../rules/words/message';
+import { formatted, type Message, message } from '../../../words/message';
 
 type Block = Row<'VenueBlock'>;
 export type Line = Row<'EventMenuLine'> | Row<'EventRequirement'>;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { formatted } from '../../../rules/words/message';
-import { ENGLISH } from '../../../rules/words/speaker';
+import { formatted } from '../../../words/message';
+import { ENGLISH } from '../../../words/speaker';
 import { changedParts } from './changed-parts';
 
 const dots = (...parts) => formatted('dots', parts);

@@ -1,5 +1,5 @@
 import { sameValue } from '../../../rules/records/records';
-import { FORMATTED, formatted, type Words } from '../../../rules/words/message';
+import { FORMATTED, formatted, type Words } from '../../../words/message';
 
 const partsOf = (words: Words): readonly Words[] =>
   typeof words !== 'string' && words.key === FORMATTED && words.params?.['format'] === 'dots'

@@ -2,12 +2,12 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { entryInWords } from '../../../rules/history/in-words';
 import { ascending, rowsOf } from '../../../rules/records/records';
 import { localTimeAt } from '../../../rules/time/property-time';
-import { message, type Words } from '../../../rules/words/message';
+import { message, type Words } from '../../../words/message';
+import { routedEvent } from '../../booking/routed-event';
 import { Hotel } from '../../data/hotel';
-import { Language } from '../../ui/language';
+import { Language } from '../../data/language';
 import { Page } from '../../ui/page';
 import { PagedList } from '../../ui/paged-list';
-import { routedEvent } from '../routed-event';
 import { changedParts } from './changed-parts';
 
 interface Step {

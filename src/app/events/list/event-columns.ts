@@ -1,7 +1,7 @@
 // The columns of the Events table, and the order that each gives.
 import { shownStatus } from '../../../rules/booking/event-status';
+import { EVENT_STATUSES } from '../../../rules/records/vocabulary';
 import type { Today } from '../../../rules/time/property-time';
-import { EVENT_STATUSES } from '../../../rules/words/vocabulary';
 import type { DatedEvent } from './event-filter';
 
 interface Surroundings {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { searchKey } from '../../../rules/words/search';
+import { searchKey } from '../../../words/search';
 import { eventsFound } from './event-filter';
 
 test('a search finds the same whatever was searched for before it', () => {

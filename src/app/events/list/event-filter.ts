@@ -1,6 +1,6 @@
 import { shownStatus } from '../../../rules/booking/event-status';
 import { addDays, isSupportedDate, type Span, startOfDay, type Today } from '../../../rules/time/property-time';
-import { matcher, searchKey } from '../../../rules/words/search';
+import { matcher, searchKey } from '../../../words/search';
 import type { ListedEvent } from '../../data/hotel';
 import { datingBlock } from '../../ui/upcoming';
 

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, linkedSignal, model } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
+import { keysOf } from '../../../rules/records/vocabulary';
 import { localTimeAt } from '../../../rules/time/property-time';
-import { keysOf } from '../../../rules/words/vocabulary';
 import { Hotel } from '../../data/hotel';
+import { Language } from '../../data/language';
 import { EventStamps } from '../../ui/event-stamps';
-import { Language } from '../../ui/language';
 import { periodsAround } from '../../ui/upcoming';
 import { WhenSeen } from '../../ui/when-seen';
 import { type Column, COLUMNS, type Sorting, sortingAfter } from './event-columns';

@@ -1,7 +1,7 @@
 import { isClosed } from '../../../rules/booking/event-status';
 import { formatAmount } from '../../../rules/money/money';
-import type { EventBrief } from '../../../rules/records/summary';
-import { type Message, message } from '../../../rules/words/message';
+import type { EventBrief } from '../../../rules/overview/summary';
+import { type Message, message } from '../../../words/message';
 
 /** What the listed events are expected to bring, and apart from that what the cancelled and lost ones would have. */
 export function listedTotal(events: readonly EventBrief[]): Message[] {

@@ -1,9 +1,9 @@
 import { computed } from '@angular/core';
 import * as z from 'zod/mini';
+import { CATEGORIES } from '../../../rules/money/categories';
 import type { Rates } from '../../../rules/money/rates';
 import { percent } from '../../../rules/records/field-rules';
-import type { Speaker } from '../../../rules/words/speaker';
-import { CATEGORIES } from '../../../rules/words/vocabulary';
+import type { Speaker } from '../../../words/speaker';
 import { type AnyField, flagField, percentField } from '../../ui/field';
 
 const PERCENT_OR_NONE = z._default(percent, '0');

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { totalOf } from '../../../rules/money/money';
 import type { EventFile } from '../../../rules/records/event-file';
-import type { Words } from '../../../rules/words/message';
+import type { Words } from '../../../words/message';
+import { Language } from '../../data/language';
 import { CATEGORY_LABELS } from '../../ui/bill-lines';
 import { BillView } from '../../ui/bill-view';
 import { FieldInput } from '../../ui/field-input';
-import { Language } from '../../ui/language';
 import type { RatesDraft } from './rates-draft';
 
 const EXAMPLE = {

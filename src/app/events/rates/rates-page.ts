@@ -1,14 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { underRates } from '../../../rules/money/under-rates';
+import { underRates } from '../../../rules/booking/under-rates';
 import { sameValue } from '../../../rules/records/records';
+import { editedEvent } from '../../booking/routed-event';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
+import { Language } from '../../data/language';
 import type { AnyField } from '../../ui/field';
 import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
-import { Language } from '../../ui/language';
-import { editedEvent } from '../routed-event';
 import { RatesDraft } from './rates-draft';
 import { RatesEditor } from './rates-editor';
 import { ratesSaves } from './rates-save';

@@ -1,10 +1,10 @@
+import { underRates } from '../../../rules/booking/under-rates';
 import type { Rates } from '../../../rules/money/rates';
-import { underRates } from '../../../rules/money/under-rates';
 import { changeTo } from '../../../rules/records/changes';
 import type { EventFile } from '../../../rules/records/event-file';
 import { LIMITS } from '../../../rules/records/limits';
 import type { RecordSource } from '../../../rules/records/record-source';
-import { message } from '../../../rules/words/message';
+import { message } from '../../../words/message';
 import type { SaveRequest } from '../../data/save-request';
 
 /** One save, unless more lines change their category than a save holds. */

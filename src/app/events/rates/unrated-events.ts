@@ -7,11 +7,11 @@ import type { Rates } from '../../../rules/money/rates';
 import type { EventFile } from '../../../rules/records/event-file';
 import { byStart } from '../../../rules/records/records';
 import { Refusal } from '../../../rules/records/refusal';
-import { message } from '../../../rules/words/message';
+import { message } from '../../../words/message';
+import { currentOrderOf } from '../../booking/standing';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
 import type { SaveRequest } from '../../data/save-request';
-import { currentOrderOf } from '../standing';
 import { ratesSaves } from './rates-save';
 
 /** The events to come that have no rates, and which of them are to take those that the hotel is turning on. */

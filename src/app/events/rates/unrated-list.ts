@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { type Message, message } from '../../../rules/words/message';
-import type { StoredStatus } from '../../../rules/words/vocabulary';
-import { Language } from '../../ui/language';
+import type { StoredStatus } from '../../../rules/records/vocabulary';
+import { type Message, message } from '../../../words/message';
+import { Language } from '../../data/language';
 import { PagedList } from '../../ui/paged-list';
 import type { UnratedEvents } from './unrated-events';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { formatAmount } from '../money/money';
-import { readAmount } from '../money/typed-numbers';
+import { formatAmount } from '../rules/money/money';
+import { readAmount } from '../rules/money/typed-numbers';
 import { LANGUAGE_CODES, loadLanguage, localeFor, preferredLanguage } from './languages';
 import { formatted, message } from './message';
 import { ENGLISH, speakerFor } from './speaker';

@@ -2,9 +2,9 @@
 import { isClosed, shownStatus } from '../../rules/booking/event-status';
 import { type EventFile, wholeSpan } from '../../rules/records/event-file';
 import type { Order } from '../../rules/records/records';
+import type { EventStatus } from '../../rules/records/vocabulary';
 import type { Today } from '../../rules/time/property-time';
-import { type Message, message } from '../../rules/words/message';
-import type { EventStatus } from '../../rules/words/vocabulary';
+import { type Message, message } from '../../words/message';
 
 /** An event that has yet to be saved counts as a hold. */
 export const statusOf = ({ event, blocks }: EventFile, today: Today): EventStatus =>

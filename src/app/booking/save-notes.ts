@@ -1,7 +1,7 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { eventFile } from '../../rules/records/event-file';
 import { sameValue } from '../../rules/records/records';
-import type { Words } from '../../rules/words/message';
+import type { Words } from '../../words/message';
 import { Hotel } from '../data/hotel';
 
 interface Told {

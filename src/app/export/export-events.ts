@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import type { EventBrief } from '../../rules/overview/summary';
 import type { EventFile } from '../../rules/records/event-file';
-import type { EventBrief } from '../../rules/records/summary';
 import type { Sheet } from '../../sheets/export/sheet';
 import { Hotel } from '../data/hotel';
 import { ExportButton } from './export-button';

@@ -1,13 +1,13 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
-import { normalEmail } from '../rules/records/inputs';
-import { Refusal } from '../rules/records/refusal';
-import { DAY_MS } from '../rules/time/property-time';
-import { message } from '../rules/words/message';
-import type { Account, Session } from './database/account-store';
-import type { Database } from './database/database';
-import { isFullDisk } from './database/full-disk';
+import { normalEmail } from '../../rules/records/inputs';
+import { Refusal } from '../../rules/records/refusal';
+import { DAY_MS } from '../../rules/time/property-time';
+import { message } from '../../words/message';
+import type { Account, Session } from '../database/account-store';
+import type { Database } from '../database/database';
+import { isFullDisk } from '../database/full-disk';
 import type { PasswordCheck } from './password-guard';
 import { readBody } from './request-body';
 

@@ -1,10 +1,8 @@
-import { formatAmount } from '../money/money';
-import type { LocalSpan } from '../time/property-time';
+import { formatAmount, isWholeCurrency } from './amounts';
 import type { ByKey } from './catalogue';
 import { type LanguageCode, sentenceFor } from './languages';
-import { type Format, FORMATTED, type FormatValues, type Param, type Words } from './message';
+import { type Format, FORMATTED, type FormatValues, type LocalSpan, type Param, type Words } from './message';
 import { type DateStyle, FIXED_NOTATION, localNotation, type Notation } from './notation';
-import { isWholeCurrency } from './whole-currencies';
 
 /** Hundredths, or a stored amount such as "50.00". */
 type Amount = bigint | string;
@@ -72,8 +70,8 @@ function speakerOf(language: LanguageCode, locale: string, currency: string, not
 
   const dropsZeros = notation !== FIXED_NOTATION && isWholeCurrency(currency);
   function digitsOf(amount: Amount): string {
-    if (typeof amount === 'string') return dropsZeros ? amount.replace(/\.00$/, '') : amount;
-    return amount < 0n ? `-${digitsOf(-amount)}` : digitsOf(formatAmount(amount));
+    const digits = typeof amount === 'string' ? amount : formatAmount(amount);
+    return dropsZeros ? digits.replace(/\.00$/, '') : digits;
   }
   function amountAs(withDecimals: 'amount' | 'typedAmount', whole: 'number' | 'typedNumber') {
     return (value: Amount) => {

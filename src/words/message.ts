@@ -1,5 +1,10 @@
-import type { LocalSpan } from '../time/property-time';
 import type { ByKey } from './catalogue';
+
+/** A span by the hotel's clock, as YYYY-MM-DDTHH:mm. */
+export interface LocalSpan {
+  localStart: string;
+  localEnd: string;
+}
 
 /** What each format takes, where a sentence says `{{name, format}}`. */
 export interface FormatValues {

@@ -1,10 +1,10 @@
 import type { Routes } from '@angular/router';
-import { formRoute } from '../guards';
-import { CataloguePage } from './catalogue-page';
-import { CATALOGUES } from './catalogues';
-import { EntryPage } from './entry-page';
-import { ImportPage } from './import/import-page';
-import { PropertyPage } from './property-page';
+import { CataloguePage } from './admin/catalogue-page';
+import { CATALOGUES } from './admin/catalogues';
+import { EntryPage } from './admin/entry-page';
+import { ImportPage } from './admin/import/import-page';
+import { PropertyPage } from './admin/property-page';
+import { formRoute } from './guards';
 
 export const ADMIN_SCREENS: Routes = [
   formRoute('property', () => PropertyPage),

@@ -1,8 +1,8 @@
 import { isClosed } from '../booking/event-status';
-import type { EventBrief } from '../records/summary';
+import { sum } from '../money/money';
+import type { StoredStatus } from '../records/vocabulary';
 import { addMonths, startOfDay, type Today } from '../time/property-time';
-import type { StoredStatus } from '../words/vocabulary';
-import { sum } from './money';
+import type { EventBrief } from './summary';
 
 export const WEIGHT_PERCENT: Record<StoredStatus, bigint> = {
   hold: 10n,

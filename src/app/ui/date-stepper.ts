@@ -15,7 +15,7 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronBackSharp, chevronForwardSharp } from 'ionicons/icons';
 import { addDays, FIRST_DATE, isSupportedDate, LAST_DATE, mondayOf } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
-import { Language } from '../ui/language';
+import { Language } from '../data/language';
 
 /** Steps through days or weeks. Its label turns into a date input when tapped: that is too slow to build at launch. */
 @Component({

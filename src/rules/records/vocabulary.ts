@@ -1,6 +1,4 @@
 // The values that travel on the wire. The catalogues' `terms` have the word for each.
-import { terms } from './en/terms';
-import type { Words } from './message';
 
 export const ROLES = ['sales', 'coordinator', 'approver', 'operations', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -20,12 +18,5 @@ export const ORDER_STATUSES = ['draft', 'submitted', 'approved', 'rejected', 'di
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 export const MENU_KINDS = ['package', 'item'] as const;
-
-export const MENU_CATEGORIES = ['food', 'beverage'] as const;
-export const CATEGORIES = ['rental', ...MENU_CATEGORIES, 'other'] as const;
-export type Category = (typeof CATEGORIES)[number];
-
-export const fieldLabel = (field: string): Words =>
-  Object.hasOwn(terms.field, field) ? { key: `terms.field.${field}` } : field;
 
 export const keysOf = <T extends object>(words: T) => Object.keys(words) as (keyof T & string)[];

@@ -1,6 +1,6 @@
+import type { Rates } from '../money/rates';
 import type { EventFile } from '../records/event-file';
 import { findRow, type RecordSource } from '../records/record-source';
-import type { Rates } from './rates';
 
 /**
  * An event as it would be at other rates. Categories cost nothing while it has none, so nobody will have checked them:

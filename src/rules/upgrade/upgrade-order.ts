@@ -4,9 +4,9 @@ import { contentFields } from '../records/declared';
 import type { ContentEntity } from '../records/entities';
 import { defaultsOf } from '../records/inputs';
 import type { OrderFields, OrderSnapshot, Signatures } from '../records/order-fields';
-import type { Surroundings } from '../records/upgrade';
+import { keysOf } from '../records/vocabulary';
 import { anchored, firstReleaseClock, firstReleaseLocalTime } from '../time/property-time';
-import { keysOf } from '../words/vocabulary';
+import type { Surroundings } from './upgrade';
 
 /** Returns the order itself if it needs nothing. */
 export function upgradeOrder(stored: OrderFields, surroundings: Surroundings): OrderFields {

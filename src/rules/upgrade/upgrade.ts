@@ -1,12 +1,12 @@
 // Brings what an earlier release stored up to this one. The server and each device run the same steps on their own
 // copies, so nothing has to be downloaded again. Every step leaves alone what is already up to date.
-import { upgradeOrder } from '../orders/upgrade-order';
+import { ENTITIES } from '../records/entities';
+import { defaultsOf } from '../records/inputs';
+import { findRow, nameOf, type RecordSource } from '../records/record-source';
+import type { Change, Save, Stored } from '../records/records';
+import { keysOf } from '../records/vocabulary';
 import { anchored, firstReleaseClock, type Span } from '../time/property-time';
-import { keysOf } from '../words/vocabulary';
-import { ENTITIES } from './entities';
-import { defaultsOf } from './inputs';
-import { findRow, nameOf, type RecordSource } from './record-source';
-import type { Change, Save, Stored } from './records';
+import { upgradeOrder } from './upgrade-order';
 
 export interface Surroundings {
   /** Undefined on a device that the property has not reached yet. */

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { Refusal } from '../rules/records/refusal';
-import { message } from '../rules/words/message';
+import { Refusal } from '../../rules/records/refusal';
+import { message } from '../../words/message';
 
 export function readBody<T>(shape: z.ZodMiniType<T>, body: unknown): T {
   const result = shape.safeParse(body);

@@ -1,9 +1,9 @@
 import { recorded } from '../history/entries';
+import { unreplaced } from '../orders/orders';
+import { marksAfter } from '../orders/outdating';
 import { eventFile, wholeSpan } from '../records/event-file';
 import type { Stored } from '../records/records';
-import type { SaveContext } from '../save/saving';
-import { unreplaced } from './orders';
-import { marksAfter } from './outdating';
+import type { SaveContext } from './saving';
 
 /** What a restore writes for one event. Nobody can know what followed the backup, so no order of it is to be trusted. */
 export function outdateAfterRestore(records: readonly Stored[], context: Pick<SaveContext, 'now' | 'newId'>): Stored[] {

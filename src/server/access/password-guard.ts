@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { Refusal } from '../rules/records/refusal';
-import { message } from '../rules/words/message';
+import { Refusal } from '../../rules/records/refusal';
+import { message } from '../../words/message';
 import { verifyPassword } from './passwords';
 
 const FAILURES_PER_EMAIL = 10;

@@ -1,10 +1,10 @@
 // The little of an event that lists, the Diary and the forecast need, so that a device can keep every event in memory.
+import { searchKey } from '../../words/search';
 import { totalOf } from '../money/money';
 import { type OrderBrief, orderBrief } from '../orders/order-brief';
+import { type EventFile, wholeSpan } from '../records/event-file';
+import type { ReplacedMove, Row } from '../records/records';
 import type { Span, Times } from '../time/property-time';
-import { searchKey } from '../words/search';
-import { type EventFile, wholeSpan } from './event-file';
-import type { ReplacedMove, Row } from './records';
 
 export type EventBrief = Span &
   Pick<

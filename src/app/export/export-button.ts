@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { message, type Words } from '../../rules/words/message';
 import type { Sheet } from '../../sheets/export/sheet';
+import { message, type Words } from '../../words/message';
 import { Hotel } from '../data/hotel';
+import { Language } from '../data/language';
 import { Attempt } from '../ui/attempt';
 import { Dialogs } from '../ui/dialogs';
-import { Language } from '../ui/language';
 import { writeInWorker } from './write-in-worker';
 
 /** Shares or downloads a workbook, which is named after its first sheet. The libraries are fetched at the first tap. */

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { PASSWORD, patch } from '../../test/support/changes';
-import { Client, overHttp } from '../../test/support/client';
-import { startServer } from '../../test/support/server';
+import { PASSWORD, patch } from '../../../test/support/changes';
+import { Client, overHttp } from '../../../test/support/client';
+import { startServer } from '../../../test/support/server';
 
 const server = await startServer();
 let hotel;

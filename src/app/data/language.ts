@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, provideAppInitializer, signal } from '@angular/core';
-import { isLanguage, type LanguageCode, loadLanguage, localeFor, preferredLanguage } from '../../rules/words/languages';
-import { type Speaker, speakerFor } from '../../rules/words/speaker';
+import { isLanguage, type LanguageCode, loadLanguage, localeFor, preferredLanguage } from '../../words/languages';
+import { type Speaker, speakerFor } from '../../words/speaker';
 
 const LANGUAGE_KEY = 'banquet.language';
 

@@ -1,0 +1,16 @@
+import type { Routes } from '@angular/router';
+import { formRoute } from './guards';
+
+export const bookingPage = () => import('./booking/booking-page').then((file) => file.BookingPage);
+const linesPage = () => import('./booking/lines/lines-page').then((file) => file.LinesPage);
+
+export const EVENT_SCREENS: Routes = [
+  { path: '', loadComponent: () => import('./events/detail/event-page').then((file) => file.EventPage) },
+  { path: 'history', loadComponent: () => import('./events/history/history-page').then((file) => file.HistoryPage) },
+  formRoute('move', () => import('./events/dates/move-page').then((file) => file.MovePage), 'eventId'),
+  formRoute('copy', () => import('./events/dates/copy-page').then((file) => file.CopyPage), 'eventId'),
+  formRoute('rates', () => import('./events/rates/rates-page').then((file) => file.RatesPage), 'eventId'),
+  formRoute('edit', bookingPage, 'eventId'),
+  formRoute('menu', linesPage, 'eventId'),
+  formRoute('requirements', linesPage, 'eventId'),
+];
