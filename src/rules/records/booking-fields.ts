@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { MENU_CATEGORIES } from '../money/categories';
 import type { ChangeKind, Concern, ContentField, LineField } from './declarations';
 import * as is from './field-rules';
-import { DEPARTMENTS, STORED_STATUSES } from './vocabulary';
+import { DEPARTMENTS, LOST_REASONS, STORED_STATUSES } from './vocabulary';
 
 const UNPRINTED = { prints: false, outdates: null, concerns: null, operations: 'never' } as const;
 
@@ -49,6 +49,16 @@ export const EVENT_FIELDS = {
     copied: false,
   },
   optionDate: { rule: is.orNull(is.date), kind: 'date', ...UNPRINTED, copied: false },
+  followUpDate: { rule: is.orNull(is.date), kind: 'date', ...UNPRINTED, copied: false },
+  followUpNote: { ...note, ...UNPRINTED, copied: false },
+  lostReason: {
+    rule: is.orNull(is.oneOf(LOST_REASONS)),
+    kind: 'term',
+    terms: 'lostReason',
+    ...UNPRINTED,
+    copied: false,
+  },
+  lostNote: { ...note, ...UNPRINTED, copied: false },
   ownerId: { rule: is.id, kind: 'id', refers: 'User', ...printed(null, null), prints: 'ownerName', copied: true },
 } as const satisfies Record<string, ContentField>;
 

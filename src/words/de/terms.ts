@@ -131,6 +131,10 @@ export const terms = translation('de', 'terms', {
     typeId: 'Veranstaltungsart',
     unitPrice: 'Einzelpreis',
     venueId: 'Raum',
+    followUpDate: 'Wiedervorlage am',
+    followUpNote: 'Notiz zur Wiedervorlage',
+    lostReason: 'Grund der Absage',
+    lostNote: 'Notiz zum Grund',
   },
   button: {
     acknowledge: 'Bestätigen',
@@ -166,5 +170,14 @@ export const terms = translation('de', 'terms', {
     hours: '{{start}}–{{end}}',
     hoursToNextDay: '{{start}}–{{end}} am Folgetag',
     comma: ', ',
+  },
+  lostReason: {
+    price: 'Preis',
+    space: 'Kein Raum frei',
+    dates: 'Termin',
+    elsewhere: 'Anderswo gebucht',
+    calledOff: 'Findet nicht statt',
+    noReply: 'Keine Antwort',
+    other: 'Sonstiges',
   },
 });

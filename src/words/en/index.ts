@@ -6,8 +6,9 @@ import { notices } from './notices';
 import { orders } from './orders';
 import { recovery } from './recovery';
 import { rules } from './rules';
+import { sales } from './sales';
 import { sheets } from './sheets';
 import { shell } from './shell';
 import { terms } from './terms';
 
-export default { admin, diary, events, forms, notices, orders, recovery, rules, sheets, shell, terms };
+export default { admin, diary, events, forms, notices, orders, recovery, rules, sales, sheets, shell, terms };

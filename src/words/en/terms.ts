@@ -129,6 +129,10 @@ export const terms = {
     typeId: 'Event type',
     unitPrice: 'Unit price',
     venueId: 'Venue',
+    followUpDate: 'Follow-up date',
+    followUpNote: 'Follow-up note',
+    lostReason: 'Reason lost or cancelled',
+    lostNote: 'Note on the reason',
   },
   button: {
     acknowledge: 'Acknowledge',
@@ -164,5 +168,14 @@ export const terms = {
     hours: '{{start}}–{{end}}',
     hoursToNextDay: '{{start}}–{{end}} next day',
     comma: ', ',
+  },
+  lostReason: {
+    price: 'Price',
+    space: 'No space',
+    dates: 'Dates',
+    elsewhere: 'Went elsewhere',
+    calledOff: 'Called off',
+    noReply: 'No reply',
+    other: 'Other',
   },
 } as const;

@@ -131,6 +131,10 @@ export const terms = translation('es', 'terms', {
     typeId: 'Tipo de evento',
     unitPrice: 'Precio unitario',
     venueId: 'Salón',
+    followUpDate: 'Fecha de seguimiento',
+    followUpNote: 'Nota de seguimiento',
+    lostReason: 'Motivo de pérdida o cancelación',
+    lostNote: 'Nota sobre el motivo',
   },
   button: {
     acknowledge: 'Acusar recibo',
@@ -166,5 +170,14 @@ export const terms = translation('es', 'terms', {
     hours: '{{start}}–{{end}}',
     hoursToNextDay: '{{start}}–{{end}} del día siguiente',
     comma: ', ',
+  },
+  lostReason: {
+    price: 'Precio',
+    space: 'Sin espacio',
+    dates: 'Fechas',
+    elsewhere: 'Eligió otro lugar',
+    calledOff: 'Suspendido',
+    noReply: 'Sin respuesta',
+    other: 'Otro',
   },
 });

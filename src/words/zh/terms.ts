@@ -131,6 +131,10 @@ export const terms = translation('zh', 'terms', {
     typeId: '活动类型',
     unitPrice: '单价',
     venueId: '场地',
+    followUpDate: '跟进日期',
+    followUpNote: '跟进备注',
+    lostReason: '流失或取消原因',
+    lostNote: '原因备注',
   },
   button: {
     acknowledge: '签收',
@@ -165,5 +169,14 @@ export const terms = translation('zh', 'terms', {
     hours: '{{start}}–{{end}}',
     hoursToNextDay: '{{start}}–次日{{end}}',
     comma: '、',
+  },
+  lostReason: {
+    price: '价格',
+    space: '没有场地',
+    dates: '日期不合适',
+    elsewhere: '选择了别家',
+    calledOff: '活动不再举办',
+    noReply: '没有回复',
+    other: '其他',
   },
 });

@@ -1,0 +1,5 @@
+export const sales = {
+  followUp: {
+    heading: 'Follow-up',
+  },
+} as const;
