@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { emailTaken, INPUTS, readField } from '../rules/records/inputs';
+import { defaultsOf, emailTaken, INPUTS, readField } from '../rules/records/inputs';
 import type { Actor, FieldsOf } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
 import { message } from '../words/message';
@@ -23,7 +23,7 @@ async function checked({ email, password }: Credentials) {
 
 export async function addProperty(
   database: Database,
-  property: Omit<FieldsOf['Property'], 'rates'>,
+  property: typeof UNNAMED_PROPERTY,
   admin: Credentials,
 ): Promise<Actor> {
   const { email, hash } = await checked(admin);
@@ -32,7 +32,8 @@ export async function addProperty(
   database.transaction(() => {
     if (database.accounts.byEmail(email)) throw new Refusal('invalid', emailTaken(email));
     const store = database.records(propertyId);
-    store.put({ entity: 'Property', id: propertyId, version: 1, fields: { ...property, rates: null } });
+    const settings = { ...property, ...defaultsOf('Property') } as FieldsOf['Property'];
+    store.put({ entity: 'Property', id: propertyId, version: 1, fields: settings });
     store.put({ entity: 'User', id, version: 1, fields });
     database.accounts.setPassword(id, hash);
   });

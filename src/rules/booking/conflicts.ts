@@ -7,7 +7,7 @@ import { nameKey } from '../records/twins';
 import type { StoredStatus } from '../records/vocabulary';
 import { localSpanOf, MINUTE_MS, type Span } from '../time/property-time';
 import { isClosed } from './event-status';
-import { headCount } from './functions';
+import { type Counts, headCount } from './functions';
 import { roomsSharing, sameRoom, setupCapacity, setupFit, setupsOf } from './rooms';
 
 export type Placed = Span & { venueId: string };
@@ -31,7 +31,7 @@ export interface Booking {
   id: string;
   status: StoredStatus;
   pax: number;
-  blocks: readonly (Placed & { pax: number | null; setupStyle: string })[];
+  blocks: readonly (Placed & Counts & { setupStyle: string })[];
 }
 
 /** The locks that stand in a booking's way. Only a definite has any. */

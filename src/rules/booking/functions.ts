@@ -11,14 +11,22 @@ export function blockOf<Block extends { id: string | null }>(
   return blocks.length === 1 ? blocks[0] : undefined;
 }
 
-export const headCount = (block: { pax: number | null } | undefined, event: { pax: number }): number =>
+export interface Counts {
+  pax: number | null;
+  guaranteed: number | null;
+}
+
+export const expectedCount = (block: Pick<Counts, 'pax'> | undefined, event: { pax: number }): number =>
   block?.pax ?? event.pax;
+
+export const headCount = (block: Counts | undefined, event: { pax: number }): number =>
+  block?.guaranteed ?? expectedCount(block, event);
 
 /**
  * The function whose head count a line goes by, or undefined for the event's pax. That is the line's own function,
  * unless it is a whole-event line that stands at the event's pax instead.
  */
-export function countedBy<Block extends { id: string; pax: number | null }>(
+export function countedBy<Block extends Counts & { id: string }>(
   line: { blockId: string | null; quantity: number },
   blocks: readonly Block[],
   event: { pax: number },

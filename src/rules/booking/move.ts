@@ -75,7 +75,7 @@ export function dateWarnings(
   const booking = {
     ...event,
     pax: 0,
-    blocks: shifted.map((block) => ({ ...block, pax: null, setupStyle: '', redated: true })),
+    blocks: shifted.map((block) => ({ ...block, pax: null, guaranteed: null, setupStyle: '', redated: true })),
   };
   return [...bookingSlips(source, booking, today), ...bookingWarnings(source, booking, zone)];
 }

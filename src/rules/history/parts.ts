@@ -27,7 +27,11 @@ const PHRASES: { [E in Part]?: Phrase<E> } = {
     valuesOf: blockValues,
     describe: DESCRIBE.block,
   },
-  EventMenuLine: { tells: [...LINE, 'menuItemId', 'category'], valuesOf: lineValues, describe: DESCRIBE.menu },
+  EventMenuLine: {
+    tells: [...LINE, 'menuItemId', 'category', 'perPerson'],
+    valuesOf: lineValues,
+    describe: DESCRIBE.menu,
+  },
   EventRequirement: {
     tells: [...LINE, 'requirementItemId', 'customName', 'department'],
     valuesOf: lineValues,

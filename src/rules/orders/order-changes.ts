@@ -1,6 +1,6 @@
 // How a revision differs from the last dispatched one. It is kept in the order as values, because a department that
 // is new to the event holds no earlier revision, and each reader has their own language.
-import { blockOf, headCount, lineTime } from '../booking/functions';
+import { blockOf, expectedCount, lineTime } from '../booking/functions';
 import { groupBy } from '../records/group-by';
 import type {
   ChangedField,
@@ -97,7 +97,7 @@ export function changesBetween(earlier: OrderSnapshot, later: OrderSnapshot): Or
       const side = (block: FrozenBlock, event: OrderSnapshot) => ({
         ...block,
         when: spanOf(block),
-        pax: followsEvent ? null : headCount(block, event),
+        pax: followsEvent ? null : expectedCount(block, event),
       });
       return edits('block', side(was, earlier), side(is, later)).map((change) => ({ ...change, place }));
     }),

@@ -1,5 +1,6 @@
 // The little of an event that lists, the Diary and the forecast need, so that a device can keep every event in memory.
 import { searchKey } from '../../words/search';
+import { awaitingGuarantee } from '../booking/guarantees';
 import { totalOf } from '../money/money';
 import { type OrderBrief, orderBrief } from '../orders/order-brief';
 import { type EventFile, wholeSpan } from '../records/event-file';
@@ -11,7 +12,8 @@ export type EventBrief = Span &
     Row<'Event'>,
     'id' | 'name' | 'clientName' | 'reference' | 'typeId' | 'ownerId' | 'pax' | 'status' | 'optionDate' | 'reversion'
   > & {
-    blocks: (Times & Pick<Row<'VenueBlock'>, 'venueId' | 'pax'>)[];
+    blocks: (Times & Pick<Row<'VenueBlock'>, 'venueId' | 'pax' | 'guaranteed'>)[];
+    awaitsGuarantee: boolean;
     replacedMoves: ReplacedMove[];
     total: bigint;
     searchText: string;
@@ -43,14 +45,16 @@ export function summarize(id: string, file: EventFile): EventSummary {
     reversion,
     start,
     end,
-    blocks: file.blocks.map(({ venueId, start, end, localStart, localEnd, pax }) => ({
+    blocks: file.blocks.map(({ venueId, start, end, localStart, localEnd, pax, guaranteed }) => ({
       venueId,
       start,
       end,
       localStart,
       localEnd,
       pax,
+      guaranteed,
     })),
+    awaitsGuarantee: awaitingGuarantee(file).length > 0,
     replacedMoves: file.blocks.flatMap(({ replacedMove }) => replacedMove ?? []),
     total: totalOf(file),
     searchText: searchKey([name, clientName, reference, ...new Set(file.orders.map(({ number }) => number))].join(' ')),

@@ -72,6 +72,8 @@ export const BLOCK_FIELDS = {
   localEnd: { rule: z.optional(is.localTime), kind: 'localTime', ...scheduled('time', null), copied: true },
   name: { ...text, ...scheduled('notes', 'all'), copied: true },
   pax: { rule: is.orNull(pax), kind: 'count', ...scheduled('pax', 'all'), copied: true },
+  guaranteed: { rule: is.orNull(pax), kind: 'count', ...scheduled('counts', 'all'), copied: false },
+  setFor: { rule: is.orNull(pax), kind: 'count', ...scheduled('counts', ['kitchen', 'setup']), copied: false },
   setupStyle: { ...text, ...scheduled('room', 'all'), copied: true },
   note: { ...note, ...printed('room', ['setup']), copied: true },
   rentalPrice: { rule: z._default(is.price, '0.00'), kind: 'money', ...printed('billing', 'billing'), copied: true },
@@ -90,6 +92,7 @@ const lineFields = (outdates: ChangeKind) =>
 export const MENU_LINE_FIELDS = {
   ...lineFields('menu'),
   menuItemId: { rule: is.id, kind: 'id', refers: 'MenuItem', ...printed('menu', null), copied: true },
+  perPerson: { rule: z.optional(is.flag), kind: 'flag', ...UNPRINTED, copied: true },
   category: {
     rule: z.optional(is.oneOf(MENU_CATEGORIES)),
     kind: 'term',

@@ -16,7 +16,7 @@ export type ValueKind =
 export type Field = ValueKind & { rule: FieldRule };
 
 /** The kinds of change that outdate an event's orders. */
-export type ChangeKind = 'time' | 'room' | 'pax' | 'menu' | 'requirements' | 'status' | 'notes' | 'billing';
+export type ChangeKind = 'time' | 'room' | 'pax' | 'counts' | 'menu' | 'requirements' | 'status' | 'notes' | 'billing';
 
 /**
  * Whom a change concerns in a revision's list. `all` is every department, or for a line the one whose work it is.

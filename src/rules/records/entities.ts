@@ -32,6 +32,8 @@ export const ENTITIES = {
       currency: { rule: is.currency, kind: 'text' },
       timezone: { rule: is.timezone, kind: 'text' },
       rates: { rule: is.orNull(is.rates), kind: 'rates' },
+      guaranteeDays: { rule: is.orNull(is.count(30, 0)), kind: 'count' },
+      oversetPercent: { rule: z._default(is.percent, '0'), kind: 'percent' },
     },
   },
   User: {
@@ -115,7 +117,7 @@ export const ENTITIES = {
     onOrders: ['menu'],
     limits: ['lines', 'everAdded', 'notesLength'],
     fields: MENU_LINE_FIELDS,
-    initial: { category: 'food' },
+    initial: { perPerson: false, category: 'food' },
   },
   EventRequirement: {
     ...OF_BOOKING,

@@ -60,7 +60,10 @@ const HOOKS: { [E in WritableEntity]: Hooks<E> } = {
   },
   VenueBlock: { prepare: ({ property }, sent) => withTimes(sent, property.timezone), patched: noteMove },
   EventMenuLine: {
-    starting: (saving, { menuItemId }) => ({ category: saving.require('MenuItem', menuItemId).category }),
+    starting(saving, { menuItemId }) {
+      const { category, perPerson } = saving.require('MenuItem', menuItemId);
+      return { category, perPerson };
+    },
   },
   EventRequirement: { checkRecord: checkNamed },
   EventOrder: {

@@ -69,8 +69,8 @@ export function followHeadCounts(
     const otherChanged = paxChanged || (blockRecounted && line.blockId === null);
     if (was === is ? !otherChanged : line.quantity === is) continue;
     const item = findRow(saving.after, 'MenuItem', line.menuItemId);
-    if (!item || (was === is && !item.perPerson)) continue;
-    if (was !== is && item.perPerson && line.quantity === was && !quantitiesSet.has(line.id)) {
+    if (!item || (was === is && !line.perPerson)) continue;
+    if (was !== is && line.perPerson && line.quantity === was && !quantitiesSet.has(line.id)) {
       saving.patch('EventMenuLine', line.id, { quantity: is });
       followed.push(message('rules.pax.moved', { item: item.name, was, is }));
     } else {

@@ -12,11 +12,13 @@ export interface Surroundings {
   /** Undefined on a device that the property has not reached yet. */
   property: { currency: string; timezone: string } | undefined;
   nameOf(userId: string | null): string;
+  isPerPerson(menuItemId: string): boolean;
 }
 
 export const surroundingsOf = (source: Pick<RecordSource, 'get'>, propertyId: string): Surroundings => ({
   property: findRow(source, 'Property', propertyId),
   nameOf: (userId) => nameOf(source, userId),
+  isPerPerson: (menuItemId) => !!findRow(source, 'MenuItem', menuItemId)?.perPerson,
 });
 
 const FILLED_IN = new Map<string, [string, unknown][]>(
@@ -28,6 +30,8 @@ export function upgradeRecord(record: Stored, surroundings: Surroundings): Store
   const missing = FILLED_IN.get(record.entity)?.filter(([field]) => !(field in record.fields)) ?? [];
   const filled = missing.length > 0 ? withFields(record, { ...record.fields, ...Object.fromEntries(missing) }) : record;
   if (filled.entity === 'EventOrder') return withFields(filled, upgradeOrder(filled.fields, surroundings));
+  if (filled.entity === 'EventMenuLine' && !Object.hasOwn(record.fields, 'perPerson'))
+    return withFields(filled, { ...filled.fields, perPerson: surroundings.isPerPerson(filled.fields.menuItemId) });
   if (filled.entity !== 'VenueBlock' || !surroundings.property) return filled;
   const { timezone } = surroundings.property;
   return withFields(filled, anchored(withClock(filled.fields, timezone), timezone));

@@ -112,6 +112,7 @@ export const orders = translation('de', 'orders', {
       time: 'Datum oder Uhrzeit',
       room: 'Raum oder Bestuhlung',
       pax: 'Personenzahl',
+      counts: 'Garantiezahl oder Gedecke',
       menu: 'Menü',
       requirements: 'Leistungen',
       status: 'Status',

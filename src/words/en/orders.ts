@@ -110,6 +110,7 @@ export const orders = {
       time: 'date or time',
       room: 'room or setup',
       pax: 'head count',
+      counts: 'guarantee or set',
       menu: 'menu',
       requirements: 'requirements',
       status: 'status',

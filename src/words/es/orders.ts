@@ -112,6 +112,7 @@ export const orders = translation('es', 'orders', {
       time: 'fecha u hora',
       room: 'salón o montaje',
       pax: 'número de personas',
+      counts: 'garantía o montaje',
       menu: 'menú',
       requirements: 'requerimientos',
       status: 'estado',

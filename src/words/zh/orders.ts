@@ -111,6 +111,7 @@ export const orders = translation('zh', 'orders', {
       time: '日期或时间',
       room: '场地或台型',
       pax: '人数',
+      counts: '保证人数或备餐人数',
       menu: '菜单',
       requirements: '需求',
       status: '状态',

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, ElementRef, inject, input, output } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { headCount } from '../../../rules/booking/functions';
+import { type Counts, headCount } from '../../../rules/booking/functions';
 import type { EventFile } from '../../../rules/records/event-file';
 import { clockOf } from '../../../rules/time/property-time';
 import { Hotel } from '../../data/hotel';
@@ -119,8 +119,7 @@ export class BatchPanel {
   protected readonly options = computed(() => {
     const { words } = this;
     const { event, blocks } = this.file();
-    const paxOf = (block?: { pax: number | null }) =>
-      event ? words.t('terms.pax', { count: headCount(block, event) }) : '';
+    const paxOf = (block?: Counts) => (event ? words.t('terms.pax', { count: headCount(block, event) }) : '');
     const functions = blocks.map((block) => {
       const venue = this.hotel.nameOf(block.venueId);
       return {

@@ -131,4 +131,5 @@ export class LineDraft implements Draft {
 const menuItemOf = (item: LineItem, hotel: Hotel): Row<'MenuItem'> | undefined =>
   'menuItemId' in item ? findRow(hotel.view().records, 'MenuItem', item.menuItemId) : undefined;
 
-export const isPerPerson = (item: LineItem, hotel: Hotel): boolean => !!menuItemOf(item, hotel)?.perPerson;
+export const isPerPerson = (item: LineItem, hotel: Hotel): boolean =>
+  'perPerson' in item ? !!item.perPerson : !!menuItemOf(item, hotel)?.perPerson;

@@ -73,6 +73,8 @@ export class BlockDraft implements Draft {
 
   /** Null if it goes by the event's. */
   readonly pax = computed((): number | null => this.fields.pax.value() ?? null);
+  /** Given on the Counts screen, and stands over the pax. */
+  readonly guaranteed = computed((): number | null => this.latest()?.guaranteed ?? null);
 
   /** Undefined until it also has a venue. */
   readonly placement = computed(() => {
@@ -81,7 +83,17 @@ export class BlockDraft implements Draft {
     const { start, end, localStart, localEnd } = when;
     const setupStyle: string = this.fields.setupStyle.value() ?? '';
     const redated = this.changedHere().includes('date');
-    return { start, end, localStart, localEnd, venueId, setupStyle, pax: this.pax(), redated };
+    return {
+      start,
+      end,
+      localStart,
+      localEnd,
+      venueId,
+      setupStyle,
+      pax: this.pax(),
+      guaranteed: this.guaranteed(),
+      redated,
+    };
   });
 
   readonly name = computed((): string => this.fields.name.typed().trim());

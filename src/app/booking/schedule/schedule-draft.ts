@@ -62,7 +62,7 @@ export class ScheduleDraft {
   }
 
   headCountOf(block: BlockDraft | undefined): number {
-    return headCount(block && { pax: block.pax() }, this.event());
+    return headCount(block && { pax: block.pax(), guaranteed: block.guaranteed() }, this.event());
   }
 
   /** Opens the first function that has a problem, unless the open one has. */
