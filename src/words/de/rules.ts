@@ -51,6 +51,7 @@ export const rules = translation('de', 'rules', {
     bookers:
       'Operative Abteilungen können keine Veranstaltungen bearbeiten und keine Function Sheets erstellen oder einreichen.',
     approvers: 'Nur Freigebende können Function Sheets freigeben oder ablehnen.',
+    managers: 'Das können nur Admins und Freigebende.',
     operations: 'Nur operative Abteilungen bestätigen Function Sheets.',
   },
   save: {

@@ -1,4 +1,6 @@
 import { admin } from './admin';
+import { calendar } from './calendar';
+import { closures } from './closures';
 import { diary } from './diary';
 import { events } from './events';
 import { forms } from './forms';
@@ -11,4 +13,19 @@ import { sheets } from './sheets';
 import { shell } from './shell';
 import { terms } from './terms';
 
-export default { admin, diary, events, forms, notices, orders, recovery, rules, sales, sheets, shell, terms };
+export default {
+  admin,
+  calendar,
+  closures,
+  diary,
+  events,
+  forms,
+  notices,
+  orders,
+  recovery,
+  rules,
+  sales,
+  sheets,
+  shell,
+  terms,
+};

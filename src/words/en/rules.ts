@@ -47,6 +47,7 @@ export const rules = {
     admins: 'Only admins edit the property, its catalogues and its users.',
     bookers: 'Operations staff cannot edit events, or generate or submit their orders.',
     approvers: 'Only approvers approve or reject event orders.',
+    managers: 'Only admins and approvers can do this.',
     operations: 'Only operations staff acknowledge event orders.',
   },
   save: {

@@ -50,6 +50,7 @@ export const rules = translation('es', 'rules', {
     admins: 'Solo los administradores editan el hotel, sus catálogos y sus usuarios.',
     bookers: 'El personal de operaciones no puede editar eventos ni generar o presentar sus órdenes.',
     approvers: 'Solo los aprobadores aprueban o rechazan órdenes de servicio.',
+    managers: 'Solo los administradores y los aprobadores pueden hacer esto.',
     operations: 'Solo el personal de operaciones acusa recibo de las órdenes.',
   },
   save: {

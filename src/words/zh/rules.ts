@@ -49,6 +49,7 @@ export const rules = translation('zh', 'rules', {
     admins: '只有管理员可以编辑酒店、目录和用户。',
     bookers: '运营人员不能编辑活动，也不能生成或提交宴会通知单。',
     approvers: '只有审批人可以批准或驳回宴会通知单。',
+    managers: '只有管理员和审批人可以执行此操作。',
     operations: '只有运营人员可以签收宴会通知单。',
   },
   save: {

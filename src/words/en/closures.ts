@@ -1,0 +1,25 @@
+export const closures = {
+  heading: 'Closures',
+  new: 'Close a venue',
+  add: 'Close for some days',
+  stamp: 'Closed',
+  choice: 'closed',
+  allDay: 'All day',
+  days: '{{from, date}} – {{until, date}}',
+  clash: '{{venue}} is closed ({{about, dots}})',
+  warning: '{{venue}} is closed ({{about, dots}}), so this event cannot become definite.',
+  refused:
+    '{{venue}} cannot be closed over definite events: {{clashes, commas}}. Move them first, or choose other days.',
+  sharedClash: '“{{event}}” on {{date, date}} and the closure of {{venue}}',
+  backwards: 'The last day cannot be before the first.',
+  removed: 'Someone has removed this closure. Add it again if it is still needed.',
+  tooMany: 'A hotel has at most {{most}} closures, counting removed ones. Change the dates of an old one.',
+  reasonHint: 'Shown in the Diary, such as “Renovation”.',
+  alsoCloses: 'This also blocks {{venues, and}}.',
+  definites: 'These definite events are in the way. Move them first, or choose other days.',
+  options: 'These options stay, but cannot become definite while the venue is closed.',
+  remove: {
+    header: 'Remove this closure?',
+    message: '{{venue}} can then be sold on those days again.',
+  },
+} as const;
