@@ -1,4 +1,5 @@
 // What a form shows before Save is what is stored.
+import '@angular/compiler';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { Batch } from '../src/app/booking/lines/batch';
