@@ -17,11 +17,14 @@ function idsOfRoom(source: LockSource, venueId: string): string[] {
   return venue ? sameRoom(venue, rowsOf(source.namesakes('Venue', nameKey(venue.name)), 'Venue')) : [venueId];
 }
 
+/** The venue, and every other that cannot be in use while it is. */
+export const roomsSharedWith = (source: LockSource, venueId: string): string[] =>
+  roomsSharing(venueId, rowsOf(source.wholeVenues(), 'Venue'), (id) => idsOfRoom(source, id));
+
 /** Other holders' locks that overlap these blocks, in their venues or in any that share a part with them. */
 export function rivalLocks(source: LockSource, holderId: string, blocks: readonly Placed[]): Lock[] {
-  const wholes = blocks.length > 0 ? rowsOf(source.wholeVenues(), 'Venue') : [];
   return blocks.flatMap((block) =>
-    roomsSharing(block.venueId, wholes, (id) => idsOfRoom(source, id))
+    roomsSharedWith(source, block.venueId)
       .flatMap((venueId) => locksOn(source, venueId, block))
       .filter((lock) => lock.holder.id !== holderId && !isClosed(lock.status)),
   );
@@ -40,7 +43,7 @@ export const clashesOf = (
   { id, status, blocks }: Pick<Booking, 'id' | 'status'> & { blocks: readonly Placed[] },
 ): Lock[] => (status === 'definite' ? rivalLocks(source, id, blocks).filter((lock) => lock.status === 'definite') : []);
 
-const about = (source: RecordSource, lock: Lock, zone: string) => ({
+export const aboutLock = (source: RecordSource, lock: Lock, zone: string) => ({
   event: lock.holder.name,
   venue: nameOf(source, lock.venueId),
   when: localSpanOf(lock, zone),
@@ -48,14 +51,14 @@ const about = (source: RecordSource, lock: Lock, zone: string) => ({
 
 export const clashMessage = (source: RecordSource, locks: readonly Lock[], zone: string): Message =>
   message('rules.clash.refused', {
-    clashes: distinct(locks.toSorted(byStart).map((lock) => message('rules.clash.one', about(source, lock, zone)))),
+    clashes: distinct(locks.toSorted(byStart).map((lock) => message('rules.clash.one', aboutLock(source, lock, zone)))),
   });
 
 /** What people should know about a booking, but which does not stop it. */
 export function bookingWarnings(source: RecordSource, booking: Booking, zone: string): Message[] {
   if (isClosed(booking.status)) return [];
   const secondOptions = rivalLocks(source, booking.id, booking.blocks).flatMap((lock) => {
-    const other = { ...about(source, lock, zone), status: message(`terms.status.${lock.status}`) };
+    const other = { ...aboutLock(source, lock, zone), status: message(`terms.status.${lock.status}`) };
     if (booking.status !== 'definite') return message('rules.warning.secondOption', other);
     return lock.status === 'definite' ? [] : message('rules.warning.waitsBehind', other);
   });
@@ -100,7 +103,7 @@ function shortTurnarounds(source: RecordSource, eventId: string, block: Placed, 
     const gap = Math.floor((Date.parse(later.start) - Date.parse(earlier.end)) / MINUTE_MS);
     const needed = Math.max(minutesOf(block.venueId), minutesOf(lock.venueId));
     return gap >= 0 && gap < needed
-      ? message('rules.warning.turnaround', { ...about(source, lock, zone), gap, needed })
+      ? message('rules.warning.turnaround', { ...aboutLock(source, lock, zone), gap, needed })
       : [];
   });
 }

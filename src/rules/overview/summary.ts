@@ -12,7 +12,7 @@ export type EventBrief = Span &
     Row<'Event'>,
     'id' | 'name' | 'clientName' | 'reference' | 'typeId' | 'ownerId' | 'pax' | 'status' | 'optionDate' | 'reversion'
   > & {
-    blocks: (Times & Pick<Row<'VenueBlock'>, 'venueId' | 'pax' | 'guaranteed'>)[];
+    blocks: (Times & Pick<Row<'VenueBlock'>, 'venueId' | 'position' | 'pax' | 'guaranteed'>)[];
     awaitsGuarantee: boolean;
     replacedMoves: ReplacedMove[];
     total: bigint;
@@ -45,8 +45,9 @@ export function summarize(id: string, file: EventFile): EventSummary {
     reversion,
     start,
     end,
-    blocks: file.blocks.map(({ venueId, start, end, localStart, localEnd, pax, guaranteed }) => ({
+    blocks: file.blocks.map(({ venueId, position, start, end, localStart, localEnd, pax, guaranteed }) => ({
       venueId,
+      position,
       start,
       end,
       localStart,

@@ -13,6 +13,8 @@ export interface Holder {
 export interface Lock extends Span {
   venueId: string;
   holder: Holder;
+  /** Tells a holder's locks apart: a function's place among its event's, and 0 for a holder that has only one. */
+  position: number;
   /** How firmly the venue is held. */
   status: StoredStatus;
 }
@@ -25,14 +27,16 @@ export const LONGEST_BLOCK_MINUTES = 34 * 60;
 export const minutesLater = (instant: string, minutes: number): string =>
   new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
 
+type HeldPlace = Span & Pick<Lock, 'venueId' | 'position'>;
+
 export const blockLock = (
   { id, name, status }: Pick<Row<'Event'>, 'id' | 'name' | 'status'>,
-  { venueId, start, end }: Span & { venueId: string },
-): Lock => ({ venueId, start, end, holder: { entity: 'Event', id, name }, status });
+  { venueId, start, end, position }: HeldPlace,
+): Lock => ({ venueId, start, end, position, holder: { entity: 'Event', id, name }, status });
 
 export const locksOf = (
   event: Pick<Row<'Event'>, 'id' | 'name' | 'status'>,
-  blocks: readonly (Span & { venueId: string })[],
+  blocks: readonly HeldPlace[],
   venueId: string,
 ): Lock[] => blocks.filter((block) => block.venueId === venueId).map((block) => blockLock(event, block));
 

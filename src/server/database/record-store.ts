@@ -158,6 +158,7 @@ export class RecordStore implements RecordSource, Registry {
     return this.connection
       .sql<Omit<Lock, 'holder'> & { id: string; name: string }>(
         `SELECT block.fields ->> 'venueId' AS venueId, block.fields ->> 'start' AS start, block.fields ->> 'end' AS "end",
+                block.fields ->> 'position' AS position,
                 event.id AS id, event.fields ->> 'name' AS name, event.fields ->> 'status' AS status
          FROM records block INDEXED BY blocks_by_venue JOIN records event ON event.id = block.event_id
          WHERE block.entity = 'VenueBlock' AND block.property_id = ? AND block.fields ->> 'venueId' = ?
