@@ -2,6 +2,7 @@
 import { searchKey } from '../../words/search';
 import { awaitingGuarantee } from '../booking/guarantees';
 import { totalOf } from '../money/money';
+import { type DuePayment, duePayments } from '../booking/payments';
 import { type OrderBrief, orderBrief } from '../orders/order-brief';
 import { type EventFile, wholeSpan } from '../records/event-file';
 import type { ReplacedMove, Row } from '../records/records';
@@ -16,6 +17,7 @@ export type EventBrief = Span &
     awaitsGuarantee: boolean;
     replacedMoves: ReplacedMove[];
     total: bigint;
+    duePayments: DuePayment[];
     searchText: string;
   };
 
@@ -58,6 +60,7 @@ export function summarize(id: string, file: EventFile): EventSummary {
     awaitsGuarantee: awaitingGuarantee(file).length > 0,
     replacedMoves: file.blocks.flatMap(({ replacedMove }) => replacedMove ?? []),
     total: totalOf(file),
+    duePayments: duePayments(file),
     searchText: searchKey([name, clientName, reference, ...new Set(file.orders.map(({ number }) => number))].join(' ')),
   };
   return { id, event, orders };

@@ -53,7 +53,7 @@ export type Writer = 'admins' | 'bookers' | 'operations';
 
 /** The keys of `LIMITS` that an entity's records can count towards. */
 export type CountLimit =
-  'newOrders' | 'venues' | 'users' | 'catalogueEntries' | 'blocks' | 'lines' | 'revisions' | 'everAdded';
+  'newOrders' | 'venues' | 'users' | 'catalogueEntries' | 'blocks' | 'lines' | 'payments' | 'revisions' | 'everAdded';
 
 /** A field that is named as an id has to be one. */
 type Fields<Each> = Record<string, Each> & Record<`${string}Id`, Each & { kind: 'id' }>;

@@ -6,6 +6,7 @@ import { BLOCK_FIELDS, DEPARTMENT, EVENT_FIELDS, MENU_LINE_FIELDS, REQUIREMENT_F
 import type { EntityDeclaration, Writer } from './declarations';
 import * as is from './field-rules';
 import { LIMITS } from './limits';
+import { PAYMENT_FIELDS, PAYMENT_SEEN } from './payment-fields';
 import type { Entity } from './records';
 import { keysOf, MENU_KINDS, ORDER_STATUSES, ROLES, STORED_STATUSES } from './vocabulary';
 
@@ -125,6 +126,14 @@ export const ENTITIES = {
     onOrders: ['requirements'],
     limits: ['lines', 'everAdded', 'notesLength'],
     fields: REQUIREMENT_FIELDS,
+  },
+  Payment: {
+    ...OF_BOOKING,
+    history: 'payment',
+    onOrders: null,
+    limits: ['payments'],
+    fields: PAYMENT_FIELDS,
+    commands: { seen: PAYMENT_SEEN },
   },
   EventOrder: {
     ...ABOUT_EVENT,

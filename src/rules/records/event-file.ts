@@ -8,6 +8,7 @@ export interface EventFile {
   blocks: Row<'VenueBlock'>[];
   menu: Row<'EventMenuLine'>[];
   requirements: Row<'EventRequirement'>[];
+  payments: Row<'Payment'>[];
   orders: Order[];
   acknowledgements: Row<'Acknowledgement'>[];
   /** What operations hold in place of the event and its blocks. */
@@ -28,6 +29,7 @@ export function eventFile(records: readonly Stored[]): EventFile {
     blocks: liveRows(records, 'VenueBlock'),
     menu: liveRows(records, 'EventMenuLine'),
     requirements: liveRows(records, 'EventRequirement'),
+    payments: liveRows(records, 'Payment'),
     orders: rowsOf(records, 'EventOrder').sort((a, b) => a.revision - b.revision),
     acknowledgements: rowsOf(records, 'Acknowledgement'),
     schedule: rowsOf(records, 'EventSchedule')[0]?.schedule ?? undefined,

@@ -56,6 +56,13 @@ export const price = string.check(
   z.regex(/^(0|[1-9]\d*)\.\d\d$/, says(message('rules.field.price'))),
   z.maxLength(HIGHEST_PRICE.length, says(message('rules.field.highestPrice', { most: HIGHEST_PRICE }))),
 );
+export const signedAmount = string.check(
+  z.regex(/^(?!-0\.00)-?(0|[1-9]\d*)\.\d\d$/, says(message('rules.field.signedAmount'))),
+  z.refine(
+    (amount) => amount.replace('-', '').length <= HIGHEST_PRICE.length,
+    says(message('rules.field.highestPrice', { most: HIGHEST_PRICE })),
+  ),
+);
 export const percent = string.check(
   z.regex(/^(100(\.0{1,3})?|[1-9]?\d(\.\d{1,3})?)$/, says(message('rules.field.percent'))),
 );

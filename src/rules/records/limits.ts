@@ -19,6 +19,8 @@ export const LIMITS = {
   blocks: 200,
   lines: 1000,
   revisions: 100,
+  /** With those that were removed. */
+  payments: 500,
   /** Of its blocks and lines, with those that were removed. */
   everAdded: 5000,
   notesLength: 1_000_000,

@@ -9,6 +9,7 @@ import { checkProperty, checkUsers, isOwnPassword } from './save-admin';
 import { noteMove, withTimes } from './save-blocks';
 import { checkNamed } from './save-lines';
 import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
+import { checkPayment, checkPaymentSeen } from './save-payments';
 import { checkParts, checkRetiredNames, checkSharedRooms } from './save-venues';
 import type { Saving } from './saving';
 
@@ -22,6 +23,8 @@ interface Hooks<E extends WritableEntity> {
   prepare?(saving: Saving, sent: Partial<Values<E>>): Partial<FieldsOf[E]>;
   /** What a new record gets from the moment and from other records, unless its create says otherwise. */
   starting?(saving: Saving, sent: Values<E>): Partial<FieldsOf[E]>;
+  /** Checks a change against the record as it is held, even if that was removed. */
+  patching?(saving: Saving, held: Row<E>, change: CheckedChange<E>): void;
   patched?(saving: Saving, was: Row<E>, versionSeen: number): void;
   /** Checks one record as merged. */
   checkRecord?(row: Row<E>): void;
@@ -66,6 +69,7 @@ const HOOKS: { [E in WritableEntity]: Hooks<E> } = {
     },
   },
   EventRequirement: { checkRecord: checkNamed },
+  Payment: { patching: checkPaymentSeen, checkRecord: checkPayment },
   EventOrder: {
     writersOf: ({ fields: { status } }) => (status === 'approved' || status === 'rejected' ? 'approvers' : undefined),
     step: (saving, change) => (change.version === 0 ? generateOrder : advanceOrder)(saving, change),

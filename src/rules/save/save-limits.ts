@@ -21,6 +21,7 @@ const COUNTS = {
   blocks: { per: 'event', problem: 'rules.save.tooManyBlocks' },
   lines: { per: 'event', problem: 'rules.save.tooManyLines' },
   revisions: { per: 'event', problem: 'rules.save.tooManyRevisions' },
+  payments: { per: 'event', withRemoved: true, problem: 'payments.refused.tooMany' },
   everAdded: { per: 'event', withRemoved: true, problem: 'rules.save.tooManyEverAdded' },
 } as const satisfies Record<CountLimit, { per: string; withRemoved?: true; problem: string }>;
 

@@ -30,6 +30,7 @@ export function writeRecord<E extends WritableEntity>(saving: Saving, change: Ch
     } as FieldsOf[E]);
   } else {
     const was = saving.require(entity, id);
+    hooks.patching?.(saving, was, change);
     if ('deleted' in was) {
       if (!deleted) throw new Refusal('deleted', message('rules.save.removed'));
       return;

@@ -14,6 +14,7 @@ export const rules = translation('de', 'rules', {
     oneOf: 'Wählen Sie eines davon: {{choices, commas}}.',
     range: 'Geben Sie eine ganze Zahl von {{least}} bis {{most}} ein.',
     price: 'Geben Sie einen Betrag ab null mit zwei Nachkommastellen ein, etwa 50.00.',
+    signedAmount: 'Geben Sie einen Betrag mit zwei Nachkommastellen ein, etwa 200.00 oder -200.00.',
     highestPrice: 'Der höchste erlaubte Preis ist {{most, amount}}.',
     percent: 'Geben Sie einen Prozentsatz von 0 bis 100 mit höchstens drei Nachkommastellen ein.',
     instant: 'Dies muss eine UTC-Zeit sein, etwa 2027-03-27T17:00:00.000Z.',

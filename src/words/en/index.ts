@@ -6,6 +6,7 @@ import { events } from './events';
 import { forms } from './forms';
 import { notices } from './notices';
 import { orders } from './orders';
+import { payments } from './payments';
 import { recovery } from './recovery';
 import { rules } from './rules';
 import { sales } from './sales';
@@ -22,6 +23,7 @@ export default {
   forms,
   notices,
   orders,
+  payments,
   recovery,
   rules,
   sales,

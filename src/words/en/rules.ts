@@ -12,6 +12,7 @@ export const rules = {
     oneOf: 'Choose one of: {{choices, commas}}.',
     range: 'Enter a whole number from {{least}} to {{most}}.',
     price: 'Enter an amount of zero or more with two decimals, such as 50.00.',
+    signedAmount: 'Enter an amount with two decimals, such as 200.00 or -200.00.',
     highestPrice: 'The highest price allowed is {{most, amount}}.',
     percent: 'Enter a percentage from 0 to 100, with at most three decimals.',
     instant: 'This must be a UTC time, such as 2027-03-27T17:00:00.000Z.',

@@ -14,6 +14,7 @@ export const rules = translation('es', 'rules', {
     oneOf: 'Elija una opción: {{choices, commas}}.',
     range: 'Introduzca un número entero de {{least}} a {{most}}.',
     price: 'Introduzca un importe de cero o más con dos decimales, como 50.00.',
+    signedAmount: 'Introduzca un importe con dos decimales, como 200.00 o -200.00.',
     highestPrice: 'El precio máximo permitido es {{most, amount}}.',
     percent: 'Introduzca un porcentaje de 0 a 100, con tres decimales como máximo.',
     instant: 'Debe ser una hora UTC, como 2027-03-27T17:00:00.000Z.',

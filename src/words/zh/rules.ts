@@ -14,6 +14,7 @@ export const rules = translation('zh', 'rules', {
     oneOf: '请选择其中一项：{{choices, commas}}。',
     range: '请输入 {{least}} 到 {{most}} 之间的整数。',
     price: '请输入不小于零且带两位小数的金额，例如 50.00。',
+    signedAmount: '请输入带两位小数的金额，例如 200.00 或 -200.00。',
     highestPrice: '价格最高为 {{most, amount}}。',
     percent: '请输入 0 到 100 的百分比，最多三位小数。',
     instant: '此项必须是 UTC 时间，例如 2027-03-27T17:00:00.000Z。',
