@@ -30,6 +30,7 @@ export const terms = translation('de', 'terms', {
     rejected: 'Abgelehnt',
     dispatched: 'Verteilt',
     acknowledged: 'Von allen bestätigt',
+    newCount: 'Neue Personenzahl',
     outdated: 'Veraltet',
     cancelled: 'Storniert',
   },

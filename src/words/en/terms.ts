@@ -28,6 +28,7 @@ export const terms = {
     rejected: 'Rejected',
     dispatched: 'Dispatched',
     acknowledged: 'Fully acknowledged',
+    newCount: 'New count',
     outdated: 'Outdated',
     cancelled: 'Cancelled',
   },

@@ -30,6 +30,7 @@ export const terms = translation('es', 'terms', {
     rejected: 'Rechazada',
     dispatched: 'Distribuida',
     acknowledged: 'Recibida por todos',
+    newCount: 'Nueva cifra',
     outdated: 'Desactualizada',
     cancelled: 'Cancelada',
   },

@@ -1,6 +1,7 @@
 import { admin } from './admin';
 import { calendar } from './calendar';
 import { closures } from './closures';
+import { counts } from './counts';
 import { diary } from './diary';
 import { events } from './events';
 import { forms } from './forms';
@@ -18,6 +19,7 @@ export default {
   admin,
   calendar,
   closures,
+  counts,
   diary,
   events,
   forms,

@@ -30,6 +30,7 @@ export const terms = translation('zh', 'terms', {
     rejected: '已驳回',
     dispatched: '已下发',
     acknowledged: '已全部签收',
+    newCount: '人数更新',
     outdated: '已失效',
     cancelled: '已取消',
   },
