@@ -116,7 +116,7 @@ test('Back closes a sheet or a question, and nothing comes of it', async ({ hote
     await sales.sees(words);
     await sales.page.goBack();
     await sales.isOn('Events');
-    await expect(sales.page.locator('ion-alert, ion-action-sheet')).toHaveCount(0);
+    await expect(sales.page.locator('ion-alert, ion-action-sheet, ion-modal')).toHaveCount(0);
   }
   await sales.synced();
   expect(await statuses(hotel)).toEqual({ 'Spring gala': 'definite' });

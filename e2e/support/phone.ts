@@ -131,7 +131,10 @@ export class Phone {
   /** Taps a button of the dialog or sheet that is open. */
   async answer(name) {
     const button = this.page.getByRole('button', { name, exact: true });
-    const id = await this.page.locator('ion-alert, ion-action-sheet').filter({ has: button }).getAttribute('id');
+    const id = await this.page
+      .locator('ion-alert, ion-action-sheet, ion-modal')
+      .filter({ has: button })
+      .getAttribute('id');
     await this.press(this.page.locator(`#${id}`).locator(button));
     await expect(this.page.locator(`#${id}`)).toBeHidden();
   }

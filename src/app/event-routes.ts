@@ -10,6 +10,12 @@ export const EVENT_SCREENS: Routes = [
   formRoute('move', () => import('./events/dates/move-page').then((file) => file.MovePage), 'eventId'),
   formRoute('copy', () => import('./events/dates/copy-page').then((file) => file.CopyPage), 'eventId'),
   formRoute('rates', () => import('./events/rates/rates-page').then((file) => file.RatesPage), 'eventId'),
+  { path: 'client', loadComponent: () => import('./events/client-page').then((file) => file.ClientPage) },
+  formRoute(
+    'follow-up',
+    () => import('./events/follow-up/follow-up-page').then((file) => file.FollowUpPage),
+    'eventId',
+  ),
   formRoute('edit', bookingPage, 'eventId'),
   formRoute('menu', linesPage, 'eventId'),
   formRoute('requirements', linesPage, 'eventId'),

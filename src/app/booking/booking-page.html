@@ -13,7 +13,7 @@
 } @else {
   <app-form-page [heading]="words.t(held ? 'forms.booking.edit' : 'forms.booking.new')" [screen]="this">
     <app-field [label]="words.t('forms.booking.name')" [field]="form.name" />
-    <app-field [label]="words.t('terms.field.clientName')" [field]="form.clientName" />
+    <app-client-field [name]="form.clientName" [contact]="form.clientNote" />
     <div class="pair">
       <app-field kind="select" [label]="words.t('terms.field.typeId')" [field]="form.typeId" [choices]="types()" />
       <app-field kind="count" [label]="words.t('terms.field.pax')" [field]="form.pax" />

@@ -18,6 +18,7 @@ import { Page } from '../ui/page';
 import { askedSlot } from './asked-slot';
 import { BookingDraft } from './booking-draft';
 import { choiceOf, pickable } from './choices';
+import { ClientField } from './client-field';
 import { Disclosure } from './disclosure';
 import { lapseRefusals } from './lapsing-refusal';
 import { editedEvent } from './routed-event';
@@ -31,7 +32,7 @@ const daysOf = (blocks: LocalSpan[]): string => datesOf(blocks).sort().join();
 
 @Component({
   selector: 'app-booking-page',
-  imports: [IonButton, Page, FormPage, FieldInput, Disclosure, ScheduleEditor, RouterLink],
+  imports: [IonButton, Page, FormPage, FieldInput, ClientField, Disclosure, ScheduleEditor, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './booking-page.html',
   styleUrl: './wide-selects.css',

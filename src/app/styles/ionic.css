@@ -20,6 +20,21 @@ ion-alert.dialog {
   }
 }
 
+ion-modal.dialog {
+  --width: min(24rem, 100vw - 32px);
+  --height: auto;
+  --max-height: calc(100% - 32px - var(--ion-safe-area-top, 0px) - var(--ion-safe-area-bottom, 0px));
+  --overflow: auto;
+  --background: var(--paper);
+  --backdrop-opacity: 0.32;
+  --border-radius: 0;
+
+  > .ion-page {
+    position: static;
+    contain: none;
+  }
+}
+
 ion-action-sheet.dialog {
   --background: var(--paper);
   --color: var(--muted);

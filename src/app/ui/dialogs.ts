@@ -59,18 +59,7 @@ export class Dialogs {
     return (await this.show<T>(sheet))?.data;
   }
 
-  private alert(header: Words, message: Words, buttons: { text: string; role: string }[]): Promise<Dialog> {
-    return this.alerts.create({
-      header: this.words.say(header),
-      message: this.words.say(message),
-      buttons: buttons.map(styled),
-      cssClass: 'dialog',
-      // No variable squares the corners of the other mode's.
-      mode: 'md',
-    });
-  }
-
-  private async show<T>(creating: Promise<Dialog>): Promise<{ role?: string; data?: T } | undefined> {
+  async show<T>(creating: Promise<Dialog>): Promise<{ role?: string; data?: T } | undefined> {
     this.opening.next();
     const interrupted = this.interruptions
       .pipe(take(1))
@@ -84,5 +73,16 @@ export class Dialogs {
     const stands = !interrupted.closed;
     interrupted.unsubscribe();
     return stands ? answer : undefined;
+  }
+
+  private alert(header: Words, message: Words, buttons: { text: string; role: string }[]): Promise<Dialog> {
+    return this.alerts.create({
+      header: this.words.say(header),
+      message: this.words.say(message),
+      buttons: buttons.map(styled),
+      cssClass: 'dialog',
+      // No variable squares the corners of the other mode's.
+      mode: 'md',
+    });
   }
 }

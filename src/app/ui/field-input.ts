@@ -47,6 +47,8 @@ export class FieldInput {
   readonly suggestions = input<string[]>([]);
   readonly hint = input<Words>('');
   readonly autocomplete = input<IonInput['autocomplete']>('off');
+  /** For an input that is a part of a larger control. */
+  readonly aria = input<Record<string, string | null>>({});
 
   protected readonly id = `field-${++instances}`;
   protected readonly control = computed((): FormControl<unknown> => this.field().control);
@@ -61,6 +63,7 @@ export class FieldInput {
     'aria-invalid': String(!!this.field().shownProblem()),
     dir: ['text', 'note'].includes(this.kind()) ? 'auto' : null,
     list: this.suggestions().length > 0 ? `${this.id}-list` : null,
+    ...this.aria(),
   }));
 
   constructor() {

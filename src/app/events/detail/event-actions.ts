@@ -18,6 +18,7 @@ import { Dialogs } from '../../ui/dialogs';
 import { newTarget } from '../../ui/new-target';
 import { dropStaleRefusal } from '../drop-stale-refusal';
 import { ratesSaves } from '../rates/rates-save';
+import { ReasonQuestion } from './reason-dialog';
 
 /** What can be done on an event's screen. Its parts share one, so that one action runs at a time. */
 @Injectable()
@@ -26,6 +27,7 @@ export class EventActions {
   private readonly connection = inject(Connection);
   private readonly dialogs = inject(Dialogs);
   private readonly quotes = inject(Quotes);
+  private readonly reasonQuestion = inject(ReasonQuestion);
   private readonly router = inject(Router);
   readonly routed = routedEvent();
   readonly attempt = new Attempt();
@@ -56,10 +58,12 @@ export class EventActions {
     return this.attempt.run(async () => {
       const status = to ?? (this.closed() ? 'hold' : await this.chooseStatus());
       if (!status) return;
+      const reason = status === 'cancelled' || status === 'lost' ? await this.reasonQuestion.ask(status) : {};
+      if (!reason) return;
       await this.connection.save({
         eventId: event.id,
         title: message('events.status.title', { action: message(`events.status.make.${status}`), name: event.name }),
-        changes: changeTo('Event', event, { status, seenStatus: event.status }),
+        changes: changeTo('Event', event, { status, ...reason, seenStatus: event.status }),
       });
     });
   }
@@ -94,8 +98,8 @@ export class EventActions {
     return this.router.navigate(['/order', this.routed.id, orderId]);
   }
 
-  private async chooseStatus(): Promise<StoredStatus | undefined> {
-    const status = await this.dialogs.choose(
+  private chooseStatus(): Promise<StoredStatus | undefined> {
+    return this.dialogs.choose(
       message('events.status.change'),
       this.nextStatuses().map((value) => ({
         value,
@@ -103,14 +107,6 @@ export class EventActions {
         destructive: isClosed(value),
       })),
     );
-    if (status !== 'cancelled' && status !== 'lost') return status;
-    const confirmed = await this.dialogs.confirm({
-      header: message(`events.status.ask.${status}`),
-      message: message('events.status.released'),
-      confirm: message(`events.status.make.${status}`),
-      decline: message('events.status.keep'),
-    });
-    return confirmed ? status : undefined;
   }
 
   private mayWithdraw({ revision, submittedBy }: Order): Promise<boolean> {

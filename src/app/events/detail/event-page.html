@@ -7,6 +7,7 @@
         <h2 class="title" dir="auto">{{ event.name }}</h2>
         <p class="cluster"><app-event-stamps [event]="event" /></p>
         <app-event-messages [event]="event" [file]="file" />
+        <app-follow-up-row [event]="event" />
       </div>
       <div class="sections">
         <app-event-summary [event]="event" [blocks]="file.blocks" />

@@ -6,6 +6,7 @@ import { Language } from '../../data/language';
 import { EventStamps } from '../../ui/event-stamps';
 import { NotHeld } from '../../ui/not-held';
 import { Page } from '../../ui/page';
+import { FollowUpRow } from '../follow-up/follow-up-row';
 import { EventActions } from './event-actions';
 import { EventMessages } from './event-messages';
 import { EventOrders } from './event-orders';
@@ -22,6 +23,7 @@ import { EventSummary } from './event-summary';
     NotHeld,
     EventStamps,
     EventMessages,
+    FollowUpRow,
     EventSummary,
     EventSchedule,
     EventRevenue,

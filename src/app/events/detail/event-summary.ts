@@ -1,14 +1,17 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import { isOption } from '../../../rules/booking/event-status';
+import { isClosed, isOption } from '../../../rules/booking/event-status';
 import { firstDate } from '../../../rules/booking/move';
 import type { Row } from '../../../rules/records/records';
-import { formatted, message } from '../../../words/message';
+import { formatted, message, type Words } from '../../../words/message';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
 import { Facts, filledIn } from '../../ui/facts';
 import { EventActions } from './event-actions';
+
+const reasonOf = ({ lostReason, lostNote }: Row<'Event'>): Words =>
+  lostReason ? formatted('dots', [message(`terms.lostReason.${lostReason}`), lostNote]) : lostNote;
 
 @Component({
   selector: 'app-event-summary',
@@ -22,6 +25,9 @@ import { EventActions } from './event-actions';
     </div>
     <app-facts [facts]="facts()" />
     <p class="cluster">
+      @if (!event().followUpDate) {
+        <ion-button fill="clear" [routerLink]="url + '/follow-up'">{{ words.t('sales.followUp.add') }}</ion-button>
+      }
       <ion-button fill="clear" [routerLink]="url + '/move'">{{ words.t('events.move.action') }}</ion-button>
       <ion-button fill="clear" [routerLink]="url + '/copy'">{{ words.t('events.copy.action') }}</ion-button>
       @if (!actions.closed()) {
@@ -55,8 +61,12 @@ export class EventSummary {
         label: message('terms.field.date'),
         value: first === last ? formatted('date', first) : message('events.detail.dates', { first, last }),
       },
-      { label: message('events.detail.client'), value: event.clientName },
-      { label: message('events.detail.contact'), value: event.clientNote },
+      {
+        label: message('sales.lost.reason'),
+        value: isClosed(event.status) ? reasonOf(event) : '',
+      },
+      { label: message('events.detail.client'), value: event.clientName, path: `${this.actions.routed.url}/client` },
+      { label: message('events.detail.contact'), value: event.clientNote, isContact: true },
       { label: message('events.detail.type'), value: this.hotel.nameOf(event.typeId) },
       { label: message('terms.field.pax'), value: this.words.number(event.pax) },
       {
