@@ -8,6 +8,7 @@ import { forms } from './forms';
 import { notices } from './notices';
 import { orders } from './orders';
 import { payments } from './payments';
+import { ranks } from './ranks';
 import { recovery } from './recovery';
 import { rules } from './rules';
 import { sales } from './sales';
@@ -26,6 +27,7 @@ export default {
   notices,
   orders,
   payments,
+  ranks,
   recovery,
   rules,
   sales,

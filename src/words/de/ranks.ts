@@ -1,0 +1,34 @@
+import { translation } from '../catalogue';
+
+export const ranks = translation('de', 'ranks', {
+  place: {
+    first: 'Erstoption',
+    second: 'Zweitoption',
+    third: 'Drittoption',
+    fourth: 'Vierte Option',
+    fifth: 'Fünfte Option',
+    sixth: 'Sechste Option',
+  },
+  laterPlace: '{{place}}. Option',
+  ranked: '{{rank}}: {{rivals, and}}.',
+  ahead: '„{{event}}“ ({{status}}) hat Vorrang für {{venue}} am {{when, span}}',
+  behind: '„{{event}}“ ({{status}}) wartet hinter dieser Veranstaltung auf {{venue}} am {{when, span}}',
+  waiting: '{{rivals, and}}.',
+  ifHeld: 'Wenn Sie vormerken: {{rank}}',
+  legend: '① ② Rang der Option',
+  jump: {
+    header_one: 'Eine andere Option hat Vorrang',
+    header_other: '{{count}} Optionen haben Vorrang',
+    message:
+      '{{options, and}}. Wenn Sie definitiv buchen, erhält diese Veranstaltung den Raum. Dabei wird keine Option aufgelöst.',
+    until: '„{{event}}“ ({{owner}}, Optionsdatum {{date, date}}) belegt {{venue}} am {{when, span}}',
+    undated: '„{{event}}“ ({{owner}}, ohne Optionsdatum) belegt {{venue}} am {{when, span}}',
+    confirm: 'Trotzdem definitiv buchen',
+    decline: 'Noch nicht',
+  },
+  notice: {
+    queued: '„{{rival}}“ wartet jetzt hinter „{{name}}“ auf {{venue}} am {{when, span}}.',
+    taken: '„{{name}}“ kann {{venue}} am {{when, span}} nicht mehr bekommen: „{{rival}}“ ist definitiv.',
+    first: '„{{name}}“ hat jetzt die Erstoption auf {{venue}} am {{when, span}}.',
+  },
+});

@@ -1,0 +1,31 @@
+export const ranks = {
+  place: {
+    first: 'First option',
+    second: 'Second option',
+    third: 'Third option',
+    fourth: 'Fourth option',
+    fifth: 'Fifth option',
+    sixth: 'Sixth option',
+  },
+  laterPlace: 'Option no. {{place}}',
+  ranked: '{{rank}}: {{rivals, and}}.',
+  ahead: '“{{event}}” ({{status}}) is ahead for {{venue}} on {{when, span}}',
+  behind: '“{{event}}” ({{status}}) waits behind this event for {{venue}} on {{when, span}}',
+  waiting: '{{rivals, and}}.',
+  ifHeld: 'If you hold it: {{rank}}',
+  legend: '① ② Option’s rank',
+  jump: {
+    header_one: 'Another option is ahead',
+    header_other: '{{count}} options are ahead',
+    message: '{{options, and}}. Making this event definite takes the room, and releases no option.',
+    until: '“{{event}}” ({{owner}}, option date {{date, date}}) has {{venue}} on {{when, span}}',
+    undated: '“{{event}}” ({{owner}}, no option date) has {{venue}} on {{when, span}}',
+    confirm: 'Make definite anyway',
+    decline: 'Not yet',
+  },
+  notice: {
+    queued: '“{{rival}}” now waits behind “{{name}}” for {{venue}} on {{when, span}}.',
+    taken: '“{{name}}” can no longer have {{venue}} on {{when, span}}: “{{rival}}” is definite.',
+    first: '“{{name}}” is now first for {{venue}} on {{when, span}}.',
+  },
+} as const;

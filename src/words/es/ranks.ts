@@ -1,0 +1,33 @@
+import { translation } from '../catalogue';
+
+export const ranks = translation('es', 'ranks', {
+  place: {
+    first: 'Primera opción',
+    second: 'Segunda opción',
+    third: 'Tercera opción',
+    fourth: 'Cuarta opción',
+    fifth: 'Quinta opción',
+    sixth: 'Sexta opción',
+  },
+  laterPlace: 'Opción n.º {{place}}',
+  ranked: '{{rank}}: {{rivals, and}}.',
+  ahead: '«{{event}}» ({{status}}) va por delante para {{venue}} el {{when, span}}',
+  behind: '«{{event}}» ({{status}}) espera detrás de este evento para {{venue}} el {{when, span}}',
+  waiting: '{{rivals, and}}.',
+  ifHeld: 'Si lo bloquea: {{rank}}',
+  legend: '① ② Orden de opción',
+  jump: {
+    header_one: 'Otra opción va por delante',
+    header_other: '{{count}} opciones van por delante',
+    message: '{{options, and}}. Al confirmarlo, este evento se queda con el salón, y no se libera ninguna opción.',
+    until: '«{{event}}» ({{owner}}, fecha de opción: {{date, date}}) tiene {{venue}} el {{when, span}}',
+    undated: '«{{event}}» ({{owner}}, sin fecha de opción) tiene {{venue}} el {{when, span}}',
+    confirm: 'Confirmar de todos modos',
+    decline: 'Todavía no',
+  },
+  notice: {
+    queued: '«{{rival}}» espera ahora detrás de «{{name}}» para {{venue}} el {{when, span}}.',
+    taken: '«{{name}}» ya no puede tener {{venue}} el {{when, span}}: se ha confirmado «{{rival}}».',
+    first: '«{{name}}» es ahora la primera opción para {{venue}} el {{when, span}}.',
+  },
+});
