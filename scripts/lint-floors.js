@@ -6,7 +6,7 @@ const within = (parent, folders) => folders.split(' ').map((folder) => `${parent
 /** Lowest first. A folder that is listed beside its parent is a floor of its own; any other is part of its parent's. */
 const FLOORS = [
   'words',
-  ...within('rules', 'time money records booking orders history upgrade overview notices save'),
+  ...within('rules', 'time money records booking billing orders history upgrade overview notices save'),
   'sheets',
   ...within('sheets', 'read import export'),
   ...within('server', 'database access backups notices'),

@@ -14,7 +14,7 @@ const KEPT_AS_JSON: ValueKind['kind'][] = ['flag', 'rates', 'table'];
 function labelOf({ field, oldValue, newValue }: Recorded): Words {
   if (field === 'event') return message('rules.history.created');
   const what = fieldLabel(field);
-  if (field === 'order' || (oldValue !== '' && newValue !== '')) return what;
+  if (field === 'order' || field === 'bill' || (oldValue !== '' && newValue !== '')) return what;
   return message(oldValue === '' ? 'rules.history.added' : 'rules.history.removed', { what });
 }
 

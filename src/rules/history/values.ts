@@ -42,6 +42,12 @@ export type OrderStep =
 
 export type OrderValues = Pick<Order, 'number' | 'revision'> & OrderStep;
 
+export interface BillValues {
+  step: 'closed' | 'reopened';
+  revision: number;
+  payable: string;
+}
+
 /** By the entry's `field`. An entry for one field of the event needs none: its two values are as they were held. */
 export interface ValuesOf {
   event: EventValues;
@@ -49,6 +55,7 @@ export interface ValuesOf {
   menu: LineValues;
   requirement: LineValues;
   order: OrderValues;
+  bill: BillValues;
 }
 
 // History is nearly half of a hotel's records, so what is empty is left out.
@@ -139,4 +146,8 @@ export const DESCRIBE: { [Field in keyof ValuesOf]: (values: ValuesOf[Field]) =>
   menu: describeLine,
   requirement: describeLine,
   order: describeStep,
+  bill: ({ step, revision, payable }) =>
+    step === 'closed'
+      ? message('bill.history.closed', { revision, payable })
+      : message('bill.history.reopened', { revision }),
 };

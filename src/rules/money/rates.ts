@@ -1,7 +1,7 @@
 // Service charge and tax, exact to the last unit.
 import { isWholeCurrency } from '../../words/amounts';
 import { type Category, CATEGORIES } from './categories';
-import { formatAmount, lineAmount, type PricedParts, sum, toHundredths } from './money';
+import { formatAmount, netOf, type PricedParts, sum, toHundredths } from './money';
 
 /** Percentages are text, such as "7.3". */
 export type Rates = Record<Category, { service: string; tax: string }> & {
@@ -58,13 +58,15 @@ type Parts = Omit<PricedParts, 'menu'> & {
 };
 
 export function billOf({ blocks, menu, requirements }: Parts, rates: Rates | null, currency: string): Bill {
-  const menuOf = (category: Category) => sum(menu.filter((line) => line.category === category).map(lineAmount));
-  const net: Record<Category, bigint> = {
-    rental: sum(blocks.map(({ rentalPrice }) => toHundredths(rentalPrice))),
-    food: menuOf('food'),
-    beverage: menuOf('beverage'),
-    other: sum(requirements.map(lineAmount)),
-  };
+  const net = netOf([
+    ...blocks.map(({ rentalPrice }) => ({ quantity: 1, unitPrice: rentalPrice, category: 'rental' as const })),
+    ...menu,
+    ...requirements.map(({ quantity, unitPrice }) => ({ quantity, unitPrice, category: 'other' as const })),
+  ]);
+  return billOfNet(net, rates, currency);
+}
+
+export function billOfNet(net: Record<Category, bigint>, rates: Rates | null, currency: string): Bill {
   const rateOf = (category: Category, levy: 'service' | 'tax') => thousandths(rates?.[category][levy] ?? '0');
   const serviceOn = (category: Category) => share(net[category], rateOf(category, 'service'), WHOLE, currency);
   const taxIncluded = rates?.taxIncluded ?? false;

@@ -1,10 +1,10 @@
 // The little of an event that lists, the Diary and the forecast need, so that a device can keep every event in memory.
 import { searchKey } from '../../words/search';
 import { awaitingGuarantee } from '../booking/guarantees';
-import { totalOf } from '../money/money';
+import { toHundredths, totalOf } from '../money/money';
 import { type DuePayment, duePayments } from '../booking/payments';
 import { type OrderBrief, orderBrief } from '../orders/order-brief';
-import { type EventFile, wholeSpan } from '../records/event-file';
+import { currentBill, type EventFile, wholeSpan } from '../records/event-file';
 import type { ReplacedMove, Row } from '../records/records';
 import type { Span, Times } from '../time/property-time';
 
@@ -16,7 +16,11 @@ export type EventBrief = Span &
     blocks: (Times & Pick<Row<'VenueBlock'>, 'venueId' | 'position' | 'pax' | 'guaranteed'>)[];
     awaitsGuarantee: boolean;
     replacedMoves: ReplacedMove[];
+    /** Its bill's once it is billed, unless it is cancelled: that counts as it was booked. */
     total: bigint;
+    billed: boolean;
+    /** When it was first closed, even if it has been reopened since. */
+    firstBilledAt: string | null;
     duePayments: DuePayment[];
     searchText: string;
   };
@@ -34,6 +38,7 @@ export function summarize(id: string, file: EventFile): EventSummary {
   if (!file.event || file.blocks.length === 0) return { id, orders };
   const { name, clientName, reference, typeId, ownerId, pax, status, optionDate, reversion } = file.event;
   const { start, end } = wholeSpan(file.blocks);
+  const bill = currentBill(file);
   const event = {
     id,
     name,
@@ -59,7 +64,9 @@ export function summarize(id: string, file: EventFile): EventSummary {
     })),
     awaitsGuarantee: awaitingGuarantee(file).length > 0,
     replacedMoves: file.blocks.flatMap(({ replacedMove }) => replacedMove ?? []),
-    total: totalOf(file),
+    total: bill && status === 'definite' ? toHundredths(bill.snapshot.total) : totalOf(file),
+    billed: !!bill,
+    firstBilledAt: file.bills[0]?.createdAt ?? null,
     duePayments: duePayments(file),
     searchText: searchKey([name, clientName, reference, ...new Set(file.orders.map(({ number }) => number))].join(' ')),
   };

@@ -14,6 +14,8 @@ const printed = <const Whom extends Concern | null>(outdates: ChangeKind | null,
 const scheduled = <const Whom extends Concern | null>(outdates: ChangeKind | null, concerns: Whom) =>
   ({ ...printed(outdates, concerns), operations: 'asItStands' }) as const;
 
+const STILL_TAKEN = { takenOnceBilled: true } as const;
+
 const text = { rule: is.orEmpty(is.shortText), kind: 'text' } as const;
 const note = { rule: is.orEmpty(is.note), kind: 'note' } as const;
 const pax = is.count(10_000);
@@ -29,9 +31,10 @@ export const EVENT_FIELDS = {
   clientName: { ...text, ...printed('notes', 'office'), copied: true },
   clientNote: { ...note, ...printed('notes', 'all'), copied: true },
   billingNote: { ...note, ...printed('billing', 'billing'), copied: true },
-  internalNote: { ...note, ...UNPRINTED, copied: true },
+  internalNote: { ...note, ...UNPRINTED, ...STILL_TAKEN, copied: true },
   reference: { ...text, ...UNPRINTED, copied: false },
   rates: { rule: z.optional(z.nullable(is.rates)), kind: 'rates', ...printed('billing', null), copied: true },
+  minimumSpend: { rule: is.orNull(is.price), kind: 'money', ...UNPRINTED, copied: true },
   typeId: {
     rule: is.orNull(is.id),
     kind: 'id',
@@ -49,8 +52,8 @@ export const EVENT_FIELDS = {
     copied: false,
   },
   optionDate: { rule: is.orNull(is.date), kind: 'date', ...UNPRINTED, copied: false },
-  followUpDate: { rule: is.orNull(is.date), kind: 'date', ...UNPRINTED, copied: false },
-  followUpNote: { ...note, ...UNPRINTED, copied: false },
+  followUpDate: { rule: is.orNull(is.date), kind: 'date', ...UNPRINTED, ...STILL_TAKEN, copied: false },
+  followUpNote: { ...note, ...UNPRINTED, ...STILL_TAKEN, copied: false },
   lostReason: {
     rule: is.orNull(is.oneOf(LOST_REASONS)),
     kind: 'term',
@@ -59,7 +62,15 @@ export const EVENT_FIELDS = {
     copied: false,
   },
   lostNote: { ...note, ...UNPRINTED, copied: false },
-  ownerId: { rule: is.id, kind: 'id', refers: 'User', ...printed(null, null), prints: 'ownerName', copied: true },
+  ownerId: {
+    rule: is.id,
+    kind: 'id',
+    refers: 'User',
+    ...printed(null, null),
+    prints: 'ownerName',
+    ...STILL_TAKEN,
+    copied: true,
+  },
 } as const satisfies Record<string, ContentField>;
 
 export const BLOCK_FIELDS = {
@@ -74,6 +85,7 @@ export const BLOCK_FIELDS = {
   pax: { rule: is.orNull(pax), kind: 'count', ...scheduled('pax', 'all'), copied: true },
   guaranteed: { rule: is.orNull(pax), kind: 'count', ...scheduled('counts', 'all'), copied: false },
   setFor: { rule: is.orNull(pax), kind: 'count', ...scheduled('counts', ['kitchen', 'setup']), copied: false },
+  actual: { rule: is.orNull(is.count(10_000, 0)), kind: 'count', ...UNPRINTED, copied: false },
   setupStyle: { ...text, ...scheduled('room', 'all'), copied: true },
   note: { ...note, ...printed('room', ['setup']), copied: true },
   rentalPrice: { rule: z._default(is.price, '0.00'), kind: 'money', ...printed('billing', 'billing'), copied: true },
@@ -85,6 +97,7 @@ const lineFields = (outdates: ChangeKind) =>
     blockId: { rule: is.orNull(is.id), kind: 'id', refers: 'VenueBlock', ...printed(outdates, null), copied: true },
     time: { rule: is.orNull(is.clockTime), kind: 'time', ...printed(outdates, 'all'), copied: true },
     quantity: { rule: is.count(99_999), kind: 'count', ...printed(outdates, 'all'), copied: true },
+    billedQuantity: { rule: is.orNull(is.count(99_999, 0)), kind: 'count', ...UNPRINTED, copied: false },
     unitPrice: { rule: is.price, kind: 'money', ...printed('billing', 'billing'), copied: true },
     note: { ...note, ...printed(outdates, 'all'), copied: true },
   }) as const;
@@ -93,6 +106,7 @@ export const MENU_LINE_FIELDS = {
   ...lineFields('menu'),
   menuItemId: { rule: is.id, kind: 'id', refers: 'MenuItem', ...printed('menu', null), copied: true },
   perPerson: { rule: z.optional(is.flag), kind: 'flag', ...UNPRINTED, copied: true },
+  onConsumption: { rule: z.optional(is.flag), kind: 'flag', ...printed('menu', 'all'), copied: true },
   category: {
     rule: z.optional(is.oneOf(MENU_CATEGORIES)),
     kind: 'term',

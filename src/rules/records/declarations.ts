@@ -13,7 +13,12 @@ export type ValueKind =
   | { kind: 'id'; refers: Entity }
   | { kind: 'term'; terms: keyof Terms };
 
-export type Field = ValueKind & { rule: FieldRule };
+interface OnceBilled {
+  /** A billed event refuses every change, unless its field or its entity says this. */
+  takenOnceBilled?: true;
+}
+
+export type Field = ValueKind & OnceBilled & { rule: FieldRule };
 
 /** The kinds of change that outdate an event's orders. */
 export type ChangeKind = 'time' | 'room' | 'pax' | 'counts' | 'menu' | 'requirements' | 'status' | 'notes' | 'billing';
@@ -53,12 +58,22 @@ export type Writer = 'admins' | 'bookers' | 'operations';
 
 /** The keys of `LIMITS` that an entity's records can count towards. */
 export type CountLimit =
-  'newOrders' | 'venues' | 'users' | 'catalogueEntries' | 'blocks' | 'lines' | 'payments' | 'revisions' | 'everAdded';
+  | 'newOrders'
+  | 'venues'
+  | 'users'
+  | 'catalogueEntries'
+  | 'blocks'
+  | 'lines'
+  | 'payments'
+  | 'revisions'
+  | 'adjustments'
+  | 'bills'
+  | 'everAdded';
 
 /** A field that is named as an id has to be one. */
 type Fields<Each> = Record<string, Each> & Record<`${string}Id`, Each & { kind: 'id' }>;
 
-interface Answers {
+interface Answers extends OnceBilled {
   /** `server` is for what only the rules write, and `nobody` for what is made as it is sent. */
   writers: Writer | 'server' | 'nobody';
   unique: 'name' | 'email' | null;

@@ -1,8 +1,15 @@
 // Every entity, and each field that a client can send, declared once. A field that a later release adds needs a
 // default: records stored before it then read as if they had it.
 import * as z from 'zod/mini';
-import { MENU_CATEGORIES } from '../money/categories';
-import { BLOCK_FIELDS, DEPARTMENT, EVENT_FIELDS, MENU_LINE_FIELDS, REQUIREMENT_FIELDS } from './booking-fields';
+import { CATEGORIES, MENU_CATEGORIES } from '../money/categories';
+import {
+  BLOCK_FIELDS,
+  DEPARTMENT,
+  EVENT_FIELDS,
+  MENU_LINE_FIELDS,
+  PART_OF_EVENT,
+  REQUIREMENT_FIELDS,
+} from './booking-fields';
 import type { EntityDeclaration, Writer } from './declarations';
 import * as is from './field-rules';
 import { LIMITS } from './limits';
@@ -76,6 +83,7 @@ export const ENTITIES = {
       kind: { rule: is.oneOf(MENU_KINDS), kind: 'term', terms: 'menuKind', operations: 'never' },
       unitPrice: { ...unitPrice, operations: 'never' },
       perPerson: { rule: z._default(is.flag, false), kind: 'flag', operations: 'never' },
+      onConsumption: { rule: z._default(is.flag, false), kind: 'flag', operations: 'never' },
       category: {
         rule: z._default(is.oneOf(MENU_CATEGORIES), 'food'),
         kind: 'term',
@@ -118,7 +126,7 @@ export const ENTITIES = {
     onOrders: ['menu'],
     limits: ['lines', 'everAdded', 'notesLength'],
     fields: MENU_LINE_FIELDS,
-    initial: { perPerson: false, category: 'food' },
+    initial: { perPerson: false, onConsumption: false, category: 'food' },
   },
   EventRequirement: {
     ...OF_BOOKING,
@@ -130,10 +138,23 @@ export const ENTITIES = {
   Payment: {
     ...OF_BOOKING,
     history: 'payment',
+    takenOnceBilled: true,
     onOrders: null,
     limits: ['payments'],
     fields: PAYMENT_FIELDS,
     commands: { seen: PAYMENT_SEEN },
+  },
+  Adjustment: {
+    ...OF_BOOKING,
+    history: 'adjustment',
+    onOrders: null,
+    limits: ['adjustments', 'everAdded'],
+    fields: {
+      ...PART_OF_EVENT,
+      name,
+      category: { rule: is.oneOf(CATEGORIES), kind: 'term', terms: 'category' },
+      amount: { rule: is.signedAmount, kind: 'money' },
+    },
   },
   EventOrder: {
     ...ABOUT_EVENT,
@@ -153,9 +174,22 @@ export const ENTITIES = {
     ...ABOUT_EVENT,
     readers: 'recipients',
     writers: 'operations',
+    takenOnceBilled: true,
     limits: [],
     frozen: [],
     fields: { eventOrderId: { rule: is.id, kind: 'id', refers: 'EventOrder' } },
+  },
+  FinalBill: {
+    ...ABOUT_EVENT,
+    readers: 'bookers',
+    writers: 'bookers',
+    limits: ['bills'],
+    frozen: ['snapshot'],
+    fields: {
+      eventId: { rule: is.id, kind: 'id', refers: 'Event' },
+      reopened: { rule: z.optional(is.flag), kind: 'flag', takenOnceBilled: true },
+    },
+    commands: { seen: z.optional(is.id) },
   },
   EventSchedule: { ...ABOUT_EVENT, readers: 'operations', writers: 'server', limits: [], frozen: [], fields: {} },
   HistoryEntry: { ...ABOUT_EVENT, readers: 'bookers', writers: 'server', limits: [], frozen: [], fields: {} },

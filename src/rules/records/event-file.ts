@@ -9,11 +9,20 @@ export interface EventFile {
   menu: Row<'EventMenuLine'>[];
   requirements: Row<'EventRequirement'>[];
   payments: Row<'Payment'>[];
+  adjustments: Row<'Adjustment'>[];
+  /** Oldest first. All but the last have been reopened. */
+  bills: Row<'FinalBill'>[];
   orders: Order[];
   acknowledgements: Row<'Acknowledgement'>[];
   /** What operations hold in place of the event and its blocks. */
   schedule?: Schedule;
 }
+
+export type BookedFile = EventFile & { event: Row<'Event'> };
+
+/** An event is billed while it has one. */
+export const currentBill = ({ bills }: Pick<EventFile, 'bills'>): Row<'FinalBill'> | undefined =>
+  bills.findLast(({ reopened }) => !reopened);
 
 type Listed = Partial<Span & { deleted: boolean; position: number }>;
 
@@ -30,6 +39,8 @@ export function eventFile(records: readonly Stored[]): EventFile {
     menu: liveRows(records, 'EventMenuLine'),
     requirements: liveRows(records, 'EventRequirement'),
     payments: liveRows(records, 'Payment'),
+    adjustments: liveRows(records, 'Adjustment'),
+    bills: rowsOf(records, 'FinalBill').sort((a, b) => a.revision - b.revision),
     orders: rowsOf(records, 'EventOrder').sort((a, b) => a.revision - b.revision),
     acknowledgements: rowsOf(records, 'Acknowledgement'),
     schedule: rowsOf(records, 'EventSchedule')[0]?.schedule ?? undefined,

@@ -19,6 +19,8 @@ export const LIMITS = {
   blocks: 200,
   lines: 1000,
   revisions: 100,
+  adjustments: 100,
+  bills: 50,
   /** With those that were removed. */
   payments: 500,
   /** Of its blocks and lines, with those that were removed. */

@@ -6,6 +6,7 @@ import type { CheckedChange, Values } from '../records/inputs';
 import type { Actor, Change, FieldsOf, Row } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { checkProperty, checkUsers, isOwnPassword } from './save-admin';
+import { closeEvent, reopenEvent } from './save-bills';
 import { noteMove, withTimes } from './save-blocks';
 import { checkNamed } from './save-lines';
 import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
@@ -64,17 +65,22 @@ const HOOKS: { [E in WritableEntity]: Hooks<E> } = {
   VenueBlock: { prepare: ({ property }, sent) => withTimes(sent, property.timezone), patched: noteMove },
   EventMenuLine: {
     starting(saving, { menuItemId }) {
-      const { category, perPerson } = saving.require('MenuItem', menuItemId);
-      return { category, perPerson };
+      const { category, perPerson, onConsumption } = saving.require('MenuItem', menuItemId);
+      return { category, perPerson, onConsumption };
     },
   },
   EventRequirement: { checkRecord: checkNamed },
   Payment: { patching: checkPaymentSeen, checkRecord: checkPayment },
+  Adjustment: {},
   EventOrder: {
     writersOf: ({ fields: { status } }) => (status === 'approved' || status === 'rejected' ? 'approvers' : undefined),
     step: (saving, change) => (change.version === 0 ? generateOrder : advanceOrder)(saving, change),
   },
   Acknowledgement: { step: acknowledgeOrder },
+  FinalBill: {
+    writersOf: ({ version }) => (version > 0 ? 'approvers' : undefined),
+    step: (saving, change) => (change.version === 0 ? closeEvent : reopenEvent)(saving, change),
+  },
 };
 
 export const hooksOf = <E extends WritableEntity>(entity: E): Hooks<E> => HOOKS[entity];

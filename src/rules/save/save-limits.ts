@@ -22,6 +22,8 @@ const COUNTS = {
   lines: { per: 'event', problem: 'rules.save.tooManyLines' },
   revisions: { per: 'event', problem: 'rules.save.tooManyRevisions' },
   payments: { per: 'event', withRemoved: true, problem: 'payments.refused.tooMany' },
+  adjustments: { per: 'event', problem: 'bill.refused.tooManyAdjustments' },
+  bills: { per: 'event', problem: 'bill.refused.tooManyBills' },
   everAdded: { per: 'event', withRemoved: true, problem: 'rules.save.tooManyEverAdded' },
 } as const satisfies Record<CountLimit, { per: string; withRemoved?: true; problem: string }>;
 

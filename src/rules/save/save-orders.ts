@@ -84,7 +84,7 @@ function requireSeen(file: EventFile, seen: Seen, name: string): void {
     throw new Refusal('outdated', message('rules.order.colleagueRevised', { name }));
 }
 
-const signatureOf = ({ context: { actor, now }, property }: Saving): Signature => ({
+export const signatureOf = ({ context: { actor, now }, property }: Saving): Signature => ({
   name: actor.displayName,
   at: localTimeAt(now, property.timezone),
 });

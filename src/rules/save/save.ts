@@ -9,6 +9,7 @@ import { Refusal } from '../records/refusal';
 import { authorize } from './authorize';
 import { hooksOf } from './hooks';
 import { checkTypedUnder, checkUnique } from './save-admin';
+import { checkNotBilled } from './save-bills';
 import { settleEvents } from './save-events';
 import { checkChangeCount, checkLimits } from './save-limits';
 import { writeRecord } from './save-record';
@@ -45,6 +46,7 @@ export function applySave(source: RecordSource, changes: readonly Change[], cont
   const checked = checkChanges(changes, context.actor).sort(
     (a, b) => WRITABLE.indexOf(a.entity) - WRITABLE.indexOf(b.entity),
   );
+  for (const change of checked) checkNotBilled(saving, change);
   checkLimits(source, checked);
   checkTypedUnder(saving, checked);
   const isStep = ({ entity }: CheckedChange) => 'step' in hooksOf(entity);

@@ -54,6 +54,7 @@ export const rules = translation('de', 'rules', {
     approvers: 'Nur Freigebende können Function Sheets freigeben oder ablehnen.',
     managers: 'Das können nur Admins und Freigebende.',
     operations: 'Nur operative Abteilungen bestätigen Function Sheets.',
+    reopeners: 'Nur Freigebende und Admins öffnen eine abgerechnete Veranstaltung wieder.',
   },
   save: {
     tooLarge:

@@ -1,4 +1,5 @@
 import { admin } from './admin';
+import { bill } from './bill';
 import { calendar } from './calendar';
 import { closures } from './closures';
 import { counts } from './counts';
@@ -18,6 +19,7 @@ import { terms } from './terms';
 
 export default {
   admin,
+  bill,
   calendar,
   closures,
   counts,

@@ -50,6 +50,7 @@ export const rules = {
     approvers: 'Only approvers approve or reject event orders.',
     managers: 'Only admins and approvers can do this.',
     operations: 'Only operations staff acknowledge event orders.',
+    reopeners: 'Only approvers and admins reopen a billed event.',
   },
   save: {
     tooLarge: 'This is too much for one save: the limit is 1 MB. Save in smaller steps.',

@@ -53,6 +53,7 @@ export const rules = translation('es', 'rules', {
     approvers: 'Solo los aprobadores aprueban o rechazan órdenes de servicio.',
     managers: 'Solo los administradores y los aprobadores pueden hacer esto.',
     operations: 'Solo el personal de operaciones acusa recibo de las órdenes.',
+    reopeners: 'Solo los aprobadores y los administradores reabren un evento liquidado.',
   },
   save: {
     tooLarge: 'Es demasiado para guardarlo de una vez: el límite es 1 MB. Guarde por partes.',

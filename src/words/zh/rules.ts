@@ -52,6 +52,7 @@ export const rules = translation('zh', 'rules', {
     approvers: '只有审批人可以批准或驳回宴会通知单。',
     managers: '只有管理员和审批人可以执行此操作。',
     operations: '只有运营人员可以签收宴会通知单。',
+    reopeners: '只有审批人和管理员可以重新开启已结账的活动。',
   },
   save: {
     tooLarge: '单次保存的内容过多，上限为 1 MB。请分步保存。',
