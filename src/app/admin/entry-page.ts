@@ -2,23 +2,26 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { changeTo, type Target } from '../../rules/records/changes';
-import { mayAdminister } from '../../rules/records/permissions';
+import { mayAdminister, mayBook } from '../../rules/records/permissions';
+import type { Role } from '../../rules/records/vocabulary';
 import { formatted, message } from '../../words/message';
 import { Clock } from '../data/clock';
 import { Connection } from '../data/connection';
 import { entryName, Hotel } from '../data/hotel';
 import { Language } from '../data/language';
 import { type AnyField, fieldsToSend, flagField } from '../ui/field';
+import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
 import { newTarget } from '../ui/new-target';
 import type { EntryInput } from './catalogues';
 import { EntryField } from './entry-field';
+import { HandOver } from './hand-over';
 import { routedCatalogue } from './routed-catalogue';
 
 @Component({
   selector: 'app-entry-page',
-  imports: [IonButton, FormPage, EntryField],
+  imports: [IonButton, FormPage, EntryField, FieldInput],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-form-page [heading]="heading" [screen]="this">
@@ -31,6 +34,19 @@ import { routedCatalogue } from './routed-catalogue';
             {{ words.t('events.property.reactivate', { name: retired.name }) }}
           </ion-button>
         }
+      }
+      @if (handOver.events(); as events) {
+        @if (events.length > 0) {
+          <app-field
+            kind="select"
+            [label]="words.t('sales.handOver.label', { count: events.length })"
+            [field]="handOver.heir"
+            [choices]="handOver.choices()"
+            [hint]="words.t('sales.handOver.hint')"
+          />
+        }
+      } @else {
+        <p class="message caution" role="status">{{ words.t('sales.handOver.loading') }}</p>
       }
       @if (catalogue.further; as further) {
         <details #details [open]="open()" (toggle)="open.set(details.open)">
@@ -82,9 +98,13 @@ export class EntryPage extends FormScreen {
   protected readonly shown = computed(() =>
     Object.entries(this.inputs).flatMap(([name, input]) => (input.hidden?.() ? [] : { ...input, name })),
   );
+  protected readonly handOver = new HandOver(this.target.id, () => {
+    const role = this.inputs['role']?.field.value() as Role | undefined;
+    return !!this.held && !!role && (!this.active.typed() || !mayBook(role));
+  });
 
   protected fields(): AnyField[] {
-    return this.shown().map(({ field }) => field);
+    return [...this.shown().map(({ field }) => field), ...this.handOver.fields()];
   }
 
   protected override showProblems(): boolean {
@@ -129,15 +149,18 @@ export class EntryPage extends FormScreen {
     });
   }
 
-  protected save(): Promise<unknown> {
+  protected async save(): Promise<unknown> {
     const fields = this.toSend();
     // A new entry is already there if an earlier try was saved and only its reply was lost.
     const target = this.held ?? this.hotel.view().records.get(this.target.id) ?? this.target;
     const changes = changeTo(this.catalogue.entity, target, fields);
-    if (this.savesDirectly()) return this.connection.saveDirectly(changes);
-    return this.connection.save({
-      title: this.held ? formatted('dots', [this.heading, entryName(this.held)]) : this.heading,
-      changes,
-    });
+    const handOvers = await this.handOver.saves();
+    if (this.savesDirectly()) {
+      await this.connection.saveDirectly(changes);
+      return this.connection.save(...handOvers);
+    }
+    const own = { title: this.held ? formatted('dots', [this.heading, entryName(this.held)]) : this.heading, changes };
+    // A leaver is shut out without waiting for their events, but an admin who leaves can send nothing afterwards.
+    return this.connection.save(...(this.id === this.hotel.me().id ? [...handOvers, own] : [own, ...handOvers]));
   }
 }

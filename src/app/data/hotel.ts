@@ -72,6 +72,8 @@ export class Hotel {
   );
   /** Every event, with its total. */
   readonly events = computed(() => (this.holdsAll() ? this.heldEvents() : undefined));
+  /** The same, each with its orders. */
+  readonly allSummaries = computed(() => (this.holdsAll() ? this.summaries() : undefined));
   /** Those that have arrived, for a list that says that there may be more. */
   readonly eventsSoFar = computed((): readonly ListedEvent[] =>
     this.downloadIsOver() ? this.heldEvents() : this.heldEvents().map((event) => ({ ...event, total: undefined })),

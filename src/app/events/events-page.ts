@@ -85,14 +85,11 @@ export class EventsPage {
 
   protected readonly statuses = orAny(choicesOf(EVENT_STATUSES, (status) => message(`terms.status.${status}`)));
   protected readonly types = computed(() => orAny(this.hotel.eventTypes().map(choiceOf)));
-  protected readonly owners = computed(() =>
-    orAny(
-      this.hotel
-        .users()
-        .filter(({ role }) => mayBook(role))
-        .map(choiceOf),
-    ),
-  );
+  protected readonly owners = computed(() => {
+    const owning = new Set(this.hotel.eventsSoFar().map(({ ownerId }) => ownerId));
+    const users = this.hotel.users().filter(({ id, active, role }) => owning.has(id) || (active && mayBook(role)));
+    return orAny(users.map(choiceOf));
+  });
 
   private readonly filter = computed(() => {
     const { status, typeId, ownerId } = this.filters;

@@ -5,7 +5,7 @@ import type { Speaker } from '../../words/speaker';
 const isUpcoming = ({ end }: Span, today: Today): boolean => end > today.start;
 
 /** The block that dates a row: the next one, or the first if all are over. Blocks are sorted by start. */
-export const datingBlock = (blocks: readonly Span[], today: Today): Span | undefined =>
+export const datingBlock = <Block extends Span>(blocks: readonly Block[], today: Today): Block | undefined =>
   blocks.find((block) => isUpcoming(block, today)) ?? blocks[0];
 
 /** What is still to come, soonest first; then what is over, latest first. */

@@ -22,6 +22,7 @@ export type EventBrief = Span &
     /** When it was first closed, even if it has been reopened since. */
     firstBilledAt: string | null;
     duePayments: DuePayment[];
+    followUp: { date: string; note: string } | null;
     searchText: string;
   };
 
@@ -33,10 +34,18 @@ export interface EventSummary {
   orders: OrderBrief[];
 }
 
+/** A phone number is also found when it is typed without its spaces and marks. */
+function searchTextOf({ name, clientName, clientNote, reference }: Row<'Event'>, orders: EventFile['orders']): string {
+  const dialled = clientNote.match(/\d+(?:[ ./()-]+\d+)+/g)?.map((number) => number.replace(/\D/g, '')) ?? [];
+  const numbers = new Set(orders.map(({ number }) => number));
+  return searchKey([name, clientName, reference, ...numbers, clientNote, ...dialled].join(' '));
+}
+
 export function summarize(id: string, file: EventFile): EventSummary {
   const orders = file.orders.filter((order) => order.status !== 'draft').map((order) => orderBrief(order, file));
   if (!file.event || file.blocks.length === 0) return { id, orders };
   const { name, clientName, reference, typeId, ownerId, pax, status, optionDate, reversion } = file.event;
+  const { followUpDate, followUpNote } = file.event;
   const { start, end } = wholeSpan(file.blocks);
   const bill = currentBill(file);
   const event = {
@@ -68,7 +77,8 @@ export function summarize(id: string, file: EventFile): EventSummary {
     billed: !!bill,
     firstBilledAt: file.bills[0]?.createdAt ?? null,
     duePayments: duePayments(file),
-    searchText: searchKey([name, clientName, reference, ...new Set(file.orders.map(({ number }) => number))].join(' ')),
+    followUp: followUpDate ? { date: followUpDate, note: followUpNote } : null,
+    searchText: searchTextOf(file.event, file.orders),
   };
   return { id, event, orders };
 }

@@ -1,5 +1,6 @@
 // What is particular to each entity in a save. An entity with no hooks is saved by its declaration alone.
 import { message } from '../../words/message';
+import { isClosed } from '../booking/event-status';
 import type { Writer } from '../records/declarations';
 import type { WritableEntity } from '../records/entities';
 import type { CheckedChange, Values } from '../records/inputs';
@@ -61,6 +62,10 @@ const HOOKS: { [E in WritableEntity]: Hooks<E> } = {
   Event: {
     presumed: ({ id }) => ({ ownerId: id }),
     starting: ({ context: { now }, property }) => ({ createdAt: now, updatedAt: now, rates: property.rates }),
+    patched(saving, { id, status }) {
+      const isReinstated = isClosed(status) && !isClosed(saving.require('Event', id).status);
+      if (isReinstated) saving.patch('Event', id, { lostReason: null, lostNote: '' });
+    },
   },
   VenueBlock: { prepare: ({ property }, sent) => withTimes(sent, property.timezone), patched: noteMove },
   EventMenuLine: {
