@@ -39,6 +39,9 @@ test('every department gets a definite event’s outline and nothing more, and n
     venueName: 'Ballroom A',
     setupStyle: 'Banquet',
     pax: 200,
+    expected: 200,
+    guaranteed: null,
+    setFor: null,
   };
   for (const client of [kitchen, av, setup]) {
     expect((await client.all('EventSchedule')).map(({ fields }) => fields)).toEqual([

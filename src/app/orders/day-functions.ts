@@ -1,13 +1,21 @@
 // How a function reads on anyone's day sheet, and which day it is on.
-import type { Outline } from '../../rules/orders/standing';
-import { ascending } from '../../rules/records/records';
+import type { Outline, Standing } from '../../rules/orders/standing';
+import { ascending, sameValue } from '../../rules/records/records';
 import { addDays } from '../../rules/time/property-time';
-import { message } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
+import { type CountReader, countsInWords } from '../ui/count-words';
 import type { SheetFunction } from './sheet';
 
-export const whereAndHowMany = ({ venueName, setupStyle, pax }: Outline, { list }: Speaker): string =>
-  list([venueName, setupStyle, message('terms.pax', { count: pax })], 'dots');
+export const whereAndHowMany = (block: Outline, { list }: Speaker, reader?: CountReader): string =>
+  list([block.venueName, block.setupStyle, countsInWords(block, reader)], 'dots');
+
+/** Whether a reader would see the same twice, as AV does when only the set differs. */
+export const readsAsOrdered = (standing: Standing, speaker: Speaker, reader: CountReader): boolean => {
+  const [then, now] = [standing.ordered, standing.present].map(
+    (block) => block && [block.localStart, block.localEnd, block.name, whereAndHowMany(block, speaker, reader)],
+  );
+  return sameValue(then, now);
+};
 
 /** Under any date but its own, it is a function that began the night before. */
 export function functionOn(
@@ -15,6 +23,7 @@ export function functionOn(
   eventName: string,
   block: Outline,
   speaker: Speaker,
+  reader?: CountReader,
 ): Omit<SheetFunction, 'stamps'> {
   const { t, hours, list } = speaker;
   return {
@@ -23,7 +32,7 @@ export function functionOn(
       ? hours(block)
       : t('orders.daySheet.sinceLastNight', { end: block.localEnd }),
     title: list([eventName, block.name], 'dots'),
-    details: [whereAndHowMany(block, speaker)],
+    details: [whereAndHowMany(block, speaker, reader)],
   };
 }
 

@@ -1,5 +1,5 @@
 // Every function of some days, in time order: a department's from its orders, and anyone else's from the events.
-import { headCount } from '../../rules/booking/functions';
+import { headCounts } from '../../rules/booking/functions';
 import type { Descriptions } from '../../rules/orders/dishes';
 import { awaitedDepartments, lastDispatched, orderState } from '../../rules/orders/orders';
 import { takesAcknowledgements } from '../../rules/orders/outdating';
@@ -78,7 +78,7 @@ function eventDays(request: DaySheetRequest, speaker: Speaker): (date: string) =
     return file.blocks.map((block) => ({
       event,
       stamps,
-      block: Object.assign({}, block, { venueName: request.nameOf(block.venueId), pax: headCount(block, event) }),
+      block: Object.assign({}, block, { venueName: request.nameOf(block.venueId) }, headCounts(block, event)),
     }));
   });
   return (date) =>

@@ -2,16 +2,16 @@
 import { isOption } from '../../rules/booking/event-status';
 import { lineTime } from '../../rules/booking/functions';
 import { correctedLines, type Descriptions } from '../../rules/orders/dishes';
-import { awaitedDepartments, datesOf, lastDispatched } from '../../rules/orders/orders';
+import { awaitedDepartments, datesOf, hasNewCount, lastDispatched } from '../../rules/orders/orders';
 import { mayCarryOn } from '../../rules/orders/outdating';
 import { isWorkOf, type WorkLine } from '../../rules/orders/snapshot';
-import { isAsOrdered, type Outline, presentStatus, type Standing, standingOf } from '../../rules/orders/standing';
+import { type Outline, presentStatus, type Standing, standingOf } from '../../rules/orders/standing';
 import type { EventFile } from '../../rules/records/event-file';
 import type { Order } from '../../rules/records/records';
 import type { Department, StoredStatus } from '../../rules/records/vocabulary';
 import { distinct, formatted, message } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
-import { functionOn, nightBefore, runsInto, startingOn, whereAndHowMany } from './day-functions';
+import { functionOn, nightBefore, readsAsOrdered, runsInto, startingOn, whereAndHowMany } from './day-functions';
 import { cautionFor, dutyOf, newDatesInWords, optionStamps } from './order-caution';
 import { linesOf, workColumns, workRow } from './schedule-parts';
 import { datesInWords, grouped, section, type SheetFunction, type SheetPart, type Stamp, textPart } from './sheet';
@@ -69,14 +69,14 @@ function stampsOf({ event, standing: { present }, step }: Entry, speaker: Speake
   ];
 }
 
-function headOf(date: string, entry: Entry, speaker: Speaker): Omit<SheetFunction, 'link'> {
+function headOf(date: string, entry: Entry, speaker: Speaker, reader: Department): Omit<SheetFunction, 'link'> {
   const { event, standing, block, step } = entry;
   const { ordered } = standing;
-  const head = functionOn(date, event.order.snapshot.name, block, speaker);
+  const head = functionOn(date, event.order.snapshot.name, block, speaker, reader);
   if (ordered && step !== 'left') {
     const when = formatted(step === 'stays' ? 'hours' : 'span', ordered);
-    const facts = [when, ordered.name === block.name ? '' : ordered.name, whereAndHowMany(ordered, speaker)];
-    if (!isAsOrdered(standing)) head.details.push(speaker.t('orders.onOrder', { facts }));
+    const facts = [when, ordered.name === block.name ? '' : ordered.name, whereAndHowMany(ordered, speaker, reader)];
+    if (!readsAsOrdered(standing, speaker, reader)) head.details.push(speaker.t('orders.onOrder', { facts }));
     if (ordered.frozen.note) head.details.push(ordered.frozen.note);
   }
   // Until its schedule has arrived, as on a phone that was upgraded offline, only the order knows of a move.
@@ -86,9 +86,16 @@ function headOf(date: string, entry: Entry, speaker: Speaker): Omit<SheetFunctio
   return { ...head, stamps: stampsOf(entry, speaker) };
 }
 
-function totalsTable(title: string, lines: WorkLine[], { number }: Speaker): SheetPart[] {
+const isTotalled = ({ order }: Ordered): boolean => mayCarryOn(order) || hasNewCount(order);
+
+/** Its lines are still for the head count that was dispatched. */
+const isRecounted = ({ event, standing: { ordered, present } }: Entry): boolean =>
+  hasNewCount(event.order) && ordered?.pax !== present?.pax;
+
+function totalsTable(title: string, lines: WorkLine[], recounted: Set<WorkLine>, { t, number }: Speaker): SheetPart[] {
   const rows = grouped(lines, ({ name }) => name).map((same) => ({
     cells: [number(same.reduce((total, { quantity }) => total + quantity, 0)), same[0].name],
+    mark: same.some((line) => recounted.has(line)) ? t('counts.order.earlier') : undefined,
   }));
   return rows.length > 0 ? [{ kind: 'table', title, columns: workColumns(false), rows }] : [];
 }
@@ -100,27 +107,31 @@ const wholeEventLines = ({ lines, order }: Ordered): WorkLine[] => linesOf(undef
 /** `entries` are one day's. */
 function totalsOf(entries: Entry[], speaker: Speaker): SheetPart[] {
   const { t } = speaker;
+  const recounted = entries.filter((entry) => isRecounted(entry) && entry.lines.length > 0);
+  const marked = new Set(recounted.flatMap(({ lines }) => lines));
   const tables = (titles: 'firm' | 'notFirm', counts: (event: Ordered) => boolean) => {
-    const counted = entries.filter(({ event }) => mayCarryOn(event.order) && counts(event));
+    const counted = entries.filter(({ event }) => isTotalled(event) && counts(event));
     const [ofFunctions, ofEvents] = [counted.flatMap(({ lines }) => lines), eventsOf(counted).flatMap(wholeEventLines)];
     return [
-      ...totalsTable(t(`orders.daySheet.${titles}.functions`), ofFunctions, speaker),
-      ...totalsTable(t(`orders.daySheet.${titles}.wholeEvents`), ofEvents, speaker),
+      ...totalsTable(t(`orders.daySheet.${titles}.functions`), ofFunctions, marked, speaker),
+      ...totalsTable(t(`orders.daySheet.${titles}.wholeEvents`), ofEvents, marked, speaker),
     ];
   };
   const awaits = ({ step, event }: Entry) => step === 'arrived' && !event.order.cancelled;
-  const events = eventsOf(entries.filter((entry) => !awaits(entry) && !mayCarryOn(entry.event.order))).map(
+  const events = eventsOf(entries.filter((entry) => !awaits(entry) && !isTotalled(entry.event))).map(
     ({ order }) => order.snapshot.name,
   );
-  const functions = distinct(
-    entries.filter(awaits).map(({ event, block }) => {
-      const pax = message('terms.pax', { count: block.pax });
-      return formatted('dots', [event.order.snapshot.name, block.name, pax]);
-    }),
-  );
+  const named = (some: Entry[]) =>
+    distinct(
+      some.map(({ event, block }) =>
+        formatted('dots', [event.order.snapshot.name, block.name, message('terms.pax', { count: block.pax })]),
+      ),
+    );
+  const functions = named(entries.filter(awaits));
   return [
     ...tables('firm', ({ status }) => !isOption(status)),
     ...tables('notFirm', ({ status }) => isOption(status)),
+    ...textPart(recounted.length > 0 ? t('counts.order.inTotals', { functions: named(recounted) }) : '', 'caution'),
     ...textPart(functions.length > 0 ? t('orders.daySheet.leftOutAwaiting', { functions }) : '', 'danger'),
     ...textPart(events.length > 0 ? t('orders.daySheet.leftOut', { events }) : '', 'danger'),
   ];
@@ -148,11 +159,17 @@ export function departmentDays(
   });
   const timed = events.some(({ lines }) => lines.some(({ time }) => time));
   const entries = events.flatMap(entriesOf);
+  const recounted = new Set(entries.filter(isRecounted).flatMap(({ lines }) => lines));
 
-  function withLines({ order }: Ordered, head: Omit<SheetFunction, 'link'>, lines: WorkLine[]): SheetPart[] {
+  function markOf(event: Ordered, line: WorkLine): string | undefined {
+    if (!isTotalled(event)) return t('terms.orderState.outdated');
+    return recounted.has(line) ? t('counts.order.earlier') : undefined;
+  }
+
+  function withLines(event: Ordered, head: Omit<SheetFunction, 'link'>, lines: WorkLine[]): SheetPart[] {
+    const { order } = event;
     const part = { ...head, link: ['/order', order.eventId, order.id] };
-    const mark = mayCarryOn(order) ? undefined : t('terms.orderState.outdated');
-    const rows = lines.map((line) => Object.assign(workRow(line, timed, speaker), { mark }));
+    const rows = lines.map((line) => Object.assign(workRow(line, timed, speaker), { mark: markOf(event, line) }));
     return rows.length > 0
       ? [part, { kind: 'table', title: head.title, untitled: true, columns: workColumns(timed), rows }]
       : [part];
@@ -162,7 +179,9 @@ export function departmentDays(
     const { event, block, step } = entry;
     if (step === 'left' || event.order.cancelled) return [];
     const lines = entry.lines.filter(({ time }) => time && lineTime(time, block).startsWith(date));
-    return lines.length > 0 || runsInto(date, block) ? withLines(event, headOf(date, entry, speaker), lines) : [];
+    return lines.length > 0 || runsInto(date, block)
+      ? withLines(event, headOf(date, entry, speaker, department), lines)
+      : [];
   }
 
   function wholeEvent(event: Ordered): SheetPart[] {
@@ -183,7 +202,7 @@ export function departmentDays(
     const functions = startingOn(date, entries);
     return [
       ...nightBefore(date, entries).flatMap((entry) => sinceLastNight(date, entry)),
-      ...functions.flatMap((entry) => withLines(entry.event, headOf(date, entry, speaker), entry.lines)),
+      ...functions.flatMap((entry) => withLines(entry.event, headOf(date, entry, speaker, department), entry.lines)),
       ...eventsOf(functions.filter(({ step }) => step !== 'left')).flatMap(wholeEvent),
       ...section(t('orders.daySheet.totalsOn', { date }), totalsOf(functions, speaker)),
     ];

@@ -1,6 +1,6 @@
 // Why an order is not one to work from, and what it asks of a department if it is.
 import { isOption } from '../../rules/booking/event-status';
-import type { OrderState } from '../../rules/orders/orders';
+import { hasNewCount, type OrderState } from '../../rules/orders/orders';
 import { mayCarryOn } from '../../rules/orders/outdating';
 import type { ChangeKind } from '../../rules/records/declarations';
 import type { OutdatingCause } from '../../rules/records/order-fields';
@@ -17,6 +17,7 @@ const OTHER_CAUSES = ['reinstated', 'restore', 'revision', 'unknown'] as const s
 export function cautionFor(order: Order, unsent: boolean, { t }: Speaker): Stamp | undefined {
   const caution = (text: string, tone: Tone = 'caution') => ({ text, tone });
   if (order.cancelled) return caution(t('orders.caution.cancelled'), 'danger');
+  if (hasNewCount(order)) return caution(t('counts.order.caution'));
   if (order.outdated) {
     return order.status === 'dispatched' && mayCarryOn(order)
       ? caution(t('orders.caution.carryOn'))
@@ -63,6 +64,7 @@ export const STATE_TONES: Record<OrderState, Tone> = {
   rejected: 'danger',
   dispatched: 'good',
   acknowledged: 'good',
+  newCount: 'caution',
   outdated: 'danger',
   cancelled: 'danger',
 };

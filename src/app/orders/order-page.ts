@@ -12,6 +12,7 @@ import {
   REJECTION_NEEDS_COMMENT,
 } from '../../rules/orders/orders';
 import { takesAcknowledgements } from '../../rules/orders/outdating';
+import { scheduleBeside } from '../../rules/orders/standing';
 import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import { mayAcknowledge, mayApprove, mayBook } from '../../rules/records/permissions';
@@ -117,7 +118,7 @@ export class OrderPage extends InputScreen {
         ownWork: this.ownWork(),
         changes: own && missedChanges(own, order, file),
         descriptions: this.descriptions(),
-        schedule: file.schedule,
+        schedule: scheduleBeside(order, file),
       }),
       earlier: own ? orders.filter(({ revision }) => revision < order.revision).reverse() : [],
       newer: orders.findLast(({ revision }) => revision > order.revision),

@@ -1,15 +1,18 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import type { BriefBlock } from '../../rules/orders/order-brief';
 import { NUMBER_PENDING } from '../../rules/orders/orders';
 import { mayAcknowledge } from '../../rules/records/permissions';
 import { localTimeAt } from '../../rules/time/property-time';
-import { formatted, message } from '../../words/message';
+import { formatted, type Message, message } from '../../words/message';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
+import { countsInWords } from '../ui/count-words';
 import { DateMark } from '../ui/date-mark';
 import { OrderStamps } from '../ui/order-stamps';
 import { type InboxEntry, laterDates } from './inbox';
 import { dutyOf, newDatesInWords } from './order-caution';
+import { readingDepartment } from './order-lists';
 import { datesInWords, departmentList } from './sheet';
 
 @Component({
@@ -99,8 +102,8 @@ export class OrderRow {
     return block ? this.words.time(localTimeAt(block.start, this.hotel.zone())) : '';
   });
   protected readonly where = computed(() => {
-    const { order, block } = this.entry();
-    const pax = message('terms.pax', { count: block?.pax ?? order.pax });
+    const { block } = this.entry();
+    const pax = this.countsOf(block);
     return this.words.list([this.dated() ? this.time() : '', block?.name ?? '', block?.venueName ?? '', pax], 'dots');
   });
   /** The rest of that day, or a morning's meeting would hide the evening's dinner. */
@@ -125,7 +128,7 @@ export class OrderRow {
     const ordered = this.entry().block?.ordered;
     if (!ordered) return ordered === null ? this.words.t('orders.daySheet.awaiting') : '';
     const start = localTimeAt(ordered.start, this.hotel.zone());
-    const pax = message('terms.pax', { count: ordered.pax ?? this.entry().order.pax });
+    const pax = this.countsOf(ordered);
     const facts = [formatted('day', start), formatted('time', start), ordered.venueName, pax];
     return this.words.t('orders.onOrder', { facts });
   });
@@ -140,7 +143,7 @@ export class OrderRow {
 
   protected readonly inboxStamp = computed(() => {
     const [{ department }, { state, awaited, departments, carryOn }] = [this.hotel.me(), this.entry().order];
-    if (!this.forOperations() || state === 'cancelled') return undefined;
+    if (!this.forOperations() || state === 'cancelled' || state === 'newCount') return undefined;
     if (!carryOn) return { text: message('orders.inbox.outdated'), tone: 'danger' };
     const allIn = state === 'acknowledged' && departments.includes(department);
     return allIn ? undefined : dutyOf(department, { departments, awaited });
@@ -157,4 +160,10 @@ export class OrderRow {
     if (state === 'rejected') return list([comment ?? '']);
     return carryOn && awaited.length > 0 ? t('orders.waitingFor', { departments: departmentList(awaited) }) : '';
   });
+
+  private countsOf(block: BriefBlock | undefined): Message {
+    return block?.counts
+      ? countsInWords(block.counts, readingDepartment(this.hotel.me()))
+      : message('terms.pax', { count: block?.pax ?? this.entry().order.pax });
+  }
 }

@@ -1,4 +1,5 @@
 // The event order: what changed, then the work, then the money.
+import { hasGuarantee } from '../../rules/booking/guarantees';
 import { sum, toHundredths } from '../../rules/money/money';
 import { altersWork } from '../../rules/orders/change-facts';
 import { correctedLines, type Descriptions } from '../../rules/orders/dishes';
@@ -19,6 +20,7 @@ import {
   chargesParts,
   functionPart,
   linesOf,
+  paxFact,
   priceCells,
   priceColumns,
   rentalOf,
@@ -96,7 +98,7 @@ function workParts(
       return rows.length > 0 ? [{ kind: 'table', title, columns: workColumns(timed), rows }] : [];
     });
     if (!block) return tables;
-    const [part, mark] = [functionPart(block, snapshot, speaker), marks.get(block.id)];
+    const [part, mark] = [functionPart(block, snapshot, speaker, only), marks.get(block.id)];
     if (block.note) part.details.push(block.note);
     // A department's view has the event's status only after the work.
     if (only) part.stamps.push(...optionStamps(snapshot.status, speaker));
@@ -127,13 +129,14 @@ function priceParts(snapshot: OrderSnapshot, speaker: Speaker): SheetPart[] {
   );
 }
 
-function eventFacts({ snapshot, cancelled }: Order, recipients: Department[], { t, say, number }: Speaker): SheetPart {
+function eventFacts({ snapshot, cancelled }: Order, recipients: Department[], speaker: Speaker): SheetPart {
+  const { t, say } = speaker;
   const copied = recipients.length > 0 && !recipients.includes('setup');
   const departments = departmentList(recipients);
   return factsPart([
     { label: t('orders.fact.client'), value: snapshot.clientName },
     { label: t('orders.fact.contact'), value: snapshot.clientNote },
-    { label: t('terms.field.pax'), value: number(snapshot.pax), strong: true },
+    { ...paxFact(snapshot, speaker), strong: !snapshot.blocks.some(hasGuarantee) },
     { label: t('terms.field.ownerId'), value: snapshot.ownerName },
     { label: t('terms.field.typeId'), value: snapshot.typeName },
     { label: t('orders.fact.status'), value: t(`terms.status.${cancelled ? 'cancelled' : snapshot.status}`) },
@@ -188,7 +191,7 @@ export function orderSheet(order: Order, reader: Speaker, reading: Reading = {})
         dates: datesInWords(datesOf(snapshot.blocks), speaker),
       },
       ...textPart(whyOutdated(order, speaker), caution?.tone),
-      ...presentParts(order, reading.schedule, speaker),
+      ...presentParts(order, reading.schedule, speaker, only),
       ...changes.first,
       ...(only
         ? [...work, ...section(t('terms.field.event'), [facts]), ...changes.rest]

@@ -5,7 +5,16 @@ import { workLines } from '../../rules/orders/snapshot';
 import type { OrderSnapshot } from '../../rules/records/order-fields';
 import { formatted } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
-import { byDay, chargesParts, functionPart, linesOf, priceCells, priceColumns, rentalOf } from './schedule-parts';
+import {
+  byDay,
+  chargesParts,
+  functionPart,
+  linesOf,
+  paxFact,
+  priceCells,
+  priceColumns,
+  rentalOf,
+} from './schedule-parts';
 import { datesInWords, factsPart, type Sheet, type SheetPart } from './sheet';
 
 export function quoteSheet(
@@ -33,7 +42,7 @@ export function quoteSheet(
       columns: priceColumns(speaker),
       rows,
     } as const;
-    return [...(block ? [functionPart(block, snapshot, speaker)] : []), ...(rows.length > 0 ? [table] : [])];
+    return [...(block ? [functionPart(block, snapshot, speaker, 'client')] : []), ...(rows.length > 0 ? [table] : [])];
   });
   const optioned = isOption(snapshot.status);
   return {
@@ -47,7 +56,7 @@ export function quoteSheet(
       { kind: 'title', hotel: snapshot.propertyName, name: snapshot.name, dates: datesInWords(dates, speaker) },
       factsPart([
         { label: t('orders.fact.client'), value: snapshot.clientName },
-        { label: t('terms.field.pax'), value: speaker.number(snapshot.pax) },
+        paxFact(snapshot, speaker),
         { label: t('orders.fact.preparedBy'), value: snapshot.ownerName },
         { label: t('terms.field.optionDate'), value: optioned ? date(optionDate ?? '', 'full') : '', strong: true },
       ]),

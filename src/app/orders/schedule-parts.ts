@@ -1,10 +1,11 @@
 // What an order, a quote and a day sheet have in common: functions with their lines, and charges.
-import { blockOf, headCount, linesByTime } from '../../rules/booking/functions';
+import { blockOf, headCounts, linesByTime } from '../../rules/booking/functions';
+import { hasGuarantee } from '../../rules/booking/guarantees';
 import type { WorkLine } from '../../rules/orders/snapshot';
 import type { FrozenBlock, OrderSnapshot } from '../../rules/records/order-fields';
-import { message } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
 import { billLines } from '../ui/bill-lines';
+import { type CountReader, countsInWords } from '../ui/count-words';
 import {
   grouped,
   section,
@@ -26,17 +27,21 @@ export const functionPart = (
   block: Omit<FrozenBlock, 'id'>,
   event: { pax: number },
   { hours, list }: Speaker,
+  reader: CountReader,
 ): SheetFunction => ({
   kind: 'function',
   hours: hours(block),
   title: block.name || block.venueName,
   details: [
-    list(
-      [block.name && block.venueName, block.setupStyle, message('terms.pax', { count: headCount(block, event) })],
-      'dots',
-    ),
+    list([block.name && block.venueName, block.setupStyle, countsInWords(headCounts(block, event), reader)], 'dots'),
   ],
   stamps: [],
+});
+
+/** Beside a guarantee, the event's pax must not pass for the number to cook for. */
+export const paxFact = ({ pax, blocks }: OrderSnapshot, { t, number }: Speaker) => ({
+  label: t(blocks.some(hasGuarantee) ? 'counts.expected' : 'terms.field.pax'),
+  value: number(pax),
 });
 
 /** Day by day and function by function, and then what belongs to the whole event. */

@@ -54,7 +54,7 @@ app-order-stamps {
   white-space: nowrap;
   overflow-wrap: normal;
 
-  &:is(.caution, .submitted) {
+  &:is(.caution, .submitted, .newCount) {
     background: var(--caution-wash);
     color: var(--caution);
   }

@@ -8,6 +8,7 @@ import { mayBook } from '../records/permissions';
 import { findRow, Overlay, type RecordSource } from '../records/record-source';
 import type { Change, Row } from '../records/records';
 import { addDays, type Today } from '../time/property-time';
+import { atExpectedCounts } from './guarantees';
 import { dateWarnings, daysBetween } from './move';
 
 const MOST_COPIES = 60;
@@ -39,9 +40,10 @@ const creation = (entity: ContentEntity, id: string, original: object, own: obje
 /** The event's create comes first. It names no owner who no longer books. */
 export function copyChanges(
   source: Pick<RecordSource, 'get'>,
-  { event, blocks, menu, requirements }: Original,
+  original: Original,
   newId: () => string,
 ): [Change, ...Change[]] {
+  const { event, blocks, menu, requirements } = atExpectedCounts(original);
   const eventId = newId();
   const { ownerId, ...ownerless } = event;
   const owner = findRow(source, 'User', ownerId);

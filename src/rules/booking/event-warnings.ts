@@ -6,6 +6,7 @@ import type { Today } from '../time/property-time';
 import { bookingWarnings } from './conflicts';
 import { isClosed, isOption } from './event-status';
 import { blockOf } from './functions';
+import { setTooLow } from './guarantees';
 import { replacedMoveText } from './notices';
 import { bookingSlips, otherMonth, timedOutside } from './slips';
 
@@ -33,6 +34,7 @@ export function eventWarnings(
     ...ofRooms,
     ...bookingWarnings(source, { ...event, blocks }, zone),
     ...bookingSlips(source, { ...event, blocks: dated }, today),
+    ...blocks.flatMap((block) => setTooLow(source, block, event)),
     ...otherMonth(blocks.toSorted((a, b) => a.position - b.position)),
     ...[...menu, ...requirements].flatMap((line) =>
       timedOutside(lineName(source, line), line.time, blockOf(line, blocks)),

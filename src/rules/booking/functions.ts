@@ -22,6 +22,21 @@ export const expectedCount = (block: Pick<Counts, 'pax'> | undefined, event: { p
 export const headCount = (block: Counts | undefined, event: { pax: number }): number =>
   block?.guaranteed ?? expectedCount(block, event);
 
+/** A function's counts as they are read out. `pax` is its head count. */
+export interface HeadCounts {
+  pax: number;
+  expected: number;
+  guaranteed: number | null;
+  setFor: number | null;
+}
+
+export const headCounts = (block: Counts & Pick<HeadCounts, 'setFor'>, event: { pax: number }): HeadCounts => ({
+  pax: headCount(block, event),
+  expected: expectedCount(block, event),
+  guaranteed: block.guaranteed,
+  setFor: block.setFor,
+});
+
 /**
  * The function whose head count a line goes by, or undefined for the event's pax. That is the line's own function,
  * unless it is a whole-event line that stands at the event's pax instead.

@@ -28,7 +28,7 @@ const PHRASES: { [E in Part]?: Phrase<E> } = {
     describe: DESCRIBE.block,
   },
   EventMenuLine: {
-    tells: [...LINE, 'menuItemId', 'category', 'perPerson'],
+    tells: [...LINE, 'menuItemId', 'category'],
     valuesOf: lineValues,
     describe: DESCRIBE.menu,
   },

@@ -77,7 +77,7 @@ function forSender(userId: string, orders: readonly OrderBrief[]): News | undefi
 }
 
 function whatBecameOf({ state, reinstated, newDates, present }: OrderBrief, zone: string) {
-  if (state === 'cancelled') return 'cancelled';
+  if (state === 'cancelled' || state === 'newCount') return state;
   if (reinstated) return 'reinstated';
   const dateOf = ({ start }: Span) => clockAt(start, zone).date;
   const hasMoved = newDates ?? present?.some((block) => block.ordered && dateOf(block.ordered) !== dateOf(block));

@@ -1,17 +1,17 @@
 // The little of an order that lists and notices need.
 import { isOption } from '../booking/event-status';
+import { type HeadCounts, headCounts } from '../booking/functions';
 import { type EventFile, wholeSpan } from '../records/event-file';
-import type { FrozenBlock } from '../records/order-fields';
 import { byStart, type Order } from '../records/records';
 import type { Schedule } from '../records/schedule-fields';
 import type { Department, StoredStatus } from '../records/vocabulary';
 import type { Span } from '../time/property-time';
 import { awaitedDepartments, lastDispatched, type OrderState, orderState } from './orders';
 import { mayCarryOn } from './outdating';
-import { isAsOrdered, type Outline, presentStatus, standingOf } from './standing';
+import { isAsOrdered, type Outline, presentStatus, scheduleBeside, standingOf } from './standing';
 
-/** A device holds thousands, so a name and a head count are there only if the function has its own. */
-export type BriefBlock = Span & { venueName: string; name?: string; pax?: number };
+/** A device holds thousands, so a name and counts are there only if the function has its own. */
+export type BriefBlock = Span & { venueName: string; name?: string; pax?: number; counts?: HeadCounts };
 
 /** A function as it is now, with the order's own if that differs, or null if the order does not have it. */
 export type PresentBlock = BriefBlock & { ordered?: BriefBlock | null };
@@ -31,7 +31,7 @@ export type OrderBrief = Span &
     | 'outdatedByUser'
   > & {
     blocks: BriefBlock[];
-    /** Only for the revision that a department has, and only if the event's functions are no longer its own. */
+    /** Only for the revision that the departments have, and only if the event's functions are no longer its own. */
     present?: PresentBlock[];
     /** Only if the event is a hold or tentative. */
     option?: StoredStatus;
@@ -47,13 +47,17 @@ export type OrderBrief = Span &
     awaited: Department[];
   };
 
-const briefBlock = ({ start, end, venueName, name, pax }: FrozenBlock | Outline): BriefBlock => ({
-  start,
-  end,
-  venueName,
-  ...(name && { name }),
-  ...(pax !== null && { pax }),
-});
+function briefBlock(block: Outline, eventPax?: number): BriefBlock {
+  const { start, end, venueName, name, pax, expected, guaranteed, setFor } = block;
+  return {
+    start,
+    end,
+    venueName,
+    ...(name && { name }),
+    ...(pax !== eventPax && { pax }),
+    ...((guaranteed ?? setFor) !== null && { counts: { pax, expected, guaranteed, setFor } }),
+  };
+}
 
 function presentBlocks(order: Order, schedule: Schedule): PresentBlock[] | undefined {
   const standings = standingOf(order, schedule);
@@ -68,8 +72,8 @@ function presentBlocks(order: Order, schedule: Schedule): PresentBlock[] | undef
     .sort(byStart);
 }
 
-export function orderBrief(order: Order, { orders, acknowledgements, schedule }: EventFile): OrderBrief {
-  const { snapshot } = order;
+export function orderBrief(order: Order, file: EventFile): OrderBrief {
+  const [{ snapshot }, { orders, acknowledgements }, schedule] = [order, file, scheduleBeside(order, file)];
   const present = schedule && order === lastDispatched(orders) ? presentBlocks(order, schedule) : undefined;
   const status = presentStatus(order, schedule);
   return {
@@ -84,7 +88,9 @@ export function orderBrief(order: Order, { orders, acknowledgements, schedule }:
     markedAt: order.markedAt,
     outdatedByUser: order.outdatedByUser,
     ...wholeSpan(snapshot.blocks),
-    blocks: snapshot.blocks.map(briefBlock),
+    blocks: snapshot.blocks.map((block) =>
+      briefBlock(Object.assign({}, block, headCounts(block, snapshot)), snapshot.pax),
+    ),
     ...(present && { present }),
     ...(isOption(status) && { option: status }),
     ...(order.outdatedBy.includes('reinstated') && { reinstated: true }),

@@ -51,11 +51,17 @@ export const acknowledgementBy = (
 export const awaitedDepartments = (order: Order, acknowledgements: readonly Acknowledgement[]): Department[] =>
   order.departments.filter((department) => !acknowledgementBy(department, order, acknowledgements));
 
-export type OrderState = OrderStatus | 'acknowledged' | 'outdated' | 'cancelled';
+/** Whether the departments have it, and only guarantees and sets have changed their work since. */
+export const hasNewCount = ({ status, outdatedBy }: Pick<Order, 'status' | 'outdatedBy'>): boolean =>
+  status === 'dispatched' &&
+  outdatedBy.includes('counts') &&
+  outdatedBy.every((cause) => cause === 'counts' || cause === 'billing');
+
+export type OrderState = OrderStatus | 'acknowledged' | 'newCount' | 'outdated' | 'cancelled';
 
 export function orderState(order: Order, acknowledgements: readonly Acknowledgement[]): OrderState {
   if (order.cancelled) return 'cancelled';
-  if (order.outdated) return 'outdated';
+  if (order.outdated) return hasNewCount(order) ? 'newCount' : 'outdated';
   return order.status === 'dispatched' && awaitedDepartments(order, acknowledgements).length === 0
     ? 'acknowledged'
     : order.status;

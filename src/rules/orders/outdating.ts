@@ -1,5 +1,7 @@
 // Which changes to an event make its orders untrue.
 import { NIL, v5 as digest } from 'uuid';
+import { headCount } from '../booking/functions';
+import { followedBy } from '../booking/guarantees';
 import type { ChangeKind } from '../records/declarations';
 import { contentFields, contentRows } from '../records/declared';
 import type { Difference } from '../records/differences';
@@ -7,15 +9,31 @@ import { type ContentEntity, declarationOf } from '../records/entities';
 import type { EventFile } from '../records/event-file';
 import { defaultsOf, type Commands } from '../records/inputs';
 import type { OrderFields, OutdatingCause } from '../records/order-fields';
-import { ascending, type Order, sameValue } from '../records/records';
+import { ascending, type Order, type Row, sameValue } from '../records/records';
 import type { LocalSpan } from '../time/property-time';
-import { datesOf } from './orders';
+import { datesOf, hasNewCount } from './orders';
 
-export const outdatingCauses = (changed: readonly Difference[]): ChangeKind[] =>
-  changed.flatMap(({ entity, was, is, fields }) => {
+type Booked = EventFile & { event: Row<'Event'> };
+
+/** A guarantee that leaves the head count as it was changes no work, and what follows one is part of the new count. */
+function addsNoCause(difference: Difference, field: string, before: Booked, after: Booked): boolean {
+  if (!difference.was || !difference.is) return false;
+  if (difference.entity === 'VenueBlock' && field === 'guaranteed')
+    return headCount(difference.was, before.event) === headCount(difference.is, after.event);
+  if (difference.entity !== 'EventMenuLine' || field !== 'quantity') return false;
+  const [from, to] = [followedBy(difference.was, before), followedBy(difference.is, after)];
+  return !!from && from.id === to?.id && from.guaranteed !== to.guaranteed;
+}
+
+export const outdatingCauses = (changed: readonly Difference[], before: Booked, after: Booked): ChangeKind[] =>
+  changed.flatMap((difference) => {
+    const { entity, was, is, fields } = difference;
     const declared = declarationOf(entity);
     if (!declared.onOrders) return [];
-    return was && is ? fields.flatMap((field) => declared.fields[field]?.outdates ?? []) : declared.onOrders;
+    if (!was || !is) return declared.onOrders;
+    return fields
+      .filter((field) => !addsNoCause(difference, field, before, after))
+      .flatMap((field) => declared.fields[field]?.outdates ?? []);
   });
 
 /** Whether an order's work stands: it is current, or is known to be outdated by billing alone. */
@@ -66,7 +84,10 @@ export function marksAfter(
     newDates: causes.includes('revision') ? [] : blocks ? newDatesOf(order, blocks) : order.newDates,
   };
   if (!order.outdated) return { ...marks, markedAt: now, outdatedByUser: userId };
-  if (!redated && cancelled === order.cancelled && mayCarryOn(marks) === mayCarryOn(order)) return marks;
+  // Departments work on through a new count, so they have to hear of the next one, and of whatever stops them.
+  const followsNewCount = hasNewCount(order) && causes.some((cause) => cause !== 'billing');
+  if (!redated && !followsNewCount && cancelled === order.cancelled && mayCarryOn(marks) === mayCarryOn(order))
+    return marks;
   // The time tells one notice from the next, so it rises even if the clock has not.
   const markedAt = Math.max(Date.parse(now), order.markedAt ? Date.parse(order.markedAt) + 1 : 0);
   return { ...marks, markedAt: new Date(markedAt).toISOString() };

@@ -1,5 +1,5 @@
 // Where an event stands now, for operations, who hold no event. The server derives it, beside the frozen orders.
-import { headCount } from '../booking/functions';
+import { headCounts } from '../booking/functions';
 import { presentValues } from '../records/declared';
 import type { EventFile } from '../records/event-file';
 import { hasOrder } from '../records/permissions';
@@ -41,7 +41,7 @@ export function rescheduled(source: Pick<RecordSource, 'get'>, { event, blocks, 
   const functions = blocks.map((block) => ({
     id: block.id,
     ...presentValues(source, 'VenueBlock', block),
-    pax: headCount(block, event),
+    ...headCounts(block, event),
   }));
   const { wasDefinite = false, until = '' } = held?.fields.audience ?? {};
   const lastDate = blocks.at(-1)?.localStart.slice(0, 10) ?? '';

@@ -1,10 +1,12 @@
 // An order's functions beside the event's present ones.
-import { headCount } from '../booking/functions';
+import { headCounts } from '../booking/functions';
 import { contentFields } from '../records/declared';
+import type { EventFile } from '../records/event-file';
 import type { FrozenBlock } from '../records/order-fields';
 import { type Order, sameValue } from '../records/records';
 import type { Schedule, ScheduledFunction } from '../records/schedule-fields';
 import { earlierFunctions } from './order-changes';
+import { hasNewCount } from './orders';
 import { mayCarryOn } from './outdating';
 
 /** When, where and for how many. */
@@ -24,12 +26,19 @@ const FACTS = contentFields('VenueBlock').flatMap(([field, { operations, prints,
 export const isAsOrdered = ({ ordered, present }: Standing): boolean =>
   !!ordered && !!present && FACTS.every((fact) => sameValue(ordered[fact], present[fact]));
 
+/** Bookers are sent no schedule, but read a new count too. Nothing else about the order's functions has changed then. */
+export function scheduleBeside(order: Order, { event, blocks, schedule }: EventFile): Schedule | undefined {
+  if (!event || !hasNewCount(order)) return schedule;
+  const functions = blocks.map((block, index) =>
+    Object.assign({ venueName: order.snapshot.blocks[index]?.venueName ?? '' }, block, headCounts(block, event)),
+  );
+  return { name: event.name, status: event.status, functions };
+}
+
 /** With no schedule, as for an event that is long over, the order is all that is known. */
 export function standingOf(order: Order, schedule: Schedule | undefined): Standing[] {
   const { snapshot } = order;
-  const blocks = snapshot.blocks.map((frozen) =>
-    Object.assign({ frozen }, frozen, { pax: headCount(frozen, snapshot) }),
-  );
+  const blocks = snapshot.blocks.map((frozen) => Object.assign({ frozen }, frozen, headCounts(frozen, snapshot)));
   if (!schedule) return blocks.map((ordered) => ({ ordered, present: ordered }));
   const { functions, cutAt = '' } = schedule;
   // An order that stands can differ only in its rooms' names. Any other difference is a schedule that is yet to arrive.

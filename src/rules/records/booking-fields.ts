@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { MENU_CATEGORIES } from '../money/categories';
 import type { ChangeKind, Concern, ContentField, LineField } from './declarations';
 import * as is from './field-rules';
+import { LIMITS } from './limits';
 import { DEPARTMENTS, LOST_REASONS, STORED_STATUSES } from './vocabulary';
 
 const UNPRINTED = { prints: false, outdates: null, concerns: null, operations: 'never' } as const;
@@ -18,7 +19,7 @@ const STILL_TAKEN = { takenOnceBilled: true } as const;
 
 const text = { rule: is.orEmpty(is.shortText), kind: 'text' } as const;
 const note = { rule: is.orEmpty(is.note), kind: 'note' } as const;
-const pax = is.count(10_000);
+const pax = is.count(LIMITS.pax);
 
 /** What every record of an event has that can be added and removed. */
 export const PART_OF_EVENT = {
@@ -85,7 +86,7 @@ export const BLOCK_FIELDS = {
   pax: { rule: is.orNull(pax), kind: 'count', ...scheduled('pax', 'all'), copied: true },
   guaranteed: { rule: is.orNull(pax), kind: 'count', ...scheduled('counts', 'all'), copied: false },
   setFor: { rule: is.orNull(pax), kind: 'count', ...scheduled('counts', ['kitchen', 'setup']), copied: false },
-  actual: { rule: is.orNull(is.count(10_000, 0)), kind: 'count', ...UNPRINTED, copied: false },
+  actual: { rule: is.orNull(is.count(LIMITS.pax, 0)), kind: 'count', ...UNPRINTED, copied: false },
   setupStyle: { ...text, ...scheduled('room', 'all'), copied: true },
   note: { ...note, ...printed('room', ['setup']), copied: true },
   rentalPrice: { rule: z._default(is.price, '0.00'), kind: 'money', ...printed('billing', 'billing'), copied: true },

@@ -2,6 +2,7 @@
 export const LIMITS = {
   nameLength: 200,
   noteLength: 5000,
+  pax: 10_000,
   setupStyles: 50,
   parts: 50,
   turnaroundMinutes: 1440,

@@ -2,8 +2,12 @@
 import type { PresentValues } from './declared';
 import type { Department } from './vocabulary';
 
-/** Its `pax` is its head count, which may be the event's. */
-export type ScheduledFunction = Omit<PresentValues<'VenueBlock'>, 'pax'> & { id: string; pax: number };
+/** Its `pax` is its head count, which may be its guarantee or the event's. */
+export type ScheduledFunction = Omit<PresentValues<'VenueBlock'>, 'pax'> & {
+  id: string;
+  pax: number;
+  expected: number;
+};
 
 export interface Schedule extends PresentValues<'Event'> {
   functions: ScheduledFunction[];

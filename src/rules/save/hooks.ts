@@ -8,7 +8,7 @@ import type { Actor, Change, FieldsOf, Row } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { checkProperty, checkUsers, isOwnPassword } from './save-admin';
 import { closeEvent, reopenEvent } from './save-bills';
-import { noteMove, withTimes } from './save-blocks';
+import { followGuarantee, noteMove, withTimes } from './save-blocks';
 import { checkNamed } from './save-lines';
 import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
 import { checkPayment, checkPaymentSeen } from './save-payments';
@@ -27,7 +27,7 @@ interface Hooks<E extends WritableEntity> {
   starting?(saving: Saving, sent: Values<E>): Partial<FieldsOf[E]>;
   /** Checks a change against the record as it is held, even if that was removed. */
   patching?(saving: Saving, held: Row<E>, change: CheckedChange<E>): void;
-  patched?(saving: Saving, was: Row<E>, versionSeen: number): void;
+  patched?(saving: Saving, was: Row<E>, change: CheckedChange<E>): void;
   /** Checks one record as merged. */
   checkRecord?(row: Row<E>): void;
   /** Runs once in every save, when all its edits are in. */
@@ -67,7 +67,13 @@ const HOOKS: { [E in WritableEntity]: Hooks<E> } = {
       if (isReinstated) saving.patch('Event', id, { lostReason: null, lostNote: '' });
     },
   },
-  VenueBlock: { prepare: ({ property }, sent) => withTimes(sent, property.timezone), patched: noteMove },
+  VenueBlock: {
+    prepare: ({ property }, sent) => withTimes(sent, property.timezone),
+    patched(saving, was, { version, fields }) {
+      noteMove(saving, was, version);
+      followGuarantee(saving, was, fields);
+    },
+  },
   EventMenuLine: {
     starting(saving, { menuItemId }) {
       const { category, perPerson, onConsumption } = saving.require('MenuItem', menuItemId);

@@ -1,5 +1,6 @@
-// Where and when a block is. Its venue and its times are saved apart, so that two people can each change one.
+// Where and when a block is, and for how many. Its venue and its times are saved apart, so that two people can each change one.
 import { message } from '../../words/message';
+import { usualSet } from '../booking/guarantees';
 import type { FieldsOf, Row } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { anchored, localSpanOf, spanProblem, type Times } from '../time/property-time';
@@ -46,4 +47,11 @@ export function noteMove(saving: Saving, was: Row<'VenueBlock'>, versionSeen: nu
       replacedMove: { at: now, savedBy: actor.id, movedBy: unseen.userId, venueId, localStart, localEnd },
     }),
   });
+}
+
+/** A set that stood at the hotel's usual figure follows the guarantee, unless the save gives one. */
+export function followGuarantee(saving: Saving, was: Row<'VenueBlock'>, { guaranteed, setFor }: Partial<Block>): void {
+  if (guaranteed === undefined || setFor !== undefined || was.setFor === null) return;
+  if (was.setFor === usualSet(was.guaranteed, saving.property))
+    saving.patch('VenueBlock', was.id, { setFor: usualSet(guaranteed, saving.property) });
 }

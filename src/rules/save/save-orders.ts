@@ -170,10 +170,10 @@ function requireCurrent(
 
 /** Marks an event's orders after a save has changed the event. Replaced revisions are left as they are. */
 export function markOrders(saving: Saving, eventId: string, before: EventFile): void {
-  if (before.orders.length === 0) return;
-  const after = saving.file(eventId);
-  const causes = outdatingCauses(saving.differences(eventId));
-  const cancelled = isClosed(saving.require('Event', eventId).status);
+  if (!before.event || before.orders.length === 0) return;
+  const after = { ...saving.file(eventId), event: saving.require('Event', eventId) };
+  const causes = outdatingCauses(saving.differences(eventId), { ...before, event: before.event }, after);
+  const cancelled = isClosed(after.event.status);
   if (causes.length === 0) return;
   mark(saving, unreplaced(before.orders), {
     causes,

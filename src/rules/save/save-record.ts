@@ -36,7 +36,7 @@ export function writeRecord<E extends WritableEntity>(saving: Saving, change: Ch
       return;
     }
     saving.patch<WritableEntity>(entity, id, deleted ? { deleted: true } : fields);
-    hooks.patched?.(saving, was, version);
+    hooks.patched?.(saving, was, change);
   }
   hooks.checkRecord?.(saving.require(entity, id));
 }
