@@ -140,14 +140,14 @@ function numberField<T>(rule: FieldRule<T>, given: Given<string>, read: (typed: 
 export const countField = <T extends number | null>(rule: FieldRule<T>, given?: Given<number | null | undefined>) =>
   numberField(rule, asText(given), readCount);
 
-export function amountField(
-  rule: FieldRule<string>,
-  { currency, number, typedAmount }: Speaker,
-  given: Given<string | undefined> = '',
-) {
-  // Some formats leave a thousand ungrouped.
-  const groupMark = /\P{Nd}/u.exec(number(1_000_000))?.[0];
-  return numberField(rule, asText<string>(given, typedAmount), (typed) => readAmount(typed, currency, groupMark));
+// Some formats leave a thousand ungrouped.
+export const groupMarkOf = ({ number }: Speaker): string | undefined => /\P{Nd}/u.exec(number(1_000_000))?.[0];
+
+export function amountField(rule: FieldRule<string>, speaker: Speaker, given: Given<string | undefined> = '') {
+  const groupMark = groupMarkOf(speaker);
+  return numberField(rule, asText<string>(given, speaker.typedAmount), (typed) =>
+    readAmount(typed, speaker.currency, groupMark),
+  );
 }
 
 export const percentField = (rule: FieldRule<string>, { typedNumber }: Speaker, given: Given<string> = '') =>

@@ -40,6 +40,9 @@ function share(base: bigint, part: bigint, whole: bigint, currency: string): big
   return ((2n * base * part + whole * unit) / (2n * whole * unit)) * unit;
 }
 
+export const percentOf = (base: bigint, rate: string, currency: string): bigint =>
+  share(base, thousandths(rate), WHOLE, currency);
+
 const written = ({ rate, base, amount }: Record<keyof Levy, bigint>): Levy => ({
   rate: String(Number(rate) / 1000),
   base: formatAmount(base),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { inEnglish } from '../../../test/support/in-english';
 import { formatAmount } from './money';
-import { readAmount, readCount, readPercent } from './typed-numbers';
+import { readAmount, readCount, readPercent, readSignedAmount } from './typed-numbers';
 
 test.each([
   ['42,50', '42.50'],
@@ -125,4 +125,19 @@ test.each([
   ['-1', { problem: expect.stringContaining('from 0 to 100') }],
 ])('the rate %s reads as %o', (typed, reading) => {
   expect(inEnglish(readPercent(typed))).toEqual(reading);
+});
+
+test.each([
+  ['-200', '-200.00'],
+  ['−1.250,5', '-1250.50'],
+  ['－０．０５', '-0.05'],
+  ['-€ 200', '-200.00'],
+  ['EUR -200', '-200.00'],
+  ['-0', '0.00'],
+  ['1.250,-', '1250.00'],
+  ['--200', undefined],
+  ['200-', undefined],
+  ['-', undefined],
+])('where a minus is allowed, %s reads as %s', (typed, amount) => {
+  expect(readSignedAmount(typed, 'EUR').value).toBe(amount);
 });

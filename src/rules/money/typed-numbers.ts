@@ -1,7 +1,7 @@
 // Reads numbers as people type or paste them, in any script's digits and either decimal convention.
 import { type Message, message } from '../../words/message';
 import { currencySigns } from './currency-signs';
-import { formatAmount } from './money';
+import { formatAmount, toHundredths } from './money';
 
 export type Reading<T> = { value: T } | { problem: Message };
 
@@ -66,6 +66,20 @@ export function readAmount(typed: string, currency: string, groupMark?: string):
   const reading = readHundredths(ungrouped(text), message('rules.number.notAmount', { example: '42.50' }));
   return 'value' in reading ? { value: formatAmount(reading.value) } : reading;
 }
+
+// A currency's sign may stand on either side of the minus.
+const MINUS = /^(\D*?)[-−–]/;
+
+export const hasMinus = (typed: string): boolean => MINUS.test(plain(typed));
+
+export const withoutMinus = (typed: string): string => plain(typed).replace(MINUS, '$1');
+
+export function readSignedAmount(typed: string, currency: string, groupMark?: string): Reading<string> {
+  const reading = readAmount(withoutMinus(typed), currency, groupMark);
+  return 'value' in reading && hasMinus(typed) ? { value: formatAmount(-toHundredths(reading.value)) } : reading;
+}
+
+export const isPercentage = (typed: string): boolean => /[%٪]/.test(plain(typed));
 
 export function readCount(typed: string): Reading<number> {
   const reading = readHundredths(ungrouped(plain(typed)), message('rules.number.notCount'));
