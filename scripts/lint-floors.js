@@ -6,12 +6,12 @@ const within = (parent, folders) => folders.split(' ').map((folder) => `${parent
 /** Lowest first. A folder that is listed beside its parent is a floor of its own; any other is part of its parent's. */
 const FLOORS = [
   'words',
-  ...within('rules', 'time money records booking billing orders history upgrade overview notices save'),
+  ...within('rules', 'time money records booking billing orders history upgrade overview notices save recovery'),
   'sheets',
   ...within('sheets', 'read import export'),
   ...within('server', 'database access backups notices'),
   'server',
-  ...within('app', 'device data ui notices export orders diary booking events admin forecast more sign-in'),
+  ...within('app', 'device data ui notices export orders diary booking events admin forecast recovery more sign-in'),
   'app',
 ];
 

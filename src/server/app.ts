@@ -17,6 +17,7 @@ import { isFullDisk } from './database/full-disk';
 import { dismissalRoutes } from './notices/dismissals';
 import { pushRoutes } from './notices/push-routes';
 import { type PushOptions, PushSender } from './notices/push-sender';
+import { recoveryRoutes } from './recovery';
 import { syncRoutes } from './sync';
 
 const NATIVE_SHELL_ORIGINS = ['capacitor://localhost', 'https://localhost'];
@@ -81,6 +82,7 @@ export async function createApp({
     dismissalRoutes(api, services);
     pushRoutes(api, services, sender);
     backupRoutes(api, services, backups);
+    recoveryRoutes(api, services);
     done();
   });
 

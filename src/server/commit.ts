@@ -3,9 +3,10 @@ import { frozenFields } from '../rules/records/frozen';
 import { LIMITS } from '../rules/records/limits';
 import { mayPull } from '../rules/records/readers';
 import { findRow } from '../rules/records/record-source';
-import { type Actor, type Change, rowsOf, type Save, type Stored, type TypedUnder } from '../rules/records/records';
+import { type Actor, type Change, rowsOf, type Save, type Stored } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
 import { applySave } from '../rules/save/save';
+import type { SaveContext } from '../rules/save/saving';
 import type { Database, KeptOutcome } from './database/database';
 import { SaveStore } from './database/save-store';
 
@@ -22,7 +23,7 @@ export function writeChanges(
   actor: Actor,
   changes: Change[],
   now: Date,
-  typedUnder?: TypedUnder,
+  about: Pick<SaveContext, 'typedUnder' | 'recovered'> = {},
 ): Stored[] {
   const store = new SaveStore(database, database.epochs, actor.propertyId);
   const { writes } = applySave(store, changes, {
@@ -30,7 +31,7 @@ export function writeChanges(
     now: now.toISOString(),
     newId: randomUUID,
     registry: store,
-    typedUnder,
+    ...about,
   });
   for (const user of rowsOf(writes, 'User')) {
     const was = findRow(store, 'User', user.id);

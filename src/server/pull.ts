@@ -31,6 +31,8 @@ interface Position {
 export interface Holding {
   cursor: string;
   marks: string[];
+  /** The latest mark that it knows, or empty, if it wants to be able to tell later what the server has lost. */
+  after?: string;
   /** How far it has heard of the user's dismissals, if it follows them. */
   dismissedUpTo?: number;
   /** The present time, if it wants a fresh download to begin with the upcoming bookings. */
@@ -81,16 +83,25 @@ function forDepartment(user: Account['user'], json: string, store: RecordStore, 
 }
 
 /** A block may have been moved out of the past, whose events the download has not brought yet. */
-function withItsEvent(json: string, store: RecordStore): string {
+function withItsEvent(json: string, store: RecordStore, isNumbered: boolean): string {
   const record = parseRecord(json);
-  return record.entity === 'VenueBlock' ? `${JSON.stringify(store.get(record.fields.eventId))},${json}` : json;
+  if (record.entity !== 'VenueBlock') return json;
+  const event = JSON.stringify(store.get(record.fields.eventId));
+  return `${isNumbered ? numbered(event, store.lastSeq()) : event},${json}`;
 }
+
+/** History is most of a download, and is never given back. */
+const numbered = (json: string, seq: number): string =>
+  json.startsWith('{"entity":"HistoryEntry"') ? json : `{"seq":${seq},${json.slice(1)}`;
+
+export const lineageField = ({ epochs }: Database, after: string, lastSeq: number): string =>
+  `,"lineage":${JSON.stringify(epochs.lineage(after, lastSeq))}`;
 
 /** The next page of records, as JSON. */
 export function pullPage(
   database: Database,
   { user, cursorKey }: Account,
-  { cursor, marks, dismissedUpTo, upcomingAt, onlyNews }: Holding,
+  { cursor, marks, after, dismissedUpTo, upcomingAt, onlyNews }: Holding,
   mostRecords: number,
   now: Date,
 ): Buffer {
@@ -100,15 +111,17 @@ export function pullPage(
   // A restore redraws the first key and a change of role or department the second, so older cursors no longer match.
   const key = createHash('sha256').update(database.setting('cursorKey')).update(cursorKey).digest('hex').slice(0, 24);
   const given = readCursor(cursor, key, epochs);
-  const reset = !given || !marks.every((mark) => epochs.hasReached(mark));
+  const reset = !given || ![...marks, ...(after ? [after] : [])].every((mark) => epochs.hasReached(mark));
+  const isFollowed = seesAll && after !== undefined;
   const upcomingFrom = upcomingAt && addDays(upcomingAt.toISOString(), -DAYS_BACK);
   const beginning = seesAll ? { seq: store.lastSeq(), place: OUTSET, upcomingFrom } : { seq: 0 };
   const zone = findRow(store, 'Property', user.propertyId)?.timezone ?? 'UTC';
   const today = clockAt(now.toISOString(), zone).date;
 
-  const asSent = (json: string) => {
+  const asSent = ({ json, seq, place }: Position & { json: string }) => {
     if (!seesAll) return forDepartment(user, json, store, today);
-    return onlyNews ? withItsEvent(json, store) : json;
+    const sent = isFollowed ? numbered(json, place?.seq ?? seq) : json;
+    return onlyNews ? withItsEvent(sent, store, isFollowed) : sent;
   };
 
   const page = new ByteWriter();
@@ -124,13 +137,14 @@ export function pullPage(
     position = row;
     scanned.rows += 1;
     scanned.bytes += row.json.length;
-    const json = asSent(row.json);
+    const json = asSent(row);
     if (json) page.write(sent++ === 0 ? json : `,${json}`);
   }
   const heldFrom = more ? undefined : position.upcomingFrom;
   if (!more) position = { seq: position.seq, place: heldFrom ? OUTSET : undefined };
   const next = writeCursor(position, key, (seq = store.lastSeq()) => epochs.markAt(seq));
   page.write(`],"cursor":"${next}","more":${!!position.place || more},"reset":${reset}`);
+  if (isFollowed) page.write(lineageField(database, reset ? '' : after, store.lastSeq()));
   if (heldFrom) page.write(`,"heldFrom":"${heldFrom}"`);
   if (onlyNews) page.write(`,"mark":"${epochs.markAt(position.seq)}"`);
   const dismissed = dismissedUpTo === undefined ? undefined : database.dismissals.after(user.id, dismissedUpTo);

@@ -22,6 +22,7 @@ export function takeOverFromBackup(database: Database, now: Date): { numbersSkip
       for (let year = yearOf(takenAt - DAY_MS); year <= yearOf(now.getTime() + DAY_MS); year++)
         store.takeOrderNumber(year, numbersSkipped);
       store.retireOrderNumbers();
+      database.recovery(propertyId).begin(now);
       for (const eventId of store.eventIdsWithOrders())
         for (const record of outdateAfterRestore(store.ofEvent(eventId), context)) store.put(record);
     }

@@ -60,7 +60,8 @@ export async function openToServe(file: string, options: ServeOptions): Promise<
   if (restore) {
     console.log(
       'Restored from a backup. Everyone must sign in again, the orders of events that have not ended are outdated, ' +
-        `and order numbers skip ahead by ${restore.numbersSkipped}.`,
+        `and order numbers skip ahead by ${restore.numbersSkipped}.\n` +
+        'Devices offer what followed the backup under More > Recovery, once their users have signed in.',
     );
   }
   return database;

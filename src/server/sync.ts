@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { FORMAT } from '../rules/records/format';
 import { changesTo } from '../rules/records/inputs';
+import { mayBook } from '../rules/records/permissions';
 import type { Change, Save } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
 import { checkChanges } from '../rules/save/save';
@@ -13,7 +14,7 @@ import { readBody } from './access/request-body';
 import { commitOnce, writeChanges } from './commit';
 import type { Account } from './database/account-store';
 import { GroupCommit } from './database/group-commit';
-import { pullPage } from './pull';
+import { lineageField, pullPage } from './pull';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -30,7 +31,9 @@ const SAVE = z.object({
   typedUnder: z.optional(z.object({ currency: z.string(), timezone: z.string() })),
 });
 
-function readSave({ headers, body }: FastifyRequest): Save {
+const AFTER = z.object({ after: z.optional(z.string()) });
+
+export function readSave({ headers, body }: FastifyRequest): Save {
   // A client that names no format is not the app, or is 0.1.0's, and writes to the documented API.
   if (Number(headers['banquet-format']) < FORMAT)
     throw new Refusal('app_outdated', message('rules.server.appOutdated'));
@@ -44,10 +47,11 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
   const commits = new GroupCommit(database);
 
   app.get<{ Querystring: Record<string, string | string[] | undefined> }>('/sync', (request, reply) => {
-    const { since = '', saved = '', dismissed, upcoming, news } = request.query;
+    const { since = '', saved = '', after, dismissed, upcoming, news } = request.query;
     const holding = {
       cursor: String(since),
       marks: String(saved).split(',').filter(Boolean),
+      after: after?.toString(),
       dismissedUpTo: dismissed === undefined ? undefined : Number(dismissed) || 0,
       upcomingAt: upcoming === undefined ? undefined : now(),
       onlyNews: news !== undefined,
@@ -60,6 +64,9 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
     const session = sessionOf(request);
     const account = accountOf(database, session);
     const save = readSave(request);
+    const { after } = readBody(AFTER, request.body);
+    // The reply would replace records of which the device now has the only copy.
+    if (after && !database.epochs.hasReached(after)) throw new Refusal('went_back', message('recovery.wentBack'));
     // Hashing is slow and cannot be awaited inside a transaction, so it comes first.
     const hashes = database.outcomeOf(session.userId, save.saveId)
       ? []
@@ -69,15 +76,19 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
       const { user } = accountOf(database, session);
       return commitOnce(database, user, save, () => {
         if (hashes instanceof Refusal) throw hashes;
-        const writes = writeChanges(database, user, save.changes, now(), save.typedUnder);
+        const writes = writeChanges(database, user, save.changes, now(), { typedUnder: save.typedUnder });
         for (const { userId, hash } of hashes) database.accounts.setPassword(userId, hash, session.id);
         return writes;
       });
     });
     if (result instanceof Refusal) throw result;
-    void reply.header('Banquet-Mark', database.epochs.markAt(database.records(account.user.propertyId).lastSeq()));
+    const lastSeq = database.records(account.user.propertyId).lastSeq();
+    void reply.header('Banquet-Mark', database.epochs.markAt(lastSeq));
+    const lineage = after !== undefined && mayBook(account.user.role) ? lineageField(database, after, lastSeq) : '';
     const [records, partial] = [result.records.join(), result.partial ? ',"partial":true' : ''];
-    return reply.type(JSON_TYPE).send(`{"saveId":${JSON.stringify(save.saveId)},"records":[${records}]${partial}}`);
+    return reply
+      .type(JSON_TYPE)
+      .send(`{"saveId":${JSON.stringify(save.saveId)},"records":[${records}]${partial}${lineage}}`);
   });
 
   async function hashPasswords(request: FastifyRequest, { user, passwordHash }: Account, changes: Change[]) {

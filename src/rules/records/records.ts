@@ -19,6 +19,8 @@ interface Reversion {
   at: string;
   savedBy: string;
   reason: string;
+  /** If it was recovered after a loss: the owners of the definites that have been given its rooms since. */
+  rivalOwnerIds?: string[];
 }
 
 /** Where `movedBy` had put a block, until a save by someone who had not seen that moved it elsewhere. */
@@ -60,7 +62,7 @@ export interface FieldsOf {
   EventOrder: OrderFields;
   EventSchedule: ScheduleFields;
   Acknowledgement: { eventId: string; eventOrderId: string; department: Department; userId: string; at: string };
-  HistoryEntry: Recorded & { eventId: string; userId: string | null; at: string };
+  HistoryEntry: Recorded & { eventId: string; userId: string | null; at: string; recovered?: true };
 }
 
 export type Entity = keyof FieldsOf;

@@ -1,8 +1,8 @@
 import { message } from '../../words/message';
 import type { Writer } from '../records/declarations';
-import { ENTITIES, type WritableEntity } from '../records/entities';
+import { ENTITIES, isWritable, type WritableEntity } from '../records/entities';
 import { mayAcknowledge, mayAdminister, mayApprove, mayBook } from '../records/permissions';
-import type { Actor, Change } from '../records/records';
+import type { Actor, Change, Entity } from '../records/records';
 import { Refusal } from '../records/refusal';
 import type { Role } from '../records/vocabulary';
 import { hooksOf } from './hooks';
@@ -13,6 +13,10 @@ const WRITERS: Record<Writer | 'approvers', (role: Role) => boolean> = {
   approvers: mayApprove,
   operations: mayAcknowledge,
 };
+
+export function mayWrite(role: Role, entity: Entity): boolean {
+  return isWritable(entity) && WRITERS[ENTITIES[entity].writers](role);
+}
 
 export function authorize(actor: Actor, entity: WritableEntity, change: Change): void {
   const writers = hooksOf(entity).writersOf?.(change, actor) ?? ENTITIES[entity].writers;

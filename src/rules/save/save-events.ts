@@ -8,6 +8,7 @@ import { historyOf } from '../history/entries';
 import { type EventFile, eventFile, wholeSpan } from '../records/event-file';
 import { changesTo, type CheckedChange } from '../records/inputs';
 import type { Lock } from '../records/locks';
+import { findRow } from '../records/record-source';
 import { Refusal } from '../records/refusal';
 import { todayAt } from '../time/property-time';
 import { checkLineBlocks, followHeadCounts } from './save-lines';
@@ -25,6 +26,8 @@ export function settleEvents(saving: Saving, edits: readonly CheckedChange[]): v
   const waiting = new Set(events.filter(({ promoted }) => promoted).map(({ id }) => id));
   const eventEdits = changesTo(edits, 'Event');
   const quantitiesSet = new Set(edits.filter(({ fields }) => 'quantity' in fields).map(({ id }) => id));
+  // Recovered lines have followed their head count already.
+  for (const id of saving.context.recovered?.spokenFor ?? []) quantitiesSet.add(id);
 
   for (const { id, before } of events.sort((a, b) => Number(a.promoted) - Number(b.promoted))) {
     const edited = saving.file(id);
@@ -79,11 +82,18 @@ function findClashes(saving: Saving, id: string, waiting: Set<string>): Lock[] {
 
 function settleClashes(saving: Saving, id: string, before: EventFile, clashes: Lock[]): void {
   const reason = clashMessage(saving.after, clashes, saving.property.timezone);
-  if (before.event?.status === 'definite') throw new Refusal('venue_booked', reason);
-  const { now, actor } = saving.context;
+  const { now, actor, recovered } = saving.context;
+  if (recovered ? !recovered.givesWay : before.event?.status === 'definite') throw new Refusal('venue_booked', reason);
+  const rivalOwners = () =>
+    new Set(clashes.flatMap(({ holder }) => findRow(saving.after, 'Event', holder.id)?.ownerId ?? []));
   saving.patch('Event', id, {
     status: 'tentative',
-    reversion: { at: now, savedBy: actor.id, reason: ENGLISH.say(reason) },
+    reversion: {
+      at: now,
+      savedBy: actor.id,
+      reason: ENGLISH.say(reason),
+      ...(recovered && { rivalOwnerIds: [...rivalOwners()] }),
+    },
   });
   saving.log({ eventId: id, field: 'status', oldValue: 'definite', newValue: 'tentative' }, null);
   saving.clashes.push(...clashes);

@@ -32,6 +32,8 @@ export interface SaveContext {
   newId(): string;
   registry?: Registry;
   typedUnder?: TypedUnder;
+  /** For a save that gives back lost work: the records that it speaks for, and whether it yields a room that is taken. */
+  recovered?: { spokenFor: ReadonlySet<string>; givesWay: boolean };
 }
 
 export const missing = (entity: WritableEntity): Refusal =>
@@ -86,6 +88,12 @@ export class Saving {
   }
 
   log(entry: Omit<FieldsOf['HistoryEntry'], 'at' | 'userId'>, userId: string | null = this.context.actor.id): void {
-    this.write('HistoryEntry', this.context.newId(), { ...entry, userId, at: this.context.now });
+    const { now, recovered } = this.context;
+    this.write('HistoryEntry', this.context.newId(), {
+      ...entry,
+      userId,
+      at: now,
+      ...(recovered && { recovered: true }),
+    });
   }
 }

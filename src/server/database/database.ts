@@ -8,6 +8,7 @@ import { DismissalStore } from './dismissal-store';
 import { Epochs } from './epochs';
 import { PushStore } from './push-store';
 import { RecordStore } from './record-store';
+import { RecoveryStore } from './recovery-store';
 import { MIGRATIONS } from './schema';
 import { upgradeRecords } from './upgrade-records';
 
@@ -37,6 +38,10 @@ export class Database extends AnyRelease {
 
   records(propertyId: string): RecordStore {
     return new RecordStore(this, this.epochs, propertyId);
+  }
+
+  recovery(propertyId: string): RecoveryStore {
+    return new RecoveryStore(this, propertyId);
   }
 
   propertyIds(): string[] {

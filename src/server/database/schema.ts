@@ -128,5 +128,29 @@ export const MIGRATIONS = [
   -- A catalogue entry's name, whatever its case and spacing. The upgrade of the records fills it in.
   ALTER TABLE records ADD COLUMN name_key TEXT;
   CREATE INDEX entries_by_name ON records (property_id, entity, name_key) WHERE event_id = '';
+
+  -- Each record as an epoch left it, once a later one has changed it. A history that was lost parted at such a point.
+  CREATE TABLE former_records (
+    id TEXT NOT NULL,
+    seq INTEGER NOT NULL,
+    version INTEGER NOT NULL,
+    fields TEXT NOT NULL,
+    PRIMARY KEY (id, seq)
+  ) STRICT;
+  CREATE TRIGGER epochs_leave_records AFTER UPDATE OF seq ON records
+    WHEN old.entity <> 'EventSchedule' AND old.seq < (SELECT max(first_seq) FROM epochs)
+    BEGIN INSERT INTO former_records VALUES (old.id, old.seq, old.version, old.fields); END;
+
+  -- The version of a record in a lost history that a device has answered for, and the fields that it sent.
+  CREATE TABLE given_back (
+    id TEXT NOT NULL,
+    property_id TEXT NOT NULL,
+    lineage TEXT NOT NULL,
+    version INTEGER NOT NULL,
+    fields TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX given_back_by_record ON given_back (id);
+
+  CREATE TABLE recoveries (property_id TEXT PRIMARY KEY, begun_at TEXT, ended_seq INTEGER NOT NULL) STRICT;
   `,
 ];

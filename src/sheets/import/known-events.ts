@@ -87,6 +87,19 @@ class Register {
   }
 }
 
+/** Finds the hotel's events that an import of another event would match, or ask about. */
+export function matcherOf(events: Iterable<KnownEvent>): (other: Omit<KnownEvent, 'id'>) => string[] {
+  const register = new Register();
+  for (const event of events) register.add({ ...marksOf(event), id: event.id });
+  return (other) => {
+    const marks = marksOf(other);
+    const { reference, firstDate, name, looks } = marks;
+    const referenced = [`dated ${reference} ${firstDate}`, `named ${reference} ${name}`];
+    const found = [...referenced.flatMap((key) => register.under(key)), ...register.alike(marks, looks, '')];
+    return found.map(({ id }) => id);
+  };
+}
+
 export interface Sorted {
   fresh: Identified[];
   known: Identified[];
