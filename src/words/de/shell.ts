@@ -82,6 +82,7 @@ export const shell = translation('de', 'shell', {
   signIn: {
     action: 'Anmelden',
     busy: 'Anmeldung läuft…',
+    forgotten: 'Passwort vergessen? Ein Admin Ihres Hotels kann Ihnen ein neues geben.',
     ended: 'Ihre Anmeldung ist beendet. Melden Sie sich erneut an.',
     waiting_one:
       '{{name}} hat auf diesem Gerät {{count}} nicht gesendete Änderung, die auf die nächste Anmeldung wartet.',

@@ -76,6 +76,7 @@ export const shell = {
   signIn: {
     action: 'Sign in',
     busy: 'Signing in…',
+    forgotten: 'Forgotten your password? Ask your hotel’s admin, who can set a new one.',
     ended: 'Your sign-in has ended. Sign in again.',
     waiting_one: '{{name}} has {{count}} unsent change on this device, waiting for their next sign-in.',
     waiting_other: '{{name}} has {{count}} unsent changes on this device, waiting for their next sign-in.',

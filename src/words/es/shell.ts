@@ -80,6 +80,7 @@ export const shell = translation('es', 'shell', {
   signIn: {
     action: 'Iniciar sesión',
     busy: 'Iniciando sesión…',
+    forgotten: '¿Ha olvidado su contraseña? Pida a un administrador de su hotel que le asigne una nueva.',
     ended: 'Su sesión ha terminado. Iníciela de nuevo.',
     waiting_one: '{{name}} tiene {{count}} cambio sin enviar en este dispositivo, a la espera de su próxima sesión.',
     waiting_other: '{{name}} tiene {{count}} cambios sin enviar en este dispositivo, a la espera de su próxima sesión.',

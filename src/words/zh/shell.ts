@@ -71,6 +71,7 @@ export const shell = translation('zh', 'shell', {
   signIn: {
     action: '登录',
     busy: '正在登录…',
+    forgotten: '忘记密码？请联系酒店的管理员为您重设。',
     ended: '登录已结束。请重新登录。',
     waiting_other: '{{name}} 在此设备上有 {{count}} 项更改未发送，将在其下次登录时发送。',
     discard_other: '要放弃 {{name}} 未发送的 {{count}} 项更改吗？',
