@@ -6,7 +6,7 @@ import type { Row } from '../records/records';
 export type Line = Row<'EventMenuLine'> | Row<'EventRequirement'>;
 type Counted = Pick<BookedFile, 'event' | 'blocks'>;
 
-export const isOnConsumption = (line: Line): boolean => 'onConsumption' in line && !!line.onConsumption;
+export const isOnConsumption = (line: Line): boolean => 'onConsumption' in line && line.onConsumption;
 
 export const isPerPerson = (line: Line): boolean => 'perPerson' in line && !!line.perPerson;
 

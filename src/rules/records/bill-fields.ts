@@ -2,15 +2,7 @@
 import type { Category } from '../money/categories';
 import type { Bill, Rates } from '../money/rates';
 import type { LocalSpan } from '../time/property-time';
-import type { Values } from './inputs';
 import type { Signature } from './order-fields';
-
-declare module './records' {
-  interface FieldsOf {
-    Adjustment: Values<'Adjustment'> & { position: number };
-    FinalBill: FinalBillFields;
-  }
-}
 
 export interface BilledFunction extends LocalSpan {
   id: string;

@@ -1,4 +1,5 @@
 import type { LocalSpan, Span } from '../time/property-time';
+import type { FinalBillFields } from './bill-fields';
 import type { PresentValues } from './declared';
 import type { Values } from './inputs';
 import type { OrderFields } from './order-fields';
@@ -57,8 +58,10 @@ export interface FieldsOf {
   RequirementItem: Values<'RequirementItem'> & InProperty;
   Event: Required<Values<'Event'>> & InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
   VenueBlock: Values<'VenueBlock'> & LocalSpan & Positioned & Moves;
-  EventMenuLine: Values<'EventMenuLine'> & Pick<Values<'MenuItem'>, 'category'> & Positioned;
+  EventMenuLine: Values<'EventMenuLine'> & Pick<Values<'MenuItem'>, 'onConsumption' | 'category'> & Positioned;
   EventRequirement: Values<'EventRequirement'> & Positioned;
+  Adjustment: Values<'Adjustment'> & Positioned;
+  FinalBill: FinalBillFields;
   EventOrder: OrderFields;
   EventSchedule: ScheduleFields;
   Acknowledgement: { eventId: string; eventOrderId: string; department: Department; userId: string; at: string };

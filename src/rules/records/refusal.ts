@@ -15,6 +15,7 @@ export const HTTP_STATUS = {
   bad_transition: 409,
   own_order: 409,
   outdated: 409,
+  closed: 409,
   went_back: 412,
   too_large: 413,
   invalid: 422,

@@ -18,7 +18,7 @@ import type { Saving } from './saving';
 /** In the order in which a save calls them. */
 interface Hooks<E extends WritableEntity> {
   /** Who may make this change, if not the declared writers. */
-  writersOf?(change: Change, actor: Actor): Writer | 'approvers' | 'anyone' | undefined;
+  writersOf?(change: Change, actor: Actor): Writer | 'approvers' | 'reopeners' | 'anyone' | undefined;
   /** What a create is taken to have sent, unless it says otherwise. */
   presumed?(actor: Actor): Partial<Values<E>>;
   /** The sent fields as they are to be stored. */
@@ -89,7 +89,7 @@ const HOOKS: { [E in WritableEntity]: Hooks<E> } = {
   },
   Acknowledgement: { step: acknowledgeOrder },
   FinalBill: {
-    writersOf: ({ version }) => (version > 0 ? 'approvers' : undefined),
+    writersOf: ({ version }) => (version > 0 ? 'reopeners' : undefined),
     step: (saving, change) => (change.version === 0 ? closeEvent : reopenEvent)(saving, change),
   },
 };

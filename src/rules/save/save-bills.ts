@@ -14,8 +14,7 @@ import type { Saving } from './saving';
 
 function refuseIfBilled(saving: Saving, eventId: string): void {
   const file = saving.file(eventId);
-  if (currentBill(file))
-    throw new Refusal('bad_transition', message('bill.refused.billed', { name: file.event?.name ?? '' }));
+  if (currentBill(file)) throw new Refusal('closed', message('bill.refused.billed', { name: file.event?.name ?? '' }));
 }
 
 /** Runs before any change is applied. A field that is sent as it already stands changes nothing, and passes. */
