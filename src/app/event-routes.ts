@@ -3,6 +3,7 @@ import { formRoute } from './guards';
 
 export const bookingPage = () => import('./booking/booking-page').then((file) => file.BookingPage);
 const linesPage = () => import('./booking/lines/lines-page').then((file) => file.LinesPage);
+const paymentPage = () => import('./events/payments/payment-page').then((file) => file.PaymentPage);
 
 export const EVENT_SCREENS: Routes = [
   { path: '', loadComponent: () => import('./events/detail/event-page').then((file) => file.EventPage) },
@@ -16,6 +17,14 @@ export const EVENT_SCREENS: Routes = [
     () => import('./events/follow-up/follow-up-page').then((file) => file.FollowUpPage),
     'eventId',
   ),
+  {
+    path: 'payments',
+    loadComponent: () => import('./events/payments/payments-page').then((file) => file.PaymentsPage),
+  },
+  formRoute('payments/schedule', paymentPage, 'eventId'),
+  formRoute('payments/record', paymentPage, 'eventId'),
+  formRoute('payments/receive/:paymentId', paymentPage, 'paymentId'),
+  formRoute('payments/edit/:paymentId', paymentPage, 'paymentId'),
   formRoute('edit', bookingPage, 'eventId'),
   formRoute('menu', linesPage, 'eventId'),
   formRoute('requirements', linesPage, 'eventId'),

@@ -108,11 +108,29 @@ describe('a revised congress', () => {
     for (const seen of [order, await kitchen.all(), await setup.all()])
       expect(JSON.stringify(seen)).not.toContain('two other hotels');
     const snapshot = { ...order.snapshot, status: 'tentative' };
-    const quote = linesOf(quoteSheet(snapshot, { optionDate: '2027-02-01', today: '2027-01-05' }, english)).join('\n');
+    const terms = { optionDate: '2027-02-01', minimumSpend: null, payments: [], today: '2027-01-05' };
+    const quote = linesOf(quoteSheet(snapshot, terms, english)).join('\n');
     expect(quote).toMatch(
       /Option date Monday, 1 February 2027.*205 Working lunch buffet · 12:30 34.50 7,072.50.*Beetroot.*EUR\s71,033.50.*order 4471/s,
     );
-    expect(quote).not.toMatch(/two other hotels|Congress office|rounds|allergies|Kitchen|AV/);
+    expect(quote).not.toMatch(/two other hotels|Congress office|rounds|allergies|Kitchen|AV|Payment|Minimum/);
+  });
+
+  test('has its minimum, its payments and the balance on the quote, without their references', async () => {
+    const payments = [
+      { amount: '40000.00', dueDate: '2027-02-15', receivedDate: null, reference: '' },
+      { amount: '-0.05', dueDate: null, receivedDate: '2027-01-04', reference: '' },
+      { amount: '5000.00', dueDate: '2027-01-20', receivedDate: '2027-01-02', reference: 'Slow payer' },
+    ];
+    const terms = { optionDate: null, minimumSpend: '60000.00', payments, today: '2027-01-05' };
+    const quote = linesOf(quoteSheet((await sales.read(second)).snapshot, terms, english));
+    expect(quote.join()).toMatch(/Minimum spend,.*EUR\s60,000.00/);
+    expect(quote.slice(-4)).toEqual([
+      expect.stringMatching(/^Received Sat,? 2 Jan 2027 5,000.00$/),
+      expect.stringMatching(/^Refunded Mon,? 4 Jan 2027 -0.05$/),
+      'Balance 66,033.55',
+      expect.stringMatching(/^Due Mon,? 15 Feb 2027 40,000.00$/),
+    ]);
   });
 
   test('is counted once on the day sheet, beside other events and apart from what is in doubt', async () => {

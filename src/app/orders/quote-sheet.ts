@@ -1,10 +1,12 @@
 // The client's quote. It names each thing that it prints, so that no note meant for staff can slip in.
 import { isOption } from '../../rules/booking/event-status';
+import type { Payment } from '../../rules/booking/payments';
 import { datesOf } from '../../rules/orders/orders';
 import { workLines } from '../../rules/orders/snapshot';
 import type { OrderSnapshot } from '../../rules/records/order-fields';
 import { formatted } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
+import { paymentScheduleParts } from './payment-parts';
 import {
   byDay,
   chargesParts,
@@ -15,11 +17,19 @@ import {
   priceColumns,
   rentalOf,
 } from './schedule-parts';
-import { datesInWords, factsPart, type Sheet, type SheetPart } from './sheet';
+import { datesInWords, factsPart, section, type Sheet, type SheetPart, textPart } from './sheet';
+
+/** What a quote says that no order does. */
+interface Terms {
+  optionDate: string | null;
+  minimumSpend: string | null;
+  payments: readonly Payment[];
+  today: string;
+}
 
 export function quoteSheet(
   snapshot: OrderSnapshot,
-  { optionDate, today }: { optionDate: string | null; today: string },
+  { optionDate, minimumSpend, payments, today }: Terms,
   speaker: Speaker,
 ): Sheet {
   const { t, date, list } = speaker;
@@ -62,6 +72,11 @@ export function quoteSheet(
       ]),
       ...schedule,
       ...chargesParts(snapshot, speaker),
+      ...section(
+        t('terms.field.minimumSpend'),
+        textPart(minimumSpend ? t('payments.minimum', { amount: minimumSpend }) : ''),
+      ),
+      ...paymentScheduleParts(payments, snapshot.payable, speaker),
     ],
   };
 }

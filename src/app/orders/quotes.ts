@@ -21,7 +21,8 @@ export class Quotes {
     const [event, property] = [file?.event, hotel.property()];
     if (!file || !event || !property) throw new Refusal('missing', message('shell.notHeld.event'));
     const snapshot = snapshotOf(hotel.view().records, property, { ...file, event });
-    const dates = { optionDate: event.optionDate, today: hotel.today().date };
-    await shareSheet(quoteSheet(snapshot, dates, hotel.speaker()), hotel.speaker());
+    const { optionDate, minimumSpend } = event;
+    const terms = { optionDate, minimumSpend, payments: file.payments, today: hotel.today().date };
+    await shareSheet(quoteSheet(snapshot, terms, hotel.speaker()), hotel.speaker());
   }
 }

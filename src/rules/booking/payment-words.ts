@@ -3,7 +3,7 @@ import type { EventFile } from '../records/event-file';
 import { clockOf } from '../time/property-time';
 import { duePayments, isRefund, paymentDate, type PaymentValues } from './payments';
 
-export function paymentState(payment: PaymentValues): Message {
+export function paymentState(payment: Omit<PaymentValues, 'reference'>): Message {
   const [paid, due] = isRefund(payment) ? (['refunded', 'refundDue'] as const) : (['received', 'due'] as const);
   return message(`payments.row.${payment.receivedDate ? paid : due}`, { date: paymentDate(payment) });
 }

@@ -16,7 +16,8 @@ export interface DuePayment extends Pick<Payment, 'id' | 'amount'> {
 export const isRefund = ({ amount }: Pick<Payment, 'amount'>): boolean => amount.startsWith('-');
 
 /** The day on which the money moved, or else is to. */
-export const paymentDate = ({ receivedDate, dueDate }: PaymentValues): string => receivedDate ?? dueDate ?? '';
+export const paymentDate = ({ receivedDate, dueDate }: Pick<Payment, 'receivedDate' | 'dueDate'>): string =>
+  receivedDate ?? dueDate ?? '';
 
 /** What has been received comes first. */
 export const inDateOrder = (payments: readonly Payment[]): Payment[] =>
@@ -57,11 +58,11 @@ export function restOf(due: Pick<Payment, 'amount'>, amount: string): bigint {
 }
 
 /** A part becomes a row of its own, and the rest keeps the due row's id, so that nobody is reminded of it anew. */
-export function receiptChanges(due: Payment, receipt: Omit<PaymentValues, 'dueDate'>, part: Target): Change[] {
+export function receiptChanges(due: Payment, receipt: PaymentValues, part: Target): Change[] {
   const rest = restOf(due, receipt.amount);
   if (rest === 0n) return paymentChange(due, receipt);
   return [
     ...paymentChange(due, { amount: formatAmount(rest) }),
-    ...changeTo('Payment', part, { eventId: due.eventId, dueDate: due.dueDate, ...receipt }),
+    ...changeTo('Payment', part, { eventId: due.eventId, ...receipt }),
   ];
 }

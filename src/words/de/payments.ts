@@ -19,6 +19,8 @@ export const payments = translation('de', 'payments', {
     refunded: 'Erstattet am {{date, date}}',
   },
   action: {
+    add: 'Zahlung hinzufügen',
+    open: 'Zahlungen öffnen',
     schedule: 'Zahlung planen',
     record: 'Zahlung erfassen',
     receive: 'Als eingegangen buchen',
@@ -29,6 +31,7 @@ export const payments = translation('de', 'payments', {
   title: '{{action}}: {{name}}',
   form: {
     inPercent: 'In Prozent',
+    asAmount: 'Als Betrag',
     amountHint: 'Ein Betrag oder ein Anteil wie 30%.',
     share: '{{rate, percent}} von {{payable, money}} sind {{amount, money}}.',
     nothingPayable: 'Noch ist nichts zu zahlen. Geben Sie einen Betrag ein.',
@@ -56,6 +59,8 @@ export const payments = translation('de', 'payments', {
   },
   dueAfterEvent: '{{amount, money}} bleiben am {{date, date}} fällig, also nach der Veranstaltung.',
   schedule: 'Zahlungsplan',
+  minimum:
+    'Der Mindestumsatz für Speisen und Getränke beträgt {{amount, money}}, vor Servicezuschlag und hinzukommender Steuer. Ein Fehlbetrag wird als Raummiete berechnet.',
   export: {
     bills: 'Abrechnungen',
     eventDate: 'Veranstaltungsdatum',

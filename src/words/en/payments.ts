@@ -16,6 +16,8 @@ export const payments = {
     refunded: 'Refunded {{date, date}}',
   },
   action: {
+    add: 'Add payment',
+    open: 'Open payments',
     schedule: 'Schedule a payment',
     record: 'Record a payment',
     receive: 'Mark as received',
@@ -26,6 +28,7 @@ export const payments = {
   title: '{{action}}: {{name}}',
   form: {
     inPercent: 'As a percentage',
+    asAmount: 'As an amount',
     amountHint: 'An amount, or a share such as 30%.',
     share: '{{rate, percent}} of {{payable, money}} is {{amount, money}}.',
     nothingPayable: 'Nothing is payable yet, so enter an amount.',
@@ -52,6 +55,8 @@ export const payments = {
   },
   dueAfterEvent: '{{amount, money}} stays due on {{date, date}}, which is after the event.',
   schedule: 'Payment schedule',
+  minimum:
+    'The minimum spend on food and beverage is {{amount, money}}, before service charge and added tax. Any shortfall is billed as venue rental.',
   export: {
     bills: 'Bills',
     eventDate: 'Event date',

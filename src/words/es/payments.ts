@@ -18,6 +18,8 @@ export const payments = translation('es', 'payments', {
     refunded: 'Reembolsado el {{date, date}}',
   },
   action: {
+    add: 'Añadir pago',
+    open: 'Abrir pagos',
     schedule: 'Programar un pago',
     record: 'Registrar un pago',
     receive: 'Marcar como cobrado',
@@ -28,6 +30,7 @@ export const payments = translation('es', 'payments', {
   title: '{{action}}: {{name}}',
   form: {
     inPercent: 'Como porcentaje',
+    asAmount: 'Como importe',
     amountHint: 'Un importe, o una parte como 30%.',
     share: 'El {{rate, percent}} de {{payable, money}} es {{amount, money}}.',
     nothingPayable: 'Aún no hay nada que pagar; introduzca un importe.',
@@ -54,6 +57,8 @@ export const payments = translation('es', 'payments', {
   },
   dueAfterEvent: '{{amount, money}} siguen venciendo el {{date, date}}, después del evento.',
   schedule: 'Calendario de pagos',
+  minimum:
+    'El consumo mínimo en alimentos y bebidas es de {{amount, money}}, sin cargo por servicio ni impuestos añadidos. La diferencia se cobra como alquiler del salón.',
   export: {
     bills: 'Cuentas',
     eventDate: 'Fecha del evento',

@@ -18,6 +18,8 @@ export const payments = translation('zh', 'payments', {
     refunded: '{{date, date}} 已退款',
   },
   action: {
+    add: '添加款项',
+    open: '查看款项',
     schedule: '安排款项',
     record: '登记收款',
     receive: '标记为已收',
@@ -28,6 +30,7 @@ export const payments = translation('zh', 'payments', {
   title: '{{action}}：{{name}}',
   form: {
     inPercent: '按百分比',
+    asAmount: '按金额',
     amountHint: '金额，或如 30% 的比例。',
     share: '{{payable, money}} 的 {{rate, percent}} 为 {{amount, money}}。',
     nothingPayable: '目前没有应付金额，请输入具体金额。',
@@ -54,6 +57,7 @@ export const payments = translation('zh', 'payments', {
   },
   dueAfterEvent: '{{amount, money}} 仍于 {{date, date}} 到期，晚于活动日期。',
   schedule: '付款安排',
+  minimum: '餐饮最低消费为 {{amount, money}}（不含服务费及另加税费），不足部分按场地租金计收。',
   export: {
     bills: '账单',
     eventDate: '活动日期',

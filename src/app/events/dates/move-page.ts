@@ -3,6 +3,7 @@ import { clashesOf, clashMessage } from '../../../rules/booking/conflicts';
 import { isClosed } from '../../../rules/booking/event-status';
 import { blocksSeen } from '../../../rules/booking/left-behind';
 import { dateWarnings, firstDate, moveChanges, shiftedTo } from '../../../rules/booking/move';
+import { dueAfterEvent } from '../../../rules/booking/payment-words';
 import { changeTo } from '../../../rules/records/changes';
 import type { EventFile } from '../../../rules/records/event-file';
 import { sameValue } from '../../../rules/records/records';
@@ -94,7 +95,10 @@ export class MovePage extends FormScreen {
     const outcome = {
       ...shifted,
       clash: clashes.length > 0 ? clashMessage(records, clashes, zone) : '',
-      warnings: dateWarnings(records, event, shifted.blocks, { today: this.hotel.today(), zone }),
+      warnings: [
+        ...dateWarnings(records, event, shifted.blocks, { today: this.hotel.today(), zone }),
+        ...dueAfterEvent({ ...file, ...shifted }),
+      ],
       holdsRooms: !isClosed(event.status),
       outdatesOrder: !!currentOrderOf(file),
     };

@@ -14,6 +14,7 @@
         <app-event-schedule [event]="event" [file]="file" />
         <div>
           <app-event-revenue [event]="event" [file]="file" />
+          <app-event-payments [event]="event" [file]="file" />
           <app-event-orders [event]="event" [file]="file" />
           <div>
             <div class="heading">

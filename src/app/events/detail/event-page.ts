@@ -10,6 +10,7 @@ import { FollowUpRow } from '../follow-up/follow-up-row';
 import { EventActions } from './event-actions';
 import { EventMessages } from './event-messages';
 import { EventOrders } from './event-orders';
+import { EventPayments } from './event-payments';
 import { EventRevenue } from './event-revenue';
 import { EventSchedule } from './event-schedule';
 import { EventSummary } from './event-summary';
@@ -27,6 +28,7 @@ import { EventSummary } from './event-summary';
     EventSummary,
     EventSchedule,
     EventRevenue,
+    EventPayments,
     EventOrders,
   ],
   providers: [EventActions],
