@@ -3,7 +3,7 @@ import { changeTo, type FieldsToSend, type Target } from '../../rules/records/ch
 import type { Change } from '../../rules/records/records';
 import type { AnyField } from '../ui/field';
 
-type PartEntity = 'VenueBlock' | 'EventMenuLine' | 'EventRequirement';
+type PartEntity = 'VenueBlock' | 'EventMenuLine' | 'EventRequirement' | 'Adjustment';
 
 export interface Draft extends Target {
   fields: Record<string, AnyField>;
@@ -15,7 +15,7 @@ export const anyProblem = (fields: AnyField[]): boolean => fields.some((field) =
 const sameItems = <T>(a: readonly T[], b: readonly T[]): boolean =>
   a.length === b.length && a.every((item, index) => item === b[index]);
 
-/** An event's blocks or lines while they are being edited. Those that a colleague adds or removes come and go. */
+/** An event's blocks, lines or adjustments while they are being edited. Those that a colleague adds or removes come and go. */
 export class DraftList<D extends Draft, Held extends Target> {
   private readonly added;
   private readonly dropped = signal<readonly D[]>([]);

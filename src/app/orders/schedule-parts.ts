@@ -3,6 +3,8 @@ import { blockOf, headCounts, linesByTime } from '../../rules/booking/functions'
 import { hasGuarantee } from '../../rules/booking/guarantees';
 import type { WorkLine } from '../../rules/orders/snapshot';
 import type { FrozenBlock, OrderSnapshot } from '../../rules/records/order-fields';
+import type { LocalSpan } from '../../rules/time/property-time';
+import { message } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
 import { billLines } from '../ui/bill-lines';
 import { type CountReader, countsInWords } from '../ui/count-words';
@@ -45,10 +47,10 @@ export const paxFact = ({ pax, blocks }: OrderSnapshot, { t, number }: Speaker) 
 });
 
 /** Day by day and function by function, and then what belongs to the whole event. */
-export const byDay = (
-  { blocks }: OrderSnapshot,
+export const byDay = <Block extends LocalSpan>(
+  { blocks }: { blocks: readonly Block[] },
   { t, date }: Speaker,
-  partsOf: (block: FrozenBlock | undefined) => SheetPart[],
+  partsOf: (block: Block | undefined) => SheetPart[],
 ): SheetPart[] => [
   ...grouped(blocks, ({ localStart }) => localStart.slice(0, 10)).flatMap((day) =>
     section(date(day[0].localStart, 'full'), day.flatMap(partsOf)),
@@ -72,8 +74,12 @@ function aboutLine({ note, description, corrected }: WorkLine, { t }: Speaker): 
   };
 }
 
+/** The quantity of a line on consumption is only an estimate, and says so wherever it prints. */
+export const lineTitle = (line: { name: string; onConsumption?: boolean }, { list }: Speaker): string =>
+  line.onConsumption ? list([line.name, message('bill.estimate')], 'dots') : line.name;
+
 export const workRow = (line: WorkLine, timed: boolean, speaker: Speaker): SheetRow => ({
-  cells: [...(timed ? [speaker.time(line.time ?? '')] : []), speaker.number(line.quantity), line.name],
+  cells: [...(timed ? [speaker.time(line.time ?? '')] : []), speaker.number(line.quantity), lineTitle(line, speaker)],
   ...aboutLine(line, speaker),
 });
 

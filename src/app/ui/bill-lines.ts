@@ -13,6 +13,15 @@ export const CATEGORY_LABELS = {
 
 const line = (label: Words, amount: string): Fact => ({ label, value: formatted('amount', amount) });
 
+const levyLines = (bill: Bill, rates: Rates, currency: string): Fact[] => [
+  ...servicesByCategory(bill, rates, currency).map(({ rate, base, amount }) =>
+    line(message('shell.bill.service', { rate, base }), amount),
+  ),
+  ...bill.taxes.map(({ rate, base, amount }) =>
+    line(message(bill.taxIncluded ? 'shell.bill.includedTax' : 'shell.bill.tax', { rate, base }), amount),
+  ),
+];
+
 /** A price as an event, its order and its quote all set it out. `due` is the one figure to stress. */
 export function billLines(
   bill: Bill,
@@ -27,15 +36,16 @@ export function billLines(
       due: { label: total, note: message('shell.bill.beforeLevies'), amount: bill.total },
     };
   }
-  const lines = [
-    ...CATEGORIES.map(part),
-    line(total, bill.total),
-    ...servicesByCategory(bill, rates, currency).map(({ rate, base, amount }) =>
-      line(message('shell.bill.service', { rate, base }), amount),
-    ),
-    ...bill.taxes.map(({ rate, base, amount }) =>
-      line(message(bill.taxIncluded ? 'shell.bill.includedTax' : 'shell.bill.tax', { rate, base }), amount),
-    ),
-  ];
+  const lines = [...CATEGORIES.map(part), line(total, bill.total), ...levyLines(bill, rates, currency)];
   return { lines, due: { label: message('terms.field.payable'), note: '', amount: bill.payable } };
 }
+
+/** What leads to a final bill's payable. Its "other" holds adjustments as well as requirements. */
+export const finalBillLines = (bill: Bill & { rates: Rates | null; currency: string }): Fact[] => [
+  ...CATEGORIES.filter((category) => bill.net[category] !== '0.00').map((category) =>
+    line(message(`terms.category.${category}`), bill.net[category]),
+  ),
+  ...(bill.rates
+    ? [line(message('terms.field.total'), bill.total), ...levyLines(bill, bill.rates, bill.currency)]
+    : []),
+];

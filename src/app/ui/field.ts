@@ -125,7 +125,11 @@ export const listField = (rule: FieldRule<string[]>, given: Given<string[] | und
 
 export const flagField = (given: Given<boolean>) => new Field<boolean, boolean>(given, (value) => ({ value }));
 
-function numberField<T>(rule: FieldRule<T>, given: Given<string>, read: (typed: string) => Reading<unknown>): Field<T> {
+export function numberField<T>(
+  rule: FieldRule<T>,
+  given: Given<string>,
+  read: (typed: string) => Reading<unknown>,
+): Field<T> {
   return new Field(given, (typed) => {
     // An empty field takes the rule's default, if it has one.
     if (typed.trim() === '') {
@@ -143,7 +147,11 @@ export const countField = <T extends number | null>(rule: FieldRule<T>, given?: 
 // Some formats leave a thousand ungrouped.
 export const groupMarkOf = ({ number }: Speaker): string | undefined => /\P{Nd}/u.exec(number(1_000_000))?.[0];
 
-export function amountField(rule: FieldRule<string>, speaker: Speaker, given: Given<string | undefined> = '') {
+export function amountField<T extends string | null = string>(
+  rule: FieldRule<T>,
+  speaker: Speaker,
+  given: Given<string | null | undefined> = '',
+) {
   const groupMark = groupMarkOf(speaker);
   return numberField(rule, asText<string>(given, speaker.typedAmount), (typed) =>
     readAmount(typed, speaker.currency, groupMark),

@@ -2,10 +2,9 @@ import { underRates } from '../../../rules/booking/under-rates';
 import type { Rates } from '../../../rules/money/rates';
 import { changeTo } from '../../../rules/records/changes';
 import type { EventFile } from '../../../rules/records/event-file';
-import { LIMITS } from '../../../rules/records/limits';
 import type { RecordSource } from '../../../rules/records/record-source';
 import { message } from '../../../words/message';
-import type { SaveRequest } from '../../data/save-request';
+import { inSaves, type SaveRequest } from '../../data/save-request';
 
 /** One save, unless more lines change their category than a save holds. */
 export function ratesSaves(source: RecordSource, file: EventFile, rates: Rates | null): SaveRequest[] {
@@ -17,9 +16,5 @@ export function ratesSaves(source: RecordSource, file: EventFile, rates: Rates |
     ),
     ...changeTo('Event', event, { rates }),
   ];
-  return Array.from({ length: Math.ceil(changes.length / LIMITS.changes) }, (_, index) => ({
-    eventId: event.id,
-    title: message('events.rates.title', { name: event.name }),
-    changes: changes.slice(index * LIMITS.changes, (index + 1) * LIMITS.changes),
-  }));
+  return inSaves({ eventId: event.id, title: message('events.rates.title', { name: event.name }), changes });
 }
