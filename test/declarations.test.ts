@@ -185,7 +185,7 @@ test('no command is stored', async () => {
 
 test('what only the server makes cannot be saved', async () => {
   const made = entitiesThat(({ writers }) => writers === 'server' || writers === 'nobody');
-  expect(made).toEqual(['Dish', 'EventSchedule', 'HistoryEntry']);
+  expect(made).toEqual(['Dish', 'EventSchedule', 'RankNews', 'HistoryEntry']);
   for (const entity of made) expect(await admin.attempt(create(entity, {}))).toBe('422 invalid');
 });
 

@@ -2,6 +2,7 @@ import type { EventSummary } from '../../rules/overview/summary';
 import { LockIndex } from '../../rules/records/lock-index';
 import { type Lock, locksOf } from '../../rules/records/locks';
 import { NameIndex } from '../../rules/records/name-index';
+import type { Contender } from '../../rules/records/rank-fields';
 import { isWholeVenue, type RecordSource } from '../../rules/records/record-source';
 import type { Entity, Stored } from '../../rules/records/records';
 import type { Span } from '../../rules/time/property-time';
@@ -14,8 +15,8 @@ export class HeldRecords implements RecordSource {
   private readonly records = new Map<string, Stored>();
   private readonly locks = new LockIndex();
   private wholes: Stored[] = [];
-  /** Made when a catalogue is first saved to, since launch has no use for it. */
-  private index: NameIndex | undefined;
+  /** Each is made when first asked for, since launch needs at most the venues'. */
+  private readonly indexes = new Map<Entity, NameIndex>();
 
   holdSummaries(summaries: EventSummary[]): void {
     for (const summary of summaries) {
@@ -28,7 +29,7 @@ export class HeldRecords implements RecordSource {
     this.files.set(id, records);
     if (id === CATALOGUE) {
       this.wholes = records.filter(isWholeVenue);
-      this.index = undefined;
+      this.indexes.clear();
     }
     for (const record of records) this.records.set(record.id, record);
   }
@@ -53,16 +54,18 @@ export class HeldRecords implements RecordSource {
     return this.files.get(CATALOGUE)?.filter((record) => record.entity === entity) ?? [];
   }
 
-  private names(): NameIndex {
-    return (this.index ??= new NameIndex(this.files.get(CATALOGUE)));
+  private names(entity: Entity): NameIndex {
+    const index = this.indexes.get(entity) ?? new NameIndex(this.entries(entity));
+    this.indexes.set(entity, index);
+    return index;
   }
 
   countOf(entity: Entity): number {
-    return this.names().countOf(entity);
+    return this.names(entity).countOf(entity);
   }
 
   namesakes(entity: Entity, key: string): Stored[] {
-    return this.names().namesakes(entity, key);
+    return this.names(entity).namesakes(entity, key);
   }
 
   wholeVenues(): Stored[] {
@@ -71,6 +74,10 @@ export class HeldRecords implements RecordSource {
 
   hasEvents(): boolean {
     return [...this.summaries.values()].some(({ event }) => event);
+  }
+
+  contender(eventId: string): Contender | undefined {
+    return this.summaries.get(eventId)?.event;
   }
 
   locksStarting(venueId: string, window: Span): Lock[] {

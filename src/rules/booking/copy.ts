@@ -7,7 +7,7 @@ import { isTooLargeToSend, LIMITS } from '../records/limits';
 import { mayBook } from '../records/permissions';
 import { findRow, Overlay, type RecordSource } from '../records/record-source';
 import type { Change, Row } from '../records/records';
-import { addDays, type Today } from '../time/property-time';
+import { addDays, LAST_DATE, type Today } from '../time/property-time';
 import { atExpectedCounts } from './guarantees';
 import { dateWarnings, daysBetween } from './move';
 
@@ -87,8 +87,9 @@ export function copyWarnings(
   clock: { today: Today; zone: string },
 ): Message[][] {
   const withCopies = new Overlay(source);
+  const arriving = { createdAt: LAST_DATE, precedence: {} };
   const holds = copies.map(({ blocks, wanted }, index) => {
-    const hold = { ...event, id: `copy ${index}`, status: 'hold' as const, optionDate: null };
+    const hold = { ...event, id: `copy ${index}`, status: 'hold' as const, optionDate: null, ...arriving };
     if (wanted) {
       withCopies.put({ entity: 'Event', id: hold.id, version: 1, fields: hold });
       for (const block of blocks) {

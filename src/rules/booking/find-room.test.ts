@@ -19,6 +19,7 @@ const NOTHING = {
   wholeVenues: () => [],
   hasEvents: () => false,
   locksStarting: () => [],
+  contender: () => undefined,
 };
 const actor = { id: randomUUID(), propertyId: randomUUID(), role: 'admin', displayName: 'Ann', active: true };
 const context = { actor, now: '2027-01-05T12:00:00.000Z', newId: randomUUID };

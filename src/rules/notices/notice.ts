@@ -9,6 +9,10 @@ const KINDS = {
   reverted: { tab: 'events', concerns: mayBook },
   replaced: { tab: 'events', concerns: mayBook },
   expired: { tab: 'events', concerns: mayBook },
+  /** Another option waits behind the user's, a definite has its room, or it has become first. */
+  queued: { tab: 'events', concerns: mayBook },
+  taken: { tab: 'events', concerns: mayBook },
+  first: { tab: 'events', concerns: mayBook },
   submitted: { tab: 'approvals', concerns: mayApprove },
   rejected: { tab: 'approvals', concerns: mayBook },
   /** Outdated or cancelled while it awaited approval. */

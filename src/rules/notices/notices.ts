@@ -6,6 +6,7 @@ import type { Span } from '../time/property-time';
 import { eventNotices } from './event-notices';
 import type { Around, Notice } from './notice';
 import { orderNotices } from './order-notices';
+import { rankNotices } from './rank-notices';
 
 const canWait = ({ kind, forInformation = false }: Notice) => forInformation || kind === 'expired';
 
@@ -17,7 +18,10 @@ const NONE: readonly Notice[] = [];
 function noticesOf(me: Actor, summary: EventSummary, around: Around): readonly Notice[] {
   const { event, orders } = summary;
   const isAhead = ({ end }: Span) => end > around.today.start;
-  const ofEvent = event && isAhead(event) && mayBook(me.role) ? eventNotices(me.id, event, around) : NONE;
+  const ofEvent =
+    event && isAhead(event) && mayBook(me.role)
+      ? [...eventNotices(me.id, event, around), ...rankNotices(me.id, event, around)]
+      : NONE;
   // Nearly all of a hotel's orders are long over, and are passed by at a glance.
   const mayStand = (order: OrderBrief) => isAhead(order) || order.state === 'submitted' || order.present?.some(isAhead);
   return orders.some(mayStand) || (event && isAhead(event) && orders.length > 0)
@@ -26,7 +30,8 @@ function noticesOf(me: Actor, summary: EventSummary, around: Around): readonly N
 }
 
 /** These tell of other events, or name people and venues, and so can change while their own event does not. */
-const readsOthers = ({ event }: EventSummary): boolean => !!event?.reversion || !!event?.replacedMoves.length;
+const readsOthers = ({ event }: EventSummary): boolean =>
+  !!event?.reversion || !!event?.rankNews || !!event?.replacedMoves.length;
 
 /** What one user is to be told: for the badges, for a device's notifications and for the server's pushes alike. */
 export function noticesFor(

@@ -5,10 +5,12 @@ import { toHundredths, totalOf } from '../money/money';
 import { type DuePayment, duePayments } from '../booking/payments';
 import { type OrderBrief, orderBrief } from '../orders/order-brief';
 import { currentBill, type EventFile, wholeSpan } from '../records/event-file';
+import type { Contender } from '../records/rank-fields';
 import type { ReplacedMove, Row } from '../records/records';
 import type { Span, Times } from '../time/property-time';
 
 export type EventBrief = Span &
+  Contender &
   Pick<
     Row<'Event'>,
     'id' | 'name' | 'clientName' | 'reference' | 'typeId' | 'ownerId' | 'pax' | 'status' | 'optionDate' | 'reversion'
@@ -23,6 +25,7 @@ export type EventBrief = Span &
     firstBilledAt: string | null;
     duePayments: DuePayment[];
     followUp: { date: string; note: string } | null;
+    rankNews?: Row<'RankNews'>;
     searchText: string;
   };
 
@@ -78,6 +81,9 @@ export function summarize(id: string, file: EventFile): EventSummary {
     firstBilledAt: file.bills[0]?.createdAt ?? null,
     duePayments: duePayments(file),
     followUp: followUpDate ? { date: followUpDate, note: followUpNote } : null,
+    createdAt: file.event.createdAt,
+    precedence: file.event.precedence,
+    rankNews: file.rankNews,
     searchText: searchTextOf(file.event, file.orders),
   };
   return { id, event, orders };

@@ -109,8 +109,9 @@ export const ENTITIES = {
     commands: {
       seenBlocks: z.optional(is.listOf(z.object({ id: is.id, date: is.date }), LIMITS.blocks)),
       seenStatus: z.optional(is.oneOf(STORED_STATUSES)),
+      imported: z.optional(is.flag),
     },
-    initial: { reversion: null, rates: null },
+    initial: { reversion: null, precedence: {}, rates: null },
   },
   VenueBlock: {
     ...OF_BOOKING,
@@ -192,6 +193,7 @@ export const ENTITIES = {
     commands: { seen: z.optional(is.id) },
   },
   EventSchedule: { ...ABOUT_EVENT, readers: 'operations', writers: 'server', limits: [], frozen: [], fields: {} },
+  RankNews: { ...ABOUT_EVENT, readers: 'bookers', writers: 'server', limits: [], frozen: [], fields: {} },
   HistoryEntry: { ...ABOUT_EVENT, readers: 'bookers', writers: 'server', limits: [], frozen: [], fields: {} },
 } as const satisfies Record<Entity, EntityDeclaration>;
 

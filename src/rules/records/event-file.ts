@@ -16,6 +16,7 @@ export interface EventFile {
   acknowledgements: Row<'Acknowledgement'>[];
   /** What operations hold in place of the event and its blocks. */
   schedule?: Schedule;
+  rankNews?: Row<'RankNews'>;
 }
 
 export type BookedFile = EventFile & { event: Row<'Event'> };
@@ -44,6 +45,7 @@ export function eventFile(records: readonly Stored[]): EventFile {
     orders: rowsOf(records, 'EventOrder').sort((a, b) => a.revision - b.revision),
     acknowledgements: rowsOf(records, 'Acknowledgement'),
     schedule: rowsOf(records, 'EventSchedule')[0]?.schedule ?? undefined,
+    rankNews: rowsOf(records, 'RankNews')[0],
   };
 }
 

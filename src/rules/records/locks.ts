@@ -19,7 +19,7 @@ export interface Lock extends Span {
   status: StoredStatus;
 }
 
-export type LockSource = Pick<RecordSource, 'get' | 'namesakes' | 'wholeVenues' | 'locksStarting'>;
+export type LockSource = Pick<RecordSource, 'get' | 'namesakes' | 'wholeVenues' | 'locksStarting' | 'contender'>;
 
 // 30 hours by the clock, and room for any clock change in between.
 export const LONGEST_BLOCK_MINUTES = 34 * 60;

@@ -3,6 +3,7 @@ import { type EventFile, eventFile } from './event-file';
 import { LockIndex } from './lock-index';
 import { type Lock, locksOf } from './locks';
 import { NameIndex } from './name-index';
+import type { Contender } from './rank-fields';
 import { type Entity, eventIdOf, type Row, rowOf, type Stored } from './records';
 
 /** One property's records, as the rules read them: from SQLite on the server, from memory on a device. */
@@ -20,6 +21,8 @@ export interface RecordSource {
   hasEvents(): boolean;
   /** At least the lock of every live block in the venue that starts within the window. Ask through `locksOn`. */
   locksStarting(venueId: string, window: Span): Lock[];
+  /** Of any event that has a lock, even if its records are not at hand. */
+  contender(eventId: string): Contender | undefined;
 }
 
 export function findRow<E extends Entity>(
@@ -140,6 +143,10 @@ export class Overlay implements RecordSource {
 
   hasEvents(): boolean {
     return this.events.size > 0 || this.base.hasEvents();
+  }
+
+  contender(eventId: string): Contender | undefined {
+    return this.events.has(eventId) ? this.changedFile(eventId).event : this.base.contender(eventId);
   }
 
   locksStarting(venueId: string, window: Span): Lock[] {

@@ -3,6 +3,7 @@ import type { FinalBillFields } from './bill-fields';
 import type { PresentValues } from './declared';
 import type { Values } from './inputs';
 import type { OrderFields } from './order-fields';
+import type { Precedence, RankNews } from './rank-fields';
 import type { ScheduleFields } from './schedule-fields';
 import type { Department } from './vocabulary';
 
@@ -56,7 +57,9 @@ export interface FieldsOf {
   /** Is never stored on the server, which makes it from the menu item for operations. */
   Dish: PresentValues<'MenuItem'>;
   RequirementItem: Values<'RequirementItem'> & InProperty;
-  Event: Required<Values<'Event'>> & InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
+  Event: Required<Values<'Event'>> &
+    Precedence &
+    InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
   VenueBlock: Values<'VenueBlock'> & LocalSpan & Positioned & Moves;
   EventMenuLine: Values<'EventMenuLine'> & Pick<Values<'MenuItem'>, 'onConsumption' | 'category'> & Positioned;
   EventRequirement: Values<'EventRequirement'> & Positioned;
@@ -64,6 +67,7 @@ export interface FieldsOf {
   FinalBill: FinalBillFields;
   EventOrder: OrderFields;
   EventSchedule: ScheduleFields;
+  RankNews: RankNews;
   Acknowledgement: { eventId: string; eventOrderId: string; department: Department; userId: string; at: string };
   HistoryEntry: Recorded & { eventId: string; userId: string | null; at: string; recovered?: true };
 }

@@ -11,7 +11,7 @@ import { nameKey } from '../records/twins';
 import { addDays, clockAt, LAST_DATE } from '../time/property-time';
 import type { Saving } from './saving';
 
-const stillToCome = (now: string) => ({ start: now, end: addDays(LAST_DATE, 2) });
+export const stillToCome = (now: string) => ({ start: now, end: addDays(LAST_DATE, 2) });
 
 type Named = Pick<Row<'Venue'>, 'id' | 'name' | 'active'>;
 
@@ -57,7 +57,7 @@ export function partsProblem(
   return whole && message('rules.parts.nested', { part: name, whole: whole.name });
 }
 
-const redivided = ({ before, after }: Saving): Row<'Venue'>[] =>
+export const redivided = ({ before, after }: Saving): Row<'Venue'>[] =>
   rowsOf(after.writtenOutsideEvents(), 'Venue').filter(
     ({ id, partIds }) => !sameValue(partIds, findRow(before, 'Venue', id)?.partIds ?? []),
   );

@@ -12,6 +12,7 @@ import { checkTypedUnder, checkUnique } from './save-admin';
 import { checkNotBilled } from './save-bills';
 import { settleEvents } from './save-events';
 import { checkChangeCount, checkLimits } from './save-limits';
+import { settleRanks } from './save-ranks';
 import { writeRecord } from './save-record';
 import { schedulesAfter } from './save-schedules';
 import { missing, type SaveContext, Saving } from './saving';
@@ -59,11 +60,16 @@ export function applySave(source: RecordSource, changes: readonly Change[], cont
   }
   settleEvents(saving, edits);
   for (const entity of WRITABLE) hooksOf(entity).checkSettled?.(saving);
+  const rankNews = settleRanks(saving, edits);
   for (const change of checked.filter(isStep)) applyChange(saving, change);
 
   // Only the server, which has the registry, serves operations.
   const schedules = context.registry ? schedulesAfter(saving) : [];
-  return { writes: [...saving.after.written.values(), ...schedules], notes: saving.notes, clashes: saving.clashes };
+  return {
+    writes: [...saving.after.written.values(), ...schedules, ...rankNews],
+    notes: saving.notes,
+    clashes: saving.clashes,
+  };
 }
 
 function applyChange(saving: Saving, change: CheckedChange): void {

@@ -2,7 +2,8 @@ import { entitiesThat } from '../../rules/records/entities';
 import { deferred, frozenFields, isDeferred } from '../../rules/records/frozen';
 import { blockLock, type Lock } from '../../rules/records/locks';
 import { nameKeyOf } from '../../rules/records/name-index';
-import type { RecordSource } from '../../rules/records/record-source';
+import type { Contender } from '../../rules/records/rank-fields';
+import { findRow, type RecordSource } from '../../rules/records/record-source';
 import { type Entity, eventIdOf, type Stored } from '../../rules/records/records';
 import type { Registry } from '../../rules/save/saving';
 import type { Span } from '../../rules/time/property-time';
@@ -166,6 +167,10 @@ export class RecordStore implements RecordSource, Registry {
       )
       .all(this.propertyId, venueId, window.start, window.end)
       .map((row) => blockLock(row, row));
+  }
+
+  contender(eventId: string): Contender | undefined {
+    return findRow(this, 'Event', eventId);
   }
 
   /** Reads one record at a time, and lets the caller write in between. */

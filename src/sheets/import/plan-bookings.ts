@@ -95,7 +95,7 @@ function detailsOf({ records }: Planning, { writes }: Outcome): Words[] {
 
 function planEvent(planning: Planning, booking: Identified, fields: FieldsToSend<'Event'>): void {
   const { row, id, cells } = booking;
-  const changes = [...changeTo('Event', { id, version: 0 }, fields), ...blocksOf(booking)];
+  const changes = [...changeTo('Event', { id, version: 0 }, { ...fields, imported: true }), ...blocksOf(booking)];
   const outcome = planning.rehearse(changes);
   if (outcome instanceof Refusal) return planning.refuse(row, undefined, outcome.problem);
   if (outcome.clashes.length > 0) {

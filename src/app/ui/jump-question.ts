@@ -1,0 +1,29 @@
+import { inject, Injectable } from '@angular/core';
+import { optionsJumped } from '../../rules/booking/jumping';
+import type { Proposal } from '../../rules/booking/precedence';
+import { message } from '../../words/message';
+import { Connection } from '../data/connection';
+import { Hotel } from '../data/hotel';
+import { Dialogs } from './dialogs';
+
+/** Asked wherever an event can be made definite. */
+@Injectable({ providedIn: 'root' })
+export class JumpQuestion {
+  private readonly connection = inject(Connection);
+  private readonly hotel = inject(Hotel);
+  private readonly dialogs = inject(Dialogs);
+
+  /** True without asking, unless saving would make the event definite over an option that is ahead of it. */
+  async allows(proposal: Proposal): Promise<boolean> {
+    // Just after launch, only this week's events are in memory.
+    await this.connection.store.loadAll();
+    const options = optionsJumped(this.hotel.view().records, proposal, this.hotel.zone());
+    if (options.length === 0) return true;
+    return this.dialogs.confirm({
+      header: message('ranks.jump.header', { count: options.length }),
+      message: message('ranks.jump.message', { options }),
+      confirm: message('ranks.jump.confirm'),
+      decline: message('ranks.jump.decline'),
+    });
+  }
+}
