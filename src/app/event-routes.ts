@@ -10,6 +10,7 @@ export const EVENT_SCREENS: Routes = [
   { path: 'history', loadComponent: () => import('./events/history/history-page').then((file) => file.HistoryPage) },
   formRoute('move', () => import('./events/dates/move-page').then((file) => file.MovePage), 'eventId'),
   formRoute('copy', () => import('./events/dates/copy-page').then((file) => file.CopyPage), 'eventId'),
+  formRoute('counts', () => import('./events/counts/counts-page').then((file) => file.CountsPage), 'eventId'),
   formRoute('rates', () => import('./events/rates/rates-page').then((file) => file.RatesPage), 'eventId'),
   { path: 'client', loadComponent: () => import('./events/client-page').then((file) => file.ClientPage) },
   formRoute(

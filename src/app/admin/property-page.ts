@@ -4,6 +4,7 @@ import { changeTo } from '../../rules/records/changes';
 import { INPUTS } from '../../rules/records/inputs';
 import { zoneName, zoneNames } from '../../rules/time/property-time';
 import { message } from '../../words/message';
+import { Disclosure } from '../booking/disclosure';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
@@ -11,14 +12,14 @@ import { RatesDraft } from '../events/rates/rates-draft';
 import { RatesEditor } from '../events/rates/rates-editor';
 import { UnratedEvents } from '../events/rates/unrated-events';
 import { UnratedList } from '../events/rates/unrated-list';
-import { type AnyField, fieldsToSend, textField } from '../ui/field';
+import { type AnyField, countField, fieldsToSend, percentField, textField } from '../ui/field';
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
 
 @Component({
   selector: 'app-property-page',
-  imports: [FormPage, FieldInput, RatesEditor, UnratedList],
+  imports: [FormPage, Disclosure, FieldInput, RatesEditor, UnratedList],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-form-page [heading]="words.t(unnamed ? 'events.property.setUp' : 'terms.entity.Property')" [screen]="this">
@@ -42,6 +43,26 @@ import { FormScreen } from '../ui/form-screen';
       />
       <p class="message">{{ words.t(fixed() ? 'events.property.fixed' : 'events.property.willBeFixed') }}</p>
       @if (!unnamed) {
+        <app-disclosure
+          #more
+          [label]="words.t('counts.property.heading')"
+          [fields]="guaranteeFields"
+          [filled]="usesGuarantees()"
+        />
+        @if (more.open()) {
+          <app-field
+            kind="count"
+            [label]="words.t('terms.field.guaranteeDays')"
+            [hint]="words.t('counts.property.daysHint')"
+            [field]="guarantees.guaranteeDays"
+          />
+          <app-field
+            kind="amount"
+            [label]="words.t('terms.field.oversetPercent')"
+            [hint]="words.t('counts.property.oversetHint')"
+            [field]="guarantees.oversetPercent"
+          />
+        }
         <app-rates-editor [draft]="rates" [hint]="words.t('events.rates.hotelHint')" />
       }
       @if (turningOn()) {
@@ -82,6 +103,15 @@ export class PropertyPage extends FormScreen {
     currency: textField(INPUTS.Property.currency, () => this.start()?.currency),
     timezone: textField(INPUTS.Property.timezone, () => this.start()?.timezone),
   };
+  protected readonly guarantees = {
+    guaranteeDays: countField(INPUTS.Property.guaranteeDays, () => this.hotel.property()?.guaranteeDays),
+    oversetPercent: percentField(INPUTS.Property.oversetPercent, this.words.speaker(), () => {
+      const percent = this.hotel.property()?.oversetPercent ?? '0';
+      return percent === '0' ? '' : percent;
+    }),
+  };
+  protected readonly guaranteeFields = Object.values(this.guarantees);
+  protected readonly usesGuarantees = computed(() => this.guaranteeFields.some((field) => field.typed() !== ''));
   protected readonly rates = new RatesDraft(() => this.hotel.property()?.rates, this.words.speaker());
   protected readonly turningOn = computed(() => !this.hotel.property()?.rates && this.rates.charged.typed());
   protected readonly unrated = new UnratedEvents(this.turningOn);
@@ -119,12 +149,16 @@ export class PropertyPage extends FormScreen {
   }
 
   protected fields(): AnyField[] {
-    return [...Object.values(this.inputs()), ...this.rates.fields()];
+    return [...Object.values(this.inputs()), ...this.guaranteeFields, ...this.rates.fields()];
   }
 
   protected save(): Promise<unknown> {
     const rates = this.rates.value();
-    const fields = { ...fieldsToSend(this.inputs(), this.unnamed), ...(this.rates.changed() && { rates }) };
+    const fields = {
+      ...fieldsToSend(this.inputs(), this.unnamed),
+      ...fieldsToSend(this.guarantees, false),
+      ...(this.rates.changed() && { rates }),
+    };
     const changes = this.held ? changeTo('Property', this.held, fields) : [];
     const ofEvents = rates && this.turningOn() ? this.unrated.saves(rates) : [];
     return this.connection.save({ title: message('events.property.title'), changes }, ...ofEvents);

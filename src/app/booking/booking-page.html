@@ -16,7 +16,12 @@
     <app-client-field [name]="form.clientName" [contact]="form.clientNote" />
     <div class="pair">
       <app-field kind="select" [label]="words.t('terms.field.typeId')" [field]="form.typeId" [choices]="types()" />
-      <app-field kind="count" [label]="words.t('terms.field.pax')" [field]="form.pax" />
+      <app-field
+        kind="count"
+        [label]="words.t('terms.field.pax')"
+        [field]="form.pax"
+        [hint]="draft.schedule.paxHint()"
+      />
     </div>
     @if (draft.statusIsOpen()) {
       <app-field kind="segments" [label]="words.t('terms.field.status')" [field]="form.status" [choices]="statuses" />

@@ -35,7 +35,7 @@ export class SaveNotes {
     const { event, blocks, menu, requirements } = eventFile(this.hotel.recordsOf(eventId) ?? []);
     return [
       event?.pax,
-      blocks.map(({ localStart, localEnd, pax }) => [localStart, localEnd, pax]),
+      blocks.map(({ localStart, localEnd, pax, guaranteed }) => [localStart, localEnd, pax, guaranteed]),
       [...menu, ...requirements].map(({ quantity, time }) => [quantity, time]),
     ];
   }

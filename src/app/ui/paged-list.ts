@@ -13,9 +13,6 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { Language } from '../data/language';
 import { WhenSeen } from './when-seen';
 
-const FIRST_ROWS = 10;
-const MORE_ROWS = 20;
-
 /** Draws a screenful of a long list, and more as its end comes into sight. */
 @Component({
   selector: 'app-paged-list',
@@ -44,11 +41,13 @@ export class PagedList<Item> {
   readonly items = input.required<readonly Item[]>();
   /** The list starts short again whenever this changes, as it does for a new search. */
   readonly query = input<unknown>();
+  /** How many make a screenful. Twice as many are added at a time. */
+  readonly firstRows = input(10);
   /** Names an item's group, which gets a divider where it starts. */
   readonly groupOf = input<(item: Item) => string>(() => '');
 
   protected readonly row = contentChild.required(TemplateRef);
-  private readonly limit = linkedSignal({ source: this.query, computation: () => FIRST_ROWS });
+  private readonly limit = linkedSignal({ source: this.query, computation: () => this.firstRows() });
   protected readonly shown = computed(() => this.items().slice(0, this.limit()));
   protected readonly dividers = computed(() =>
     this.shown()
@@ -57,6 +56,6 @@ export class PagedList<Item> {
   );
 
   protected showMore(): void {
-    this.limit.update((limit) => limit + MORE_ROWS);
+    this.limit.update((limit) => limit + 2 * this.firstRows());
   }
 }

@@ -70,7 +70,7 @@ export function bookingWarnings(source: RecordSource, booking: Booking, zone: st
   ]);
 }
 
-function overCapacity(
+export function overCapacity(
   source: RecordSource,
   { venueId, setupStyle }: Booking['blocks'][number],
   pax: number,

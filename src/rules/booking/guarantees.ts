@@ -1,10 +1,10 @@
 // The number that the client commits to for a function, and the places that the hotel sets above it.
 import { type Message, message } from '../../words/message';
-import type { EventFile } from '../records/event-file';
+import { type EventFile, wholeSpan } from '../records/event-file';
 import { LIMITS } from '../records/limits';
 import { nameOf, type RecordSource } from '../records/record-source';
 import type { FieldsOf, Row } from '../records/records';
-import { addDays, clockOf, weekdayOf } from '../time/property-time';
+import { addDays, clockOf, type Today, weekdayOf } from '../time/property-time';
 import { blockOf, countedBy, expectedCount, headCount } from './functions';
 
 const SATURDAY = 5;
@@ -34,6 +34,20 @@ export function guaranteeDueOn(
     if (weekdayOf(date) < SATURDAY) left--;
   }
   return date;
+}
+
+/** The same for an event's own screens, which stop asking once it is over. */
+export function guaranteeDueIn(
+  file: EventFile,
+  property: FieldsOf['Property'] | undefined,
+  today: Today,
+): string | undefined {
+  const { event, blocks } = file;
+  if (!event || !property || wholeSpan(blocks).end <= today.start) return undefined;
+  return guaranteeDueOn(
+    { status: event.status, awaitsGuarantee: awaitingGuarantee(file).length > 0, blocks },
+    property,
+  );
 }
 
 /** What the hotel would set for. Null without a guarantee, or if the hotel has no percentage. */

@@ -17,6 +17,7 @@ import {
   type Today,
 } from '../time/property-time';
 import { bookingWarnings } from './conflicts';
+import { hasGuarantee } from './guarantees';
 import { bookingSlips } from './slips';
 
 type Block = Row<'VenueBlock'>;
@@ -58,10 +59,11 @@ export function shiftedTo(blocks: readonly Block[], date: string, zone: string):
 }
 
 /** One save. It sends only times, so a colleague's change of room stands. */
-export const moveChanges = (shifted: readonly Block[]): Change[] =>
+export const moveChanges = (shifted: readonly Block[], { clearGuarantees = false } = {}): Change[] =>
   shifted.flatMap((block) => {
     const { start, end, localStart, localEnd } = block;
-    return changeTo('VenueBlock', block, { start, end, localStart, localEnd });
+    const cleared = clearGuarantees && hasGuarantee(block) && { guaranteed: null };
+    return changeTo('VenueBlock', block, { start, end, localStart, localEnd, ...cleared });
   });
 
 /** What new dates would bring that does not stop a save: second options, short turnarounds and likely slips. */

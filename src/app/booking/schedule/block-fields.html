@@ -1,4 +1,5 @@
 @let fields = block().fields;
+@let guaranteed = block().guaranteed();
 <ng-template #identity>
   <div class="pair">
     <app-field [label]="words.t('terms.field.functionName')" [field]="fields.name" />
@@ -6,7 +7,7 @@
       kind="count"
       [label]="words.t('terms.field.functionPax')"
       [field]="fields.pax"
-      [hint]="words.t('forms.block.paxHint')"
+      [hint]="guaranteed ? words.t('counts.overrides', { figure: guaranteed }) : words.t('forms.block.paxHint')"
     />
   </div>
 </ng-template>

@@ -51,12 +51,13 @@ export class BlockRow {
   protected readonly about = computed(() => {
     const block = this.block();
     const [when, pax, lines] = [block.when(), block.pax(), this.schedule().lines.of(block.id).length];
+    const [guaranteed, expected] = [block.guaranteed(), pax === null ? '' : this.words.t('terms.pax', { count: pax })];
     return this.words.list(
       [
         when ? this.words.hours(when) : '',
         block.name() && block.venueName(),
         block.fields.setupStyle.typed().trim(),
-        pax === null ? '' : this.words.t('terms.pax', { count: pax }),
+        guaranteed === null ? expected : this.words.t('counts.guaranteedFigure', { figure: guaranteed }),
         lines === 0 ? '' : this.words.t('forms.schedule.lines', { count: lines }),
       ],
       'dots',

@@ -4,7 +4,7 @@ import type { EventFile } from '../../../rules/records/event-file';
 import type { Change } from '../../../rules/records/records';
 import type { StoredStatus } from '../../../rules/records/vocabulary';
 import { addDays } from '../../../rules/time/property-time';
-import { type Message, message } from '../../../words/message';
+import { type Message, message, type Words } from '../../../words/message';
 import type { Hotel } from '../../data/hotel';
 import type { AnyField } from '../../ui/field';
 import { anyProblem, DraftList } from '../draft-list';
@@ -35,6 +35,15 @@ export class ScheduleDraft {
   readonly open = signal<BlockDraft | undefined>(undefined);
   readonly several = computed((): boolean => this.blocks.drafts().length > 1);
   readonly placements = computed(() => this.blocks.drafts().flatMap((block) => block.placement() ?? []));
+  /** Says why the event's pax may not be the head count. */
+  readonly paxHint = computed((): Words => {
+    const figure = this.blocks
+      .drafts()
+      .find((block) => block.guaranteed() !== null)
+      ?.guaranteed();
+    if (!figure) return '';
+    return this.several() ? message('counts.overridesSome') : message('counts.overrides', { figure });
+  });
 
   constructor(
     readonly event: Signal<TypedEvent>,

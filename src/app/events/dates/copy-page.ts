@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { copyChanges, copyProblem, deactivatedIn, type Original } from '../../../rules/booking/copy';
 import { isClosed } from '../../../rules/booking/event-status';
+import { atExpectedCounts } from '../../../rules/booking/guarantees';
 import { firstDate } from '../../../rules/booking/move';
 import { underRates } from '../../../rules/booking/under-rates';
 import { billOf } from '../../../rules/money/rates';
@@ -47,7 +48,7 @@ export class CopyPage extends FormScreen {
 
   private readonly original = computed(() => {
     const file = this.routed.file();
-    return file.event && { ...file, event: file.event };
+    return file.event && atExpectedCounts({ ...file, event: file.event });
   });
 
   protected readonly obstacle = computed(() => {

@@ -1,6 +1,7 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { clashesOf, clashMessage } from '../../../rules/booking/conflicts';
 import { isClosed } from '../../../rules/booking/event-status';
+import { hasGuarantee } from '../../../rules/booking/guarantees';
 import { blocksSeen } from '../../../rules/booking/left-behind';
 import { dateWarnings, firstDate, moveChanges, shiftedTo } from '../../../rules/booking/move';
 import { dueAfterEvent } from '../../../rules/booking/payment-words';
@@ -14,7 +15,7 @@ import { closedCaution, currentOrderOf, REDATING_QUESTION, statusOf } from '../.
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
-import { type AnyField, requiredField } from '../../ui/field';
+import { type AnyField, flagField, requiredField } from '../../ui/field';
 import { FieldInput } from '../../ui/field-input';
 import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
@@ -37,6 +38,14 @@ const placesOf = ({ blocks }: EventFile) =>
         <h2>{{ hotel.nameOf(routed.id) }}</h2>
       </div>
       <app-field kind="date" [label]="words.t('events.move.date')" [hint]="move.hint" [field]="date" />
+      @if (guaranteed()) {
+        <app-field
+          kind="flag"
+          [label]="words.t('counts.clear.action')"
+          [hint]="words.t('counts.clear.hint')"
+          [field]="clearGuarantees"
+        />
+      }
       @if (move.closed; as caution) {
         <p class="message caution" role="status">{{ words.say(caution) }}</p>
       }
@@ -62,6 +71,8 @@ export class MovePage extends FormScreen {
   readonly back = this.routed.url;
 
   protected readonly date = requiredField(firstDate(this.opened.blocks));
+  protected readonly guaranteed = computed(() => this.routed.file().blocks.some(hasGuarantee));
+  protected readonly clearGuarantees = flagField(false);
 
   protected readonly preview = previewUntil(
     () => this.attempt.busy() || this.saved,
@@ -106,7 +117,7 @@ export class MovePage extends FormScreen {
   }
 
   protected fields(): AnyField[] {
-    return [this.date];
+    return [this.date, this.clearGuarantees];
   }
 
   protected override async mayProceed(): Promise<boolean> {
@@ -120,12 +131,12 @@ export class MovePage extends FormScreen {
     const [eventId, to] = [this.routed.id, this.date.typed()];
     const { event, blocks } = this.routed.file();
     const seen = event ? changeTo('Event', event, { seenBlocks: blocksSeen(blocks) }) : [];
-    await this.connection.save({
+    const notes = await this.connection.save({
       eventId,
       title: message('events.move.title', { name: this.hotel.nameOf(eventId), date: to }),
-      changes: [...seen, ...moveChanges(outcome?.blocks ?? [])],
+      changes: [...seen, ...moveChanges(outcome?.blocks ?? [], { clearGuarantees: this.clearGuarantees.typed() })],
     });
     const { file } = this.routed;
-    this.saveNotes.tell(eventId, [message('events.move.done', { from, to })], () => firstDate(file().blocks));
+    this.saveNotes.tell(eventId, [message('events.move.done', { from, to }), ...notes], () => firstDate(file().blocks));
   }
 }

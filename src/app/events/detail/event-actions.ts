@@ -2,7 +2,7 @@ import { computed, inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
 import { clashesOf } from '../../../rules/booking/conflicts';
 import { isClosed, nextStatuses, shownStatus } from '../../../rules/booking/event-status';
-import { awaitingApproval, whatSenderSees } from '../../../rules/orders/outdating';
+import { awaitingApproval } from '../../../rules/orders/outdating';
 import { changeTo } from '../../../rules/records/changes';
 import { wholeSpan } from '../../../rules/records/event-file';
 import type { Order, Row } from '../../../rules/records/records';
@@ -16,7 +16,9 @@ import { Quotes } from '../../orders/quotes';
 import { Attempt } from '../../ui/attempt';
 import { Dialogs } from '../../ui/dialogs';
 import { newTarget } from '../../ui/new-target';
+import { offerToClearGuarantees } from '../counts/clear-guarantees';
 import { dropStaleRefusal } from '../drop-stale-refusal';
+import { orderRequest } from '../order-request';
 import { ratesSaves } from '../rates/rates-save';
 import { ReasonQuestion } from './reason-dialog';
 
@@ -60,10 +62,12 @@ export class EventActions {
       if (!status) return;
       const reason = status === 'cancelled' || status === 'lost' ? await this.reasonQuestion.ask(status) : {};
       if (!reason) return;
+      const cleared = this.closed() ? await offerToClearGuarantees(this.dialogs, this.routed.file()) : [];
+      if (!cleared) return;
       await this.connection.save({
         eventId: event.id,
         title: message('events.status.title', { action: message(`events.status.make.${status}`), name: event.name }),
-        changes: changeTo('Event', event, { status, ...reason, seenStatus: event.status }),
+        changes: [...changeTo('Event', event, { status, ...reason, seenStatus: event.status }), ...cleared],
       });
     });
   }
@@ -78,18 +82,14 @@ export class EventActions {
     return this.attempt.run(() => this.quotes.share(this.routed.id), message('orders.shareFailed'));
   }
 
-  generateOrder({ id: eventId, name }: Row<'Event'>): Promise<void> {
+  generateOrder(event: Row<'Event'>): Promise<void> {
     return this.attempt.run(async () => {
       const file = this.routed.file();
       if (!file) return;
       const awaiting = awaitingApproval(file);
       if (awaiting && !(await this.mayWithdraw(awaiting))) return;
       const order = newTarget();
-      await this.connection.save({
-        eventId,
-        title: message('events.order.title', { name }),
-        changes: changeTo('EventOrder', order, { eventId, seen: whatSenderSees(file) }),
-      });
+      await this.connection.save(orderRequest(order, event, file));
       await this.openOrder(order.id);
     });
   }

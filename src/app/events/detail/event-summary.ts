@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { isClosed, isOption } from '../../../rules/booking/event-status';
+import { guaranteeDueIn } from '../../../rules/booking/guarantees';
 import { firstDate } from '../../../rules/booking/move';
 import type { Row } from '../../../rules/records/records';
 import { formatted, message, type Words } from '../../../words/message';
@@ -27,6 +28,9 @@ const reasonOf = ({ lostReason, lostNote }: Row<'Event'>): Words =>
     <p class="cluster">
       @if (!event().followUpDate) {
         <ion-button fill="clear" [routerLink]="url + '/follow-up'">{{ words.t('sales.followUp.add') }}</ion-button>
+      }
+      @if (!actions.closed()) {
+        <ion-button fill="clear" [routerLink]="url + '/counts'">{{ words.t('counts.heading') }}</ion-button>
       }
       <ion-button fill="clear" [routerLink]="url + '/move'">{{ words.t('events.move.action') }}</ion-button>
       <ion-button fill="clear" [routerLink]="url + '/copy'">{{ words.t('events.copy.action') }}</ion-button>
@@ -56,6 +60,8 @@ export class EventSummary {
   protected readonly facts = computed(() => {
     const event = this.event();
     const [first, last] = [firstDate(this.blocks()), firstDate(this.blocks().slice(-1))];
+    const file = this.actions.routed.file();
+    const due = file && guaranteeDueIn(file, this.hotel.property(), this.hotel.today());
     return filledIn([
       {
         label: message('terms.field.date'),
@@ -69,6 +75,7 @@ export class EventSummary {
       { label: message('events.detail.contact'), value: event.clientNote, isContact: true },
       { label: message('events.detail.type'), value: this.hotel.nameOf(event.typeId) },
       { label: message('terms.field.pax'), value: this.words.number(event.pax) },
+      { label: message('counts.due'), value: due ? formatted('date', due) : '' },
       {
         label: message('terms.field.optionDate'),
         value: event.optionDate && isOption(event.status) ? formatted('date', event.optionDate) : '',

@@ -1,9 +1,10 @@
 // The words of a function's or a line's row.
-import { headCount } from '../../../rules/booking/functions';
+import { headCounts } from '../../../rules/booking/functions';
 import { lineAmount } from '../../../rules/money/money';
 import { lineName, nameOf, type RecordSource } from '../../../rules/records/record-source';
 import type { Row } from '../../../rules/records/records';
 import type { Speaker } from '../../../words/speaker';
+import { countsInWords } from '../../ui/count-words';
 import type { Line } from './schedule-rows';
 
 export type ScheduleEntry = Record<'title' | 'about' | 'place' | 'note' | 'amount', string>;
@@ -16,7 +17,8 @@ export function functionEntry(
 ): ScheduleEntry {
   const room = words.list([nameOf(source, block.venueId), block.setupStyle], 'dots');
   // The only function's head count is in the summary, unless it has its own.
-  const pax = alone && block.pax === null ? '' : words.t('terms.pax', { count: headCount(block, event) });
+  const pax =
+    alone && (block.pax ?? block.guaranteed ?? block.setFor) === null ? '' : countsInWords(headCounts(block, event));
   return {
     title: block.name || room,
     about: words.list([alone ? words.span(block) : words.hours(block), pax], 'dots'),

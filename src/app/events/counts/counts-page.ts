@@ -1,0 +1,162 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { overCapacity } from '../../../rules/booking/conflicts';
+import { isClosed } from '../../../rules/booking/event-status';
+import { headCount } from '../../../rules/booking/functions';
+import { awaitingGuarantee, guaranteeDueIn, setTooLow } from '../../../rules/booking/guarantees';
+import type { Target } from '../../../rules/records/changes';
+import { lineName } from '../../../rules/records/record-source';
+import type { Row } from '../../../rules/records/records';
+import { formatted, message } from '../../../words/message';
+import { lapseRefusals } from '../../booking/lapsing-refusal';
+import { editedEvent } from '../../booking/routed-event';
+import { SaveNotes } from '../../booking/save-notes';
+import { closedCaution, currentOrderOf } from '../../booking/standing';
+import { Connection } from '../../data/connection';
+import { Hotel } from '../../data/hotel';
+import { Language } from '../../data/language';
+import type { AnyField } from '../../ui/field';
+import { FieldInput } from '../../ui/field-input';
+import { FormPage } from '../../ui/form-page';
+import { FormScreen } from '../../ui/form-screen';
+import { newTarget } from '../../ui/new-target';
+import { PagedList } from '../../ui/paged-list';
+import { orderRequest } from '../order-request';
+import { CountsDraft } from './counts-draft';
+
+/** Every function's expected, guaranteed and set counts, and the way from them to the order's next revision. */
+@Component({
+  selector: 'app-counts-page',
+  imports: [IonButton, FormPage, FieldInput, PagedList],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './counts-page.html',
+  styles: `
+    .function {
+      gap: 0.5rem;
+      padding-block: 0.625rem 0.875rem;
+      border-bottom: 1px solid var(--hairline);
+    }
+    .cluster .grow {
+      display: grid;
+      min-width: 9rem;
+    }
+    strong {
+      font-weight: 600;
+    }
+    .function .pair {
+      grid-template-columns: repeat(auto-fit, minmax(min(6rem, 100%), 1fr));
+      align-items: end;
+    }
+    .function .lines {
+      grid-template-columns: repeat(auto-fill, minmax(min(9rem, 100%), 1fr));
+    }
+  `,
+})
+export class CountsPage extends FormScreen {
+  protected readonly words = inject(Language);
+  protected readonly hotel = inject(Hotel);
+  private readonly connection = inject(Connection);
+  private readonly saveNotes = inject(SaveNotes);
+  protected readonly routed = editedEvent();
+  readonly back = this.routed.url;
+
+  private readonly draft = new CountsDraft(this.routed.file, this.hotel);
+  /** The revision that the save under way is to generate. */
+  private revision: Target | undefined;
+
+  protected readonly closed = computed(() => closedCaution(this.routed.file()));
+  protected readonly needsRevision = computed(() => {
+    const file = this.draft.outcome();
+    return !!file.event && !isClosed(file.event.status) && file.orders.length > 0 && !currentOrderOf(file);
+  });
+
+  protected readonly rows = computed(() => {
+    const [{ words }, { records }, file] = [this, this.hotel.view(), this.draft.recounted()];
+    const { event } = file;
+    const due = guaranteeDueIn(file, this.hotel.property(), this.hotel.today());
+    const awaiting = due ? awaitingGuarantee(file) : [];
+    return this.draft.groups().map(({ counts, block, following, loose }) => {
+      const name = block ? this.nameOf(block) : words.t('terms.wholeEvent');
+      const day = block ? words.date(block.localStart, 'full') : name;
+      const about = block
+        ? words.list([words.hours(block), block.name && this.hotel.nameOf(block.venueId)], 'dots')
+        : '';
+      const lines = following.map((line) =>
+        message('counts.line', { quantity: line.quantity, item: lineName(records, line) }),
+      );
+      return {
+        counts,
+        name,
+        day,
+        about,
+        label: block ? words.list([name, day, words.hours(block)], 'commas') : name,
+        due: block && awaiting.includes(block) ? due : undefined,
+        warnings:
+          block && event
+            ? [...overCapacity(records, block, headCount(block, event)), ...setTooLow(records, block, event)]
+            : [],
+        following: lines.length > 0 ? message('counts.following', { lines }) : '',
+        loose: loose.map(({ line, quantity }) => ({
+          id: line.id,
+          label: formatted('dots', [lineName(records, line), line.time ? formatted('time', line.time) : '']),
+          quantity,
+        })),
+      };
+    });
+  });
+  protected readonly dayOf = ({ day }: { day: string }): string => day;
+
+  constructor() {
+    super();
+    lapseRefusals(this.attempt, this.hotel, () => this.draft.changes());
+  }
+
+  protected fields(): AnyField[] {
+    return this.draft.fields();
+  }
+
+  protected async revise(): Promise<void> {
+    if (this.revision) return;
+    this.revision = newTarget();
+    await this.submit();
+    this.revision = undefined;
+  }
+
+  protected override async mayProceed(): Promise<boolean> {
+    const changes = this.draft.functions().flatMap((counts) => {
+      const [{ was, is } = {}, name] = [counts.lowered(), this.nameOf(counts.block())];
+      if (was === undefined) return [];
+      return is ? message('counts.lower.lowered', { name, was, is }) : message('counts.lower.cleared', { name, was });
+    });
+    if (changes.length === 0) return true;
+    return this.dialogs.confirm({
+      header: message('counts.lower.header'),
+      message: message('counts.lower.message', { changes }),
+      confirm: message('counts.lower.confirm'),
+      decline: message('shell.leave.stay'),
+    });
+  }
+
+  protected async save(): Promise<void> {
+    const eventId = this.routed.id;
+    const notes = await this.connection.save({
+      eventId,
+      title: message('counts.save', { name: this.hotel.nameOf(eventId) }),
+      changes: this.draft.changes(),
+    });
+    this.saveNotes.tell(eventId, notes);
+    // A save of its own, so that the counts stand even if a colleague's change has the order refused.
+    const file = this.routed.file();
+    if (this.revision && file.event) await this.connection.save(orderRequest(this.revision, file.event, file));
+  }
+
+  protected override leave(): Promise<unknown> {
+    return this.revision
+      ? this.navigation.navigateForward(['/order', this.routed.id, this.revision.id], { replaceUrl: true })
+      : super.leave();
+  }
+
+  private nameOf({ name, venueId }: Row<'VenueBlock'>): string {
+    return name || this.hotel.nameOf(venueId);
+  }
+}
