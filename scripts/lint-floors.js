@@ -9,7 +9,7 @@ const FLOORS = [
   ...within('rules', 'time money records booking billing orders history upgrade overview notices save recovery'),
   'sheets',
   ...within('sheets', 'read import export'),
-  ...within('server', 'database access backups notices'),
+  ...within('server', 'database access backups calendar notices'),
   'server',
   ...within('app', 'device data ui notices export orders diary booking events admin forecast recovery more sign-in'),
   'app',

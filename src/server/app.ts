@@ -12,6 +12,7 @@ import { authRoutes } from './access/auth';
 import { guardPasswords } from './access/password-guard';
 import type { AutomaticBackups } from './backups/automatic-backups';
 import { backupRoutes } from './backups/backup-routes';
+import { calendarRoutes } from './calendar/calendar-routes';
 import type { Database } from './database/database';
 import { isFullDisk } from './database/full-disk';
 import { dismissalRoutes } from './notices/dismissals';
@@ -82,6 +83,7 @@ export async function createApp({
     dismissalRoutes(api, services);
     pushRoutes(api, services, sender);
     backupRoutes(api, services, backups);
+    calendarRoutes(api, services);
     recoveryRoutes(api, services);
     done();
   });

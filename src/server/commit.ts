@@ -37,6 +37,7 @@ export function writeChanges(
     const was = findRow(store, 'User', user.id);
     if (was?.role !== user.role || was.department !== user.department) database.accounts.retireCursors(user.id);
     if (!user.active) database.accounts.endSessionsOf(user.id);
+    if (!user.active || was?.role !== user.role) database.calendars.endLink(user.id);
   }
   for (const record of writes) store.put(record);
   return writes;

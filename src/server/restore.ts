@@ -27,6 +27,7 @@ export function takeOverFromBackup(database: Database, now: Date): { numbersSkip
         for (const record of outdateAfterRestore(store.ofEvent(eventId), context)) store.put(record);
     }
     database.accounts.endAllSessions();
+    database.calendars.endAllLinks();
     database.draw('cursorKey');
     database.set('backupTakenAt', '');
     database.set('restoredAt', context.now);

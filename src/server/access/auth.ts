@@ -24,7 +24,7 @@ export interface Services {
 
 const unauthorized = () => new Refusal('unauthorized', message('rules.server.unauthorized'));
 const inactive = () => new Refusal('inactive', message('rules.server.inactive'));
-const digest = (token: string) => createHash('sha256').update(token).digest('hex');
+export const digest = (token: string): string => createHash('sha256').update(token).digest('hex');
 
 export function sessionOf(request: FastifyRequest): Session {
   try {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Actor, FieldsOf } from '../../rules/records/records';
+import type { CalendarStore } from './calendar-store';
 import type { Connection } from './connection';
 
 export interface Account {
@@ -15,7 +16,10 @@ export interface Session {
 
 /** Password hashes and sessions, which never leave the server. */
 export class AccountStore {
-  constructor(private readonly connection: Connection) {}
+  constructor(
+    private readonly connection: Connection,
+    private readonly calendars: CalendarStore,
+  ) {}
 
   private find(condition: string, value: string): Account | undefined {
     const row = this.connection
@@ -41,12 +45,13 @@ export class AccountStore {
     return this.find(`fields ->> 'email'`, email);
   }
 
-  /** Also ends the user's sessions, apart from the one that made the change. */
+  /** Also ends the user's calendar link, and their sessions apart from the one that made the change. */
   setPassword(userId: string, passwordHash: string, keptSessionId?: string): void {
     this.connection
       .sql('INSERT INTO accounts VALUES (?, ?, ?) ON CONFLICT DO UPDATE SET password_hash = excluded.password_hash')
       .run(userId, passwordHash, randomUUID());
     this.endSessionsOf(userId, keptSessionId);
+    this.calendars.endLink(userId);
   }
 
   retireCursors(userId: string): void {

@@ -4,6 +4,7 @@ import type { RefusalCode } from '../../rules/records/refusal';
 import type { Words } from '../../words/message';
 import { AccountStore } from './account-store';
 import { AnyRelease, type Setting } from './any-release';
+import { CalendarStore } from './calendar-store';
 import { DismissalStore } from './dismissal-store';
 import { Epochs } from './epochs';
 import { PushStore } from './push-store';
@@ -16,7 +17,8 @@ import { upgradeRecords } from './upgrade-records';
 export type KeptOutcome = { touched: string[] } | { error: RefusalCode; message: Words };
 
 export class Database extends AnyRelease {
-  readonly accounts = new AccountStore(this);
+  readonly calendars = new CalendarStore(this);
+  readonly accounts = new AccountStore(this, this.calendars);
   readonly dismissals = new DismissalStore(this);
   readonly pushes = new PushStore(this);
   readonly epochs = new Epochs(this);

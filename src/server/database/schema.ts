@@ -152,5 +152,12 @@ export const MIGRATIONS = [
   CREATE INDEX given_back_by_record ON given_back (id);
 
   CREATE TABLE recoveries (property_id TEXT PRIMARY KEY, begun_at TEXT, ended_seq INTEGER NOT NULL) STRICT;
+
+  CREATE TABLE calendar_links (
+    user_id TEXT PRIMARY KEY,
+    secret_hash TEXT NOT NULL UNIQUE,
+    scope TEXT NOT NULL,
+    language TEXT NOT NULL
+  ) STRICT;
   `,
 ];
