@@ -25,15 +25,27 @@ export class AdjustmentDraft implements Draft {
   });
 
   private readonly amount = computed((): string | undefined => {
-    const size = numberField(
-      price,
-      () => {
-        const amount = held()?.amount;
-        return amount ? speaker.typedAmount(withoutMinus(amount)) : '';
-      },
-      (typed) => readAmount(withoutMinus(typed), speaker.currency, groupMarkOf(speaker)),
+    const size = this.fields.size.value();
+    return size && this.fields.sign.typed() === 'allowance' ? formatAmount(-toHundredths(size)) : size;
+  });
+
+  constructor(
+    { id, version }: Target,
+    private readonly held: () => Row<'Adjustment'> | undefined,
+    speaker: Speaker,
+  ) {
+    this.id = id;
+    this.version = version;
+    const heldSize = () => {
+      const amount = held()?.amount;
+      return amount ? speaker.typedAmount(withoutMinus(amount)) : '';
+    };
+    const size = numberField(price, heldSize, (typed) =>
+      readAmount(withoutMinus(typed), speaker.currency, groupMarkOf(speaker)),
     );
-    const sign = requiredField(() => (hasMinus(size.typed()) || held()?.amount.startsWith('-') ? 'allowance' : 'charge'));
+    const sign = requiredField(() =>
+      hasMinus(size.typed()) || hasMinus(held()?.amount ?? '') ? 'allowance' : 'charge',
+    );
     size.alsoCheck = () =>
       hasMinus(size.typed()) && sign.typed() === 'charge' ? message('rules.number.negative') : undefined;
     this.fields = {
