@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 const rows = (records, entity) =>
   records.filter((record) => record.entity === entity).map(({ id, fields }) => ({ id, ...fields }));
 
-export function checkServer(records) {
+export function checkRooms(records) {
   const events = new Map(rows(records, 'Event').map((event) => [event.id, event]));
   const live = (entity) => rows(records, entity).filter(({ deleted }) => !deleted);
   const blocks = live('VenueBlock');
@@ -22,7 +22,11 @@ export function checkServer(records) {
     live('EventMenuLine').filter((line) => line.blockId !== null && !hasItsBlock(line)),
     'on a removed block',
   ).toEqual([]);
+  return { events, live, blocks };
+}
 
+export function checkServer(records) {
+  const { events, live, blocks } = checkRooms(records);
   const orders = rows(records, 'EventOrder');
   const numbers = [...new Set(orders.map(({ eventId, number }) => `${number} ${eventId}`))]
     .sort()

@@ -16,19 +16,19 @@ import { Network } from './network';
 const DEVICE_OF_TAB = [0, 0, 1, 2];
 
 export class World {
-  private readonly network = new Network((request) => this.serve(request));
-  private readonly disks = [0, 1, 2].map(() => new IDBFactory());
-  private readonly tabs = [];
-  private readonly saves = new Map();
-  private database;
-  private app;
-  private failure;
+  protected readonly network = new Network((request) => this.serve(request));
+  protected readonly disks = [0, 1, 2].map(() => new IDBFactory());
+  protected readonly tabs = [];
+  protected readonly saves = new Map();
+  protected database;
+  protected app;
+  protected failure;
 
   constructor(
-    private readonly file,
-    private readonly hotel,
-    private readonly signIns,
-    private readonly tally,
+    protected readonly file,
+    protected readonly hotel,
+    protected readonly signIns,
+    protected readonly tally,
   ) {}
 
   async play(steps) {
@@ -49,7 +49,7 @@ export class World {
     }
   }
 
-  private async take({ kind, tab: index, choice, action }) {
+  protected async take({ kind, tab: index, choice, action }) {
     const tab = this.tabs[index];
     const wire = this.network.wires[choice % this.network.wires.length];
     if (kind === 'act' || kind === 'actOnline') await this.act(tab, { action, choice });
@@ -66,9 +66,7 @@ export class World {
     }
     if (kind === 'restartTab') {
       this.count('tab restarts');
-      tab.database.close();
-      for (const orphan of this.network.wires.filter((other) => other.tab === tab))
-        Object.assign(orphan, { tab: undefined, resolve() {}, reject() {} });
+      this.closeTab(tab);
       await this.startTab(index);
     }
     if (kind === 'restartServer') {
@@ -82,7 +80,13 @@ export class World {
     }
   }
 
-  private async act(tab, step) {
+  protected closeTab(tab) {
+    tab.database.close();
+    for (const orphan of this.network.wires.filter((other) => other.tab === tab))
+      Object.assign(orphan, { tab: undefined, resolve() {}, reject() {} });
+  }
+
+  protected async act(tab, step) {
     const label = `Save ${String(this.saves.size).padStart(3, '0')}`;
     const save = await nextSave(tab, step, { hotel: this.hotel, label });
     if (!save) return;
@@ -96,17 +100,20 @@ export class World {
     this.saves.set(saveId, { label, changes: save.changes, answers: [] });
   }
 
-  private startSync(tab) {
-    tab.running ??= tab.sync
-      .pullNews()
-      .then(() => tab.sync.run())
+  protected async runSync(tab, _options?) {
+    await tab.sync.pullNews();
+    await tab.sync.run();
+  }
+
+  protected startSync(tab, options?) {
+    tab.running ??= this.runSync(tab, options)
       .catch((error) => {
         if (error.constructor !== Unreachable && tab.database.isOpen()) this.failure = error;
       })
       .finally(() => (tab.running = undefined));
   }
 
-  private async syncFully(tab) {
+  protected async syncFully(tab) {
     for (const fresh of [false, true]) {
       if (fresh) this.startSync(tab);
       await this.network.settle(tab);
@@ -114,12 +121,12 @@ export class World {
     }
   }
 
-  private async advance(wire) {
+  protected async advance(wire) {
     await this.network.advance(wire);
     if (wire.tab) await this.network.settle(wire.tab);
   }
 
-  private async serve({ method, url, token, headers, body }) {
+  protected async serve({ method, url, token, headers, body }) {
     const before = body?.saveId && this.records();
     const reply = await this.app.inject({
       method,
@@ -127,16 +134,18 @@ export class World {
       payload: body,
       headers: { ...headers, ...(token && { authorization: `Bearer ${token}` }) },
     });
-    if (before) {
-      this.saves.get(body.saveId).answers.push(reply.statusCode);
-      const after = this.records();
-      checkServer(after);
-      checkApprovals(before, after);
-    }
+    if (before) this.checkWrite(body, reply.statusCode, before, this.records());
     return { status: reply.statusCode, body: reply.json(), headers: new Map(Object.entries(reply.headers)) };
   }
 
-  private async checkEnd() {
+  protected checkWrite({ saveId }, status, before, after) {
+    this.saves.get(saveId).answers.push(status);
+    checkServer(after);
+    checkApprovals(before, after);
+  }
+
+  /** Returns the ids of the saves that were refused. */
+  protected async checkConverged() {
     expect(this.failure).toBeUndefined();
     const records = this.records();
     const schedules = records.filter(({ entity }) => entity === 'EventSchedule');
@@ -155,6 +164,11 @@ export class World {
       }
       for (const { saveId } of view.refused) refused.add(saveId);
     }
+    return refused;
+  }
+
+  protected async checkEnd() {
+    const [refused, records] = [await this.checkConverged(), this.records()];
     for (const [saveId, save] of this.saves) checkSave({ ...save, refused: refused.has(saveId) }, records);
 
     this.count('saves', this.saves.size);
@@ -172,16 +186,16 @@ export class World {
     this.count('dispatched orders', records.filter(({ fields }) => fields.status === 'dispatched').length);
   }
 
-  private count(what, amount = 1) {
+  protected count(what, amount = 1) {
     this.tally[what] = (this.tally[what] ?? 0) + amount;
   }
 
-  private records() {
+  protected records() {
     const rows = this.database.sql('SELECT id, property_id AS propertyId FROM records').all();
     return rows.map(({ id, propertyId }) => JSON.parse(this.database.records(propertyId).jsonOf(id)));
   }
 
-  private async startTab(index) {
+  protected async startTab(index) {
     const device = DEVICE_OF_TAB[index];
     const tab = (this.tabs[index] = { signIn: this.signIns[device] });
     Object.assign(
@@ -190,13 +204,13 @@ export class World {
     );
   }
 
-  private async startServer() {
+  protected async startServer() {
     this.database = new Database(this.file);
     // Small pages, so that devices often hold half of a save.
     this.app = await createApp({ database: this.database, pageSize: 9, now: () => new Date('2027-01-05T12:00:00Z') });
   }
 
-  private async stopServer() {
+  protected async stopServer() {
     await this.app.close();
     this.database.close();
   }

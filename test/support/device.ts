@@ -25,7 +25,11 @@ export async function openTab(
       await store.refresh();
       return store.view$.value;
     },
-    records: async () => (await database.readFiles(await database.files.toCollection().primaryKeys())).flat(),
+    /** As other clients get them. */
+    async records() {
+      const files = await database.readFiles(await database.files.toCollection().primaryKeys());
+      return files.flat().map(({ entity, id, version, fields }) => ({ entity, id, version, fields }));
+    },
   };
 }
 

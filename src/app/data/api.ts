@@ -2,10 +2,13 @@ import type { Dismissals } from '../../rules/notices/notice';
 import type { Claim, PushRequest, PushStatus } from '../../rules/notices/notifications';
 import type { BackupStatus } from '../../rules/records/backup-status';
 import { FORMAT } from '../../rules/records/format';
-import type { Actor, Page, Save, Stored } from '../../rules/records/records';
+import type { Actor, Page, Save } from '../../rules/records/records';
 import { Refusal, type RefusalCode } from '../../rules/records/refusal';
+import { type Lineage, tipOf } from '../../rules/recovery/lineage';
+import type { Comparison, RecoveredSave, RecoveryStatus } from '../../rules/recovery/protocol';
 import { message, type Words } from '../../words/message';
 import { ENGLISH } from '../../words/speaker';
+import type { Confirmation } from './queued-save';
 
 export interface ApiRequest {
   method: 'GET' | 'POST';
@@ -42,6 +45,9 @@ export class SignedOut extends NotAnswered {}
 
 export class Deactivated extends SignedOut {}
 
+/** The server has lost changes that the device holds, and takes no save until the device has caught up with that. */
+export class WentBack extends NotAnswered {}
+
 /** Syncing waits while the app and what it works with are of different releases, since either could misread the other. */
 export class OtherRelease extends NotAnswered {
   constructor(readonly appIsOlder = true) {
@@ -55,7 +61,7 @@ export interface ServerNews {
   time: string;
 }
 
-export type PulledPage = Page & { dismissed?: Dismissals };
+export type PulledPage = Page & { dismissed?: Dismissals; lineage?: Lineage };
 
 /** What has changed since a first download began, with its place in the server's history. */
 export type NewsPage = PulledPage & { mark: string };
@@ -89,6 +95,7 @@ async function call<Reply>(
     if (refusingStatuses.includes(status)) throw new Refusal(error as RefusalCode, problem);
     if (status === 401 && error === 'unauthorized') throw new SignedOut(problem);
     if (error === 'app_outdated') throw new OtherRelease();
+    if (error === 'went_back') throw new WentBack(problem);
     if (error === 'server_error') throw new NotAnswered(problem);
   }
   throw new Unreachable();
@@ -123,13 +130,16 @@ export class Api {
     cursor,
     marks,
     dismissedUpTo,
+    lineage,
   }: {
     cursor: string;
     marks: string[];
     dismissedUpTo: number;
+    lineage: Lineage;
   }): Promise<PulledPage> {
     const query = new URLSearchParams({
       since: cursor,
+      after: tipOf(lineage),
       upcoming: '',
       dismissed: String(dismissedUpTo),
       ...(marks.length > 0 && { saved: marks.join() }),
@@ -137,24 +147,53 @@ export class Api {
     return (await this.authorized<Page>({ method: 'GET', url: `${this.signIn.server}/sync?${query}` }, 'cursor')).reply;
   }
 
-  async news(cursor: string, dismissedUpTo: number): Promise<NewsPage> {
-    const query = new URLSearchParams({ since: cursor, news: '', dismissed: String(dismissedUpTo) });
+  async news(cursor: string, dismissedUpTo: number, lineage: Lineage): Promise<NewsPage> {
+    const query = new URLSearchParams({
+      since: cursor,
+      after: tipOf(lineage),
+      news: '',
+      dismissed: String(dismissedUpTo),
+    });
     const request = { method: 'GET', url: `${this.signIn.server}/sync?${query}` } as const;
     return (await this.authorized<NewsPage>(request, 'cursor')).reply;
   }
 
-  async push(save: Save): Promise<{ save: Save; records: Stored[]; mark: string }> {
+  async push(save: Save, lineage: Lineage): Promise<Confirmation> {
     const { saveId, changes, typedUnder } = save;
-    const { reply, header } = await this.authorized<Save & { records: Stored[] }>(
+    const { reply, header } = await this.authorized<Save & Pick<Confirmation, 'records' | 'lineage'>>(
       {
         method: 'POST',
         url: `${this.signIn.server}/sync`,
         headers: { 'banquet-format': String(FORMAT) },
-        body: { saveId, changes, typedUnder },
+        body: { saveId, changes, typedUnder, after: tipOf(lineage) },
       },
       'saveId',
     );
-    return { save, records: reply.records, mark: header('mark') };
+    return { save, records: reply.records, mark: header('mark'), lineage: reply.lineage };
+  }
+
+  /** How much of this history the server has. It needs no sign-in, since a restore has ended them all. */
+  async sharedUpTo(lineage: Lineage): Promise<number | null> {
+    const { server, user } = this.signIn;
+    const body = { propertyId: user.propertyId, lineage };
+    const request = { method: 'POST', url: `${server}/recovery/parting`, body } as const;
+    return (await this.call<Comparison>(request, 'sharedUpTo')).reply.sharedUpTo;
+  }
+
+  compare(lineage: Lineage, ids: string[]): Promise<Comparison> {
+    return this.post<Comparison>('recovery/compare', { lineage, ids }, 'pasts');
+  }
+
+  async giveBack(save: RecoveredSave): Promise<void> {
+    await this.post<Save>('recovery/save', save, 'saveId');
+  }
+
+  recoveryStatus(): Promise<RecoveryStatus> {
+    return this.get<RecoveryStatus>('recovery/status', 'since');
+  }
+
+  async endRecovery(): Promise<void> {
+    await this.post<RecoveryStatus>('recovery/end', {}, 'since');
   }
 
   async dismiss(keys: string[]): Promise<void> {

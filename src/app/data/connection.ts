@@ -28,6 +28,7 @@ import { NewVersion } from './new-version';
 import { type Trouble, troubleOf } from './problems';
 import type { QueuedSave } from './queued-save';
 import { RaisedNotices } from './raised-notices';
+import type { Recoverable, Recovery } from './recovery';
 import { Safekeeping } from './safekeeping';
 import type { SaveRequest } from './save-request';
 import { type Ending, Session } from './session';
@@ -56,11 +57,15 @@ export class Connection {
   private readonly saved = new Subject<void>();
   private readonly running = new Subscription();
   private readonly directSaves = new DirectSaves(this.database, this.api);
+  private readonly sync = new Sync(this.database, this.api);
+  private loadingRecovery: Promise<Recovery> | undefined;
   /** The last saves, if the device's storage failed to take them. */
   private unstored: QueuedSave[] = [];
   readonly store = new Store(this.database, this.signIn.user, this.clock.now);
   readonly safekeeping = new Safekeeping(this.signIn.user.id, this.database, this.store);
   readonly raised = new RaisedNotices(this.database);
+  /** What this device holds and the server has lost. Undefined until the two have been compared. */
+  readonly recoverable = signal<Recoverable[] | undefined>(undefined);
   readonly ended = signal(false);
   /** Why the last sync failed, if it did. */
   private readonly syncTrouble = signal<Trouble | undefined>(undefined, { equal: sameValue });
@@ -75,7 +80,6 @@ export class Connection {
   }
 
   async start(firstSpan: Span): Promise<void> {
-    const sync = new Sync(this.database, this.api);
     const visible = () => document.visibilityState === 'visible';
     const failed = (error: unknown) => this.failed(error);
     const wakeUps = merge(
@@ -101,17 +105,18 @@ export class Connection {
     const run = async () => {
       await this.store.refresh();
       await adoptWaitingWork(this.author, this.database);
-      await sync.run();
+      await this.sync.run();
+      if (this.loadingRecovery || (await this.database.kept.count()) > 0) await (await this.recovery()).refresh();
     };
     this.running.add(keepInSync({ run, wakeUps, visible, failed }).subscribe(() => this.syncTrouble.set(undefined)));
-    this.followNews(sync, wakeUps, visible);
+    this.followNews(wakeUps, visible);
   }
 
   /** A first download is one long run, so its news keep a schedule of their own. */
-  private followNews(sync: Sync, wakeUps: Observable<unknown>, visible: () => boolean): void {
+  private followNews(wakeUps: Observable<unknown>, visible: () => boolean): void {
     const { view$ } = this.store;
     const news = keepInSync({
-      run: () => (view$.value.downloaded === null ? Promise.resolve() : sync.pullNews()),
+      run: () => (view$.value.downloaded === null ? Promise.resolve() : this.sync.pullNews()),
       wakeUps: merge(
         wakeUps,
         view$.pipe(
@@ -125,6 +130,15 @@ export class Connection {
       failed: (error) => error instanceof SignedOut && this.failed(error),
     });
     this.running.add(news.subscribe());
+  }
+
+  /** Its code is of no use on an ordinary day. */
+  recovery(): Promise<Recovery> {
+    return (this.loadingRecovery ??= import('./recovery').then(({ Recovery }) => {
+      const recovery = new Recovery(this.database, this.api, this.sync, () => this.author.user);
+      recovery.list$.subscribe((list) => this.recoverable.set(list));
+      return recovery;
+    }));
   }
 
   loadAll(): void {
@@ -191,7 +205,9 @@ export class Connection {
     const { author } = this;
     await this.session.end(reason, () =>
       Promise.all([
-        this.database.keepOnlyUnsent().then((count) => noteWaitingWork(author, count)),
+        this.database
+          .keepOnlyUnsent({ isLeaver: reason === 'deactivated' })
+          .then((left) => noteWaitingWork(author, left)),
         Promise.race([Promise.allSettled([this.session.tellServer(), silence]), patience]),
       ]),
     );

@@ -30,9 +30,9 @@ export class DirectSaves {
     const retried = sameValue(meaning(this.unanswered?.changes), meaning(changes)) ? this.unanswered : undefined;
     this.unanswered = retried ?? { saveId: newId(), changes };
     this.mayHaveArrived = navigator.onLine || (!!retried && this.mayHaveArrived);
-    const { resets } = await this.database.syncState();
+    const asked = await this.database.syncState();
     try {
-      await this.database.settle([await this.api.push(this.unanswered)], resets);
+      await this.database.settle([await this.api.push(this.unanswered, asked.lineage)], asked);
     } catch (error) {
       if (error instanceof Refusal) this.unanswered = undefined;
       throw inOwnWords(error, this.mayHaveArrived);

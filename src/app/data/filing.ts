@@ -3,7 +3,8 @@ import { eventFile } from '../../rules/records/event-file';
 import type { Stored } from '../../rules/records/records';
 import { surroundingsOf, upgradeRecord, upgradeSave } from '../../rules/upgrade/upgrade';
 import { OtherRelease } from './api';
-import type { LocalDatabase } from './local-database';
+import { keepNewer } from './keep-newer';
+import type { LocalDatabase, SyncState } from './local-database';
 import { byFile, CATALOGUE, type StoredSummary, weekOf } from './stored-files';
 
 const MANY_FILES = 50;
@@ -44,6 +45,10 @@ export class Filing {
       await this.writeFiles(new Map(step.map((id, index) => [id, upgraded(files[index])])), stamp);
     }
     await database.outbox.toCollection().modify((save, row) => void (row.value = upgradeSave(save, surroundings)));
+  }
+
+  keepNewer(state: SyncState): Promise<void> {
+    return keepNewer(this.database, state);
   }
 
   /** A first download brings many files in order of id and nearly all new, so one look at the keys saves a read of each. */

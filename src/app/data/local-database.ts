@@ -1,6 +1,8 @@
 import { Dexie, type DexieOptions, type Table } from 'dexie';
 import { EDITION, FORMAT } from '../../rules/records/format';
 import type { Actor, Stored } from '../../rules/records/records';
+import { joined, lastOfEachEpoch, type Lineage, reaches, seqOf, tipOf } from '../../rules/recovery/lineage';
+import type { Kept } from '../../rules/recovery/protocol';
 import type { Span } from '../../rules/time/property-time';
 import type { NewsPage, PulledPage } from './api';
 import type { Filing } from './filing';
@@ -11,6 +13,12 @@ export interface SyncState {
   cursor: string;
   /** The server's marks for what has come beside the cursor since the last pull: confirmed saves, and a download's news. */
   marks: string[];
+  /** The history of the server that a booker's records come from. */
+  lineage: Lineage;
+  /** Stands for the seq of records that were stored without one, as up to 0.2.0. */
+  numberedFrom: number;
+  /** How much of that history the server last said it has. What is newer is kept when the records are dropped. */
+  sharedUpTo: number | null;
   /** How far this device has heard of the user's dismissals. */
   dismissedUpTo: number;
   /** Rises with every write, so that each tab can ask what has changed since it last looked. */
@@ -36,9 +44,20 @@ export interface Queued {
   added: [key: number, save: QueuedSave][];
 }
 
+/** What outlasts a sign-in. */
+export interface LeftOver {
+  /** Unsent saves. */
+  count: number;
+  /** Events and entries that the server has lost. */
+  kept: number;
+}
+
 const NEVER_SYNCED: SyncState = {
   cursor: '',
   marks: [],
+  lineage: [],
+  numberedFrom: 0,
+  sharedUpTo: null,
   dismissedUpTo: 0,
   stamp: 0,
   resets: 0,
@@ -56,7 +75,17 @@ export const isBehind = ({ upgraded, stamp }: SyncState): boolean => stamp > 0 &
 const withFileIds = ({ fileId, ...save }: QueuedSave & { fileId?: string }): QueuedSave =>
   fileId === undefined ? save : { ...save, fileIds: [fileId] };
 
-const lastOfEachEpoch = (marks: string[]) => [...new Map(marks.map((mark) => [mark.split('.')[0], mark])).values()];
+/** What a request rested on. */
+export type Premise = Pick<SyncState, 'resets' | 'lineage'>;
+
+/** The server vouches only for what the device held when it asked. Records of two histories must never be mixed. */
+const fits = ({ lineage: held }: SyncState, asked: Pick<Premise, 'lineage'>, answered: Lineage = held): boolean =>
+  tipOf(held) === tipOf(asked.lineage) || reaches(answered, tipOf(held)) || reaches(held, tipOf(answered));
+
+function follow(state: SyncState, lineage: Lineage = []): void {
+  if (state.lineage.length === 0) state.numberedFrom = seqOf(tipOf(lineage));
+  state.lineage = joined(state.lineage, lineage);
+}
 
 /**
  * One user's copy of one server's records, and that user's unsent saves. Each method is one transaction.
@@ -72,6 +101,8 @@ export class LocalDatabase extends Dexie {
   declare dismissed: Table<{ key: string; shared?: true }, string>;
   /** The notices that this device has raised a notification for. */
   declare raised: Table<true, string>;
+  /** What the server has lost, until it has been given back or discarded. */
+  declare kept: Table<Kept, string>;
   declare state: Table<SyncState, 'sync'>;
   readonly propertyId: string;
 
@@ -86,6 +117,7 @@ export class LocalDatabase extends Dexie {
       refused: '++, &saveId',
       dismissed: 'key',
       raised: '',
+      kept: 'key',
       state: '',
     });
     for (const saves of [this.outbox, this.refused]) saves.hook('reading', withFileIds);
@@ -157,17 +189,19 @@ export class LocalDatabase extends Dexie {
     return { outbox: await this.outbox.toArray(), refused: await this.refused.toArray() };
   }
 
-  oldestSaves(count: number): Promise<{ saves: QueuedSave[]; resets: number }> {
+  oldestSaves(count: number): Promise<{ saves: QueuedSave[]; asked: Premise }> {
     return this.transaction('r', this.outbox, this.state, async () => ({
       saves: await this.outbox.limit(count).toArray(),
-      resets: (await this.syncState()).resets,
+      asked: await this.syncState(),
     }));
   }
 
   /** Answers that crossed a reset may describe a database that is gone, so their saves stay queued to be sent again. */
-  settle(answers: Answer[], resetsWhenSent: number): Promise<void> {
+  settle(answers: Answer[], asked: Premise): Promise<void> {
     return this.change(async (state, filing) => {
-      if (state.resets !== resetsWhenSent) return false;
+      const confirmed = answers.filter((answer) => 'records' in answer);
+      const lineage = confirmed.reduce((all, answer) => joined(all, answer.lineage ?? []), asked.lineage);
+      if (state.resets !== asked.resets || !fits(state, asked, lineage)) return false;
       const saveIds = answers.map(({ save }) => save.saveId);
       const deleted = await Promise.all(saveIds.map((saveId) => this.outbox.where({ saveId }).delete()));
       // Another tab may have settled a refused save already.
@@ -175,21 +209,24 @@ export class LocalDatabase extends Dexie {
         'refusal' in answer && deleted[index] ? { ...answer.save, message: answer.refusal } : [],
       );
       await this.refused.bulkAdd(refused);
-      const confirmed = answers.filter((answer) => 'records' in answer);
+      follow(state, lineage);
       state.marks = lastOfEachEpoch([...state.marks, ...confirmed.map(({ mark }) => mark)]);
       return filing.storeRecords(
-        confirmed.flatMap(({ records }) => records),
+        confirmed.flatMap(({ records, mark }) => records.map((record) => ({ ...record, seq: seqOf(mark) }))),
         state.stamp,
       );
     });
   }
 
   /** The page is dropped if another tab has moved the cursor since it was asked for. */
-  storePage(page: PulledPage, asked: Pick<SyncState, 'cursor' | 'marks'>): Promise<void> {
+  storePage(page: PulledPage, asked: Pick<SyncState, 'cursor' | 'marks' | 'lineage'>): Promise<void> {
     return this.change(async (state, filing) => {
       const nothingNew = page.cursor === asked.cursor && state.downloaded === null && asked.marks.length === 0;
-      if (state.cursor !== asked.cursor || (nothingNew && !page.dismissed)) return false;
-      if (page.reset) await this.dropRecords(state);
+      const isFollowed = tipOf(page.lineage ?? []) === tipOf(state.lineage);
+      if (state.cursor !== asked.cursor || (nothingNew && isFollowed && !page.dismissed)) return false;
+      if (!fits(state, asked, page.lineage)) return false;
+      if (page.reset) await this.dropRecords(state, filing);
+      follow(state, page.lineage);
       if (!page.more) state.marks = state.marks.filter((mark) => !asked.marks.includes(mark));
       await this.storeDismissals(page, state);
       state.cursor = page.cursor;
@@ -202,10 +239,12 @@ export class LocalDatabase extends Dexie {
   }
 
   /** The page is dropped if another tab was first with it, or if the download that it belongs to is over. */
-  storeNews(page: NewsPage, asked: Pick<SyncState, 'newsCursor' | 'resets'>): Promise<void> {
+  storeNews(page: NewsPage, asked: Premise & Pick<SyncState, 'newsCursor'>): Promise<void> {
     return this.change(async (state, filing) => {
       if (state.resets !== asked.resets || state.newsCursor !== asked.newsCursor || state.downloaded === null)
         return false;
+      if (!fits(state, asked, page.lineage)) return false;
+      follow(state, page.lineage);
       await this.storeDismissals(page, state);
       state.newsCursor = page.cursor;
       state.marks = lastOfEachEpoch([...state.marks, page.mark]);
@@ -217,6 +256,32 @@ export class LocalDatabase extends Dexie {
     if (!dismissed) return;
     await this.markShared(dismissed.keys);
     state.dismissedUpTo = dismissed.upTo;
+  }
+
+  noteShared(sharedUpTo: number | null, asked: Premise): Promise<void> {
+    return this.change((state) =>
+      Promise.resolve(state.resets === asked.resets && Object.assign(state, { sharedUpTo })),
+    );
+  }
+
+  addKept(kept: Kept[]): Promise<void> {
+    return this.change(() => this.kept.bulkPut(kept));
+  }
+
+  noteKeptSent(keys: string[]): Promise<void> {
+    return this.change(() => this.kept.where('key').anyOf(keys).modify({ sent: true }));
+  }
+
+  forgetKept(keys: string[]): Promise<void> {
+    return this.change(() => this.kept.bulkDelete(keys));
+  }
+
+  /** Moves refused saves to the end of the outbox, under other ids. */
+  requeue(saves: RefusedSave[], newIdFor: (saveId: string) => string): Promise<void> {
+    return this.change(async () => {
+      for (const { message: _refusal, saveId, ...save } of saves)
+        if (await this.refused.where({ saveId }).delete()) await this.outbox.add({ ...save, saveId: newIdFor(saveId) });
+    });
   }
 
   forgetRefused(saveId: string): Promise<void> {
@@ -239,23 +304,28 @@ export class LocalDatabase extends Dexie {
     await this.dismissed.bulkPut(keys.map((key) => ({ key, shared: true })));
   }
 
-  /** Deletes all but the unsent work, closes for good, and says how many saves are left. */
-  async keepOnlyUnsent(): Promise<number> {
-    let unsent = 0;
-    await this.change(async (state) => {
-      await this.dropRecords(state);
-      unsent = (await this.outbox.count()) + (await this.refused.count());
+  /** Deletes all but the unsent work and, except for a leaver, what the server has lost. Closes for good. */
+  async keepOnlyUnsent({ isLeaver = false } = {}): Promise<LeftOver> {
+    const left = { count: 0, kept: 0 };
+    await this.change(async (state, filing) => {
+      await this.dropRecords(state, filing);
+      if (isLeaver) await this.kept.clear();
+      left.count = (await this.outbox.count()) + (await this.refused.count());
+      left.kept = await this.kept.count();
     });
-    if (unsent === 0) await this.delete();
+    if (left.count + left.kept === 0) await this.delete();
     else this.close();
-    return unsent;
+    return left;
   }
 
-  private async dropRecords(state: SyncState): Promise<void> {
+  private async dropRecords(state: SyncState, filing: Filing): Promise<void> {
+    await filing.keepNewer(state);
     await Promise.all([this.files.clear(), this.summaries.clear(), this.raised.clear()]);
     Object.assign(state, {
       cursor: '',
       marks: [],
+      lineage: [],
+      sharedUpTo: null,
       downloaded: 0,
       heldFrom: null,
       newsCursor: null,

@@ -1,4 +1,5 @@
 import type { Save, Stored } from '../../rules/records/records';
+import type { Lineage } from '../../rules/recovery/lineage';
 import type { Words } from '../../words/message';
 
 export interface QueuedSave extends Save {
@@ -19,5 +20,14 @@ export interface Unsent {
   refused: RefusedSave[];
 }
 
-/** What the server said to a save. The mark names the save's place in the server's history. */
-export type Answer = { save: Save; records: Stored[]; mark: string } | { save: QueuedSave; refusal: Words };
+export interface Confirmation {
+  save: Save;
+  records: Stored[];
+  /** The save's place in the server's history. */
+  mark: string;
+  /** That history from the device's place in it, for a booker. */
+  lineage?: Lineage;
+}
+
+/** What the server said to a save. */
+export type Answer = Confirmation | { save: QueuedSave; refusal: Words };

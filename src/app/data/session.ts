@@ -1,11 +1,11 @@
 import { inject, Injectable } from '@angular/core';
 import { fromEvent, take } from 'rxjs';
-import { logIn, type SignIn } from './api';
+import { Deactivated, logIn, type SignIn } from './api';
 import { TRANSPORT } from './http-transport';
 import { noteSignOut, tellOfSignOuts } from './sign-outs';
 import { keepInSync } from './sync-schedule';
 import { Typing } from './typing';
-import { noteWaitingWork } from './waiting-work';
+import { dropKeptOfLeaver, noteWaitingWork } from './waiting-work';
 
 const SIGN_IN_KEY = 'banquet.signIn';
 const SERVER_KEY = 'banquet.server';
@@ -39,11 +39,14 @@ export class Session {
   }
 
   async begin(server: string, credentials: { email: string; password: string }): Promise<void> {
-    const signIn = await logIn(this.transport, server, credentials);
+    const signIn = await logIn(this.transport, server, credentials).catch(async (error: unknown) => {
+      if (error instanceof Deactivated) await dropKeptOfLeaver(server, credentials.email);
+      throw error;
+    });
     localStorage.setItem(SIGN_IN_KEY, JSON.stringify(signIn));
     localStorage.setItem(SERVER_KEY, server);
     this.current = signIn;
-    noteWaitingWork(signIn, 0);
+    noteWaitingWork(signIn, { count: 0, kept: 0 });
     // Asks the browser not to evict unsent work when space runs low. Plain http and some engines cannot be asked.
     void (navigator.storage as StorageManager | undefined)?.persist();
   }

@@ -204,11 +204,11 @@ test('a user moved to operations is left with only what operations may read', as
 
 test('signing out keeps nothing but unsent work, which is sent at the next sign-in', async () => {
   await tab.save(event, patch(event, { name: 'Unsent' }));
-  expect(await tab.database.keepOnlyUnsent()).toBe(1);
+  expect(await tab.database.keepOnlyUnsent()).toEqual({ count: 1, kept: 0 });
   const next = await openTab(signInOf(sales), { disk: tab.disk });
   expect([await next.records(), (await next.view()).summaries]).toEqual([[], []]);
   await next.sync.run();
   expect((await sales.read(event)).name).toBe('Unsent');
-  expect(await next.database.keepOnlyUnsent()).toBe(0);
+  expect(await next.database.keepOnlyUnsent()).toEqual({ count: 0, kept: 0 });
   expect(await tab.disk.databases()).toEqual([]);
 });

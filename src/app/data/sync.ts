@@ -1,7 +1,8 @@
 import { KEYS_PER_REQUEST } from '../../rules/notices/notice';
 import { Refusal } from '../../rules/records/refusal';
-import { type Api, OtherRelease } from './api';
-import type { LocalDatabase } from './local-database';
+import { joined } from '../../rules/recovery/lineage';
+import { type Api, Deactivated, OtherRelease, type PulledPage, SignedOut, WentBack } from './api';
+import type { LocalDatabase, SyncState } from './local-database';
 import type { Answer } from './queued-save';
 
 /** Their answers are stored together, because each write waits for the device's disk. */
@@ -15,13 +16,34 @@ export class Sync {
     private readonly api: Api,
   ) {}
 
-  async run(): Promise<void> {
+  run(): Promise<void> {
+    return this.exchange().catch((error: unknown) => this.beforeEnding(error));
+  }
+
+  /** A first download may take minutes, so what colleagues change meanwhile is asked for beside it. */
+  pullNews(): Promise<void> {
+    return this.followNews().catch((error: unknown) => this.beforeEnding(error));
+  }
+
+  /** A sign-in counts as ended only once the server has said whether it has all that the device holds. */
+  private async beforeEnding(error: unknown): Promise<never> {
+    if (error instanceof SignedOut && !(error instanceof Deactivated)) await this.askWhatIsShared();
+    throw error;
+  }
+
+  private async askWhatIsShared(): Promise<void> {
+    const asked = await this.database.syncState();
+    if (asked.lineage.length > 0) await this.database.noteShared(await this.api.sharedUpTo(asked.lineage), asked);
+  }
+
+  private async exchange(): Promise<void> {
     await this.database.catchUp();
     if (this.database.isNewerThanApp) throw new OtherRelease();
     for (let more = true; more;) {
       // Neither a long outbox nor a save that the server keeps failing on may stop a kitchen from hearing of changes.
       const unsent = await this.sendOldest().catch(async (error: unknown) => {
         await this.pull();
+        if (error instanceof WentBack) return true;
         throw error;
       });
       more = (await this.pull(() => this.hasUnsent())) || unsent;
@@ -41,20 +63,22 @@ export class Sync {
 
   /** Sends one round of saves, and says whether any are left. */
   async sendOldest(): Promise<boolean> {
-    const { saves, resets } = await this.database.oldestSaves(SAVES_PER_ROUND);
+    const { saves, asked } = await this.database.oldestSaves(SAVES_PER_ROUND);
     if (saves.length === 0) return false;
     const [answers, began] = [[] as Answer[], performance.now()];
+    let { lineage } = asked;
     try {
       for (const save of saves) {
         if (performance.now() - began > LONGEST_ROUND_MS) break;
-        const answer = await this.api.push(save).catch((error: unknown) => {
+        const answer = await this.api.push(save, lineage).catch((error: unknown) => {
           if (error instanceof Refusal) return { save, refusal: error.problem };
           throw error;
         });
         answers.push(answer);
+        if ('records' in answer) lineage = joined(lineage, answer.lineage ?? []);
       }
     } finally {
-      if (answers.length > 0) await this.database.settle(answers, resets);
+      if (answers.length > 0) await this.database.settle(answers, asked);
     }
     return this.hasUnsent();
   }
@@ -63,13 +87,12 @@ export class Sync {
     return (await this.database.oldestSaves(1)).saves.length > 0;
   }
 
-  /** A first download may take minutes, so what colleagues change meanwhile is asked for beside it. */
-  async pullNews(): Promise<void> {
+  private async followNews(): Promise<void> {
     for (let more = true; more;) {
       const asked = await this.database.syncState();
       // Until the upcoming bookings are here, the device vouches for nothing.
       if (asked.downloaded === null || !asked.heldFrom) return;
-      const page = await this.api.news(asked.newsCursor ?? asked.cursor, asked.dismissedUpTo);
+      const page = await this.api.news(asked.newsCursor ?? asked.cursor, asked.dismissedUpTo, asked.lineage);
       // The download meets a reset with its own next page.
       if (page.reset || (page.records.length === 0 && !page.dismissed)) return;
       await this.database.storeNews(page, asked);
@@ -80,17 +103,27 @@ export class Sync {
   /** Says whether it gave way before the last page, as a long download does to a save. */
   async pull(givesWay?: () => Promise<boolean>): Promise<boolean> {
     let asked = await this.database.syncState();
-    let page = await this.api.pull(asked);
+    let page = await this.pageAfter(asked);
     while (page.more) {
       // The next page downloads while this one is stored.
       const dismissedUpTo = page.dismissed?.upTo ?? asked.dismissedUpTo;
-      const ahead = { ...asked, dismissedUpTo, cursor: page.cursor, marks: page.reset ? [] : asked.marks };
+      const held = page.reset ? { marks: [], lineage: [] } : asked;
+      const lineage = joined(held.lineage, page.lineage ?? []);
+      const ahead = { ...asked, dismissedUpTo, cursor: page.cursor, marks: held.marks, lineage };
       const [, next] = await Promise.all([this.database.storePage(page, asked), this.api.pull(ahead)]);
       if (await givesWay?.()) return true;
       const state = await this.database.syncState();
-      [asked, page] = state.cursor === ahead.cursor ? [ahead, next] : [state, await this.api.pull(state)];
+      const fits = state.cursor === ahead.cursor && !next.reset;
+      [asked, page] = fits ? [ahead, next] : [state, await this.pageAfter(state)];
     }
     await this.database.storePage(page, asked);
     return false;
+  }
+
+  /** A reset drops the records, so the device first has to know which of them only it holds. */
+  private async pageAfter(asked: SyncState): Promise<PulledPage> {
+    const page = await this.api.pull(asked);
+    if (page.reset) await this.askWhatIsShared();
+    return page;
   }
 }

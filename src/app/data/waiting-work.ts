@@ -1,9 +1,10 @@
 // Unsent work whose author is not signed in. It belongs to an email in a property, because after a restore the same
 // person may be added again as another user. It rests in the database of the user who made it.
+import { normalEmail } from '../../rules/records/field-rules';
 import { mayBook } from '../../rules/records/permissions';
 import type { Actor } from '../../rules/records/records';
 import type { Role } from '../../rules/records/vocabulary';
-import { LocalDatabase } from './local-database';
+import { type LeftOver, LocalDatabase } from './local-database';
 import type { QueuedSave } from './queued-save';
 import { writeTally } from './unsent-marks';
 
@@ -18,6 +19,7 @@ interface Author {
 interface Note {
   name: string;
   count: number;
+  kept?: number;
   owner?: { server: string; propertyId: string; email: string; role: Role };
 }
 
@@ -32,9 +34,9 @@ function writeNote(userId: string, note: Note | undefined): void {
 export const waitingWork = (): WaitingWork[] =>
   Object.entries(notesByUser()).map(([userId, note]) => ({ ...note, userId }));
 
-export function noteWaitingWork({ server, user }: Author, count: number): void {
+export function noteWaitingWork({ server, user }: Author, { count, kept }: LeftOver): void {
   const { id, displayName: name, propertyId, email, role } = user;
-  writeNote(id, count > 0 ? { name, count, owner: { server, propertyId, email, role } } : undefined);
+  writeNote(id, count + kept > 0 ? { name, count, kept, owner: { server, propertyId, email, role } } : undefined);
 }
 
 const databaseOf = ({ userId, owner }: WaitingWork, server: string) =>
@@ -46,6 +48,16 @@ export async function discardWork(work: WaitingWork, lastServer: string): Promis
   // Or the next sign-in would take it for work that the browser has cleared.
   writeTally(work.userId, 'unsent', 0);
   writeNote(work.userId, undefined);
+}
+
+/** A user may learn only at sign-in that they have left. Their unsent saves stay, as they do for any leaver. */
+export async function dropKeptOfLeaver(server: string, email: string): Promise<void> {
+  for (const work of waitingWork()) {
+    const { userId, ...note } = work;
+    if (!note.kept || note.owner?.server !== server || note.owner.email !== normalEmail(email)) continue;
+    const { count } = await databaseOf(work, server).keepOnlyUnsent({ isLeaver: true });
+    writeNote(userId, count > 0 ? { ...note, kept: 0 } : undefined);
+  }
 }
 
 /** A booker's work holds prices and notes, so it goes on waiting while its author is in operations. */
@@ -71,8 +83,10 @@ function renamed(save: QueuedSave, formerId: string, id: string): QueuedSave {
 export async function adoptWaitingWork(author: Author, database: LocalDatabase): Promise<void> {
   for (const work of waitingWork().filter((each) => passesTo(each, author))) {
     const former = databaseOf(work, author.server);
-    const { outbox, refused } = await former.unsent().finally(() => former.close());
-
+    const [{ outbox, refused }, kept] = await Promise.all([former.unsent(), former.kept.toArray()]).finally(() =>
+      former.close(),
+    );
+    await database.addKept(kept);
     await database.add({ outbox: outbox.map((save) => renamed(save, work.userId, author.user.id)), refused });
     await discardWork(work, author.server);
   }

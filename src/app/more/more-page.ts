@@ -6,6 +6,7 @@ import { formatted, message } from '../../words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
+import { RecoveryLink } from '../recovery/recovery-link';
 import { Dialogs } from '../ui/dialogs';
 import { Facts } from '../ui/facts';
 import { LanguagePicker } from '../ui/language-picker';
@@ -15,7 +16,7 @@ import { NotificationSwitches } from './notification-switches';
 
 @Component({
   selector: 'app-more-page',
-  imports: [IonButton, BackupLine, LanguagePicker, NotificationSwitches, Page, RouterLink, Facts],
+  imports: [IonButton, BackupLine, LanguagePicker, NotificationSwitches, Page, RecoveryLink, RouterLink, Facts],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="words.t('shell.tab.more')" [needsProperty]="false">
@@ -27,6 +28,7 @@ import { NotificationSwitches } from './notification-switches';
         <a class="row" routerLink="/password">
           <span class="grow">{{ words.t('shell.password.heading') }}</span>
         </a>
+        <app-recovery-link />
         <app-language-picker />
         <app-notification-switches />
 

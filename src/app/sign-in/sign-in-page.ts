@@ -36,7 +36,12 @@ import { readServerAddress } from './server-address';
         }
         @for (work of waiting(); track work.userId) {
           <p class="message">
-            {{ words.t('shell.signIn.waiting', { name: work.name, count: work.count }) }}
+            @if (work.kept) {
+              {{ words.t('recovery.waiting', { name: work.name }) }}
+            }
+            @if (work.count) {
+              {{ words.t('shell.signIn.waiting', { name: work.name, count: work.count }) }}
+            }
             <ion-button fill="clear" (click)="discard(work)">{{ words.t('terms.button.discard') }}</ion-button>
           </p>
         }
@@ -109,9 +114,10 @@ export class SignInPage extends InputScreen {
   }
 
   protected async discard(work: WaitingWork): Promise<void> {
+    const { name, count, kept } = work;
     const question = {
-      header: message('shell.signIn.discard', { name: work.name, count: work.count }),
-      message: message('shell.signIn.onlyCopy'),
+      header: kept ? message('recovery.discardWaiting', { name }) : message('shell.signIn.discard', { name, count }),
+      message: message(kept ? 'recovery.onlyCopy' : 'shell.signIn.onlyCopy'),
       confirm: message('terms.button.discard'),
       decline: message('shell.unsent.keep'),
     };
@@ -129,6 +135,7 @@ export class SignInPage extends InputScreen {
           password: this.password.typed(),
         });
       } catch (error) {
+        this.waiting.set(waitingWork());
         throw error instanceof Unreachable
           ? new Unreachable(message(this.server ? 'shell.signIn.connectAndCheck' : 'shell.signIn.connect'))
           : error;

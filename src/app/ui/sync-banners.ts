@@ -35,6 +35,12 @@ import { UpdateOffer } from './update-offer';
         </ion-button>
       </p>
     }
+    @if (toRecover(); as count) {
+      <p class="message caution">
+        {{ words.t('recovery.banner', { count }) }}
+        <ion-button fill="clear" routerLink="/recover">{{ words.t('recovery.review') }}</ion-button>
+      </p>
+    }
     @if (view.refused.length; as count) {
       <p class="message danger">
         {{ words.t('shell.sync.refused', { count }) }}
@@ -62,8 +68,11 @@ export class SyncBanners {
   protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   protected readonly connection = inject(Connection);
-  protected readonly onUnsentWork = inject(ActivatedRoute).routeConfig?.path === 'unsent';
+  private readonly path = inject(ActivatedRoute).routeConfig?.path;
+  protected readonly onUnsentWork = this.path === 'unsent';
   protected readonly safekeeping = this.connection.safekeeping;
+
+  protected readonly toRecover = computed(() => this.path !== 'recover' && this.connection.recoverable()?.length);
 
   /** A phone build's storage is the app's own, and is not evicted as a website's is. */
   protected readonly atRisk = computed(

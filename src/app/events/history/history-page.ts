@@ -15,6 +15,7 @@ interface Step {
   who: Words;
   when: string;
   pending: boolean;
+  recovered: boolean;
   entries: Record<'label' | 'kept' | 'was' | 'is', Words>[];
 }
 
@@ -35,6 +36,9 @@ interface Step {
               <p class="cluster">
                 <b>{{ words.say(step.who) }}</b>
                 <span class="muted">{{ words.dateTime(step.when) }}</span>
+                @if (step.recovered) {
+                  <span class="stamp">{{ words.t('recovery.recovered') }}</span>
+                }
                 @if (step.pending) {
                   <span class="stamp caution">{{ words.t('terms.pendingSync') }}</span>
                 }
@@ -104,8 +108,8 @@ export class HistoryPage {
     for (const entry of rowsOf(this.hotel.recordsOf(this.event.id) ?? [], 'HistoryEntry').sort((a, b) =>
       ascending(a.at, b.at),
     )) {
-      const { at, userId } = entry;
-      const key = `${at} ${userId}`;
+      const { at, userId, recovered = false } = entry;
+      const key = `${at} ${userId} ${recovered}`;
       if (steps.at(-1)?.key !== key) {
         const server = message(entry.field === 'order' ? 'events.history.restore' : 'events.history.conflictCheck');
         const who = userId === null ? server : this.hotel.nameOf(userId);
@@ -114,6 +118,7 @@ export class HistoryPage {
           who,
           when: localTimeAt(at, this.hotel.zone()),
           pending: this.hotel.isPending(entry.id),
+          recovered,
           entries: [],
         });
       }
