@@ -52,6 +52,11 @@ export const ROUTES: Routes = [
         loadComponent: () => import('./forecast/month-page').then((file) => file.MonthPage),
       },
       { path: 'unsent', loadComponent: () => import('./more/unsent-page').then((file) => file.UnsentPage) },
+      {
+        path: 'recover',
+        ...only(mayBook),
+        loadComponent: () => import('./recovery/recovery-page').then((file) => file.RecoveryPage),
+      },
       formRoute('password', () => import('./more/password-page').then((file) => file.PasswordPage)),
       {
         path: 'admin',

@@ -25,14 +25,16 @@ export async function openTab(
       await store.refresh();
       return store.view$.value;
     },
-    /** As other clients get them. */
     async records() {
       const files = await database.readFiles(await database.files.toCollection().primaryKeys());
-      return files.flat().map(({ entity, id, version, fields }) => ({ entity, id, version, fields }));
+      return files.flat().map(unnumbered);
     },
   };
 }
 
 export const signInOf = ({ server, session }) => ({ server, refreshToken: session.refreshToken, user: session.user });
+
+/** A device's record as other clients get it. */
+export const unnumbered = ({ entity, id, version, fields }) => ({ entity, id, version, fields });
 
 export const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { booking, gala, menuLine, patch, when } from '../../../test/support/changes';
 import { overHttp } from '../../../test/support/client';
-import { byId, openTab, signInOf } from '../../../test/support/device';
+import { byId, openTab, signInOf, unnumbered } from '../../../test/support/device';
 import { startServer } from '../../../test/support/server';
 
 const server = await startServer({ pageSize: 5 });
@@ -36,7 +36,7 @@ test('an event is whole only once its last record is here', async () => {
   const event = await longGala();
   const all = (await sales.all()).filter(({ id, fields }) => id === event.id || fields.eventId === event.id);
   const { records } = await downloadUntil((view) => isWhole(view, event));
-  expect(byId(records.ofEvent(event.id))).toEqual(byId(all));
+  expect(byId(records.ofEvent(event.id).map(unnumbered))).toEqual(byId(all));
 });
 
 test('a colleague’s sale, change and move arrive while the download stands still', async () => {
