@@ -1,9 +1,10 @@
 import type { EventSummary } from '../../rules/overview/summary';
+import { groupBy } from '../../rules/records/group-by';
 import { LockIndex } from '../../rules/records/lock-index';
 import { type Lock, locksOf } from '../../rules/records/locks';
 import { NameIndex } from '../../rules/records/name-index';
 import type { Contender } from '../../rules/records/rank-fields';
-import { isWholeVenue, type RecordSource } from '../../rules/records/record-source';
+import { closedVenueId, isWholeVenue, type RecordSource } from '../../rules/records/record-source';
 import type { Entity, Stored } from '../../rules/records/records';
 import type { Span } from '../../rules/time/property-time';
 import { CATALOGUE } from './stored-files';
@@ -15,6 +16,7 @@ export class HeldRecords implements RecordSource {
   private readonly records = new Map<string, Stored>();
   private readonly locks = new LockIndex();
   private wholes: Stored[] = [];
+  private closures = new Map<string | undefined, Stored[]>();
   /** Each is made when first asked for, since launch needs at most the venues'. */
   private readonly indexes = new Map<Entity, NameIndex>();
 
@@ -29,6 +31,7 @@ export class HeldRecords implements RecordSource {
     this.files.set(id, records);
     if (id === CATALOGUE) {
       this.wholes = records.filter(isWholeVenue);
+      this.closures = groupBy(records.filter(closedVenueId), closedVenueId);
       this.indexes.clear();
     }
     for (const record of records) this.records.set(record.id, record);
@@ -70,6 +73,10 @@ export class HeldRecords implements RecordSource {
 
   wholeVenues(): Stored[] {
     return this.wholes;
+  }
+
+  closuresOf(venueId: string): Stored[] {
+    return this.closures.get(venueId) ?? [];
   }
 
   hasEvents(): boolean {

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { closedDays } from '../../rules/booking/closure-words';
 import { availabilityOf, type Candidate, type RoomSearch } from '../../rules/booking/find-room';
 import { setupFit } from '../../rules/booking/rooms';
 import type { Lock } from '../../rules/records/locks';
@@ -11,6 +12,7 @@ const STAMPS = {
   free: { look: 'good', label: 'diary.find.state.free' },
   optioned: { look: 'caution', label: 'diary.find.state.optioned' },
   taken: { look: 'danger', label: 'diary.find.state.taken' },
+  closed: { look: 'danger', label: 'closures.stamp' },
 } as const;
 
 /** One venue on one date, as a link to its booking. */
@@ -67,6 +69,8 @@ export class FoundRoom {
     const { t, list, hours } = this.words;
     const own = lock.venueId === this.candidate().venue.id;
     const through = own ? '' : t('diary.via', { venue: this.hotel.nameOf(lock.venueId) });
+    if (lock.holder.entity === 'VenueClosure')
+      return list([lock.holder.name, closedDays(lock.holder), through], 'dots');
     const when = hours(localSpanOf(lock, this.hotel.zone()));
     return list([lock.holder.name, t(`terms.status.${lock.status}`), when, through], 'dots');
   }

@@ -1,11 +1,12 @@
 import { distinct, type Message, message } from '../../words/message';
 import { LIMITS } from '../records/limits';
-import { type Lock, locksOn, type LockSource, minutesLater } from '../records/locks';
+import { type Closure, closureLock, type Lock, locksOn, type LockSource, minutesLater } from '../records/locks';
 import { findRow, nameOf, type RecordSource } from '../records/record-source';
 import { byStart, rowsOf } from '../records/records';
 import { nameKey } from '../records/twins';
 import type { StoredStatus } from '../records/vocabulary';
 import { localSpanOf, MINUTE_MS, type Span } from '../time/property-time';
+import { closedVenue } from './closure-words';
 import { isClosed } from './event-status';
 import { type Counts, headCount } from './functions';
 import { roomsSharing, sameRoom, setupCapacity, setupFit, setupsOf } from './rooms';
@@ -30,6 +31,10 @@ export function rivalLocks(source: LockSource, holderId: string, blocks: readonl
   );
 }
 
+/** The functions of events that a closure would cover, in its venue or in any that share a part with it. */
+export const locksUnder = (source: LockSource, closure: Closure, zone: string): Lock[] =>
+  rivalLocks(source, closure.id, [closureLock(closure, zone)]).filter(({ holder }) => holder.entity === 'Event');
+
 export interface Booking {
   id: string;
   status: StoredStatus;
@@ -49,15 +54,23 @@ export const aboutLock = (source: RecordSource, lock: Lock, zone: string) => ({
   when: localSpanOf(lock, zone),
 });
 
+const clashOf = (source: RecordSource, lock: Lock, zone: string): Message =>
+  lock.holder.entity === 'VenueClosure'
+    ? message('closures.clash', closedVenue(source, lock.holder))
+    : message('rules.clash.one', aboutLock(source, lock, zone));
+
+export const clashList = (source: RecordSource, locks: readonly Lock[], zone: string): Message[] =>
+  distinct(locks.toSorted(byStart).map((lock) => clashOf(source, lock, zone)));
+
 export const clashMessage = (source: RecordSource, locks: readonly Lock[], zone: string): Message =>
-  message('rules.clash.refused', {
-    clashes: distinct(locks.toSorted(byStart).map((lock) => message('rules.clash.one', aboutLock(source, lock, zone)))),
-  });
+  message('rules.clash.refused', { clashes: clashList(source, locks, zone) });
 
 /** What people should know about a booking, but which does not stop it. */
 export function bookingWarnings(source: RecordSource, booking: Booking, zone: string): Message[] {
   if (isClosed(booking.status)) return [];
   const secondOptions = rivalLocks(source, booking.id, booking.blocks).flatMap((lock) => {
+    if (lock.holder.entity === 'VenueClosure')
+      return booking.status === 'definite' ? [] : message('closures.warning', closedVenue(source, lock.holder));
     const other = { ...aboutLock(source, lock, zone), status: message(`terms.status.${lock.status}`) };
     if (booking.status !== 'definite') return message('rules.warning.secondOption', other);
     return lock.status === 'definite' ? [] : message('rules.warning.waitsBehind', other);
@@ -102,7 +115,7 @@ function shortTurnarounds(source: RecordSource, eventId: string, block: Placed, 
     const [earlier, later] = lock.start < block.start ? [lock, block] : [block, lock];
     const gap = Math.floor((Date.parse(later.start) - Date.parse(earlier.end)) / MINUTE_MS);
     const needed = Math.max(minutesOf(block.venueId), minutesOf(lock.venueId));
-    return gap >= 0 && gap < needed
+    return lock.holder.entity === 'Event' && gap >= 0 && gap < needed
       ? message('rules.warning.turnaround', { ...aboutLock(source, lock, zone), gap, needed })
       : [];
   });

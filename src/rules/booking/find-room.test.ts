@@ -19,6 +19,7 @@ const NOTHING = {
   wholeVenues: () => [],
   hasEvents: () => false,
   locksStarting: () => [],
+  closuresOf: () => [],
   contender: () => undefined,
 };
 const actor = { id: randomUUID(), propertyId: randomUUID(), role: 'admin', displayName: 'Ann', active: true };

@@ -24,7 +24,7 @@ export interface Candidate {
   capacity: number;
 }
 
-type RoomState = 'free' | 'optioned' | 'taken';
+type RoomState = 'free' | 'optioned' | 'taken' | 'closed';
 
 export type Availability =
   | { state: RoomState; locks: Lock[] }
@@ -58,6 +58,7 @@ export function candidatesFor(venues: readonly Row<'Venue'>[], search: RoomSearc
 
 export function stateOf(locks: readonly Lock[]): RoomState {
   if (locks.length === 0) return 'free';
+  if (locks.some(({ holder }) => holder.entity === 'VenueClosure')) return 'closed';
   return locks.some(({ status }) => status === 'definite') ? 'taken' : 'optioned';
 }
 

@@ -54,12 +54,14 @@ export type LineField = ContentField & { operations: 'never' | 'asOrdered' };
 
 export type DishField = Field & { operations: 'never' | 'asItStands' };
 
-export type Writer = 'admins' | 'bookers' | 'operations';
+/** `managers` are admins and approvers. */
+export type Writer = 'admins' | 'managers' | 'bookers' | 'operations';
 
 /** The keys of `LIMITS` that an entity's records can count towards. */
 export type CountLimit =
   | 'newOrders'
   | 'venues'
+  | 'closures'
   | 'users'
   | 'catalogueEntries'
   | 'blocks'

@@ -73,6 +73,20 @@ export const ENTITIES = {
       active,
     },
   },
+  VenueClosure: {
+    ...OF_PROPERTY,
+    readers: 'bookers',
+    writers: 'managers',
+    unique: null,
+    limits: ['closures'],
+    fields: {
+      venueId: { rule: is.id, kind: 'id', refers: 'Venue' },
+      from: { rule: is.date, kind: 'date' },
+      until: { rule: is.date, kind: 'date' },
+      reason: { rule: is.orEmpty(is.shortText), kind: 'text' },
+      deleted: { rule: z.optional(is.flag), kind: 'flag' },
+    },
+  },
   EventType: { ...CATALOGUE, limits: ['catalogueEntries'], fields: { name, active } },
   MenuItem: {
     ...CATALOGUE,

@@ -33,6 +33,7 @@ export const LIMITS = {
   venues: 500,
   users: 2000,
   catalogueEntries: 10_000,
+  closures: 5000,
 };
 
 export const isTooLargeToSend = (changes: readonly object[]): boolean =>

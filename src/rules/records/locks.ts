@@ -1,14 +1,15 @@
 // Who holds a venue, and when.
-import { MINUTE_MS, overlaps, type Span } from '../time/property-time';
+import { addDays, MINUTE_MS, overlaps, type Span, startOfDay } from '../time/property-time';
 import type { RecordSource } from './record-source';
-import type { Row } from './records';
+import { type Row, rowsOf } from './records';
 import type { StoredStatus } from './vocabulary';
 
-export interface Holder {
-  entity: 'Event';
-  id: string;
-  name: string;
-}
+export type Closure = Pick<Row<'VenueClosure'>, 'id' | 'venueId' | 'from' | 'until' | 'reason'>;
+
+/** A closure's name is its reason, which may be empty. */
+export type Holder = { id: string; name: string } & (
+  { entity: 'Event' } | ({ entity: 'VenueClosure' } & Omit<Closure, 'reason'>)
+);
 
 export interface Lock extends Span {
   venueId: string;
@@ -19,7 +20,10 @@ export interface Lock extends Span {
   status: StoredStatus;
 }
 
-export type LockSource = Pick<RecordSource, 'get' | 'namesakes' | 'wholeVenues' | 'locksStarting' | 'contender'>;
+export type LockSource = Pick<
+  RecordSource,
+  'get' | 'namesakes' | 'wholeVenues' | 'locksStarting' | 'closuresOf' | 'contender'
+>;
 
 // 30 hours by the clock, and room for any clock change in between.
 export const LONGEST_BLOCK_MINUTES = 34 * 60;
@@ -40,10 +44,32 @@ export const locksOf = (
   venueId: string,
 ): Lock[] => blocks.filter((block) => block.venueId === venueId).map((block) => blockLock(event, block));
 
+/** A closure holds its venue as a definite does, from midnight to midnight. */
+export const closureLock = ({ id, venueId, from, until, reason }: Closure, zone: string): Lock => ({
+  venueId,
+  start: startOfDay(from, zone),
+  end: startOfDay(addDays(until, 1), zone),
+  holder: { entity: 'VenueClosure', id, name: reason, venueId, from, until },
+  status: 'definite',
+  position: 0,
+});
+
+function closureLocks(source: LockSource, venueId: string, { start, end }: Span): Lock[] {
+  const closures = source.closuresOf(venueId);
+  if (closures.length === 0) return [];
+  // A day's margin at each end covers every time zone.
+  const [first, last] = [addDays(start, -1), addDays(end, 1)];
+  return rowsOf(closures, 'VenueClosure').flatMap((closure) => {
+    const property = closure.until >= first && closure.from <= last ? source.get(closure.propertyId) : undefined;
+    return property?.entity === 'Property' ? closureLock(closure, property.fields.timezone) : [];
+  });
+}
+
 /** How each kind of holder is found: at least its locks on the venue that overlap the span. */
 const FINDERS: Record<Holder['entity'], (source: LockSource, venueId: string, span: Span) => Lock[]> = {
   Event: (source, venueId, { start, end }) =>
     source.locksStarting(venueId, { start: minutesLater(start, -LONGEST_BLOCK_MINUTES), end }),
+  VenueClosure: closureLocks,
 };
 
 /** The one way in which the rules ask. It includes the locks of cancelled and lost events. */

@@ -21,6 +21,8 @@ export interface RecordSource {
   hasEvents(): boolean;
   /** At least the lock of every live block in the venue that starts within the window. Ask through `locksOn`. */
   locksStarting(venueId: string, window: Span): Lock[];
+  /** Those that have not been removed. Ask through `locksOn`. */
+  closuresOf(venueId: string): Stored[];
   /** Of any event that has a lock, even if its records are not at hand. */
   contender(eventId: string): Contender | undefined;
 }
@@ -48,6 +50,10 @@ export const lineName = (source: Pick<RecordSource, 'get'>, line: NamedLine): st
   'menuItemId' in line ? nameOf(source, line.menuItemId) : (line.customName ?? nameOf(source, line.requirementItemId));
 
 export const isWholeVenue = (record: Stored): boolean => record.entity === 'Venue' && record.fields.partIds.length > 0;
+
+/** The venue that the record closes, if it is a closure that has not been removed. */
+export const closedVenueId = (record: Stored): string | undefined =>
+  record.entity === 'VenueClosure' && !record.fields.deleted ? record.fields.venueId : undefined;
 
 /** Records written over a source that stays as it is: a save in progress, or a device's unsent saves. */
 export class Overlay implements RecordSource {
@@ -139,6 +145,11 @@ export class Overlay implements RecordSource {
   wholeVenues(): Stored[] {
     const unchanged = this.base.wholeVenues().filter((venue) => !this.written.has(venue.id));
     return [...unchanged, ...this.writtenOutsideEvents().filter(isWholeVenue)];
+  }
+
+  closuresOf(venueId: string): Stored[] {
+    const unchanged = this.base.closuresOf(venueId).filter((closure) => !this.written.has(closure.id));
+    return [...unchanged, ...this.writtenOutsideEvents().filter((record) => closedVenueId(record) === venueId)];
   }
 
   hasEvents(): boolean {

@@ -52,6 +52,7 @@ export interface FieldsOf {
   Property: Values<'Property'>;
   User: Values<'User'> & InProperty;
   Venue: Values<'Venue'> & InProperty;
+  VenueClosure: Values<'VenueClosure'> & InProperty;
   EventType: Values<'EventType'> & InProperty;
   MenuItem: Values<'MenuItem'> & InProperty;
   /** Is never stored on the server, which makes it from the menu item for operations. */

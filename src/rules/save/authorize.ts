@@ -1,7 +1,7 @@
 import { message } from '../../words/message';
 import type { Writer } from '../records/declarations';
 import { ENTITIES, isWritable, type WritableEntity } from '../records/entities';
-import { mayAcknowledge, mayAdminister, mayApprove, mayBook, mayReopen } from '../records/permissions';
+import { mayAcknowledge, mayAdminister, mayApprove, mayBook, mayManage, mayReopen } from '../records/permissions';
 import type { Actor, Change, Entity } from '../records/records';
 import { Refusal } from '../records/refusal';
 import type { Role } from '../records/vocabulary';
@@ -9,6 +9,7 @@ import { hooksOf } from './hooks';
 
 const WRITERS: Record<Writer | 'approvers' | 'reopeners', (role: Role) => boolean> = {
   admins: mayAdminister,
+  managers: mayManage,
   bookers: mayBook,
   approvers: mayApprove,
   reopeners: mayReopen,

@@ -9,6 +9,7 @@ import { Refusal } from '../records/refusal';
 import { checkProperty, checkUsers, isOwnPassword } from './save-admin';
 import { closeEvent, reopenEvent } from './save-bills';
 import { followGuarantee, noteMove, withTimes } from './save-blocks';
+import { checkClosureDays, checkClosures, checkNotRemoved } from './save-closures';
 import { checkNamed } from './save-lines';
 import { acknowledgeOrder, advanceOrder, generateOrder } from './save-orders';
 import { checkPayment, checkPaymentSeen } from './save-payments';
@@ -56,6 +57,7 @@ const HOOKS: { [E in WritableEntity]: Hooks<E> } = {
     },
     checkSettled: checkSharedRooms,
   },
+  VenueClosure: { patching: checkNotRemoved, checkRecord: checkClosureDays, checkSettled: checkClosures },
   EventType: {},
   MenuItem: {},
   RequirementItem: {},

@@ -16,6 +16,7 @@ import { keysOf } from '../records/vocabulary';
 const COUNTS = {
   newOrders: { per: 'save', problem: 'rules.save.tooManyOrders' },
   venues: { per: 'hotel', problem: 'rules.save.tooManyVenues' },
+  closures: { per: 'hotel', problem: 'closures.tooMany' },
   users: { per: 'hotel', problem: 'rules.save.tooManyUsers' },
   catalogueEntries: { per: 'hotel', problem: 'rules.save.tooManyEntries' },
   blocks: { per: 'event', problem: 'rules.save.tooManyBlocks' },

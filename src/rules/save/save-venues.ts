@@ -3,8 +3,8 @@ import { distinct, type Message, message } from '../../words/message';
 import { rivalLocks } from '../booking/conflicts';
 import { isClosed } from '../booking/event-status';
 import { venuesSharing } from '../booking/rooms';
-import { locksOn, type LockSource } from '../records/locks';
-import { findRow, type RecordSource } from '../records/record-source';
+import { type Lock, locksOn, type LockSource } from '../records/locks';
+import { findRow, nameOf, type RecordSource } from '../records/record-source';
 import { type Row, rowsOf, sameValue } from '../records/records';
 import { Refusal } from '../records/refusal';
 import { nameKey } from '../records/twins';
@@ -69,6 +69,18 @@ export function checkParts(saving: Saving): void {
   }
 }
 
+/** Closures may overlap each other. */
+function collision({ after, property }: Saving, ...pair: [Lock, Lock]): Message[] {
+  const [first, second] = pair[0].holder.entity === 'Event' ? pair : [pair[1], pair[0]];
+  if (first.holder.entity !== 'Event') return [];
+  const { date } = clockAt(first.start, property.timezone);
+  return [
+    second.holder.entity === 'Event'
+      ? message('rules.parts.pair', { first: first.holder.name, second: second.holder.name, date })
+      : message('closures.sharedClash', { event: first.holder.name, venue: nameOf(after, second.venueId), date }),
+  ];
+}
+
 /** Runs once the save's events are settled, so that it can move them out of the way too. */
 export function checkSharedRooms(saving: Saving): void {
   const { before, after, context } = saving;
@@ -80,10 +92,7 @@ export function checkSharedRooms(saving: Saving): void {
       .flatMap((lock) =>
         rivalLocks(after, lock.holder.id, [lock])
           .filter((rival) => stands(rival) && !sharedBefore.includes(rival.venueId))
-          .map((rival) => {
-            const { date } = clockAt(lock.start, saving.property.timezone);
-            return message('rules.parts.pair', { first: lock.holder.name, second: rival.holder.name, date });
-          }),
+          .flatMap((rival) => collision(saving, lock, rival)),
       );
   });
   if (pairs.length > 0) throw new Refusal('venue_booked', message('rules.parts.collision', { pairs: distinct(pairs) }));

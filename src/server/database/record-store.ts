@@ -148,6 +148,18 @@ export class RecordStore implements RecordSource, Registry {
       .map(parseRecord);
   }
 
+  closuresOf(venueId: string): Stored[] {
+    return this.connection
+      .sql<string>(
+        `SELECT ${RECORD_JSON} FROM records INDEXED BY entries_by_name
+         WHERE property_id = ? AND event_id = '' AND entity = 'VenueClosure'
+           AND fields ->> 'venueId' = ? AND fields ->> 'deleted' IS NULL`,
+      )
+      .pluck()
+      .all(this.propertyId, venueId)
+      .map(parseRecord);
+  }
+
   hasEvents(): boolean {
     return (
       this.connection.sql(`SELECT 1 FROM records WHERE property_id = ? AND entity = 'Event'`).get(this.propertyId) !==

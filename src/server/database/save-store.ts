@@ -59,6 +59,10 @@ export class SaveStore extends RecordStore {
     return remembered(this.lists, 'wholes', () => super.wholeVenues());
   }
 
+  override closuresOf(venueId: string): Stored[] {
+    return remembered(this.lists, `closures of ${venueId}`, () => super.closuresOf(venueId));
+  }
+
   override locksStarting(venueId: string, window: Span): Lock[] {
     const locks = super.locksStarting(venueId, window);
     // A look that finds none is work too.

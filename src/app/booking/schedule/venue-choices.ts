@@ -17,7 +17,8 @@ export function venueChoices(hotel: Hotel, block: BlockDraft, eventId: string, p
     const locks = when && hotel.locksIn(when);
     if (!locks) return '';
     const rivals = rivalLocks(locks, eventId, [{ start: when.start, end: when.end, venueId }]);
-    return message(`forms.venue.${stateOf(rivals)}`);
+    const state = stateOf(rivals);
+    return message(state === 'closed' ? 'closures.choice' : `forms.venue.${state}`);
   }
 
   function size(venue: Row<'Venue'>): Words {
