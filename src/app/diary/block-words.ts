@@ -1,18 +1,21 @@
+import { placeInWords } from '../../rules/booking/rank-words';
 import type { Speaker } from '../../words/speaker';
 import { type DiaryBlock, startsBefore } from './diary-layout';
 
 /** How a block reads on one of its days. The label says in words all that colour and pattern show. */
-export function blockWords(block: DiaryBlock, date: string, { t, hours, list }: Speaker) {
+export function blockWords(block: DiaryBlock, date: string, { t, say, hours, list }: Speaker) {
   const when = startsBefore(block, date) ? t('diary.until', { time: block.localEnd }) : hours(block);
   const pax = t('terms.pax', { count: block.pax });
   const status = list([t(`terms.status.${block.status}`), block.expired ? t('terms.optionExpired') : ''], 'commas');
+  const rank = block.rank ? say(placeInWords(block.rank)) : '';
   const via = block.through ? t('diary.via', { venue: block.through }) : '';
   return {
     title: via || block.name,
     when,
     pax,
     status,
-    label: list([via, block.name, when, pax, status], 'commas'),
+    rank,
+    label: list([via, block.name, when, pax, status, rank], 'commas'),
     look: `block ${block.through ? 'shade ' : ''}${block.status}`,
   };
 }

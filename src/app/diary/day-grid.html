@@ -31,7 +31,7 @@
           (click)="openEvent.emit(mark.block.eventId)"
         >
           <b>{{ mark.block.through ? words.list([mark.title, mark.block.name], 'dots') : mark.title }}</b>
-          <small>{{ words.list([mark.pax, mark.when], 'dots') }}</small>
+          <small>{{ words.list([mark.rank, mark.pax, mark.when], 'dots') }}</small>
           <span [class]="mark.look">
             <span>{{ mark.status }}</span>
           </span>

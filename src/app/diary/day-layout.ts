@@ -32,6 +32,8 @@ export interface PlacedBlock {
   box: Hours;
 }
 
+const turnOf = ({ status, rank = 1 }: DiaryBlock) => (isOption(status) ? rank : 0);
+
 /** Gives each block the first lane in which it covers no other. Options go under the bookings that they wait behind. */
 export function placeInLanes(
   blocks: readonly DiaryBlock[],
@@ -40,7 +42,7 @@ export function placeInLanes(
   captionHours: number,
 ): PlacedBlock[] {
   const placed: PlacedBlock[] = [];
-  for (const block of blocks.toSorted((a, b) => Number(isOption(a.status)) - Number(isOption(b.status)))) {
+  for (const block of blocks.toSorted((a, b) => turnOf(a) - turnOf(b))) {
     const bar = {
       from: Math.max(hoursInto(date, block.localStart), shown.from),
       to: Math.min(hoursInto(date, block.localEnd), shown.to),

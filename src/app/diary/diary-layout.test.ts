@@ -49,6 +49,22 @@ test('an event’s functions in one room make one mark a day, apart from what is
   ]);
 });
 
+test('options stack by their rank, and a day’s mark has the last of its functions’', () => {
+  const ranks = { [`${DATE}T17:00`]: 2, [`${DATE}T18:00`]: 1 };
+  const blocks = blocksIn(
+    daySpan(DATE, ZONE),
+    event('Second', 'hold', block(`${DATE} 07:00-08:00`), block(`${DATE} 17:00-23:00`)),
+    event('First', 'hold', block(`${DATE} 18:00-22:00`)),
+  ).map((one) => ({ ...one, rank: ranks[one.localStart] }));
+  const lanes = placeInLanes(blocks, DATE, hoursShown(blocks, DATE), 1).map(({ block, lane }) => [block.name, lane]);
+  expect(lanes).toEqual([
+    ['Second', 0],
+    ['First', 0],
+    ['Second', 1],
+  ]);
+  expect(eventsOn(blocks, DATE).map(({ rank }) => rank)).toEqual([2, 1]);
+});
+
 test('the day widens to its blocks, options stack under the definite, and cancelled events hold nothing', () => {
   const blocks = blocksIn(
     daySpan(DATE, ZONE),

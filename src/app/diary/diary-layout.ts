@@ -1,8 +1,10 @@
 // What holds each venue, and where that goes on the Diary's grids. All times here are the property's clock.
 import { isClosed, optionExpired, shownStatus } from '../../rules/booking/event-status';
 import { headCount } from '../../rules/booking/functions';
+import type { Ranking } from '../../rules/booking/ranks';
 import { roomsSharing, sameRoom, venuesSharing } from '../../rules/booking/rooms';
 import { groupBy } from '../../rules/records/group-by';
+import { blockLock } from '../../rules/records/locks';
 import { ascending, type Row } from '../../rules/records/records';
 import { nameKey } from '../../rules/records/twins';
 import type { EventStatus } from '../../rules/records/vocabulary';
@@ -26,6 +28,8 @@ export interface DiaryBlock extends LocalSpan {
   name: string;
   status: EventStatus;
   expired: boolean;
+  /** Only an option with a rival has one. */
+  rank?: number;
   pax: number;
   /** The name of the venue that is booked, if it only shares a part with this row's. */
   through?: string;
@@ -91,6 +95,7 @@ export function venueRows(
   events: readonly ListedEvent[],
   span: Span,
   today: Today,
+  ranking?: Ranking,
 ): VenueRow[] {
   const venues = listed.map(({ venue }) => venue);
   const wholes = venues.filter(({ partIds }) => partIds.length > 0);
@@ -100,12 +105,14 @@ export function venueRows(
   for (const event of events) {
     if (!overlaps(event, span) || isClosed(event.status)) continue;
     for (const block of event.blocks.filter((candidate) => overlaps(candidate, span))) {
+      const rank = ranking?.rankOf(blockLock(event, block));
       for (const venueId of roomsSharing(block.venueId, wholes, (id) => rooms.get(id) ?? [id])) {
         rows.get(venueId)?.blocks.push({
           eventId: event.id,
           name: event.name,
           status: shownStatus(event, today),
           expired: optionExpired(event, today),
+          rank,
           pax: headCount(block, event),
           localStart: block.localStart,
           localEnd: block.localEnd,
@@ -121,7 +128,7 @@ export function venueRows(
 
 export const startsBefore = ({ localStart }: LocalSpan, date: string): boolean => localStart < date;
 
-/** One block for each event that holds the room on the date, from its first start to its last end, at its most guests. */
+/** One block for each event that holds the room on the date: its whole stretch, at its most guests and last rank. */
 export function eventsOn(blocks: readonly DiaryBlock[], date: string): DiaryBlock[] {
   const merged: DiaryBlock[] = [];
   for (const block of blocks) {
@@ -131,6 +138,7 @@ export function eventsOn(blocks: readonly DiaryBlock[], date: string): DiaryBloc
     );
     if (earlier) {
       earlier.pax = Math.max(earlier.pax, block.pax);
+      if ((block.rank ?? 0) > (earlier.rank ?? 0)) earlier.rank = block.rank;
       if (block.localEnd > earlier.localEnd) earlier.localEnd = block.localEnd;
     } else merged.push({ ...block });
   }

@@ -71,6 +71,9 @@
           @for (status of statuses; track status) {
             <li class="stamp" [class]="status">{{ words.t(`terms.status.${status}`) }}</li>
           }
+          @if (showsRanks()) {
+            <li class="stamp">{{ words.t('ranks.legend') }}</li>
+          }
           @if (divisible()) {
             <li class="stamp shade definite">{{ words.t('diary.shared') }}</li>
           }

@@ -1,8 +1,9 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal, untracked } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { searchSharp } from 'ionicons/icons';
+import { Ranking } from '../../rules/booking/ranks';
 import { OPEN_STATUSES } from '../../rules/records/vocabulary';
 import { mondayOf, overlaps } from '../../rules/time/property-time';
 import { message } from '../../words/message';
@@ -67,7 +68,14 @@ export class DiaryPage {
     const span = seasonSpan(this.season());
     return this.events()?.filter((event) => overlaps(event, span)) ?? [];
   });
-  protected readonly rows = computed(() => venueRows(this.venues(), this.nearby(), this.span(), this.hotel.today()));
+  protected readonly rows = computed(() => {
+    // Whatever changes a rank renews the events too, and opening an event should not redraw the Diary.
+    const ranking = new Ranking(untracked(this.hotel.view).records);
+    return venueRows(this.venues(), this.nearby(), this.span(), this.hotel.today(), ranking);
+  });
+  protected readonly showsRanks = computed(
+    () => this.view() === 'week' && this.rows().some(({ blocks }) => blocks.some(({ rank }) => rank)),
+  );
 
   protected readonly longestWord = computed(() =>
     Math.max(...this.hotel.venues().map(({ name }) => longestWord(name))),

@@ -13,13 +13,17 @@ export interface Mark {
   text: string | string[];
 }
 
+/** ①, ② and so on, which take one letter's width in any language. Unicode's run ends at 20. */
+const circled = (rank: number): string => (rank > 20 ? `(${rank})` : String.fromCodePoint(0x245f + rank));
+
 export function marksOn(blocks: readonly DiaryBlock[], date: string, speaker: Speaker, atDesk: boolean): Mark[] {
   const events = eventsOn(blocks, date);
   const evening = events.find(({ localStart }) => localStart >= `${date}T${EVENING}`);
   const lone = events.length === 1;
   return events.map((block) => {
     const { title, pax, label, look } = blockWords(block, date, speaker);
-    const name = (block.expired ? '! ' : '') + (block.through && !lone ? `› ${block.through}` : title);
+    const signs = (block.rank ? circled(block.rank) : '') + (block.expired ? '! ' : '');
+    const name = signs + (block.through && !lone ? `› ${block.through}` : title);
     const time = startsBefore(block, date) ? `–${speaker.time(block.localEnd)}` : speaker.time(block.localStart);
     // A lone mark has room for its time, but which room it is held through matters more.
     const onPhone = lone && !block.through ? `${time}\n${name}` : name;
