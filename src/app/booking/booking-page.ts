@@ -14,6 +14,7 @@ import type { AnyField } from '../ui/field';
 import { choicesOf, FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
+import { JumpQuestion } from '../ui/jump-question';
 import { Page } from '../ui/page';
 import { askedSlot } from './asked-slot';
 import { BookingDraft } from './booking-draft';
@@ -46,6 +47,7 @@ export class BookingPage extends FormScreen {
   protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
+  private readonly jumpQuestion = inject(JumpQuestion);
   private readonly saveNotes = inject(SaveNotes);
 
   private readonly file = editedEvent().file;
@@ -113,6 +115,7 @@ export class BookingPage extends FormScreen {
     // A colleague may have given a function a line since it was removed here.
     for (const block of this.schedule.blocks.removed())
       if (!(await settleLines(this.schedule, block, this.dialogs))) return false;
+    if (!(await this.jumpQuestion.allows({ ...this.draft.event(), blocks: this.schedule.placements() }))) return false;
     return !this.redatesCompleted() || this.dialogs.confirm(REDATING_QUESTION);
   }
 

@@ -3,12 +3,13 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { type NoticeTab, tabOf } from '../../rules/notices/notice';
 import { changeTo } from '../../rules/records/changes';
-import { findRow } from '../../rules/records/record-source';
+import { eventFile } from '../../rules/records/event-file';
 import { message } from '../../words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
 import { Attempt } from '../ui/attempt';
+import { JumpQuestion } from '../ui/jump-question';
 import { BlockedBanner } from './blocked-banner';
 
 const SHOWN_AT_FIRST = 2;
@@ -97,6 +98,7 @@ export class NoticeList {
   protected readonly words = inject(Language);
   protected readonly connection = inject(Connection);
   private readonly hotel = inject(Hotel);
+  private readonly jumpQuestion = inject(JumpQuestion);
   protected readonly attempt = new Attempt();
   protected readonly firstCount = SHOWN_AT_FIRST;
   private readonly count = signal(SHOWN_AT_FIRST);
@@ -117,9 +119,9 @@ export class NoticeList {
   protected makeDefinite(eventId: string): Promise<void> {
     return this.attempt.run(async () => {
       await this.connection.store.open(eventId);
-      const event = findRow(this.hotel.view().records, 'Event', eventId);
-      if (!event) return;
-      const changes = changeTo('Event', event, { status: 'definite' });
+      const { event, blocks } = eventFile(this.hotel.view().records.ofEvent(eventId));
+      if (!event || !(await this.jumpQuestion.allows({ id: eventId, status: 'definite', blocks }))) return;
+      const changes = changeTo('Event', event, { status: 'definite', seenStatus: event.status });
       await this.connection.save({ title: message('notices.makingDefinite', { name: event.name }), changes });
     });
   }

@@ -15,8 +15,9 @@ export class JumpQuestion {
 
   /** True without asking, unless saving would make the event definite over an option that is ahead of it. */
   async allows(proposal: Proposal): Promise<boolean> {
-    // Just after launch, only this week's events are in memory.
-    await this.connection.store.loadAll();
+    if (proposal.status !== 'definite') return true;
+    // Just after launch, only this week's events are in memory. If they cannot be read, the save fails and says so.
+    await this.connection.store.loadAll().catch(() => undefined);
     const options = optionsJumped(this.hotel.view().records, proposal, this.hotel.zone());
     if (options.length === 0) return true;
     return this.dialogs.confirm({

@@ -93,6 +93,7 @@ export class BlockDraft implements Draft {
       pax: this.pax(),
       guaranteed: this.guaranteed(),
       redated,
+      position: this.opened?.position,
     };
   });
 

@@ -15,6 +15,7 @@ import { Hotel } from '../../data/hotel';
 import { Quotes } from '../../orders/quotes';
 import { Attempt } from '../../ui/attempt';
 import { Dialogs } from '../../ui/dialogs';
+import { JumpQuestion } from '../../ui/jump-question';
 import { newTarget } from '../../ui/new-target';
 import { offerToClearGuarantees } from '../counts/clear-guarantees';
 import { dropStaleRefusal } from '../drop-stale-refusal';
@@ -28,6 +29,7 @@ export class EventActions {
   private readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
   private readonly dialogs = inject(Dialogs);
+  private readonly jumpQuestion = inject(JumpQuestion);
   private readonly quotes = inject(Quotes);
   private readonly reasonQuestion = inject(ReasonQuestion);
   private readonly router = inject(Router);
@@ -60,6 +62,8 @@ export class EventActions {
     return this.attempt.run(async () => {
       const status = to ?? (this.closed() ? 'hold' : await this.chooseStatus());
       if (!status) return;
+      const blocks = this.routed.file()?.blocks ?? [];
+      if (!(await this.jumpQuestion.allows({ id: event.id, status, blocks }))) return;
       const reason = status === 'cancelled' || status === 'lost' ? await this.reasonQuestion.ask(status) : {};
       if (!reason) return;
       const cleared = this.closed() ? await offerToClearGuarantees(this.dialogs, this.routed.file()) : [];
