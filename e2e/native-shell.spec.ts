@@ -1,5 +1,5 @@
 // The app's side of the Capacitor plugins, against a stand-in for the native bridge. No native code runs here.
-import { addDays, startOfDay } from '../src/rules/time/property-time';
+import { addDays, instantAt } from '../src/rules/time/property-time';
 import { patch, ZONE } from '../test/support/changes';
 import { bookGala } from './support/events';
 import { DAY, expect, FIRST_NUMBER, test } from './support/fixtures';
@@ -118,7 +118,7 @@ test('the native shell asks for the server, and uses haptics, the share sheet, t
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
-test('the native shell notifies, schedules an option’s expiry ahead, and takes all back at sign-out', async ({
+test('the native shell notifies, schedules reminders ahead, and takes all back at sign-out', async ({
   server,
   hotel,
   newPhone,
@@ -134,7 +134,7 @@ test('the native shell notifies, schedules an option’s expiry ahead, and takes
     isExactNotification: false,
     sound: 'default',
     // The app corrects for the device's clock, by a few milliseconds here.
-    schedule: { at: expect.closeTo(Date.parse(startOfDay(addDays(date, 1), ZONE)), -3) },
+    schedule: { at: expect.closeTo(Date.parse(instantAt(addDays(date, 1), '08:00', ZONE)), -3) },
   });
   await phone.signIn(hotel.email('sales'), { 'Server address': 'hotel.example' });
   await phone.tab('More');
@@ -143,6 +143,11 @@ test('the native shell notifies, schedules an option’s expiry ahead, and takes
   await held().toMatchObject([expiry(optionDate)]);
   await sales.save(patch(event, { optionDate: addDays(optionDate, 1) }));
   await held().toMatchObject([expiry(addDays(optionDate, 1))]);
+  await sales.save(patch(event, { followUpDate: addDays(optionDate, 1), followUpNote: 'Ring Anna' }));
+  const followUp = { ...expiry(optionDate), title: 'Follow-up due', body: expect.not.stringContaining('Anna') };
+  await held().toMatchObject([followUp, expiry(addDays(optionDate, 1))]);
+  await phone.press(phone.field('Expired options'));
+  await held().toMatchObject([followUp]);
 
   await (await hotel.as('approver')).save(patch(order, { status: 'rejected', comment: 'Add wine' }));
   await held().toMatchObject([{}, { title: 'Your order was rejected', body: expect.not.stringContaining('wine') }]);

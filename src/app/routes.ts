@@ -39,6 +39,11 @@ export const ROUTES: Routes = [
         ...only(mayBook),
         loadComponent: () => import('./diary/find-room-page').then((file) => file.FindRoomPage),
       },
+      {
+        path: 'to-do',
+        ...only(mayBook),
+        loadComponent: () => import('./events/to-do/to-do-page').then((file) => file.ToDoPage),
+      },
       { path: 'event/:eventId', ...only(mayBook, openEvent), children: EVENT_SCREENS },
       {
         path: 'order/:eventId/:orderId',

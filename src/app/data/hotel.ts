@@ -84,6 +84,8 @@ export class Hotel {
   );
 
   private readonly reader = computed(() => {
+    // It says when guarantees are due.
+    this.property();
     const known: KnownNotices = new WeakMap();
     return { me: this.me(), today: this.today(), zone: this.zone(), known };
   });

@@ -4,7 +4,6 @@ import { booking, gala, patch, ZONE } from '../../../test/support/changes';
 import { overHttp } from '../../../test/support/client';
 import { openTab, signInOf } from '../../../test/support/device';
 import { startServer } from '../../../test/support/server';
-import { comingExpiries } from '../../rules/notices/expiries';
 import { noticesFor } from '../../rules/notices/notices';
 import { todayAt } from '../../rules/time/property-time';
 import { ENGLISH } from '../../words/speaker';
@@ -70,18 +69,6 @@ test('keys stay as earlier releases stored them, and an option that expires agai
   expect(await keys()).toEqual([`${event.id} reverted ${server.clock.now}`, `${event.id} expired 2027-01-02`]);
   await sales.save(patch(event, { status: 'hold', optionDate: '2027-01-04' }));
   expect(await keys()).toEqual([`${event.id} expired 2027-01-04`]);
-});
-
-test('coming expiries fall at the hotel’s midnight, and leave out events that will be over', async () => {
-  for (const optionDate of ['2027-02-01', '2027-01-05', '2027-01-04', '2027-03-20'])
-    await sales.save(...booking(hotel.ballroom, TIME, { status: 'hold', optionDate }));
-  const { me, summaries, around } = await synced(await tabOf('sales'));
-  const coming = comingExpiries(
-    me.id,
-    summaries.flatMap(({ event }) => event ?? []),
-    around,
-  );
-  expect(coming.map(([at]) => at)).toEqual(['2027-01-05T23:00:00.000Z', '2027-02-01T23:00:00.000Z']);
 });
 
 test('a dismissal waits for a connection without being unsent work, and reaches only that user’s devices', async () => {

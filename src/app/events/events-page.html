@@ -3,6 +3,7 @@
     <ion-icon slot="icon-only" aria-hidden="true" [icon]="addIcon" />
   </ion-button>
   <div class="column stack">
+    <app-to-do-line />
     <app-notice-list />
     @if (hotel.eventsSoFar().length === 0) {
       <p class="empty">{{ words.t('events.list.empty') }}</p>

@@ -30,6 +30,7 @@ import {
 } from './list/event-filter';
 import { EventTable } from './list/event-table';
 import { listedTotal } from './list/listed-total';
+import { ToDoLine } from './to-do/to-do-line';
 
 const filterField = () => new Field('', (value) => ({ value }));
 const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: message('events.list.any') }, ...choices];
@@ -48,6 +49,7 @@ const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: message('eve
     EventTable,
     ExportEvents,
     SearchBox,
+    ToDoLine,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './events-page.html',

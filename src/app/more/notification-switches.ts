@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { kindsFor } from '../../rules/notices/notice';
+import { kindsFor, REMINDER_KINDS } from '../../rules/notices/notice';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
 import { inNativeShell } from '../device/shell';
@@ -80,7 +80,9 @@ export class NotificationSwitches {
     if (permission === 'denied' || permission === 'unsupported') return permission;
     if (!this.settings.on()) return 'off';
     if (inNativeShell())
-      return this.kinds().some(({ kind, wanted }) => kind === 'expired' && wanted) ? 'nativeWithOptions' : 'whileOpen';
+      return this.kinds().some(({ kind, wanted }) => wanted && REMINDER_KINDS.includes(kind))
+        ? 'nativeWithReminders'
+        : 'whileOpen';
     if (this.push.unavailable()) return 'openOnly';
     if (!this.settings.pushed()) return 'whileOpen';
     return this.push.failing() ? 'failing' : 'pushed';

@@ -1,6 +1,6 @@
 import { computed, effect, inject, Injectable, untracked } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
-import { comingExpiries } from '../../rules/notices/expiries';
+import { comingReminders } from '../../rules/notices/coming-reminders';
 import { KEYS_PER_REQUEST } from '../../rules/notices/notice';
 import { notificationsFor } from '../../rules/notices/notifications';
 import { sameValue } from '../../rules/records/records';
@@ -38,13 +38,14 @@ export class Notifier {
       this.inTurn(async () => void (await this.connection.raised.take(keys)));
       void navigation.navigateForward(path);
     });
-    if (inNativeShell()) this.scheduleExpiries();
+    if (inNativeShell()) this.scheduleReminders();
   }
 
   private async raiseNews(): Promise<void> {
     if (!this.ready()) return;
     const { raised, api } = this.connection;
-    const notices = this.hotel.notices();
+    const now = this.clock.now().toISOString();
+    const notices = this.hotel.notices().filter(({ notifiesAt = now }) => notifiesAt <= now);
     if (inNativeShell()) await raised.take(await keysToldBy(Date.now()));
     const news = (await raised.newsAmong(notices.map(({ key }) => key))).slice(0, KEYS_PER_REQUEST);
     if (news.length === 0) return;
@@ -56,21 +57,21 @@ export class Notifier {
     if (wanted.length > 0 && this.ready()) await notifications.show(notificationsFor(wanted, this.hotel.speaker()));
   }
 
-  /** A phone build gets no push, so the phone itself is left to tell of options that expire while the app is closed. */
-  private scheduleExpiries(): void {
+  /** A phone build gets no push, so the phone itself is left to tell of what falls due while the app is closed. */
+  private scheduleReminders(): void {
     const { hotel } = this;
     const plan = computed(
       () => {
-        const events = hotel.events();
-        if (!this.ready() || !events) return undefined;
-        if (this.settings.muted().includes('expired')) return [];
-        const { records, dismissed } = hotel.view();
-        const around = { source: records, today: hotel.today(), zone: hotel.zone() };
-        return comingExpiries(hotel.me().id, events, around).flatMap(([instant, notices]) =>
-          notificationsFor(
-            notices.filter(({ key }) => !dismissed.has(key)),
-            hotel.speaker(),
-          ).map((notification) => ({ ...notification, at: Date.parse(instant) })),
+        const [events, property] = [hotel.events(), hotel.property()];
+        if (!this.ready() || !events || !property) return undefined;
+        const [{ dismissed, me }, muted] = [hotel.view(), this.settings.muted()];
+        const mine = events.filter(({ ownerId }) => ownerId === me.id);
+        return comingReminders(mine, property, { today: hotel.today(), zone: hotel.zone() }).flatMap(
+          ([instant, notices]) =>
+            notificationsFor(
+              notices.filter(({ key, kind }) => !dismissed.has(key) && !muted.includes(kind)),
+              hotel.speaker(),
+            ).map((notification) => ({ ...notification, at: Date.parse(instant) })),
         );
       },
       { equal: sameValue },

@@ -1,6 +1,6 @@
 import { formatted, type Message, message } from '../../words/message';
 import { clashesOf, clashMessage } from '../booking/conflicts';
-import { isClosed, optionExpired } from '../booking/event-status';
+import { isClosed } from '../booking/event-status';
 import { replacedMoveText, reversionText } from '../booking/notices';
 import type { EventBrief } from '../overview/summary';
 import { nameOf } from '../records/record-source';
@@ -8,13 +8,9 @@ import type { Around, Notice } from './notice';
 
 export function eventNotices(userId: string, event: EventBrief, { source, today, zone }: Around): Notice[] {
   if (event.end <= today.start || isClosed(event.status)) return [];
-  const { id, name, ownerId, reversion, optionDate } = event;
+  const { id, name, ownerId, reversion } = event;
   const notices: Notice[] = [];
-  const tell = (
-    kind: 'reverted' | 'replaced' | 'expired',
-    occurrence: string,
-    said: { text: Message; headline?: Message },
-  ) => {
+  const tell = (kind: 'reverted' | 'replaced', occurrence: string, said: { text: Message; headline?: Message }) => {
     const next = event.blocks.find(({ end }) => end > today.start);
     notices.push({
       key: `${id} ${kind} ${occurrence}`,
@@ -43,7 +39,5 @@ export function eventNotices(userId: string, event: EventBrief, { source, today,
     if (move.savedBy === userId || move.movedBy === userId)
       tell('replaced', `${move.venueId} ${move.localStart} ${move.at}`, { text: replacedMoveText(source, name, move) });
   }
-  if (ownerId === userId && optionDate && optionExpired(event, today))
-    tell('expired', optionDate, { text: message('rules.optionExpired', { name, date: optionDate }) });
   return notices;
 }

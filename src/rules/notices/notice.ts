@@ -13,6 +13,9 @@ const KINDS = {
   queued: { tab: 'events', concerns: mayBook },
   taken: { tab: 'events', concerns: mayBook },
   first: { tab: 'events', concerns: mayBook },
+  followUp: { tab: 'events', concerns: mayBook },
+  guarantee: { tab: 'events', concerns: mayBook },
+  payment: { tab: 'events', concerns: mayBook },
   submitted: { tab: 'approvals', concerns: mayApprove },
   rejected: { tab: 'approvals', concerns: mayBook },
   /** Outdated or cancelled while it awaited approval. */
@@ -28,6 +31,9 @@ export type NoticeTab = (typeof KINDS)[NoticeKind]['tab'];
 export const NOTICE_KINDS = keysOf(KINDS);
 export const tabOf = (kind: NoticeKind): NoticeTab => KINDS[kind].tab;
 export const kindsFor = (role: Role): NoticeKind[] => NOTICE_KINDS.filter((kind) => KINDS[kind].concerns(role));
+
+/** The kinds that a date sets off. */
+export const REMINDER_KINDS: readonly NoticeKind[] = ['expired', 'followUp', 'guarantee', 'payment'];
 
 export interface Notice {
   /** Names the occurrence, so that dismissing one does not hide the next for the same event. Dismissals store it. */
@@ -45,6 +51,8 @@ export interface Notice {
   subject: Message;
   /** Asks only to be read: Setup's copy, or a change of billing alone. */
   forInformation?: boolean;
+  /** For a reminder: the morning before which it raises no notification. */
+  notifiesAt?: string;
   clashGone?: boolean;
 }
 

@@ -1,16 +1,18 @@
 import type { OrderBrief } from '../orders/order-brief';
 import type { EventSummary } from '../overview/summary';
 import { mayBook } from '../records/permissions';
+import { findRow } from '../records/record-source';
 import { type Actor, ascending } from '../records/records';
 import type { Span } from '../time/property-time';
 import { eventNotices } from './event-notices';
 import type { Around, Notice } from './notice';
 import { orderNotices } from './order-notices';
 import { rankNotices } from './rank-notices';
+import { reminders } from './reminders';
 
-const canWait = ({ kind, forInformation = false }: Notice) => forInformation || kind === 'expired';
+const canWait = ({ notifiesAt, forInformation = false }: Notice) => forInformation || !!notifiesAt;
 
-/** The notices of each summary, which hold for as long as the user, the day and the zone do. */
+/** The notices of each summary, which hold for as long as the user, the day and the property do. */
 export type KnownNotices = WeakMap<EventSummary, readonly Notice[]>;
 
 const NONE: readonly Notice[] = [];
@@ -40,11 +42,15 @@ export function noticesFor(
   around: Around,
   known?: KnownNotices,
 ): Notice[] {
+  const terms = mayBook(me.role) && findRow(around.source, 'Property', me.propertyId);
   const notices: Notice[] = [];
   for (const summary of summaries) {
     let own = known?.get(summary);
     if (!own) {
+      const { event } = summary;
+      const due = terms && event?.ownerId === me.id ? reminders(event, terms, around) : NONE;
       own = noticesOf(me, summary, around);
+      if (due.length > 0) own = own.concat(due);
       if (!readsOthers(summary)) known?.set(summary, own);
     }
     if (own.length > 0) notices.push(...own);

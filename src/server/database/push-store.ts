@@ -107,12 +107,12 @@ export class PushStore {
   }
 
   /** Says whether the notice is new to this subscription. Does nothing for a sign-in that has none. */
-  add(sessionId: string, { key, eventId }: { key: string; eventId: string }, state: PushState): boolean {
+  add(sessionId: string, { key, eventId }: { key: string; eventId: string }, state: PushState, dueAt = 0): boolean {
     const insert = this.connection.sql(
-      `INSERT OR IGNORE INTO pushes (session_id, key, event_id, state)
-       SELECT session_id, ?, ?, ? FROM subscriptions WHERE session_id = ?`,
+      `INSERT OR IGNORE INTO pushes (session_id, key, event_id, state, due_at)
+       SELECT session_id, ?, ?, ?, ? FROM subscriptions WHERE session_id = ?`,
     );
-    return insert.run(key, eventId, state, sessionId).changes > 0;
+    return insert.run(key, eventId, state, dueAt, sessionId).changes > 0;
   }
 
   /** A claim can be ahead of the server's own look, so any key is taken, and only the latest are kept. */
@@ -184,6 +184,19 @@ export class PushStore {
       )
       .pluck()
       .all(propertyId, seq);
+  }
+
+  /** These can remind their owner long after their dates. */
+  eventsWithSomethingDue(propertyId: string, date: string): string[] {
+    return this.connection
+      .sql<string>(
+        `SELECT event_id FROM records INDEXED BY follow_ups
+         WHERE entity = 'Event' AND property_id = ? AND fields ->> 'followUpDate' <= ?
+         UNION SELECT event_id FROM records INDEXED BY open_payments
+         WHERE entity = 'Payment' AND fields ->> 'receivedDate' IS NULL AND property_id = ? AND fields ->> 'dueDate' <= ?`,
+      )
+      .pluck()
+      .all(propertyId, date, propertyId, date);
   }
 
   eventsStartingAfter(propertyId: string, instant: string): string[] {

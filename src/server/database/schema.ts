@@ -159,5 +159,9 @@ export const MIGRATIONS = [
     scope TEXT NOT NULL,
     language TEXT NOT NULL
   ) STRICT;
+
+  CREATE INDEX follow_ups ON records (property_id, fields ->> 'followUpDate') WHERE entity = 'Event';
+  CREATE INDEX open_payments ON records (property_id, fields ->> 'dueDate')
+    WHERE entity = 'Payment' AND fields ->> 'receivedDate' IS NULL;
   `,
 ];

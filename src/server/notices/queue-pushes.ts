@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { morningOf } from '../../rules/notices/reminders';
 import { LONGEST_BLOCK_MINUTES, minutesLater } from '../../rules/records/locks';
 import type { Account } from '../database/account-store';
 import type { Database } from '../database/database';
@@ -18,7 +19,7 @@ export async function queuePushes(database: Database, now: Date): Promise<Set<st
     const { propertyId } = account.user;
     const reader = readers.get(propertyId) ?? new NoticeReader(database.records(propertyId), now);
     readers.set(propertyId, reader);
-    const write = await look(database, subscription, account, reader);
+    const write = await look(database, subscription, account, reader, now);
     if (write) writes.push(write);
   }
   return new Set(writes.length > 0 ? database.transaction(() => writes.flatMap((write) => write())) : []);
@@ -30,6 +31,7 @@ async function look(
   subscription: Subscription,
   { user, cursorKey }: Account,
   reader: NoticeReader,
+  now: Date,
 ) {
   const { seq, around } = reader;
   const { sessionId } = subscription;
@@ -42,6 +44,7 @@ async function look(
   const eventIds = [
     ...new Set([
       ...(looksAtAll ? pushes.eventsStartingAfter(user.propertyId, earliestStart) : []),
+      ...(looksAtAll ? pushes.eventsWithSomethingDue(user.propertyId, around.today.date) : []),
       // A notice can outlast its event, and would be pushed again if it were forgotten.
       ...(looksAtAll ? pushes.eventsToldOf(sessionId) : []),
       ...(isFirst ? [] : pushes.eventsChangedAfter(user.propertyId, subscription.seq)),
@@ -56,7 +59,13 @@ async function look(
         sessionId,
         notices.map(({ key }) => key),
       );
-    const added = notices.filter((notice) => pushes.add(sessionId, notice, isFirst ? 'skipped' : 'queued'));
+    // An overdue reminder that turns up at night waits for the morning too.
+    const morning = Date.parse(morningOf(around.today.date, around.zone));
+    const added = notices.filter((notice) => {
+      const { notifiesAt } = notice;
+      const isNews = !isFirst || (!!notifiesAt && notifiesAt > now.toISOString());
+      return pushes.add(sessionId, notice, isNews ? 'queued' : 'skipped', notifiesAt ? morning : 0);
+    });
     pushes.advance(sessionId, { seq, date: around.today.date, cursorKey });
     return added.length > 0 && !isFirst ? [sessionId] : [];
   };

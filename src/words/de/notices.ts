@@ -36,6 +36,9 @@ export const notices = translation('de', 'notices', {
     reinstated: 'Veranstaltung findet doch statt: neue Version abwarten',
     dispatched: 'Neues Function Sheet zum Bestätigen',
     copy: 'Neues Function Sheet zur Kenntnis',
+    followUp: 'Wiedervorlage fällig',
+    guarantee: 'Garantiezahl fällig',
+    payment: 'Zahlung fällig',
   },
   many_one: '{{count}} neuer Hinweis',
   many_other: '{{count}} neue Hinweise',
@@ -52,8 +55,8 @@ export const notices = translation('de', 'notices', {
     failing:
       'Der Push-Dienst dieses Browsers hat die letzte Benachrichtigung nicht angenommen. Verlassen Sie sich vorerst nur bei geöffneter App darauf. Bleibt es dabei, informieren Sie die Serververwaltung.',
     whileOpen: 'Sie werden benachrichtigt, solange die App geöffnet ist.',
-    nativeWithOptions:
-      'Sie werden benachrichtigt, solange die App geöffnet ist, bei abgelaufenen Optionen auch danach.',
+    nativeWithReminders:
+      'Sie werden benachrichtigt, solange die App geöffnet ist, und auch danach an Fälliges erinnert.',
     unsupported:
       'Dieser Browser kann hier keine Benachrichtigungen zeigen. Sie brauchen eine https://-Adresse, und auf iPhone oder iPad muss die App auf dem Home-Bildschirm liegen.',
     denied:
@@ -73,6 +76,9 @@ export const notices = translation('de', 'notices', {
     cancelled: 'Stornierten Veranstaltungen',
     outdated: 'Veralteten Function Sheets',
     dispatched: 'Neuen Function Sheets',
+    followUp: 'Fällige Wiedervorlagen',
+    guarantee: 'Fällige Garantiezahlen',
+    payment: 'Fällige Zahlungen',
   },
   badEndpoint: 'Der Endpunkt muss eine https-Adresse des Push-Dienstes eines Browsers sein, auf Port 443.',
   notNow: 'Nicht jetzt',

@@ -33,6 +33,9 @@ export const notices = {
     reinstated: 'Event back on: wait for the new order',
     dispatched: 'New order to acknowledge',
     copy: 'New order, for your information',
+    followUp: 'Follow-up due',
+    guarantee: 'Guarantee due',
+    payment: 'Payment due',
   },
   many_one: '{{count}} new notice',
   many_other: '{{count}} new notices',
@@ -49,7 +52,7 @@ export const notices = {
     failing:
       'This browser’s push service did not take the last notification. For now, count on them only while the app is open. If this lasts, tell whoever runs the server.',
     whileOpen: 'You are notified while the app is open.',
-    nativeWithOptions: 'You are notified while the app is open, and of expired options even while it is closed.',
+    nativeWithReminders: 'You are notified while the app is open, and reminded of what is due even while it is closed.',
     unsupported:
       'This browser cannot show notifications here. They need an https:// address, and on an iPhone or iPad the app must be on the Home Screen.',
     denied:
@@ -69,6 +72,9 @@ export const notices = {
     cancelled: 'Cancelled events',
     outdated: 'Outdated orders',
     dispatched: 'New orders',
+    followUp: 'Follow-ups due',
+    guarantee: 'Guarantees due',
+    payment: 'Payments due',
   },
   badEndpoint: 'The endpoint must be an https address of a browser’s push service, on port 443.',
   notNow: 'Not now',

@@ -36,6 +36,9 @@ export const notices = translation('es', 'notices', {
     reinstated: 'El evento vuelve a celebrarse: espere la nueva orden',
     dispatched: 'Nueva orden: acuse recibo',
     copy: 'Nueva orden, para su información',
+    followUp: 'Seguimiento pendiente',
+    guarantee: 'Garantía pendiente',
+    payment: 'Pago pendiente',
   },
   many_one: '{{count}} aviso nuevo',
   many_other: '{{count}} avisos nuevos',
@@ -52,8 +55,8 @@ export const notices = translation('es', 'notices', {
     failing:
       'El servicio push de este navegador no aceptó la última notificación. Por ahora, cuente con ellas solo con la aplicación abierta. Si persiste, avise a quien administra el servidor.',
     whileOpen: 'Recibirá notificaciones mientras la aplicación esté abierta.',
-    nativeWithOptions:
-      'Recibirá notificaciones mientras la aplicación esté abierta, y de las opciones vencidas aunque esté cerrada.',
+    nativeWithReminders:
+      'Recibirá notificaciones mientras la aplicación esté abierta, y recordatorios de lo que vence aunque esté cerrada.',
     unsupported:
       'Este navegador no puede mostrar notificaciones aquí. Requieren una dirección https:// y, en un iPhone o iPad, que la aplicación esté en la pantalla de inicio.',
     denied:
@@ -73,6 +76,9 @@ export const notices = translation('es', 'notices', {
     cancelled: 'Eventos cancelados',
     outdated: 'Órdenes desactualizadas',
     dispatched: 'Órdenes nuevas',
+    followUp: 'Seguimientos pendientes',
+    guarantee: 'Garantías pendientes',
+    payment: 'Pagos pendientes',
   },
   badEndpoint: 'El destino debe ser una dirección https del servicio push de un navegador, en el puerto 443.',
   notNow: 'Ahora no',
