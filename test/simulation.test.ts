@@ -66,7 +66,7 @@ async function simulate(KindOfWorld, weights, maxLength) {
 const timeout = SEEDS * 10_000;
 
 test('three devices on a bad network lose nothing, break no rule and converge', { timeout }, async () => {
-  expect(await simulate(World, WEIGHTS, 160)).toHaveLength(13);
+  expect(await simulate(World, WEIGHTS, 160)).toHaveLength(14);
 });
 
 test('what a device held when the server went back ends on the server or on its list', { timeout }, async () => {

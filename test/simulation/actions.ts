@@ -5,10 +5,12 @@ import { moveChanges, shiftedTo } from '../../src/rules/booking/move';
 import { whatSenderSees } from '../../src/rules/orders/outdating';
 import { eventFile } from '../../src/rules/records/event-file';
 import { acknowledgement, block, booking, create, menuLine, patch, when, ZONE } from '../support/changes';
+import { closureChange } from './closures';
 
 export const ACTIONS = [
   ...['book', 'book', 'edit', 'place', 'status', 'move', 'copy', 'divide', 'addFunction', 'serve', 'dropFunction'],
   ...['divide', 'divide', 'addFunction', 'dropFunction'],
+  ...['close', 'close', 'close'],
   ...Array(10).fill('order'),
 ];
 
@@ -19,7 +21,7 @@ const time = (choice) =>
 /** `label` is unique to the save, so that history tells how often it was applied. */
 export async function nextSave({ store, view }, { action, choice }, { hotel, label }) {
   const venue = among([hotel.ballroom, hotel.salon, hotel.suite, hotel.terrace], choice >> 3);
-  const { summaries, me } = await view();
+  const { summaries, catalogue, me } = await view();
   if (me.role === 'operations') {
     const order = among(
       summaries
@@ -29,6 +31,7 @@ export async function nextSave({ store, view }, { action, choice }, { hotel, lab
     );
     return order && { eventId: order.eventId, changes: [acknowledgement(order)] };
   }
+  if (action === 'close') return { changes: [closureChange(catalogue, venue, { choice, label })] };
   if (action === 'divide' && me.role === 'admin') {
     const parts = among(
       [[], [hotel.ballroom, hotel.salon], [hotel.salon, hotel.terrace], [hotel.terrace, hotel.ballroom]],

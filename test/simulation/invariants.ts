@@ -1,5 +1,6 @@
 // What must hold on the server, worked out from its raw records and without the rules under test.
 import { expect } from 'vitest';
+import { checkClosures } from './closures';
 
 const rows = (records, entity) =>
   records.filter((record) => record.entity === entity).map(({ id, fields }) => ({ id, ...fields }));
@@ -16,6 +17,7 @@ export function checkRooms(records) {
     locks.filter((a) => locks.some((b) => clash(a, b))),
     'double-booked',
   ).toEqual([]);
+  checkClosures(live('VenueClosure'), locks, shareFloor);
 
   const hasItsBlock = (line) => blocks.some(({ id, eventId }) => id === line.blockId && eventId === line.eventId);
   expect(

@@ -17,6 +17,7 @@ const ENTERED = {
   VenueBlock: ['venueId', 'start', 'end', 'pax'],
   EventMenuLine: ['menuItemId', 'quantity', 'blockId'],
   Venue: ['partIds'],
+  VenueClosure: ['venueId', 'from', 'until'],
 };
 
 const textOf = ({ id, version, fields }) => JSON.stringify([id, version, fields]);

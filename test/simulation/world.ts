@@ -183,6 +183,7 @@ export class World {
       'removed functions',
       records.filter(({ entity, fields }) => entity === 'VenueBlock' && fields.deleted).length,
     );
+    this.count('closures', records.filter(({ entity }) => entity === 'VenueClosure').length);
     this.count('dispatched orders', records.filter(({ fields }) => fields.status === 'dispatched').length);
   }
 
