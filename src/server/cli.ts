@@ -2,6 +2,7 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
+import * as z from 'zod/mini';
 import { version } from '../../package.json';
 import { type Input, readChange } from '../rules/records/inputs';
 import { type Kind, KINDS } from '../sheets/columns';
@@ -12,7 +13,14 @@ import { Database } from './database/database';
 import { isContact } from './notices/vapid';
 import { addProperty, resetPassword, UNNAMED_PROPERTY } from './properties';
 import { openToServe, serve, type ServeOptions } from './serve';
-import { EXPORT_KINDS, exportFile, type ExportKind, importFile, type ImportOptions } from './sheet-commands';
+import {
+  EXPORT_KINDS,
+  exportFile,
+  type ExportKind,
+  type ExportOptions,
+  importFile,
+  type ImportOptions,
+} from './sheet-commands';
 
 const FIRST_ADMIN = 'admin@example.com';
 
@@ -61,6 +69,11 @@ function readPort(text: string): number {
   if (!/^\d+$/.test(text) || Number(text) > 65_535)
     throw new InvalidArgumentError('A port is a number from 0 to 65535.');
   return Number(text);
+}
+
+function readDate(text: string): string {
+  if (!z.iso.date().safeParse(text).success) throw new InvalidArgumentError('Give a date such as 2027-03-31.');
+  return text;
 }
 
 function readContact(text: string): string {
@@ -141,11 +154,13 @@ command('import', 'add and update records from an .xlsx or CSV file')
     withDatabase(options.data, (database) => importFile(database, kind, file, options)),
   );
 
-command('export', 'write a catalogue, or every event, function or line, to a spreadsheet')
+command('export', 'write a catalogue, or the events, functions, lines, bills or payments, to a spreadsheet')
   .addArgument(new Argument('<kind>', 'what to list').choices(EXPORT_KINDS))
   .requiredOption('--email <email>', 'an admin of the property')
   .requiredOption('--to <file>', 'the .xlsx or .csv file to create')
-  .action((kind: ExportKind, options: { data: string; email: string; to: string }) =>
+  .option('--from <date>', 'the first day, such as 2027-03-01: a payment’s own, else the event’s', readDate)
+  .option('--until <date>', 'the last day, which is included', readDate)
+  .action((kind: ExportKind, options: ExportOptions & { data: string }) =>
     withDatabase(options.data, (database) => exportFile(database, kind, options)),
   );
 

@@ -13,6 +13,7 @@ import { Refusal } from '../rules/records/refusal';
 import { todayAt } from '../rules/time/property-time';
 import { type Kind, KINDS } from '../sheets/columns';
 import { menuSheet, requirementSheet, venueSheet } from '../sheets/export/catalogue-sheets';
+import type { Period } from '../sheets/export/event-columns';
 import { EVENT_TABLES, eventSheet, type EventTable } from '../sheets/export/event-sheets';
 import type { Sheet } from '../sheets/export/sheet';
 import { writeCsv, writeXlsx } from '../sheets/export/write';
@@ -43,8 +44,10 @@ function hotelOf(database: Database, email: string) {
   const property = findRow(source, 'Property', actor.propertyId);
   // Until then its currency and zone are stand-ins, which the first event would fix for good.
   if (!property?.name) throw new Error('This hotel is not set up yet. Sign in, and choose its currency and time zone.');
+  // A bill's snapshot is kept apart, and loaded if it is looked into.
+  const whole = (record: Stored) => (record.entity === 'FinalBill' && source.get(record.id)) || record;
   function* files(ids: string[]): Iterable<EventFile> {
-    for (const id of ids) yield eventFile(bookingRecords(database, source.propertyId, id));
+    for (const id of ids) yield eventFile(bookingRecords(database, source.propertyId, id).map(whole));
   }
   return { actor, source, property, files };
 }
@@ -148,6 +151,7 @@ function sheetFor(
   database: Database,
   kind: ExportKind,
   { source, property, files }: ReturnType<typeof hotelOf>,
+  period: Period,
 ): Sheet {
   const entries = <E extends 'Venue' | 'MenuItem' | 'RequirementItem'>(entity: E) =>
     rowsOf(source.entries(entity), entity).sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
@@ -159,15 +163,24 @@ function sheetFor(
   // Every row names venues, users and catalogue entries, of which a hotel has a limited number.
   const named = new Map<string, Stored | undefined>();
   const get = (id: string) => named.get(id) ?? named.set(id, source.get(id)).get(id);
-  return eventSheet(kind, () => files(ids), { source: { get }, currency: property.currency, today });
+  const { currency, timezone: zone } = property;
+  return eventSheet(kind, () => files(ids), { source: { get }, currency, zone, today }, period);
 }
 
-export async function exportFile(database: Database, kind: ExportKind, { email, to }: { email: string; to: string }) {
+export interface ExportOptions extends Period {
+  email: string;
+  to: string;
+}
+
+export async function exportFile(database: Database, kind: ExportKind, { email, to, from, until }: ExportOptions) {
+  if ((from ?? until) && !EVENT_TABLES.some((table) => table === kind))
+    throw new Error(`--from and --until go with ${EVENT_TABLES.join(', ')}. A catalogue has no dates.`);
+  if (from && until && from > until) throw new Error(`--until ${until} is before --from ${from}.`);
   const ending = extname(to).toLowerCase();
   if (ending !== '.xlsx' && ending !== '.csv') throw new Error('The file’s name must end in .xlsx or .csv.');
   if (existsSync(to)) throw new Error(`${resolve(to)} already exists. Choose a new file name.`);
   const hotel = hotelOf(database, email);
-  const sheet = sheetFor(database, kind, hotel);
+  const sheet = sheetFor(database, kind, hotel, { from, until });
   const speaker = ENGLISH.inCurrency(hotel.property.currency);
   let count = 0;
   function* rows() {

@@ -67,7 +67,7 @@ export async function newHotel(venues = VENUES) {
     venues: venueSheet(entries('Venue'), source),
     menu: menuSheet(entries('MenuItem')),
     requirements: requirementSheet(entries('RequirementItem')),
-    ...(await eventSheets(files(), { source, currency: 'EUR', today: todayAt(NOW, ZONE) })),
+    ...(await eventSheets(files(), { source, currency: 'EUR', zone: ZONE, today: todayAt(NOW, ZONE) })),
   });
   if (venues) await take('venues', venues);
   const venue = (name) => entries('Venue').find((row) => row.name === name);

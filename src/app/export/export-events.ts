@@ -7,7 +7,7 @@ import { ExportButton } from './export-button';
 
 const FILES_PER_READ = 200;
 
-/** Exports these events with their functions and lines. */
+/** Exports these events with their functions and lines, and any bills and payments. */
 @Component({
   selector: 'app-export-events',
   imports: [ExportButton],
@@ -20,15 +20,16 @@ export class ExportEvents {
   private readonly hotel = inject(Hotel);
   readonly events = input.required<readonly EventBrief[] | undefined>();
 
-  protected readonly sheets = async (): Promise<[Sheet, Sheet, Sheet]> => {
+  protected readonly sheets = async (): Promise<[Sheet, ...Sheet[]]> => {
     const ids = this.events()?.map(({ id }) => id) ?? [];
     const { eventSheets } = await import('../../sheets/export/event-sheets');
-    const { events, bookings, lines } = await eventSheets(this.filesOf(ids), {
+    const { events, bookings, lines, bills, payments } = await eventSheets(this.filesOf(ids), {
       source: this.hotel.view().records,
       currency: this.hotel.currency(),
+      zone: this.hotel.zone(),
       today: this.hotel.today(),
     });
-    return [events, bookings, lines];
+    return [events, bookings, lines, ...[bills, payments].filter(({ rows }) => rows.length > 0)];
   };
 
   private async *filesOf(ids: string[]): AsyncIterable<EventFile> {

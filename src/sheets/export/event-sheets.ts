@@ -1,54 +1,43 @@
-// Events, their functions and their lines, as three tables that share a Reference.
+// Events, their functions, lines, bills and payments, as tables that share a Reference.
+import { accountOf } from '../../rules/billing/account';
 import { shownStatus } from '../../rules/booking/event-status';
 import { blockOf, lineTime } from '../../rules/booking/functions';
+import { firstDate } from '../../rules/booking/move';
 import { CATEGORIES } from '../../rules/money/categories';
 import { formatAmount, lineAmount } from '../../rules/money/money';
-import { type Bill, billOf } from '../../rules/money/rates';
-import { type EventFile, wholeSpan } from '../../rules/records/event-file';
-import { findRow, lineName, nameOf, type RecordSource } from '../../rules/records/record-source';
+import { billOf } from '../../rules/money/rates';
+import { currentBill, type EventFile, wholeSpan } from '../../rules/records/event-file';
+import { findRow, lineName, nameOf } from '../../rules/records/record-source';
 import type { Row } from '../../rules/records/records';
-import type { EventStatus } from '../../rules/records/vocabulary';
-import { clockOf, type Today } from '../../rules/time/property-time';
-import { message, type Words } from '../../words/message';
+import { clockOf } from '../../rules/time/property-time';
+import { message } from '../../words/message';
 import { titleOf, type Values } from '../columns';
+import { BILLS, PAYMENTS } from './account-sheets';
+import {
+  type Booked,
+  CLOSED_ON,
+  type Columns,
+  day,
+  isWithin,
+  type Period,
+  type Surroundings,
+  type Table,
+  tableOf,
+  WHICH_EVENT,
+} from './event-columns';
 import { type Sheet, type SheetCell, sheetOf, yesOrNo } from './sheet';
 
-export const EVENT_TABLES = ['events', 'bookings', 'lines'] as const;
+export const EVENT_TABLES = ['events', 'bookings', 'lines', 'bills', 'payments'] as const;
 export type EventTable = (typeof EVENT_TABLES)[number];
 
-export interface Surroundings {
-  source: Pick<RecordSource, 'get'>;
-  currency: string;
-  today: Today;
-}
-
 type Line = Row<'EventMenuLine'> | Row<'EventRequirement'>;
-
-interface Booked {
-  source: Surroundings['source'];
-  event: Row<'Event'>;
-  blocks: Row<'VenueBlock'>[];
-  lines: Line[];
-  status: EventStatus;
-  bill: Bill;
-}
 
 interface Ordered extends Booked {
   line: Line;
   block: Row<'VenueBlock'> | undefined;
 }
 
-type Columns<Subject> = [Words, (subject: Subject) => SheetCell][];
-
-const day = (localTime: string | null | undefined): SheetCell => (localTime ? { date: localTime.slice(0, 10) } : null);
 const ownerOf = ({ source, event }: Booked) => findRow(source, 'User', event.ownerId)?.email ?? '';
-
-const WHICH_EVENT: Columns<Booked> = [
-  [titleOf('reference'), ({ event }) => event.id],
-  [titleOf('event'), ({ event }) => event.name],
-  [titleOf('clientName'), ({ event }) => event.clientName],
-  [titleOf('status'), ({ status }) => message(`terms.status.${status}`)],
-];
 
 const EVENT_COLUMNS: Columns<Booked> = [
   ...WHICH_EVENT,
@@ -71,6 +60,11 @@ const EVENT_COLUMNS: Columns<Booked> = [
     ({ bill }) => ({ amount: bill[sum] }),
   ]),
   [message('terms.field.taxIncluded'), ({ bill }) => yesOrNo(bill.taxIncluded)],
+  CLOSED_ON,
+  ...(['received', 'balance'] as const).map((sum): Columns<Booked>[number] => [
+    message(`payments.${sum}`),
+    (booked) => ({ amount: formatAmount(accountOf(booked, booked.currency)[sum]) }),
+  ]),
 ];
 
 const LINE_COLUMNS: Columns<Ordered> = [
@@ -118,45 +112,42 @@ function functionsOf(booked: Booked): Values<'bookings'>[] {
   }));
 }
 
-const TABLES: Record<EventTable, Omit<Sheet, 'rows'> & { rowsOf: (booked: Booked) => Iterable<SheetCell[]> }> = {
-  events: {
-    name: message('terms.entities.Event'),
-    headers: EVENT_COLUMNS.map(([title]) => title),
-    rowsOf: (booked) => [EVENT_COLUMNS.map(([, cellOf]) => cellOf(booked))],
-  },
-  bookings: { ...sheetOf('bookings', []), rowsOf: (booked) => sheetOf('bookings', functionsOf(booked)).rows },
-  lines: {
-    name: message('sheets.export.lines'),
-    headers: LINE_COLUMNS.map(([title]) => title),
-    rowsOf: (booked) =>
-      booked.lines.map((line) => {
-        const ordered = { ...booked, line, block: blockOf(line, booked.blocks) };
-        return LINE_COLUMNS.map(([, cellOf]) => cellOf(ordered));
-      }),
-  },
+const TABLES: Record<EventTable, Table> = {
+  events: tableOf(message('terms.entities.Event'), EVENT_COLUMNS, (booked) => [booked]),
+  bookings: { ...sheetOf('bookings', []), rowsOf: (booked) => [...sheetOf('bookings', functionsOf(booked)).rows] },
+  lines: tableOf(message('sheets.export.lines'), LINE_COLUMNS, (booked) =>
+    [...booked.menu, ...booked.requirements].map((line) => ({ ...booked, line, block: blockOf(line, booked.blocks) })),
+  ),
+  bills: BILLS,
+  payments: PAYMENTS,
 };
 
-function bookedIn(file: EventFile, { source, currency, today }: Surroundings): Booked | undefined {
-  const { event, blocks, menu, requirements } = file;
+function bookedIn(file: EventFile, surroundings: Surroundings): Booked | undefined {
+  const { event, blocks } = file;
   if (!event) return undefined;
-  const status = shownStatus({ status: event.status, end: wholeSpan(blocks).end }, today);
   return {
-    source,
+    ...file,
+    ...surroundings,
     event,
-    blocks,
-    lines: [...menu, ...requirements],
-    status,
-    bill: billOf(file, event.rates, currency),
+    status: shownStatus({ status: event.status, end: wholeSpan(blocks).end }, surroundings.today),
+    bill: currentBill(file)?.snapshot ?? billOf(file, event.rates, surroundings.currency),
   };
 }
 
 /** One table, which keeps nothing: it reads the files as its rows are asked for. */
-export function eventSheet(table: EventTable, files: () => Iterable<EventFile>, surroundings: Surroundings): Sheet {
+export function eventSheet(
+  table: EventTable,
+  files: () => Iterable<EventFile>,
+  surroundings: Surroundings,
+  period: Period,
+): Sheet {
   const { name, headers, rowsOf } = TABLES[table];
   function* rows() {
     for (const file of files()) {
+      // A payment counts on its own date, and all else on its event's.
+      if (table !== 'payments' && !isWithin(firstDate(file.blocks), period)) continue;
       const booked = bookedIn(file, surroundings);
-      if (booked) yield* rowsOf(booked);
+      if (booked) yield* rowsOf(booked, period);
     }
   }
   return { name, headers, rows: { [Symbol.iterator]: rows } };
@@ -166,12 +157,18 @@ export function eventSheet(table: EventTable, files: () => Iterable<EventFile>, 
 export async function eventSheets(
   files: Iterable<EventFile> | AsyncIterable<EventFile>,
   surroundings: Surroundings,
-): Promise<Record<EventTable, Sheet>> {
+): Promise<Record<EventTable, Sheet & { rows: SheetCell[][] }>> {
   const empty = (table: EventTable) => ({ ...TABLES[table], rows: [] as SheetCell[][] });
-  const sheets = { events: empty('events'), bookings: empty('bookings'), lines: empty('lines') };
+  const sheets = {
+    events: empty('events'),
+    bookings: empty('bookings'),
+    lines: empty('lines'),
+    bills: empty('bills'),
+    payments: empty('payments'),
+  };
   for await (const file of files) {
     const booked = bookedIn(file, surroundings);
-    if (booked) for (const { rows, rowsOf } of Object.values(sheets)) rows.push(...rowsOf(booked));
+    if (booked) for (const { rows, rowsOf } of Object.values(sheets)) rows.push(...rowsOf(booked, {}));
   }
   return sheets;
 }

@@ -8,9 +8,15 @@ import { layoutOf, valuesOf } from './workbook';
 
 const PIECE_LENGTH = 65_536;
 
+const isAmount = (cell?: SheetCell): boolean => !!cell && typeof cell === 'object' && 'amount' in cell;
+
 export function* writeCsv({ headers, rows }: Sheet, speaker: Speaker): Iterable<string> {
-  const lineOf = (row: SheetCell[]) =>
-    `${Papa.unparse([row.map((cell) => cellText(cell, speaker))], { escapeFormulae: NEEDS_GUARD })}\r\n`;
+  function lineOf(row: SheetCell[]): string {
+    const texts = row.map((cell) => cellText(cell, speaker));
+    // A negative amount starts like a formula, and has to stay a number.
+    const guarded = texts.map((text, index) => NEEDS_GUARD.test(text) && !isAmount(row[index]));
+    return `${Papa.unparse([texts.map((text, index) => (guarded[index] ? `'${text}` : text))], { quotes: guarded })}\r\n`;
+  }
   // Excel needs the byte-order mark to see UTF-8.
   let piece = `\ufeff${lineOf(headers)}`;
   for (const row of rows) {

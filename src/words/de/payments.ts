@@ -67,6 +67,7 @@ export const payments = translation('de', 'payments', {
     closedOn: 'Abgeschlossen am',
     revision: 'Version',
     ordered: 'Bestellt',
+    shortfall: 'Fehlbetrag zum Mindestumsatz',
     reference: 'Zahlungsreferenz',
   },
   refused: {

@@ -63,6 +63,7 @@ export const payments = {
     closedOn: 'Closed on',
     revision: 'Revision',
     ordered: 'Ordered',
+    shortfall: 'Shortfall of the minimum spend',
     reference: 'Payment reference',
   },
   refused: {

@@ -65,6 +65,7 @@ export const payments = translation('es', 'payments', {
     closedOn: 'Fecha de cierre',
     revision: 'Revisión',
     ordered: 'Pedido',
+    shortfall: 'Diferencia hasta el consumo mínimo',
     reference: 'Referencia del pago',
   },
   refused: {

@@ -64,6 +64,7 @@ export const payments = translation('zh', 'payments', {
     closedOn: '结账日期',
     revision: '版本',
     ordered: '预订数量',
+    shortfall: '最低消费差额',
     reference: '款项编号',
   },
   refused: {
