@@ -106,7 +106,7 @@ describe('moving', () => {
     const { records, file, at } = await holding(event);
     expect(dateWarnings(records, file.event, at('2027-01-20').blocks, clock).map(ENGLISH.say)).toEqual([
       'The option date, Mon 1 Feb 2027, is after the event starts.',
-      'Second option: “Lunch” (Definite) also has Salon B on Wed 20 Jan 2027, 12:00–13:00.',
+      'Second option: “Lunch” (Definite) is ahead for Salon B on Wed 20 Jan 2027, 12:00–13:00.',
     ]);
   });
 });

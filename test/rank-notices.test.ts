@@ -46,6 +46,27 @@ test('an owner has one notice at a time: of who queues, of becoming first, and o
   expect(await said('coordinator')).toEqual([expect.stringContaining('“C” is definite')]);
 });
 
+test('a closure takes the room as a definite does, until it is removed', async () => {
+  await hold('A', EVENING);
+  const closure = create('VenueClosure', { venueId: hotel.ballroom.id, from: '2027-03-19', until: '2027-03-21' });
+  await hotel.save('admin', closure);
+  expect(await said('sales')).toEqual([`“A” can no longer have ${WHERE}: the venue is closed.`]);
+  expect(await hotel.ranks()).toEqual({ A: '2' });
+  await hotel.save('admin', patch(closure, { deleted: true }));
+  expect(await said('sales')).toEqual([`“A” is now first for ${WHERE}.`]);
+});
+
+test('a change of parts tells those whose place it changes', async () => {
+  const suite = create('Venue', { name: 'Suite', capacity: 360 });
+  await hotel.save('admin', suite);
+  await hold('A', EVENING);
+  await hold('B', EVENING, { by: 'coordinator', venue: suite });
+  await hotel.save('admin', patch(suite, { partIds: [hotel.ballroom.id, hotel.salon.id] }));
+  expect([await said('sales'), await said('coordinator')]).toEqual([[`“B” now waits behind “A” for ${WHERE}.`], []]);
+  await hotel.save('admin', patch(suite, { partIds: [] }));
+  expect([await said('sales'), await said('coordinator')]).toEqual([[], [expect.stringContaining('“B” is now first')]]);
+});
+
 test('a change that alters no place is no news', async () => {
   await hold('A', EVENING);
   const b = await hold('B', EVENING, { by: 'coordinator' });

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { block, booking, create, patch, when, ZONE } from '../../test/support/changes';
 import { startServer } from '../../test/support/server';
-import { bookingWarnings } from '../rules/booking/conflicts';
+import { bookingWarnings } from '../rules/booking/booking-warnings';
 import { availabilityOf } from '../rules/booking/find-room';
 import { ENGLISH } from '../words/speaker';
 

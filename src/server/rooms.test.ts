@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { booking, create, patch, when, ZONE } from '../../test/support/changes';
 import { inEnglish } from '../../test/support/in-english';
 import { startServer } from '../../test/support/server';
-import { bookingWarnings } from '../rules/booking/conflicts';
+import { bookingWarnings } from '../rules/booking/booking-warnings';
 
 const server = await startServer();
 const TIME = '2027-03-20 18:00-22:00';

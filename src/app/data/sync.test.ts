@@ -4,7 +4,7 @@ import { overHttp } from '../../../test/support/client';
 import { byId, openTab, signInOf } from '../../../test/support/device';
 import { inEnglish } from '../../../test/support/in-english';
 import { startServer } from '../../../test/support/server';
-import { bookingWarnings } from '../../rules/booking/conflicts';
+import { bookingWarnings } from '../../rules/booking/booking-warnings';
 import { eventFile } from '../../rules/records/event-file';
 import { FORMAT } from '../../rules/records/format';
 import { NotAnswered, OtherRelease, SignedOut, Unreachable } from './api';
@@ -47,11 +47,11 @@ describe('saving on the device', () => {
     const { records } = await tab.view();
     const warnings = (booked) => inEnglish(bookingWarnings(records, booked, 'Europe/Berlin'));
     expect(warnings({ id: option.id, status: 'tentative', pax: 301, blocks: [records.get(room.id).fields] })).toEqual([
-      'Second option: “Spring gala” (Definite) also has Ballroom A on Sat 20 Mar 2027, 18:00–22:00.',
+      'Second option: “Spring gala” (Definite) is ahead for Ballroom A on Sat 20 Mar 2027, 18:00–22:00.',
       'Over capacity: Ballroom A holds 300, and 301 pax are expected.',
     ]);
     expect(warnings({ ...(await shown()), blocks: eventFile(records.ofEvent(event.id)).blocks })).toEqual([
-      expect.stringMatching(/^Second option: “Late party”/),
+      expect.stringMatching(/^“Late party” \(Tentative\) waits behind this event/),
     ]);
   });
 

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { closedDays } from '../../rules/booking/closure-words';
-import { availabilityOf, type Candidate, type RoomSearch } from '../../rules/booking/find-room';
+import { availabilityOf, type Candidate, type RankedLock, type RoomSearch } from '../../rules/booking/find-room';
+import { placeInWords } from '../../rules/booking/rank-words';
 import { setupFit } from '../../rules/booking/rooms';
-import type { Lock } from '../../rules/records/locks';
 import { localSpanOf } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
@@ -54,9 +54,10 @@ export class FoundRoom {
 
   protected readonly availability = computed(() => {
     const found = availabilityOf(this.hotel.view().records, this.candidate(), this.search(), this.hotel.zone());
-    return 'problem' in found
-      ? { stamp: undefined, reasons: [this.words.say(found.problem)] }
-      : { stamp: STAMPS[found.state], reasons: found.locks.map((lock) => this.describe(lock)) };
+    if ('problem' in found) return { stamp: undefined, reasons: [this.words.say(found.problem)] };
+    const ifHeld =
+      found.state === 'optioned' ? [this.words.t('ranks.ifHeld', { rank: placeInWords(found.place) })] : [];
+    return { stamp: STAMPS[found.state], reasons: [...found.locks.map((lock) => this.describe(lock)), ...ifHeld] };
   });
 
   protected readonly booking = computed(() => {
@@ -65,13 +66,14 @@ export class FoundRoom {
     return { venue: venue.id, date, start: startTime, end: endTime, pax, setup: setup || undefined };
   });
 
-  private describe(lock: Lock): string {
+  private describe(lock: RankedLock): string {
     const { t, list, hours } = this.words;
     const own = lock.venueId === this.candidate().venue.id;
     const through = own ? '' : t('diary.via', { venue: this.hotel.nameOf(lock.venueId) });
     if (lock.holder.entity === 'VenueClosure')
       return list([lock.holder.name, closedDays(lock.holder), through], 'dots');
     const when = hours(localSpanOf(lock, this.hotel.zone()));
-    return list([lock.holder.name, t(`terms.status.${lock.status}`), when, through], 'dots');
+    const rank = lock.rank ? placeInWords(lock.rank) : '';
+    return list([lock.holder.name, t(`terms.status.${lock.status}`), rank, when, through], 'dots');
   }
 }

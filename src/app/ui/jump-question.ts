@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
+import type { Proposal } from '../../rules/booking/conflicts';
 import { optionsJumped } from '../../rules/booking/jumping';
-import type { Proposal } from '../../rules/booking/precedence';
 import { message } from '../../words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';

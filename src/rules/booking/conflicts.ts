@@ -1,15 +1,13 @@
 import { distinct, type Message, message } from '../../words/message';
-import { LIMITS } from '../records/limits';
-import { type Closure, closureLock, type Lock, locksOn, type LockSource, minutesLater } from '../records/locks';
+import { type Closure, closureLock, type Lock, locksOn, type LockSource } from '../records/locks';
 import { findRow, nameOf, type RecordSource } from '../records/record-source';
 import { byStart, rowsOf } from '../records/records';
 import { nameKey } from '../records/twins';
 import type { StoredStatus } from '../records/vocabulary';
-import { localSpanOf, MINUTE_MS, type Span } from '../time/property-time';
+import { localSpanOf, type Span } from '../time/property-time';
 import { closedVenue } from './closure-words';
 import { isClosed } from './event-status';
-import { type Counts, headCount } from './functions';
-import { roomsSharing, sameRoom, setupCapacity, setupFit, setupsOf } from './rooms';
+import { roomsSharing, sameRoom } from './rooms';
 
 export type Placed = Span & { venueId: string };
 
@@ -35,18 +33,16 @@ export function rivalLocks(source: LockSource, holderId: string, blocks: readonl
 export const locksUnder = (source: LockSource, closure: Closure, zone: string): Lock[] =>
   rivalLocks(source, closure.id, [closureLock(closure, zone)]).filter(({ holder }) => holder.entity === 'Event');
 
-export interface Booking {
+/** An event as a form would save it. A function that is not stored yet has no position. */
+export interface Proposal {
   id: string;
   status: StoredStatus;
-  pax: number;
-  blocks: readonly (Placed & Counts & { setupStyle: string })[];
+  blocks: readonly (Placed & { position?: number })[];
 }
 
 /** The locks that stand in a booking's way. Only a definite has any. */
-export const clashesOf = (
-  source: LockSource,
-  { id, status, blocks }: Pick<Booking, 'id' | 'status'> & { blocks: readonly Placed[] },
-): Lock[] => (status === 'definite' ? rivalLocks(source, id, blocks).filter((lock) => lock.status === 'definite') : []);
+export const clashesOf = (source: LockSource, { id, status, blocks }: Proposal): Lock[] =>
+  status === 'definite' ? rivalLocks(source, id, blocks).filter((lock) => lock.status === 'definite') : [];
 
 export const aboutLock = (source: RecordSource, lock: Lock, zone: string) => ({
   event: lock.holder.name,
@@ -64,59 +60,3 @@ export const clashList = (source: RecordSource, locks: readonly Lock[], zone: st
 
 export const clashMessage = (source: RecordSource, locks: readonly Lock[], zone: string): Message =>
   message('rules.clash.refused', { clashes: clashList(source, locks, zone) });
-
-/** What people should know about a booking, but which does not stop it. */
-export function bookingWarnings(source: RecordSource, booking: Booking, zone: string): Message[] {
-  if (isClosed(booking.status)) return [];
-  const secondOptions = rivalLocks(source, booking.id, booking.blocks).flatMap((lock) => {
-    if (lock.holder.entity === 'VenueClosure')
-      return booking.status === 'definite' ? [] : message('closures.warning', closedVenue(source, lock.holder));
-    const other = { ...aboutLock(source, lock, zone), status: message(`terms.status.${lock.status}`) };
-    if (booking.status !== 'definite') return message('rules.warning.secondOption', other);
-    return lock.status === 'definite' ? [] : message('rules.warning.waitsBehind', other);
-  });
-  return distinct([
-    ...secondOptions,
-    ...booking.blocks.flatMap((block) => overCapacity(source, block, headCount(block, booking))),
-    ...booking.blocks.flatMap((block) => unlistedSetup(source, block)),
-    ...booking.blocks.flatMap((block) => shortTurnarounds(source, booking.id, block, zone)),
-  ]);
-}
-
-export function overCapacity(
-  source: RecordSource,
-  { venueId, setupStyle }: Booking['blocks'][number],
-  pax: number,
-): Message[] {
-  const venue = findRow(source, 'Venue', venueId);
-  if (!venue) return [];
-  const asSetUp = setupCapacity(venue, setupStyle);
-  const figures = { venue: venue.name, capacity: asSetUp ?? venue.capacity, pax };
-  if (pax <= figures.capacity) return [];
-  return [
-    asSetUp === undefined
-      ? message('rules.warning.overCapacity', figures)
-      : message('rules.warning.overSetupCapacity', { ...figures, setup: setupStyle }),
-  ];
-}
-
-function unlistedSetup(source: RecordSource, { venueId, setupStyle }: Booking['blocks'][number]): Message[] {
-  const venue = findRow(source, 'Venue', venueId);
-  if (!venue || setupFit(venue, setupStyle) !== 'unlisted') return [];
-  const setups = [...new Set(setupsOf(venue))];
-  return [message('rules.warning.unlistedSetup', { venue: venue.name, setup: setupStyle, setups })];
-}
-
-function shortTurnarounds(source: RecordSource, eventId: string, block: Placed, zone: string): Message[] {
-  const minutesOf = (venueId: string) => findRow(source, 'Venue', venueId)?.turnaroundMinutes ?? 0;
-  const reach = LIMITS.turnaroundMinutes;
-  const around = { ...block, start: minutesLater(block.start, -reach), end: minutesLater(block.end, reach) };
-  return rivalLocks(source, eventId, [around]).flatMap((lock) => {
-    const [earlier, later] = lock.start < block.start ? [lock, block] : [block, lock];
-    const gap = Math.floor((Date.parse(later.start) - Date.parse(earlier.end)) / MINUTE_MS);
-    const needed = Math.max(minutesOf(block.venueId), minutesOf(lock.venueId));
-    return lock.holder.entity === 'Event' && gap >= 0 && gap < needed
-      ? message('rules.warning.turnaround', { ...aboutLock(source, lock, zone), gap, needed })
-      : [];
-  });
-}

@@ -3,7 +3,7 @@ import { distinct, type Message, message } from '../../words/message';
 import { type EventFile, wholeSpan } from '../records/event-file';
 import { findRow, lineName, type RecordSource } from '../records/record-source';
 import type { Today } from '../time/property-time';
-import { bookingWarnings } from './conflicts';
+import { bookingWarnings } from './booking-warnings';
 import { isClosed, isOption } from './event-status';
 import { blockOf } from './functions';
 import { setTooLow } from './guarantees';

@@ -7,7 +7,7 @@ import { Overlay } from '../records/record-source';
 import { rowsOf } from '../records/records';
 import { applySave } from '../save/save';
 import { addDays, readSpan } from '../time/property-time';
-import { bookingWarnings } from './conflicts';
+import { bookingWarnings } from './booking-warnings';
 import { availabilityOf, candidatesFor, rangeProblem } from './find-room';
 
 const NOTHING = {

@@ -1,9 +1,9 @@
 // Which venues could take a function, and what stands in its way in each.
 import { type Message, message } from '../../words/message';
 import type { Lock, LockSource } from '../records/locks';
-import { byStart, type Row } from '../records/records';
+import type { Row } from '../records/records';
 import { addDays, addMonths, readSpan, weekdayOf } from '../time/property-time';
-import { rivalLocks } from './conflicts';
+import { Ranking } from './ranks';
 import { capacityFor, setupFit } from './rooms';
 
 export interface RoomSearch {
@@ -26,8 +26,11 @@ export interface Candidate {
 
 type RoomState = 'free' | 'optioned' | 'taken' | 'closed';
 
+export type RankedLock = Lock & { rank?: number };
+
 export type Availability =
-  | { state: RoomState; locks: Lock[] }
+  /** `place` is the one that a new hold would have. */
+  | { state: RoomState; locks: RankedLock[]; place: number }
   /** The hours do not exist on that date. */
   | { problem: Message };
 
@@ -70,6 +73,11 @@ export function availabilityOf(
 ): Availability {
   const span = readSpan({ date, startTime, endTime }, zone);
   if ('message' in span) return { problem: span.message };
-  const locks = rivalLocks(source, '', [{ start: span.start, end: span.end, venueId: venue.id }]).sort(byStart);
-  return { state: stateOf(locks), locks };
+  const ranking = new Ranking(source);
+  const locks = ranking.inOrder(ranking.locksAt({ start: span.start, end: span.end, venueId: venue.id }));
+  return {
+    state: stateOf(locks),
+    locks: locks.map((lock) => ({ ...lock, rank: ranking.rankOf(lock) })),
+    place: 1 + Math.max(0, ...locks.map((lock) => ranking.placeOf(lock))),
+  };
 }

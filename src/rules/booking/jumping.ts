@@ -2,8 +2,8 @@
 import { type Message, message } from '../../words/message';
 import { groupBy } from '../records/group-by';
 import { findRow, nameOf, type RecordSource } from '../records/record-source';
-import { aboutLock, clashesOf } from './conflicts';
-import { outlooksOf, type Proposal } from './precedence';
+import { aboutLock, clashesOf, type Proposal } from './conflicts';
+import { outlooksOf } from './precedence';
 
 /** Names each option that is ahead of the event, once. None if it is definite already, or cannot become so. */
 export function optionsJumped(source: RecordSource, proposal: Proposal, zone: string): Message[] {

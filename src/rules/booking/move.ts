@@ -16,7 +16,7 @@ import {
   type Times,
   type Today,
 } from '../time/property-time';
-import { bookingWarnings } from './conflicts';
+import { bookingWarnings } from './booking-warnings';
 import { hasGuarantee } from './guarantees';
 import { bookingSlips } from './slips';
 

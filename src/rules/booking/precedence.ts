@@ -3,8 +3,7 @@ import { groupBy } from '../records/group-by';
 import { blockLock, type Lock, type LockSource } from '../records/locks';
 import type { RecordSource } from '../records/record-source';
 import { ascending } from '../records/records';
-import type { StoredStatus } from '../records/vocabulary';
-import { type Placed, roomsSharedWith } from './conflicts';
+import { type Proposal, roomsSharedWith } from './conflicts';
 import { isOption } from './event-status';
 import { lockKey, locksHeldBy, Ranking } from './ranks';
 
@@ -103,13 +102,6 @@ export function standingsAfter(
       return overlaps.map((one) => ({ ...one, isAhead: isOption(rival.status) }));
     return againstOne(ranking.source, earlier.get(rivalId) ?? [], overlaps, byAge && ranking.isOlder(own, rival));
   });
-}
-
-/** An event as a form would save it. A function that is not stored yet has no position. */
-export interface Proposal {
-  id: string;
-  status: StoredStatus;
-  blocks: readonly (Placed & { position?: number })[];
 }
 
 export interface Outlook {

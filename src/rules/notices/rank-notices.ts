@@ -1,11 +1,19 @@
-import { formatted, message } from '../../words/message';
+import type { Params } from '../../words/catalogue';
+import { formatted, type Message, message } from '../../words/message';
 import { isOption } from '../booking/event-status';
 import { Ranking } from '../booking/ranks';
 import type { EventBrief } from '../overview/summary';
-import { blockLock } from '../records/locks';
+import { blockLock, type Holder } from '../records/locks';
+import type { RankNews } from '../records/rank-fields';
 import { nameOf } from '../records/record-source';
 import { overlaps } from '../time/property-time';
 import type { Around, Notice } from './notice';
+
+function textOf(kind: RankNews['kind'], about: Params<'ranks.notice.first'>, rival: Holder | undefined): Message {
+  if (kind === 'first' || !rival) return message('ranks.notice.first', about);
+  if (rival.entity === 'VenueClosure') return message('ranks.notice.closed', about);
+  return message(`ranks.notice.${kind}`, { ...about, rival: rival.name });
+}
 
 /** Tells an option's owner its latest news, for as long as that is true of a function that is not over. */
 export function rankNotices(userId: string, event: EventBrief, { source, today }: Around): Notice[] {
@@ -33,10 +41,7 @@ export function rankNotices(userId: string, event: EventBrief, { source, today }
       start: block.start,
       headline: message(`notices.headline.${kind}`),
       subject: formatted('dots', [name, formatted('day', localStart)]),
-      text:
-        kind === 'first'
-          ? message('ranks.notice.first', about)
-          : message(`ranks.notice.${kind}`, { ...about, rival: rival?.holder.name ?? '' }),
+      text: textOf(kind, about, rival?.holder),
     };
     return [notice];
   }

@@ -5,9 +5,10 @@ import { type Standing, standingsAfter, standingsOf } from '../booking/precedenc
 import { locksHeldBy, Ranking } from '../booking/ranks';
 import { groupBy } from '../records/group-by';
 import { changesTo, type CheckedChange } from '../records/inputs';
-import { type Lock, locksOn } from '../records/locks';
+import { closureLock, type Lock, locksOn } from '../records/locks';
 import type { Precedence, Turn } from '../records/rank-fields';
-import { sameValue, type Stored } from '../records/records';
+import { findRow, type RecordSource } from '../records/record-source';
+import { rowsOf, sameValue, type Stored } from '../records/records';
 import { overlaps } from '../time/property-time';
 import { rankNews, type Shift } from './rank-news';
 import { redivided, stillToCome } from './save-venues';
@@ -20,19 +21,24 @@ const outline = (locks: readonly Lock[]) =>
 export function settleRanks(saving: Saving, edits: readonly CheckedChange[]): Stored[] {
   const { before, after, context } = saving;
   const [was, is] = [new Ranking(before), new Ranking(after)];
-  const moved = new Set(
-    after
-      .changedEventIds()
-      .filter((id) => !sameValue(outline(locksHeldBy(before, id)), outline(locksHeldBy(after, id)))),
-  );
+  const held = (source: RecordSource, id: string): Lock[] => {
+    const closure = findRow(source, 'VenueClosure', id);
+    if (!closure) return locksHeldBy(source, id);
+    return closure.deleted ? [] : [closureLock(closure, saving.property.timezone)];
+  };
+  const changed = [
+    ...after.changedEventIds(),
+    ...rowsOf(after.writtenOutsideEvents(), 'VenueClosure').map(({ id }) => id),
+  ];
+  const moved = new Set(changed.filter((id) => !sameValue(outline(held(before, id)), outline(held(after, id)))));
   // Of two events that meet in one save, the later has the last word.
   const waiting = new Set([...(context.registry ? regrouped(saving) : []).filter((id) => !moved.has(id)), ...moved]);
   const shifts = [...waiting].map((id): Shift => {
     waiting.delete(id);
-    const [had, locks] = [standingsOf(was, locksHeldBy(before, id)), locksHeldBy(after, id)];
+    const [had, locks] = [standingsOf(was, held(before, id)), held(after, id)];
     const standings = standingsAfter(is, had, locks, { byAge: !moved.has(id) });
     const settled = standings.filter(({ rival }) => !waiting.has(rival.holder.id));
-    saving.patch('Event', id, { precedence: precedenceFor(is, settled) });
+    if (after.contender(id)) saving.patch('Event', id, { precedence: precedenceFor(is, settled) });
     return { holderId: id, had, locks };
   });
   if (!context.registry) return [];
@@ -57,7 +63,7 @@ function precedenceFor(ranking: Ranking, standings: readonly Standing[]): Preced
   return Object.fromEntries(turns);
 }
 
-/** The events to come that a change of parts has brought together or parted. */
+/** The holders of rooms to come that a change of parts has brought together or parted. */
 function regrouped(saving: Saving): string[] {
   const { before, after, context } = saving;
   const toCome = (venueId: string) =>
@@ -69,6 +75,6 @@ function regrouped(saving: Saving): string[] {
     return others
       .flatMap(toCome)
       .flatMap((other) => own.flatMap((lock) => (overlaps(lock, other) ? [lock.holder, other.holder] : [])))
-      .flatMap((holder) => (holder.entity === 'Event' ? holder.id : []));
+      .map((holder) => holder.id);
   });
 }

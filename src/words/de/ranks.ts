@@ -29,6 +29,7 @@ export const ranks = translation('de', 'ranks', {
   notice: {
     queued: '„{{rival}}“ wartet jetzt hinter „{{name}}“ auf {{venue}} am {{when, span}}.',
     taken: '„{{name}}“ kann {{venue}} am {{when, span}} nicht mehr bekommen: „{{rival}}“ ist definitiv.',
+    closed: '„{{name}}“ kann {{venue}} am {{when, span}} nicht mehr bekommen: Der Raum ist gesperrt.',
     first: '„{{name}}“ hat jetzt die Erstoption auf {{venue}} am {{when, span}}.',
   },
 });

@@ -26,6 +26,7 @@ export const ranks = {
   notice: {
     queued: '“{{rival}}” now waits behind “{{name}}” for {{venue}} on {{when, span}}.',
     taken: '“{{name}}” can no longer have {{venue}} on {{when, span}}: “{{rival}}” is definite.',
+    closed: '“{{name}}” can no longer have {{venue}} on {{when, span}}: the venue is closed.',
     first: '“{{name}}” is now first for {{venue}} on {{when, span}}.',
   },
 } as const;

@@ -28,6 +28,7 @@ export const ranks = translation('es', 'ranks', {
   notice: {
     queued: '«{{rival}}» espera ahora detrás de «{{name}}» para {{venue}} el {{when, span}}.',
     taken: '«{{name}}» ya no puede tener {{venue}} el {{when, span}}: se ha confirmado «{{rival}}».',
+    closed: '«{{name}}» ya no puede tener {{venue}} el {{when, span}}: el salón está cerrado.',
     first: '«{{name}}» es ahora la primera opción para {{venue}} el {{when, span}}.',
   },
 });

@@ -27,6 +27,7 @@ export const ranks = translation('zh', 'ranks', {
   notice: {
     queued: '“{{rival}}”现排在“{{name}}”之后等候 {{venue}}（{{when, span}}）。',
     taken: '“{{name}}”已无法使用 {{venue}}（{{when, span}}）：“{{rival}}”已确定。',
+    closed: '“{{name}}”已无法使用 {{venue}}（{{when, span}}）：场地已关闭。',
     first: '“{{name}}”现为 {{venue}}（{{when, span}}）的第一顺位。',
   },
 });

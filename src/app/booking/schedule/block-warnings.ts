@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { bookingWarnings, clashesOf, clashMessage } from '../../../rules/booking/conflicts';
+import { bookingWarnings } from '../../../rules/booking/booking-warnings';
+import { clashesOf, clashMessage } from '../../../rules/booking/conflicts';
 import { timedOutside } from '../../../rules/booking/slips';
 import { type Message, message } from '../../../words/message';
 import { Hotel } from '../../data/hotel';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { overCapacity } from '../../../rules/booking/conflicts';
+import { overCapacity } from '../../../rules/booking/booking-warnings';
 import { isClosed } from '../../../rules/booking/event-status';
 import { headCount } from '../../../rules/booking/functions';
 import { awaitingGuarantee, guaranteeDueIn, setTooLow } from '../../../rules/booking/guarantees';

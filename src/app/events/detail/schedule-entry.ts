@@ -1,6 +1,9 @@
 // The words of a function's or a line's row.
 import { headCounts } from '../../../rules/booking/functions';
+import { placeInWords } from '../../../rules/booking/rank-words';
+import { Ranking } from '../../../rules/booking/ranks';
 import { lineAmount } from '../../../rules/money/money';
+import { blockLock } from '../../../rules/records/locks';
 import { lineName, nameOf, type RecordSource } from '../../../rules/records/record-source';
 import type { Row } from '../../../rules/records/records';
 import type { Speaker } from '../../../words/speaker';
@@ -19,9 +22,10 @@ export function functionEntry(
   // The only function's head count is in the summary, unless it has its own.
   const pax =
     alone && (block.pax ?? block.guaranteed ?? block.setFor) === null ? '' : countsInWords(headCounts(block, event));
+  const rank = new Ranking(source).rankOf(blockLock(event, block));
   return {
     title: block.name || room,
-    about: words.list([alone ? words.span(block) : words.hours(block), pax], 'dots'),
+    about: words.list([alone ? words.span(block) : words.hours(block), pax, rank ? placeInWords(rank) : ''], 'dots'),
     place: block.name && room,
     note: block.note,
     amount: alone || block.rentalPrice !== '0.00' ? words.amount(block.rentalPrice) : '',
