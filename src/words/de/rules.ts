@@ -132,9 +132,6 @@ export const rules = translation('de', 'rules', {
     one: '„{{event}}“ belegt {{venue}} am {{when, span}}',
   },
   warning: {
-    secondOption: 'Zweitoption: „{{event}}“ ({{status}}) belegt ebenfalls {{venue}} am {{when, span}}.',
-    waitsBehind:
-      'Zweitoption: „{{event}}“ ({{status}}) wartet hinter dieser Veranstaltung auf {{venue}} am {{when, span}}.',
     overCapacity: 'Kapazität überschritten: {{venue}} fasst {{capacity}}, erwartet werden {{pax}} Personen.',
     overSetupCapacity:
       'Kapazität überschritten: {{venue}} fasst mit Bestuhlung {{setup}} {{capacity}}, erwartet werden {{pax}} Personen.',

@@ -120,8 +120,6 @@ export const rules = {
     one: '“{{event}}” has {{venue}} on {{when, span}}',
   },
   warning: {
-    secondOption: 'Second option: “{{event}}” ({{status}}) also has {{venue}} on {{when, span}}.',
-    waitsBehind: 'Second option: “{{event}}” ({{status}}) waits behind this event for {{venue}} on {{when, span}}.',
     overCapacity: 'Over capacity: {{venue}} holds {{capacity}}, and {{pax}} pax are expected.',
     overSetupCapacity: 'Over capacity: {{venue}} holds {{capacity}} as {{setup}}, and {{pax}} pax are expected.',
     unlistedSetup: 'Setup not listed: {{venue}} lists {{setups, and}}, but not {{setup}}.',

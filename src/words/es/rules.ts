@@ -126,9 +126,6 @@ export const rules = translation('es', 'rules', {
     one: '«{{event}}» tiene {{venue}} el {{when, span}}',
   },
   warning: {
-    secondOption: 'Segunda opción: «{{event}}» ({{status}}) también tiene {{venue}} el {{when, span}}.',
-    waitsBehind:
-      'Segunda opción: «{{event}}» ({{status}}) espera detrás de este evento por {{venue}} el {{when, span}}.',
     overCapacity: 'Aforo superado: {{venue}} admite {{capacity}} y se esperan {{pax}} pax.',
     overSetupCapacity: 'Aforo superado: {{venue}} admite {{capacity}} en montaje {{setup}} y se esperan {{pax}} pax.',
     unlistedSetup: 'Montaje no previsto: {{venue}} ofrece {{setups, and}}, pero no {{setup}}.',

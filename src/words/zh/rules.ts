@@ -117,8 +117,6 @@ export const rules = translation('zh', 'rules', {
     one: '“{{event}}”已占用 {{venue}}（{{when, span}}）',
   },
   warning: {
-    secondOption: '候补：“{{event}}”（{{status}}）也占用 {{venue}}（{{when, span}}）。',
-    waitsBehind: '候补：“{{event}}”（{{status}}）排在本活动之后等候 {{venue}}（{{when, span}}）。',
     overCapacity: '超出容量：{{venue}} 可容纳 {{capacity}} 人，预计 {{pax}} 人。',
     overSetupCapacity: '超出容量：{{venue}} 按{{setup}}台型可容纳 {{capacity}} 人，预计 {{pax}} 人。',
     unlistedSetup: '台型未列出：{{venue}} 提供{{setups, and}}，不含{{setup}}。',
