@@ -86,7 +86,7 @@ for (const [width, colorScheme, language] of [
     await phone.tap(t('events.list.filters'));
     await check('filters');
     await visit(
-      ...['/edit', '/menu', '/requirements', '/move', '/copy', '/rates', '/history', ''].map(
+      ...['/edit', '/menu', '/requirements', '/counts', '/move', '/copy', '/rates', '/history', ''].map(
         (screen) => `/event/${event.id}${screen}`,
       ),
     );

@@ -13,6 +13,8 @@ import { Coverage } from '../../src/app/data/coverage';
 import { HeldRecords } from '../../src/app/data/held-records';
 import { Hotel } from '../../src/app/data/hotel';
 import { Language } from '../../src/app/data/language';
+import { CountsDraft } from '../../src/app/events/counts/counts-draft';
+import { defaultsOf } from '../../src/rules/records/inputs';
 import { Overlay } from '../../src/rules/records/record-source';
 import { applySave } from '../../src/rules/save/save';
 import { speakerFor } from '../../src/words/speaker';
@@ -38,7 +40,7 @@ export function hotelOver(store) {
 export function openForms(...changes) {
   const records = new Overlay(new HeldRecords());
   const me = { id: randomUUID(), propertyId: randomUUID(), role: 'admin', displayName: 'Ann', active: true };
-  const fields = { name: 'Aurora', currency: 'EUR', timezone: ZONE, rates: null };
+  const fields = { name: 'Aurora', currency: 'EUR', timezone: ZONE, ...defaultsOf('Property') };
   records.put({ entity: 'Property', id: me.propertyId, version: 1, fields });
   records.put({ entity: 'User', id: me.id, version: 1, fields: me });
   const coverage = new Coverage({ downloaded: null }, 'all');
@@ -71,6 +73,9 @@ export function openForms(...changes) {
     read: ({ id }) => records.get(id).fields,
     file: ({ id }) => hotel.file(id)(),
     linesForm,
+    records,
+    property: { entity: 'Property', id: me.propertyId },
+    countsForm: ({ id }) => new CountsDraft(hotel.file(id), hotel),
     bookingForm: ({ id }) =>
       new BookingDraft(hotel.file(id), askedSlot(new URLSearchParams(), [], '2027-01-05'), hotel),
   };
