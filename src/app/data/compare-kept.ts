@@ -1,7 +1,7 @@
 // Works out, with the server, what it lacks of each thing that the device has kept.
 import { eventFile } from '../../rules/records/event-file';
 import { groupBy } from '../../rules/records/group-by';
-import { nameOf, Overlay, type RecordSource } from '../../rules/records/record-source';
+import { findRow, nameOf, Overlay, type RecordSource } from '../../rules/records/record-source';
 import type { Actor, Entity } from '../../rules/records/records';
 import { surroundingsOf, upgradeRecord } from '../../rules/upgrade/upgrade';
 import { type Finding, findingsOf, neighboursOf } from '../../rules/recovery/findings';
@@ -59,7 +59,8 @@ function described(source: RecordSource, kept: Kept, findings: Finding[]) {
   return {
     lacking: kept.named.flatMap(({ id }) => (needed.has(id) && !source.get(id) ? nameOf(withLost, id) : [])),
     entity: withLost.get(kept.subjectId)?.entity ?? 'Event',
-    name: nameOf(withLost, kept.subjectId),
+    // A closure has no name of its own.
+    name: nameOf(withLost, findRow(withLost, 'VenueClosure', kept.subjectId)?.venueId ?? kept.subjectId),
     differences: findings.flatMap((finding) => findingInWords(withLost, finding)),
   };
 }
