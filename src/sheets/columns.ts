@@ -57,6 +57,7 @@ export const FIELD_TYPES = {
   unitPrice: 'amount',
   kind: 'menuKind',
   perPerson: 'flag',
+  onConsumption: 'flag',
   category: 'category',
   description: 'note',
   department: 'department',
@@ -86,7 +87,7 @@ const COLUMNS = {
     needed: ['name', 'capacity'],
   },
   menu: {
-    all: ['name', 'unitPrice', 'kind', 'perPerson', 'category', 'description', 'active'],
+    all: ['name', 'unitPrice', 'kind', 'perPerson', 'category', 'description', 'active', 'onConsumption'],
     needed: ['name', 'unitPrice'],
   },
   requirements: { all: ['name', 'unitPrice', 'department', 'active'], needed: ['name', 'unitPrice'] },

@@ -165,13 +165,19 @@ const menuItems: Catalogue<'MenuItem'> = {
       hint: message('admin.item.descriptionHint'),
       further: true,
     },
+    onConsumption: {
+      field: flagField(() => held()?.onConsumption ?? false),
+      kind: 'flag',
+      hint: message('bill.onConsumptionHint'),
+      further: true,
+    },
   }),
   further: {
     label: message('admin.item.further'),
     // Where rates are set, a drink that is left as food is taxed wrongly.
     inUse: (_held, hotel) =>
       !!hotel.property()?.rates ||
-      hotel.menuItems().some((item) => item.category !== 'food' || item.description !== ''),
+      hotel.menuItems().some((item) => item.category !== 'food' || item.description !== '' || item.onConsumption),
   },
   sheet: (hotel) => menuSheet(hotel.menuItems()),
 };

@@ -20,7 +20,7 @@ export type CatalogueEntity = 'User' | 'Venue' | 'EventType' | 'MenuItem' | 'Req
 /** An event in a list that may be incomplete. It has no total until a first download is over. */
 export type ListedEvent = Omit<EventBrief, 'total'> & { total?: bigint };
 
-export type EventOrders = Pick<EventSummary, 'orders'>;
+export type EventOrders = Pick<EventSummary, 'orders'> & { event?: Pick<EventBrief, 'billed'> };
 
 export const entryName = (row: Row<CatalogueEntity>): string => ('displayName' in row ? row.displayName : row.name);
 

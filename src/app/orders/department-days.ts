@@ -13,7 +13,7 @@ import { distinct, formatted, message } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
 import { functionOn, nightBefore, readsAsOrdered, runsInto, startingOn, whereAndHowMany } from './day-functions';
 import { cautionFor, dutyOf, newDatesInWords, optionStamps } from './order-caution';
-import { linesOf, workColumns, workRow } from './schedule-parts';
+import { linesOf, lineTitle, workColumns, workRow } from './schedule-parts';
 import { datesInWords, grouped, section, type SheetFunction, type SheetPart, type Stamp, textPart } from './sheet';
 
 /** An event, by the revision that the department has. */
@@ -92,9 +92,10 @@ const isTotalled = ({ order }: Ordered): boolean => mayCarryOn(order) || hasNewC
 const isRecounted = ({ event, standing: { ordered, present } }: Entry): boolean =>
   hasNewCount(event.order) && ordered?.pax !== present?.pax;
 
-function totalsTable(title: string, lines: WorkLine[], recounted: Set<WorkLine>, { t, number }: Speaker): SheetPart[] {
-  const rows = grouped(lines, ({ name }) => name).map((same) => ({
-    cells: [number(same.reduce((total, { quantity }) => total + quantity, 0)), same[0].name],
+function totalsTable(title: string, lines: WorkLine[], recounted: Set<WorkLine>, speaker: Speaker): SheetPart[] {
+  const { t, number } = speaker;
+  const rows = grouped(lines, (line) => lineTitle(line, speaker)).map((same) => ({
+    cells: [number(same.reduce((total, { quantity }) => total + quantity, 0)), lineTitle(same[0], speaker)],
     mark: same.some((line) => recounted.has(line)) ? t('counts.order.earlier') : undefined,
   }));
   return rows.length > 0 ? [{ kind: 'table', title, columns: workColumns(false), rows }] : [];

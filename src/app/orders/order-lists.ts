@@ -20,6 +20,8 @@ export const submissionsOf = (me: Actor, events: readonly EventOrders[]): OrderB
 
 /** The orders that this approver has to decide on. */
 export const waitingFor = (me: Actor, events: readonly EventOrders[]): OrderBrief[] =>
-  events.flatMap(
-    ({ orders }) => orders.find(({ state, submittedBy }) => state === 'submitted' && submittedBy !== me.id) ?? [],
-  );
+  events
+    .filter(({ event }) => !event?.billed)
+    .flatMap(
+      ({ orders }) => orders.find(({ state, submittedBy }) => state === 'submitted' && submittedBy !== me.id) ?? [],
+    );

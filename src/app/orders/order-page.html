@@ -31,6 +31,9 @@
           </ion-button>
         }
       </div>
+      @if (isStopped()) {
+        <p class="message">{{ words.t('bill.orderStops') }}</p>
+      }
       @if (view.forInformation) {
         <p class="message">{{ words.t('orders.forInformation') }}</p>
       }

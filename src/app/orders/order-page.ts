@@ -14,6 +14,7 @@ import {
 import { takesAcknowledgements } from '../../rules/orders/outdating';
 import { scheduleBeside } from '../../rules/orders/standing';
 import { changeTo } from '../../rules/records/changes';
+import { currentBill } from '../../rules/records/event-file';
 import { INPUTS } from '../../rules/records/inputs';
 import { mayAcknowledge, mayApprove, mayBook } from '../../rules/records/permissions';
 import type { Change, Order } from '../../rules/records/records';
@@ -127,10 +128,17 @@ export class OrderPage extends InputScreen {
 
   protected readonly ownSubmission = computed(() => this.shown()?.order.submittedBy === this.hotel.me().id);
 
+  /** A billed event takes no further submission or decision. */
+  protected readonly isStopped = computed(() => {
+    const [file, state] = [this.file(), this.shown()?.state];
+    return !!file && !!currentBill(file) && (state === 'draft' || state === 'submitted');
+  });
+
   /** The step that this user can take now, if any. */
   protected readonly step = computed(() => {
     const { role, department } = this.hotel.me();
     const { state, awaited, inForce } = this.shown() ?? {};
+    if (this.isStopped()) return undefined;
     if (state === 'draft' && mayBook(role)) return 'submit';
     if (state === 'submitted' && mayApprove(role)) return 'decide';
     return inForce && mayAcknowledge(role) && awaited?.includes(department) ? 'acknowledge' : undefined;
@@ -144,7 +152,7 @@ export class OrderPage extends InputScreen {
   /** What became of the step that this screen offered, whoever took it. A caution says it if it went another way. */
   protected readonly outcome = computed(() => {
     const [hadStep, { order, caution, inForce } = {}, department] = [this.hadStep(), this.shown(), this.department()];
-    if (!hadStep || this.step() || !order || (caution && !(department && inForce))) return '';
+    if (!hadStep || this.isStopped() || this.step() || !order || (caution && !(department && inForce))) return '';
     if (!department) {
       const departments = departmentList(order.departments);
       return message('orders.done.dispatched', { name: order.signatures.approved?.name ?? '', departments });

@@ -20,6 +20,7 @@ import {
   chargesParts,
   functionPart,
   linesOf,
+  lineTitle,
   paxFact,
   priceCells,
   priceColumns,
@@ -114,7 +115,7 @@ function workParts(
 function priceParts(snapshot: OrderSnapshot, speaker: Speaker): SheetPart[] {
   const lines = [
     ...snapshot.blocks.flatMap((block) => rentalOf(block, speaker)),
-    ...snapshot.menu,
+    ...snapshot.menu.map((line) => ({ ...line, name: lineTitle(line, speaker) })),
     ...snapshot.requirements,
   ];
   const rows = grouped(lines, ({ name, unitPrice }) => `${unitPrice} ${name}`).map((same) => {

@@ -12,6 +12,7 @@ import {
   chargesParts,
   functionPart,
   linesOf,
+  lineTitle,
   paxFact,
   priceCells,
   priceColumns,
@@ -39,7 +40,7 @@ export function quoteSheet(
       ...(block ? rentalOf(block, speaker) : []).map((rental) => ({ cells: priceCells(rental, speaker) })),
       ...linesOf(block, lines, snapshot).map((line) => ({
         cells: priceCells(
-          { ...line, name: list([line.name, line.time ? formatted('time', line.time) : ''], 'dots') },
+          { ...line, name: list([lineTitle(line, speaker), line.time ? formatted('time', line.time) : ''], 'dots') },
           speaker,
         ),
         description: line.description,

@@ -9,6 +9,9 @@ import { Language } from '../data/language';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <span class="stamp" [class]="status()">{{ label() }}</span>
+    @if (event().billed) {
+      <span class="stamp good">{{ words.t('bill.billed') }}</span>
+    }
     @if (expired()) {
       <span class="stamp danger">{{ words.t('terms.optionExpired') }}</span>
     }
@@ -24,7 +27,7 @@ import { Language } from '../data/language';
 })
 export class EventStamps {
   protected readonly words = inject(Language);
-  readonly event = input.required<Pick<EventBrief, 'id' | 'status' | 'end' | 'optionDate'>>();
+  readonly event = input.required<Pick<EventBrief, 'id' | 'status' | 'end' | 'optionDate' | 'billed'>>();
 
   protected readonly hotel = inject(Hotel);
   protected readonly status = computed(() => shownStatus(this.event(), this.hotel.today()));

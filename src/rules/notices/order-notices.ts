@@ -26,7 +26,9 @@ interface News {
 export function orderNotices(me: Actor, { event, orders }: EventSummary, { today, zone }: Around): Notice[] {
   const news = mayAcknowledge(me.role)
     ? [forDepartment(me.department, orders, zone)]
-    : [forApprover(me, orders), forSender(me.id, orders)];
+    : event?.billed
+      ? []
+      : [forApprover(me, orders), forSender(me.id, orders)];
   const isAhead = ({ end }: Span) => end > today.start;
   return news.flatMap((item) => {
     if (!item) return [];

@@ -34,6 +34,7 @@ export const menuFields = (values: Values<'menu'>, held: Row<'MenuItem'> | undef
   unitPrice: values.unitPrice,
   kind: values.kind ?? held?.kind ?? 'item',
   perPerson: orElse(values.perPerson, false),
+  onConsumption: orElse(values.onConsumption, false),
   category: values.category ?? held?.category ?? 'food',
   description: orElse(values.description, ''),
 });

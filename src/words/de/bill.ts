@@ -25,6 +25,7 @@ export const bill = translation('de', 'bill', {
   stillTaken: 'Diese Veranstaltung ist abgerechnet. Hier lassen sich nur Zuständigkeit und interne Notiz ändern.',
   orderStops: 'Die Veranstaltung ist abgerechnet, daher geht dieses Function Sheet nicht weiter.',
   detail: {
+    asBilled: 'wie abgerechnet',
     open: 'Endabrechnung öffnen',
     actuals: 'Ist-Zahlen und Korrekturen',
     fee: 'Stornogebühr',
@@ -36,8 +37,7 @@ export const bill = translation('de', 'bill', {
     hint: 'Vor Servicezuschlag und hinzukommender Steuer. Das Angebot nennt ihn, und die Endabrechnung berechnet eine Differenz als Raummiete. Leer lassen, wenn es keinen gibt.',
     title: 'Mindestumsatz von {{name}}',
     stated: 'Mindestumsatz für Speisen und Getränke: {{minimum, money}}',
-    quoted:
-      'Für Speisen und Getränke gilt ein Mindestumsatz von {{minimum, money}}, vor Servicezuschlag und hinzukommender Steuer. Eine Differenz wird als Raummiete berechnet.',
+    set: 'Mindestumsatz festlegen',
     short: 'Derzeit fehlen {{shortfall, money}}.',
   },
   adjustments: {

@@ -36,6 +36,7 @@ export const sheets = translation('de', 'sheets', {
     functionName: 'Programmpunkt',
     functionPax: 'Personen im Programmpunkt',
     setupStyle: 'Bestuhlung',
+    onConsumption: 'Nach Verbrauch',
   },
   setupColumn: '{{setup}}: {{style}}',
   alsoHeaded: {
@@ -58,6 +59,7 @@ export const sheets = translation('de', 'sheets', {
     endTime: 'Bis, Endzeit',
     functionName: 'Name des Programmpunkts',
     setupStyle: 'Bestuhlungsart',
+    onConsumption: 'Abrechnung nach Verbrauch',
   },
   alsoTyped: {
     yes: 'J, Wahr',

@@ -21,6 +21,7 @@ export const bill = {
   stillTaken: 'This event is billed. Only its owner and internal note can be changed here.',
   orderStops: 'The event is billed, so this order goes no further.',
   detail: {
+    asBilled: 'as billed',
     open: 'Open final bill',
     actuals: 'Actuals and adjustments',
     fee: 'Cancellation fee',
@@ -32,8 +33,7 @@ export const bill = {
     hint: 'Before service charge and added tax. The quote states it, and the final bill adds any shortfall as rental. Leave it empty for none.',
     title: 'Minimum spend of {{name}}',
     stated: 'Minimum spend on food and beverage: {{minimum, money}}',
-    quoted:
-      'A minimum spend of {{minimum, money}} applies to food and beverage, before service charge and added tax. Any shortfall is billed as venue rental.',
+    set: 'Set a minimum spend',
     short: 'As it stands, {{shortfall, money}} is missing.',
   },
   adjustments: {

@@ -34,6 +34,7 @@ export const sheets = {
     functionName: 'Function',
     functionPax: 'Function pax',
     setupStyle: 'Setup',
+    onConsumption: 'On consumption',
   },
   setupColumn: '{{setup}}: {{style}}',
   alsoHeaded: {
@@ -56,6 +57,7 @@ export const sheets = {
     endTime: 'End time, To, Until',
     functionName: 'Function name',
     setupStyle: 'Setup style, Layout',
+    onConsumption: 'By consumption, Billed on consumption',
   },
   alsoTyped: {
     yes: 'Y, True, X, 1, ✓',

@@ -23,6 +23,7 @@ export const bill = translation('es', 'bill', {
   stillTaken: 'Este evento está liquidado. Aquí solo se pueden cambiar el responsable y la nota interna.',
   orderStops: 'El evento está liquidado, así que esta orden no sigue adelante.',
   detail: {
+    asBilled: 'según la cuenta final',
     open: 'Abrir cuenta final',
     actuals: 'Cifras reales y ajustes',
     fee: 'Cargo por cancelación',
@@ -34,8 +35,7 @@ export const bill = translation('es', 'bill', {
     hint: 'Antes del cargo por servicio y de los impuestos añadidos. Figura en el presupuesto, y la cuenta final añade lo que falte como alquiler. Déjelo vacío si no hay.',
     title: 'Consumo mínimo de {{name}}',
     stated: 'Consumo mínimo en alimentos y bebidas: {{minimum, money}}',
-    quoted:
-      'Se aplica un consumo mínimo de {{minimum, money}} en alimentos y bebidas, antes del cargo por servicio y de los impuestos añadidos. Lo que falte se cobra como alquiler del salón.',
+    set: 'Fijar un consumo mínimo',
     short: 'Por ahora faltan {{shortfall, money}}.',
   },
   adjustments: {

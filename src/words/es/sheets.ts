@@ -36,6 +36,7 @@ export const sheets = translation('es', 'sheets', {
     functionName: 'Función',
     functionPax: 'Pax de la función',
     setupStyle: 'Montaje',
+    onConsumption: 'Según consumo',
   },
   setupColumn: '{{setup}}: {{style}}',
   alsoHeaded: {
@@ -58,6 +59,7 @@ export const sheets = translation('es', 'sheets', {
     endTime: 'Hora de fin, Hasta',
     functionName: 'Nombre de la función',
     setupStyle: 'Tipo de montaje',
+    onConsumption: 'Por consumo',
   },
   alsoTyped: {
     yes: 'S, Verdadero',

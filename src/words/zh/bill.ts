@@ -23,6 +23,7 @@ export const bill = translation('zh', 'bill', {
   stillTaken: '此活动已结账，在此只能更改负责人和内部备注。',
   orderStops: '活动已结账，此宴会通知单不再继续处理。',
   detail: {
+    asBilled: '按最终账单',
     open: '打开最终账单',
     actuals: '实际数量与调整',
     fee: '取消费',
@@ -34,7 +35,7 @@ export const bill = translation('zh', 'bill', {
     hint: '不含服务费和另加税费。报价单会注明，不足部分在最终账单中计为场地租金。没有则留空。',
     title: '{{name}}的最低消费',
     stated: '餐饮最低消费：{{minimum, money}}',
-    quoted: '餐饮最低消费为 {{minimum, money}}，不含服务费和另加税费。不足部分按场地租金计费。',
+    set: '设置最低消费',
     short: '目前还差 {{shortfall, money}}。',
   },
   adjustments: {

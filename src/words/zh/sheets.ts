@@ -36,6 +36,7 @@ export const sheets = translation('zh', 'sheets', {
     functionName: '场次',
     functionPax: '场次人数',
     setupStyle: '台型',
+    onConsumption: '按实际消费',
   },
   setupColumn: '{{setup}}：{{style}}',
   alsoHeaded: {
@@ -58,6 +59,7 @@ export const sheets = translation('zh', 'sheets', {
     endTime: '结束时间',
     functionName: '场次名称',
     setupStyle: '摆台',
+    onConsumption: '按消费计费',
   },
   alsoTyped: {
     yes: '有, 启用',

@@ -9,7 +9,16 @@ import { type Row, rowsOf, sameValue } from '../../../rules/records/records';
 import { type Department, DEPARTMENTS } from '../../../rules/records/vocabulary';
 import { message, type Words } from '../../../words/message';
 import type { Hotel } from '../../data/hotel';
-import { amountField, countField, Field, fieldsToSend, type Given, optionalField, textField } from '../../ui/field';
+import {
+  amountField,
+  countField,
+  Field,
+  fieldsToSend,
+  flagField,
+  type Given,
+  optionalField,
+  textField,
+} from '../../ui/field';
 import { type Choice, choicesOf } from '../../ui/field-input';
 import { newTarget } from '../../ui/new-target';
 import type { Draft } from '../draft-list';
@@ -88,6 +97,7 @@ export class LineDraft implements Draft {
       ...('department' in line && { department: departmentField(() => this.stored()?.department ?? line.department) }),
       ...('menuItemId' in line && {
         category: textField(INPUTS.MenuItem.category, () => (this.stored() ?? menuItemOf(line, hotel))?.category),
+        onConsumption: flagField(() => (this.stored() ?? menuItemOf(line, hotel))?.onConsumption ?? false),
       }),
       blockId,
       time: optionalField(RULES.time, () => given().time),

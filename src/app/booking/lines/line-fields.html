@@ -75,6 +75,15 @@
       />
     }
     <ng-container [ngTemplateOutlet]="spelledOut() ? null : note" />
+    @if (fields.onConsumption) {
+      <app-field
+        class="whole"
+        kind="flag"
+        [label]="words.t('terms.field.onConsumption')"
+        [field]="fields.onConsumption"
+        [hint]="fields.onConsumption.value() ? words.t('bill.onConsumptionHint') : ''"
+      />
+    }
   </div>
 }
 @for (warning of warnings(); track $index) {

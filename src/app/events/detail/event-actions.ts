@@ -4,12 +4,13 @@ import { clashesOf } from '../../../rules/booking/conflicts';
 import { isClosed, nextStatuses, shownStatus } from '../../../rules/booking/event-status';
 import { awaitingApproval } from '../../../rules/orders/outdating';
 import { changeTo } from '../../../rules/records/changes';
-import { wholeSpan } from '../../../rules/records/event-file';
+import { currentBill, wholeSpan } from '../../../rules/records/event-file';
 import type { Order, Row } from '../../../rules/records/records';
 import type { StoredStatus } from '../../../rules/records/vocabulary';
 import { message } from '../../../words/message';
 import { routedEvent } from '../../booking/routed-event';
 import { currentOrderOf } from '../../booking/standing';
+import { Clock } from '../../data/clock';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
 import { Quotes } from '../../orders/quotes';
@@ -21,6 +22,7 @@ import { offerToClearGuarantees } from '../counts/clear-guarantees';
 import { dropStaleRefusal } from '../drop-stale-refusal';
 import { orderRequest } from '../order-request';
 import { ratesSaves } from '../rates/rates-save';
+import { nextStepOf } from './next-step';
 import { ReasonQuestion } from './reason-dialog';
 
 /** What can be done on an event's screen. Its parts share one, so that one action runs at a time. */
@@ -32,18 +34,24 @@ export class EventActions {
   private readonly jumpQuestion = inject(JumpQuestion);
   private readonly quotes = inject(Quotes);
   private readonly reasonQuestion = inject(ReasonQuestion);
+  private readonly now = inject(Clock).ticks;
   private readonly router = inject(Router);
   readonly routed = routedEvent();
   readonly attempt = new Attempt();
 
   readonly event = computed(() => {
     const file = this.routed.file();
-    return file?.event && { ...file.event, ...wholeSpan(file.blocks) };
+    return file?.event && { ...file.event, ...wholeSpan(file.blocks), billed: !!currentBill(file) };
   });
   readonly closed = computed(() => isClosed(this.event()?.status ?? 'hold'));
+  readonly billed = computed(() => !!this.event()?.billed);
+  readonly nextStep = computed(() => {
+    const file = this.routed.file();
+    return file && nextStepOf(file, this.now().toISOString());
+  });
   readonly nextStatuses = computed(() => {
     const event = this.event();
-    return event ? nextStatuses(shownStatus(event, this.hotel.today())) : [];
+    return event && !event.billed ? nextStatuses(shownStatus(event, this.hotel.today())) : [];
   });
   readonly currentOrder = computed(() => {
     const file = this.routed.file();
@@ -96,6 +104,10 @@ export class EventActions {
       await this.connection.save(orderRequest(order, event, file));
       await this.openOrder(order.id);
     });
+  }
+
+  open(...path: string[]): Promise<boolean> {
+    return this.router.navigate([this.routed.url, ...path]);
   }
 
   openOrder(orderId: string): Promise<boolean> {

@@ -75,7 +75,10 @@ export class EventMessages {
 
   /** The departments are still holding an order that no longer describes the event. */
   protected readonly needsRevision = computed(
-    () => !this.actions.closed() && this.file().orders.findLast(({ status }) => status === 'dispatched')?.outdated,
+    () =>
+      !this.actions.closed() &&
+      !this.actions.billed() &&
+      this.file().orders.findLast(({ status }) => status === 'dispatched')?.outdated,
   );
 
   protected readonly warnings = computed(() =>

@@ -16,9 +16,9 @@ import { EventActions } from './event-actions';
   template: `
     <div class="heading">
       <h3>{{ words.t('terms.entity.EventOrder') }}</h3>
-      @if (actions.currentOrder()) {
+      @if (!actions.closed() && !actions.billed() && actions.nextStep()?.to !== 'generate') {
         <ion-button fill="clear" (click)="actions.generateOrder(event())">
-          {{ words.t('events.order.revise') }}
+          {{ words.t(actions.currentOrder() ? 'events.order.revise' : 'events.order.generate') }}
         </ion-button>
       }
     </div>

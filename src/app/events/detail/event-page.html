@@ -14,6 +14,9 @@
         <app-event-schedule [event]="event" [file]="file" />
         <div>
           <app-event-revenue [event]="event" [file]="file" />
+          @if (file.bills.length > 0) {
+            <app-event-final-bill [bills]="file.bills" />
+          }
           <app-event-payments [event]="event" [file]="file" />
           <app-event-orders [event]="event" [file]="file" />
           <div>
@@ -37,14 +40,24 @@
           {{ words.t(actions.closed() ? 'events.status.reinstate' : 'events.status.change') }}
         </ion-button>
       }
-      @if (actions.currentOrder(); as order) {
-        <ion-button (click)="actions.openOrder(order.id)">
-          {{ words.t('events.order.open') }}
-        </ion-button>
-      } @else if (!actions.closed()) {
-        <ion-button (click)="actions.generateOrder(event)">
-          {{ words.t('events.order.generate') }}
-        </ion-button>
+      @if (actions.nextStep(); as step) {
+        @switch (step.to) {
+          @case ('quote') {
+            <ion-button (click)="actions.shareQuote()">{{ words.t('events.detail.shareQuote') }}</ion-button>
+          }
+          @case ('generate') {
+            <ion-button (click)="actions.generateOrder(event)">{{ words.t('events.order.generate') }}</ion-button>
+          }
+          @case ('order') {
+            <ion-button (click)="actions.openOrder(step.id)">{{ words.t('events.order.open') }}</ion-button>
+          }
+          @case ('close') {
+            <ion-button (click)="actions.open('close')">{{ words.t('bill.close.action') }}</ion-button>
+          }
+          @case ('bill') {
+            <ion-button (click)="actions.open('bill', step.id)">{{ words.t('bill.detail.open') }}</ion-button>
+          }
+        }
       }
     </div>
   }

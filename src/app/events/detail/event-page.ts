@@ -8,6 +8,7 @@ import { NotHeld } from '../../ui/not-held';
 import { Page } from '../../ui/page';
 import { FollowUpRow } from '../follow-up/follow-up-row';
 import { EventActions } from './event-actions';
+import { EventFinalBill } from './event-final-bill';
 import { EventMessages } from './event-messages';
 import { EventOrders } from './event-orders';
 import { EventPayments } from './event-payments';
@@ -28,6 +29,7 @@ import { EventSummary } from './event-summary';
     EventSummary,
     EventSchedule,
     EventRevenue,
+    EventFinalBill,
     EventPayments,
     EventOrders,
   ],

@@ -1,7 +1,7 @@
 import { afterRenderEffect, ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import type { EventFile } from '../../../rules/records/event-file';
+import { currentBill, type EventFile } from '../../../rules/records/event-file';
 import type { Row } from '../../../rules/records/records';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
@@ -26,7 +26,7 @@ const ROWS_PER_FRAME = 40;
           <div class="heading">
             <h3>{{ words.say(row.text) }}</h3>
             <span class="cluster">
-              @for (edit of row.edits; track edit.path) {
+              @for (edit of isBilled() ? [] : row.edits; track edit.path) {
                 <ion-button fill="clear" [routerLink]="['/event', event().id, edit.path]">
                   {{ words.say(edit.label) }}
                 </ion-button>
@@ -98,6 +98,7 @@ export class EventSchedule {
 
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
+  protected readonly isBilled = computed(() => !!currentBill(this.file()));
   private readonly limit = signal(FIRST_ROWS);
   private readonly rows = computed(() => scheduleRows(this.file()));
 

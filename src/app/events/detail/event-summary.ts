@@ -29,12 +29,14 @@ const reasonOf = ({ lostReason, lostNote }: Row<'Event'>): Words =>
       @if (!event().followUpDate) {
         <ion-button fill="clear" [routerLink]="url + '/follow-up'">{{ words.t('sales.followUp.add') }}</ion-button>
       }
-      @if (!actions.closed()) {
+      @if (!actions.closed() && !actions.billed()) {
         <ion-button fill="clear" [routerLink]="url + '/counts'">{{ words.t('counts.heading') }}</ion-button>
       }
-      <ion-button fill="clear" [routerLink]="url + '/move'">{{ words.t('events.move.action') }}</ion-button>
+      @if (!actions.billed()) {
+        <ion-button fill="clear" [routerLink]="url + '/move'">{{ words.t('events.move.action') }}</ion-button>
+      }
       <ion-button fill="clear" [routerLink]="url + '/copy'">{{ words.t('events.copy.action') }}</ion-button>
-      @if (!actions.closed()) {
+      @if (!actions.closed() && !actions.billed() && actions.nextStep()?.to !== 'quote') {
         <ion-button fill="clear" (click)="actions.shareQuote()">
           {{ words.t('events.detail.shareQuote') }}
         </ion-button>

@@ -52,7 +52,7 @@ export class UnratedEvents {
     const { start } = this.hotel.today();
     return this.hotel
       .events()
-      ?.filter(({ status, end }) => !isClosed(status) && end >= start)
+      ?.filter(({ status, end, billed }) => !isClosed(status) && !billed && end >= start)
       .sort(byStart)
       .map(({ id }) => id);
   }
