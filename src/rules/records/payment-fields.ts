@@ -1,13 +1,6 @@
 import * as z from 'zod/mini';
 import { PART_OF_EVENT } from './booking-fields';
 import * as is from './field-rules';
-import type { Values } from './inputs';
-
-declare module './records' {
-  interface FieldsOf {
-    Payment: Values<'Payment'> & { position: number };
-  }
-}
 
 export const PAYMENT_FIELDS = {
   ...PART_OF_EVENT,

@@ -64,6 +64,7 @@ export interface FieldsOf {
   VenueBlock: Values<'VenueBlock'> & LocalSpan & Positioned & Moves;
   EventMenuLine: Values<'EventMenuLine'> & Pick<Values<'MenuItem'>, 'onConsumption' | 'category'> & Positioned;
   EventRequirement: Values<'EventRequirement'> & Positioned;
+  Payment: Values<'Payment'> & Positioned;
   Adjustment: Values<'Adjustment'> & Positioned;
   FinalBill: FinalBillFields;
   EventOrder: OrderFields;
