@@ -30,8 +30,7 @@ export const payments = translation('de', 'payments', {
   },
   title: '{{action}}: {{name}}',
   form: {
-    inPercent: 'In Prozent',
-    asAmount: 'Als Betrag',
+    inUnit: 'In {{unit}}',
     amountHint: 'Ein Betrag oder ein Anteil wie 30%.',
     share: '{{rate, percent}} von {{payable, money}} sind {{amount, money}}.',
     nothingPayable: 'Noch ist nichts zu zahlen. Geben Sie einen Betrag ein.',
@@ -74,7 +73,7 @@ export const payments = translation('de', 'payments', {
     noDate: 'Eine Zahlung braucht ein Fälligkeitsdatum, ein Eingangsdatum oder beides.',
     zero: 'Eine Zahlung kann nicht null sein. Entfernen Sie sie stattdessen.',
     changed:
-      'Jemand hat diese Zahlung inzwischen geändert. Sie lautet jetzt: {{payment}}. Prüfen Sie sie und versuchen Sie es erneut.',
+      'Jemand hat diese Zahlung inzwischen geändert. Sie lautet jetzt: {{payment}}. Prüfen Sie, ob Ihre Änderung noch nötig ist.',
     removed: 'Jemand hat diese Zahlung inzwischen entfernt. Fügen Sie sie erneut hinzu, falls sie noch gilt.',
     tooMany: 'Eine Veranstaltung hat höchstens {{most}} Zahlungen, entfernte mitgezählt.',
   },

@@ -27,8 +27,7 @@ export const payments = {
   },
   title: '{{action}}: {{name}}',
   form: {
-    inPercent: 'As a percentage',
-    asAmount: 'As an amount',
+    inUnit: 'In {{unit}}',
     amountHint: 'An amount, or a share such as 30%.',
     share: '{{rate, percent}} of {{payable, money}} is {{amount, money}}.',
     nothingPayable: 'Nothing is payable yet, so enter an amount.',
@@ -69,7 +68,7 @@ export const payments = {
   refused: {
     noDate: 'A payment needs a due date, a received date or both.',
     zero: 'A payment cannot be zero. Remove it instead.',
-    changed: 'Someone has changed this payment meanwhile. It now reads: {{payment}}. Check it, and try again.',
+    changed: 'Someone has changed this payment meanwhile. It now reads: {{payment}}. Check whether your change is still needed.',
     removed: 'Someone has removed this payment meanwhile. Add it again if it still stands.',
     tooMany: 'An event holds at most {{most}} payments, counting those that were removed.',
   },

@@ -29,8 +29,7 @@ export const payments = translation('es', 'payments', {
   },
   title: '{{action}}: {{name}}',
   form: {
-    inPercent: 'Como porcentaje',
-    asAmount: 'Como importe',
+    inUnit: 'En {{unit}}',
     amountHint: 'Un importe, o una parte como 30%.',
     share: 'El {{rate, percent}} de {{payable, money}} es {{amount, money}}.',
     nothingPayable: 'Aún no hay nada que pagar; introduzca un importe.',
@@ -71,7 +70,7 @@ export const payments = translation('es', 'payments', {
   refused: {
     noDate: 'Un pago necesita una fecha de vencimiento, una fecha de cobro o ambas.',
     zero: 'Un pago no puede ser cero. Quítelo en su lugar.',
-    changed: 'Alguien ha cambiado este pago entretanto. Ahora dice: {{payment}}. Revíselo e inténtelo de nuevo.',
+    changed: 'Alguien ha cambiado este pago entretanto. Ahora dice: {{payment}}. Compruebe si su cambio sigue siendo necesario.',
     removed: 'Alguien ha quitado este pago entretanto. Añádalo de nuevo si sigue vigente.',
     tooMany: 'Un evento admite como máximo {{most}} pagos, contando los que se quitaron.',
   },

@@ -29,8 +29,7 @@ export const payments = translation('zh', 'payments', {
   },
   title: '{{action}}：{{name}}',
   form: {
-    inPercent: '按百分比',
-    asAmount: '按金额',
+    inUnit: '按 {{unit}} 输入',
     amountHint: '金额，或如 30% 的比例。',
     share: '{{payable, money}} 的 {{rate, percent}} 为 {{amount, money}}。',
     nothingPayable: '目前没有应付金额，请输入具体金额。',
@@ -70,7 +69,7 @@ export const payments = translation('zh', 'payments', {
   refused: {
     noDate: '款项须有到期日或收款日期，也可两者都有。',
     zero: '款项不能为零，请改为删除。',
-    changed: '此款项已被他人修改，现为：{{payment}}。请核对后重试。',
+    changed: '此款项已被他人修改，现为：{{payment}}。请确认是否仍需修改。',
     removed: '此款项已被他人删除。如仍有效，请重新添加。',
     tooMany: '一个活动最多有 {{most}} 笔款项（含已删除的）。',
   },

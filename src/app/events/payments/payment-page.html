@@ -24,7 +24,7 @@
   <app-field kind="amount" [label]="words.t('terms.field.amount')" [hint]="amountHint()" [field]="draft.size" />
   <div class="cluster">
     <ion-button fill="clear" (mousedown)="$event.preventDefault()" (click)="draft.toggleShare()">
-      {{ words.t(draft.isShare() ? 'payments.form.asAmount' : 'payments.form.inPercent') }}
+      {{ words.t('payments.form.inUnit', { unit: draft.isShare() ? hotel.currency() : '%' }) }}
     </ion-button>
     @if (settling(); as offer) {
       <ion-button fill="clear" (mousedown)="$event.preventDefault()" (click)="draft.fillIn(offer.amount)">
@@ -32,18 +32,16 @@
       </ion-button>
     }
   </div>
-  <div class="pair">
-    @if (asksDueDate) {
-      <app-field kind="date" [label]="words.t('terms.field.dueDate')" [field]="draft.dueDate" />
-    }
-    @if (asksReceivedDate) {
-      <app-field
-        kind="date"
-        [label]="words.t(draft.isRefund() ? 'payments.form.refundedOn' : 'terms.field.receivedDate')"
-        [field]="draft.receivedDate"
-      />
-    }
-  </div>
+  @if (asksDueDate) {
+    <app-field kind="date" [label]="words.t('terms.field.dueDate')" [field]="draft.dueDate" />
+  }
+  @if (asksReceivedDate) {
+    <app-field
+      kind="date"
+      [label]="words.t(draft.isRefund() ? 'payments.form.refundedOn' : 'terms.field.receivedDate')"
+      [field]="draft.receivedDate"
+    />
+  }
   <app-field
     [label]="words.t('terms.field.reference')"
     [hint]="words.t('payments.form.referenceHint')"

@@ -44,7 +44,8 @@ const BLANK: PaymentValues = { amount: '', dueDate: null, receivedDate: null, re
   styles: `
     .cluster {
       justify-content: space-between;
-      margin-top: -0.75rem;
+      row-gap: 0;
+      margin-block: -0.75rem -0.5rem;
     }
   `,
 })
@@ -102,7 +103,8 @@ export class PaymentPage extends FormScreen {
   /** What would settle the event: beside the other due rows when one is scheduled, and else at once. */
   protected readonly settling = computed(() => {
     const { due } = this;
-    if (this.seen && !due) return undefined;
+    const isLastDue = due && this.file().payments.every(({ id, receivedDate }) => receivedDate || id === due.id);
+    if (this.seen && !isLastDue) return undefined;
     const scheduled = this.task === 'schedule' ? stillDueOf(this.file().payments) : 0n;
     const amount = (this.account()?.balance ?? 0n) - scheduled;
     if (amount === 0n || formatAmount(amount) === this.draft.amount() || (due && isRefund(due) !== amount < 0n))
