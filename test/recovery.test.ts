@@ -279,6 +279,28 @@ test('an order is listed and not sent, until it has been made afresh', async () 
   expect(await admin.comeBack()).toEqual([]);
 });
 
+test('payments and adjustments come back by their declarations alone, and a bill is listed', async () => {
+  const { mishap, hotel, admin } = await begin();
+  const [past, room] = booking(hotel.salon, '2027-01-02 18:00-22:00', { name: 'Past', rentalPrice: '900.00' });
+  await admin.save(past, past, room);
+  const backup = await mishap.copy();
+  const payment = (amount) => create('Payment', { eventId: past.id, amount, receivedDate: '2027-01-04' });
+  const discount = create('Adjustment', { eventId: past.id, name: 'Goodwill', category: 'rental', amount: '-50.00' });
+  await admin.save(past, payment('500.00'), payment('120.00'), discount);
+  await admin.save(past, create('FinalBill', { eventId: past.id }));
+  await mishap.goBackTo(backup);
+  const client = await mishap.client('admin');
+  await client.save(payment('120.00'));
+
+  await admin.comeBack();
+  await admin.recovery.sendAll();
+  const amounts = async (entity) => (await client.all(entity)).map(({ fields }) => fields.amount).sort();
+  expect([await amounts('Payment'), await amounts('Adjustment')]).toEqual([['120.00', '500.00'], ['-50.00']]);
+  expect(await client.all('FinalBill')).toEqual([]);
+  const left = admin.list[0].differences.map(({ fate, label }) => `${fate}: ${ENGLISH.say(label)}`);
+  expect(left.sort()).toEqual(['afresh: Final bill', 'retyped: Payment']);
+});
+
 test('a signed-out device keeps only what is newer; a leaver’s and the kitchen’s keep nothing', async () => {
   const { mishap, hotel, admin, backup } = await begin();
   const party = booking(hotel.salon, EVENING, { name: 'Party' });

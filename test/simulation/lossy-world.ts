@@ -32,6 +32,8 @@ export class LossyWorld extends World {
   private readonly backups = [];
   /** Every version of a record that the server has had since the first backup. */
   private written = new Set();
+  /** The versions that led up to each of them. */
+  private readonly forerunners = new Map();
   private readonly losses = [];
 
   async play(steps) {
@@ -76,7 +78,13 @@ export class LossyWorld extends World {
 
   private noteServer(records = this.records()) {
     for (const record of records) {
-      this.written.add(textOf(record));
+      const text = textOf(record);
+      if (!this.written.has(text))
+        this.forerunners.set(
+          text,
+          [...this.written].filter((each) => each.startsWith(`["${record.id}"`)),
+        );
+      this.written.add(text);
       // A definite that met another is on the server as a tentative, with the reason.
       const asSent = record.fields.reversion && { ...record, fields: { ...record.fields, status: 'definite' } };
       const values = [record, asSent || record].flatMap(valuesIn);
@@ -150,8 +158,12 @@ export class LossyWorld extends World {
       );
     }
     const server = byId(this.records());
+    // Two losses in a row can each take a version of one record, of which the later replaced the earlier.
+    const allHeld = this.losses.flatMap(({ held }) => [...held.values()]);
+    const replaced = new Set(allHeld.flatMap(({ record }) => this.forerunners.get(textOf(record))));
     for (const { held, onServer } of this.losses) {
       for (const { record, by } of held.values()) {
+        if (replaced.has(textOf(record))) continue;
         for (const { id, field, key } of valuesIn(record)) {
           if (field === 'deleted' && !server[id]) continue;
           const isListed = [...by].some((userId) =>

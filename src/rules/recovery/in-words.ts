@@ -39,8 +39,13 @@ export function findingInWords(source: RecordSource, { kept, present, values, fa
     const label = values['deleted'] ? message('rules.history.removed', { what }) : what;
     return [{ label, onServer: side(held), onDevice: side({ ...held, deleted: false, ...values }), fate }];
   }
+  if (values['deleted']) {
+    const label = message('rules.history.removed', { what: { key: `terms.entity.${entity}` } });
+    return [{ label, onServer: '', onDevice: '', fate }];
+  }
   return Object.entries(declarationOf(entity).fields).flatMap(([field, declared]) => {
-    if (!(field in values) || (!held && sameValue(values[field], defaultsOf(entity)[field]))) return [];
+    const goesWithoutSaying = field === 'name' || sameValue(values[field], defaultsOf(entity)[field]);
+    if (!(field in values) || (!held && goesWithoutSaying)) return [];
     const onDevice = valueInWords(source, declared, values[field]) || message('rules.history.cleared');
     return { label: fieldLabel(field), onServer: valueInWords(source, declared, held?.[field]), onDevice, fate };
   });
