@@ -1,19 +1,10 @@
-import { readFileSync } from 'node:fs';
-import { readXlsx } from 'hucre/xlsx';
 import { booking } from '../test/support/changes';
 import { workbook } from '../test/support/spreadsheets';
 import { bookGala, statuses } from './support/events';
 import { DAY, EVENING, expect, test } from './support/fixtures';
-import { bookingsFrom, chooseFile, MENU, VENUES } from './support/spreadsheets';
+import { bookingsFrom, chooseFile, download, MENU, VENUES } from './support/spreadsheets';
 
 const FINISHED = 'all of it is on the server';
-
-async function download(phone, button) {
-  const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
-  const bytes = readFileSync(await file.path());
-  const { sheets } = await readXlsx(bytes);
-  return { bytes, sheets: Object.fromEntries(sheets.map(({ name, rows }) => [name, rows])) };
-}
 
 test('a hotel moves in from its spreadsheets, and the same files then change nothing', async ({ hotel, phoneOf }) => {
   test.slow();

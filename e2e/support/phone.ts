@@ -205,12 +205,9 @@ export class Phone {
     await this.isOn(heading);
   }
 
-  /** Taps "Share PDF", and reads the text of each page that comes out. */
-  async sharePdf() {
-    const [download] = await Promise.all([
-      this.page.waitForEvent('download'),
-      this.tap(this.t('terms.button.sharePdf')),
-    ]);
+  /** Taps "Share PDF" or another such button, and reads the text of each page that comes out. */
+  async sharePdf(button = this.t('terms.button.sharePdf')) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(button)]);
     const bytes = readFileSync(await download.path());
     return { name: download.suggestedFilename(), bytes, pages: (await extractText(new Uint8Array(bytes))).text };
   }

@@ -1,4 +1,6 @@
 // An invented hotel's spreadsheets, and the import screen as an admin uses it.
+import { readFileSync } from 'node:fs';
+import { readXlsx } from 'hucre/xlsx';
 import { addDays } from '../../src/rules/time/property-time';
 
 const table = (header, count, rowAt) =>
@@ -23,4 +25,11 @@ export async function chooseFile(phone, kind, contents, name = 'list.csv') {
   await phone.fill({ 'What the file lists': kind });
   const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap(/^Choose (a file|again)$/)]);
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
+}
+
+export async function download(phone, button) {
+  const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
+  const bytes = readFileSync(await file.path());
+  const { sheets } = await readXlsx(bytes);
+  return { bytes, sheets: Object.fromEntries(sheets.map(({ name, rows }) => [name, rows])) };
 }
