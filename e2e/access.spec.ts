@@ -18,6 +18,9 @@ for (const [width, colorScheme, language] of [
       name: `Gala ${'W'.repeat(60)}`,
       status: 'tentative',
       optionDate: addDays(TODAY, -1),
+      followUpDate: TODAY,
+      clientName: 'Acme',
+      clientNote: '+49 30 5550 1234, accounts.payable@a-very-long-name.example',
     });
     const api = await hotel.as('approver');
     await api.save(
@@ -81,14 +84,25 @@ for (const [width, colorScheme, language] of [
       '/unsent',
       '/password',
       `/order/${event.id}/${waiting.id}`,
+      '/to-do?whose=all',
       '/events',
     );
     await phone.tap(t('events.list.filters'));
     await check('filters');
     await visit(
-      ...['/edit', '/menu', '/requirements', '/counts', '/move', '/copy', '/rates', '/history', ''].map(
-        (screen) => `/event/${event.id}${screen}`,
-      ),
+      ...[
+        '/edit',
+        '/menu',
+        '/requirements',
+        '/counts',
+        '/move',
+        '/copy',
+        '/rates',
+        '/follow-up',
+        '/client',
+        '/history',
+        '',
+      ].map((screen) => `/event/${event.id}${screen}`),
     );
     await phone.tap(t('events.status.change'));
     await phone.sees(t('events.status.make.lost'));

@@ -161,12 +161,12 @@ test('the native shell notifies, schedules reminders ahead, and takes all back a
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
-for (const skipped of [true, false]) {
-  test(`an expiry that Android ${skipped ? 'skipped while it was off' : 'is showing'} is told once`, async ({
-    server,
-    hotel,
-    newPhone,
-  }) => {
+for (const [name, hoursLate, isHeld] of [
+  ['an expiry that Android skipped while it was off is told once', 1, false],
+  ['an expiry that Android is showing is told once', 1, true],
+  ['an app that is opened at night shows an expiry, and leaves its notification for 08:00', -5, true],
+]) {
+  test(name, async ({ server, hotel, newPhone }) => {
     const event = await bookGala(hotel, { status: 'hold', optionDate: addDays(DAY, -3) });
     const order = await hotel.submitted(event);
     const phone = await inShell(newPhone, server);
@@ -179,13 +179,14 @@ for (const skipped of [true, false]) {
     const [{ schedule, ...expiry }] = await held();
 
     // The phone wakes after the expiry, and so does the server as the app hears it.
-    const time = new Date(schedule.at + 3_600_000);
+    const time = new Date(schedule.at + hoursLate * 3_600_000);
     await page.route('https://hotel.example/**', async (route) => {
       const url = route.request().url().replace('https://hotel.example', server.url);
       const response = await route.fetch({ url, headers: await route.request().allHeaders() });
       await route.fulfill({ response, headers: { ...response.headers(), 'banquet-time': time.toISOString() } });
     });
-    await page.evaluate((list) => (sessionStorage.notifications = JSON.stringify(list)), skipped ? [] : [expiry]);
+    const kept = isHeld ? [{ ...expiry, ...(hoursLate < 0 && { schedule }) }] : [];
+    await page.evaluate((list) => (sessionStorage.notifications = JSON.stringify(list)), kept);
     await page.clock.setSystemTime(time);
     await page.reload();
     await expect(page).toHaveTitle('(1) Banquet');
@@ -193,6 +194,7 @@ for (const skipped of [true, false]) {
     await expect
       .poll(async () => (await held()).map(({ title }) => title).sort())
       .toEqual(['Option expired', 'Your order was rejected']);
+    expect((await held()).filter(({ schedule }) => schedule)).toHaveLength(hoursLate < 0 ? 1 : 0);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 }

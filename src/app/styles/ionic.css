@@ -27,6 +27,7 @@ ion-modal.dialog {
   --overflow: auto;
   --background: var(--paper);
   --backdrop-opacity: 0.32;
+  --box-shadow: none;
   --border-radius: 0;
 
   > .ion-page {

@@ -26,7 +26,9 @@ function orderWanted(event: EventBrief, orders: OrderBrief[], now: string, lastD
 
 /** A hotel that bills elsewhere is asked to close nothing, and one that starts here nothing from before. */
 function closingSince(summaries: readonly EventSummary[], today: Today): string | undefined {
-  const [firstBill] = summaries.flatMap(({ event }) => event?.firstBilledAt ?? []).sort();
+  let firstBill: string | undefined;
+  for (const { event } of summaries)
+    if (event?.firstBilledAt && (!firstBill || event.firstBilledAt < firstBill)) firstBill = event.firstBilledAt;
   const earliest = new Date(Date.parse(today.start) - DAYS_FOR_CLOSING * DAY_MS).toISOString();
   return firstBill && (firstBill > earliest ? firstBill : earliest);
 }

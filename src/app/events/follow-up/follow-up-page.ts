@@ -24,7 +24,12 @@ import { followUpSave, NO_FOLLOW_UP } from './follow-up-save';
   template: `
     <app-form-page [heading]="words.t('sales.followUp.heading')" [screen]="this">
       <app-facts [facts]="facts()" />
-      @if (offersNext()) {
+      @if (event()?.followUpDate; as planned) {
+        <p class="message">
+          {{ words.t('sales.followUp.on', { date: planned }) }}
+          <ion-button fill="outline" (click)="finish()">{{ words.t('sales.followUp.markDone') }}</ion-button>
+        </p>
+      } @else if (offersNext()) {
         <p class="message" role="status">{{ words.t('sales.followUp.done') }}</p>
         <div class="heading">
           <h2>{{ words.t('sales.followUp.next') }}</h2>
@@ -44,11 +49,7 @@ import { followUpSave, NO_FOLLOW_UP } from './follow-up-save';
         <ion-button fill="outline" (click)="dateIn(7)">{{ words.t('sales.followUp.inAWeek') }}</ion-button>
       </div>
       <app-field kind="note" [label]="words.t('terms.field.followUpNote')" [field]="note" />
-      @if (event()?.followUpDate) {
-        <ion-button beside-save class="grow" fill="outline" (click)="finish()">
-          {{ words.t('sales.followUp.markDone') }}
-        </ion-button>
-      } @else if (finished()) {
+      @if (offersNext()) {
         <ion-button beside-save class="grow" fill="outline" (click)="leave()">
           {{ words.t('sales.followUp.noNext') }}
         </ion-button>
@@ -66,7 +67,7 @@ export class FollowUpPage extends FormScreen {
   protected readonly event = computed(() => this.routed.file().event);
   protected readonly date = optionalField(INPUTS.Event.followUpDate, () => this.event()?.followUpDate);
   protected readonly note = textField(INPUTS.Event.followUpNote, () => this.event()?.followUpNote);
-  protected readonly finished = signal(false);
+  private readonly finished = signal(false);
   protected readonly offersNext = computed(() => this.finished() && !this.event()?.followUpDate);
 
   protected readonly facts = computed(() => {

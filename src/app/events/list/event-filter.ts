@@ -43,8 +43,11 @@ export function eventsBetween(
   const from = isSupportedDate(dates.from) ? startOfDay(dates.from, clock.zone) : '';
   const until = isSupportedDate(dates.to) ? startOfDay(addDays(dates.to, 1), clock.zone) : '';
   const inRange = ({ start, end }: Span) => end > from && (!until || start < until);
-  return events.flatMap((event) => {
+  // Every event passes through here as the list opens, and flatMap is slower.
+  const rows: DatedEvent[] = [];
+  for (const event of events) {
     const block = datingBlock(from || until ? event.blocks.filter(inRange) : event.blocks, clock.today);
-    return block ? { event, start: block.start, end: block.end } : [];
-  });
+    if (block) rows.push({ event, start: block.start, end: block.end });
+  }
+  return rows;
 }
