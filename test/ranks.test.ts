@@ -1,12 +1,16 @@
 // Who has a room first: saved through the API, and read on a device.
+import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
+import { copyWarnings } from '../src/rules/booking/copy';
 import { optionsJumped } from '../src/rules/booking/jumping';
 import { dateWarnings, shiftedTo } from '../src/rules/booking/move';
-import { copyWarnings } from '../src/rules/booking/copy';
 import { eventFile } from '../src/rules/records/event-file';
+import { Refusal } from '../src/rules/records/refusal';
 import { todayAt } from '../src/rules/time/property-time';
+import { writeChanges } from '../src/server/commit';
 import { ENGLISH } from '../src/words/speaker';
-import { booking, create, patch, when, ZONE } from './support/changes';
+import { checkTurns } from './simulation/ranks';
+import { block, booking, create, patch, when, ZONE } from './support/changes';
 import { on, rankedHotel, ranksIn } from './support/ranked-hotel';
 import { startServer } from './support/server';
 
@@ -198,3 +202,56 @@ test('making an event definite asks about the options ahead of it, and only thos
   expect(await ranks(), 'nothing is refused or released').toEqual({ A: '2', B: '3', C: '0' });
   expect([await jumped(b), await jumped(c)]).toEqual([[], []]);
 });
+
+test('four options that keep changing on one crowded day keep their order, and never wait for each other', async () => {
+  const { database } = server;
+  const actor = (await hotel.as('admin')).session.user;
+  const suite = await suiteOf(hotel.ballroom, hotel.salon);
+  const venues = [hotel.ballroom, hotel.salon, suite];
+  const hours = fc.constantFrom('08:00-11:00', '10:00-14:00', '13:00-17:00', '16:00-20:00', '09:00-19:00');
+  const step = fc.record({
+    what: fc.constantFrom('add', 'retime', 'retime', 'rehouse', 'replace', 'status', 'divide'),
+    event: fc.nat(3),
+    venue: fc.constantFrom(...venues),
+    status: fc.constantFrom('hold', 'hold', 'tentative', 'definite', 'lost'),
+    hours,
+    pick: fc.nat(5),
+  });
+  let day = 0;
+
+  const play = (steps) => {
+    const date = new Date(Date.UTC(2027, 3, ++day)).toISOString().slice(0, 10);
+    const source = database.records(actor.propertyId);
+    const events = [];
+    const records = () => [...source.entries('Venue'), ...events.flatMap((event) => source.ofEvent(event?.id))];
+    for (const { what, event: index, venue, status, hours, pick } of steps) {
+      const [time, event, before] = [`${date} ${hours}`, events[index], records()];
+      const { blocks } = eventFile(source.ofEvent(event?.id));
+      const room = { entity: 'VenueBlock', id: blocks[pick % blocks.length]?.id };
+      const changes = !event
+        ? booking(venue, time, { name: `Event ${index}`, status: 'hold' })
+        : {
+            add: [block(event, venue, time)],
+            retime: [patch(room, when(time))],
+            rehouse: [patch(room, { venueId: venue.id })],
+            replace: [patch(room, { deleted: true }), block(event, venue, time)],
+            status: [patch(event, { status })],
+            divide: [patch(suite, { partIds: pick % 2 ? [] : [hotel.ballroom.id, hotel.salon.id] })],
+          }[what];
+      events[index] ??= changes[0];
+      try {
+        database.transaction(() => writeChanges(database, actor, changes, new Date(server.clock.now)));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+      }
+      checkTurns(before, records(), changes);
+    }
+    // A definite that stayed would refuse the next day's changes of parts.
+    const closing = events.flatMap((event) => patch(event, { status: 'hold' }));
+    database.transaction(() => writeChanges(database, actor, closing, new Date(server.clock.now)));
+  };
+  const runs = fc.property(fc.noBias(fc.array(step, { minLength: 30, maxLength: 30 })), (steps) =>
+    database.transaction(() => play(steps)),
+  );
+  fc.assert(runs, { seed: 3, numRuns: 15, endOnFailure: true });
+}, 60_000);

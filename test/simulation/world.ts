@@ -12,6 +12,7 @@ import { byId, openTab } from '../support/device';
 import { nextSave } from './actions';
 import { checkApprovals, checkSave, checkServer } from './invariants';
 import { Network } from './network';
+import { checkTurns, ranksOn } from './ranks';
 
 const DEVICE_OF_TAB = [0, 0, 1, 2];
 
@@ -138,10 +139,11 @@ export class World {
     return { status: reply.statusCode, body: reply.json(), headers: new Map(Object.entries(reply.headers)) };
   }
 
-  protected checkWrite({ saveId }, status, before, after) {
+  protected checkWrite({ saveId, changes }, status, before, after) {
     this.saves.get(saveId).answers.push(status);
     checkServer(after);
     checkApprovals(before, after);
+    checkTurns(before, after, changes);
   }
 
   /** Returns the ids of the saves that were refused. */
@@ -150,6 +152,8 @@ export class World {
     const records = this.records();
     const schedules = records.filter(({ entity }) => entity === 'EventSchedule');
     const others = records.filter((record) => !schedules.includes(record));
+    const ranks = ranksOn(this.database.records(this.hotel.property.id), records);
+    this.count('ranked functions', Object.values(ranks).filter(Boolean).length);
     const refused = new Set();
     for (const tab of this.tabs) {
       const view = await tab.view();
@@ -162,6 +166,7 @@ export class World {
           summarize(id, eventFile(readable.filter((record) => eventIdOf(record) === id))),
         );
       }
+      if (view.me.role !== 'operations') expect(ranksOn(view.records, records), 'the ranks agree').toEqual(ranks);
       for (const { saveId } of view.refused) refused.add(saveId);
     }
     return refused;
