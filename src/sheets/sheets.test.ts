@@ -334,6 +334,7 @@ describe.each(LANGUAGE_CODES)('what is written in %s', (language) => {
       category: fc.constantFrom('food', 'beverage'),
       description: note,
       active,
+      onConsumption: active,
     },
     requirements: {
       name: line,

@@ -256,7 +256,7 @@ describe('exports', () => {
     );
     await from.take(
       'menu',
-      'Name,Price,Kind,Per person,Category,Description\n=茶,4.50,Package,yes,Beverage,"One\nTwo"',
+      'Name,Price,Kind,Per person,Category,Description,On consumption\n=茶,4.50,Package,yes,Beverage,"One\nTwo",yes',
     );
     await from.take('requirements', 'Name,Price,Department\nStage,1250,Setup');
     await from.take(
@@ -266,6 +266,7 @@ describe('exports', () => {
         '1,Gala,,,,,200,,Cellar,2026-03-21,00:00,00:00,,,,\n2,حفل,,,,Lost,9,2027-02-01,B,2027-04-01,9:00,10:00,,,,',
     );
     const sent = await from.sheets();
+    expect(csvOf(sent.menu)).toMatch(/Active,On consumption\r\n.*,Yes,Yes\r\n/s);
     for (const kind of ['venues', 'menu', 'requirements', 'bookings'])
       await to.take(kind, await bytesOf(write(sent[kind])));
     const got = await to.sheets();

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal, viewChild } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { lacksConsumption } from '../../../rules/billing/billed-quantity';
 import { whyNotClosable } from '../../../rules/billing/closing';
@@ -80,12 +80,11 @@ export class ClosePage extends FormScreen {
   protected readonly bill = computed(() => finalBillOf(this.hotel.view().records, this.property(), this.draft.file()));
 
   /** It lies below the counts, so it waits until they have first been drawn. */
-  private readonly showsPreview = linkedSignal<boolean, boolean>({
-    source: () => this.isOff() || !!this.counts()?.isDrawn(),
-    computation: (drawn, previous) => drawn || !!previous?.value,
-  });
+  protected readonly countsAreDrawn = signal(false);
   protected readonly preview = computed(
-    () => this.showsPreview() && billSheet(this.bill(), { payments: this.held().payments }, this.words.speaker()),
+    () =>
+      (this.isOff() || this.countsAreDrawn()) &&
+      billSheet(this.bill(), { payments: this.held().payments }, this.words.speaker()),
   );
 
   protected fields(): AnyField[] {

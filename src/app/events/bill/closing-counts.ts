@@ -1,4 +1,13 @@
-import { afterRenderEffect, ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  output,
+  signal,
+} from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { isOnConsumption, type Line } from '../../../rules/billing/billed-quantity';
 import { expectedCount } from '../../../rules/booking/functions';
@@ -70,6 +79,7 @@ const ROWS_PER_FRAME = 12;
 })
 export class ClosingCounts {
   readonly draft = input.required<ClosingDraft>();
+  readonly drawn = output();
 
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
@@ -80,7 +90,6 @@ export class ClosingCounts {
     const draft = this.draft();
     return closingRows(draft.file(), (line) => this.showsAll() || draft.quantity(line).entered());
   });
-  readonly isDrawn = computed(() => this.limit() >= this.rows().length);
   protected readonly hidesLines = computed(() => {
     const { menu, requirements } = this.draft().file();
     return this.rows().filter(({ kind }) => kind === 'line').length < menu.length + requirements.length;
@@ -94,7 +103,8 @@ export class ClosingCounts {
   constructor() {
     afterRenderEffect(() => {
       const limit = this.limit();
-      if (!this.isDrawn()) afterPaint(() => this.limit.update((drawn) => Math.max(drawn, limit + ROWS_PER_FRAME)));
+      if (limit >= this.rows().length) this.drawn.emit();
+      else afterPaint(() => this.limit.update((rows) => Math.max(rows, limit + ROWS_PER_FRAME)));
     });
   }
 

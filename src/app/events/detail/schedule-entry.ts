@@ -38,6 +38,7 @@ export const lineEntry = (line: Line, source: RecordSource, words: Speaker): Sch
     [
       line.time ? words.time(line.time) : '',
       words.t('rules.history.priced', { quantity: line.quantity, price: line.unitPrice }),
+      'onConsumption' in line && line.onConsumption ? words.t('bill.estimate') : '',
       'department' in line ? words.t(`terms.department.${line.department}`) : '',
     ],
     'dots',
