@@ -88,7 +88,9 @@ test('a new count shows at once, and the totals stay as dispatched, marked', asy
   ]);
   expect((await dayOf(sales, '2027-03-20'))[1]).toMatch(/115 guaranteed · 120 expected · set for 121.*New count/);
   for (const read of [await orderAsRead(kitchen, 'kitchen'), await orderAsRead(sales)])
-    expect(read.join()).toContain(now);
+    expect(read).toEqual(
+      expect.arrayContaining([expect.stringContaining(now), 'New count: 115 guaranteed · 120 expected · set for 121']),
+    );
   for (const client of [kitchen, sales])
     expect((await heldBy(client)).summary.orders[0].present[0].counts).toMatchObject({ pax: 115, setFor: 121 });
 });

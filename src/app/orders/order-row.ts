@@ -33,6 +33,9 @@ import { datesInWords, departmentList } from './sheet';
         @if (later(); as functions) {
           <span class="muted">{{ functions }}</span>
         }
+        @if (recounted(); as functions) {
+          <b class="where">{{ functions }}</b>
+        }
         @if (continues(); as days) {
           <span class="muted">{{ days }}</span>
         }
@@ -117,6 +120,15 @@ export class OrderRow {
     });
     const few = functions.length > 4 ? [...functions.slice(0, 2), '…', ...functions.slice(-1)] : functions;
     return few.length > 0 ? this.words.t('orders.inbox.later', { functions: few }) : '';
+  });
+  /** The new counts of functions other than the row's own. A congress's are in its order. */
+  protected readonly recounted = computed(() => {
+    const { order, block } = this.entry();
+    if (order.state !== 'newCount') return '';
+    const functions = (order.present ?? [])
+      .filter((other) => other !== block && other.ordered)
+      .map((other) => formatted('dots', [other.name ?? other.venueName, this.countsOf(other)]));
+    return this.words.list(functions.length > 2 ? [...functions.slice(0, 2), '…'] : functions, 'commas');
   });
   protected readonly continues = computed(() => {
     const dates = this.dated() ? [] : laterDates(this.entry(), this.hotel.zone());

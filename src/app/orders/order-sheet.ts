@@ -14,7 +14,7 @@ import { formatted } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
 import { changeParts } from './change-parts';
 import { cautionFor, optionStamps, whyOutdated } from './order-caution';
-import { presentParts } from './present-parts';
+import { newCounts, presentParts } from './present-parts';
 import {
   byDay,
   chargesParts,
@@ -78,9 +78,16 @@ function marksOf(revisions: readonly RevisionChanges[], { t }: Speaker): Marks {
   return marks;
 }
 
+interface WorkReading {
+  only: Department | undefined;
+  marks: Marks;
+  descriptions: Descriptions;
+  counts: ReturnType<typeof newCounts>;
+}
+
 function workParts(
   snapshot: OrderSnapshot,
-  { only, marks, descriptions }: { only: Department | undefined; marks: Marks; descriptions: Descriptions },
+  { only, marks, descriptions, counts }: WorkReading,
   speaker: Speaker,
 ): SheetPart[] {
   const { t } = speaker;
@@ -104,7 +111,7 @@ function workParts(
     // A department's view has the event's status only after the work.
     if (only) part.stamps.push(...optionStamps(snapshot.status, speaker));
     if (mark) part.stamps.push({ text: mark, tone: 'caution' });
-    return [part, ...tables];
+    return [part, ...textPart(counts.get(block) ?? '', 'caution'), ...tables];
   });
   // The rooms themselves are Setup's work.
   const idle = only && only !== 'setup' && lines.length === 0;
@@ -176,7 +183,8 @@ export function orderSheet(order: Order, reader: Speaker, reading: Reading = {})
   const caution = cautionFor(order, unsent, speaker);
   const changes = changeParts(revisions, { department, priced: !only }, speaker);
   const facts = eventFacts(order, recipients, speaker);
-  const work = workParts(snapshot, { only, marks: marksOf(revisions, speaker), descriptions }, speaker);
+  const counts = newCounts(order, reading.schedule, speaker, only);
+  const work = workParts(snapshot, { only, marks: marksOf(revisions, speaker), descriptions, counts }, speaker);
   return {
     label: only ? t('orders.labelFor', { department: departmentName(only) }) : t('terms.entity.EventOrder'),
     number,

@@ -1,9 +1,12 @@
 // At the head of an order: the functions that are no longer as it has them.
+import { hasNewCount } from '../../rules/orders/orders';
 import { type Outline, standingOf } from '../../rules/orders/standing';
+import type { FrozenBlock } from '../../rules/records/order-fields';
 import type { Order } from '../../rules/records/records';
 import type { Schedule } from '../../rules/records/schedule-fields';
+import { message } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
-import type { CountReader } from '../ui/count-words';
+import { type CountReader, countsInWords } from '../ui/count-words';
 import { readsAsOrdered, whereAndHowMany } from './day-functions';
 import { section, type SheetPart, textPart } from './sheet';
 
@@ -24,4 +27,22 @@ export function presentParts(
     return textPart(`${now}\n${then}`, 'caution');
   });
   return section(t('orders.standsNow'), parts);
+}
+
+/** The new counts again, for beside their functions' lines, which are still for the earlier ones. */
+export function newCounts(
+  order: Order,
+  schedule: Schedule | undefined,
+  speaker: Speaker,
+  reader: CountReader,
+): Map<FrozenBlock | undefined, string> {
+  if (!hasNewCount(order)) return new Map();
+  return new Map(
+    standingOf(order, schedule).flatMap((standing) => {
+      const { ordered, present } = standing;
+      if (!present || readsAsOrdered(standing, speaker, reader)) return [];
+      const labelled = { label: message('terms.orderState.newCount'), text: countsInWords(present, reader) };
+      return [[ordered?.frozen, speaker.t('rules.field.labelled', labelled)] as const];
+    }),
+  );
 }

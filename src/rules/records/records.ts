@@ -62,7 +62,9 @@ export interface FieldsOf {
     Precedence &
     InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
   VenueBlock: Values<'VenueBlock'> & LocalSpan & Positioned & Moves;
-  EventMenuLine: Values<'EventMenuLine'> & Pick<Values<'MenuItem'>, 'onConsumption' | 'category'> & Positioned;
+  EventMenuLine: Values<'EventMenuLine'> &
+    Pick<Values<'MenuItem'>, 'perPerson' | 'onConsumption' | 'category'> &
+    Positioned;
   EventRequirement: Values<'EventRequirement'> & Positioned;
   Payment: Values<'Payment'> & Positioned;
   Adjustment: Values<'Adjustment'> & Positioned;

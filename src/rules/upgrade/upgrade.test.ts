@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { upgradeRecord, upgradeSave } from './upgrade';
+import { surroundingsOf, upgradeRecord, upgradeSave } from './upgrade';
 
 // As if this zone had been 8 hours behind UTC in 0.1.0, and were 7 behind now.
 vi.mock('../time/zones.json', () => ({
@@ -24,4 +24,14 @@ test('so does a block that 0.1.0 had queued', () => {
     typedUnder: surroundings.property,
     changes: [{ fields: clock }],
   });
+});
+
+test.each([
+  [{}, true, true],
+  [{}, false, false],
+  [{ perPerson: false }, true, false],
+])('a line with %j, whose item has perPerson %s, has %s', (own, ofItem, perPerson) => {
+  const source = new Map([['item', { entity: 'MenuItem', id: 'item', version: 1, fields: { perPerson: ofItem } }]]);
+  const line = { entity: 'EventMenuLine', id: 'line', version: 1, fields: { menuItemId: 'item', ...own } };
+  expect(upgradeRecord(line, surroundingsOf(source, '')).fields).toMatchObject({ perPerson });
 });
