@@ -10,7 +10,7 @@ import { scratchFolder, serving, startServer } from '../../../test/support/serve
 import { Database } from '../../server/database/database';
 import { takeOverFromBackup } from '../../server/restore';
 import { Deactivated, SignedOut } from './api';
-import { adoptWaitingWork, discardWork, noteWaitingWork, waitingWork } from './waiting-work';
+import { adoptWaitingWork, discardWork, dropKeptOfLeaver, noteWaitingWork, waitingWork } from './waiting-work';
 
 const server = await startServer();
 const folder = scratchFolder();
@@ -84,6 +84,23 @@ test('it goes on waiting for another email, another property, or a role that may
 
   const promoted = await onHerPhone({ ...cook, user: { ...cook.user, role: 'coordinator' } });
   expect((await promoted.view()).outbox).toHaveLength(2);
+});
+
+test('what the server has lost passes to her too', async () => {
+  const tab = await onHerPhone(await addNia(await adminNow()));
+  const names = (await tab.database.kept.toArray()).map(
+    ({ records: [{ fields }] }) => fields.name ?? fields.displayName,
+  );
+  expect(names.sort()).toEqual(['Cellar', 'Nia']);
+});
+
+test('if she turns out to have left, only her unsent saves stay', async () => {
+  await dropKeptOfLeaver(server.url, hotel.email('other'));
+  expect(waitingWork()).toMatchObject([{ count: 2, kept: 2 }]);
+  await dropKeptOfLeaver(server.url, hotel.email('Nia'));
+  expect(waitingWork()).toMatchObject([{ count: 2, kept: 0 }]);
+  const { database } = await onHerPhone(first);
+  expect([await database.outbox.count(), await database.kept.count()]).toEqual([2, 0]);
 });
 
 test('discarding leaves nothing, also where 0.2.0 made the note', async () => {
