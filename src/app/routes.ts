@@ -1,9 +1,11 @@
 import type { Routes } from '@angular/router';
-import { mayAdminister, mayBook } from '../rules/records/permissions';
+import { mayAdminister, mayBook, mayManage } from '../rules/records/permissions';
 import { DiaryPage } from './diary/diary-page';
 import { bookingPage, EVENT_SCREENS } from './event-routes';
 import { confirmLeaving, formRoute, only, openEvent, signedIn, signedOut } from './guards';
 import { Home } from './home';
+
+const closurePage = () => import('./admin/closures/closure-page').then((file) => file.ClosurePage);
 
 const TABS: Routes = [
   { path: '', pathMatch: 'full', redirectTo: 'diary' },
@@ -44,6 +46,11 @@ export const ROUTES: Routes = [
         ...only(mayBook),
         loadComponent: () => import('./events/to-do/to-do-page').then((file) => file.ToDoPage),
       },
+      {
+        path: 'closure',
+        ...only(mayManage),
+        children: [formRoute('new', closurePage), formRoute(':id', closurePage, 'id')],
+      },
       { path: 'event/:eventId', ...only(mayBook, openEvent), children: EVENT_SCREENS },
       {
         path: 'order/:eventId/:orderId',
@@ -63,6 +70,7 @@ export const ROUTES: Routes = [
         loadComponent: () => import('./recovery/recovery-page').then((file) => file.RecoveryPage),
       },
       formRoute('password', () => import('./more/password-page').then((file) => file.PasswordPage)),
+      { path: 'calendar', loadComponent: () => import('./more/calendar-page').then((file) => file.CalendarPage) },
       {
         path: 'admin',
         ...only(mayAdminister),

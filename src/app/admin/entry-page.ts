@@ -15,13 +15,14 @@ import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
 import { newTarget } from '../ui/new-target';
 import type { EntryInput } from './catalogues';
+import { VenueClosures } from './closures/venue-closures';
 import { EntryField } from './entry-field';
 import { HandOver } from './hand-over';
 import { routedCatalogue } from './routed-catalogue';
 
 @Component({
   selector: 'app-entry-page',
-  imports: [IonButton, FormPage, EntryField, FieldInput],
+  imports: [IonButton, FormPage, EntryField, FieldInput, VenueClosures],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-form-page [heading]="heading" [screen]="this">
@@ -60,6 +61,9 @@ import { routedCatalogue } from './routed-catalogue';
           </div>
         </details>
       }
+      @if (venueId) {
+        <app-venue-closures [venueId]="venueId" />
+      }
     </app-form-page>
   `,
   styleUrl: './disclosure.css',
@@ -76,6 +80,7 @@ export class EntryPage extends FormScreen {
     () => this.catalogue.rows(this.hotel).find(({ id }) => id === this.id) ?? this.held,
   );
   private readonly target = this.held ?? newTarget();
+  protected readonly venueId = this.catalogue.entity === 'Venue' ? this.held?.id : undefined;
   readonly back = this.catalogue.url;
   protected readonly heading = message(`admin.${this.held ? 'edit' : 'new'}.${this.catalogue.entity}`);
   protected readonly open = signal(this.catalogue.further?.inUse(this.held, this.hotel) ?? false);

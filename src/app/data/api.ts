@@ -1,11 +1,13 @@
 import type { Dismissals } from '../../rules/notices/notice';
 import type { Claim, PushRequest, PushStatus } from '../../rules/notices/notifications';
 import type { BackupStatus } from '../../rules/records/backup-status';
+import type { CalendarScope, CalendarStatus } from '../../rules/records/calendar-link';
 import { FORMAT } from '../../rules/records/format';
 import type { Actor, Page, Save } from '../../rules/records/records';
 import { Refusal, type RefusalCode } from '../../rules/records/refusal';
 import { type Lineage, tipOf } from '../../rules/recovery/lineage';
 import type { Comparison, RecoveredSave, RecoveryStatus } from '../../rules/recovery/protocol';
+import type { LanguageCode } from '../../words/languages';
 import { message, type Words } from '../../words/message';
 import { ENGLISH } from '../../words/speaker';
 import type { Confirmation } from './queued-save';
@@ -210,6 +212,20 @@ export class Api {
 
   backups(): Promise<BackupStatus> {
     return this.get<BackupStatus>('backups', 'automatic');
+  }
+
+  calendarStatus(): Promise<CalendarStatus> {
+    return this.get<CalendarStatus>('calendar/link', 'scope');
+  }
+
+  /** Gives the whole address. */
+  async linkCalendar(scope: CalendarScope, language: LanguageCode): Promise<string> {
+    const { path } = await this.post<{ path: string }>('calendar/link', { scope, language }, 'path');
+    return new URL(this.signIn.server + path, location.href).href;
+  }
+
+  unlinkCalendar(): Promise<CalendarStatus> {
+    return this.post<CalendarStatus>('calendar/unlink', {}, 'scope');
   }
 
   async subscribe(subscription: PushRequest): Promise<void> {

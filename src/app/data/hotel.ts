@@ -2,7 +2,7 @@ import { computed, inject, Injectable, type Signal, untracked } from '@angular/c
 import { toSignal } from '@angular/core/rxjs-interop';
 import { type KnownNotices, noticesFor } from '../../rules/notices/notices';
 import type { EventBrief, EventSummary } from '../../rules/overview/summary';
-import { type EventFile, eventFile } from '../../rules/records/event-file';
+import { type EventFile, eventFile, liveRows } from '../../rules/records/event-file';
 import type { LockSource } from '../../rules/records/locks';
 import { mayAcknowledge, mayAdminister } from '../../rules/records/permissions';
 import { findRow, nameOf } from '../../rules/records/record-source';
@@ -64,6 +64,7 @@ export class Hotel {
   readonly eventTypes = this.sorted('EventType');
   readonly menuItems = this.sorted('MenuItem');
   readonly requirementItems = this.sorted('RequirementItem');
+  readonly closures = computed(() => liveRows(this.catalogue(), 'VenueClosure'));
 
   private readonly heldEvents = computed(() =>
     this.summaries()

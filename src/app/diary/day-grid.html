@@ -28,7 +28,7 @@
           [style.--right]="mark.box.to"
           [style.--from]="mark.bar.from"
           [style.--to]="mark.bar.to"
-          (click)="openEvent.emit(mark.block.eventId)"
+          (click)="openHolder.emit({ holderId: mark.block.holderId, venue: line.venue.id, date: date() })"
         >
           <b>{{ mark.block.through ? words.list([mark.title, mark.block.name], 'dots') : mark.title }}</b>
           <small>{{ words.list([mark.rank, mark.pax, mark.when], 'dots') }}</small>

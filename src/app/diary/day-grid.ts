@@ -17,7 +17,7 @@ import { addDays, timeAtHour } from '../../rules/time/property-time';
 import { Language } from '../data/language';
 import { blockWords } from './block-words';
 import { hoursShown, placeInLanes } from './day-layout';
-import type { Slot, VenueRow } from './diary-layout';
+import type { HeldSlot, Slot, VenueRow } from './diary-layout';
 import { VenueLabel } from './venue-label';
 
 const CAPTION_REM = 10;
@@ -40,7 +40,7 @@ export class DayGrid {
   /** The venue to bring into sight, once. */
   readonly opensAt = model<string>();
   readonly book = output<Slot>();
-  readonly openEvent = output<string>();
+  readonly openHolder = output<HeldSlot>();
 
   protected readonly words = inject(Language);
   private readonly ruler = viewChild.required<ElementRef<HTMLElement>>('ruler');

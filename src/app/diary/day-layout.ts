@@ -12,12 +12,12 @@ const ROUNDED_TO = 3;
 
 const hoursInto = (date: string, localTime: string) => (Date.parse(`${localTime}Z`) - Date.parse(date)) / 3_600_000;
 
-/** The usual hours, widened until every block of the date is within them. */
+/** The usual hours, widened until every function of the date is within them. */
 export function hoursShown(blocks: readonly DiaryBlock[], date: string): Hours {
   let { from, to } = USUAL_HOURS;
-  for (const { localStart, localEnd } of blocks) {
+  for (const { localStart, localEnd, status } of blocks) {
     const start = hoursInto(date, localStart);
-    if (start >= 24) continue;
+    if (start >= 24 || status === 'closure') continue;
     from = Math.min(from, Math.max(start, 0));
     to = Math.max(to, hoursInto(date, localEnd));
   }
@@ -32,7 +32,7 @@ export interface PlacedBlock {
   box: Hours;
 }
 
-const turnOf = ({ status, rank = 1 }: DiaryBlock) => (isOption(status) ? rank : 0);
+const turnOf = ({ status, rank = 1 }: DiaryBlock) => (status !== 'closure' && isOption(status) ? rank : 0);
 
 /** Gives each block the first lane in which it covers no other. Options go under the bookings that they wait behind. */
 export function placeInLanes(

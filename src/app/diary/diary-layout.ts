@@ -4,7 +4,7 @@ import { headCount } from '../../rules/booking/functions';
 import type { Ranking } from '../../rules/booking/ranks';
 import { roomsSharing, sameRoom, venuesSharing } from '../../rules/booking/rooms';
 import { groupBy } from '../../rules/records/group-by';
-import { blockLock } from '../../rules/records/locks';
+import { blockLock, type Closure, closureLock } from '../../rules/records/locks';
 import { ascending, type Row } from '../../rules/records/records';
 import { nameKey } from '../../rules/records/twins';
 import type { EventStatus } from '../../rules/records/vocabulary';
@@ -24,9 +24,10 @@ import type { ListedEvent } from '../data/hotel';
 type Venue = Row<'Venue'>;
 
 export interface DiaryBlock extends LocalSpan {
-  eventId: string;
+  /** The event or the closure. */
+  holderId: string;
   name: string;
-  status: EventStatus;
+  status: EventStatus | 'closure';
   expired: boolean;
   /** Only an option with a rival has one. */
   rank?: number;
@@ -34,6 +35,8 @@ export interface DiaryBlock extends LocalSpan {
   /** The name of the venue that is booked, if it only shares a part with this row's. */
   through?: string;
 }
+
+type VenueHold = DiaryBlock & { venueId: string };
 
 export interface ListedVenue {
   venue: Venue;
@@ -51,6 +54,9 @@ export interface Slot {
   date: string;
   start?: string;
 }
+
+/** What was tapped, and where. */
+export type HeldSlot = Slot & Pick<DiaryBlock, 'holderId'>;
 
 export const weekSpan = (monday: string, zone: string): Span => ({
   start: startOfDay(monday, zone),
@@ -89,6 +95,22 @@ export function listVenues(venues: readonly Venue[]): ListedVenue[] {
   return [...new Set(gathered)].map((venue) => ({ venue, isPart: partIds.has(venue.id) }));
 }
 
+/** Those that reach into the span, each as one block of all its days. */
+export function closureBlocks(closures: readonly Closure[], span: Span, zone: string): VenueHold[] {
+  return closures
+    .filter((closure) => overlaps(closureLock(closure, zone), span))
+    .map(({ id, venueId, from, until, reason }) => ({
+      venueId,
+      holderId: id,
+      name: reason,
+      status: 'closure',
+      expired: false,
+      pax: 0,
+      localStart: `${from}T00:00`,
+      localEnd: `${addDays(until, 1)}T00:00`,
+    }));
+}
+
 /** A deactivated venue keeps its row for as long as it is booked itself. */
 export function venueRows(
   listed: readonly ListedVenue[],
@@ -96,19 +118,25 @@ export function venueRows(
   span: Span,
   today: Today,
   ranking?: Ranking,
+  closures: readonly VenueHold[] = [],
 ): VenueRow[] {
   const venues = listed.map(({ venue }) => venue);
   const wholes = venues.filter(({ partIds }) => partIds.length > 0);
   const namesakes = [...groupBy(venues, ({ name }) => nameKey(name)).values()];
   const rooms = new Map(namesakes.flatMap((all) => all.map((venue) => [venue.id, sameRoom(venue, all)] as const)));
   const rows = new Map(listed.map(({ venue, isPart }) => [venue.id, { venue, isPart, blocks: [] as DiaryBlock[] }]));
+  const sharing = (heldId: string) => roomsSharing(heldId, wholes, (id) => rooms.get(id) ?? [id]);
+  const through = (heldId: string, rowId: string) => (rowId === heldId ? undefined : rows.get(heldId)?.venue.name);
+  for (const closure of closures)
+    for (const venueId of sharing(closure.venueId))
+      rows.get(venueId)?.blocks.push({ ...closure, through: through(closure.venueId, venueId) });
   for (const event of events) {
     if (!overlaps(event, span) || isClosed(event.status)) continue;
     for (const block of event.blocks.filter((candidate) => overlaps(candidate, span))) {
       const rank = ranking?.rankOf(blockLock(event, block));
-      for (const venueId of roomsSharing(block.venueId, wholes, (id) => rooms.get(id) ?? [id])) {
+      for (const venueId of sharing(block.venueId)) {
         rows.get(venueId)?.blocks.push({
-          eventId: event.id,
+          holderId: event.id,
           name: event.name,
           status: shownStatus(event, today),
           expired: optionExpired(event, today),
@@ -116,13 +144,13 @@ export function venueRows(
           pax: headCount(block, event),
           localStart: block.localStart,
           localEnd: block.localEnd,
-          through: venueId === block.venueId ? undefined : rows.get(block.venueId)?.venue.name,
+          through: through(block.venueId, venueId),
         });
       }
     }
   }
   for (const { blocks } of rows.values())
-    blocks.sort((a, b) => ascending(a.localStart, b.localStart) || ascending(a.eventId, b.eventId));
+    blocks.sort((a, b) => ascending(a.localStart, b.localStart) || ascending(a.holderId, b.holderId));
   return [...rows.values()].filter(({ venue, blocks }) => venue.active || blocks.some(({ through }) => !through));
 }
 
@@ -134,7 +162,7 @@ export function eventsOn(blocks: readonly DiaryBlock[], date: string): DiaryBloc
   for (const block of blocks) {
     if (block.localStart > `${date}T24` || block.localEnd <= `${date}T00:00`) continue;
     const earlier = merged.find(
-      (other) => other.eventId === block.eventId && other.through === block.through && !startsBefore(other, date),
+      (other) => other.holderId === block.holderId && other.through === block.through && !startsBefore(other, date),
     );
     if (earlier) {
       earlier.pax = Math.max(earlier.pax, block.pax);

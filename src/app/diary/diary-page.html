@@ -39,7 +39,7 @@
               [monday]="monday()"
               [rows]="drawnRows()"
               (book)="book($event)"
-              (openEvent)="openEvent($event)"
+              (openHolder)="openHolder($event)"
               (openDay)="showDay($event)"
             />
           } @else {
@@ -49,7 +49,7 @@
               [drawn]="drawn()"
               [(opensAt)]="askedVenue"
               (book)="book($event)"
-              (openEvent)="openEvent($event)"
+              (openHolder)="openHolder($event)"
             />
           }
           @if (rows().length > drawn()) {
@@ -61,6 +61,10 @@
               (click)="drawMoreVenues()"
             >
               {{ words.t('diary.moreVenues') }}
+            </ion-button>
+          } @else if (mayClose()) {
+            <ion-button class="more" fill="clear" routerLink="/closure/new" [queryParams]="{ date: date() }">
+              {{ words.t('closures.new') }}
             </ion-button>
           }
         }

@@ -4,6 +4,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { searchSharp } from 'ionicons/icons';
 import { Ranking } from '../../rules/booking/ranks';
+import { mayManage } from '../../rules/records/permissions';
 import { OPEN_STATUSES } from '../../rules/records/vocabulary';
 import { mondayOf, overlaps } from '../../rules/time/property-time';
 import { message } from '../../words/message';
@@ -16,7 +17,17 @@ import { Page } from '../ui/page';
 import { Segments } from '../ui/segments';
 import { WhenSeen } from '../ui/when-seen';
 import { DayGrid } from './day-grid';
-import { daySpan, listVenues, seasonOf, seasonSpan, type Slot, venueRows, weekSpan } from './diary-layout';
+import {
+  closureBlocks,
+  daySpan,
+  type HeldSlot,
+  listVenues,
+  seasonOf,
+  seasonSpan,
+  type Slot,
+  venueRows,
+  weekSpan,
+} from './diary-layout';
 import { longestWord } from './longest-word';
 import { WeekGrid } from './week-grid';
 
@@ -68,10 +79,12 @@ export class DiaryPage {
     const span = seasonSpan(this.season());
     return this.events()?.filter((event) => overlaps(event, span)) ?? [];
   });
+  private readonly closures = computed(() => closureBlocks(this.hotel.closures(), this.span(), this.hotel.zone()));
+  protected readonly mayClose = computed(() => mayManage(this.hotel.me().role));
   protected readonly rows = computed(() => {
     // Whatever changes a rank renews the events too, and opening an event should not redraw the Diary.
     const ranking = new Ranking(untracked(this.hotel.view).records);
-    return venueRows(this.venues(), this.nearby(), this.span(), this.hotel.today(), ranking);
+    return venueRows(this.venues(), this.nearby(), this.span(), this.hotel.today(), ranking, this.closures());
   });
   protected readonly showsRanks = computed(
     () => this.view() === 'week' && this.rows().some(({ blocks }) => blocks.some(({ rank }) => rank)),
@@ -101,8 +114,11 @@ export class DiaryPage {
     this.view.set('day');
   }
 
-  protected openEvent(eventId: string): void {
-    void this.router.navigate(['/event', eventId]);
+  /** Whoever cannot edit a closure can still hold its room, and the form says for how long it is closed. */
+  protected openHolder({ holderId, ...slot }: HeldSlot): void {
+    const isClosure = this.closures().some((closure) => closure.holderId === holderId);
+    if (isClosure && !this.mayClose()) this.book(slot);
+    else void this.router.navigate([isClosure ? '/closure' : '/event', holderId]);
   }
 
   protected book(slot: Slot): void {

@@ -82,13 +82,16 @@
   &.lone {
     padding-block: 1px;
   }
+  &.closure {
+    flex: 1;
+  }
 }
 
 @media (max-width: 63.99rem) {
   .block {
     font-weight: 600;
   }
-  .shade.lone {
+  .shade.lone:not(.closure) {
     max-height: calc(2lh + 4px);
     white-space: normal;
   }

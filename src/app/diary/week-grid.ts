@@ -3,7 +3,7 @@ import { addDays } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
 import { atDesk } from '../ui/at-desk';
-import type { Slot, VenueRow } from './diary-layout';
+import type { HeldSlot, Slot, VenueRow } from './diary-layout';
 import { VenueLabel } from './venue-label';
 import { type Cell, type CellTap, WeekCells } from './week-cells';
 import { marksOn } from './week-marks';
@@ -19,7 +19,7 @@ export class WeekGrid {
   readonly monday = input.required<string>();
   readonly rows = input.required<VenueRow[]>();
   readonly book = output<Slot>();
-  readonly openEvent = output<string>();
+  readonly openHolder = output<HeldSlot>();
   readonly openDay = output<{ date: string; venue?: string }>();
 
   protected readonly words = inject(Language);
@@ -50,7 +50,7 @@ export class WeekGrid {
   protected follow(venue: string, { cell: { date, marks }, mark }: CellTap): void {
     // A finger cannot pick one of several marks, so for it the whole cell leads to its day.
     const meant = marks.length === 1 ? marks[0] : !matchMedia('(pointer: coarse)').matches && mark;
-    if (meant) this.openEvent.emit(meant.eventId);
+    if (meant) this.openHolder.emit({ holderId: meant.holderId, venue, date });
     else (marks.length > 0 ? this.openDay : this.book).emit({ venue, date });
   }
 }

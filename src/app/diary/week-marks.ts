@@ -6,7 +6,7 @@ import { type DiaryBlock, eventsOn, startsBefore } from './diary-layout';
 const EVENING = '16:00';
 
 export interface Mark {
-  eventId: string;
+  holderId: string;
   look: string;
   label: string;
   /** A phone's mark is one piece of text, which draws much faster. A desk's is its time, name and head count. */
@@ -21,14 +21,19 @@ export function marksOn(blocks: readonly DiaryBlock[], date: string, speaker: Sp
   const evening = events.find(({ localStart }) => localStart >= `${date}T${EVENING}`);
   const lone = events.length === 1;
   return events.map((block) => {
-    const { title, pax, label, look } = blockWords(block, date, speaker);
+    const { title, when, pax, status, label, look } = blockWords(block, date, speaker);
+    if (block.status === 'closure') {
+      const onPhone = lone ? `${status}\n${title}` : status;
+      const text = atDesk && title ? [status, title, when] : onPhone;
+      return { holderId: block.holderId, look: look + (lone ? ' lone' : ''), label, text };
+    }
     const signs = (block.rank ? circled(block.rank) : '') + (block.expired ? '! ' : '');
     const name = signs + (block.through && !lone ? `› ${block.through}` : title);
     const time = startsBefore(block, date) ? `–${speaker.time(block.localEnd)}` : speaker.time(block.localStart);
     // A lone mark has room for its time, but which room it is held through matters more.
     const onPhone = lone && !block.through ? `${time}\n${name}` : name;
     return {
-      eventId: block.eventId,
+      holderId: block.holderId,
       look: look + (lone ? ' lone' : '') + (block === evening ? ' first-of-evening' : ''),
       label,
       text: atDesk ? [time, name, pax] : onPhone,

@@ -29,6 +29,9 @@ import { NotificationSwitches } from './notification-switches';
           <span class="grow">{{ words.t('shell.password.heading') }}</span>
         </a>
         <app-recovery-link />
+        <a class="row" routerLink="/calendar">
+          <span class="grow">{{ words.t('calendar.heading') }}</span>
+        </a>
         <app-language-picker />
         <app-notification-switches />
 

@@ -67,6 +67,7 @@ import { readServerAddress } from './server-address';
         <ion-button type="submit" (mousedown)="$event.preventDefault()">
           {{ words.t(attempt.busy() ? 'shell.signIn.busy' : 'shell.signIn.action') }}
         </ion-button>
+        <p class="muted">{{ words.t('shell.signIn.forgotten') }}</p>
         <app-language-picker />
       </form>
     </ion-content>

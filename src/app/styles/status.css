@@ -99,6 +99,12 @@ app-order-stamps {
   color: #fff;
 }
 
+.block.closure {
+  border: 1px solid var(--closure);
+  background: repeating-linear-gradient(45deg, transparent 0 4px, #0003 4px 6px) var(--closure);
+  color: #fff;
+}
+
 .stamp:is(.tentative, .shade) {
   padding-left: calc(var(--band) + 0.3125rem);
 }
@@ -117,5 +123,10 @@ app-order-stamps {
   &:is(.definite, .completed) {
     border-color: var(--hairline);
     box-shadow: inset var(--band) 0 var(--definite);
+  }
+
+  &.closure {
+    border-color: var(--hairline);
+    box-shadow: inset var(--band) 0 var(--closure);
   }
 }

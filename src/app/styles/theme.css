@@ -38,6 +38,7 @@
   --hold-edge: #6a7080;
   --tentative: #ffc409;
   --definite: #1b6e3c;
+  --closure: #626a7e;
   --on-light: #1b2a47;
 
   --serif: 'Source Serif 4', Georgia, serif;
