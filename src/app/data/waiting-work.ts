@@ -1,6 +1,6 @@
 // Unsent work whose author is not signed in. It belongs to an email in a property, because after a restore the same
 // person may be added again as another user. It rests in the database of the user who made it.
-import { normalEmail } from '../../rules/records/field-rules';
+import { normalEmail } from '../../rules/records/email';
 import { mayBook } from '../../rules/records/permissions';
 import type { Actor } from '../../rules/records/records';
 import type { Role } from '../../rules/records/vocabulary';

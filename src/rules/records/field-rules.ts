@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { type Message, message } from '../../words/message';
 import { CURRENCIES } from '../money/currencies';
 import { DATE_RANGE_PROBLEM, isSupportedDate, zoneName } from '../time/property-time';
+import { normalEmail } from './email';
 import { LIMITS } from './limits';
 
 export type FieldRule<T = unknown> = z.ZodMiniType<T>;
@@ -89,8 +90,6 @@ const NOT_LOCAL_TIME = says(message('rules.field.localTime'));
 export const localTime = z.iso
   .datetime({ local: true, precision: -1, error: NOT_LOCAL_TIME })
   .check(z.length(16, NOT_LOCAL_TIME));
-
-export const normalEmail = (typed: string): string => typed.trim().toLowerCase();
 
 export const email = string.check(
   z.overwrite(normalEmail),

@@ -9,7 +9,8 @@ import type { Change, Entity } from './records';
 import { Refusal } from './refusal';
 
 export type { WritableEntity } from './entities';
-export { type FieldRule, normalEmail, REQUIRED } from './field-rules';
+export { normalEmail } from './email';
+export { type FieldRule, REQUIRED } from './field-rules';
 
 type FieldRules<E extends WritableEntity> = {
   -readonly [F in keyof Declared[E]['fields']]: Declared[E]['fields'][F] extends { rule: infer Rule } ? Rule : never;
