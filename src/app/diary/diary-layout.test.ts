@@ -2,7 +2,16 @@ import { expect, test } from 'vitest';
 import { when, ZONE } from '../../../test/support/changes';
 import { addDays, localSpanOf, mondayOf, todayAt } from '../../rules/time/property-time';
 import { hoursShown, placeInLanes } from './day-layout';
-import { daySpan, eventsOn, listVenues, seasonOf, seasonSpan, venueRows, weekSpan } from './diary-layout';
+import {
+  closureBlocks,
+  daySpan,
+  eventsOn,
+  listVenues,
+  seasonOf,
+  seasonSpan,
+  venueRows,
+  weekSpan,
+} from './diary-layout';
 
 const today = todayAt('2027-01-05T12:00:00.000Z', ZONE);
 const venue = (id, ...partIds) => ({ id, name: id, partIds, active: true });
@@ -128,4 +137,17 @@ test('a booking in a retired venue shades the venue that took its name', () => {
   const venues = [venue('Hall'), { ...venue('Old'), name: 'hall', active: false }, venue('Cellar')];
   const rows = rowsOf(venues, daySpan(DATE, ZONE), event('Ball', 'definite', block(`${DATE} 18:00-22:00`, 'Old')));
   expect(rows.map(({ blocks }) => blocks.map(({ through }) => through))).toEqual([['hall'], [undefined], []]);
+});
+
+test('a closure fills its days, also through shared parts, and does not widen a day’s hours', () => {
+  const closure = { id: 'works', venueId: 'East', from: addDays(DATE, -30), until: DATE, reason: 'Works' };
+  const venues = listVenues([venue('Hall', 'East', 'West'), venue('East'), venue('West')]);
+  const rowsIn = (span) => venueRows(venues, [], span, today, undefined, closureBlocks([closure], span, ZONE));
+  const [hall, east, west] = rowsIn(weekSpan(mondayOf(DATE), ZONE)).map(({ blocks }) => blocks);
+  expect([hall, east, west]).toMatchObject([[{ through: 'East' }], [{ status: 'closure', through: undefined }], []]);
+  expect([DATE, addDays(DATE, 1)].map((date) => eventsOn(east, date).length)).toEqual([1, 0]);
+  expect(rowsIn(daySpan(addDays(DATE, 1), ZONE)).flatMap(({ blocks }) => blocks)).toEqual([]);
+  const usual = hoursShown([], DATE);
+  expect(hoursShown(east, addDays(DATE, -1))).toEqual(usual);
+  expect(placeInLanes(east, DATE, usual, 1)).toMatchObject([{ bar: usual }]);
 });
