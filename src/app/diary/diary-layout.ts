@@ -1,10 +1,10 @@
 // What holds each venue, and where that goes on the Diary's grids. All times here are the property's clock.
-import { isClosed, optionExpired, shownStatus } from '../../rules/booking/event-status';
+import { isClosed, isOption, optionExpired, shownStatus } from '../../rules/booking/event-status';
 import { headCount } from '../../rules/booking/functions';
 import type { Ranking } from '../../rules/booking/ranks';
 import { roomsSharing, sameRoom, venuesSharing } from '../../rules/booking/rooms';
 import { groupBy } from '../../rules/records/group-by';
-import { blockLock, type Closure, closureLock } from '../../rules/records/locks';
+import { blockLock, type Closure, closureLock, type Lock } from '../../rules/records/locks';
 import { ascending, type Row } from '../../rules/records/records';
 import { nameKey } from '../../rules/records/twins';
 import type { EventStatus } from '../../rules/records/vocabulary';
@@ -111,6 +111,11 @@ export function closureBlocks(closures: readonly Closure[], span: Span, zone: st
     }));
 }
 
+const meetsAnother = ({ holderId, localStart, localEnd }: DiaryBlock, row: VenueRow | undefined): boolean =>
+  !!row?.blocks.some(
+    (other) => other.holderId !== holderId && other.localStart < localEnd && localStart < other.localEnd,
+  );
+
 /** A deactivated venue keeps its row for as long as it is booked itself. */
 export function venueRows(
   listed: readonly ListedVenue[],
@@ -130,24 +135,32 @@ export function venueRows(
   for (const closure of closures)
     for (const venueId of sharing(closure.venueId))
       rows.get(venueId)?.blocks.push({ ...closure, through: through(closure.venueId, venueId) });
+  const options: { lock: Lock; own: DiaryBlock; shown: DiaryBlock[] }[] = [];
   for (const event of events) {
     if (!overlaps(event, span) || isClosed(event.status)) continue;
     for (const block of event.blocks.filter((candidate) => overlaps(candidate, span))) {
-      const rank = ranking?.rankOf(blockLock(event, block));
-      for (const venueId of sharing(block.venueId)) {
-        rows.get(venueId)?.blocks.push({
+      const shown = sharing(block.venueId).map((venueId) => {
+        const one: DiaryBlock = {
           holderId: event.id,
           name: event.name,
           status: shownStatus(event, today),
           expired: optionExpired(event, today),
-          rank,
           pax: headCount(block, event),
           localStart: block.localStart,
           localEnd: block.localEnd,
           through: through(block.venueId, venueId),
-        });
-      }
+        };
+        rows.get(venueId)?.blocks.push(one);
+        return one;
+      });
+      if (shown[0] && isOption(event.status)) options.push({ lock: blockLock(event, block), own: shown[0], shown });
     }
+  }
+  for (const { lock, own, shown } of options) {
+    // Most options have no rival, which their row shows far more quickly than a look for locks would.
+    const mayHaveRival = lock.start < span.start || lock.end > span.end || meetsAnother(own, rows.get(lock.venueId));
+    const rank = mayHaveRival ? ranking?.rankOf(lock) : undefined;
+    for (const one of shown) one.rank = rank;
   }
   for (const { blocks } of rows.values())
     blocks.sort((a, b) => ascending(a.localStart, b.localStart) || ascending(a.holderId, b.holderId));
