@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { ACTIONS } from './simulation/actions';
+import { BillingWorld } from './simulation/billing-world';
 import { LossyWorld } from './simulation/lossy-world';
 import { World } from './simulation/world';
 import { create } from './support/changes';
@@ -73,4 +74,8 @@ test('what a device held when the server went back ends on the server or on its 
   // A change of role drops the records on purpose, so cursors are not reset here.
   const weights = { ...WEIGHTS, reset: 0, backUp: 1, restore: 2, recover: 4 };
   expect(await simulate(LossyWorld, weights, 100)).toHaveLength(12);
+});
+
+test('devices that close, reopen and pay at once lose no payment and double none', { timeout }, async () => {
+  expect(await simulate(BillingWorld, WEIGHTS, 80)).toHaveLength(11);
 });

@@ -87,9 +87,13 @@ export class World {
       Object.assign(orphan, { tab: undefined, resolve() {}, reject() {} });
   }
 
+  protected nextSave(tab, step, label) {
+    return nextSave(tab, step, { hotel: this.hotel, label });
+  }
+
   protected async act(tab, step) {
     const label = `Save ${String(this.saves.size).padStart(3, '0')}`;
-    const save = await nextSave(tab, step, { hotel: this.hotel, label });
+    const save = await this.nextSave(tab, step, label);
     if (!save) return;
     try {
       await tab.store.save([{ ...save, title: label }]);
