@@ -28,8 +28,8 @@ run('node_modules/@angular/service-worker/ngsw-config.js', 'dist/app', 'ngsw-con
 
 const compress = promisify(brotliCompress);
 await Promise.all(
-  readdirSync('dist/app')
-    .filter((name) => /\.(js|css)$/.test(name))
+  readdirSync('dist/app', { recursive: true })
+    .filter((name) => /\.(js|css|ttf)$/.test(name))
     .map(async (name) => writeFileSync(`dist/app/${name}.br`, await compress(readFileSync(`dist/app/${name}`)))),
 );
 

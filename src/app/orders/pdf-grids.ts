@@ -2,10 +2,10 @@
 import type { TextStyle } from './pdf-text';
 import type { SheetColumn, SheetFact, SheetFunction, SheetPart, SheetTable } from './sheet';
 
-export const BODY = { size: 10.5 };
+export const BODY = { size: 10 };
 export const SMALL = { size: 8.5 };
 export const HEADING = { size: 13, bold: true, serif: true };
-export const STRONG = { size: 10.5, bold: true };
+export const STRONG = { size: 10, bold: true };
 const SMALL_STRONG = { size: 8.5, bold: true };
 
 export interface Cell {

@@ -1,33 +1,40 @@
-// Sets any script in a PDF with no font download. Western European lines are real text in a built-in font.
-// Built-in fonts garble everything else, so other lines are drawn by the device on a canvas and placed as pictures.
+// Sets any script in a PDF. What the embedded fonts have is real text. jsPDF would drop anything else without a word,
+// so the device draws that on a canvas, and it is placed as a picture.
 import { encode } from 'fast-png';
 import type { jsPDF } from 'jspdf';
-import { leftOpen, runsRightToLeft, withFixedDirections } from '../../words/direction';
+import { leftOpen, mayReorder, runsRightToLeft, withFixedDirections } from '../../words/direction';
+import { type FontName, fontsFor, PdfFont } from './pdf-fonts';
+
+export type Colour = readonly [red: number, green: number, blue: number];
 
 export interface TextStyle {
   size: number;
   bold?: boolean;
   serif?: boolean;
+  colour?: Colour;
+}
+
+/** A stretch of a line that is set in one font or, with none, as a picture. */
+interface Run {
+  text: string;
+  font: PdfFont | undefined;
 }
 
 export const LINE_HEIGHT = 1.35;
 const PIXELS_PER_POINT = 5;
-const BUILT_IN_CHARACTERS = /^[\x20-\x7e\xa0-\xff€‚„…‘’“”•–—™ŒœŠšŽžŸ→]*$/;
+const BLACK: Colour = [0, 0, 0];
 /** Starts each line of a right-to-left paragraph, since a line that opens with a Latin word still runs that way. */
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
-/** The built-in fonts have no arrow, so that is drawn and its line stays text. They also mismeasure a no-break space. */
-const betweenArrows = (line: string): string[] => line.replaceAll('\u00a0', ' ').split('→');
-
 /** One bit for each pixel prints as sharply as grey would, in a tenth of the size. */
-function blackAndWhite({ width, height, data }: ImageData): Uint8Array {
+function oneBit({ width, height, data }: ImageData, ink: Colour): Uint8Array {
   const rowBytes = Math.ceil(width / 8);
   const bits = new Uint8Array(rowBytes * height).fill(255);
   for (let y = 0; y < height; y++)
     for (let x = 0; x < width; x++)
       if ((data[(y * width + x) * 4 + 1] as number) < 150)
         (bits[y * rowBytes + (x >> 3)] as number) &= ~(128 >> (x & 7));
-  return encode({ width, height, data: bits, depth: 1, channels: 1 });
+  return encode({ width, height, data: bits, depth: 1, channels: 1, palette: [[...ink], [255, 255, 255]] });
 }
 
 export class PdfText {
@@ -36,7 +43,10 @@ export class PdfText {
     .getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;
   private readonly words = new Intl.Segmenter(undefined, { granularity: 'word' });
   private readonly letters = new Intl.Segmenter(undefined, { granularity: 'grapheme' });
+  private readonly fonts = new Map<FontName, PdfFont>();
+  private readonly pictures = new Map<string, Uint8Array>();
 
+  /** `pdf` is from `newPdf`. */
   constructor(
     private readonly pdf: jsPDF,
     locale: string,
@@ -46,12 +56,7 @@ export class PdfText {
   }
 
   width(line: string, style: TextStyle): number {
-    if (BUILT_IN_CHARACTERS.test(line)) {
-      const pieces = betweenArrows(line);
-      return this.useBuiltInFont(style).getTextWidth(pieces.join('')) + (pieces.length - 1) * style.size;
-    }
-    this.useDeviceFont(style);
-    return this.pen.measureText(line).width / PIXELS_PER_POINT;
+    return this.runsOf(line, style).reduce((width, run) => width + this.widthOfRun(run, style), 0);
   }
 
   wrap(text: string, width: number, style: TextStyle): string[] {
@@ -67,46 +72,69 @@ export class PdfText {
 
   /** `top` is the top of the line's box. */
   draw(line: string, left: number, top: number, style: TextStyle): void {
-    if (BUILT_IN_CHARACTERS.test(line)) this.drawText(line, left, top + style.size, style);
-    else this.drawPicture(line, left, top, style);
-  }
-
-  private drawText(line: string, left: number, baseline: number, style: TextStyle): void {
-    const { size } = style;
-    const pdf = this.useBuiltInFont(style).setTextColor(0);
+    const { size, colour = BLACK } = style;
     let x = left;
-    betweenArrows(line).forEach((piece, index) => {
-      if (index > 0) {
-        const [tip, y, barb] = [x + size * 0.9, baseline - size * 0.33, size * 0.2];
-        pdf
-          .setDrawColor(0)
-          .setFillColor(0, 0, 0)
-          .setLineWidth(size / 14);
-        pdf
-          .line(x + size * 0.1, y, tip - barb, y)
-          .triangle(tip, y, tip - 2 * barb, y - barb, tip - 2 * barb, y + barb, 'F');
-        x += size;
-      }
-      if (piece) pdf.text(piece, x, baseline);
-      x += pdf.getTextWidth(piece);
-    });
+    for (const run of this.runsOf(line, style)) {
+      if (run.font)
+        this.pdf
+          .setFont(run.font.name, 'normal')
+          .setFontSize(size)
+          .setTextColor(...colour)
+          .text(run.text, x, top + size);
+      else this.drawPicture(run, x, top, style);
+      x += this.widthOfRun(run, style);
+    }
   }
 
-  private drawPicture(line: string, left: number, top: number, style: TextStyle): void {
+  private runsOf(line: string, style: TextStyle): Run[] {
+    // Only the device knows in what order the words of such a line stand.
+    if (mayReorder(line)) return [{ text: line, font: undefined }];
+    // Once a line is wrapped, a no-break space is a space, and a search finds it as one.
+    const text = line.normalize('NFC').replace(/[\u00a0\u202f]/g, ' ');
+    const fonts = fontsFor(style).map((name) => this.font(name));
+    if (fonts[0]?.has(text)) return text ? [{ text, font: fonts[0] }] : [];
+    const runs: Run[] = [];
+    for (const { segment } of this.letters.segment(text)) {
+      const [font, last] = [fonts.find((each) => each.has(segment)), runs.at(-1)];
+      if (last && last.font === font) last.text += segment;
+      else runs.push({ text: segment, font });
+    }
+    return runs;
+  }
+
+  private font(name: FontName): PdfFont {
+    const font = this.fonts.get(name) ?? new PdfFont(this.pdf, name);
+    this.fonts.set(name, font);
+    return font;
+  }
+
+  private widthOfRun({ text, font }: Run, style: TextStyle): number {
+    if (font) return font.width(text) * style.size;
+    this.useDeviceFont(style);
+    return this.pen.measureText(text).width / PIXELS_PER_POINT;
+  }
+
+  private drawPicture(run: Run, left: number, top: number, style: TextStyle): void {
+    const [width, height] = [this.widthOfRun(run, style) + 1, style.size * LINE_HEIGHT];
+    // Words that come again are drawn and stored once, under this name.
+    const name = JSON.stringify([style, run.text]);
+    const picture = this.pictures.get(name) ?? this.pictureOf(run.text, width, height, style);
+    this.pictures.set(name, picture);
+    this.pdf.addImage(picture, 'PNG', left, top, width, height, name, 'FAST');
+  }
+
+  private pictureOf(text: string, width: number, height: number, style: TextStyle): Uint8Array {
     const { canvas } = this.pen;
-    const [width, height] = [this.width(line, style) + 1, style.size * LINE_HEIGHT];
     canvas.width = Math.ceil(width * PIXELS_PER_POINT);
     canvas.height = Math.ceil(height * PIXELS_PER_POINT);
     this.pen.fillStyle = '#fff';
     this.pen.fillRect(0, 0, canvas.width, canvas.height);
     this.useDeviceFont(style);
     this.pen.fillStyle = '#000';
-    this.pen.direction = line.startsWith(RIGHT_TO_LEFT_MARK) ? 'rtl' : 'ltr';
+    this.pen.direction = text.startsWith(RIGHT_TO_LEFT_MARK) ? 'rtl' : 'ltr';
     this.pen.textAlign = 'left';
-    this.pen.fillText(line, 0, style.size * PIXELS_PER_POINT);
-    const picture = blackAndWhite(this.pen.getImageData(0, 0, canvas.width, canvas.height));
-    // A line that comes again is stored once, under this name.
-    this.pdf.addImage(picture, 'PNG', left, top, width, height, `${this.pen.font} ${line}`, 'FAST');
+    this.pen.fillText(text, 0, style.size * PIXELS_PER_POINT);
+    return oneBit(this.pen.getImageData(0, 0, canvas.width, canvas.height), style.colour ?? BLACK);
   }
 
   private lines(paragraph: string, fits: (line: string) => boolean): string[] {
@@ -128,10 +156,6 @@ export class PdfText {
     const splitLong = (pieces: string[], segmenter: Intl.Segmenter) =>
       pieces.flatMap((piece) => (fits(piece) ? piece : Array.from(segmenter.segment(piece), ({ segment }) => segment)));
     return splitLong(splitLong(paragraph.split(/(?<= )/), this.words), this.letters);
-  }
-
-  private useBuiltInFont({ size, bold, serif }: TextStyle): jsPDF {
-    return this.pdf.setFont(serif ? 'times' : 'helvetica', bold ? 'bold' : 'normal').setFontSize(size);
   }
 
   private useDeviceFont({ size, bold, serif }: TextStyle): void {

@@ -4,5 +4,5 @@ import type { Sheet } from './sheet';
 /** The PDF code is large, so it is loaded on first use. */
 export async function shareSheet(sheet: Sheet, speaker: Speaker): Promise<void> {
   const [{ sheetPdf }, { shareFile }] = await Promise.all([import('./sheet-pdf'), import('../device/share')]);
-  await shareFile(sheetPdf(sheet, speaker));
+  await shareFile(await sheetPdf(sheet, speaker));
 }

@@ -1,7 +1,8 @@
 // Lays a sheet out on the reader's size of paper.
-import { jsPDF } from 'jspdf';
+import type { jsPDF } from 'jspdf';
 import { autoTable, type CellDef, type CellHookData } from 'jspdf-autotable';
 import type { Speaker } from '../../words/speaker';
+import { newPdf, pdfFile } from './pdf-file';
 import { BODY, type Cell, type Grid, gridOf, HEADING, SMALL, STRONG } from './pdf-grids';
 import { LINE_HEIGHT, PdfText, type TextStyle } from './pdf-text';
 import type { Sheet } from './sheet';
@@ -26,7 +27,6 @@ const heightOf = (rows: WrappedCell[][]): number =>
 const paddingAbove = ({ tight }: Cell): number => (tight ? 1.5 : 3);
 
 class SheetPdf {
-  readonly pdf: jsPDF;
   private readonly text: PdfText;
   private readonly width: number;
   private readonly height: number;
@@ -35,11 +35,11 @@ class SheetPdf {
   private readonly carriedOver = [''];
 
   constructor(
+    private readonly pdf: jsPDF,
     private readonly sheet: Sheet,
     private readonly speaker: Speaker,
   ) {
-    this.pdf = new jsPDF({ unit: 'pt', format: speaker.paper, compress: true }).setLineHeightFactor(LINE_HEIGHT);
-    this.pdf.setProperties({ title: sheet.fileName });
+    this.pdf.setLineHeightFactor(LINE_HEIGHT);
     this.text = new PdfText(this.pdf, speaker.locale);
     this.width = this.pdf.internal.pageSize.getWidth() - MARGIN.left - MARGIN.right;
     this.height = this.pdf.internal.pageSize.getHeight();
@@ -181,7 +181,8 @@ class SheetPdf {
   }
 }
 
-export function sheetPdf(sheet: Sheet, speaker: Speaker): File {
-  const bytes = new SheetPdf(sheet, speaker).pdf.output('arraybuffer');
-  return new File([bytes], `${sheet.fileName.replaceAll(' ', '-')}.pdf`, { type: 'application/pdf' });
+export async function sheetPdf(sheet: Sheet, speaker: Speaker): Promise<File> {
+  const pdf = await newPdf(speaker);
+  new SheetPdf(pdf, sheet, speaker);
+  return pdfFile(pdf, sheet.fileName);
 }
