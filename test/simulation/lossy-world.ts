@@ -48,8 +48,9 @@ export class LossyWorld extends World {
     else if (kind === 'restore')
       await this.goBack(this.backups.at(choice % 4 ? -1 : (choice >> 3) % this.backups.length), choice & 4);
     else if (kind === 'recover') {
-      this.startSync(this.tabs[step.tab], { sendAll: true });
-      if (choice % 2) await this.syncFully(this.tabs[step.tab]);
+      const tab = this.tabs[step.tab];
+      this.startSync(tab, () => this.runSync(tab, { sendAll: true }));
+      if (choice % 2) await this.syncFully(tab);
     } else await super.take(step);
     for (const tab of this.tabs) await this.network.settle(tab);
     await this.signInAgain();

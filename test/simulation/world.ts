@@ -105,13 +105,13 @@ export class World {
     this.saves.set(saveId, { label, changes: save.changes, answers: [] });
   }
 
-  protected async runSync(tab, _options?) {
+  protected async runSync(tab) {
     await tab.sync.pullNews();
     await tab.sync.run();
   }
 
-  protected startSync(tab, options?) {
-    tab.running ??= this.runSync(tab, options)
+  protected startSync(tab, run = () => this.runSync(tab)) {
+    tab.running ??= run()
       .catch((error) => {
         if (error.constructor !== Unreachable && tab.database.isOpen()) this.failure = error;
       })

@@ -82,7 +82,7 @@ export async function compareKept(database: LocalDatabase, api: Api, me: Actor):
   for (const ofLoss of groupBy(all, ({ lineage }) => tipOf(lineage)).values()) {
     const own = new Set(ofLoss.flatMap((kept) => [...kept.records, ...neighboursOf(source, kept)]).map(({ id }) => id));
     const others = ofLoss.flatMap(({ key }) => sameEvents.get(key) ?? []);
-    const comparison = await comparisonOf(api, ofLoss[0] as Kept, [...own, ...others]);
+    const comparison = await comparisonOf(api, ofLoss[0], [...own, ...others]);
     const { sharedUpTo, pasts } = comparison;
     const versionHere = (id: string) => source.get(id)?.version ?? 0;
     if (sharedUpTo !== null && [...own].some((id) => pasts[id]?.version !== versionHere(id))) return undefined;
