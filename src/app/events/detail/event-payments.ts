@@ -24,7 +24,7 @@ import { AccountView } from '../payments/account-view';
       </ion-button>
     </div>
     @if (account(); as account) {
-      <app-account [account]="account" />
+      <app-account [account]="account" [status]="event().status" />
     }
     @if (nextDue(); as due) {
       <a class="row" [routerLink]="link">

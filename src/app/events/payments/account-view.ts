@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Account } from '../../../rules/billing/account';
+import { isClosed } from '../../../rules/booking/event-status';
+import type { StoredStatus } from '../../../rules/records/vocabulary';
 import { message } from '../../../words/message';
 import { Language } from '../../data/language';
 import { Total } from '../../ui/total';
@@ -10,7 +12,12 @@ import { Total } from '../../ui/total';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <p class="row charge">
-      <span class="grow">{{ words.t('terms.field.payable') }}</span>
+      <span class="grow">
+        <span>{{ words.t('terms.field.payable') }}</span>
+        @if (isClosed(status())) {
+          <span class="muted">{{ words.t('payments.onlyAdjustments') }}</span>
+        }
+      </span>
       <span class="amount">{{ words.amount(account().payable) }}</span>
     </p>
     <p class="row charge">
@@ -22,7 +29,9 @@ import { Total } from '../../ui/total';
 })
 export class AccountView {
   readonly account = input.required<Account>();
+  readonly status = input.required<StoredStatus>();
 
+  protected readonly isClosed = isClosed;
   protected readonly words = inject(Language);
   protected readonly note = computed(() => {
     const { balance, payable } = this.account();

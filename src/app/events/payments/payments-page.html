@@ -7,11 +7,8 @@
         <div class="heading">
           <h2>{{ event.name }}</h2>
         </div>
-        <app-account [account]="event.account" />
+        <app-account [account]="event.account" [status]="event.status" />
       </div>
-      @if (event.isOff) {
-        <p class="muted">{{ words.t('payments.onlyAdjustments') }}</p>
-      }
       @if (event.excess) {
         <p class="message caution" role="status">{{ words.t('payments.overScheduled', { amount: event.excess }) }}</p>
       }

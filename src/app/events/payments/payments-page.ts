@@ -51,7 +51,7 @@ export class PaymentsPage {
     return {
       name: file.event.name,
       account,
-      isOff,
+      status: file.event.status,
       excess: !isOff && stillDue > 0n && stillDue > account.balance ? formatAmount(stillDue - account.balance) : '',
       rows: inDateOrder(file.payments).map((payment) => ({
         ...payment,
