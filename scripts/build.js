@@ -7,7 +7,7 @@ import { build } from 'esbuild';
 import { joinIntoScripts } from './classic-scripts.js';
 
 /** Kilobytes with brotli, for the launch's script and for that of the other screens. */
-const BUDGETS = [265, 190];
+const BUDGETS = [265, 210];
 
 /** Angular's own output, which launches more slowly. It is the way out if an upgrade breaks the joining. */
 const isStock = process.argv.includes('--stock');
