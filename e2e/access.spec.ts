@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 import { addDays } from '../src/rules/time/property-time';
-import { booking, gala } from '../test/support/changes';
+import { booking, create, gala } from '../test/support/changes';
 import { brokenWords } from './support/broken-words';
 import { expect, test, TODAY } from './support/fixtures';
 
@@ -29,6 +29,11 @@ for (const [width, colorScheme, language] of [
       ...booking(hotel.ballroom, `${TODAY} 19:00-23:00`),
       ...booking(hotel.salon, `${TODAY} 09:00-10:00`, { status: 'hold' }),
     );
+    const [past, ...charged] = gala(hotel, `${addDays(TODAY, -3)} 18:00-22:00`, { minimumSpend: '20000.00' });
+    const allowance = create('Adjustment', { eventId: past.id, name: 'Goodwill', category: 'food', amount: '-200.00' });
+    const bill = create('FinalBill', { eventId: past.id });
+    Object.assign(charged[0].fields, { actual: 210 });
+    await api.save(past, ...charged, allowance, bill);
     const [sent, waiting] = [await hotel.dispatched(event), await hotel.submitted(event)];
     const phone = await newPhone({ viewport: { width, height: 844 }, colorScheme, locale: language });
     const { page } = phone;
@@ -89,6 +94,7 @@ for (const [width, colorScheme, language] of [
     );
     await phone.tap(t('events.list.filters'));
     await check('filters');
+    await visit(...[`/bill/${bill.id}`, '/close', '/minimum', ''].map((screen) => `/event/${past.id}${screen}`));
     await visit(
       ...[
         '/edit',

@@ -71,7 +71,7 @@ test('a captain closes a wedding offline, and an approver reopens it', async ({ 
   await captain.synced();
   const { name, pages, bytes } = await captain.sharePdf();
   writeFileSync(testInfo.outputPath('bill.pdf'), bytes);
-  expect(name).toBe(`Final bill ${LAST_WEEK}.pdf`);
+  expect(name).toBe(`Final-bill-${LAST_WEEK}.pdf`);
   for (const text of [
     '120 expected · 115 guaranteed · 118 served',
     '118 Gala dinner',
@@ -87,6 +87,12 @@ test('a captain closes a wedding offline, and an approver reopens it', async ({ 
   await captain.sees(/^Billed$/);
   await expect(captain.link('Edit menu')).toBeHidden();
   await expect(captain.button('Generate event order')).toBeHidden();
+
+  await captain.follow('Edit booking');
+  await captain.sees('This event is billed.');
+  await captain.tap('Note that does not print');
+  await captain.submit({ 'Internal note': 'They will be back.' });
+  await captain.sees('They will be back.');
 
   const approver = await phoneOf('approver');
   await approver.openEvent('Keller wedding');
