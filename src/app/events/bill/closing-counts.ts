@@ -22,7 +22,7 @@ import { billedCounts } from './bill-sheet';
 import type { ClosingDraft } from './closing-draft';
 import { type ClosingRow, closingRows } from './closing-rows';
 
-const FIRST_ROWS = 7;
+const FIRST_ROWS = 6;
 const ROWS_PER_FRAME = 12;
 
 /** Each function's actual count, and the quantities that need a look. A screenful is drawn at once. */
@@ -88,7 +88,7 @@ export class ClosingCounts {
 
   private readonly rows = computed(() => {
     const draft = this.draft();
-    return closingRows(draft.file(), (line) => this.showsAll() || draft.quantity(line).entered());
+    return closingRows(draft.file(), (line) => this.showsAll() || draft.wasTypedIn(line));
   });
   protected readonly hidesLines = computed(() => {
     const { menu, requirements } = this.draft().file();

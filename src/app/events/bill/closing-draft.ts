@@ -1,5 +1,6 @@
 // What is typed on closing an event, and the event as that would leave it.
 import { computed, type Signal, signal, untracked } from '@angular/core';
+import { take } from 'rxjs';
 import { isOnConsumption, type Line, untypedQuantity } from '../../../rules/billing/billed-quantity';
 import { changeTo, type Target } from '../../../rules/records/changes';
 import type { BookedFile } from '../../../rules/records/event-file';
@@ -27,17 +28,19 @@ export class ClosingDraft {
 
   private readonly heldBlocks = computed(() => byId(this.held().blocks));
   private readonly heldLines = computed(() => byId<Line>([...this.held().menu, ...this.held().requirements]));
+  /** A long event has hundreds, so each is made when it is first shown, and counts once something is typed in it. */
   private readonly made = new Map<string, CountField>();
+  private readonly typedIn = signal<ReadonlyMap<string, CountField>>(new Map());
 
   private readonly counted = computed(() => {
     const { event, blocks } = this.held();
-    return { event, blocks: blocks.map((block) => ({ ...block, actual: typedOr(this.actual(block), block.actual) })) };
+    return { event, blocks: blocks.map((block) => ({ ...block, actual: this.typedOr(block, block.actual) })) };
   });
 
   readonly file = computed((): BookedFile => {
     const held = this.held();
     const billed = <Some extends Line>(line: Some): Some => {
-      const billedQuantity = typedOr(this.quantity(line), line.billedQuantity);
+      const billedQuantity = this.typedOr(line, line.billedQuantity);
       return billedQuantity === line.billedQuantity ? line : { ...line, billedQuantity };
     };
     return {
@@ -81,10 +84,18 @@ export class ClosingDraft {
     return draft;
   }
 
+  wasTypedIn({ id }: Target): boolean {
+    return this.typedIn().has(id);
+  }
+
+  /** Those that can have a problem, and are still part of the event. */
   countFields(): AnyField[] {
+    const { blocks, menu, requirements } = this.held();
     return [
-      ...this.held().blocks.map((block) => this.actual(block)),
-      ...[...this.heldLines().values()].map((line) => this.quantity(line)),
+      ...blocks.filter((block) => this.wasTypedIn(block)).map((block) => this.actual(block)),
+      ...[...menu, ...requirements]
+        .filter((line) => this.wasTypedIn(line) || isOnConsumption(line))
+        .map((line) => this.quantity(line)),
     ];
   }
 
@@ -114,14 +125,18 @@ export class ClosingDraft {
   }
 
   private fieldFor(id: string, make: () => CountField): CountField {
-    const field = this.made.get(id) ?? untracked(make);
+    const known = this.made.get(id);
+    if (known) return known;
+    const field = untracked(make);
+    field.control.valueChanges.pipe(take(1)).subscribe(() => this.typedIn.update((all) => new Map(all).set(id, field)));
     this.made.set(id, field);
     return field;
   }
-}
 
-/** What cannot be read yet leaves the stored value standing. */
-function typedOr(field: CountField, stored: number | null): number | null {
-  const typed = field.entered() ? field.value() : undefined;
-  return typed === undefined ? stored : typed;
+  /** What cannot be read yet leaves the stored value standing. */
+  private typedOr({ id }: Target, stored: number | null): number | null {
+    const field = this.typedIn().get(id);
+    const typed = field?.entered() ? field.value() : undefined;
+    return typed === undefined ? stored : typed;
+  }
 }
