@@ -62,6 +62,8 @@ test('a loss takes a reason and a note, which go when the event is reinstated', 
   await sales.openEvent('Spring gala');
   await sales.changeStatus('Mark lost');
   await sales.fill({ 'Why? (optional)': 'Went elsewhere', 'Note (optional)': 'Chose the castle' });
+  // Once there is a note, a tap beside the dialog leaves it open.
+  await expect(sales.page.locator('ion-modal ion-backdrop')).toHaveJSProperty('tappable', false);
   await sales.page.mouse.click(5, 5);
   await sales.answer('Mark lost');
   await sales.sees(/Went elsewhere · .?Chose the castle/);

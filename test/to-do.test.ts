@@ -164,3 +164,16 @@ test('reinstating clears the reason for a loss, and History keeps it', async () 
   expect(history).toContainEqual(expect.objectContaining({ field: 'lostReason', oldValue: 'price', newValue: '' }));
   expect(await sales.attempt(patch(event, { lostReason: 'weather' }))).toBe('422 invalid');
 });
+
+test('a billed event’s payment still reminds, and follows the event to a new owner', async () => {
+  const [event, coordinator] = [
+    await book('Gala', '2027-01-02', { followUpDate: '2027-01-01' }),
+    await hotel.as('coordinator'),
+  ];
+  await sales.save(payment(event, { dueDate: '2027-01-05' }), create('FinalBill', { eventId: event.id }));
+  await sales.save(patch(event, { ownerId: coordinator.user.id, followUpDate: null, followUpNote: '' }));
+  expect((await deviceOf(sales)).notices).toEqual([]);
+  expect((await deviceOf(coordinator)).notices).toMatchObject([
+    { kind: 'payment', path: `/event/${event.id}/payments` },
+  ]);
+});
