@@ -139,10 +139,10 @@ test('a quote needs no order, and holds the prices and none of the staff’s not
   const sales = await phoneOf('sales');
   await sales.openEvent('Spring gala');
   const [download] = await Promise.all([sales.page.waitForEvent('download'), sales.tap('Share quote')]);
-  expect(download.suggestedFilename()).toBe(`Quote-${DAY}.pdf`);
+  expect(download.suggestedFilename()).toBe(`Quote-${DAY}-Spring-gala.pdf`);
   const { text } = await extractText(new Uint8Array(readFileSync(await download.path())), { mergePages: true });
   expect(text).toMatch(
-    /Option date.*90 Gala dinner 52.00 4,680.00.*842.40.*341.64.*Payable EUR 5,864.04.*Due in 30 days/s,
+    /Please confirm by.*Gala dinner 90 × 52.00 4,680.00.*842.40.*341.64.*Payable EUR 5,864.04.*Due in 30 days/s,
   );
   expect(text).not.toMatch(/Pays late|Call Jo|No nuts|Kitchen/);
 });

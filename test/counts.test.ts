@@ -142,7 +142,7 @@ test('a set outdates the order, changes no quantity, and prints for Kitchen and 
   expect(await orderAsRead(av, 'av')).toContain(`${counts} [Changed]`);
   const { snapshot } = (await heldBy(sales)).file.orders.at(-1);
   expect(linesOf(quoteSheet(snapshot, { optionDate: null, today: today.date, payments: [] }, english))).toEqual(
-    expect.arrayContaining([counts, 'Expected 120']),
+    expect.arrayContaining([counts, 'Guests 120']),
   );
 });
 

@@ -16,10 +16,12 @@ import { type AnyField, countField, fieldsToSend, percentField, textField } from
 import { FieldInput } from '../ui/field-input';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
+import { LetterheadDraft } from './letterhead/letterhead-draft';
+import { LetterheadEditor } from './letterhead/letterhead-editor';
 
 @Component({
   selector: 'app-property-page',
-  imports: [FormPage, Disclosure, FieldInput, RatesEditor, UnratedList],
+  imports: [FormPage, Disclosure, FieldInput, LetterheadEditor, RatesEditor, UnratedList],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-form-page [heading]="words.t(unnamed ? 'events.property.setUp' : 'terms.entity.Property')" [screen]="this">
@@ -63,6 +65,7 @@ import { FormScreen } from '../ui/form-screen';
             [field]="guarantees.oversetPercent"
           />
         }
+        <app-letterhead-editor [draft]="letterhead" />
         <app-rates-editor [draft]="rates" [hint]="words.t('events.rates.hotelHint')" />
       }
       @if (turningOn()) {
@@ -112,6 +115,7 @@ export class PropertyPage extends FormScreen {
   };
   protected readonly guaranteeFields = Object.values(this.guarantees);
   protected readonly usesGuarantees = computed(() => this.guaranteeFields.some((field) => field.typed() !== ''));
+  protected readonly letterhead = new LetterheadDraft();
   protected readonly rates = new RatesDraft(() => this.hotel.property()?.rates, this.words.speaker());
   protected readonly turningOn = computed(() => !this.hotel.property()?.rates && this.rates.charged.typed());
   protected readonly unrated = new UnratedEvents(this.turningOn);
@@ -149,7 +153,12 @@ export class PropertyPage extends FormScreen {
   }
 
   protected fields(): AnyField[] {
-    return [...Object.values(this.inputs()), ...this.guaranteeFields, ...this.rates.fields()];
+    return [
+      ...Object.values(this.inputs()),
+      ...this.guaranteeFields,
+      ...this.letterhead.fields,
+      ...this.rates.fields(),
+    ];
   }
 
   protected save(): Promise<unknown> {
@@ -161,6 +170,10 @@ export class PropertyPage extends FormScreen {
     };
     const changes = this.held ? changeTo('Property', this.held, fields) : [];
     const ofEvents = rates && this.turningOn() ? this.unrated.saves(rates) : [];
-    return this.connection.save({ title: message('events.property.title'), changes }, ...ofEvents);
+    return this.connection.save(
+      { title: message('events.property.title'), changes },
+      this.letterhead.save(),
+      ...ofEvents,
+    );
   }
 }

@@ -1,7 +1,7 @@
 import { clashMessage } from '../../rules/booking/conflicts';
 import { isTooLargeToSend } from '../../rules/records/limits';
 import { findRow, Overlay, type RecordSource } from '../../rules/records/record-source';
-import type { Actor } from '../../rules/records/records';
+import { type Actor, eventIdOf } from '../../rules/records/records';
 import { Refusal, tooLarge } from '../../rules/records/refusal';
 import { applySave } from '../../rules/save/save';
 import type { Message } from '../../words/message';
@@ -9,7 +9,7 @@ import { describeSave } from './describe-save';
 import { newId } from './ids';
 import type { QueuedSave } from './queued-save';
 import { eventIdsOf, type SaveRequest } from './save-request';
-import { fileIdOf } from './stored-files';
+import { CATALOGUE, fileIdOf } from './stored-files';
 
 /** Checks saves with the server's own rules, each on top of the last. `notes` is what the user should be told. */
 export function prepareSaves(
@@ -30,11 +30,13 @@ export function prepareSaves(
     for (const record of outcome.writes) records.put(record);
     notes.push(...outcome.notes);
     const touched = changes.flatMap(({ id }) => records.get(id) ?? []);
+    // A replay renews all that is outside events together, the letterhead too.
+    const files = touched.flatMap((record) => [fileIdOf(record), eventIdOf(record) ?? CATALOGUE]);
     return {
       saveId: newId(),
       changes,
       typedUnder: property && { currency: property.currency, timezone: property.timezone },
-      fileIds: [...new Set([...eventIdsOf(request), ...touched.map(fileIdOf)])],
+      fileIds: [...new Set([...eventIdsOf(request), ...files])],
       savedAt: context.now,
       title,
       details,

@@ -4,10 +4,12 @@ import { groupBy } from '../../rules/records/group-by';
 import { eventIdOf, type Stored } from '../../rules/records/records';
 import { DAY_MS } from '../../rules/time/property-time';
 
-/** The one file that is not an event's: the property, its users and its catalogues. */
+/** The file that every launch reads: the property, its users and its catalogues. */
 export const CATALOGUE = 'catalogue';
 
-export const fileIdOf = (record: Stored): string => eventIdOf(record) ?? CATALOGUE;
+/** The letterhead is large and seldom needed, so it has a file of its own, which is opened as an event's is. */
+export const fileIdOf = (record: Stored): string =>
+  record.entity === 'Letterhead' ? record.id : (eventIdOf(record) ?? CATALOGUE);
 
 export interface StoredSummary extends EventSummary {
   stamp: number;

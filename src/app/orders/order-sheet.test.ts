@@ -111,9 +111,9 @@ describe('a revised congress', () => {
     const terms = { optionDate: '2027-02-01', minimumSpend: null, payments: [], today: '2027-01-05' };
     const quote = linesOf(quoteSheet(snapshot, terms, english)).join('\n');
     expect(quote).toMatch(
-      /Option date Monday, 1 February 2027.*205 Working lunch buffet · 12:30 34.50 7,072.50.*Beetroot.*EUR\s71,033.50.*order 4471/s,
+      /Please confirm by Mon,? 1 Feb 2027.*205 Working lunch buffet · 12:30 34.50 7,072.50.*Beetroot.*EUR\s71,033.50.*order 4471/s,
     );
-    expect(quote).not.toMatch(/two other hotels|Congress office|rounds|allergies|Kitchen|AV|Payment|Minimum/);
+    expect(quote).not.toMatch(/two other hotels|Congress office|rounds|allergies|Kitchen|AV|Payment|minimum|pax/);
   });
 
   test('has its minimum, its payments and the balance on the quote, without their references', async () => {
@@ -124,8 +124,8 @@ describe('a revised congress', () => {
     ];
     const terms = { optionDate: null, minimumSpend: '60000.00', payments, today: '2027-01-05' };
     const quote = linesOf(quoteSheet((await sales.read(second)).snapshot, terms, english));
-    expect(quote.join()).toMatch(/Minimum spend,.*EUR\s60,000.00/);
-    expect(quote.slice(-4)).toEqual([
+    expect(quote.join()).toMatch(/minimum spend on food and beverage is EUR\s60,000.00/);
+    expect(quote.slice(-6, -2)).toEqual([
       expect.stringMatching(/^Received Sat,? 2 Jan 2027 5,000.00$/),
       expect.stringMatching(/^Refunded Mon,? 4 Jan 2027 -0.05$/),
       'Balance 66,033.55',

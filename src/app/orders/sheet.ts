@@ -70,7 +70,6 @@ export interface Sheet {
   caution: string;
   /** Stands at the foot of every page. */
   subject: string;
-  /** Holds nothing that a user typed. */
   fileName: string;
   parts: SheetPart[];
 }

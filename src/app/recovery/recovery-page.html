@@ -5,7 +5,7 @@
       <app-paged-list [items]="list">
         <ng-template let-item>
           <section class="item">
-            <h2>{{ item.name || words.t('terms.entity.Event') }}</h2>
+            <h2>{{ item.name || words.say({ key: 'terms.entity.' + item.entity }) }}</h2>
             <p class="cluster">
               <span class="muted">{{ words.say(item.kind) }}</span>
               @if (!item.isOnServer) {

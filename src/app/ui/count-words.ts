@@ -9,7 +9,7 @@ export function countsInWords({ pax, expected, guaranteed, setFor }: HeadCounts,
   const readsSet = reader === undefined || reader === 'kitchen' || reader === 'setup';
   return formatted('dots', [
     ...(guaranteed === null
-      ? [message('terms.pax', { count: pax })]
+      ? [message(reader === 'client' ? 'papers.quote.guestCount' : 'terms.pax', { count: pax })]
       : [
           message('counts.guaranteedFigure', { figure: guaranteed }),
           message('counts.expectedFigure', { figure: expected }),

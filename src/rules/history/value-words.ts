@@ -29,6 +29,7 @@ const WORDING: Record<Exclude<ValueKind['kind'], 'term'>, (value: never) => Word
   time: (time: string) => formatted('time', time),
   localTime: (localTime: string) => formatted('dateTime', localTime),
   rates: ratesInWords,
+  picture: () => message('papers.logo.picture'),
   table: (table: object) =>
     formatted(
       'commas',

@@ -44,6 +44,19 @@ export const ENTITIES = {
       oversetPercent: { rule: z._default(is.percent, '0'), kind: 'percent' },
     },
   },
+  Letterhead: {
+    ...OF_PROPERTY,
+    readers: 'bookers',
+    writers: 'admins',
+    unique: null,
+    limits: [],
+    fields: {
+      logo: { rule: is.orNull(is.picture), kind: 'picture' },
+      address: { rule: is.orEmpty(is.textUpTo(LIMITS.addressLength)), kind: 'note' },
+      contactLine: { rule: is.orEmpty(is.shortText), kind: 'text' },
+      terms: { rule: is.orEmpty(is.textUpTo(LIMITS.termsLength)), kind: 'note' },
+    },
+  },
   User: {
     ...OF_PROPERTY,
     readers: 'everyone',

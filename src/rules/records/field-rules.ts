@@ -28,7 +28,13 @@ const SOMETHING_VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}
 
 export const shortText = string.check(z.trim(), upTo(LIMITS.nameLength));
 export const name = shortText.check(z.regex(SOMETHING_VISIBLE, says(REQUIRED)));
-export const note = string.check(upTo(LIMITS.noteLength));
+export const textUpTo = (most: number) => string.check(upTo(most));
+export const note = textUpTo(LIMITS.noteLength);
+const NOT_PICTURE = says(message('papers.logo.notPicture', { most: LIMITS.logoLength }));
+export const picture = string.check(
+  z.maxLength(LIMITS.logoLength, NOT_PICTURE),
+  z.regex(/^data:image\/(png;base64,iVBORw0KGg|jpeg;base64,\/9j\/)[A-Za-z0-9+/]+={0,2}$/, NOT_PICTURE),
+);
 export const flag = z.boolean(says(message('rules.field.notFlag')));
 export const id = string.check(z.minLength(1, says(REQUIRED)));
 export const oneOf = <const T extends readonly string[]>(choices: T) =>

@@ -2,6 +2,10 @@
 export const LIMITS = {
   nameLength: 200,
   noteLength: 5000,
+  addressLength: 500,
+  termsLength: 20_000,
+  /** As a data URL. */
+  logoLength: 150_000,
   pax: 10_000,
   setupStyles: 50,
   parts: 50,

@@ -50,6 +50,7 @@ export interface Recorded {
 
 export interface FieldsOf {
   Property: Values<'Property'>;
+  Letterhead: Values<'Letterhead'> & InProperty;
   User: Values<'User'> & InProperty;
   Venue: Values<'Venue'> & InProperty;
   VenueClosure: Values<'VenueClosure'> & InProperty;

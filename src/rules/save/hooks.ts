@@ -6,7 +6,7 @@ import type { WritableEntity } from '../records/entities';
 import type { CheckedChange, Values } from '../records/inputs';
 import type { Actor, Change, FieldsOf, Row } from '../records/records';
 import { Refusal } from '../records/refusal';
-import { checkProperty, checkUsers, isOwnPassword } from './save-admin';
+import { checkLetterhead, checkProperty, checkUsers, isOwnPassword } from './save-admin';
 import { closeEvent, reopenEvent } from './save-bills';
 import { followGuarantee, noteMove, withTimes } from './save-blocks';
 import { checkClosureDays, checkClosures, checkNotRemoved } from './save-closures';
@@ -46,6 +46,7 @@ const HOOKS: { [E in WritableEntity]: Hooks<E> } = {
     },
     checkEdited: checkProperty,
   },
+  Letterhead: { checkRecord: checkLetterhead },
   User: {
     writersOf: (change, actor) => (isOwnPassword(change, actor) ? 'anyone' : undefined),
     checkEdited: checkUsers,

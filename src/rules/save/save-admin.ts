@@ -4,6 +4,7 @@ import type { ValueKind } from '../records/declarations';
 import { fieldOf } from '../records/declared';
 import { declarationOf, type EntityThat, type WritableEntity } from '../records/entities';
 import { type CheckedChange, emailTaken } from '../records/inputs';
+import { letterheadId } from '../records/letterhead';
 import { findRow } from '../records/record-source';
 import { type Actor, type Change, type Row, rowsOf } from '../records/records';
 import { Refusal } from '../records/refusal';
@@ -15,6 +16,11 @@ export function checkProperty({ before, property }: Saving): void {
   if ((was?.currency !== property.currency || was.timezone !== property.timezone) && before.hasEvents()) {
     throw new Refusal('invalid', message('rules.hotel.fixed'));
   }
+}
+
+export function checkLetterhead({ id, propertyId }: Row<'Letterhead'>): void {
+  if (id !== letterheadId(propertyId))
+    throw new Refusal('invalid', message('papers.letterhead.wrongId', { id: letterheadId(propertyId) }));
 }
 
 const MEANT_UNDER_PROPERTY: (ValueKind['kind'] | undefined)[] = ['money', 'instant', 'localTime'];

@@ -8,6 +8,7 @@ import { events } from './events';
 import { forms } from './forms';
 import { notices } from './notices';
 import { orders } from './orders';
+import { papers } from './papers';
 import { payments } from './payments';
 import { ranks } from './ranks';
 import { recovery } from './recovery';
@@ -28,6 +29,7 @@ export default {
   forms,
   notices,
   orders,
+  papers,
   payments,
   ranks,
   recovery,

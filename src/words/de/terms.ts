@@ -48,6 +48,7 @@ export const terms = translation('de', 'terms', {
     Property: 'Hotel',
     User: 'Benutzer',
     Venue: 'Raum',
+    Letterhead: 'Briefkopf',
     VenueClosure: 'Sperrung',
     EventType: 'Veranstaltungsart',
     MenuItem: 'Menüartikel',
@@ -157,6 +158,10 @@ export const terms = translation('de', 'terms', {
     followUpDate: 'Wiedervorlage am',
     followUpNote: 'Notiz zur Wiedervorlage',
     lostReason: 'Grund der Absage',
+    logo: 'Logo',
+    address: 'Anschrift',
+    contactLine: 'Kontaktzeile',
+    terms: 'Bedingungen',
     lostNote: 'Notiz zum Grund',
   },
   button: {

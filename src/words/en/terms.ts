@@ -46,6 +46,7 @@ export const terms = {
     Property: 'Property',
     User: 'User',
     Venue: 'Venue',
+    Letterhead: 'Letterhead',
     VenueClosure: 'Closure',
     EventType: 'Event type',
     MenuItem: 'Menu item',
@@ -155,6 +156,10 @@ export const terms = {
     followUpDate: 'Follow-up date',
     followUpNote: 'Follow-up note',
     lostReason: 'Reason lost or cancelled',
+    logo: 'Logo',
+    address: 'Address',
+    contactLine: 'Contact line',
+    terms: 'Terms',
     lostNote: 'Note on the reason',
   },
   button: {

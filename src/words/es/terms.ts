@@ -48,6 +48,7 @@ export const terms = translation('es', 'terms', {
     Property: 'Hotel',
     User: 'Usuario',
     Venue: 'Salón',
+    Letterhead: 'Membrete',
     VenueClosure: 'Cierre',
     EventType: 'Tipo de evento',
     MenuItem: 'Artículo de menú',
@@ -157,6 +158,10 @@ export const terms = translation('es', 'terms', {
     followUpDate: 'Fecha de seguimiento',
     followUpNote: 'Nota de seguimiento',
     lostReason: 'Motivo de pérdida o cancelación',
+    logo: 'Logotipo',
+    address: 'Dirección',
+    contactLine: 'Línea de contacto',
+    terms: 'Condiciones',
     lostNote: 'Nota sobre el motivo',
   },
   button: {

@@ -48,6 +48,7 @@ export const terms = translation('zh', 'terms', {
     Property: '酒店',
     User: '用户',
     Venue: '场地',
+    Letterhead: '信头',
     VenueClosure: '关闭时段',
     EventType: '活动类型',
     MenuItem: '菜单项目',
@@ -157,6 +158,10 @@ export const terms = translation('zh', 'terms', {
     followUpDate: '跟进日期',
     followUpNote: '跟进备注',
     lostReason: '流失或取消原因',
+    logo: '标志',
+    address: '地址',
+    contactLine: '联系方式',
+    terms: '条款',
     lostNote: '原因备注',
   },
   button: {

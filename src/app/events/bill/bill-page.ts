@@ -11,7 +11,7 @@ import { routedEvent } from '../../booking/routed-event';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
-import { shareSheet } from '../../orders/share-sheet';
+import { ClientPapers } from '../../orders/client/client-papers';
 import type { Sheet } from '../../orders/sheet';
 import { SheetView } from '../../orders/sheet-view';
 import { Attempt } from '../../ui/attempt';
@@ -61,6 +61,7 @@ export class BillPage {
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
   private readonly connection = inject(Connection);
+  private readonly papers = inject(ClientPapers);
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(NavController);
   private readonly billId = inject(ActivatedRoute).snapshot.paramMap.get('billId');
@@ -78,7 +79,7 @@ export class BillPage {
   });
 
   protected share(sheet: Sheet): Promise<void> {
-    return this.attempt.run(() => shareSheet(sheet, this.words.speaker()), message('orders.shareFailed'));
+    return this.attempt.run(() => this.papers.share(sheet), message('orders.shareFailed'));
   }
 
   protected reopen(bill: Row<'FinalBill'>): Promise<void> {

@@ -116,7 +116,7 @@ export function billSheet(bill: BillSnapshot, standing: Standing, reader: Speake
     revision,
     caution: cautionOf(standing, speaker),
     subject: bill.name,
-    fileName: `${t('terms.entity.FinalBill')} ${dates[0]} ${revision.toLowerCase()}`.trim(),
+    fileName: `${t('terms.entity.FinalBill')} ${dates[0]} ${revision.toLowerCase()} ${bill.name}`,
     parts: [
       { kind: 'title', hotel: bill.propertyName, name: bill.name, dates: datesInWords(dates, speaker) },
       factsPart([

@@ -1,0 +1,25 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { inPages } from './pages';
+
+const COLUMN = { firstTop: 40, top: 80, bottom: 780 };
+const strip = (leads) => fc.record({ gap: fc.nat(20), height: fc.nat(30), leads });
+
+test('pages hold every strip in order, overflow nowhere, and part no chain that a page can hold', () => {
+  const chain = fc.tuple(fc.array(strip(fc.constant(true)), { maxLength: 12 }), strip(fc.constant(false)));
+  const property = fc.property(fc.array(chain, { minLength: 1, maxLength: 40, size: 'max' }), (chains) => {
+    const strips = chains.flat(2);
+    const pages = inPages(strips, COLUMN);
+    expect(pages.flat().map((placed) => placed.strip)).toEqual(strips);
+    for (const { strip: last, top } of pages.map((page) => page.at(-1))) {
+      expect(top + last.height).toBeLessThanOrEqual(COLUMN.bottom);
+      expect(last.leads).toBe(false);
+    }
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+test('a chain longer than a page runs on, and its end has company', () => {
+  const strips = Array.from({ length: 75 }, (_, index) => ({ gap: 0, height: 10, leads: index < 74 }));
+  expect(inPages(strips, COLUMN).map((page) => page.length)).toEqual([52, 23]);
+});

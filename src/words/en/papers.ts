@@ -1,0 +1,38 @@
+export const papers = {
+  letterhead: {
+    heading: 'Letterhead and terms',
+    hint: 'These print on quotes and final bills. Each is optional.',
+    contactHint: 'Such as a phone number, an email address and a website.',
+    termsHint: 'Such as deposits, final numbers and cancellation. Each line is a paragraph.',
+    wrongId: 'A property has one letterhead, whose id is {{id}}.',
+  },
+  logo: {
+    choose: 'Choose a logo',
+    replace: 'Replace logo',
+    remove: 'Remove logo',
+    hint: 'PNG, JPEG or SVG, up to 5 MB',
+    tooLarge: '“{{name}}” is larger than {{most}} MB. Choose a smaller file.',
+    unreadable: '“{{name}}” could not be read as a picture. Choose a PNG, JPEG or SVG.',
+    damaged: 'The letterhead’s logo cannot be printed. An admin can replace it under More, Property.',
+    notPicture: 'Send a PNG or JPEG as a data URL of at most {{most}} characters.',
+    picture: 'A picture',
+  },
+  quote: {
+    preparedFor: 'Prepared for',
+    dated: 'Date',
+    guests: 'Guests',
+    guestCount_one: '{{count}}\u00a0guest',
+    guestCount_other: '{{count}}\u00a0guests',
+    decideBy: 'Please confirm by',
+    included: 'Included',
+    behind: 'Another event is ahead of yours for {{venues, and}}, so we cannot promise this yet.',
+    closed: 'We have closed {{venues, and}} at the time of your event, so we cannot promise this yet.',
+    ifFree: 'Subject to the room becoming free',
+  },
+  signing: {
+    heading: 'Acceptance',
+    client: 'For the client',
+    hotel: 'For the hotel',
+    line: 'Date and signature',
+  },
+} as const;
