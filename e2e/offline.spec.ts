@@ -84,6 +84,8 @@ test('two offline devices book one slot as definite: one stays definite, and the
   await first.changeStatus('Make hold');
   await second.sees('Its rooms are free now');
   await second.tap('Make definite');
+  // The first is a hold again, and still ahead.
+  await second.answer('Make definite anyway');
   await expect.poll(() => statuses(hotel)).toEqual({ 'First come': 'hold', 'Second come': 'definite' });
   await owner.doesNotSee('was saved as definite');
 });
