@@ -95,6 +95,18 @@ export const forms = translation('de', 'forms', {
     removedMeanwhile:
       'Jemand hat diese Position inzwischen entfernt. Wird sie noch gebraucht, entfernen Sie sie hier und fügen Sie sie neu hinzu.',
   },
+  package: {
+    add: 'Bestandteil hinzufügen',
+    hint: 'Etwa für eine Tagungspauschale: Der Kunde sieht eine Position, jede Abteilung ihre Bestandteile.',
+    nth: 'Bestandteil {{number}}',
+    value: 'Wert',
+    share: '{{amount, amount}} vom Preis',
+    valueHint: 'Der Preis wird im Verhältnis der Werte aufgeteilt.',
+    remove: 'Bestandteil {{number}} entfernen',
+    times: 'Zeiten und Preis',
+    clearRental: 'Eigene Raummiete von {{amount, money}} streichen',
+    includesRental: 'Die Pauschale enthält die Raummiete.',
+  },
   catalogue: {
     heading: 'Aus dem Katalog hinzufügen',
     search: 'Im Katalog suchen',

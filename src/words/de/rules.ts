@@ -114,7 +114,8 @@ export const rules = translation('de', 'rules', {
     lost: '„{{name}}“ ist verloren und lässt sich nur als Vormerkung wieder aufnehmen.',
   },
   line: {
-    needsName: 'Eine Leistung braucht einen Katalogartikel oder einen Namen.',
+    needsName: 'Eine Position braucht einen Katalogartikel oder einen Namen.',
+    worthless: 'Die Werte müssen zusammen mehr als null ergeben.',
     otherEventsBlock: 'Eine Position kann nur zu einem Programmpunkt der eigenen Veranstaltung gehören.',
     blockRemoved: 'Jemand hat den Programmpunkt entfernt, zu dem {{item}} gehört. Wählen Sie einen anderen.',
     leftBehind:

@@ -92,6 +92,18 @@ export const forms = {
     removedMeanwhile:
       'Someone has removed this since you opened the form. If it is still wanted, remove it here and add it again.',
   },
+  package: {
+    add: 'Add a component',
+    hint: 'For a day rate or the like: the client sees one line, and each department its own components.',
+    nth: 'Component {{number}}',
+    value: 'Value',
+    share: '{{amount, amount}} of the price',
+    valueHint: 'The price is shared in proportion to the values.',
+    remove: 'Remove component {{number}}',
+    times: 'Times and price',
+    clearRental: 'Clear this function’s own rental of {{amount, money}}',
+    includesRental: 'The package includes rental.',
+  },
   catalogue: {
     heading: 'Add from the catalogue',
     search: 'Search the catalogue',

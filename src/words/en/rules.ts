@@ -103,7 +103,8 @@ export const rules = {
     lost: '“{{name}}” is lost, so it can only be reinstated as a hold.',
   },
   line: {
-    needsName: 'A requirement needs a catalogue item or a name.',
+    needsName: 'A line needs a catalogue item or a name.',
+    worthless: 'The values must add up to more than zero.',
     otherEventsBlock: 'A line can only belong to a function of its own event.',
     blockRemoved: 'Someone has removed the function that {{item}} is for. Choose another.',
     leftBehind: 'A function that you removed still has these lines: {{items, commas}}. Remove or move them too.',

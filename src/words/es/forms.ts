@@ -94,6 +94,18 @@ export const forms = translation('es', 'forms', {
     removedMeanwhile:
       'Alguien ha quitado esto desde que abrió el formulario. Si aún hace falta, quítelo aquí y añádalo de nuevo.',
   },
+  package: {
+    add: 'Añadir un componente',
+    hint: 'Para una tarifa por jornada, por ejemplo: el cliente ve una línea y cada departamento, sus componentes.',
+    nth: 'Componente {{number}}',
+    value: 'Valor',
+    share: '{{amount, amount}} del precio',
+    valueHint: 'El precio se reparte en proporción a los valores.',
+    remove: 'Quitar el componente {{number}}',
+    times: 'Horas y precio',
+    clearRental: 'Quitar el alquiler propio de {{amount, money}}',
+    includesRental: 'El paquete incluye el alquiler.',
+  },
   catalogue: {
     heading: 'Añadir del catálogo',
     search: 'Buscar en el catálogo',

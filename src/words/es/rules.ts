@@ -108,7 +108,8 @@ export const rules = translation('es', 'rules', {
     lost: '«{{name}}» se dio por perdido, así que solo puede reactivarse como bloqueo.',
   },
   line: {
-    needsName: 'Un requerimiento necesita un artículo del catálogo o un nombre.',
+    needsName: 'Una línea necesita un artículo del catálogo o un nombre.',
+    worthless: 'Los valores deben sumar más de cero.',
     otherEventsBlock: 'Una línea solo puede pertenecer a una función de su propio evento.',
     blockRemoved: 'Alguien ha eliminado la función a la que pertenece {{item}}. Elija otra.',
     leftBehind:

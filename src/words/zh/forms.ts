@@ -89,6 +89,18 @@ export const forms = translation('zh', 'forms', {
     nextTime: '用于接下来勾选的场次，以及已勾选但未填时间的场次。',
     removedMeanwhile: '您打开表单后，有人已移除此项。如仍需要，请在此移除后重新添加。',
   },
+  package: {
+    add: '添加组成项',
+    hint: '适用于会议包价等：客户只看到一项，各部门看到各自的组成项。',
+    nth: '组成项 {{number}}',
+    value: '价值',
+    share: '占价格中的 {{amount, amount}}',
+    valueHint: '价格按各项价值的比例分摊。',
+    remove: '移除组成项 {{number}}',
+    times: '时间和价格',
+    clearRental: '清除本场次单独的场租 {{amount, money}}',
+    includesRental: '套餐已含场租。',
+  },
   catalogue: {
     heading: '从目录添加',
     search: '搜索目录',

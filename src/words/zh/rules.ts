@@ -100,7 +100,8 @@ export const rules = translation('zh', 'rules', {
     lost: '“{{name}}”已流失，只能恢复为预留。',
   },
   line: {
-    needsName: '需求须选择目录项目或填写名称。',
+    needsName: '明细须选择目录项目或填写名称。',
+    worthless: '各项价值之和须大于零。',
     otherEventsBlock: '明细只能属于本活动的场次。',
     blockRemoved: '{{item}} 所属的场次已被他人移除。请另选场次。',
     leftBehind: '您移除的场次仍有以下明细：{{items, commas}}。请一并移除或移动。',
