@@ -6,7 +6,9 @@ export const orders = translation('zh', 'orders', {
     day: '日',
     week: '周',
     shows: '活动表范围',
-    noOrder: '无通知单',
+    noOrder: '尚无通知单',
+    nothingFor: '无{{department}}事项',
+    shareOrders: '分享全部通知单',
     revision: '版本 {{revision}}：{{state}}',
     totalsOn: '{{date, day}}合计',
     firm: {
@@ -103,6 +105,8 @@ export const orders = translation('zh', 'orders', {
   why: {
     changed: '此单生成后有更改：{{kinds, commas}}。',
     newDates_other: '新日期：{{dates}}',
+    fewerDates: '现仅剩：{{dates}}',
+    lastDates: '取消前最后确定的日期：{{dates}}',
     reinstated: '此活动曾被取消，现已恢复举行。',
     restore: '服务器已从备份恢复，之后的更改可能已丢失。',
     revision: '此版本已被新版本取代。',
