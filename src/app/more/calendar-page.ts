@@ -38,7 +38,10 @@ import { Segments } from '../ui/segments';
         }
         <p class="muted">{{ words.t('calendar.slow') }}</p>
         @if (isBooker() && linked() !== undefined && !address()) {
-          <app-segments [attr.aria-label]="words.t('calendar.shows')" [choices]="scopes" [(value)]="chosen" />
+          <div class="heading">
+            <h2 id="calendar-scope">{{ words.t('calendar.shows') }}</h2>
+          </div>
+          <app-segments aria-labelledby="calendar-scope" [choices]="scopes" [(value)]="chosen" />
         }
       </div>
       <div footer class="cluster">

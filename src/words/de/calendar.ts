@@ -5,7 +5,7 @@ export const calendar = translation('de', 'calendar', {
   about:
     'Zeigt die Programmpunkte des Hotels in Outlook, Google Kalender oder Apple Kalender, von vor einem Monat bis in einem Jahr. Der Link enthält keine Preise und Notizen.',
   slow: 'Kalender aktualisieren sich nur alle paar Stunden. Sehen Sie hier nach, bevor Sie einen Raum zusagen.',
-  shows: 'Der Kalender zeigt',
+  shows: 'Ein neuer Link zeigt',
   scope: {
     mine: 'Meine Veranstaltungen',
     all: 'Alle Veranstaltungen',
@@ -16,8 +16,7 @@ export const calendar = translation('de', 'calendar', {
     definite: 'Ihr Link ist aktiv und zeigt die definitiven Programmpunkte.',
   },
   create: 'Link erstellen',
-  address: 'Adresse',
-  secret: 'Kopieren Sie sie jetzt: Sie wird nur einmal angezeigt. Wer sie hat, kann den Kalender lesen.',
+  secret: 'Kopieren Sie diese Adresse jetzt: Sie wird nur einmal angezeigt. Wer sie hat, kann den Kalender lesen.',
   howTo:
     'Fügen Sie sie in Outlook unter Kalender hinzufügen › Aus dem Internet abonnieren ein, in Google Kalender unter Weitere Kalender › Per URL. Google muss diesen Server dafür aus dem Internet erreichen können.',
   copy: 'Adresse kopieren',

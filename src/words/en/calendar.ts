@@ -3,7 +3,7 @@ export const calendar = {
   about:
     'See the hotel’s functions in Outlook, Google Calendar or Apple Calendar, from a month ago to a year ahead. The link shows no price or note.',
   slow: 'Calendars refresh only every few hours, so look here before you promise a room.',
-  shows: 'The calendar shows',
+  shows: 'A new link shows',
   scope: {
     mine: 'My events',
     all: 'All events',
@@ -14,8 +14,7 @@ export const calendar = {
     definite: 'Your link is on, and shows the definite functions.',
   },
   create: 'Create link',
-  address: 'Address',
-  secret: 'Copy it now: it is shown only once. Anyone who has it can read the calendar.',
+  secret: 'Copy this address now: it is shown only once. Anyone who has it can read the calendar.',
   howTo:
     'In Outlook, paste it under Add calendar › Subscribe from web. In Google Calendar, under Other calendars › From URL, which works only if this server can be reached from the internet.',
   copy: 'Copy address',

@@ -5,7 +5,7 @@ export const calendar = translation('es', 'calendar', {
   about:
     'Vea las funciones del hotel en Outlook, Google Calendar o el Calendario de Apple, desde hace un mes hasta dentro de un año. El enlace no muestra precios ni notas.',
   slow: 'Los calendarios solo se actualizan cada varias horas: consulte aquí antes de prometer un salón.',
-  shows: 'El calendario muestra',
+  shows: 'Un enlace nuevo muestra',
   scope: {
     mine: 'Mis eventos',
     all: 'Todos los eventos',
@@ -16,8 +16,7 @@ export const calendar = translation('es', 'calendar', {
     definite: 'Su enlace está activo y muestra las funciones confirmadas.',
   },
   create: 'Crear enlace',
-  address: 'Dirección',
-  secret: 'Cópiela ahora: solo se muestra una vez. Quien la tenga podrá leer el calendario.',
+  secret: 'Copie esta dirección ahora: solo se muestra una vez. Quien la tenga podrá leer el calendario.',
   howTo:
     'En Outlook, péguela en Agregar calendario › Suscribirse desde la web. En Google Calendar, en Otros calendarios › Desde URL, que solo funciona si este servidor es accesible desde internet.',
   copy: 'Copiar dirección',

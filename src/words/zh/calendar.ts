@@ -4,7 +4,7 @@ export const calendar = translation('zh', 'calendar', {
   heading: '日历链接',
   about: '在 Outlook、Google 日历或 Apple 日历中查看酒店的场次，范围为过去一个月至未来一年。链接不含价格和备注。',
   slow: '日历每隔几小时才会刷新，承诺场地前请以本应用为准。',
-  shows: '日历显示',
+  shows: '新链接显示',
   scope: {
     mine: '我的活动',
     all: '全部活动',
@@ -15,8 +15,7 @@ export const calendar = translation('zh', 'calendar', {
     definite: '您的链接已开启，显示已确定的场次。',
   },
   create: '创建链接',
-  address: '地址',
-  secret: '请立即复制：地址只显示一次。任何拥有该地址的人都能查看日历。',
+  secret: '请立即复制此地址：它只显示一次。任何拥有该地址的人都能查看日历。',
   howTo:
     '在 Outlook 中，粘贴到“添加日历 › 从 Web 订阅”。在 Google 日历中，粘贴到“其他日历 › 通过网址添加”，这要求本服务器可从互联网访问。',
   copy: '复制地址',
