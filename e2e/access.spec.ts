@@ -88,6 +88,8 @@ for (const [width, colorScheme, language] of [
       `/month/${TODAY.slice(0, 7)}`,
       '/unsent',
       '/password',
+      '/calendar',
+      '/closure/new',
       `/order/${event.id}/${waiting.id}`,
       '/to-do?whose=all',
       '/events',
