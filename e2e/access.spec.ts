@@ -108,6 +108,8 @@ for (const [width, colorScheme, language] of [
         '/rates',
         '/follow-up',
         '/client',
+        '/payments',
+        '/payments/record',
         '/history',
         '',
       ].map((screen) => `/event/${event.id}${screen}`),

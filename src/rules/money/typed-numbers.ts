@@ -1,7 +1,7 @@
 // Reads numbers as people type or paste them, in any script's digits and either decimal convention.
 import { type Message, message } from '../../words/message';
 import { currencySigns } from './currency-signs';
-import { formatAmount, toHundredths } from './money';
+import { formatAmount } from './money';
 
 export type Reading<T> = { value: T } | { problem: Message };
 
@@ -73,11 +73,6 @@ const MINUS = /^(\D*?)[-−–]/;
 export const hasMinus = (typed: string): boolean => MINUS.test(plain(typed));
 
 export const withoutMinus = (typed: string): string => plain(typed).replace(MINUS, '$1');
-
-export function readSignedAmount(typed: string, currency: string, groupMark?: string): Reading<string> {
-  const reading = readAmount(withoutMinus(typed), currency, groupMark);
-  return 'value' in reading && hasMinus(typed) ? { value: formatAmount(-toHundredths(reading.value)) } : reading;
-}
 
 export const isPercentage = (typed: string): boolean => /[%٪]/.test(plain(typed));
 

@@ -4,6 +4,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { accountOf } from '../../../rules/billing/account';
 import { paymentState } from '../../../rules/booking/payment-words';
 import {
+  duePayments,
   isRefund,
   paymentChange,
   paymentValues,
@@ -105,10 +106,13 @@ export class PaymentPage extends FormScreen {
     const { due } = this;
     const isLastDue = due && this.file().payments.every(({ id, receivedDate }) => receivedDate || id === due.id);
     if (this.seen && !isLastDue) return undefined;
-    const scheduled = this.task === 'schedule' ? stillDueOf(this.file().payments) : 0n;
-    const amount = (this.account()?.balance ?? 0n) - scheduled;
-    if (amount === 0n || formatAmount(amount) === this.draft.amount() || (due && isRefund(due) !== amount < 0n))
-      return undefined;
+    const balance = this.account()?.balance ?? 0n;
+    const scheduled =
+      this.task === 'schedule' && duePayments(this.file()).length > 0 ? stillDueOf(this.file().payments) : 0n;
+    const amount = balance - scheduled;
+    // Too much scheduled is no reason for a refund.
+    const runsOtherWay = amount < 0n !== (due ? isRefund(due) : balance < 0n);
+    if (amount === 0n || runsOtherWay || formatAmount(amount) === this.draft.amount()) return undefined;
     const label = message(`payments.form.${scheduled === 0n ? 'useBalance' : 'useRest'}`, {
       amount: formatAmount(amount),
     });
