@@ -40,6 +40,7 @@ const SAMPLES = {
   percent: ['7', '9'],
   date: ['2027-02-01', '2027-02-02'],
   time: ['19:45', '20:15'],
+  component: [[{ name: 'Lunch', category: 'food', value: '25.00', time: '19:00' }]],
   rates: [{ food: { service: '10', tax: '7' } }],
 };
 
@@ -163,7 +164,9 @@ describe.each(FIELDS)('%s.%s', (entity, field, declared) => {
       changes: [patch(target, sent)],
       typedUnder: { currency: 'USD', timezone: ZONE },
     };
-    expect((await sales.request('POST', '/sync', changed)).status).toBe(isHour || kind === 'money' ? 422 : 200);
+    expect((await sales.request('POST', '/sync', changed)).status).toBe(
+      isHour || kind === 'money' || kind === 'component' ? 422 : 200,
+    );
   });
 });
 

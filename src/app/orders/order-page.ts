@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
+import { recipientsOf } from '../../rules/orders/department-lines';
 import { descriptionsIn } from '../../rules/orders/dishes';
 import { missedChanges } from '../../rules/orders/missed-changes';
 import {
@@ -8,7 +9,6 @@ import {
   awaitedDepartments,
   orderState,
   orderTitle,
-  recipientsOf,
   REJECTION_NEEDS_COMMENT,
 } from '../../rules/orders/orders';
 import { takesAcknowledgements } from '../../rules/orders/outdating';

@@ -78,10 +78,14 @@ function aboutLine({ note, description, corrected }: WorkLine, { t }: Speaker): 
 export const lineTitle = (line: { name: string; onConsumption?: boolean }, { list }: Speaker): string =>
   line.onConsumption ? list([line.name, message('bill.estimate')], 'dots') : line.name;
 
-export const workRow = (line: WorkLine, timed: boolean, speaker: Speaker): SheetRow => ({
-  cells: [...(timed ? [speaker.time(line.time ?? '')] : []), speaker.number(line.quantity), lineTitle(line, speaker)],
-  ...aboutLine(line, speaker),
-});
+export function workRow(line: WorkLine, timed: boolean, speaker: Speaker): SheetRow {
+  const { note, description = '' } = aboutLine(line, speaker);
+  return {
+    cells: [...(timed ? [speaker.time(line.time ?? '')] : []), speaker.number(line.quantity), lineTitle(line, speaker)],
+    note,
+    description: line.partOf ? speaker.list([line.partOf, description], 'dots') : description,
+  };
+}
 
 export const priceColumns = ({ t }: Speaker): SheetColumn[] => [
   { kind: 'count', label: t('orders.column.quantity') },

@@ -3,16 +3,9 @@ import { NIL, v5 as digest } from 'uuid';
 import { distinct, type Message, message } from '../../words/message';
 import { blockOf } from '../booking/functions';
 import { CATEGORIES, type Category, MENU_CATEGORIES } from '../money/categories';
-import {
-  amountsByCategory,
-  type CategorizedLine,
-  formatAmount,
-  lineAmount,
-  netOf,
-  sum,
-  toHundredths,
-} from '../money/money';
+import { formatAmount, lineAmount, sum, toHundredths } from '../money/money';
 import { billOfNet } from '../money/rates';
+import { amountsByCategory, type CategorizedLine, netOf } from '../money/shares';
 import type { BilledLine, BillSnapshot } from '../records/bill-fields';
 import type { BookedFile } from '../records/event-file';
 import { lineName, nameOf, type RecordSource } from '../records/record-source';
@@ -46,22 +39,27 @@ function bookedCharges(source: Names, file: Billable): Charge[] {
         const name = nameOf(source, venueId);
         return { ...ONCE, id, kind: 'rental', blockId: id, name, unitPrice: rentalPrice, category: 'rental' };
       }),
-    ...file.menu.map((line) => ofLine('menu', line, line.category)),
+    ...file.menu.map((line) => ({ ...ofLine('menu', line, line.category), components: line.components })),
     ...file.requirements.map((line) => ofLine('requirement', line, 'other')),
   ];
 }
 
 /** An allowance is left out, or the shortfall would take it back. */
-function shortfallOf(minimumSpend: string | null, charges: readonly Charge[]): bigint {
+function shortfallOf(minimumSpend: string | null, charges: readonly Charge[], currency: string): bigint {
   if (minimumSpend === null) return 0n;
-  const net = netOf(charges.filter((charge) => lineAmount(charge) > 0n));
+  const net = netOf(
+    charges.filter((charge) => lineAmount(charge) > 0n),
+    currency,
+  );
   const shortfall = toHundredths(minimumSpend) - sum(MENU_CATEGORIES.map((category) => net[category]));
   return shortfall > 0n ? shortfall : 0n;
 }
 
-function billedLine(charge: Charge): BilledLine {
+function billedLine(charge: Charge, currency: string): BilledLine {
   const { id, kind, blockId, name, ordered, onConsumption, quantity, unitPrice } = charge;
-  const shares = amountsByCategory(charge).map(([category, amount]) => [category, formatAmount(amount)] as const);
+  const shares = amountsByCategory(charge, currency).map(
+    ([category, amount]) => [category, formatAmount(amount)] as const,
+  );
   const [amount, byCategory] = [formatAmount(lineAmount(charge)), Object.fromEntries(shares)];
   return { id, kind, blockId, name, ordered, onConsumption, quantity, unitPrice, amount, byCategory };
 }
@@ -77,7 +75,7 @@ export function finalBillOf(source: Names, property: Row<'Property'>, file: Bill
       return { ...ONCE, id, kind: 'adjustment', name, ...adjustmentAsLine(adjustment) };
     }),
   ];
-  const shortfall = formatAmount(shortfallOf(minimumSpend, charges));
+  const shortfall = formatAmount(shortfallOf(minimumSpend, charges, property.currency));
   if (shortfall !== '0.00')
     charges.push({ ...ONCE, id: event.id, kind: 'shortfall', name: '', unitPrice: shortfall, category: 'rental' });
   return {
@@ -99,10 +97,10 @@ export function finalBillOf(source: Names, property: Row<'Property'>, file: Bill
       guaranteed: block.guaranteed,
       actual: block.actual,
     })),
-    lines: charges.map(billedLine),
+    lines: charges.map((charge) => billedLine(charge, property.currency)),
     minimumSpend,
     shortfall,
-    ...billOfNet(netOf(charges), event.rates, property.currency),
+    ...billOfNet(netOf(charges, property.currency), event.rates, property.currency),
   };
 }
 

@@ -36,6 +36,9 @@ export function eventWarnings(
     ...bookingSlips(source, { ...event, blocks: dated }, today),
     ...blocks.flatMap((block) => setTooLow(source, block, event)),
     ...otherMonth(blocks.toSorted((a, b) => a.position - b.position)),
+    ...menu.flatMap((line) =>
+      line.components.flatMap(({ name, time }) => timedOutside(name, time, blockOf(line, blocks))),
+    ),
     ...[...menu, ...requirements].flatMap((line) =>
       timedOutside(lineName(source, line), line.time, blockOf(line, blocks)),
     ),

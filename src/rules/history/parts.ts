@@ -28,7 +28,7 @@ const PHRASES: { [E in Part]?: Phrase<E> } = {
     describe: DESCRIBE.block,
   },
   EventMenuLine: {
-    tells: [...LINE, 'menuItemId', 'category'],
+    tells: [...LINE, 'menuItemId', 'customName', 'category'],
     valuesOf: lineValues,
     describe: DESCRIBE.menu,
   },

@@ -2,6 +2,7 @@
 import { formatted, type Message, message, type Words } from '../../words/message';
 import { CATEGORIES } from '../money/categories';
 import type { Rates } from '../money/rates';
+import type { Component } from '../records/components';
 import type { ValueKind } from '../records/declarations';
 import { nameOf, type RecordSource } from '../records/record-source';
 
@@ -14,6 +15,15 @@ const ratesInWords = (rates: Rates): Message =>
     ),
     rates.serviceTaxed ? message('terms.field.serviceTaxed') : '',
     rates.taxIncluded ? message('terms.field.taxIncluded') : '',
+  ]);
+
+const componentInWords = ({ name, category, value, time, department }: Component): Message =>
+  formatted('dots', [
+    name,
+    time ? formatted('time', time) : '',
+    message(`terms.category.${category}`),
+    formatted('amount', value),
+    department ? message(`terms.department.${department}`) : '',
   ]);
 
 const WORDING: Record<Exclude<ValueKind['kind'], 'term'>, (value: never) => Words> = {
@@ -29,6 +39,7 @@ const WORDING: Record<Exclude<ValueKind['kind'], 'term'>, (value: never) => Word
   time: (time: string) => formatted('time', time),
   localTime: (localTime: string) => formatted('dateTime', localTime),
   rates: ratesInWords,
+  component: componentInWords,
   picture: () => message('papers.logo.picture'),
   table: (table: object) =>
     formatted(

@@ -1,7 +1,8 @@
 // An order freezes a dish's description, but a corrected one may be about an allergy, so readers are shown both.
 import type { OrderSnapshot } from '../records/order-fields';
 import { type Row, rowsOf, type Stored } from '../records/records';
-import { type WorkLine, workLines } from './snapshot';
+import { departmentLines } from './department-lines';
+import type { WorkLine } from './snapshot';
 
 /** The present description of a line's dish, if it is held. */
 export type Descriptions = (line: WorkLine) => string | undefined;
@@ -16,7 +17,7 @@ export function descriptionsIn(catalogue: readonly Stored[]): Descriptions {
 
 /** An order's lines, with `corrected` on each dish whose description is no longer the frozen one. */
 export const correctedLines = (snapshot: OrderSnapshot, descriptionOf: Descriptions): WorkLine[] =>
-  workLines(snapshot).map((line) => {
-    const corrected = line.kind === 'menu' ? descriptionOf(line) : undefined;
+  departmentLines(snapshot).map((line) => {
+    const corrected = line.kind === 'menu' && line.menuItemId !== null ? descriptionOf(line) : undefined;
     return corrected === undefined || corrected === line.description ? line : Object.assign(line, { corrected });
   });

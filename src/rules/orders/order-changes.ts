@@ -15,7 +15,8 @@ import type {
 import { ascending, type Order, sameValue } from '../records/records';
 import type { LocalSpan } from '../time/property-time';
 import { COMPARED } from './change-facts';
-import { workLines } from './snapshot';
+import { departmentLines } from './department-lines';
+import { type WorkLine, workLines } from './snapshot';
 
 type Likeness<Part> = (part: Part) => unknown;
 
@@ -118,13 +119,15 @@ export function changesBetween(earlier: OrderSnapshot, later: OrderSnapshot): Or
   ];
 }
 
+const packagesIn = (snapshot: OrderSnapshot) => workLines(snapshot).filter(({ components }) => components?.length);
+
 function lineChanges(
   earlier: OrderSnapshot,
   later: OrderSnapshot,
   asItIsNow: (block: FrozenBlock) => FrozenBlock,
 ): OrderChange[] {
-  const placed = (snapshot: OrderSnapshot) =>
-    workLines(snapshot).map((line) => {
+  const placed = (snapshot: OrderSnapshot, linesOf: (snapshot: OrderSnapshot) => WorkLine[] = departmentLines) =>
+    linesOf(snapshot).map((line) => {
       const block = blockOf(line, snapshot.blocks);
       return { ...line, place: placeOf(block && asItIsNow(block)) };
     });
@@ -152,6 +155,11 @@ function lineChanges(
       if (!was) return [{ step: 'added', ...about(is) }];
       const side = (line: typeof is) => ({ ...line, function: line.place });
       return edits('line', side(was), side(is)).map((change) => ({ ...change, ...about(is) }));
+    }),
+    // A package's work is its components', but its price is its own.
+    ...placed(later, packagesIn).flatMap((is) => {
+      const { unitPrice } = earlier.menu.find(({ id }) => id === is.id) ?? is;
+      return edits('line', { unitPrice }, { unitPrice: is.unitPrice }).map((change) => ({ ...change, ...about(is) }));
     }),
   ];
 }

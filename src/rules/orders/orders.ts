@@ -1,7 +1,6 @@
 import { type Message, message } from '../../words/message';
-import type { OrderSnapshot } from '../records/order-fields';
 import type { Order, Row } from '../records/records';
-import { type Department, DEPARTMENTS, type OrderStatus } from '../records/vocabulary';
+import type { Department, OrderStatus } from '../records/vocabulary';
 import type { LocalSpan } from '../time/property-time';
 
 export const NUMBER_PENDING = message('rules.order.numberPending');
@@ -12,17 +11,6 @@ export const orderTitle = ({ number, revision }: Pick<Order, 'number' | 'revisio
   number === null
     ? message('rules.order.unnumbered', { revision })
     : message('rules.order.title', { number, revision });
-
-/** A department that had an earlier revision gets this one too, or it would go on working from the old one. */
-export function recipientsOf(snapshot: OrderSnapshot, revisions: readonly Order[]): Department[] {
-  const concerned = new Set([
-    ...snapshot.requirements.map((line) => line.department),
-    ...revisions.flatMap((order) => order.departments),
-  ]);
-  if (snapshot.menu.length > 0) concerned.add('kitchen');
-  const recipients = DEPARTMENTS.filter((department) => department !== 'none' && concerned.has(department));
-  return recipients.length > 0 ? recipients : ['setup'];
-}
 
 /** The dates on which some blocks start. */
 export const datesOf = (blocks: readonly LocalSpan[]): string[] => [

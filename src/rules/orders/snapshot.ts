@@ -12,9 +12,12 @@ const SNAPSHOT_FORMAT = 3;
 
 /** A menu line or a requirement, with the department whose work it is. */
 export type WorkLine = FrozenLine &
-  FrozenDish & {
+  FrozenDish &
+  Partial<Pick<Row<'EventMenuLine'>, 'components' | 'onConsumption'>> & {
     kind: 'menu' | 'requirements';
     department: Department;
+    /** The package's name, where `departmentLines` has made this line from a component. */
+    partOf?: string;
     /** The dish's present description, where `correctedLines` has found that it differs. */
     corrected?: string;
   };
@@ -23,6 +26,7 @@ export type WorkLine = FrozenLine &
 export const isWorkOf = (department: Department, line: { department: Department }): boolean =>
   line.department === department || (department === 'setup' && line.department === 'none');
 
+/** As they were sold, with a package as one line. */
 export const workLines = ({ menu, requirements }: OrderSnapshot): WorkLine[] => [
   ...menu.map((line) => Object.assign({ kind: 'menu', department: 'kitchen' } as const, line)),
   ...requirements.map((line) => Object.assign({ kind: 'requirements', description: '' } as const, line)),

@@ -1,6 +1,7 @@
 // The fields of an event, its blocks and its lines: what orders are made from.
 import * as z from 'zod/mini';
 import { MENU_CATEGORIES } from '../money/categories';
+import { COMPONENTS } from './components';
 import type { ChangeKind, Concern, ContentField, LineField } from './declarations';
 import * as is from './field-rules';
 import { LIMITS } from './limits';
@@ -103,9 +104,16 @@ const lineFields = (outdates: ChangeKind) =>
     note: { ...note, ...printed(outdates, 'all'), copied: true },
   }) as const;
 
+const customName = (outdates: ChangeKind) =>
+  ({ rule: is.orNull(is.name), kind: 'text', ...printed(outdates, 'all'), prints: 'name', copied: true }) as const;
+
 export const MENU_LINE_FIELDS = {
   ...lineFields('menu'),
-  menuItemId: { rule: is.id, kind: 'id', refers: 'MenuItem', ...printed('menu', null), copied: true },
+  // It has no default, or the orders that froze no item would be upgraded to custom lines.
+  menuItemId: { rule: z.nullish(is.id), kind: 'id', refers: 'MenuItem', ...printed('menu', null), copied: true },
+  customName: customName('menu'),
+  // A revision's list has rows for each component, as if it were a line.
+  components: { rule: z.optional(COMPONENTS), kind: 'component', ...printed('menu', null), copied: true },
   perPerson: { rule: z.optional(is.flag), kind: 'flag', ...UNPRINTED, copied: true },
   onConsumption: { rule: z.optional(is.flag), kind: 'flag', ...printed('menu', 'all'), copied: true },
   category: {
@@ -133,12 +141,6 @@ export const REQUIREMENT_FIELDS = {
     prints: 'name',
     copied: true,
   },
-  customName: {
-    rule: is.orNull(is.name),
-    kind: 'text',
-    ...printed('requirements', 'all'),
-    prints: 'name',
-    copied: true,
-  },
+  customName: customName('requirements'),
   department: { ...DEPARTMENT, ...printed('requirements', null), copied: true },
 } as const satisfies Record<string, LineField>;

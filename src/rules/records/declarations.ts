@@ -9,6 +9,7 @@ type Terms = typeof terms;
 /** What a value is, or each value of a list. It decides the wording, and whether the currency or time zone matters. */
 export type ValueKind =
   | { kind: 'text' | 'note' | 'count' | 'flag' | 'money' | 'percent' | 'rates' | 'table' | 'picture' }
+  | { kind: 'component' }
   | { kind: 'date' | 'time' | 'localTime' | 'instant' }
   | { kind: 'id'; refers: Entity }
   | { kind: 'term'; terms: keyof Terms };

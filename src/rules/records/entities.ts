@@ -10,6 +10,7 @@ import {
   PART_OF_EVENT,
   REQUIREMENT_FIELDS,
 } from './booking-fields';
+import { COMPONENTS } from './components';
 import type { EntityDeclaration, Writer } from './declarations';
 import * as is from './field-rules';
 import { LIMITS } from './limits';
@@ -117,6 +118,7 @@ export const ENTITIES = {
         terms: 'category',
         operations: 'never',
       },
+      components: { rule: z._default(COMPONENTS, () => []), kind: 'component', operations: 'never' },
       description: { rule: is.orEmpty(is.note), kind: 'note', operations: 'asItStands' },
       active: { ...active, operations: 'asItStands' },
     },
@@ -154,7 +156,7 @@ export const ENTITIES = {
     onOrders: ['menu'],
     limits: ['lines', 'everAdded', 'notesLength'],
     fields: MENU_LINE_FIELDS,
-    initial: { perPerson: false, onConsumption: false, category: 'food' },
+    initial: { perPerson: false, onConsumption: false, category: 'food', components: [] },
   },
   EventRequirement: {
     ...OF_BOOKING,

@@ -9,7 +9,7 @@ import { LIMITS } from './limits';
 export type FieldRule<T = unknown> = z.ZodMiniType<T>;
 
 // Zod's errors are text, so a message travels through it as JSON.
-const says = (problem: Message): string => JSON.stringify(problem);
+export const says = (problem: Message): string => JSON.stringify(problem);
 export const problemIn = ({ message: text }: { message: string }): Message =>
   text.startsWith('{') ? (JSON.parse(text) as Message) : message('rules.field.wrongKind');
 

@@ -9,6 +9,7 @@ export const LIMITS = {
   pax: 10_000,
   setupStyles: 50,
   parts: 50,
+  components: 20,
   turnaroundMinutes: 1440,
   /** In one save. */
   changes: 500,

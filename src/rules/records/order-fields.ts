@@ -22,8 +22,8 @@ export type FrozenLine = FrozenPart &
 
 export interface FrozenDish {
   description: string;
-  /** Missing in an order from before 0.2.1. */
-  menuItemId?: string;
+  /** Null for a custom line, and missing in an order from before 0.2.1. */
+  menuItemId?: string | null;
 }
 
 export interface OrderSnapshot extends Bill, PrintedValues<'Event'> {

@@ -44,10 +44,11 @@ export function nameOf(source: Pick<RecordSource, 'get'>, id: string | null): st
 }
 
 type NamedLine =
-  Pick<Row<'EventMenuLine'>, 'menuItemId'> | Pick<Row<'EventRequirement'>, 'customName' | 'requirementItemId'>;
+  | Pick<Row<'EventMenuLine'>, 'customName' | 'menuItemId'>
+  | Pick<Row<'EventRequirement'>, 'customName' | 'requirementItemId'>;
 
 export const lineName = (source: Pick<RecordSource, 'get'>, line: NamedLine): string =>
-  'menuItemId' in line ? nameOf(source, line.menuItemId) : (line.customName ?? nameOf(source, line.requirementItemId));
+  line.customName ?? nameOf(source, 'menuItemId' in line ? line.menuItemId : line.requirementItemId);
 
 export const isWholeVenue = (record: Stored): boolean => record.entity === 'Venue' && record.fields.partIds.length > 0;
 

@@ -64,8 +64,9 @@ export interface FieldsOf {
     InProperty & { createdAt: string; updatedAt: string; reversion: Reversion | null };
   VenueBlock: Values<'VenueBlock'> & LocalSpan & Positioned & Moves;
   EventMenuLine: Values<'EventMenuLine'> &
-    Pick<Values<'MenuItem'>, 'perPerson' | 'onConsumption' | 'category'> &
-    Positioned;
+    Pick<Values<'MenuItem'>, 'perPerson' | 'onConsumption' | 'category' | 'components'> & {
+      menuItemId: string | null;
+    } & Positioned;
   EventRequirement: Values<'EventRequirement'> & Positioned;
   Payment: Values<'Payment'> & Positioned;
   Adjustment: Values<'Adjustment'> & Positioned;

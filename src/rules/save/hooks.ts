@@ -79,9 +79,11 @@ const HOOKS: { [E in WritableEntity]: Hooks<E> } = {
   },
   EventMenuLine: {
     starting(saving, { menuItemId }) {
-      const { category, perPerson, onConsumption } = saving.require('MenuItem', menuItemId);
-      return { category, perPerson, onConsumption };
+      if (!menuItemId) return { menuItemId: null };
+      const { category, perPerson, onConsumption, components } = saving.require('MenuItem', menuItemId);
+      return { category, perPerson, onConsumption, components };
     },
+    checkRecord: checkNamed,
   },
   EventRequirement: { checkRecord: checkNamed },
   Payment: { patching: checkPaymentSeen, checkRecord: checkPayment },

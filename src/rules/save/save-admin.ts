@@ -23,7 +23,7 @@ export function checkLetterhead({ id, propertyId }: Row<'Letterhead'>): void {
     throw new Refusal('invalid', message('papers.letterhead.wrongId', { id: letterheadId(propertyId) }));
 }
 
-const MEANT_UNDER_PROPERTY: (ValueKind['kind'] | undefined)[] = ['money', 'instant', 'localTime'];
+const MEANT_UNDER_PROPERTY: (ValueKind['kind'] | undefined)[] = ['money', 'component', 'instant', 'localTime'];
 
 /** A catalogue's prices are left out, because they stay as they are when the currency changes. */
 const isMeantUnderProperty = ({ entity, fields }: CheckedChange): boolean =>

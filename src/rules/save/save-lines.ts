@@ -7,8 +7,9 @@ import type { Row } from '../records/records';
 import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
 
-export function checkNamed({ requirementItemId, customName }: Row<'EventRequirement'>): void {
-  if (requirementItemId === null && customName === null) throw new Refusal('invalid', message('rules.line.needsName'));
+export function checkNamed(line: Row<'EventMenuLine'> | Row<'EventRequirement'>): void {
+  const itemId = 'menuItemId' in line ? line.menuItemId : line.requirementItemId;
+  if (itemId === null && line.customName === null) throw new Refusal('invalid', message('rules.line.needsName'));
 }
 
 /** Nothing cascades: whoever removes a block says what becomes of its lines. */
@@ -68,13 +69,13 @@ export function followHeadCounts(
     // Whoever changes another count may well expect this line to follow it, and is told that it did not.
     const otherChanged = paxChanged || (blockRecounted && line.blockId === null);
     if (was === is ? !otherChanged : line.quantity === is) continue;
-    const item = findRow(saving.after, 'MenuItem', line.menuItemId);
-    if (!item || (was === is && !line.perPerson)) continue;
+    if (was === is && !line.perPerson) continue;
+    const item = lineName(saving.after, line);
     if (was !== is && line.perPerson && line.quantity === was && !quantitiesSet.has(line.id)) {
       saving.patch('EventMenuLine', line.id, { quantity: is });
-      followed.push(message('rules.pax.moved', { item: item.name, was, is }));
+      followed.push(message('rules.pax.moved', { item, was, is }));
     } else {
-      stayed.push(message('rules.pax.kept', { item: item.name, is: line.quantity }));
+      stayed.push(message('rules.pax.kept', { item, is: line.quantity }));
     }
   }
   const lists = { followed: distinct(followed), stayed: distinct(stayed) };

@@ -3,13 +3,13 @@ import { message } from '../../words/message';
 import { isClosed } from '../booking/event-status';
 import { recorded } from '../history/entries';
 import type { OrderStep } from '../history/values';
+import { recipientsOf } from '../orders/department-lines';
 import { changesSince } from '../orders/order-changes';
 import {
   acknowledgementBy,
   lastDispatched,
   orderTitle,
   OWN_ORDER,
-  recipientsOf,
   REJECTION_NEEDS_COMMENT,
   unreplaced,
 } from '../orders/orders';

@@ -12,7 +12,7 @@ export interface Surroundings {
   /** Undefined on a device that the property has not reached yet. */
   property: { currency: string; timezone: string } | undefined;
   nameOf(userId: string | null): string;
-  isPerPerson(menuItemId: string): boolean;
+  isPerPerson(menuItemId: string | null): boolean;
 }
 
 export const surroundingsOf = (source: Pick<RecordSource, 'get'>, propertyId: string): Surroundings => ({

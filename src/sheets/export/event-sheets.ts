@@ -3,12 +3,15 @@ import { accountOf } from '../../rules/billing/account';
 import { shownStatus } from '../../rules/booking/event-status';
 import { blockOf, lineTime } from '../../rules/booking/functions';
 import { firstDate } from '../../rules/booking/move';
-import { CATEGORIES } from '../../rules/money/categories';
+import { CATEGORIES, type Category } from '../../rules/money/categories';
 import { formatAmount, lineAmount } from '../../rules/money/money';
 import { billOf } from '../../rules/money/rates';
+import { sharesOf } from '../../rules/money/shares';
+import { departmentsOf } from '../../rules/records/components';
 import { currentBill, type EventFile, wholeSpan } from '../../rules/records/event-file';
 import { findRow, lineName, nameOf } from '../../rules/records/record-source';
 import type { Row } from '../../rules/records/records';
+import type { Department } from '../../rules/records/vocabulary';
 import { clockOf } from '../../rules/time/property-time';
 import { message } from '../../words/message';
 import { titleOf, type Values } from '../columns';
@@ -33,7 +36,11 @@ export type EventTable = (typeof EVENT_TABLES)[number];
 type Line = Row<'EventMenuLine'> | Row<'EventRequirement'>;
 
 interface Ordered extends Booked {
-  line: Line;
+  line: Pick<Line, 'time' | 'quantity' | 'unitPrice' | 'note'> & {
+    name: string;
+    category: Category;
+    department: Department;
+  };
   block: Row<'VenueBlock'> | undefined;
 }
 
@@ -77,17 +84,29 @@ const LINE_COLUMNS: Columns<Ordered> = [
   [message('terms.field.time'), ({ line: { time } }) => time && { time }],
   [titleOf('functionName'), ({ block }) => block?.name ?? message('terms.wholeEvent')],
   [titleOf('venue'), ({ source, block }) => nameOf(source, block?.venueId ?? null)],
-  [message('terms.field.customName'), ({ source, line }) => lineName(source, line)],
-  [titleOf('category'), ({ line }) => message(`terms.category.${'category' in line ? line.category : 'other'}`)],
-  [
-    titleOf('department'),
-    ({ line }) => message(`terms.department.${'department' in line ? line.department : 'kitchen'}`),
-  ],
+  [message('terms.field.customName'), ({ line }) => line.name],
+  [titleOf('category'), ({ line }) => message(`terms.category.${line.category}`)],
+  [titleOf('department'), ({ line }) => message(`terms.department.${line.department}`)],
   [message('terms.field.quantity'), ({ line }) => line.quantity],
   [message('terms.field.unitPrice'), ({ line }) => ({ amount: line.unitPrice })],
   [message('sheets.export.amount'), ({ line }) => ({ amount: formatAmount(lineAmount(line)) })],
   [message('terms.field.note'), ({ line }) => line.note],
 ];
+
+/** A package has a row for each component, at its share of the price, so that the rows add up by category. */
+function orderedLines(line: Line, { source, currency }: Booked): Ordered['line'][] {
+  const name = lineName(source, line);
+  if ('department' in line) return [{ ...line, name, category: 'other' }];
+  if (line.components.length === 0) return [{ ...line, name, department: 'kitchen' }];
+  return sharesOf(line.unitPrice, line.components, currency).map(([component, share]) => ({
+    ...line,
+    name: `${name}: ${component.name}`,
+    category: component.category,
+    department: departmentsOf(component)[0],
+    time: component.time ?? line.time,
+    unitPrice: formatAmount(share),
+  }));
+}
 
 function functionsOf(booked: Booked): Values<'bookings'>[] {
   const { source, event, blocks, status } = booked;
@@ -116,7 +135,9 @@ const TABLES: Record<EventTable, Table> = {
   events: tableOf(message('terms.entities.Event'), EVENT_COLUMNS, (booked) => [booked]),
   bookings: { ...sheetOf('bookings', []), rowsOf: (booked) => [...sheetOf('bookings', functionsOf(booked)).rows] },
   lines: tableOf(message('sheets.export.lines'), LINE_COLUMNS, (booked) =>
-    [...booked.menu, ...booked.requirements].map((line) => ({ ...booked, line, block: blockOf(line, booked.blocks) })),
+    [...booked.menu, ...booked.requirements].flatMap((stored) =>
+      orderedLines(stored, booked).map((line) => ({ ...booked, line, block: blockOf(stored, booked.blocks) })),
+    ),
   ),
   bills: BILLS,
   payments: PAYMENTS,

@@ -93,6 +93,7 @@ export const terms = translation('de', 'terms', {
     comment: 'Kommentar',
     currency: 'Währung',
     currentPassword: 'Aktuelles Passwort',
+    components: 'Bestandteile',
     customName: 'Bezeichnung',
     date: 'Datum',
     department: 'Abteilung',

@@ -91,6 +91,7 @@ export const terms = {
     comment: 'Comment',
     currency: 'Currency',
     currentPassword: 'Current password',
+    components: 'Components',
     customName: 'Item name',
     date: 'Date',
     department: 'Department',

@@ -93,6 +93,7 @@ export const terms = translation('es', 'terms', {
     comment: 'Comentario',
     currency: 'Moneda',
     currentPassword: 'Contraseña actual',
+    components: 'Componentes',
     customName: 'Nombre del artículo',
     date: 'Fecha',
     department: 'Departamento',

@@ -93,6 +93,7 @@ export const terms = translation('zh', 'terms', {
     comment: '意见',
     currency: '货币',
     currentPassword: '当前密码',
+    components: '组成项',
     customName: '项目名称',
     date: '日期',
     department: '部门',
