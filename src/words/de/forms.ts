@@ -70,7 +70,8 @@ export const forms = translation('de', 'forms', {
   notAdded: 'Nichts wurde hinzugefügt',
   menu: {
     addDietaryNote: 'Ernährungshinweis hinzufügen',
-    dietaryHint: 'Allergien und Diäten, für die Küche. Steht im Function Sheet, aber in keinem Angebot und keiner Abrechnung.',
+    dietaryHint:
+      'Allergien und Diäten, für die Küche. Steht im Function Sheet, aber in keinem Angebot und keiner Abrechnung.',
     empty: 'Noch nichts gewählt. Fügen Sie unten Pauschalen oder Artikel hinzu.',
     more: 'Preis, Uhrzeit, Hinweis',
     save: 'Menü von „{{name}}“ ändern',
@@ -98,6 +99,7 @@ export const forms = translation('de', 'forms', {
       'Jemand hat diese Position inzwischen entfernt. Wird sie noch gebraucht, entfernen Sie sie hier und fügen Sie sie neu hinzu.',
   },
   package: {
+    at: '{{time, time}} {{name}}',
     add: 'Bestandteil hinzufügen',
     hint: 'Etwa für eine Tagungspauschale: Der Kunde sieht eine Position, jede Abteilung ihre Bestandteile.',
     nth: 'Bestandteil {{number}}',
