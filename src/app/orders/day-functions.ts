@@ -48,4 +48,4 @@ export const startingOn = <Entry extends { block: Outline }>(date: string, entri
 export const nightBefore = <Entry extends { block: Outline }>(date: string, entries: readonly Entry[]): Entry[] =>
   startingOn(addDays(date, -1), entries);
 
-export const runsInto = (date: string, { localEnd }: Outline): boolean => localEnd > `${date}T00:00`;
+export const runsInto = (date: string, { localEnd }: Pick<Outline, 'localEnd'>): boolean => localEnd > `${date}T00:00`;

@@ -6,6 +6,7 @@ import { descriptionsIn } from '../../rules/orders/dishes';
 import type { EventFile } from '../../rules/records/event-file';
 import { addDays, localTimeAt, mondayOf, startOfDay } from '../../rules/time/property-time';
 import { message, type Words } from '../../words/message';
+import type { Speaker } from '../../words/speaker';
 import { Clock } from '../data/clock';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
@@ -13,11 +14,11 @@ import { Language } from '../data/language';
 import { problemOf } from '../data/problems';
 import { Attempt } from '../ui/attempt';
 import { Segments } from '../ui/segments';
-import { daySheet, isOnDaySheet } from './day-sheet';
+import { daySheet, type DaySheetRequest, fileNameOf, isOnDaySheet } from './day-sheet';
 import { readingDepartment } from './order-lists';
 import { shareSheet } from './share-sheet';
-import type { Sheet } from './sheet';
 import { SheetView } from './sheet-view';
+import { orderSheetsOn, ordersOn } from './week-orders';
 
 const sameItems = <T>(a: T[] | undefined, b: T[] | undefined): boolean =>
   a?.length === b?.length && (a ?? []).every((item, index) => item === b?.[index]);
@@ -38,6 +39,9 @@ const sameItems = <T>(a: T[] | undefined, b: T[] | undefined): boolean =>
       <ion-button fill="outline" [disabled]="!sheet()" (click)="share()">
         {{ words.t('terms.button.sharePdf') }}
       </ion-button>
+      @if (hasOrders()) {
+        <ion-button fill="outline" (click)="shareOrders()">{{ words.t('orders.daySheet.shareOrders') }}</ion-button>
+      }
     </div>
     @if (attempt.problem() || read()?.problem; as problem) {
       <p class="message danger" role="alert">{{ words.say(problem) }}</p>
@@ -102,31 +106,47 @@ export class DaySheetView {
     ),
   );
 
-  protected readonly sheet = computed(() => this.sheetNow());
+  protected readonly sheet = computed(() => {
+    const request = this.requestNow();
+    return request && daySheet(request, this.words.speaker());
+  });
+  protected readonly hasOrders = computed(() => {
+    const { dates = [], files = [] } = this.read() ?? {};
+    return !this.department() && ordersOn(dates, files).length > 0;
+  });
 
   protected share(): Promise<void> {
+    return this.shareWith((request, speaker) => shareSheet(daySheet(request, speaker), speaker));
+  }
+
+  /** The sheet goes first, since it also lists the events that have no order. */
+  protected shareOrders(): Promise<void> {
+    return this.shareWith((request, speaker) => {
+      const fileName = fileNameOf(speaker.t('terms.entities.EventOrder'), request.dates);
+      return shareSheet({ ...daySheet(request, speaker), fileName }, speaker, orderSheetsOn(request, speaker));
+    });
+  }
+
+  private shareWith(share: (request: DaySheetRequest, speaker: Speaker) => Promise<void>): Promise<void> {
     return this.attempt.run(async () => {
-      const sheet = this.sheetNow();
-      if (sheet) await shareSheet(sheet, this.words.speaker());
+      const request = this.requestNow();
+      if (request) await share(request, this.words.speaker());
     }, message('orders.shareFailed'));
   }
 
-  private sheetNow(): Sheet | undefined {
+  private requestNow(): DaySheetRequest | undefined {
     const { hotel } = this;
     const { dates, files } = this.read() ?? {};
     if (!dates || !files) return undefined;
-    return daySheet(
-      {
-        dates,
-        files,
-        department: this.department(),
-        hotelName: hotel.property()?.name ?? '',
-        now: localTimeAt(this.clock.now().toISOString(), hotel.zone()),
-        descriptionOf: descriptionsIn(hotel.view().catalogue),
-        nameOf: (id) => hotel.nameOf(id),
-        isPending: (id) => hotel.isPending(id),
-      },
-      this.words.speaker(),
-    );
+    return {
+      dates,
+      files,
+      department: this.department(),
+      hotelName: hotel.property()?.name ?? '',
+      now: localTimeAt(this.clock.now().toISOString(), hotel.zone()),
+      descriptionOf: descriptionsIn(hotel.view().catalogue),
+      nameOf: (id) => hotel.nameOf(id),
+      isPending: (id) => hotel.isPending(id),
+    };
   }
 }

@@ -1,4 +1,4 @@
-// Every function of some days, in time order: a department's from its orders, and anyone else's from the events.
+// Every function of some days, in time order: a department's from its orders and schedules, and anyone else's from the events.
 import { headCounts } from '../../rules/booking/functions';
 import type { Descriptions } from '../../rules/orders/dishes';
 import { awaitedDepartments, lastDispatched, orderState } from '../../rules/orders/orders';
@@ -39,11 +39,12 @@ export interface DaySheetRequest {
 }
 
 /** Also takes in the day before, whose functions can run past midnight. */
-export function isOnDaySheet({ event, orders }: EventSummary, days: Span, forOperations: boolean): boolean {
+export function isOnDaySheet({ event, orders, unordered }: EventSummary, days: Span, forOperations: boolean): boolean {
   const order = forOperations ? lastDispatched(orders) : undefined;
   const isBooked = !forOperations && (event?.status === 'definite' || event?.status === 'tentative');
   const earliest = minutesLater(days.start, -LONGEST_BLOCK_MINUTES);
-  const isOn = ({ start }: Span) => start >= earliest && start < days.end;
+  const isOn = ({ start }: Pick<Span, 'start'>) => start >= earliest && start < days.end;
+  if (unordered) return unordered.some((start) => isOn({ start }));
   return isBooked ? event.blocks.some(isOn) : !!(order?.blocks.some(isOn) || order?.present?.some(isOn));
 }
 
@@ -90,6 +91,9 @@ function eventDays(request: DaySheetRequest, speaker: Speaker): (date: string) =
     );
 }
 
+export const fileNameOf = (title: string, dates: readonly string[]): string =>
+  [title, ...new Set([dates[0], dates.at(-1)])].join(' ');
+
 export function daySheet(request: DaySheetRequest, speaker: Speaker): Sheet {
   const { dates, department, hotelName, now } = request;
   const { t, date, list } = speaker;
@@ -101,7 +105,7 @@ export function daySheet(request: DaySheetRequest, speaker: Speaker): Sheet {
     revision: '',
     caution: '',
     subject: list([hotelName, message('orders.daySheet.asOf', { now })], 'dots'),
-    fileName: [title, ...new Set([dates[0], dates.at(-1)])].join(' '),
+    fileName: fileNameOf(title, dates),
     parts: dates.flatMap((day) => {
       const parts = partsOn(day);
       const nothing = t(department ? 'orders.daySheet.noOrders' : 'orders.daySheet.noEvents');

@@ -1,20 +1,38 @@
-// A department's days: the work of its orders, under the dates that their functions have now.
+// A department's days: the work of its orders, under the dates that their functions have now, among the
+// other definite functions.
 import { isOption } from '../../rules/booking/event-status';
 import { lineTime } from '../../rules/booking/functions';
 import { correctedLines, type Descriptions } from '../../rules/orders/dishes';
 import { awaitedDepartments, datesOf, hasNewCount, lastDispatched } from '../../rules/orders/orders';
 import { mayCarryOn } from '../../rules/orders/outdating';
 import { isWorkOf, type WorkLine } from '../../rules/orders/snapshot';
-import { type Outline, presentStatus, type Standing, standingOf } from '../../rules/orders/standing';
+import {
+  hasFewerDates,
+  type Outline,
+  presentStatus,
+  type Standing,
+  standingOf,
+  workStands,
+} from '../../rules/orders/standing';
 import type { EventFile } from '../../rules/records/event-file';
 import type { Order } from '../../rules/records/records';
+import type { Schedule } from '../../rules/records/schedule-fields';
 import type { Department, StoredStatus } from '../../rules/records/vocabulary';
 import { distinct, formatted, message } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
 import { functionOn, nightBefore, readsAsOrdered, runsInto, startingOn, whereAndHowMany } from './day-functions';
 import { cautionFor, dutyOf, newDatesInWords, optionStamps } from './order-caution';
 import { linesOf, lineTitle, workColumns, workRow } from './schedule-parts';
-import { datesInWords, grouped, section, type SheetFunction, type SheetPart, type Stamp, textPart } from './sheet';
+import {
+  datesInWords,
+  departmentName,
+  grouped,
+  section,
+  type SheetFunction,
+  type SheetPart,
+  type Stamp,
+  textPart,
+} from './sheet';
 
 /** An event, by the revision that the department has. */
 interface Ordered {
@@ -32,6 +50,12 @@ interface Entry {
   block: Outline;
   step: 'stays' | 'left' | 'arrived';
   lines: WorkLine[];
+}
+
+/** A function of a definite event that has sent the department no order. */
+interface Unordered {
+  schedule: Schedule;
+  block: Outline;
 }
 
 function stampFor(department: Department, order: Order, file: EventFile, speaker: Speaker): Stamp {
@@ -82,11 +106,11 @@ function headOf(date: string, entry: Entry, speaker: Speaker, reader: Department
   // Until its schedule has arrived, as on a phone that was upgraded offline, only the order knows of a move.
   const { newDates, cancelled } = event.order;
   if (ordered === standing.present && newDates.length > 0 && !cancelled)
-    head.details.push(newDatesInWords(newDates, speaker));
+    head.details.push(newDatesInWords(newDates, hasFewerDates(event.order), speaker));
   return { ...head, stamps: stampsOf(entry, speaker) };
 }
 
-const isTotalled = ({ order }: Ordered): boolean => mayCarryOn(order) || hasNewCount(order);
+const isTotalled = ({ order }: Ordered): boolean => workStands(order);
 
 /** Its lines are still for the head count that was dispatched. */
 const isRecounted = ({ event, standing: { ordered, present } }: Entry): boolean =>
@@ -105,8 +129,8 @@ const eventsOf = (entries: Entry[]): Ordered[] => [...new Set(entries.map(({ eve
 
 const wholeEventLines = ({ lines, order }: Ordered): WorkLine[] => linesOf(undefined, lines, order.snapshot);
 
-/** `entries` are one day's. */
-function totalsOf(entries: Entry[], speaker: Speaker): SheetPart[] {
+/** `entries` and `unordered` are one day's. */
+function totalsOf(entries: Entry[], unordered: Unordered[], speaker: Speaker): SheetPart[] {
   const { t } = speaker;
   const recounted = entries.filter((entry) => isRecounted(entry) && entry.lines.length > 0);
   const marked = new Set(recounted.flatMap(({ lines }) => lines));
@@ -122,16 +146,21 @@ function totalsOf(entries: Entry[], speaker: Speaker): SheetPart[] {
   const events = eventsOf(entries.filter((entry) => !awaits(entry) && !isTotalled(entry.event))).map(
     ({ order }) => order.snapshot.name,
   );
-  const named = (some: Entry[]) =>
-    distinct(
-      some.map(({ event, block }) =>
-        formatted('dots', [event.order.snapshot.name, block.name, message('terms.pax', { count: block.pax })]),
-      ),
-    );
-  const functions = named(entries.filter(awaits));
-  return [
+  const label = (eventName: string, { name, pax }: Outline) =>
+    formatted('dots', [eventName, name, message('terms.pax', { count: pax })]);
+  const named = (some: Entry[]) => distinct(some.map(({ event, block }) => label(event.order.snapshot.name, block)));
+  const totals = [
     ...tables('firm', ({ status }) => !isOption(status)),
     ...tables('notFirm', ({ status }) => isOption(status)),
+  ];
+  // With nothing totalled, no figure could pass for the whole day's.
+  const mayAdd = totals.length > 0 ? unordered.filter(({ schedule }) => !schedule.orderedElsewhere) : [];
+  const functions = distinct([
+    ...named(entries.filter(awaits)),
+    ...mayAdd.map(({ schedule, block }) => label(schedule.name, block)),
+  ]);
+  return [
+    ...totals,
     ...textPart(recounted.length > 0 ? t('counts.order.inTotals', { functions: named(recounted) }) : '', 'caution'),
     ...textPart(functions.length > 0 ? t('orders.daySheet.leftOutAwaiting', { functions }) : '', 'danger'),
     ...textPart(events.length > 0 ? t('orders.daySheet.leftOut', { events }) : '', 'danger'),
@@ -160,6 +189,16 @@ export function departmentDays(
   });
   const timed = events.some(({ lines }) => lines.some(({ time }) => time));
   const entries = events.flatMap(entriesOf);
+  const unordered = files.flatMap(({ orders, schedule }): Unordered[] =>
+    schedule?.status === 'definite' && !lastDispatched(orders)
+      ? schedule.functions.map((block) => ({ schedule, block }))
+      : [],
+  );
+  const everyFunction = [...entries, ...unordered];
+  const nothing: Stamp = {
+    text: t('orders.daySheet.nothingFor', { department: departmentName(department) }),
+    tone: 'plain',
+  };
   const recounted = new Set(entries.filter(isRecounted).flatMap(({ lines }) => lines));
 
   function markOf(event: Ordered, line: WorkLine): string | undefined {
@@ -176,7 +215,23 @@ export function departmentDays(
       : [part];
   }
 
-  function sinceLastNight(date: string, entry: Entry): SheetPart[] {
+  function withoutOrder(date: string, { schedule, block }: Unordered): SheetPart[] {
+    const stamp: Stamp = schedule.orderedElsewhere ? nothing : { text: t('orders.daySheet.noOrder'), tone: 'caution' };
+    return [{ ...functionOn(date, schedule.name, block, speaker, department), stamps: [stamp] }];
+  }
+
+  function onItsDay(date: string, entry: Entry | Unordered): SheetPart[] {
+    if ('schedule' in entry) return withoutOrder(date, entry);
+    const { event, lines } = entry;
+    const head = headOf(date, entry, speaker, department);
+    // The rooms themselves are Setup's work.
+    const isIdle =
+      department !== 'setup' && lines.length === 0 && isTotalled(event) && wholeEventLines(event).length === 0;
+    return withLines(event, isIdle ? { ...head, stamps: [...head.stamps, nothing] } : head, lines);
+  }
+
+  function sinceLastNight(date: string, entry: Entry | Unordered): SheetPart[] {
+    if ('schedule' in entry) return runsInto(date, entry.block) ? withoutOrder(date, entry) : [];
     const { event, block, step } = entry;
     if (step === 'left' || event.order.cancelled) return [];
     const lines = entry.lines.filter(({ time }) => time && lineTime(time, block).startsWith(date));
@@ -202,10 +257,10 @@ export function departmentDays(
   return (date) => {
     const functions = startingOn(date, entries);
     return [
-      ...nightBefore(date, entries).flatMap((entry) => sinceLastNight(date, entry)),
-      ...functions.flatMap((entry) => withLines(entry.event, headOf(date, entry, speaker, department), entry.lines)),
+      ...nightBefore(date, everyFunction).flatMap((entry) => sinceLastNight(date, entry)),
+      ...startingOn(date, everyFunction).flatMap((entry) => onItsDay(date, entry)),
       ...eventsOf(functions.filter(({ step }) => step !== 'left')).flatMap(wholeEvent),
-      ...section(t('orders.daySheet.totalsOn', { date }), totalsOf(functions, speaker)),
+      ...section(t('orders.daySheet.totalsOn', { date }), totalsOf(functions, startingOn(date, unordered), speaker)),
     ];
   };
 }

@@ -2,6 +2,7 @@
 import { isOption } from '../../rules/booking/event-status';
 import { hasNewCount, type OrderState } from '../../rules/orders/orders';
 import { mayCarryOn } from '../../rules/orders/outdating';
+import { hasFewerDates } from '../../rules/orders/standing';
 import type { ChangeKind } from '../../rules/records/declarations';
 import type { OutdatingCause } from '../../rules/records/order-fields';
 import type { Order } from '../../rules/records/records';
@@ -43,15 +44,23 @@ export function dutyOf(
 export const optionStamps = (status: StoredStatus, { t }: Speaker): Stamp[] =>
   isOption(status) ? [{ text: t(`terms.status.${status}`), tone: 'caution' }] : [];
 
-export const newDatesInWords = (dates: readonly string[], speaker: Speaker): string =>
-  speaker.t('orders.why.newDates', { count: dates.length, dates: datesInWords(dates, speaker, 'date') });
+export function newDatesInWords(newDates: readonly string[], areFewer: boolean, speaker: Speaker): string {
+  const dates = datesInWords(newDates, speaker, 'date');
+  return areFewer
+    ? speaker.t('orders.why.fewerDates', { dates })
+    : speaker.t('orders.why.newDates', { count: newDates.length, dates });
+}
 
 /** A sentence to a line. */
-export function whyOutdated({ outdatedBy, newDates, cancelled }: Order, speaker: Speaker): string {
-  if (cancelled) return '';
+export function whyOutdated(order: Order, speaker: Speaker): string {
+  const { outdatedBy, newDates, cancelled } = order;
+  if (cancelled)
+    return newDates.length > 0
+      ? speaker.t('orders.why.lastDates', { dates: datesInWords(newDates, speaker, 'date') })
+      : '';
   const kinds = KINDS.filter((kind) => outdatedBy.includes(kind)).map((kind) => message(`orders.why.kind.${kind}`));
   return [
-    ...(newDates.length > 0 ? [newDatesInWords(newDates, speaker)] : []),
+    ...(newDates.length > 0 ? [newDatesInWords(newDates, hasFewerDates(order), speaker)] : []),
     ...(kinds.length > 0 ? [speaker.t('orders.why.changed', { kinds })] : []),
     ...OTHER_CAUSES.filter((cause) => outdatedBy.includes(cause)).map((cause) => speaker.t(`orders.why.${cause}`)),
   ].join('\n');

@@ -149,8 +149,8 @@ export class OrderRow {
     return option && state !== 'cancelled' && this.forOperations() ? this.words.t(`terms.status.${option}`) : '';
   });
   protected readonly newDates = computed(() => {
-    const { newDates, state } = this.entry().order;
-    return newDates && state !== 'cancelled' ? newDatesInWords(newDates, this.words.speaker()) : '';
+    const { newDates, fewerDates = false, state } = this.entry().order;
+    return newDates && state !== 'cancelled' ? newDatesInWords(newDates, fewerDates, this.words.speaker()) : '';
   });
 
   protected readonly inboxStamp = computed(() => {

@@ -169,14 +169,14 @@ describe('a revised congress', () => {
     );
     for (const date of ['2027-03-01', '2027-03-02', '2027-03-03'])
       expect((await dayOf(av, date)).join('\n')).toMatch(
-        /\nWhole event Cardiology.*\n1 Streaming\n[^]*For whole events.*\n1 Streaming$/,
+        /\nWhole event Cardiology.*\n1 Streaming\n[^]*For whole events.*\n1 Streaming(\nThe totals leave out .*)?$/,
       );
     expect((await dayOf(sales, '2027-03-02')).slice(1).map((line) => line.replace(/ Room.*pax[^[]*/, ' '))).toEqual([
       '07:00–08:00 Board [Revision 1: Fully acknowledged]',
       '08:00–09:00 Billed [Revision 1: Outdated] [Waiting for Kitchen]',
       '09:00–17:00 Cardiology congress · Plenary [Waiting for Setup, AV]',
       '10:00–11:00 Grown [Revision 1: Outdated]',
-      '12:00–13:00 Unordered [Tentative] [No order]',
+      '12:00–13:00 Unordered [Tentative] [No order yet]',
       '19:00–02:00 next day Cardiology congress · Gala [Waiting for Setup, AV]',
     ]);
   });

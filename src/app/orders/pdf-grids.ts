@@ -121,6 +121,7 @@ export function gridOf(part: SheetPart, next: SheetPart | undefined, measure: Me
           { text: label },
           { text: value, style: strong ? STRONG : BODY },
         ]),
+        unbroken: true,
       };
     case 'bill':
       return {

@@ -30,6 +30,7 @@ class SheetPdf {
   private readonly text: PdfText;
   private readonly width: number;
   private readonly height: number;
+  private readonly firstPage: number;
   private top = MARGIN.top;
   /** By page, the day and function that it carries on with, since pages get parted in a kitchen. */
   private readonly carriedOver = [''];
@@ -39,6 +40,7 @@ class SheetPdf {
     private readonly sheet: Sheet,
     private readonly speaker: Speaker,
   ) {
+    this.firstPage = pdf.getNumberOfPages();
     this.pdf.setLineHeightFactor(LINE_HEIGHT);
     this.text = new PdfText(this.pdf, speaker.locale);
     this.width = this.pdf.internal.pageSize.getWidth() - MARGIN.left - MARGIN.right;
@@ -66,8 +68,12 @@ class SheetPdf {
     });
   }
 
+  private get pages(): number {
+    return this.pdf.getNumberOfPages() - this.firstPage + 1;
+  }
+
   private labelNewPages(within: string[]): void {
-    while (this.carriedOver.length < this.pdf.getNumberOfPages())
+    while (this.carriedOver.length < this.pages)
       this.carriedOver.push(within.length > 0 ? this.speaker.t('orders.continued', { within }) : '');
   }
 
@@ -166,9 +172,9 @@ class SheetPdf {
     const title = [`${number}  ${revision}`.trim(), { ...HEADING, size: 18 }] as const;
     const beside = Math.max(this.text.width(...title), this.text.width(label.toUpperCase(), SMALL));
     const warnings = this.text.wrap(caution.toUpperCase(), this.width - beside - 24, warning);
-    const pages = this.pdf.getNumberOfPages();
+    const { pages } = this;
     for (let page = 1; page <= pages; page++) {
-      this.pdf.setPage(page);
+      this.pdf.setPage(this.firstPage + page - 1);
       this.text.draw(label.toUpperCase(), left, 30, SMALL);
       this.text.draw(title[0], left, 42, title[1]);
       warnings.forEach((line, index) => drawRight(line, 29 + index * warning.size * LINE_HEIGHT, warning));
@@ -181,8 +187,14 @@ class SheetPdf {
   }
 }
 
-export async function sheetPdf(sheet: Sheet, speaker: Speaker): Promise<File> {
+/** Each of the `enclosures` starts a page and counts its own, so that the bundle can be handed round in parts. */
+export async function sheetPdf(sheet: Sheet, speaker: Speaker, enclosures: readonly Sheet[] = []): Promise<File> {
   const pdf = await newPdf(speaker);
   new SheetPdf(pdf, sheet, speaker);
+  for (const enclosure of enclosures) {
+    // A busy week takes seconds, in which the screen has to answer.
+    await new Promise((resolve) => setTimeout(resolve));
+    new SheetPdf(pdf.addPage(), enclosure, speaker);
+  }
   return pdfFile(pdf, sheet.fileName);
 }

@@ -78,11 +78,12 @@ function forSender(userId: string, orders: readonly OrderBrief[]): News | undefi
   return { order, kind: 'withdrawn', text: (about) => message(`notices.text.${why}`, about) };
 }
 
-function whatBecameOf({ state, reinstated, newDates, present }: OrderBrief, zone: string) {
+function whatBecameOf({ state, reinstated, newDates, fewerDates, present }: OrderBrief, zone: string) {
   if (state === 'cancelled' || state === 'newCount') return state;
   if (reinstated) return 'reinstated';
   const dateOf = ({ start }: Span) => clockAt(start, zone).date;
-  const hasMoved = newDates ?? present?.some((block) => block.ordered && dateOf(block.ordered) !== dateOf(block));
+  const hasMoved =
+    (newDates && !fewerDates) || present?.some((block) => block.ordered && dateOf(block.ordered) !== dateOf(block));
   return hasMoved ? 'moved' : 'outdated';
 }
 

@@ -8,7 +8,7 @@ import type { Department, StoredStatus } from '../records/vocabulary';
 import type { Span } from '../time/property-time';
 import { awaitedDepartments, lastDispatched, type OrderState, orderState } from './orders';
 import { mayCarryOn } from './outdating';
-import { isAsOrdered, type Outline, presentStatus, scheduleBeside, standingOf } from './standing';
+import { hasFewerDates, isAsOrdered, type Outline, presentStatus, scheduleBeside, standingOf } from './standing';
 
 /** A device holds thousands, so a name and counts are there only if the function has its own. */
 export type BriefBlock = Span & { venueName: string; name?: string; pax?: number; counts?: HeadCounts };
@@ -39,6 +39,8 @@ export type OrderBrief = Span &
     reinstated?: true;
     /** Only if the event has moved to other dates. */
     newDates?: string[];
+    /** Only if those are all among the order's own. */
+    fewerDates?: true;
     eventName: string;
     pax: number;
     state: OrderState;
@@ -95,6 +97,7 @@ export function orderBrief(order: Order, file: EventFile): OrderBrief {
     ...(isOption(status) && { option: status }),
     ...(order.outdatedBy.includes('reinstated') && { reinstated: true }),
     ...(order.newDates.length > 0 && { newDates: order.newDates }),
+    ...(hasFewerDates(order) && { fewerDates: true }),
     eventName: snapshot.name,
     pax: snapshot.pax,
     state: orderState(order, acknowledgements),

@@ -5,9 +5,11 @@ import type { EventFile } from '../records/event-file';
 import { hasOrder } from '../records/permissions';
 import type { RecordSource } from '../records/record-source';
 import { sameValue, type Stored } from '../records/records';
-import type { ScheduleFields } from '../records/schedule-fields';
+import type { Schedule, ScheduleFields } from '../records/schedule-fields';
 import { type Department, DEPARTMENTS } from '../records/vocabulary';
 import { addDays } from '../time/property-time';
+import { lastDispatched } from './orders';
+import { workStands } from './standing';
 
 const DAYS_BACK = 31;
 
@@ -45,10 +47,16 @@ export function rescheduled(source: Pick<RecordSource, 'get'>, { event, blocks, 
   }));
   const { wasDefinite = false, until = '' } = held?.fields.audience ?? {};
   const lastDate = blocks.at(-1)?.localStart.slice(0, 10) ?? '';
+  const order = lastDispatched(orders);
   return nextSchedule(held, {
     eventId: event.id,
     schedule: { ...presentValues(source, 'Event', event), functions },
-    audience: { departments, wasDefinite: wasDefinite || isDefinite, until: lastDate > until ? lastDate : until },
+    audience: {
+      departments,
+      ...(isDefinite && order && workStands(order) && { orderStands: true }),
+      wasDefinite: wasDefinite || isDefinite,
+      until: lastDate > until ? lastDate : until,
+    },
   });
 }
 
@@ -63,6 +71,7 @@ export function scheduleFor(
   if (!audience || audience.until < cutAt || !(isRecipient || audience.wasDefinite)) return undefined;
   if (!schedule || !(isRecipient || schedule.status === 'definite')) return { eventId, schedule: null };
   const functions = schedule.functions.filter(({ localStart }) => localStart >= cutAt);
-  if (functions.length === schedule.functions.length) return { eventId, schedule };
-  return { eventId, schedule: functions.length > 0 || isRecipient ? { ...schedule, functions, cutAt } : null };
+  const told: Schedule = audience.orderStands && !isRecipient ? { ...schedule, orderedElsewhere: true } : schedule;
+  if (functions.length === schedule.functions.length) return { eventId, schedule: told };
+  return { eventId, schedule: functions.length > 0 || isRecipient ? { ...told, functions, cutAt } : null };
 }

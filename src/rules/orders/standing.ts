@@ -6,7 +6,7 @@ import type { FrozenBlock } from '../records/order-fields';
 import { type Order, sameValue } from '../records/records';
 import type { Schedule, ScheduledFunction } from '../records/schedule-fields';
 import { earlierFunctions } from './order-changes';
-import { hasNewCount } from './orders';
+import { datesOf, hasNewCount } from './orders';
 import { mayCarryOn } from './outdating';
 
 /** When, where and for how many. */
@@ -63,3 +63,10 @@ export function standingOf(order: Order, schedule: Schedule | undefined): Standi
 
 export const presentStatus = (order: Order, schedule: Schedule | undefined) =>
   (mayCarryOn(order) ? undefined : schedule?.status) ?? order.snapshot.status;
+
+/** Departments work on through a new count. */
+export const workStands = (order: Order): boolean => mayCarryOn(order) || hasNewCount(order);
+
+/** Whether the event has lost some of the order's dates, and gained none. */
+export const hasFewerDates = ({ newDates, snapshot }: Order): boolean =>
+  newDates.length > 0 && newDates.every((date) => datesOf(snapshot.blocks).includes(date));

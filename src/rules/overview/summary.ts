@@ -35,6 +35,8 @@ export interface EventSummary {
   event?: EventBrief;
   /** The orders that have been submitted, oldest revision first. */
   orders: OrderBrief[];
+  /** When its functions start, for a department that has its schedule and no order. */
+  unordered?: string[];
 }
 
 /** A phone number is also found when it is typed without its spaces and marks. */
@@ -46,6 +48,8 @@ function searchTextOf({ name, clientName, clientNote, reference }: Row<'Event'>,
 
 export function summarize(id: string, file: EventFile): EventSummary {
   const orders = file.orders.filter((order) => order.status !== 'draft').map((order) => orderBrief(order, file));
+  if (file.schedule && orders.length === 0)
+    return { id, orders, unordered: file.schedule.functions.map(({ start }) => start) };
   if (!file.event || file.blocks.length === 0) return { id, orders };
   const { name, clientName, reference, typeId, ownerId, pax, status, optionDate, reversion } = file.event;
   const { followUpDate, followUpNote } = file.event;
