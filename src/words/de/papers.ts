@@ -21,7 +21,7 @@ export const papers = translation('de', 'papers', {
   },
   quote: {
     preparedFor: 'Erstellt für',
-    dated: 'Datum',
+    dated: 'Angebot vom',
     guests: 'Gäste',
     guestCount_one: '{{count}}\u00a0Gast',
     guestCount_other: '{{count}}\u00a0Gäste',

@@ -19,7 +19,7 @@ export const papers = {
   },
   quote: {
     preparedFor: 'Prepared for',
-    dated: 'Date',
+    dated: 'Quoted on',
     guests: 'Guests',
     guestCount_one: '{{count}}\u00a0guest',
     guestCount_other: '{{count}}\u00a0guests',

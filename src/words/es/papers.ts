@@ -21,7 +21,7 @@ export const papers = translation('es', 'papers', {
   },
   quote: {
     preparedFor: 'Preparado para',
-    dated: 'Fecha',
+    dated: 'Emitido el',
     guests: 'Asistentes',
     guestCount_one: '{{count}}\u00a0asistente',
     guestCount_other: '{{count}}\u00a0asistentes',

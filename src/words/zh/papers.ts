@@ -21,7 +21,7 @@ export const papers = translation('zh', 'papers', {
   },
   quote: {
     preparedFor: '谨呈',
-    dated: '日期',
+    dated: '报价日期',
     guests: '宾客人数',
     guestCount_other: '{{count}} 位宾客',
     decideBy: '请于此日前确认',

@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../rules/records/limits';
 import { Refusal } from '../../../rules/records/refusal';
 import { message } from '../../../words/message';
+import { onWhite, pictureAt } from '../../orders/client/logo';
 
 const MOST_MEGABYTES = 5;
 /** In pixels: 300 to the inch, at the largest size that it prints. */
@@ -12,23 +13,15 @@ const ENCODINGS = [['image/png'], ['image/jpeg', 0.9], ['image/jpeg', 0.7], ['im
 async function pictureIn(file: File): Promise<HTMLImageElement> {
   const reader = new FileReader();
   await new Promise((onload, onerror) => Object.assign(reader, { onload, onerror }).readAsDataURL(file));
-  const picture = Object.assign(new Image(), { src: reader.result as string });
-  await picture.decode();
-  return picture;
+  return pictureAt(reader.result as string);
 }
 
-/** On white, as the paper is. Only an SVG gains by being enlarged. */
-function redrawn(picture: HTMLImageElement, mayGrow: boolean): HTMLCanvasElement {
-  const { naturalWidth, naturalHeight } = picture;
-  const scale = Math.min(BOX.width / naturalWidth, BOX.height / naturalHeight, mayGrow ? Infinity : 1);
-  const [width, height] = [Math.ceil(naturalWidth * scale), Math.ceil(naturalHeight * scale)];
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const pen = canvas.getContext('2d', { alpha: false }) as CanvasRenderingContext2D;
-  Object.assign(pen, { fillStyle: '#fff', imageSmoothingQuality: 'high' });
-  pen.fillRect(0, 0, width, height);
-  pen.drawImage(picture, 0, 0, width, height);
-  return canvas;
-}
+/** Only an SVG gains by being enlarged. */
+const redrawn = (picture: HTMLImageElement, mayGrow: boolean): HTMLCanvasElement =>
+  onWhite(
+    picture,
+    Math.min(BOX.width / picture.naturalWidth, BOX.height / picture.naturalHeight, mayGrow ? Infinity : 1),
+  );
 
 /** A picked file as the data URL that a letterhead stores. Redrawing it also leaves an SVG's scripts behind. */
 export async function smallLogo(file: File): Promise<string> {

@@ -1,12 +1,11 @@
 // Lays a quote or a final bill out on the hotel's letterhead.
 import type { jsPDF } from 'jspdf';
-import { Refusal } from '../../../rules/records/refusal';
-import { message } from '../../../words/message';
 import type { Speaker } from '../../../words/speaker';
 import { newPdf, pdfFile } from '../pdf-file';
 import { PdfText } from '../pdf-text';
 import type { SheetFact } from '../sheet';
 import type { ClientSheet, Letterhead } from './client-sheet';
+import { type Logo, printedLogo } from './logo';
 import { inPages } from './pages';
 import { PartStrips } from './part-strips';
 import { RULES, TYPE } from './stationery';
@@ -15,6 +14,8 @@ import { type Box, type Drawn, leading, spaced, Typesetter, unbroken } from './t
 const MARGIN = { side: 56, firstTop: 44, top: 84, bottom: 60 };
 const LOGO = { width: 190, height: 60 };
 const BETWEEN_SIGNERS = 36;
+/** The end of the terms stays together, so that the last page has something to sign under. */
+const LAST_LINES_OF_TERMS = 10;
 
 /** What ends the strips so far goes to the page of what is added next, which would look lost there alone. */
 function holdOnTo(strips: Drawn[]): void {
@@ -37,8 +38,8 @@ class ClientPdf {
     this.hotel = sheet.parts.find((part) => part.kind === 'title')?.hotel ?? '';
   }
 
-  draw(): void {
-    const strips = [...this.head(), ...this.body(), ...this.terms()];
+  draw(logo?: Logo): void {
+    const strips = [...this.head(logo), ...this.body(), ...this.terms()];
     holdOnTo(strips);
     strips.push(...this.signing());
     const bottom = this.pdf.internal.pageSize.getHeight() - MARGIN.bottom;
@@ -55,36 +56,28 @@ class ClientPdf {
     return this.speaker.list([this.sheet.number, this.sheet.revision], 'dots');
   }
 
-  private head(): Drawn[] {
+  private head(logo?: Logo): Drawn[] {
     const { set, letterhead, speaker } = this;
-    const centred = (text: string, style: Box['style']) => set.row({ text, style, align: 'centre' });
     const address = speaker.list(
       letterhead.address.split('\n').map((line) => line.trim()),
       'dots',
     );
     const middle = set.width / 2;
     return [
-      ...(letterhead.logo ? [this.logo(letterhead.logo)] : []),
-      ...spaced(6, centred(this.hotel, letterhead.logo ? TYPE.underLogo : TYPE.hotel)),
-      ...spaced(2, [...centred(address, TYPE.small), ...centred(letterhead.contactLine, TYPE.small)]),
+      ...(logo ? [this.logoStrip(logo)] : []),
+      ...spaced(6, set.centred(this.hotel, logo ? TYPE.underLogo : TYPE.hotel)),
+      ...spaced(2, [...set.centred(address, TYPE.small), ...set.centred(letterhead.contactLine, TYPE.small)]),
       set.rule(14, { ...RULES.gilt, from: middle - 24, to: middle + 24 }),
-      ...spaced(14, centred(this.sheet.caution, TYPE.caution)),
+      ...spaced(14, set.centred(this.sheet.caution, TYPE.caution)),
     ];
   }
 
-  private logo(picture: string): Drawn {
+  private logoStrip({ jpeg, naturalWidth, naturalHeight }: Logo): Drawn {
     const { pdf, set } = this;
-    let size;
-    try {
-      size = pdf.getImageProperties(picture);
-    } catch {
-      throw new Refusal('invalid', message('papers.logo.damaged'));
-    }
-    const { fileType } = size;
-    const scale = Math.min(LOGO.width / size.width, LOGO.height / size.height);
-    const [width, height] = [size.width * scale, size.height * scale];
-    const left = set.margin + (set.width - width) / 2;
-    const draw = (top: number) => void pdf.addImage(picture, fileType, left, top, width, height, 'logo', 'FAST');
+    const scale = Math.min(LOGO.width / naturalWidth, LOGO.height / naturalHeight);
+    const [width, height] = [naturalWidth * scale, naturalHeight * scale];
+    const x = set.margin + (set.width - width) / 2;
+    const draw = (y: number) => void pdf.addImage({ imageData: jpeg, x, y, width, height, alias: 'logo' });
     return { gap: 0, height, leads: true, draw };
   }
 
@@ -94,7 +87,7 @@ class ClientPdf {
     let within: string[] = [];
     parts.forEach((part, index) => {
       const next = parts[index + 1];
-      if (next?.kind === 'bill' || (!next && part.kind === 'text' && part.text.length < 200)) holdOnTo(strips);
+      if (next?.kind === 'bill' || (!next && part.kind === 'text')) holdOnTo(strips);
       const above = part.kind === 'heading' ? [] : part.kind === 'function' ? within.slice(0, 1) : within;
       strips.push(...this.parts.of(part, next, this.kind).map((strip) => ({ ...strip, within: above })));
       if (part.kind === 'heading') within = [part.text];
@@ -111,6 +104,7 @@ class ClientPdf {
       spaced(4, this.set.row({ text, style: TYPE.terms, from: this.parts.indent })),
     );
     if (lines.length === 0) return [];
+    lines.push(...unbroken(lines.splice(-LAST_LINES_OF_TERMS)));
     return [...this.parts.heading(heading), ...spaced(7, lines).map((line) => ({ ...line, within: [heading] }))];
   }
 
@@ -170,7 +164,7 @@ class ClientPdf {
 }
 
 export async function clientPdf(sheet: ClientSheet, letterhead: Letterhead, speaker: Speaker): Promise<File> {
-  const pdf = await newPdf(speaker);
-  new ClientPdf(pdf, sheet, letterhead, speaker).draw();
+  const [pdf, logo] = await Promise.all([newPdf(speaker), letterhead.logo ? printedLogo(letterhead.logo) : undefined]);
+  new ClientPdf(pdf, sheet, letterhead, speaker).draw(logo);
   return pdfFile(pdf, sheet.fileName);
 }

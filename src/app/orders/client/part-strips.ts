@@ -1,13 +1,14 @@
 // Each part of a client's sheet as strips. Hours stand in the margin, and all prices line up down the paper.
+import type { TextStyle } from '../pdf-text';
 import type { SheetFact, SheetFunction, SheetPart, SheetRow, SheetTable } from '../sheet';
 import { RULES, TYPE } from './stationery';
 import { type Drawn, leading, spaced, type Typesetter, unbroken } from './typesetter';
 
 const GUTTER = 14;
 const LEAST_HOURS = 78;
-const MOST_HOURS = 100;
 const MOST_UNBROKEN_ROWS = 4;
-const LONGEST_LARGE_NAME = 60;
+/** The space before "next day", which goes on a line of its own. */
+const AFTER_HOURS = /(?<=\d|[AP]M|m\.) (?![AP]M|[ap]\.|m\.)(?=\D+$)/;
 
 /** A priced row has a quantity, a name, a price and an amount. Any other has a name and an amount. */
 function readRow({ cells }: SheetRow, { columns }: SheetTable): { name: string; rate: string; amount: string } {
@@ -28,7 +29,7 @@ export class PartStrips {
     private readonly set: Typesetter,
     parts: readonly SheetPart[],
   ) {
-    const hours = parts.flatMap((part) => (part.kind === 'function' ? part.hours : []));
+    const hours = parts.flatMap((part) => (part.kind === 'function' ? part.hours.split(AFTER_HOURS) : []));
     const rows = parts.flatMap((part) => (part.kind === 'table' ? part.rows.map((row) => readRow(row, part)) : []));
     const widest = (cell: 'rate' | 'amount', style: 'quiet' | 'strong') =>
       GUTTER +
@@ -36,7 +37,7 @@ export class PartStrips {
         rows.map((row) => row[cell]),
         TYPE[style],
       );
-    this.indent = Math.min(Math.max(set.widest(hours, TYPE.body), LEAST_HOURS), MOST_HOURS) + GUTTER;
+    this.indent = Math.max(set.widest(hours, TYPE.body), LEAST_HOURS) + GUTTER;
     this.amountsFrom = set.width - widest('amount', 'strong');
     this.ratesFrom = this.amountsFrom - widest('rate', 'quiet');
   }
@@ -51,14 +52,8 @@ export class PartStrips {
       case 'heading':
         return this.heading(part.text);
       case 'text':
-        return spaced(
-          7,
-          this.set.row({
-            text: part.text,
-            style: part.tone ? TYPE.caution : TYPE.body,
-            ...(part.tone ? { align: 'centre' } : { from: this.indent }),
-          }),
-        );
+        if (part.tone) return spaced(9, this.set.centred(part.text, TYPE.caution));
+        return spaced(7, this.set.row({ text: part.text, style: TYPE.body, from: this.indent }));
       case 'function':
         return (next?.kind === 'table' ? leading : unbroken)(this.function(part));
       case 'table':
@@ -74,11 +69,11 @@ export class PartStrips {
 
   private title(kind: string, name: string, dates: string): Drawn[] {
     const { set } = this;
-    const style = name.length > LONGEST_LARGE_NAME ? TYPE.longName : TYPE.name;
+    const style = set.widest([name], TYPE.name) > set.width ? TYPE.longName : TYPE.name;
     return [
-      ...spaced(20, set.row({ text: kind, style: TYPE.kind, align: 'centre' })),
-      ...set.row({ text: name, style, align: 'centre' }),
-      ...spaced(1, set.row({ text: dates, style: TYPE.dates, align: 'centre' })),
+      ...spaced(20, set.centred(kind, TYPE.kind)),
+      ...spaced(2, set.centred(name, style)),
+      ...spaced(2, set.centred(dates, TYPE.dates)),
     ];
   }
 
@@ -106,11 +101,11 @@ export class PartStrips {
 
   private function({ hours, title, details, stamps }: SheetFunction): Drawn[] {
     const { set, indent: from } = this;
-    const [when, ...moreOfWhen] = set.text.wrap(hours, from - GUTTER, TYPE.body);
+    const [when, nextDay] = hours.split(AFTER_HOURS);
     const margin = (text = '') => ({ text, style: TYPE.body, to: from - GUTTER });
     return [
-      ...spaced(10, set.row(margin(when), { text: title, style: TYPE.title, from })),
-      ...set.row(margin(moreOfWhen.join(' ')), { text: details.join('\n'), style: TYPE.quiet, from }),
+      ...spaced(12, set.row(margin(when), { text: title, style: TYPE.title, from })),
+      ...set.row(margin(nextDay), { text: details.join('\n'), style: TYPE.quiet, from }),
       ...stamps.flatMap(({ text }) => set.row({ text, style: TYPE.caution, from })),
     ];
   }
@@ -134,9 +129,9 @@ export class PartStrips {
 
   private sums(lines: readonly SheetFact[], due: SheetFact): Drawn[] {
     const { set, indent: from } = this;
-    const charge = ({ label, value }: SheetFact, style: typeof TYPE.body | typeof TYPE.total) => {
+    const charge = ({ label, value }: SheetFact, style: TextStyle, labelStyle = style) => {
       const to = set.width - set.widest([value], style) - GUTTER;
-      return set.row({ text: label, style, from, to }, { text: value, style, from: to, align: 'right' });
+      return set.row({ text: label, style: labelStyle, from, to }, { text: value, style, from: to, align: 'right' });
     };
     const underline = { ...RULES.ink, from };
     return unbroken([
@@ -145,7 +140,7 @@ export class PartStrips {
         lines.flatMap((line) => spaced(3, charge(line, TYPE.body))),
       ),
       ...(lines.length > 0 ? [set.rule(6, underline)] : []),
-      ...spaced(4, charge(due, TYPE.total)),
+      ...spaced(4, charge(due, TYPE.total, TYPE.title)),
       set.rule(4, underline),
       set.rule(2, underline),
     ]);

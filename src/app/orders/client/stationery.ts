@@ -10,7 +10,7 @@ export const TYPE = {
   underLogo: { size: 11, serif: true, bold: true, colour: INK },
   kind: { size: 13, serif: true, bold: true, colour: GILT },
   name: { size: 27, serif: true, colour: INK },
-  longName: { size: 19, serif: true, colour: INK },
+  longName: { size: 21, serif: true, colour: INK },
   dates: { size: 12, serif: true, colour: MUTED },
   heading: { size: 13.5, serif: true, colour: GILT },
   title: { size: 12, serif: true, bold: true, colour: INK },

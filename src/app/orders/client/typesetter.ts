@@ -29,6 +29,7 @@ export interface Rule extends Across {
 const SLACK_BEFORE = { left: 0, centre: 0.5, right: 1 };
 /** A page break leaves at least this many of a paragraph's lines on each side. */
 const LEAST_LINES = 3;
+const BALANCING_STEP = 8;
 
 export const spaced = (gap: number, strips: Drawn[]): Drawn[] =>
   strips.map((strip, index) => (index === 0 ? { ...strip, gap } : strip));
@@ -75,6 +76,16 @@ export class Typesetter {
         }
       },
     }));
+  }
+
+  /** In lines of about the same length, so that no word is left over on the last. */
+  centred(text: string, style: TextStyle): Drawn[] {
+    const linesWithin = (inset: number) => this.text.wrap(text, this.width - 2 * inset, style).length;
+    const lines = linesWithin(0);
+    let inset = 0;
+    while (lines > 1 && linesWithin(inset + BALANCING_STEP) === lines && inset < this.width / 4)
+      inset += BALANCING_STEP;
+    return this.row({ text, style, from: inset, to: this.width - inset, align: 'centre' });
   }
 
   rule(gap: number, ...rules: Rule[]): Drawn {
