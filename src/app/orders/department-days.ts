@@ -24,6 +24,7 @@ import { functionOn, nightBefore, readsAsOrdered, runsInto, startingOn, whereAnd
 import { cautionFor, dutyOf, newDatesInWords, optionStamps } from './order-caution';
 import { linesOf, lineTitle, workColumns, workRow } from './schedule-parts';
 import {
+  boxPart,
   datesInWords,
   departmentName,
   grouped,
@@ -254,12 +255,26 @@ export function departmentDays(
     return withLines(event, head, lines);
   }
 
+  /** An outdated order's note may be the very thing that has changed. */
+  function dietaryBox(event: Ordered): SheetPart[] {
+    const { snapshot, cancelled } = event.order;
+    const title = [
+      message('terms.field.dietaryNote'),
+      snapshot.name,
+      isTotalled(event) ? '' : message('terms.orderState.outdated'),
+    ];
+    return department === 'kitchen' && !cancelled ? boxPart(speaker.list(title, 'dots'), snapshot.dietaryNote) : [];
+  }
+
   return (date) => {
     const functions = startingOn(date, entries);
+    const late = nightBefore(date, entries).filter((entry) => sinceLastNight(date, entry).length > 0);
+    const held = functions.filter(({ step }) => step !== 'left');
     return [
+      ...eventsOf([...late, ...held]).flatMap(dietaryBox),
       ...nightBefore(date, everyFunction).flatMap((entry) => sinceLastNight(date, entry)),
       ...startingOn(date, everyFunction).flatMap((entry) => onItsDay(date, entry)),
-      ...eventsOf(functions.filter(({ step }) => step !== 'left')).flatMap(wholeEvent),
+      ...eventsOf(held).flatMap(wholeEvent),
       ...section(t('orders.daySheet.totalsOn', { date }), totalsOf(functions, startingOn(date, unordered), speaker)),
     ];
   };

@@ -29,6 +29,7 @@ import {
   workRow,
 } from './schedule-parts';
 import {
+  boxPart,
   datesInWords,
   departmentList,
   departmentName,
@@ -200,6 +201,7 @@ export function orderSheet(order: Order, reader: Speaker, reading: Reading = {})
         dates: datesInWords(datesOf(snapshot.blocks), speaker),
       },
       ...textPart(whyOutdated(order, speaker), caution?.tone),
+      ...(!only || only === 'kitchen' ? boxPart(t('terms.field.dietaryNote'), snapshot.dietaryNote) : []),
       ...presentParts(order, reading.schedule, speaker, only),
       ...changes.first,
       ...(only

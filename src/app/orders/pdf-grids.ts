@@ -31,6 +31,7 @@ export interface Grid {
   /** It goes to the next page unless the start of the next grid fits under it. */
   leads?: boolean;
   unbroken?: boolean;
+  boxed?: boolean;
   /** However long a row is, it stays on one page if one can hold it. */
   wholeRows?: boolean;
 }
@@ -113,6 +114,10 @@ export function gridOf(part: SheetPart, next: SheetPart | undefined, measure: Me
     case 'heading':
       return { ...whole({ text: part.text, style: HEADING, rule: 1.2 }), gap: 12, leads: true };
     case 'text':
+      if (part.boxTitle) {
+        const head = [[{ text: part.boxTitle, style: { ...HEADING, size: 11 }, rule: 0 }]];
+        return { ...whole({ text: part.text, style: STRONG, rule: 0 }), head, gap: 8, wholeRows: true, boxed: true };
+      }
       return { ...whole({ text: part.text, style: part.tone ? STRONG : BODY }), wholeRows: true };
     case 'facts':
       return {

@@ -97,12 +97,14 @@ class SheetPdf {
   }
 
   /** AutoTable sizes rows and breaks pages; the lines are wrapped and drawn here, because it knows only built-in fonts. */
-  private draw({ widths, head, body, runsOn }: WrappedGrid): void {
+  private draw({ widths, head, body, runsOn, boxed }: WrappedGrid): void {
     let lines: string[] = [];
     autoTable(this.pdf, {
       theme: 'plain',
       startY: this.top,
       margin: MARGIN,
+      tableLineWidth: boxed ? 1.5 : 0,
+      tableLineColor: 0,
       rowPageBreak: runsOn ? 'auto' : 'avoid',
       styles: { overflow: 'visible', lineColor: 110 },
       columnStyles: Object.fromEntries(widths.map((cellWidth, column) => [column, { cellWidth }])),

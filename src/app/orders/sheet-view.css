@@ -64,6 +64,16 @@ article {
   margin-top: 0.5rem;
 }
 
+.box {
+  margin-top: 0.5rem;
+  padding: 0.5rem 0.75rem;
+  border: 2px solid var(--ink);
+}
+
+.box-title {
+  font: 600 1rem var(--serif);
+}
+
 .strong {
   font-weight: 700;
 }

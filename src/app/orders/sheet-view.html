@@ -19,7 +19,14 @@
             </div>
           }
           @case ('text') {
-            <p class="text as-typed" [class.message]="part.tone" [class]="part.tone ?? ''">{{ part.text }}</p>
+            @if (part.boxTitle) {
+              <div class="box" role="note" [attr.aria-label]="part.boxTitle">
+                <p class="box-title">{{ part.boxTitle }}</p>
+                <p class="note as-typed">{{ part.text }}</p>
+              </div>
+            } @else {
+              <p class="text as-typed" [class.message]="part.tone" [class]="part.tone ?? ''">{{ part.text }}</p>
+            }
           }
           @case ('facts') {
             <dl class="facts">

@@ -56,7 +56,8 @@ export interface SheetFunction {
 export type SheetPart =
   | { kind: 'title'; hotel: string; name: string; dates: string }
   | { kind: 'heading'; text: string }
-  | { kind: 'text'; text: string; tone?: Tone }
+  /** With a `boxTitle` it is framed, as what must not be missed. */
+  | { kind: 'text'; text: string; tone?: Tone; boxTitle?: string }
   | { kind: 'facts'; facts: SheetFact[] }
   | { kind: 'bill'; lines: SheetFact[]; due: SheetFact }
   | SheetFunction
@@ -79,6 +80,9 @@ export const section = (text: string, parts: SheetPart[]): SheetPart[] =>
   parts.length > 0 ? [{ kind: 'heading', text }, ...parts] : [];
 
 export const textPart = (text: string, tone?: Tone): SheetPart[] => (text ? [{ kind: 'text', text, tone }] : []);
+
+export const boxPart = (boxTitle: string, text: string): SheetPart[] =>
+  text ? [{ kind: 'text', text, boxTitle }] : [];
 
 export const factsPart = (facts: SheetFact[]): SheetPart => ({
   kind: 'facts',

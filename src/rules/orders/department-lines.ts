@@ -43,6 +43,7 @@ export function recipientsOf(snapshot: OrderSnapshot, revisions: readonly Order[
     ...departmentLines(snapshot).map((line) => line.department),
     ...revisions.flatMap((order) => order.departments),
   ]);
+  if (snapshot.dietaryNote) concerned.add('kitchen');
   const recipients = DEPARTMENTS.filter((department) => department !== 'none' && concerned.has(department));
   return recipients.length > 0 ? recipients : ['setup'];
 }

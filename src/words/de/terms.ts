@@ -82,6 +82,7 @@ export const terms = translation('de', 'terms', {
     amount: 'Betrag',
     bill: 'Endabrechnung',
     billedQuantity: 'Berechnete Menge',
+    dietaryNote: 'Ernährungshinweis',
     billingNote: 'Rechnungshinweis',
     block: 'Raumbuchung',
     blockId: 'Programmpunkt',

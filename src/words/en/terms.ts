@@ -80,6 +80,7 @@ export const terms = {
     amount: 'Amount',
     bill: 'Final bill',
     billedQuantity: 'Billed quantity',
+    dietaryNote: 'Dietary note',
     billingNote: 'Billing note',
     block: 'Venue block',
     blockId: 'Function',

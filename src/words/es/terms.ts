@@ -82,6 +82,7 @@ export const terms = translation('es', 'terms', {
     amount: 'Importe',
     bill: 'Cuenta final',
     billedQuantity: 'Cantidad cobrada',
+    dietaryNote: 'Nota dietética',
     billingNote: 'Nota de facturación',
     block: 'Reserva de salón',
     blockId: 'Función',

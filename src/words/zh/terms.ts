@@ -82,6 +82,7 @@ export const terms = translation('zh', 'terms', {
     amount: '金额',
     bill: '最终账单',
     billedQuantity: '计费数量',
+    dietaryNote: '饮食备注',
     billingNote: '结账说明',
     block: '场地预订',
     blockId: '场次',

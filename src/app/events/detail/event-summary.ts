@@ -84,6 +84,7 @@ export class EventSummary {
       },
       { label: message('terms.field.ownerId'), value: this.hotel.nameOf(event.ownerId) },
       { label: message('terms.field.reference'), value: event.reference },
+      { label: message('terms.field.dietaryNote'), value: event.dietaryNote },
       { label: message('events.detail.billing'), value: event.billingNote },
       { label: message('events.detail.internal'), value: event.internalNote },
     ]);
