@@ -72,6 +72,25 @@ test('a line that does not follow is edited in place, offline', async ({ hotel, 
   await expect.poll(quantities).toEqual([195, 35]);
 });
 
+test('a function with many lines is drawn as it is scrolled', async ({ hotel, phoneOf }) => {
+  const [event, client] = [await guaranteedGala(hotel), await hotel.as('sales')];
+  const cakes = Array.from({ length: 61 }, () => menuLine(event, hotel.cake, 1));
+  await client.save(...cakes);
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.follow('Counts');
+  const fields = sales.field('Cake');
+  await expect(fields.first()).toBeVisible();
+  expect(await fields.count()).toBeLessThan(40);
+  await expect(async () => {
+    await fields.last().evaluate((field) => field.scrollIntoView());
+    expect(await fields.count()).toBe(61);
+  }).toPass();
+  await fields.last().fill('3');
+  await sales.submit({});
+  await expect.poll(() => client.read(cakes[60])).toMatchObject({ quantity: 3 });
+});
+
 test('Move and reinstating offer to clear the guarantees', async ({ hotel, phoneOf }) => {
   const [event, client] = [await guaranteedGala(hotel), await hotel.as('sales')];
   const sales = await phoneOf('sales');

@@ -12,7 +12,7 @@
         <div class="heading">
           <h2>{{ words.t('bill.close.served') }}</h2>
         </div>
-        <app-closing-counts [draft]="draft" (drawn)="countsAreDrawn.set(true)" />
+        <app-closing-counts [draft]="draft" [mayGrow]="hasEntered()" (drawn)="countsAreDrawn.set(true)" />
       </div>
     }
     <div class="heading">

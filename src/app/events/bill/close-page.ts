@@ -79,6 +79,8 @@ export class ClosePage extends FormScreen {
   protected readonly estimated = computed(() => !this.isOff() && this.draft.file().menu.some(lacksConsumption));
   protected readonly bill = computed(() => finalBillOf(this.hotel.view().records, this.property(), this.draft.file()));
 
+  /** Ionic takes some frames to show a screen, and every input that is made meanwhile holds that up. */
+  protected readonly hasEntered = signal(false);
   /** It lies below the counts, so it waits until they have first been drawn. */
   protected readonly countsAreDrawn = signal(false);
   protected readonly preview = computed(
@@ -86,6 +88,10 @@ export class ClosePage extends FormScreen {
       (this.isOff() || this.countsAreDrawn()) &&
       billSheet(this.bill(), { payments: this.held().payments }, this.words.speaker()),
   );
+
+  ionViewDidEnter(): void {
+    this.hasEntered.set(true);
+  }
 
   protected fields(): AnyField[] {
     return [...(this.isOff() ? [] : this.draft.countFields()), ...this.draft.adjustments.fields()];

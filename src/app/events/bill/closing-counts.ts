@@ -25,7 +25,7 @@ import { type ClosingRow, closingRows } from './closing-rows';
 const FIRST_ROWS = 6;
 const ROWS_PER_FRAME = 12;
 
-/** Each function's actual count, and the quantities that need a look. A screenful is drawn at once. */
+/** Each function's actual count, and the quantities that need a look. A screenful is drawn at once, and the rest once `mayGrow`. */
 @Component({
   selector: 'app-closing-counts',
   imports: [IonButton, FieldInput],
@@ -79,6 +79,7 @@ const ROWS_PER_FRAME = 12;
 })
 export class ClosingCounts {
   readonly draft = input.required<ClosingDraft>();
+  readonly mayGrow = input.required<boolean>();
   readonly drawn = output();
 
   protected readonly words = inject(Language);
@@ -104,7 +105,7 @@ export class ClosingCounts {
     afterRenderEffect(() => {
       const limit = this.limit();
       if (limit >= this.rows().length) this.drawn.emit();
-      else afterPaint(() => this.limit.update((rows) => Math.max(rows, limit + ROWS_PER_FRAME)));
+      else if (this.mayGrow()) afterPaint(() => this.limit.update((rows) => Math.max(rows, limit + ROWS_PER_FRAME)));
     });
   }
 

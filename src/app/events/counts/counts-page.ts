@@ -24,6 +24,9 @@ import { PagedList } from '../../ui/paged-list';
 import { orderRequest } from '../order-request';
 import { CountsDraft } from './counts-draft';
 
+/** The list is drawn a few rows at a time, so a function with more lines than this goes on in further rows. */
+const LINES_PER_ROW = 4;
+
 /** Every function's expected, guaranteed and set counts, and the way from them to the order's next revision. */
 @Component({
   selector: 'app-counts-page',
@@ -35,6 +38,10 @@ import { CountsDraft } from './counts-draft';
       gap: 0.5rem;
       padding-block: 0.625rem 0.875rem;
       border-bottom: 1px solid var(--hairline);
+    }
+    .function.goes-on {
+      padding-bottom: 0;
+      border-bottom: 0;
     }
     .cluster .grow {
       display: grid;
@@ -75,7 +82,7 @@ export class CountsPage extends FormScreen {
     const { event } = file;
     const due = guaranteeDueIn(file, this.hotel.property(), this.hotel.today());
     const awaiting = due ? awaitingGuarantee(file) : [];
-    return this.draft.groups().map(({ counts, block, following, loose }) => {
+    return this.draft.groups().flatMap(({ counts, block, following, loose }) => {
       const name = block ? this.nameOf(block) : words.t('terms.wholeEvent');
       const day = block ? words.date(block.localStart, 'full') : name;
       const about = block
@@ -84,24 +91,31 @@ export class CountsPage extends FormScreen {
       const lines = following.map((line) =>
         message('counts.line', { quantity: line.quantity, item: lineName(records, line) }),
       );
-      return {
+      const label = block ? words.list([name, day, words.hours(block)], 'commas') : name;
+      const head = {
         counts,
         name,
-        day,
         about,
-        label: block ? words.list([name, day, words.hours(block)], 'commas') : name,
         due: block && awaiting.includes(block) ? due : undefined,
         warnings:
           block && event
             ? [...overCapacity(records, block, headCount(block, event)), ...setTooLow(records, block, event)]
             : [],
         following: lines.length > 0 ? message('counts.following', { lines }) : '',
-        loose: loose.map(({ line, quantity }) => ({
-          id: line.id,
-          label: formatted('dots', [lineName(records, line), line.time ? formatted('time', line.time) : '']),
-          quantity,
-        })),
       };
+      const fields = loose.map(({ line, quantity }) => ({
+        id: line.id,
+        label: formatted('dots', [lineName(records, line), line.time ? formatted('time', line.time) : '']),
+        quantity,
+      }));
+      const length = Math.max(1, Math.ceil(fields.length / LINES_PER_ROW));
+      return Array.from({ length }, (_, index) => ({
+        day,
+        label,
+        head: index === 0 ? head : undefined,
+        loose: fields.slice(index * LINES_PER_ROW, (index + 1) * LINES_PER_ROW),
+        goesOn: index < length - 1,
+      }));
     });
   });
   protected readonly dayOf = ({ day }: { day: string }): string => day;
