@@ -32,12 +32,12 @@ test('a venue’s parts, capacities, rental and turnaround are behind a disclosu
   await expect.poll(async () => (await entryNamed(hotel, 'Venue', 'Suite')).capacities).toEqual({});
 
   await admin.page.goto('/admin/menu-items/new');
-  await admin.press(admin.text('Category and description'));
+  await admin.press(admin.text('Category, description and consumption'));
   await admin.submit(
-    { Name: 'Wine', 'Unit price': '30', Category: 'Beverage', Description: 'Red\nWhite' },
+    { Name: 'Wine', 'Unit price': '30', Category: 'Beverage', Description: 'Red\nWhite', 'On consumption': true },
     'Menu items',
   );
   await expect
     .poll(() => entryNamed(hotel, 'MenuItem', 'Wine'))
-    .toMatchObject({ category: 'beverage', description: 'Red\nWhite' });
+    .toMatchObject({ category: 'beverage', description: 'Red\nWhite', onConsumption: true });
 });

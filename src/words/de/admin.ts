@@ -51,7 +51,7 @@ export const admin = translation('de', 'admin', {
     noParts: 'Ein teilbarer Raum besteht aus mindestens zwei anderen. Legen Sie diese zuerst an.',
   },
   item: {
-    further: 'Kategorie und Beschreibung',
+    further: 'Kategorie, Beschreibung und Verbrauch',
     priceHint: 'Veranstaltungen behalten den Preis, den sie erhalten haben.',
     perPersonHint: 'Die Menge folgt der Personenzahl.',
     categoryHint: 'Sie bestimmt, welcher Servicezuschlag und welche Steuer gelten.',

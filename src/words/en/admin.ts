@@ -49,7 +49,7 @@ export const admin = {
     noParts: 'A divisible room is made of two or more other venues. Add those first.',
   },
   item: {
-    further: 'Category and description',
+    further: 'Category, description and consumption',
     priceHint: 'Events keep the price that they were given.',
     perPersonHint: 'Its quantity follows the head count.',
     categoryHint: 'It decides which service charge and tax apply.',

@@ -51,7 +51,7 @@ export const admin = translation('es', 'admin', {
     noParts: 'Un salón divisible se compone de dos o más salones. Añádalos primero.',
   },
   item: {
-    further: 'Categoría y descripción',
+    further: 'Categoría, descripción y consumo',
     priceHint: 'Los eventos conservan el precio que se les dio.',
     perPersonHint: 'Su cantidad sigue el número de asistentes.',
     categoryHint: 'Determina qué cargo por servicio e impuesto se aplican.',

@@ -50,7 +50,7 @@ export const admin = translation('zh', 'admin', {
     noParts: '可分隔的场地由两个或以上的其他场地组成，请先添加这些场地。',
   },
   item: {
-    further: '类别和描述',
+    further: '类别、描述和按实际消费',
     priceHint: '已有活动保留原来的价格。',
     perPersonHint: '数量随人数变化。',
     categoryHint: '决定适用的服务费和税率。',
