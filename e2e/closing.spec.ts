@@ -45,6 +45,7 @@ test('a captain closes a wedding offline, and an approver reopens it', async ({ 
   await captain.follow('Set a minimum spend');
   await captain.submit({ 'Minimum on food and beverage': '11000' });
   await captain.sees('EUR 600.00 is missing');
+  await captain.sees('As ordered. The final bill may differ.');
   await captain.synced();
   await captain.goOffline();
 
@@ -85,6 +86,8 @@ test('a captain closes a wedding offline, and an approver reopens it', async ({ 
     expect(pages.join(' ').replace(/\s+/g, ' ')).toContain(text);
   await captain.back('Event');
   await captain.sees(/^Billed$/);
+  await captain.sees(/^as ordered$/);
+  await captain.doesNotSee('The final bill may differ.');
   await expect(captain.link('Edit menu')).toBeHidden();
   await expect(captain.button('Generate event order')).toBeHidden();
 
@@ -131,6 +134,24 @@ test('a bill that went stale offline is refused, and what was typed is kept', as
   await captain.sees('1 change was not saved.');
   expect(await bills(hotel)).toEqual([]);
   expect(await sales.read(room)).toMatchObject({ actual: 100 });
+});
+
+test('a long closing is drawn to its end, and paying what was ordered does not settle it', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const [event, room] = booking(hotel.ballroom, `${LAST_WEEK} 18:00-23:00`);
+  const cakes = Array.from({ length: 30 }, () => menuLine(event, hotel.cake, 1));
+  for (const cake of cakes) cake.fields.billedQuantity = 2;
+  const paid = create('Payment', { eventId: event.id, amount: '2250.00', receivedDate: LAST_WEEK });
+  await (await hotel.as('sales')).save(event, room, ...cakes, paid);
+  const captain = await phoneOf('coordinator');
+  await captain.openEvent('Spring gala');
+  await captain.sees('The final bill may differ.');
+  await captain.doesNotSee('Paid in full');
+  await captain.tap('Close event');
+  await expect(captain.field('Billed')).toHaveCount(30);
+  await expect(captain.page.locator('app-close-page article')).toContainText(/Balance\s*EUR\s2,250.00/);
 });
 
 test('the main button is the next step, and an order is always one tap away', async ({ hotel, phoneOf }) => {

@@ -1,6 +1,8 @@
+import { isClosed } from '../booking/event-status';
 import { receivedOf } from '../booking/payments';
 import { toHundredths } from '../money/money';
-import type { BookedFile } from '../records/event-file';
+import { type BookedFile, currentBill } from '../records/event-file';
+import { billedQuantity, isOnConsumption } from './billed-quantity';
 import { chargesOf } from './payable';
 
 export interface Account {
@@ -9,6 +11,16 @@ export interface Account {
   /** Negative if the client has paid too much. */
   balance: bigint;
 }
+
+/** Whether the event already holds something that its bill will count, and its payable as ordered does not. */
+export const billMayDiffer = (file: BookedFile): boolean =>
+  !currentBill(file) &&
+  !isClosed(file.event.status) &&
+  (file.adjustments.length > 0 ||
+    file.event.minimumSpend !== null ||
+    [...file.menu, ...file.requirements].some(
+      (line) => isOnConsumption(line) || billedQuantity(line, file) !== line.quantity,
+    ));
 
 export function accountOf(file: BookedFile, currency: string): Account {
   const payable = toHundredths(chargesOf(file, currency).payable);

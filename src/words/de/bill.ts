@@ -25,6 +25,8 @@ export const bill = translation('de', 'bill', {
   stillTaken: 'Diese Veranstaltung ist abgerechnet. Hier lassen sich nur Zuständigkeit und interne Notiz ändern.',
   orderStops: 'Die Veranstaltung ist abgerechnet, daher geht dieses Function Sheet nicht weiter.',
   detail: {
+    asOrdered: 'wie bestellt',
+    mayDiffer: 'Wie bestellt. Die Endabrechnung kann abweichen.',
     asBilled: 'wie abgerechnet',
     open: 'Endabrechnung öffnen',
     actuals: 'Ist-Zahlen und Korrekturen',

@@ -21,6 +21,8 @@ export const bill = {
   stillTaken: 'This event is billed. Only its owner and internal note can be changed here.',
   orderStops: 'The event is billed, so this order goes no further.',
   detail: {
+    asOrdered: 'as ordered',
+    mayDiffer: 'As ordered. The final bill may differ.',
     asBilled: 'as billed',
     open: 'Open final bill',
     actuals: 'Actuals and adjustments',

@@ -23,6 +23,8 @@ export const bill = translation('es', 'bill', {
   stillTaken: 'Este evento está liquidado. Aquí solo se pueden cambiar el responsable y la nota interna.',
   orderStops: 'El evento está liquidado, así que esta orden no sigue adelante.',
   detail: {
+    asOrdered: 'según lo pedido',
+    mayDiffer: 'Según lo pedido. La cuenta final puede variar.',
     asBilled: 'según la cuenta final',
     open: 'Abrir cuenta final',
     actuals: 'Cifras reales y ajustes',

@@ -23,6 +23,8 @@ export const bill = translation('zh', 'bill', {
   stillTaken: '此活动已结账，在此只能更改负责人和内部备注。',
   orderStops: '活动已结账，此宴会通知单不再继续处理。',
   detail: {
+    asOrdered: '按预订',
+    mayDiffer: '按预订计算，最终账单可能不同。',
     asBilled: '按最终账单',
     open: '打开最终账单',
     actuals: '实际数量与调整',

@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import { accountOf } from '../../../rules/billing/account';
 import { paymentState } from '../../../rules/booking/payment-words';
 import { duePayments } from '../../../rules/booking/payments';
 import { currentBill, type EventFile } from '../../../rules/records/event-file';
@@ -23,8 +22,8 @@ import { AccountView } from '../payments/account-view';
         {{ words.t(file().payments.length > 0 ? 'payments.action.open' : 'payments.action.add') }}
       </ion-button>
     </div>
-    @if (account(); as account) {
-      <app-account [account]="account" [status]="event().status" />
+    @if (inUse(); as file) {
+      <app-account [file]="file" />
     }
     @if (nextDue(); as due) {
       <a class="row" [routerLink]="link">
@@ -44,9 +43,9 @@ export class EventPayments {
 
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
-  protected readonly account = computed(() => {
+  protected readonly inUse = computed(() => {
     const file = { ...this.file(), event: this.event() };
-    return file.payments.length > 0 || currentBill(file) ? accountOf(file, this.hotel.currency()) : undefined;
+    return file.payments.length > 0 || currentBill(file) ? file : undefined;
   });
   protected readonly nextDue = computed(() => {
     const [due] = duePayments(this.file());

@@ -25,13 +25,17 @@ const ROWS_PER_FRAME = 40;
         @case ('section') {
           <div class="heading">
             <h3>{{ words.say(row.text) }}</h3>
-            <span class="cluster">
-              @for (edit of isBilled() ? [] : row.edits; track edit.path) {
-                <ion-button fill="clear" [routerLink]="['/event', event().id, edit.path]">
-                  {{ words.say(edit.label) }}
-                </ion-button>
-              }
-            </span>
+            @if (isBilled()) {
+              <span class="muted">{{ words.t('bill.detail.asOrdered') }}</span>
+            } @else {
+              <span class="cluster">
+                @for (edit of row.edits; track edit.path) {
+                  <ion-button fill="clear" [routerLink]="['/event', event().id, edit.path]">
+                    {{ words.say(edit.label) }}
+                  </ion-button>
+                }
+              </span>
+            }
           </div>
         }
         @case ('day') {

@@ -7,7 +7,7 @@
         <div class="heading">
           <h2>{{ event.name }}</h2>
         </div>
-        <app-account [account]="event.account" [status]="event.status" />
+        <app-account [file]="event.file" />
       </div>
       @if (event.excess) {
         <p class="message caution" role="status">{{ words.t('payments.overScheduled', { amount: event.excess }) }}</p>

@@ -44,14 +44,14 @@ export class PaymentsPage {
   protected readonly shown = computed(() => {
     const file = this.routed.file();
     if (!file?.event) return undefined;
-    const account = accountOf({ ...file, event: file.event }, this.hotel.currency());
+    const booked = { ...file, event: file.event };
+    const account = accountOf(booked, this.hotel.currency());
     const isOff = isClosed(file.event.status);
     const overdue = duePayments(file).filter(({ dueDate }) => dueDate < this.hotel.today().date);
     const stillDue = stillDueOf(file.payments);
     return {
       name: file.event.name,
-      account,
-      status: file.event.status,
+      file: booked,
       excess: !isOff && stillDue > 0n && stillDue > account.balance ? formatAmount(stillDue - account.balance) : '',
       rows: inDateOrder(file.payments).map((payment) => ({
         ...payment,
