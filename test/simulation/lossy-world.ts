@@ -159,14 +159,18 @@ export class LossyWorld extends World {
       );
     }
     const server = byId(this.records());
-    // Two losses in a row can each take a version of one record, of which the later replaced the earlier.
-    const allHeld = this.losses.flatMap(({ held }) => [...held.values()]);
-    const replaced = new Set(allHeld.flatMap(({ record }) => this.forerunners.get(textOf(record))));
+    // Two losses in a row can each take a version of one record. Only what the later one changed need not come back.
+    const allHeld = this.losses.flatMap(({ held }) => [...held.values()].map(({ record }) => record));
+    const isReplaced = (record, key) =>
+      allHeld.some(
+        (later) =>
+          this.forerunners.get(textOf(later)).includes(textOf(record)) &&
+          !valuesIn(later).some((value) => value.key === key),
+      );
     for (const { held, onServer } of this.losses) {
       for (const { record, by } of held.values()) {
-        if (replaced.has(textOf(record))) continue;
         for (const { id, field, key } of valuesIn(record)) {
-          if (field === 'deleted' && !server[id]) continue;
+          if (isReplaced(record, key) || (field === 'deleted' && !server[id])) continue;
           const isListed = [...by].some((userId) =>
             listed.get(userId).some(({ kept, values }) => kept.id === id && field in values),
           );
