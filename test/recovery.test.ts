@@ -5,6 +5,7 @@ import { todayAt } from '../src/rules/time/property-time';
 import { ENGLISH } from '../src/words/speaker';
 import { block, booking, create, gala, menuLine, orderFor, PASSWORD, patch, when, ZONE } from './support/changes';
 import { Mishap, stateOf } from './support/mishap';
+import { ranksIn } from './support/ranked-hotel';
 import { scratchFolder } from './support/server';
 
 const folder = scratchFolder();
@@ -299,6 +300,66 @@ test('payments and adjustments come back by their declarations alone, and a bill
   expect(await client.all('FinalBill')).toEqual([]);
   const left = admin.list[0].differences.map(({ fate, label }) => `${fate}: ${ENGLISH.say(label)}`);
   expect(left.sort()).toEqual(['afresh: Final bill', 'retyped: Payment']);
+});
+
+describe('an event that was billed in the backup and reopened since', () => {
+  async function reopened() {
+    const { mishap, hotel, admin } = await begin();
+    const [past, room] = booking(hotel.salon, '2027-01-02 18:00-22:00', { name: 'Past', rentalPrice: '900.00' });
+    const bill = create('FinalBill', { eventId: past.id });
+    await admin.save(past, past, room, bill);
+    const backup = await mishap.copy();
+    const reopen = async () => (await mishap.client('admin')).save(patch(bill, { reopened: true }));
+    await reopen();
+    return { mishap, hotel, past, backup, reopen, sales: await mishap.device('sales') };
+  }
+
+  test('says so, and takes its changes from sales once it has been reopened again', async () => {
+    const { mishap, hotel, past, backup, reopen, sales } = await reopened();
+    const cake = menuLine(past, hotel.cake, 2);
+    await sales.save(past, cake);
+    await mishap.goBackTo(backup);
+
+    await sales.comeBack();
+    await sales.recovery.sendAll();
+    const [{ problem, differences }] = sales.list;
+    expect(ENGLISH.say(problem)).toContain('is billed');
+    expect(ENGLISH.say(differences.find(({ fate }) => fate === 'afresh').onDevice)).toBe('Revision 1 reopened');
+    await reopen();
+    await sales.sync();
+    expect(sales.list[0].problem).toBeUndefined();
+    await sales.recovery.sendAll();
+    expect([(await read(mishap, cake)).quantity, sales.list]).toEqual([2, []]);
+  });
+
+  test('holds up nothing else on the device of someone who may not reopen it', async () => {
+    const { mishap, hotel, backup, reopen, sales } = await reopened();
+    const party = booking(hotel.salon, EVENING, { name: 'Party' });
+    await sales.save(party[0], ...party);
+    await mishap.goBackTo(backup);
+    await reopen();
+
+    await sales.comeBack();
+    expect(sales.outline).toEqual({ Party: 'send' });
+  });
+});
+
+test('options come back in the order in which they had the room, whatever their names and ages', async () => {
+  const { mishap, hotel, admin } = await begin();
+  const hold = (name, time) => booking(hotel.salon, time, { name, status: 'hold' });
+  const [moved, room] = hold('Anna', NEXT_EVENING);
+  await admin.save(moved, moved, room);
+  const backup = await mishap.copy();
+  for (const name of ['Zoe', 'Max']) await admin.save(CATALOGUE, ...hold(name, EVENING));
+  await admin.save(moved, patch(room, when(EVENING)));
+  await admin.save(CATALOGUE, ...hold('Bea', EVENING));
+  const ranks = { 'Spring gala': '0', Zoe: '1', Max: '2', Anna: '3', Bea: '4' };
+  expect(ranksIn(await admin.tab.view())).toEqual(ranks);
+  await mishap.goBackTo(backup);
+
+  await admin.comeBack();
+  await admin.recovery.sendAll();
+  expect(ranksIn(await admin.tab.view())).toEqual(ranks);
 });
 
 test('a signed-out device keeps only what is newer; a leaver’s and the kitchen’s keep nothing', async () => {

@@ -84,7 +84,8 @@ function takeBack(database: Database, actor: Actor, save: RecoveredSave, now: Da
     const held = store.get(record.id);
     const entity = held?.entity ?? record.entity;
     if (!isWritable(entity)) throw new Refusal('malformed', message('rules.server.badPart', { part: 'offered' }));
-    authorize(actor, entity, { entity, id: '', version: record.seen, fields: {} });
+    // Speaking for a record changes nothing, so it takes only the right to make one: sales may name a reopened bill.
+    authorize(actor, entity, { entity, id: '', version: 0, fields: {} });
     const isSuperseded = recovery.givenBack(record.id, save.lineage).some(({ version }) => version > record.version);
     if ((held?.version ?? 0) !== record.seen || (isSuperseded && sent.has(record.id)))
       throw new Refusal('outdated', message('recovery.changedMeanwhile'));

@@ -1,5 +1,6 @@
 // Works out, with the server, what it lacks of each thing that the device has kept.
-import { eventFile } from '../../rules/records/event-file';
+import { locksHeldBy, Ranking } from '../../rules/booking/ranks';
+import { currentBill, eventFile } from '../../rules/records/event-file';
 import { groupBy } from '../../rules/records/group-by';
 import { findRow, nameOf, Overlay, type RecordSource } from '../../rules/records/record-source';
 import type { Actor, Entity } from '../../rules/records/records';
@@ -21,6 +22,9 @@ export interface Compared {
   entity: Entity;
   name: string;
   isOnServer: boolean;
+  isBilled: boolean;
+  /** Those that had one of its rooms before it, when the server was lost. */
+  aheadIds: string[];
   /** Whether this user's role allows it to be sent. */
   maySend: boolean;
   findings: Finding[];
@@ -50,6 +54,15 @@ async function sameEventsOf(database: LocalDatabase, source: RecordSource, all: 
   const summaries = lacking.length > 0 ? await database.summaries.toArray() : [];
   const matches = matcherOf(summaries.flatMap(({ event }) => event ?? []));
   return new Map(lacking.map(({ key, event }) => [key, matches(event)]));
+}
+
+/** Says who was ahead of an event, by the records as they were kept. */
+function aheadAsKept(source: RecordSource, ofLoss: Kept[]): (eventId: string) => string[] {
+  const asKept = new Overlay(source);
+  for (const record of ofLoss.flatMap(({ records }) => records)) asKept.put(record);
+  const ranking = new Ranking(asKept);
+  return (eventId) =>
+    locksHeldBy(asKept, eventId).flatMap((lock) => ranking.aheadOf(lock).map(({ holder }) => holder.id));
 }
 
 function described(source: RecordSource, kept: Kept, findings: Finding[]) {
@@ -87,6 +100,7 @@ export async function compareKept(database: LocalDatabase, api: Api, me: Actor):
     const versionHere = (id: string) => source.get(id)?.version ?? 0;
     if (sharedUpTo !== null && [...own].some((id) => pasts[id]?.version !== versionHere(id))) return undefined;
 
+    const aheadOf = aheadAsKept(source, ofLoss);
     for (const kept of ofLoss as Kept[]) {
       const setting = { ...comparison, source, userId: me.id, sameEvents: sameEvents.get(kept.key) ?? [] };
       const findings = findingsOf(kept, setting);
@@ -96,6 +110,8 @@ export async function compareKept(database: LocalDatabase, api: Api, me: Actor):
         findings,
         ...described(source, kept, findings),
         isOnServer: !!source.get(kept.subjectId),
+        isBilled: !!currentBill(eventFile(source.ofEvent(kept.subjectId))),
+        aheadIds: aheadOf(kept.subjectId),
         maySend: kept.records.every(({ entity }) => mayWrite(me.role, entity)),
         offered: kept.records.map(({ entity, id, version }) => ({ entity, id, version, seen: versionHere(id) })),
         isGivenBack: newer.every(({ id, version }) => (pasts[id]?.givenBack ?? 0) >= version),

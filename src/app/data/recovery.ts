@@ -29,6 +29,18 @@ export interface Recoverable extends Pick<Compared, 'entity' | 'name' | 'isOnSer
 
 const byLoss = (items: Compared[]) => [...groupBy(items, ({ kept }) => tipOf(kept.lineage)).values()];
 
+/** An option joins its queue at the back, so those that were ahead of it have to be sent before it. */
+function aheadFirst(items: Compared[]): Compared[] {
+  const bySubject = groupBy(items, ({ kept }) => kept.subjectId);
+  const met = new Set<Compared>();
+  function withThoseAhead(item: Compared): Compared[] {
+    if (met.has(item)) return [];
+    met.add(item);
+    return [...item.aheadIds.flatMap((id) => bySubject.get(id) ?? []).flatMap(withThoseAhead), item];
+  }
+  return items.flatMap(withThoseAhead);
+}
+
 /**
  * Gives back to the server what it has lost. Nothing is queued: what is kept is compared afresh before each round of
  * saves, and let go only once the server has it. So it can be cut short at any point, in any number of tabs.
@@ -135,7 +147,7 @@ export class Recovery {
       };
       const alone = (items: Compared[]) => items.map((item) => [item]);
       // A room may be held by an event whose own move is still to come, so nothing gives way while others get through.
-      isMoving = await offerEach(alone(chosen));
+      isMoving = await offerEach(alone(aheadFirst(chosen)));
       const clashing = chosen.filter(
         ({ kept, entity }) => entity === 'Event' && this.refusals.get(kept.key)?.code === 'venue_booked',
       );
@@ -185,9 +197,10 @@ export class Recovery {
     );
   }
 
-  private problemOf({ kept, lacking, findings }: Compared): Words | undefined {
+  private problemOf({ kept, lacking, findings, isBilled }: Compared): Words | undefined {
     const isSendable = findings.some(({ fate }) => fate === 'send' || fate === 'retyped');
     const refusal = isSendable ? this.refusals.get(kept.key) : undefined;
+    if (refusal?.code === 'closed' && !isBilled) return undefined;
     if (refusal?.code !== 'missing') return refusal?.problem;
     return lacking.length > 0 ? message('recovery.needs', { names: lacking }) : undefined;
   }

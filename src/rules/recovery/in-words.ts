@@ -27,7 +27,7 @@ export function findingInWords(source: RecordSource, { kept, present, values, fa
     const onDevice =
       kept.entity === 'EventOrder'
         ? formatted('dots', [orderTitle(kept.fields), message(`terms.orderState.${kept.fields.status}`)])
-        : message('recovery.revision', { revision });
+        : message(valuesOf(kept)['reopened'] ? 'bill.history.reopened' : 'recovery.revision', { revision });
     return [{ label: { key: `terms.entity.${entity}` }, onServer: '', onDevice, fate }];
   }
   if (isPart(entity)) {
