@@ -172,6 +172,7 @@ test('signing out warns of unsent work and keeps it; a second tab follows along'
   await otherTab.tab('More');
   await otherTab.tap('Sign out');
   await otherTab.sees('1 change has not reached the server');
+  await otherTab.sees('which needs a connection');
   await otherTab.answer('Sign out');
   await phone.isOn('Banquet');
   await phone.goOnline();

@@ -18,11 +18,12 @@ export const recovery = translation('de', 'recovery', {
   onDevice: 'Dieses Gerät: {{value}}',
   revision: 'Version {{revision}}',
   fate: {
-    retyped: 'Das wurde offenbar schon neu eingegeben. „Alle senden“ lässt es deshalb aus.',
+    retyped: 'Folgendes wurde offenbar schon neu eingegeben. „Alle senden“ lässt es deshalb aus:',
     changed:
-      'Das wurde seither auf dem Server geändert und wird nicht gesendet. Ändern Sie es dort, falls dieses Gerät recht hat.',
-    awaitsUser: 'Das lässt sich senden, sobald ein Admin diese Person mit derselben E-Mail-Adresse neu angelegt hat.',
-    afresh: 'Das lässt sich nicht senden. Erstellen Sie es in der Veranstaltung neu.',
+      'Folgendes wurde seither auf dem Server geändert und wird nicht gesendet. Ändern Sie es dort, falls dieses Gerät recht hat:',
+    awaitsUser:
+      'Folgendes lässt sich senden, sobald ein Admin diese Person mit derselben E-Mail-Adresse neu angelegt hat:',
+    afresh: 'Function Sheets und Endabrechnungen lassen sich nicht senden. Wiederholen Sie dies in der Veranstaltung:',
   },
   addUser: 'Kein Gerät speichert Passwörter. Ein Admin muss diese Person mit derselben E-Mail-Adresse neu anlegen.',
   needsAdmin: 'Nur ein Admin kann das vom eigenen Gerät senden oder neu eingeben.',

@@ -114,7 +114,7 @@ export const shell = translation('de', 'shell', {
     noWayBack:
       'Ohne Verbindung können Sie sich nicht wieder anmelden. Der Server erfährt es bei der nächsten Verbindung.',
     unsentStays:
-      'Nicht gesendete Arbeit bleibt auf diesem Gerät, bis Sie sich hier wieder anmelden. Vorher sieht sie niemand.',
+      'Nicht gesendete Arbeit bleibt auf diesem Gerät, bis Sie sich hier wieder anmelden, wofür Sie eine Verbindung brauchen. Vorher sieht sie niemand.',
     stay: 'Angemeldet bleiben',
   },
   backups: {

@@ -16,10 +16,11 @@ export const recovery = {
   onDevice: 'This device: {{value}}',
   revision: 'Revision {{revision}}',
   fate: {
-    retyped: 'This looks as if it has been typed again since, so “Send all” leaves it out.',
-    changed: 'This has been changed on the server since, and is not sent. Edit it there if this device is right.',
-    awaitsUser: 'This can be sent once an admin has added that user again, with the same email.',
-    afresh: 'This cannot be sent. Make it afresh from the event.',
+    retyped: 'The following looks as if it has been typed again since, so “Send all” leaves it out:',
+    changed:
+      'The following has been changed on the server since, and is not sent. Edit it there if this device is right:',
+    awaitsUser: 'The following can be sent once an admin has added that user again, with the same email:',
+    afresh: 'Orders and bills cannot be sent. Do this again from the event:',
   },
   addUser: 'No device keeps a password. An admin has to add this user again, with the same email.',
   needsAdmin: 'Only an admin can send this, from their own device, or enter it again.',

@@ -104,7 +104,8 @@ export const shell = {
     unsent_other: '{{count}} changes have not reached the server',
     offline: 'Sign out while offline?',
     noWayBack: 'You cannot sign in again without a connection. The server is told at the next one.',
-    unsentStays: 'Unsent work stays on this device until you sign in here again. Nobody else will see it before then.',
+    unsentStays:
+      'Unsent work stays on this device until you sign in here again, which needs a connection. Nobody else will see it before then.',
     stay: 'Stay signed in',
   },
   backups: {

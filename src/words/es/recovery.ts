@@ -20,11 +20,12 @@ export const recovery = translation('es', 'recovery', {
   onDevice: 'Este dispositivo: {{value}}',
   revision: 'Revisión {{revision}}',
   fate: {
-    retyped: 'Parece que esto se ha vuelto a introducir, por lo que «Enviar todo» lo omite.',
+    retyped: 'Parece que lo siguiente se ha vuelto a introducir, por lo que «Enviar todo» lo omite:',
     changed:
-      'Esto ha cambiado después en el servidor y no se envía. Edítelo allí si lo correcto es lo de este dispositivo.',
-    awaitsUser: 'Podrá enviarse cuando un administrador vuelva a añadir a ese usuario con el mismo correo.',
-    afresh: 'Esto no se puede enviar. Genérelo de nuevo desde el evento.',
+      'Lo siguiente ha cambiado después en el servidor y no se envía. Edítelo allí si lo correcto es lo de este dispositivo:',
+    awaitsUser:
+      'Lo siguiente podrá enviarse cuando un administrador vuelva a añadir a ese usuario con el mismo correo:',
+    afresh: 'Las órdenes de servicio y las cuentas no se pueden enviar. Repita esto desde el evento:',
   },
   addUser:
     'Ningún dispositivo guarda contraseñas. Un administrador debe volver a añadir a este usuario con el mismo correo.',

@@ -109,7 +109,7 @@ export const shell = translation('es', 'shell', {
     offline: '¿Cerrar la sesión sin conexión?',
     noWayBack: 'Sin conexión no podrá volver a iniciar sesión. Se avisará al servidor en cuanto la haya.',
     unsentStays:
-      'El trabajo sin enviar queda en este dispositivo hasta que vuelva a iniciar sesión aquí. Nadie más lo verá antes.',
+      'El trabajo sin enviar queda en este dispositivo hasta que vuelva a iniciar sesión aquí, para lo que necesita conexión. Nadie más lo verá antes.',
     stay: 'Mantener la sesión',
   },
   backups: {

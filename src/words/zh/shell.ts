@@ -96,7 +96,7 @@ export const shell = translation('zh', 'shell', {
     unsent_other: '有 {{count}} 项更改尚未送达服务器',
     offline: '要在离线时退出登录吗？',
     noWayBack: '没有网络将无法重新登录。下次联网时会通知服务器。',
-    unsentStays: '未发送的工作会保留在此设备上，直到您再次在此登录。此前其他人看不到。',
+    unsentStays: '未发送的工作会保留在此设备上，直到您再次在此登录（需要联网）。此前其他人看不到。',
     stay: '保持登录',
   },
   backups: {
