@@ -16,6 +16,7 @@ import { DEPARTMENT_CHOICES } from '../ui/department-choices';
 import { amountField, countField, exactField, type Field, flagField, listField, textField } from '../ui/field';
 import { type Choice, choicesOf, type FieldKind } from '../ui/field-input';
 import { aboutMenuItem, aboutRequirementItem } from '../ui/item-words';
+import { PackageComponents } from './package-components';
 import { type Parts, partsField } from './parts-input';
 import { SetupCapacities } from './setup-capacities';
 
@@ -28,7 +29,12 @@ interface PlainInput {
   autocomplete?: 'new-password';
 }
 
-export type EntryInput = (PlainInput | ({ kind: 'parts' } & Parts) | { kind: 'capacities'; field: SetupCapacities }) & {
+export type EntryInput = (
+  | PlainInput
+  | ({ kind: 'parts' } & Parts)
+  | { kind: 'capacities'; field: SetupCapacities }
+  | { kind: 'components'; field: PackageComponents }
+) & {
   /** A hidden input is neither checked nor sent. */
   hidden?: () => boolean;
   /** Goes behind the disclosure. */
@@ -135,43 +141,55 @@ const menuItems: Catalogue<'MenuItem'> = {
   entity: 'MenuItem',
   rows: (hotel) => hotel.menuItems(),
   about: aboutMenuItem,
-  inputs: (held, entry) => ({
-    name: nameInput(entry.hotel.menuItems, held, entry),
-    kind: {
-      field: textField(INPUTS.MenuItem.kind, () => held()?.kind ?? 'package'),
-      kind: 'segments',
-      choices: choicesOf(MENU_KINDS, (kind) => message(`terms.menuKind.${kind}`)),
-    },
-    unitPrice: {
-      field: amountField(INPUTS.MenuItem.unitPrice, entry.hotel.speaker(), () => held()?.unitPrice),
-      kind: 'amount',
-      hint: message('admin.item.priceHint'),
-    },
-    perPerson: {
-      field: flagField(() => held()?.perPerson ?? true),
-      kind: 'flag',
-      hint: message('admin.item.perPersonHint'),
-    },
-    category: {
-      field: textField(INPUTS.MenuItem.category, () => held()?.category ?? 'food'),
-      kind: 'segments',
-      choices: choicesOf(MENU_CATEGORIES, (category) => message(`terms.category.${category}`)),
-      hint: message('admin.item.categoryHint'),
-      further: true,
-    },
-    description: {
-      field: textField(INPUTS.MenuItem.description, () => held()?.description),
-      kind: 'note',
-      hint: message('admin.item.descriptionHint'),
-      further: true,
-    },
-    onConsumption: {
-      field: flagField(() => held()?.onConsumption ?? false),
-      kind: 'flag',
-      hint: message('bill.onConsumptionHint'),
-      further: true,
-    },
-  }),
+  inputs(held, entry) {
+    const kind = textField(INPUTS.MenuItem.kind, () => held()?.kind ?? 'package');
+    const unitPrice = amountField(INPUTS.MenuItem.unitPrice, entry.hotel.speaker(), () => held()?.unitPrice);
+    const components = new PackageComponents(() => held()?.components, unitPrice.value, entry.hotel.speaker());
+    const hasComponents = () => components.rows().length > 0;
+    return {
+      name: nameInput(entry.hotel.menuItems, held, entry),
+      kind: {
+        field: kind,
+        kind: 'segments',
+        choices: choicesOf(MENU_KINDS, (value) => message(`terms.menuKind.${value}`)),
+      },
+      unitPrice: {
+        field: unitPrice,
+        kind: 'amount',
+        hint: message('admin.item.priceHint'),
+      },
+      perPerson: {
+        field: flagField(() => held()?.perPerson ?? true),
+        kind: 'flag',
+        hint: message('admin.item.perPersonHint'),
+      },
+      components: {
+        field: components,
+        kind: 'components',
+        hidden: () => kind.value() !== 'package' && !hasComponents() && !components.changed(),
+      },
+      category: {
+        field: textField(INPUTS.MenuItem.category, () => held()?.category ?? 'food'),
+        kind: 'segments',
+        choices: choicesOf(MENU_CATEGORIES, (category) => message(`terms.category.${category}`)),
+        hint: message('admin.item.categoryHint'),
+        hidden: hasComponents,
+        further: true,
+      },
+      description: {
+        field: textField(INPUTS.MenuItem.description, () => held()?.description),
+        kind: 'note',
+        hint: message('admin.item.descriptionHint'),
+        further: true,
+      },
+      onConsumption: {
+        field: flagField(() => held()?.onConsumption ?? false),
+        kind: 'flag',
+        hint: message('bill.onConsumptionHint'),
+        further: true,
+      },
+    };
+  },
   further: {
     label: message('admin.item.further'),
     // Where rates are set, a drink that is left as food is taxed wrongly.

@@ -3,16 +3,19 @@ import { fieldLabel } from '../../words/field-label';
 import { Language } from '../data/language';
 import { FieldInput } from '../ui/field-input';
 import type { EntryInput } from './catalogues';
+import { ComponentsInput } from './components-input';
 import { PartsInput } from './parts-input';
 
 @Component({
   selector: 'app-entry-field',
-  imports: [FieldInput, PartsInput],
+  imports: [FieldInput, PartsInput, ComponentsInput],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let shown = input();
     @if (shown.kind === 'parts') {
       <app-parts-input [field]="shown.field" [venueId]="shown.venueId" />
+    } @else if (shown.kind === 'components') {
+      <app-components-input [field]="shown.field" />
     } @else if (shown.kind === 'capacities') {
       <div class="capacities">
         @for (setup of shown.field.setups(); track setup.field) {

@@ -1,3 +1,4 @@
+import type { Component } from '../../rules/records/components';
 import type { Row } from '../../rules/records/records';
 import { formatted, type Message, message } from '../../words/message';
 
@@ -7,6 +8,12 @@ export const aboutMenuItem = ({ kind, unitPrice: price, perPerson, category }: R
     category === 'beverage' ? message('terms.category.beverage') : '',
     message(perPerson ? 'shell.item.perPerson' : 'shell.item.each', { price }),
   ]);
+
+export const componentsInBrief = (components: readonly Component[]): Message =>
+  formatted(
+    'dots',
+    components.map(({ name, time }) => (time ? message('forms.package.at', { time, name }) : name)),
+  );
 
 export const aboutRequirementItem = ({ department, unitPrice }: Row<'RequirementItem'>): Message =>
   formatted('dots', [message(`terms.department.${department}`), formatted('amount', unitPrice)]);

@@ -8,6 +8,7 @@ import { Language } from '../../data/language';
 import { afterPaint } from '../../ui/after-paint';
 import { FieldInput } from '../../ui/field-input';
 import type { Batch } from './batch';
+import { MENU_CATEGORY_CHOICES } from './line-draft';
 import { placeKeeper } from './place-keeper';
 
 /** Asks which of an event's functions an item is for. */
@@ -18,10 +19,21 @@ import { placeKeeper } from './place-keeper';
   host: { class: 'stack', role: 'group', '[attr.aria-label]': "words.t('forms.line.which')" },
   template: `
     @let fields = batch().pattern.fields;
+    @let timed = !batch().pattern.hasComponents();
     <div #shared class="pair" (input)="keepInPlace(shared)">
-      @if (fields.customName && fields.department) {
+      @if (fields.customName) {
         <app-field class="whole" [label]="words.t('terms.field.customName')" [field]="fields.customName" />
         <app-field kind="amount" [label]="words.t('terms.field.unitPrice')" [field]="fields.unitPrice" />
+      }
+      @if (fields.category && fields.perPerson) {
+        <app-field
+          kind="select"
+          [label]="words.t('terms.field.category')"
+          [field]="fields.category"
+          [choices]="categories"
+        />
+        <app-field class="whole" kind="flag" [label]="words.t('terms.field.perPerson')" [field]="fields.perPerson" />
+      } @else if (fields.customName && fields.department) {
         <app-field
           kind="select"
           [label]="words.t('terms.field.department')"
@@ -29,13 +41,15 @@ import { placeKeeper } from './place-keeper';
           [choices]="batch().pattern.departments()"
         />
       }
-      <app-field
-        class="whole"
-        kind="time"
-        [label]="words.t('terms.field.time')"
-        [field]="fields.time"
-        [hint]="words.t('forms.line.nextTime')"
-      />
+      @if (timed) {
+        <app-field
+          class="whole"
+          kind="time"
+          [label]="words.t('terms.field.time')"
+          [field]="fields.time"
+          [hint]="words.t('forms.line.nextTime')"
+        />
+      }
     </div>
     <div>
       <h3>{{ words.t('forms.line.which') }}</h3>
@@ -65,7 +79,7 @@ import { placeKeeper } from './place-keeper';
             }
           </span>
         </label>
-        @if (batch().timeFor(option.blockId); as time) {
+        @if (timed && batch().timeFor(option.blockId); as time) {
           <app-field
             class="own"
             kind="time"
@@ -114,6 +128,7 @@ export class BatchPanel {
 
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
+  protected readonly categories = MENU_CATEGORY_CHOICES;
   protected readonly keepInPlace = placeKeeper();
 
   protected readonly options = computed(() => {

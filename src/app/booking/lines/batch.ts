@@ -3,7 +3,7 @@ import { type AnyField, type Field, optionalField } from '../../ui/field';
 import type { DraftList } from '../draft-list';
 import type { LineDraft } from './line-draft';
 
-const SHARED = ['customName', 'unitPrice', 'department'] as const;
+const SHARED = ['customName', 'unitPrice', 'department', 'category'] as const;
 
 /** One item on its way to several functions. A tick adds its line at once, so Save never misses one. */
 export class Batch {
@@ -24,6 +24,9 @@ export class Batch {
         for (const line of this.added.keys()) line.fields[name]?.control.setValue(typed);
       });
     }
+    this.pattern.fields.perPerson?.control.valueChanges.subscribe((typed) => {
+      for (const line of this.added.keys()) line.fields.perPerson?.control.setValue(typed);
+    });
     this.pattern.fields.time.control.valueChanges.subscribe((typed) => {
       for (const line of this.added.keys()) if (line.fields.time.typed() === '') this.untimed.add(line);
       for (const line of this.untimed) line.fields.time.control.setValue(typed);
@@ -49,6 +52,7 @@ export class Batch {
     const line = this.newLine(blockId);
     for (const name of [...SHARED, 'time'] as const)
       line.fields[name]?.control.setValue(this.pattern.fields[name]?.typed() ?? '');
+    line.fields.perPerson?.control.setValue(!!this.pattern.fields.perPerson?.typed());
     // The line's own input may be on screen too, and two inputs cannot share a control.
     const time = optionalField(INPUTS.EventMenuLine.time, line.fields.time.typed);
     time.control.valueChanges.subscribe((typed) => {

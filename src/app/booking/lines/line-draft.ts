@@ -1,6 +1,7 @@
 import { computed, type Signal } from '@angular/core';
 import { blockOf, headCount } from '../../../rules/booking/functions';
-import { lineAmount } from '../../../rules/money/money';
+import { MENU_CATEGORIES } from '../../../rules/money/categories';
+import { lineAmount, toHundredths } from '../../../rules/money/money';
 import { changeTo } from '../../../rules/records/changes';
 import type { EventFile } from '../../../rules/records/event-file';
 import { against, INPUTS } from '../../../rules/records/inputs';
@@ -23,10 +24,11 @@ import { type Choice, choicesOf } from '../../ui/field-input';
 import { newTarget } from '../../ui/new-target';
 import type { Draft } from '../draft-list';
 import { trialSave } from '../trial-save';
+import { ComponentTimes } from './component-times';
 
 /** What a line is of, and at what price. */
 export type LineItem =
-  | Pick<Row<'EventMenuLine'>, 'menuItemId' | 'unitPrice'>
+  | Pick<Row<'EventMenuLine'>, 'menuItemId' | 'customName' | 'unitPrice'>
   | (Pick<Row<'EventRequirement'>, 'requirementItemId' | 'customName' | 'unitPrice'> & { department: Department | '' });
 
 type Line = LineItem & Pick<Row<'EventMenuLine'>, 'id' | 'version' | 'blockId' | 'time' | 'note'>;
@@ -38,6 +40,8 @@ const departmentField = (given: Given<string>) =>
   new Field<Department>(given, (typed) =>
     typed ? against(RULES.department, typed) : { problem: message('forms.line.needsDepartment') },
   );
+
+export const MENU_CATEGORY_CHOICES = choicesOf(MENU_CATEGORIES, (category) => message(`terms.category.${category}`));
 
 const UNCHOSEN: Choice = { value: '', label: message('forms.line.chooseDepartment') };
 const DEPARTMENT_ANSWERS = choicesOf(DEPARTMENTS, (department) =>
@@ -73,8 +77,17 @@ export class LineDraft implements Draft {
     this.fields.department?.value() ? DEPARTMENT_ANSWERS : [UNCHOSEN, ...DEPARTMENT_ANSWERS],
   );
   readonly removedMeanwhile = computed((): boolean => !!this.stored()?.deleted);
-  /** Food and beverage are priced apart only by an event's rates. */
-  readonly categoryMatters = computed((): boolean => !!this.file().event?.rates);
+  readonly hasComponents = computed((): boolean => !!this.fields.components?.rows().length);
+  /** Food and beverage are priced apart only by an event's rates, and a package's components have their own. */
+  readonly categoryMatters = computed((): boolean => !!this.file().event?.rates && !this.hasComponents());
+  /** The line's function, if both it and the package charge for the room. */
+  readonly rentedTwice = computed((): Row<'VenueBlock'> | undefined => {
+    const block = this.block();
+    const hasRental = this.fields.components?.rows().some(({ component }) => component.category === 'rental');
+    return hasRental && block && toHundredths(block.rentalPrice) > 0n ? block : undefined;
+  });
+  /** Not among `fields`, because it changes the function and not the line. */
+  readonly clearsRental = flagField(false);
 
   constructor(
     private readonly line: Line,
@@ -87,18 +100,22 @@ export class LineDraft implements Draft {
     this.name = hotel.nameOf(this.itemId) || message('forms.line.custom');
     const given = () => ({ ...line, ...this.stored() });
     const blockId = optionalField(RULES.blockId, () => given().blockId);
-    const quantity = countField(RULES.quantity, () => this.quantityIn(blockId.value() ?? null));
+    const perPerson =
+      'menuItemId' in line && this.itemId === null ? flagField(() => this.stored()?.perPerson ?? false) : undefined;
+    const quantity = countField(RULES.quantity, () => this.quantityIn(blockId.value() ?? null, perPerson?.typed()));
     quantity.entryStands = true;
+    const dish = () => this.stored() ?? menuItemOf(line, hotel);
     this.fields = {
-      ...('customName' in line &&
-        line.customName !== null && { customName: textField(RULES.customName, () => given().customName ?? '') }),
+      ...(line.customName !== null && { customName: textField(RULES.customName, () => given().customName ?? '') }),
       quantity,
       unitPrice: amountField(RULES.unitPrice, hotel.speaker(), () => given().unitPrice),
       ...('department' in line && { department: departmentField(() => this.stored()?.department ?? line.department) }),
       ...('menuItemId' in line && {
-        category: textField(INPUTS.MenuItem.category, () => (this.stored() ?? menuItemOf(line, hotel))?.category),
-        onConsumption: flagField(() => (this.stored() ?? menuItemOf(line, hotel))?.onConsumption ?? false),
+        category: textField(INPUTS.MenuItem.category, () => dish()?.category ?? 'food'),
+        onConsumption: flagField(() => dish()?.onConsumption ?? false),
+        components: new ComponentTimes(() => dish()?.components ?? []),
       }),
+      ...(perPerson && { perPerson }),
       blockId,
       time: optionalField(RULES.time, () => given().time),
       note: textField(RULES.note, () => given().note),
@@ -126,11 +143,11 @@ export class LineDraft implements Draft {
   }
 
   /** Unless one is typed. A new line starts at its head count or at 1, and the rules decide for one that moves. */
-  private quantityIn(blockId: string | null): number | undefined {
+  private quantityIn(blockId: string | null, perPerson = isPerPerson(this.line, this.hotel)): number | undefined {
     const stored = this.stored();
-    if (!stored) {
+    if (!stored || (this.itemId === null && perPerson && !stored.perPerson)) {
       const { event, blocks } = this.file();
-      return event && isPerPerson(this.line, this.hotel) ? headCount(blockOf({ blockId }, blocks), event) : 1;
+      return event && perPerson ? headCount(blockOf({ blockId }, blocks), event) : 1;
     }
     if (blockId === stored.blockId || !('menuItemId' in this.line)) return stored.quantity;
     const written = trialSave(this.hotel, changeTo('EventMenuLine', this, { blockId })) ?? [];

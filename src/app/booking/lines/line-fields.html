@@ -3,6 +3,9 @@
   <span class="grow">
     <strong>{{ words.say(title()) }}</strong>
     <span class="muted">{{ words.say(priced()) }}</span>
+    @if (line().hasComponents()) {
+      <span class="muted">{{ words.say(components()) }}</span>
+    }
     @if (several() && inBrief()) {
       <span class="as-typed">{{ inBrief() }}</span>
     } @else if (!several() && description()) {
@@ -14,6 +17,18 @@
 @if (line().removedMeanwhile()) {
   <p class="message caution" role="status">{{ words.t('forms.line.removedMeanwhile') }}</p>
 }
+<ng-template #rental>
+  @if (line().rentedTwice(); as block) {
+    <app-field
+      class="whole"
+      kind="flag"
+      [label]="words.t('forms.package.clearRental', { amount: block.rentalPrice })"
+      [field]="line().clearsRental"
+      [hint]="words.t('forms.package.includesRental')"
+    />
+  }
+</ng-template>
+<ng-container [ngTemplateOutlet]="line().version === 0 ? rental : null" />
 <ng-template #terms>
   @if (fields.customName) {
     <app-field class="whole name" [label]="words.t('terms.field.customName')" [field]="fields.customName" />
@@ -26,6 +41,17 @@
       [field]="fields.department"
       [choices]="line().departments()"
     />
+  }
+  @if (fields.category && (fields.perPerson || line().categoryMatters())) {
+    <app-field
+      kind="select"
+      [label]="words.t('terms.field.category')"
+      [field]="fields.category"
+      [choices]="categories"
+    />
+  }
+  @if (fields.perPerson) {
+    <app-field class="whole" kind="flag" [label]="words.t('terms.field.perPerson')" [field]="fields.perPerson" />
   }
 </ng-template>
 <ng-template #note>
@@ -44,12 +70,7 @@
   </div>
 }
 <div class="cluster">
-  <app-disclosure
-    #more
-    [label]="words.t(several() ? 'forms.line.details' : spelledOut() ? 'forms.requirements.more' : 'forms.menu.more')"
-    [fields]="tucked()"
-    [filled]="filled()"
-  />
+  <app-disclosure #more [label]="words.t(moreLabel())" [fields]="tucked()" [filled]="filled()" />
   <ion-button fill="clear" (click)="removed.emit()">{{ words.t('terms.button.remove') }}</ion-button>
 </div>
 @if (more.open()) {
@@ -65,15 +86,13 @@
       />
     }
     <ng-container [ngTemplateOutlet]="spelledOut() ? null : terms" />
-    <app-field kind="time" [label]="words.t('terms.field.time')" [field]="fields.time" [hint]="timeHint()" />
-    @if (fields.category && line().categoryMatters()) {
-      <app-field
-        kind="select"
-        [label]="words.t('terms.field.category')"
-        [field]="fields.category"
-        [choices]="categories"
-      />
+    @if (hasOwnTime()) {
+      <app-field kind="time" [label]="words.t('terms.field.time')" [field]="fields.time" [hint]="timeHint()" />
     }
+    @for (row of fields.components?.rows(); track $index) {
+      <app-field kind="time" [label]="words.t('forms.block.timeOf', { item: row.component.name })" [field]="row.time" />
+    }
+    <ng-container [ngTemplateOutlet]="line().version > 0 ? rental : null" />
     <ng-container [ngTemplateOutlet]="spelledOut() ? null : note" />
     @if (fields.onConsumption) {
       <app-field

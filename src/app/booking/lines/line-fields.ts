@@ -3,18 +3,18 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, output } f
 import { IonButton } from '@ionic/angular/ion-button';
 import { lineTime } from '../../../rules/booking/functions';
 import { timedOutside } from '../../../rules/booking/slips';
-import { MENU_CATEGORIES } from '../../../rules/money/categories';
 import { formatAmount } from '../../../rules/money/money';
 import { findRow } from '../../../rules/records/record-source';
 import { clockOf } from '../../../rules/time/property-time';
 import { message } from '../../../words/message';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
-import { type Choice, choicesOf, FieldInput } from '../../ui/field-input';
+import { type Choice, FieldInput } from '../../ui/field-input';
+import { componentsInBrief } from '../../ui/item-words';
 import { Disclosure } from '../disclosure';
-import type { LineDraft } from './line-draft';
+import { type LineDraft, MENU_CATEGORY_CHOICES } from './line-draft';
 
-/** One line's inputs. A requirement of a plain booking shows its price, department and note; the rest open on demand. */
+/** One line's inputs. In a plain booking, a requirement or a custom item shows its terms and note; the rest open on demand. */
 @Component({
   selector: 'app-line-fields',
   imports: [IonButton, FieldInput, Disclosure, NgTemplateOutlet],
@@ -32,7 +32,7 @@ export class LineFields {
 
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
-  protected readonly categories = choicesOf(MENU_CATEGORIES, (category) => message(`terms.category.${category}`));
+  protected readonly categories = MENU_CATEGORY_CHOICES;
 
   protected readonly title = computed(() => this.line().fields.customName?.value() ?? this.line().name);
   protected readonly description = computed(
@@ -43,7 +43,17 @@ export class LineFields {
     return price ? message('forms.line.priced', { price, amount: formatAmount(this.line().amount()) }) : '';
   });
 
-  protected readonly spelledOut = computed(() => !!this.line().fields.department && !this.several());
+  protected readonly spelledOut = computed(() => {
+    const { department, customName } = this.line().fields;
+    return !!(department ?? customName) && !this.several();
+  });
+  protected readonly moreLabel = computed(() => {
+    if (this.line().hasComponents()) return 'forms.package.times';
+    if (this.several()) return 'forms.line.details';
+    if (!this.spelledOut()) return 'forms.menu.more';
+    return this.line().fields.department ? 'forms.requirements.more' : 'forms.line.details';
+  });
+  protected readonly components = computed(() => componentsInBrief(this.line().fields.components?.value() ?? []));
   protected readonly tucked = computed(() => {
     const { quantity: _quantity, ...others } = this.line().fields;
     return this.spelledOut() ? [others.time, others.blockId] : Object.values(others);
@@ -62,9 +72,16 @@ export class LineFields {
     );
   });
 
-  protected readonly warnings = computed(() =>
-    timedOutside(this.title(), this.line().fields.time.value(), this.line().block()),
-  );
+  protected readonly warnings = computed(() => {
+    const { time, components } = this.line().fields;
+    const timed = [{ name: this.title(), time: time.value() }, ...(components?.value() ?? [])];
+    return timed.flatMap(({ name, time }) => timedOutside(name, time, this.line().block()));
+  });
+  /** A line's own time serves only the components that have none. */
+  protected readonly hasOwnTime = computed(() => {
+    const { time } = this.line().fields;
+    return !this.line().hasComponents() || time.typed() !== '' || time.entered();
+  });
   protected readonly timeHint = computed(() => {
     const [time, block] = [this.line().fields.time.value(), this.line().block()];
     if (!time || !block) return '';

@@ -17,8 +17,8 @@ interface LineKind {
   heading: Words;
   subtotal: Words;
   offers(hotel: Hotel): Offer[];
-  /** What an item that is in no catalogue starts as, if there can be one. */
-  custom?: LineItem;
+  /** What an item that is in no catalogue starts as. */
+  custom: LineItem;
 }
 
 /** All that differs between the menu screen and the requirements screen, by the last part of its address. */
@@ -32,8 +32,15 @@ export const LINE_KINDS: Record<'menu' | 'requirements', LineKind> = {
         .sort((a, b) => Number(b.kind === 'package') - Number(a.kind === 'package'))
         .map((entry) => {
           const { id, name, description, unitPrice } = entry;
-          return { id, name, description, about: aboutMenuItem(entry), item: { menuItemId: id, unitPrice } };
+          return {
+            id,
+            name,
+            description,
+            about: aboutMenuItem(entry),
+            item: { menuItemId: id, customName: null, unitPrice },
+          };
         }),
+    custom: { menuItemId: null, customName: '', unitPrice: '0.00' },
   },
   requirements: {
     entity: 'EventRequirement',

@@ -25,13 +25,11 @@
       <p class="muted">{{ words.t(part === 'menu' ? 'forms.menu.empty' : 'forms.requirements.empty') }}</p>
     }
   </div>
-  @if (kind.custom; as custom) {
-    <ion-button id="add-custom" fill="outline" (click)="add(custom, null)">
-      {{ words.t('forms.line.addCustom') }}
-    </ion-button>
-    @if (batch()?.pattern?.itemId === null) {
-      <ng-container [ngTemplateOutlet]="question" />
-    }
+  <ion-button id="add-custom" fill="outline" (click)="add(kind.custom, null)">
+    {{ words.t('forms.line.addCustom') }}
+  </ion-button>
+  @if (batch()?.pattern?.itemId === null) {
+    <ng-container [ngTemplateOutlet]="question" />
   }
   <app-catalogue-picker
     [offers]="offers()"

@@ -3,7 +3,8 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { sum } from '../../../rules/money/money';
-import type { Row } from '../../../rules/records/records';
+import { changeTo } from '../../../rules/records/changes';
+import type { Change, Row } from '../../../rules/records/records';
 import { message } from '../../../words/message';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
@@ -87,7 +88,7 @@ export class LinesPage extends FormScreen {
 
   constructor() {
     super();
-    lapseRefusals(this.attempt, this.hotel, () => this.lines.changes(this.event.id));
+    lapseRefusals(this.attempt, this.hotel, () => this.changes());
   }
 
   private choiceOf(block: Row<'VenueBlock'>): Choice {
@@ -129,14 +130,25 @@ export class LinesPage extends FormScreen {
     const others = this.file()[this.part === 'menu' ? 'requirements' : 'menu'];
     const problem = limitPassed({
       lines: others.length + this.lines.drafts().length + 1,
-      changes: this.lines.changes(this.event.id).length + 1,
+      changes: this.changes().length + 1,
     });
     if (problem) void this.dialogs.tell(message('forms.notAdded'), problem);
     return !problem;
   }
 
+  private changes(): Change[] {
+    const cleared = new Set(
+      this.lines.drafts().flatMap((line) => (line.clearsRental.typed() && line.rentedTwice()) || []),
+    );
+    return [
+      ...[...cleared].flatMap((block) => changeTo('VenueBlock', block, { rentalPrice: '0.00' })),
+      ...this.lines.changes(this.event.id),
+    ];
+  }
+
   protected fields(): AnyField[] {
-    return [...this.lines.fields(), ...(this.batch()?.fields() ?? [])];
+    const clearings = this.lines.drafts().flatMap((line) => (line.rentedTwice() ? line.clearsRental : []));
+    return [...this.lines.fields(), ...clearings, ...(this.batch()?.fields() ?? [])];
   }
 
   protected override changed(): boolean {
@@ -148,7 +160,7 @@ export class LinesPage extends FormScreen {
     const notes = await this.connection.save({
       eventId,
       title: message(`forms.${this.part}.save`, { name: this.hotel.nameOf(eventId) }),
-      changes: this.lines.changes(eventId),
+      changes: this.changes(),
     });
     this.saveNotes.tell(eventId, notes);
   }

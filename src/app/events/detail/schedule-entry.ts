@@ -8,6 +8,7 @@ import { lineName, nameOf, type RecordSource } from '../../../rules/records/reco
 import type { Row } from '../../../rules/records/records';
 import type { Speaker } from '../../../words/speaker';
 import { countsInWords } from '../../ui/count-words';
+import { componentsInBrief } from '../../ui/item-words';
 import type { Line } from './schedule-rows';
 
 export type ScheduleEntry = Record<'title' | 'about' | 'place' | 'note' | 'amount', string>;
@@ -43,7 +44,7 @@ export const lineEntry = (line: Line, source: RecordSource, words: Speaker): Sch
     ],
     'dots',
   ),
-  place: '',
+  place: 'components' in line ? words.say(componentsInBrief(line.components)) : '',
   note: line.note,
   amount: words.amount(lineAmount(line)),
 });
