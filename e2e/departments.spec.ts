@@ -122,3 +122,40 @@ test('a cook with 40 orders sees today’s work at once', async ({ hotel, phoneO
   await expect(kitchen.page.locator('app-order-row').first()).toBeInViewport({ ratio: 1 });
   await expect(kitchen.page.getByRole('heading', { level: 2 }).nth(1)).toHaveText('Tomorrow');
 });
+
+test('a dietary note goes from the menu to the kitchen, and into the week’s orders, each on its own pages', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const congress = await bookCongress(hotel, DAY);
+  const [event] = await (await hotel.as('sales')).save(...gala(hotel, `${DAY} 05:00-06:00`));
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.follow('Edit menu');
+  await expect(sales.field('Dietary note')).toBeHidden();
+  await sales.tap('Allergies and diets');
+  await sales.submit({ 'Dietary note': '4 coeliacs' });
+  await sales.sees('4 coeliacs');
+  expect((await sales.sharePdf('Share quote')).pages.join()).not.toContain('coeliacs');
+  await sales.synced();
+  await hotel.dispatched(event);
+  await sales.hears(hotel.dispatched(congress.event));
+
+  await sales.page.goto('/');
+  await choose(sales, 'Sheet');
+  await sales.tap(/^Go to date/);
+  await sales.fill({ 'Go to date': DAY });
+  await sales.press(sales.segment('Week', sales.page.locator('app-day-sheet')));
+  await sales.sees('Spring gala');
+  const { name, pages } = await sales.sharePdf('Share all orders');
+  expect(name).toMatch(/^Event-orders-/);
+  expect(pages.filter((page) => page.includes('page 1 of'))).toEqual([
+    expect.stringContaining('DAY SHEET'),
+    expect.stringMatching(/Spring gala.*Dietary note\s4 coeliacs/s),
+    expect.stringContaining('Cardiology congress'),
+  ]);
+
+  const kitchen = await phoneOf('kitchen');
+  await kitchen.openOrder('Spring gala');
+  await expect(kitchen.page.getByRole('note', { name: 'Dietary note' })).toContainText('4 coeliacs');
+});

@@ -69,9 +69,8 @@ export const forms = translation('de', 'forms', {
   },
   notAdded: 'Nichts wurde hinzugefügt',
   menu: {
-    addDietaryNote: 'Ernährungshinweis hinzufügen',
-    dietaryHint:
-      'Allergien und Diäten, für die Küche. Steht im Function Sheet, aber in keinem Angebot und keiner Abrechnung.',
+    diets: 'Allergien und Diäten',
+    dietaryHint: 'Steht für die Küche im Function Sheet, aber in keinem Angebot und keiner Abrechnung.',
     empty: 'Noch nichts gewählt. Fügen Sie unten Pauschalen oder Artikel hinzu.',
     more: 'Preis, Uhrzeit, Hinweis',
     save: 'Menü von „{{name}}“ ändern',

@@ -66,8 +66,8 @@ export const forms = {
   },
   notAdded: 'Nothing was added',
   menu: {
-    addDietaryNote: 'Add a dietary note',
-    dietaryHint: 'Allergies and diets, for the kitchen. It is on the event order, and on no quote or bill.',
+    diets: 'Allergies and diets',
+    dietaryHint: 'Printed on the event order for the kitchen, and on no quote or bill.',
     empty: 'Nothing yet. Add packages or items below.',
     more: 'Price, time and note',
     save: 'Edit the menu of “{{name}}”',

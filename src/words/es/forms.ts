@@ -68,8 +68,8 @@ export const forms = translation('es', 'forms', {
   },
   notAdded: 'No se ha añadido nada',
   menu: {
-    addDietaryNote: 'Añadir nota dietética',
-    dietaryHint: 'Alergias y dietas, para la cocina. Sale en la orden, pero no en el presupuesto ni en la cuenta.',
+    diets: 'Alergias y dietas',
+    dietaryHint: 'Sale en la orden para la cocina, pero no en el presupuesto ni en la cuenta.',
     empty: 'Aún no hay nada. Añada paquetes o artículos abajo.',
     more: 'Precio, hora y nota',
     save: 'Editar el menú de «{{name}}»',

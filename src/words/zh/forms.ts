@@ -64,8 +64,8 @@ export const forms = translation('zh', 'forms', {
   },
   notAdded: '未添加任何内容',
   menu: {
-    addDietaryNote: '添加饮食备注',
-    dietaryHint: '过敏和饮食要求，供厨房使用。显示在通知单上，不显示在报价单或账单上。',
+    diets: '过敏与饮食要求',
+    dietaryHint: '显示在通知单上供厨房使用，不显示在报价单或账单上。',
     empty: '暂无内容。请在下方添加套餐或单品。',
     more: '价格、时间和备注',
     save: '编辑“{{name}}”的菜单',

@@ -25,6 +25,9 @@
       <p class="muted">{{ words.t(part === 'menu' ? 'forms.menu.empty' : 'forms.requirements.empty') }}</p>
     }
   </div>
+  @if (part === 'menu') {
+    <app-dietary-note [field]="dietaryNote" />
+  }
   <ion-button id="add-custom" fill="outline" (click)="add(kind.custom, null)">
     {{ words.t('forms.line.addCustom') }}
   </ion-button>

@@ -4,12 +4,13 @@ import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { sum } from '../../../rules/money/money';
 import { changeTo } from '../../../rules/records/changes';
+import { INPUTS } from '../../../rules/records/inputs';
 import type { Change, Row } from '../../../rules/records/records';
 import { message } from '../../../words/message';
 import { Connection } from '../../data/connection';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
-import type { AnyField } from '../../ui/field';
+import { type AnyField, fieldsToSend, textField } from '../../ui/field';
 import type { Choice } from '../../ui/field-input';
 import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
@@ -22,6 +23,7 @@ import { SaveNotes } from '../save-notes';
 import { Batch } from './batch';
 import { BatchPanel } from './batch-panel';
 import { CataloguePicker } from './catalogue-picker';
+import { DietaryNote } from './dietary-note';
 import { LineDraft, type LineItem } from './line-draft';
 import { LineFields } from './line-fields';
 import { LINE_KINDS } from './line-kinds';
@@ -31,7 +33,7 @@ const WHOLE_EVENT: Choice = { value: '', label: message('terms.wholeEvent') };
 /** An event's menu or its requirements: priced lines by function, a running subtotal and one save. */
 @Component({
   selector: 'app-lines-page',
-  imports: [IonButton, FormPage, LineFields, CataloguePicker, BatchPanel, NgTemplateOutlet],
+  imports: [IonButton, FormPage, LineFields, CataloguePicker, BatchPanel, DietaryNote, NgTemplateOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './lines-page.html',
   styles: `
@@ -59,6 +61,7 @@ export class LinesPage extends FormScreen {
     (): (Row<'EventMenuLine'> | Row<'EventRequirement'>)[] => this.file()[this.part],
     (line) => new LineDraft(line, this.file, this.hotel),
   );
+  protected readonly dietaryNote = textField(INPUTS.Event.dietaryNote, () => this.file().event?.dietaryNote);
   /** The item whose functions are being chosen. */
   protected readonly batch = signal<Batch | undefined>(undefined);
 
@@ -140,7 +143,9 @@ export class LinesPage extends FormScreen {
     const cleared = new Set(
       this.lines.drafts().flatMap((line) => (line.clearsRental.typed() && line.rentedTwice()) || []),
     );
+    const { event } = this.file();
     return [
+      ...(event ? changeTo('Event', event, fieldsToSend({ dietaryNote: this.dietaryNote }, false)) : []),
       ...[...cleared].flatMap((block) => changeTo('VenueBlock', block, { rentalPrice: '0.00' })),
       ...this.lines.changes(this.event.id),
     ];
@@ -148,7 +153,7 @@ export class LinesPage extends FormScreen {
 
   protected fields(): AnyField[] {
     const clearings = this.lines.drafts().flatMap((line) => (line.rentedTwice() ? line.clearsRental : []));
-    return [...this.lines.fields(), ...clearings, ...(this.batch()?.fields() ?? [])];
+    return [this.dietaryNote, ...this.lines.fields(), ...clearings, ...(this.batch()?.fields() ?? [])];
   }
 
   protected override changed(): boolean {
