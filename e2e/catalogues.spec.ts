@@ -37,6 +37,7 @@ test('a venue’s parts, capacities, rental and turnaround are behind a disclosu
     { Name: 'Wine', 'Unit price': '30', Category: 'Beverage', Description: 'Red\nWhite', 'On consumption': true },
     'Menu items',
   );
+  await admin.sees('30.00 per person · On consumption');
   await expect
     .poll(() => entryNamed(hotel, 'MenuItem', 'Wine'))
     .toMatchObject({ category: 'beverage', description: 'Red\nWhite', onConsumption: true });

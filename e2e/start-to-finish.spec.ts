@@ -106,6 +106,7 @@ test('a wedding goes from a hold to a balance of zero', async ({ hotel, phoneOf 
     await sales.tap(/^Add Wine/);
     await sales.press(sales.group('Wine').getByRole('button', { name: 'Price, time and note' }));
     await sales.fill({ Quantity: '30', 'On consumption': true }, sales.group('Wine'));
+    await expect(sales.group('Wine')).toContainText('1,155.00 in all · estimate, billed on consumption');
     await sales.submit({});
     await sales.tap('Close event');
     await sales.fill({ Actual: '118', Consumed: '22' });

@@ -6,7 +6,7 @@ import { timedOutside } from '../../../rules/booking/slips';
 import { formatAmount } from '../../../rules/money/money';
 import { findRow } from '../../../rules/records/record-source';
 import { clockOf } from '../../../rules/time/property-time';
-import { message } from '../../../words/message';
+import { formatted, message } from '../../../words/message';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
 import { type Choice, FieldInput } from '../../ui/field-input';
@@ -39,8 +39,12 @@ export class LineFields {
     () => findRow(this.hotel.view().records, 'MenuItem', this.line().itemId)?.description,
   );
   protected readonly priced = computed(() => {
-    const price = this.line().fields.unitPrice.value();
-    return price ? message('forms.line.priced', { price, amount: formatAmount(this.line().amount()) }) : '';
+    const { unitPrice, onConsumption } = this.line().fields;
+    const price = unitPrice.value();
+    return formatted('dots', [
+      price ? message('forms.line.priced', { price, amount: formatAmount(this.line().amount()) }) : '',
+      onConsumption?.value() ? message('bill.estimate') : '',
+    ]);
   });
 
   protected readonly spelledOut = computed(() => {
