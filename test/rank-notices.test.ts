@@ -2,6 +2,8 @@
 import { join } from 'node:path';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { noticesFor } from '../src/rules/notices/notices';
+import { summarize } from '../src/rules/overview/summary';
+import { toDo } from '../src/rules/overview/to-do';
 import { eventFile } from '../src/rules/records/event-file';
 import { todayAt } from '../src/rules/time/property-time';
 import { Database } from '../src/server/database/database';
@@ -54,6 +56,16 @@ test('a closure takes the room as a definite does, until it is removed', async (
   expect(await hotel.ranks()).toEqual({ A: '2' });
   await hotel.save('admin', patch(closure, { deleted: true }));
   expect(await said('sales')).toEqual([`“A” is now first for ${WHERE}.`]);
+});
+
+test('a definite that was made tentative is not told that its room is free while an option is ahead', async () => {
+  const a = await hold('A', EVENING, { by: 'coordinator' });
+  const sold = await hold('Sold', EVENING, { by: 'director', status: 'definite' });
+  await hold('B', EVENING, { status: 'definite' });
+  await sold.become('cancelled');
+  expect(await said('sales')).toEqual([expect.stringContaining('can be definite now, but another option is ahead')]);
+  await a.become('lost');
+  expect(await said('sales')).toContainEqual(expect.stringContaining('Its rooms are free now'));
 });
 
 test('a change of parts tells those whose place it changes', async () => {
@@ -153,6 +165,25 @@ test('an import of 2,000 rows queues behind what is there, and tells nobody', as
   imports.save(...booking(imports.venue('Cellar'), on(EVENING), { status: 'hold' }));
   expect(imports.files().filter(({ rankNews }) => rankNews)).toHaveLength(4);
 }, 60_000);
+
+test('an option that expired before its import is in To do and raises no notice, unlike one that expires later', async () => {
+  const imports = await newHotel();
+  const rows = [
+    'R1,Long expired,,Hold,20,Cellar,2027-03-20,18:00,23:00,2026-11-01',
+    'R2,Just expired,,Hold,20,Cellar,2027-03-21,18:00,23:00,2027-01-04',
+    'R3,Last day,,Hold,20,Cellar,2027-03-22,18:00,23:00,2027-01-05',
+  ];
+  await imports.take('bookings', bookings(...rows).replace('End', 'End,Option date'));
+  const typed = { name: 'Typed', status: 'hold', optionDate: '2027-01-04' };
+  imports.save(...booking(imports.venue('A'), on(EVENING), typed));
+  const summaries = imports.files().map((file) => summarize(file.event.id, file));
+  const at = (now) => ({ now, today: todayAt(now, ZONE), zone: ZONE, source: imports.source });
+  const told = (now) => noticesFor(imports.actor, summaries, at(now)).map(({ text }) => text.params.name);
+  expect(told('2027-01-05T13:00:00.000Z')).toEqual(['Typed']);
+  expect(told('2027-01-06T13:00:00.000Z')).toEqual(['Typed', 'Last day']);
+  const tasks = toDo(summaries, { guaranteeDays: null }, at('2027-01-05T13:00:00.000Z'));
+  expect(tasks.map(({ event }) => event.name)).toEqual(['Long expired', 'Typed', 'Just expired', 'Last day']);
+});
 
 test('overlaps that an earlier release stored stand in the order of creation, and tell nobody', async () => {
   const { copyServerTo, device } = storedBy('0.2.0');

@@ -71,5 +71,5 @@ export async function newHotel(venues = VENUES) {
   });
   if (venues) await take('venues', venues);
   const venue = (name) => entries('Venue').find((row) => row.name === name);
-  return { actor, save, files, entries, venue, preview, take, sheets };
+  return { actor, source, save, files, entries, venue, preview, take, sheets };
 }

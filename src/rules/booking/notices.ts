@@ -2,6 +2,7 @@ import { type Message, message } from '../../words/message';
 import { nameOf, type RecordSource } from '../records/record-source';
 import type { ReplacedMove } from '../records/records';
 import { clashesOf, clashMessage, type Placed } from './conflicts';
+import { optionsJumped } from './jumping';
 
 /** Tells of the clashes that the event has now, which may no longer be those that made it tentative. */
 export function reversionText(
@@ -9,9 +10,13 @@ export function reversionText(
   event: { id: string; name: string; blocks: readonly Placed[] },
   zone: string,
 ): { text: Message; clashGone: boolean } {
-  const clashes = clashesOf(source, { ...event, status: 'definite' });
+  const asDefinite = { ...event, status: 'definite' } as const;
+  const clashes = clashesOf(source, asDefinite);
   const { name } = event;
-  if (clashes.length === 0) return { text: message('rules.reverted.free', { name }), clashGone: true };
+  if (clashes.length === 0) {
+    const outlook = optionsJumped(source, asDefinite, zone).length > 0 ? 'behind' : 'free';
+    return { text: message(`rules.reverted.${outlook}`, { name }), clashGone: true };
+  }
   return {
     text: message('rules.reverted.clash', { name, clash: clashMessage(source, clashes, zone) }),
     clashGone: false,

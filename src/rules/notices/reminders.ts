@@ -2,7 +2,7 @@
 import { formatted, type Message, message } from '../../words/message';
 import { type Due, duesOf, type Terms } from '../overview/dues';
 import type { EventBrief } from '../overview/summary';
-import { addDays, instantAt } from '../time/property-time';
+import { addDays, instantAt, startOfDay } from '../time/property-time';
 import type { Around, Notice } from './notice';
 
 export const morningOf = (date: string, zone: string): string => instantAt(date, '08:00', zone);
@@ -19,11 +19,14 @@ function textOf(due: Due, name: string): Message {
   return message(`sales.reminder.${what}`, { name, date, amount: amount.replace('-', '') });
 }
 
-/** For the event's owner. */
+/** Only an import gives an event a version 5 UUID. */
+const wasImported = ({ id }: EventBrief): boolean => id[14] === '5';
+
+/** For the event's owner. What was due already when it was imported is no news, and is left to To do. */
 export function reminders(event: EventBrief, terms: Terms, { today, zone }: Pick<Around, 'today' | 'zone'>): Notice[] {
   return duesOf(event, terms, today).flatMap((due) => {
     const day = remindsOn(due);
-    if (day > today.date) return [];
+    if (day > today.date || (wasImported(event) && startOfDay(day, zone) <= event.createdAt)) return [];
     const kind = due.kind === 'option' ? 'expired' : due.kind;
     const next = event.blocks.find(({ end }) => end > today.start) ?? event.blocks[0];
     return {

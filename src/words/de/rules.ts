@@ -149,6 +149,8 @@ export const rules = translation('de', 'rules', {
   reverted: {
     clash: '„{{name}}“ wurde als definitiv gespeichert, ist jetzt aber eine Option. {{clash}}',
     free: '„{{name}}“ wurde als definitiv gespeichert, ist jetzt aber eine Option. Die Räume sind inzwischen frei.',
+    behind:
+      '„{{name}}“ wurde als definitiv gespeichert, ist jetzt aber eine Option. Definitiv ist inzwischen möglich, doch eine andere Option hat Vorrang.',
   },
   replacedMove:
     '{{movedBy}} hatte „{{name}}“ nach {{venue}} am {{when, span}} verlegt. {{savedBy}} hatte das nicht gesehen und es ersetzt. Prüfen Sie Raum und Zeiten.',

@@ -136,6 +136,8 @@ export const rules = {
   reverted: {
     clash: '“{{name}}” was saved as definite but is now tentative. {{clash}}',
     free: '“{{name}}” was saved as definite but is now tentative. Its rooms are free now.',
+    behind:
+      '“{{name}}” was saved as definite but is now tentative. It can be definite now, but another option is ahead.',
   },
   replacedMove:
     '{{movedBy}} had moved “{{name}}” to {{venue}} on {{when, span}}. {{savedBy}} had not seen that, and replaced it. Check the room and times.',

@@ -142,6 +142,8 @@ export const rules = translation('es', 'rules', {
   reverted: {
     clash: '«{{name}}» se guardó como confirmado, pero ahora es tentativo. {{clash}}',
     free: '«{{name}}» se guardó como confirmado, pero ahora es tentativo. Sus salones ya están libres.',
+    behind:
+      '«{{name}}» se guardó como confirmado, pero ahora es tentativo. Ya se puede confirmar, pero otra opción va por delante.',
   },
   replacedMove:
     '{{movedBy}} había movido «{{name}}» a {{venue}} el {{when, span}}. {{savedBy}} no lo había visto y lo sustituyó. Compruebe el salón y el horario.',

@@ -132,6 +132,7 @@ export const rules = translation('zh', 'rules', {
   reverted: {
     clash: '“{{name}}”保存时为已确定，现已改为暂定。{{clash}}',
     free: '“{{name}}”保存时为已确定，现已改为暂定。其场地现已空出。',
+    behind: '“{{name}}”保存时为已确定，现已改为暂定。现在可以确定，但前面还有其他保留。',
   },
   replacedMove:
     '{{movedBy}} 曾将“{{name}}”改到 {{venue}}（{{when, span}}）。{{savedBy}} 未看到该更改并将其覆盖。请核对场地和时间。',
