@@ -77,7 +77,7 @@ describe('with a venue closed from 1 to 14 August', () => {
     await sales.save(event, room);
     expect((await sales.send([patch(room, when(FIFTH))])).body).toMatchObject({
       error: 'venue_booked',
-      message: `Venue already booked: ${CLOSED}.`,
+      message: `${CLOSED}.`,
     });
     expect(await sales.attempt(block(event, suite, FIFTH))).toBe('409 venue_booked');
   });

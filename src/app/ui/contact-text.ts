@@ -17,7 +17,7 @@ import { contactParts } from './contact-parts';
     a {
       display: inline-block;
       min-height: var(--target);
-      margin-block: -0.375rem;
+      margin-block: -0.6875rem -0.0625rem;
       padding-block: 0.6875rem;
       color: inherit;
     }

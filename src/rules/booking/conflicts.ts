@@ -58,5 +58,7 @@ const clashOf = (source: RecordSource, lock: Lock, zone: string): Message =>
 export const clashList = (source: RecordSource, locks: readonly Lock[], zone: string): Message[] =>
   distinct(locks.toSorted(byStart).map((lock) => clashOf(source, lock, zone)));
 
-export const clashMessage = (source: RecordSource, locks: readonly Lock[], zone: string): Message =>
-  message('rules.clash.refused', { clashes: clashList(source, locks, zone) });
+export function clashMessage(source: RecordSource, locks: readonly Lock[], zone: string): Message {
+  const isBooked = locks.some(({ holder }) => holder.entity !== 'VenueClosure');
+  return message(isBooked ? 'rules.clash.refused' : 'rules.clash.closed', { clashes: clashList(source, locks, zone) });
+}

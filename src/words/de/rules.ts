@@ -130,6 +130,7 @@ export const rules = translation('de', 'rules', {
   },
   clash: {
     refused: 'Raum bereits gebucht: {{clashes, commas}}.',
+    closed: '{{clashes, commas}}.',
     one: '„{{event}}“ belegt {{venue}} am {{when, span}}',
   },
   warning: {

@@ -118,6 +118,7 @@ export const rules = {
   },
   clash: {
     refused: 'Venue already booked: {{clashes, commas}}.',
+    closed: '{{clashes, commas}}.',
     one: '“{{event}}” has {{venue}} on {{when, span}}',
   },
   warning: {

@@ -124,6 +124,7 @@ export const rules = translation('es', 'rules', {
   },
   clash: {
     refused: 'Salón ya reservado: {{clashes, commas}}.',
+    closed: '{{clashes, commas}}.',
     one: '«{{event}}» tiene {{venue}} el {{when, span}}',
   },
   warning: {

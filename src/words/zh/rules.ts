@@ -115,6 +115,7 @@ export const rules = translation('zh', 'rules', {
   },
   clash: {
     refused: '场地已被预订：{{clashes, commas}}。',
+    closed: '{{clashes, commas}}。',
     one: '“{{event}}”已占用 {{venue}}（{{when, span}}）',
   },
   warning: {
