@@ -48,7 +48,7 @@ function searchTextOf({ name, clientName, clientNote, reference }: Row<'Event'>,
 
 export function summarize(id: string, file: EventFile): EventSummary {
   const orders = file.orders.filter((order) => order.status !== 'draft').map((order) => orderBrief(order, file));
-  if (file.schedule && orders.length === 0)
+  if (!file.event && file.schedule && orders.length === 0)
     return { id, orders, unordered: file.schedule.functions.map(({ start }) => start) };
   if (!file.event || file.blocks.length === 0) return { id, orders };
   const { name, clientName, reference, typeId, ownerId, pax, status, optionDate, reversion } = file.event;
