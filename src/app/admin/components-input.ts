@@ -32,7 +32,7 @@ import type { ComponentFields, PackageComponents } from './package-components';
           </ion-button>
         </div>
         <div class="pair">
-          <app-field class="whole" [label]="words.t('terms.field.name')" [field]="row.name" />
+          <app-field [label]="words.t('terms.field.name')" [field]="row.name" />
           <app-field
             kind="select"
             [label]="words.t('terms.field.category')"

@@ -18,7 +18,8 @@
   }
 }
 
-.message {
+.message,
+:host > app-field {
   margin-block: 0.5rem;
 }
 
