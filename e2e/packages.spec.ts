@@ -1,0 +1,53 @@
+import { booking } from '../test/support/changes';
+import { DAY, expect, test } from './support/fixtures';
+
+test('a day rate goes from the catalogue to the kitchen, beside a custom line', async ({ hotel, phoneOf }) => {
+  const api = await hotel.as('sales');
+  const [event, room] = booking(hotel.ballroom, `${DAY} 09:00-17:00`, { pax: 80, rentalPrice: '900.00' });
+  await api.save(event, room);
+  const admin = await phoneOf('admin');
+  async function addComponent() {
+    await admin.tap('Add a component');
+    await expect(admin.field('Name').last()).toBeFocused();
+  }
+  await admin.page.goto('/admin/menu-items/new');
+  await admin.fill({ Name: 'Day rate', 'Unit price': '50' });
+  await addComponent();
+  await admin.fill(
+    { Name: 'Room', Category: 'Venue rental', Value: '0', Department: 'Setup' },
+    admin.group('Component 1'),
+  );
+  await admin.tap('Save');
+  await admin.sees('The values must add up to more than zero.');
+  await admin.fill({ Value: '20' }, admin.group('Component 1'));
+  await addComponent();
+  await admin.fill({ Name: 'Coffee', Value: '10', Time: '10:30' }, admin.group('Component 2'));
+  await addComponent();
+  await admin.fill({ Name: 'Lunch', Value: '25', Time: '12:30' }, admin.group('Component 3'));
+  await admin.sees('22.73 of the price');
+  await admin.submit({}, 'Menu items');
+
+  await admin.page.goto(`/event/${event.id}/menu`);
+  await admin.tap(/^Add Day rate/);
+  await admin.tap('Times and price');
+  await admin.fill({ 'Time of Lunch': '13:00' });
+  await admin.setChecked(admin.page.getByRole('checkbox', { name: /^Clear this function’s own rental/ }), true);
+  await admin.tap('Add a custom item');
+  await expect(admin.field('Item name')).toBeFocused();
+  await admin.fill(
+    { 'Unit price': '12', Category: 'Beverage', 'Priced per person': true, 'Item name': 'Bar' },
+    admin.group('Custom item'),
+  );
+  await admin.submit({});
+  await admin.sees('Room · 10:30 Coffee · 13:00 Lunch');
+  await expect.poll(async () => (await api.read(room)).rentalPrice).toBe('0.00');
+
+  const order = await hotel.dispatched(event);
+  expect(await api.read(order)).toMatchObject({
+    departments: ['kitchen', 'setup'],
+    snapshot: { net: { rental: '1454.40', food: '2545.60', beverage: '960.00' } },
+  });
+  const kitchen = await phoneOf('kitchen');
+  await kitchen.page.goto(`/order/${event.id}/${order.id}`);
+  await expect(kitchen.page.locator('app-sheet-view')).toContainText(/13:00\s*80\s*Lunch/);
+});
