@@ -82,9 +82,8 @@ test('two offline devices book one slot as definite: one stays definite, and the
   expect(await statuses(hotel)).toEqual({ 'First come': 'definite', 'Second come': 'tentative' });
 
   await first.changeStatus('Make hold');
-  await second.sees('Its rooms are free now');
+  await second.sees('It can be definite now, but another option is ahead');
   await second.tap('Make definite');
-  // The first is a hold again, and still ahead.
   await second.answer('Make definite anyway');
   await expect.poll(() => statuses(hotel)).toEqual({ 'First come': 'hold', 'Second come': 'definite' });
   await owner.doesNotSee('was saved as definite');
