@@ -16,7 +16,7 @@ const venue = (name, rentalPrice) => create('Venue', { name, capacity: 200, rent
 const [terrace, boardroom, foyer] = [venue('Terrace', '1200.50'), venue('Boardroom', '200.00'), venue('Foyer', '0.00')];
 const lunch = create('MenuItem', { name: 'Lunch', kind: 'item', unitPrice: '32.99', perPerson: true });
 const cake = create('MenuItem', { name: 'Cake', kind: 'item', unitPrice: '75.00' });
-const itemOf = ({ id, fields }) => ({ menuItemId: id, unitPrice: fields.unitPrice });
+const itemOf = ({ id, fields }) => ({ menuItemId: id, customName: null, unitPrice: fields.unitPrice });
 
 const event = create('Event', { name: 'Summit', pax: 100, status: 'hold' });
 const plenary = block(event, terrace, '2027-03-10 09:00-12:00', { rentalPrice: '1200.50' });
