@@ -151,8 +151,9 @@ describe('one save’s share of the server', () => {
     const { event } = await eventOfLines(hotel, 30);
     const orders = await revise(hotel, event, 4);
     const [naming, saveId] = [orders.map((order) => patch(order, {})), randomUUID()];
-    expect((await sales.send(naming)).body).toEqual({ saveId: expect.any(String), records: expect.any(Array) });
-    lower({ lengthWritten: 10_000 });
+    const { body: whole } = await sales.send(naming);
+    expect(whole).toEqual({ saveId: expect.any(String), records: expect.any(Array) });
+    lower({ lengthWritten: 1.5 * JSON.stringify(whole.records[0]).length });
     for (let turn = 0; turn < 2; turn++) {
       const { body } = await sales.send(naming, saveId);
       expect([idsOf(body.records), body.partial]).toEqual([idsOf(orders.slice(0, 2)), true]);

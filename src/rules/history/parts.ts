@@ -5,7 +5,7 @@ import { PART_OF_EVENT } from '../records/booking-fields';
 import { valueOf } from '../records/declared';
 import { declarationOf, entitiesThat, type EntityThat, type HistoryEntity } from '../records/entities';
 import { defaultsOf } from '../records/inputs';
-import type { RecordSource } from '../records/record-source';
+import { findRow, type RecordSource } from '../records/record-source';
 import { type Entity, type FieldsOf, sameValue } from '../records/records';
 import { keptInWords, withNames } from './value-words';
 import { blockValues, DESCRIBE, lineValues } from './values';
@@ -17,6 +17,8 @@ interface Phrase<E extends Part> {
   tells: (keyof FieldsOf[E])[];
   valuesOf(source: RecordSource, fields: FieldsOf[E]): object;
   describe(values: never): Message;
+  /** Values that go without saying, where they are not the fields' defaults. */
+  usual?(source: RecordSource, fields: FieldsOf[E]): Partial<FieldsOf[E]>;
 }
 
 const LINE = ['blockId', 'time', 'quantity', 'unitPrice', 'note'] as const;
@@ -31,6 +33,7 @@ const PHRASES: { [E in Part]?: Phrase<E> } = {
     tells: [...LINE, 'menuItemId', 'customName', 'category'],
     valuesOf: lineValues,
     describe: DESCRIBE.menu,
+    usual: (source, { menuItemId }) => ({ perPerson: !!findRow(source, 'MenuItem', menuItemId)?.perPerson }),
   },
   EventRequirement: {
     tells: [...LINE, 'requirementItemId', 'customName', 'department'],
@@ -57,9 +60,10 @@ const untold = (entity: Part) =>
 /** What stands at its default is left out. */
 export function partValues(source: RecordSource, entity: Part, fields: FieldsOf[Part]): object {
   const values: Record<string, unknown> = { ...phraseOf(entity)?.valuesOf(source, fields) };
+  const usual: Record<string, unknown> = { ...defaultsOf(entity), ...phraseOf(entity)?.usual?.(source, fields) };
   for (const [field, declared] of untold(entity)) {
     const value = valueOf(fields, field);
-    if (!sameValue(value, defaultsOf(entity)[field])) values[field] = withNames(source, declared, value);
+    if (!sameValue(value, usual[field])) values[field] = withNames(source, declared, value);
   }
   return values;
 }

@@ -70,7 +70,8 @@ export const payments = translation('es', 'payments', {
   refused: {
     noDate: 'Un pago necesita una fecha de vencimiento, una fecha de cobro o ambas.',
     zero: 'Un pago no puede ser cero. Quítelo en su lugar.',
-    changed: 'Alguien ha cambiado este pago entretanto. Ahora dice: {{payment}}. Compruebe si su cambio sigue siendo necesario.',
+    changed:
+      'Alguien ha cambiado este pago entretanto. Ahora dice: {{payment}}. Compruebe si su cambio sigue siendo necesario.',
     removed: 'Alguien ha quitado este pago entretanto. Añádalo de nuevo si sigue vigente.',
     tooMany: 'Un evento admite como máximo {{most}} pagos, contando los que se quitaron.',
   },
