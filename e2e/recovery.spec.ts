@@ -65,7 +65,7 @@ test('one admin gives back a lost day, and a room that was sold again is told to
       await phone.follow('Recover');
       await phone.sees('NUT ALLERGY');
     }
-    await sales.sees('Only an admin can send this');
+    await sales.sees('Your role cannot send this');
     await admin.tap('Send all');
 
     await admin.sees('nothing left to recover');

@@ -26,7 +26,7 @@ export const recovery = translation('de', 'recovery', {
     afresh: 'Function Sheets und Endabrechnungen lassen sich nicht senden. Wiederholen Sie dies in der Veranstaltung:',
   },
   addUser: 'Kein Gerät speichert Passwörter. Ein Admin muss diese Person mit derselben E-Mail-Adresse neu anlegen.',
-  needsAdmin: 'Nur ein Admin kann das vom eigenen Gerät senden oder neu eingeben.',
+  needsAdmin: 'Ihre Rolle kann das nicht senden. Ein Admin kann es vom eigenen Gerät senden oder neu eingeben.',
   needs: 'Dafür fehlt noch: {{names, and}}. Ein Admin muss das zuerst wiederherstellen oder neu anlegen.',
   send: 'Senden',
   sendAnyway: 'Trotzdem senden',

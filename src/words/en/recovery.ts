@@ -23,7 +23,7 @@ export const recovery = {
     afresh: 'Orders and bills cannot be sent. Do this again from the event:',
   },
   addUser: 'No device keeps a password. An admin has to add this user again, with the same email.',
-  needsAdmin: 'Only an admin can send this, from their own device, or enter it again.',
+  needsAdmin: 'Your role cannot send this. An admin can, from their own device, or enter it again.',
   needs: 'It needs {{names, and}}, which an admin has to recover or add again first.',
   send: 'Send',
   sendAnyway: 'Send anyway',

@@ -29,7 +29,7 @@ export const recovery = translation('es', 'recovery', {
   },
   addUser:
     'Ningún dispositivo guarda contraseñas. Un administrador debe volver a añadir a este usuario con el mismo correo.',
-  needsAdmin: 'Solo un administrador puede enviarlo, desde su dispositivo, o volver a introducirlo.',
+  needsAdmin: 'Su rol no puede enviarlo. Un administrador puede hacerlo desde su dispositivo, o volver a introducirlo.',
   needs: 'Necesita {{names, and}}, que un administrador debe recuperar o volver a añadir antes.',
   send: 'Enviar',
   sendAnyway: 'Enviar de todos modos',

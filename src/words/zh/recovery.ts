@@ -21,7 +21,7 @@ export const recovery = translation('zh', 'recovery', {
     afresh: '宴会通知单和账单无法发送，请在活动中重做以下操作：',
   },
   addUser: '设备不保存密码。需由管理员用同一邮箱重新添加该用户。',
-  needsAdmin: '只有管理员能从其设备发送或重新录入此内容。',
+  needsAdmin: '您的角色无法发送此内容。管理员可从其设备发送或重新录入。',
   needs: '需要管理员先恢复或重新添加：{{names, and}}。',
   send: '发送',
   sendAnyway: '仍然发送',
