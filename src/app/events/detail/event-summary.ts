@@ -47,7 +47,7 @@ const reasonOf = ({ lostReason, lostNote }: Row<'Event'>): Words =>
   styles: `
     .cluster {
       justify-content: end;
-      gap: 0 1rem;
+      gap: 0 0.25rem;
     }
   `,
 })
