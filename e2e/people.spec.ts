@@ -92,7 +92,10 @@ test('an admin fills the catalogues, and a deactivated entry leaves the pickers 
   await admin.openEvent('Spring gala');
   await admin.follow('Edit menu');
   await expect(admin.group('Gala dinner')).toBeVisible();
-  await expect(admin.button(/^Add /)).toHaveText([/Cake/, /Coffee/]);
+  await expect(admin.page.locator('app-catalogue-picker').getByRole('button', { name: /^Add / })).toHaveText([
+    /Cake/,
+    /Coffee/,
+  ]);
   await admin.back('Event');
 
   await (await hotel.as('admin')).save(patch(hotel.ballroom, { active: false }));

@@ -144,7 +144,16 @@ test('the listed events, a catalogue and a template download as workbooks', asyn
 
   await admin.tab('More');
   await admin.follow('Menu items');
-  expect((await download(admin, 'Export')).sheets.Menu[1]).toEqual(['Cake', 75, 'Item', 'No', 'Food', null, 'Yes']);
+  expect((await download(admin, 'Export')).sheets.Menu[1]).toEqual([
+    'Cake',
+    75,
+    'Item',
+    'No',
+    'Food',
+    null,
+    'Yes',
+    'No',
+  ]);
   await admin.back('More');
   await admin.follow('Import from a spreadsheet');
   expect((await download(admin, 'Download a template')).sheets.Venues).toEqual([
