@@ -177,3 +177,10 @@ test('a custom menu line counts in its category, follows the head count and reac
     '150 Day rate',
   ]);
 });
+
+test('a package’s other share is not called a requirement on the order', async () => {
+  const { event, lines } = await conference();
+  const components = [COMPONENTS[2], { name: 'Flowers', category: 'other', value: '25.00' }];
+  await sales.save(...lines.map((line) => patch(line, { components })));
+  expect(linesOf(orderSheet(await orderOf(event), english, {}))).toContain('Other 5,500.00');
+});

@@ -21,7 +21,7 @@ function printed(food, beverage, levies, currency = 'EUR') {
   }));
   const bill = billOf({ blocks: [], menu, requirements: [] }, rates, currency);
   // The four categories and the total come first.
-  return { bill, levied: billLines(bill, { rates, currency }).lines.slice(5) };
+  return { bill, levied: billLines(bill, { rates, currency, menu }).lines.slice(5) };
 }
 
 test('service prints by category, each on its base, and is stored by rate', () => {

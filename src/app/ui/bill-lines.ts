@@ -1,6 +1,7 @@
 import { CATEGORIES, type Category } from '../../rules/money/categories';
 import { formatAmount, toHundredths } from '../../rules/money/money';
 import { type Bill, type Rates, servicesByCategory } from '../../rules/money/rates';
+import type { Component } from '../../rules/records/components';
 import { formatted, message, type Words } from '../../words/message';
 import type { Fact } from './facts';
 
@@ -22,17 +23,26 @@ const levyLines = (bill: Bill, rates: Rates, currency: string): Fact[] => [
   ),
 ];
 
-/** A price as an event, its order and its quote all set it out. `due` is the one figure to stress. */
+interface Priced {
+  rates: Rates | null;
+  currency: string;
+  menu: readonly { components?: readonly Pick<Component, 'category'>[] }[];
+}
+
+/** A price as an event and its order set it out. `due` is the one figure to stress. */
 export function billLines(
   bill: Bill,
-  { rates, currency }: { rates: Rates | null; currency: string },
+  { rates, currency, menu }: Priced,
 ): { lines: Fact[]; due: { label: Words; note: Words; amount: string } } {
-  const part = (category: Category) => line(message(CATEGORY_LABELS[category]), bill.net[category]);
+  // A package's share is in no list of requirements, so it must not pass for one.
+  const shared = menu.some(({ components }) => components?.some(({ category }) => category === 'other'));
+  const part = (category: Category) =>
+    line(message(shared ? `terms.category.${category}` : CATEGORY_LABELS[category]), bill.net[category]);
   const total = message('terms.field.total');
   if (!rates) {
-    const menu = formatAmount(toHundredths(bill.net.food) + toHundredths(bill.net.beverage));
+    const served = formatAmount(toHundredths(bill.net.food) + toHundredths(bill.net.beverage));
     return {
-      lines: [part('rental'), line(message('shell.bill.menu'), menu), part('other')],
+      lines: [part('rental'), line(message('shell.bill.menu'), served), part('other')],
       due: { label: total, note: message('shell.bill.beforeLevies'), amount: bill.total },
     };
   }

@@ -27,6 +27,6 @@ export class BillView {
   private readonly hotel = inject(Hotel);
   protected readonly shown = computed(() => {
     const [rates, currency] = [this.rates(), this.hotel.currency()];
-    return billLines(billOf(this.parts(), rates, currency), { rates, currency });
+    return billLines(billOf(this.parts(), rates, currency), { rates, currency, menu: this.parts().menu });
   });
 }
