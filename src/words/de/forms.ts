@@ -98,7 +98,7 @@ export const forms = translation('de', 'forms', {
       'Jemand hat diese Position inzwischen entfernt. Wird sie noch gebraucht, entfernen Sie sie hier und fügen Sie sie neu hinzu.',
   },
   package: {
-    at: '{{time, time}} {{name}}',
+    at: '{{time, time}}\u00a0{{name}}',
     add: 'Bestandteil hinzufügen',
     hint: 'Etwa für eine Tagungspauschale: Der Kunde sieht eine Position, jede Abteilung ihre Bestandteile.',
     nth: 'Bestandteil {{number}}',

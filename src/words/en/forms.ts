@@ -95,7 +95,7 @@ export const forms = {
       'Someone has removed this since you opened the form. If it is still wanted, remove it here and add it again.',
   },
   package: {
-    at: '{{time, time}} {{name}}',
+    at: '{{time, time}}\u00a0{{name}}',
     add: 'Add a component',
     hint: 'For a day rate or the like: the client sees one line, and each department its own components.',
     nth: 'Component {{number}}',

@@ -97,7 +97,7 @@ export const forms = translation('es', 'forms', {
       'Alguien ha quitado esto desde que abrió el formulario. Si aún hace falta, quítelo aquí y añádalo de nuevo.',
   },
   package: {
-    at: '{{time, time}} {{name}}',
+    at: '{{time, time}}\u00a0{{name}}',
     add: 'Añadir un componente',
     hint: 'Para una tarifa por jornada, por ejemplo: el cliente ve una línea y cada departamento, sus componentes.',
     nth: 'Componente {{number}}',

@@ -92,7 +92,7 @@ export const forms = translation('zh', 'forms', {
     removedMeanwhile: '您打开表单后，有人已移除此项。如仍需要，请在此移除后重新添加。',
   },
   package: {
-    at: '{{time, time}} {{name}}',
+    at: '{{time, time}}\u00a0{{name}}',
     add: '添加组成项',
     hint: '适用于会议包价等：客户只看到一项，各部门看到各自的组成项。',
     nth: '组成项 {{number}}',
