@@ -1,4 +1,4 @@
-import { booking } from '../test/support/changes';
+import { booking, create, menuLine } from '../test/support/changes';
 import { DAY, expect, test } from './support/fixtures';
 
 test('a day rate goes from the catalogue to the kitchen, beside a custom line', async ({ hotel, phoneOf }) => {
@@ -50,4 +50,32 @@ test('a day rate goes from the catalogue to the kitchen, beside a custom line', 
   const kitchen = await phoneOf('kitchen');
   await kitchen.page.goto(`/order/${event.id}/${order.id}`);
   await expect(kitchen.page.locator('app-sheet-view')).toContainText(/13:00\s*80\s*Lunch/);
+});
+
+test('new hours bring up a package’s times, and a copy of the function has its own', async ({ hotel, phoneOf }) => {
+  const components = [
+    { name: 'Room', category: 'rental', value: '20.00' },
+    { name: 'Coffee', category: 'food', value: '5.00', time: '10:30' },
+  ];
+  const halfDay = create('MenuItem', { name: 'Half day', kind: 'package', unitPrice: '25.00', components });
+  const [event, room] = booking(hotel.ballroom, `${DAY} 09:00-12:00`);
+  const api = await hotel.as('admin');
+  await api.save(halfDay, event, room, menuLine(event, halfDay, 200));
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.follow('Edit booking');
+  await sales.fill({ Start: '08:00' });
+  await sales.sees('Check these times: Coffee at 10:30.');
+  await expect(sales.field('Time of Room')).toBeHidden();
+  await sales.fill({ 'Time of Coffee': '09:30' });
+  await sales.tap('Function details');
+  await sales.tap('Duplicate');
+  await sales.fill({ Start: '13:00' });
+  await sales.sees('Check these times: Coffee at 09:30.');
+  await sales.submit({ 'Time of Coffee': '15:00' });
+  await sales.synced();
+  const lines = await api.all('EventMenuLine');
+  expect(lines.map(({ fields }) => fields.components).sort((a, b) => a[1].time.localeCompare(b[1].time))).toEqual(
+    ['09:30', '15:00'].map((time) => [components[0], { ...components[1], time }]),
+  );
 });

@@ -52,9 +52,7 @@ export class BlockFields {
 
   protected readonly timedLines = computed(() =>
     this.schedule()
-      .lines.of(this.block().id)
-      .flatMap(({ id, name, time }) =>
-        time && (this.block().hoursChanged() || time.changed() || time.problem()) ? { id, name, time } : [],
-      ),
+      .lines.timedIn(this.block().id)
+      .filter(({ time }) => this.block().hoursChanged() || time.changed() || time.problem()),
   );
 }

@@ -7,8 +7,9 @@ import { INPUTS } from '../../../rules/records/inputs';
 import { findRow, lineName } from '../../../rules/records/record-source';
 import type { Change, Row } from '../../../rules/records/records';
 import type { Hotel } from '../../data/hotel';
-import { type Field, type Given, optionalField } from '../../ui/field';
+import { type AnyField, type Field, type Given, optionalField } from '../../ui/field';
 import { newTarget } from '../../ui/new-target';
+import { ComponentTimes } from '../lines/component-times';
 import { isPerPerson } from '../lines/line-draft';
 
 type StoredLine = Row<'EventMenuLine'> | Row<'EventRequirement'>;
@@ -23,9 +24,19 @@ export interface CarriedLine {
   follows: 'function' | 'event' | undefined;
   /** Only a line that has a time gets the field. */
   time: Field<string | null> | undefined;
+  /** Only a package that has components gets the field. */
+  components: ComponentTimes | undefined;
+}
+
+/** A line, or a component of a package, that has a time. */
+interface Timed {
+  id: string;
+  name: string;
+  time: Field<string | null> | Field<string | null | undefined>;
 }
 
 const entityOf = (line: StoredLine) => ('menuItemId' in line ? 'EventMenuLine' : 'EventRequirement');
+const componentsOf = (line: StoredLine) => ('menuItemId' in line ? line.components : []);
 const timeField = (time: Given<string | null>) => optionalField(INPUTS.EventMenuLine.time, time);
 
 /** An event's lines, which the booking form copies, moves and removes along with their functions. */
@@ -34,6 +45,7 @@ export class CarriedLines {
   /** Where the user has sent a line. Undefined removes it. */
   private readonly sentTo = signal<ReadonlyMap<string, string | null | undefined>>(new Map());
   private readonly times = new Map<string, Field<string | null>>();
+  private readonly componentTimes = new Map<string, ComponentTimes>();
 
   // Read as they stand, so that a line that a colleague adds meanwhile is not left behind.
   private readonly held = computed(() => {
@@ -48,6 +60,8 @@ export class CarriedLines {
           stored.id,
           timeField(() => this.latest(stored).time),
         );
+      if (componentsOf(stored).length > 0 && !this.componentTimes.has(stored.id))
+        this.componentTimes.set(stored.id, new ComponentTimes(() => componentsOf(this.latest(stored))));
       return {
         id: stored.id,
         stored,
@@ -55,6 +69,7 @@ export class CarriedLines {
         blockId: block?.id ?? null,
         follows: perHead ? (counted ? 'function' : 'event') : undefined,
         time: this.times.get(stored.id),
+        components: this.componentTimes.get(stored.id),
       };
     });
   });
@@ -79,17 +94,30 @@ export class CarriedLines {
     return this.all().filter((line) => line.blockId === blockId);
   }
 
-  fields(): Field<string | null>[] {
-    return this.all().flatMap(({ time }) => time ?? []);
+  timedIn(blockId: string): Timed[] {
+    return this.of(blockId).flatMap(({ id, name, time, components }) => [
+      ...(time ? [{ id, name, time }] : []),
+      ...(components?.rows() ?? []).flatMap((row, index) =>
+        row.component.time ? { id: `${id} ${index}`, name: row.component.name, time: row.time } : [],
+      ),
+    ]);
+  }
+
+  fields(): AnyField[] {
+    return this.all().flatMap(({ time, components }) => [time ?? [], components ?? []].flat());
   }
 
   copy(lines: CarriedLine[], blockId: string): void {
-    const copies = lines.map((line) => ({
-      ...line,
-      id: newTarget().id,
-      blockId,
-      time: line.time && timeField(line.time.typed()),
-    }));
+    const copies = lines.map((line) => {
+      const components = line.components?.value();
+      return {
+        ...line,
+        id: newTarget().id,
+        blockId,
+        time: line.time && timeField(line.time.typed()),
+        components: components && new ComponentTimes(() => components),
+      };
+    });
     this.copies.update((earlier) => [...earlier, ...copies]);
   }
 
@@ -104,12 +132,13 @@ export class CarriedLines {
     const removals = this.held()
       .filter(({ id }) => !kept.has(id))
       .flatMap(({ stored }) => changeTo(entityOf(stored), stored, { deleted: true }));
-    const writes = this.all().flatMap(({ id, stored, blockId, follows, time }) => {
+    const writes = this.all().flatMap(({ id, stored, blockId, follows, time, components }) => {
       if (id === stored.id) {
         const moves = blockId !== stored.blockId && (several || this.sentTo().has(id));
         return changeTo(entityOf(stored), stored, {
           ...(moves && { blockId }),
           ...(time?.changed() && { time: time.value() }),
+          ...(components?.changed() && { components: components.value() }),
         });
       }
       const quantity = follows ? headCountOf(follows === 'function' ? blockId : null) : stored.quantity;
@@ -119,6 +148,7 @@ export class CarriedLines {
         blockId,
         quantity,
         time: time?.value() ?? null,
+        ...(components && { components: components.value() }),
       };
       return changeTo(entityOf(stored), { id, version: 0 }, fields);
     });

@@ -67,7 +67,7 @@ export class ScheduleDraft {
   }
 
   fieldsOf(block: BlockDraft): AnyField[] {
-    return [...Object.values(block.fields), ...this.lines.of(block.id).flatMap(({ time }) => time ?? [])];
+    return [...Object.values(block.fields), ...this.lines.timedIn(block.id).map(({ time }) => time)];
   }
 
   headCountOf(block: BlockDraft | undefined): number {
@@ -118,8 +118,8 @@ export class ScheduleDraft {
   /** Points out the lines that still have the time which they had before the function's hours changed. */
   timesToCheck(block: BlockDraft): Message[] {
     if (!block.hoursChanged()) return [];
-    const lines = this.lines.of(block.id).flatMap(({ name, time }) => {
-      const kept = time && !time.changed() && time.value();
+    const lines = this.lines.timedIn(block.id).flatMap(({ name, time }) => {
+      const kept = !time.changed() && time.value();
       return kept ? message('forms.block.timedLine', { item: name, time: kept }) : [];
     });
     return lines.length > 0 ? [message('forms.block.timedLines', { name: block.title(), lines })] : [];
