@@ -72,7 +72,7 @@ test('Find a room and the week show the queue, and the form and a notice ask bef
   await colleague.save({ ...sold, version: 1, fields: { status: 'cancelled' } });
   const sales = await phoneOf('sales');
   await openDiaryAt(sales, 'Week');
-  await expect(sales.page.getByRole('img', { name: /Berg dinner.*Second option/ })).toHaveText('②Berg dinner');
+  await expect(sales.page.getByRole('img', { name: /Berg dinner.*Second option/ })).toHaveText('#2 Berg dinner');
 
   await sales.page.goto('/find');
   await sales.fill({ Pax: '200', Dates: 'Other dates' });

@@ -13,9 +13,6 @@ export interface Mark {
   text: string | string[];
 }
 
-/** ①, ② and so on, which take one letter's width in any language. Unicode's run ends at 20. */
-const circled = (rank: number): string => (rank > 20 ? `(${rank})` : String.fromCodePoint(0x245f + rank));
-
 export function marksOn(blocks: readonly DiaryBlock[], date: string, speaker: Speaker, atDesk: boolean): Mark[] {
   const events = eventsOn(blocks, date);
   const evening = events.find(({ localStart }) => localStart >= `${date}T${EVENING}`);
@@ -27,8 +24,9 @@ export function marksOn(blocks: readonly DiaryBlock[], date: string, speaker: Sp
       const text = atDesk && title ? [status, title, when] : onPhone;
       return { holderId: block.holderId, look: look + (lone ? ' lone' : ''), label, text };
     }
-    const signs = (block.rank ? circled(block.rank) : '') + (block.expired ? '! ' : '');
-    const name = signs + (block.through && !lone ? `› ${block.through}` : title);
+    // Plain signs only: one that the system's font lacks makes a launch look for another font.
+    const signs = (block.rank ? `#${block.rank}` : '') + (block.expired ? '!' : '');
+    const name = (signs && `${signs} `) + (block.through && !lone ? `› ${block.through}` : title);
     const time = startsBefore(block, date) ? `–${speaker.time(block.localEnd)}` : speaker.time(block.localStart);
     // A lone mark has room for its time, but which room it is held through matters more.
     const onPhone = lone && !block.through ? `${time}\n${name}` : name;

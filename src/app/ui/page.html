@@ -32,15 +32,17 @@
     <p class="empty">{{ words.t('shell.loading') }}</p>
   }
 </ion-content>
-<ion-footer class="ion-no-border">
-  <ion-toolbar>
-    <div class="foot">
-      @if (problem()) {
-        <p class="message danger" role="alert">{{ words.say(problem()) }}</p>
-      }
-      @if (ready()) {
-        <ng-content select="[footer]" />
-      }
-    </div>
-  </ion-toolbar>
-</ion-footer>
+@if (!fills()) {
+  <ion-footer class="ion-no-border">
+    <ion-toolbar>
+      <div class="foot">
+        @if (problem()) {
+          <p class="message danger" role="alert">{{ words.say(problem()) }}</p>
+        }
+        @if (ready()) {
+          <ng-content select="[footer]" />
+        }
+      </div>
+    </ion-toolbar>
+  </ion-footer>
+}

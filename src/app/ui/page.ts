@@ -30,7 +30,7 @@ export class Page {
   readonly heading = input.required<Words>();
   /** Where Back leads when the screen was opened by its address. Tabs have none. */
   readonly back = input<string>();
-  /** For a screen that fills the window and does its own scrolling. */
+  /** For a screen that fills the window, with no footer, and does its own scrolling. */
   readonly fills = input(false);
   /** For a screen that sets its content side by side where there is room. */
   readonly wide = input(false);

@@ -15,7 +15,7 @@ export const ranks = translation('de', 'ranks', {
   behind: '„{{event}}“ ({{status}}) wartet hinter dieser Veranstaltung auf {{venue}} am {{when, span}}',
   waiting: '{{rivals, and}}.',
   ifHeld: 'Wenn Sie vormerken: {{rank}}',
-  legend: '① ② Rang der Option',
+  legend: '#1 #2 Rang der Option',
   jump: {
     header_one: 'Eine andere Option hat Vorrang',
     header_other: '{{count}} Optionen haben Vorrang',

@@ -13,7 +13,7 @@ export const ranks = {
   behind: '“{{event}}” ({{status}}) waits behind this event for {{venue}} on {{when, span}}',
   waiting: '{{rivals, and}}.',
   ifHeld: 'If you hold it: {{rank}}',
-  legend: '① ② Option’s rank',
+  legend: '#1 #2 Option’s rank',
   jump: {
     header_one: 'Another option is ahead',
     header_other: '{{count}} options are ahead',

@@ -15,7 +15,7 @@ export const ranks = translation('es', 'ranks', {
   behind: '«{{event}}» ({{status}}) espera detrás de este evento para {{venue}} el {{when, span}}',
   waiting: '{{rivals, and}}.',
   ifHeld: 'Si lo bloquea: {{rank}}',
-  legend: '① ② Orden de opción',
+  legend: '#1 #2 Orden de opción',
   jump: {
     header_one: 'Otra opción va por delante',
     header_other: '{{count}} opciones van por delante',

@@ -15,7 +15,7 @@ export const ranks = translation('zh', 'ranks', {
   behind: '“{{event}}”（{{status}}）排在本活动之后等候 {{venue}}（{{when, span}}）',
   waiting: '{{rivals, and}}。',
   ifHeld: '如现在预留：{{rank}}',
-  legend: '① ② 保留顺位',
+  legend: '#1 #2 保留顺位',
   jump: {
     header_other: '前面还有 {{count}} 个保留',
     message: '{{options, and}}。设为已确定后，场地归本活动使用，其他保留不会被自动释放。',

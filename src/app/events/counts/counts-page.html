@@ -7,7 +7,8 @@
     <p class="message caution" role="status">{{ words.say(caution) }}</p>
   }
   <app-paged-list [items]="rows()" [firstRows]="3" [groupOf]="dayOf">
-    <ng-template let-row>
+    <ng-template let-entry>
+      @let row = entry.worded();
       <div class="function stack" role="group" [class.goes-on]="row.goesOn" [attr.aria-label]="row.label">
         @if (row.head; as head) {
           @if (head.counts; as counts) {

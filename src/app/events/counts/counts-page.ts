@@ -22,7 +22,7 @@ import { FormScreen } from '../../ui/form-screen';
 import { newTarget } from '../../ui/new-target';
 import { PagedList } from '../../ui/paged-list';
 import { orderRequest } from '../order-request';
-import { CountsDraft } from './counts-draft';
+import { type CountGroup, CountsDraft, type LooseLine } from './counts-draft';
 
 /** The list is drawn a few rows at a time, so a function with more lines than this goes on in further rows. */
 const LINES_PER_ROW = 4;
@@ -77,48 +77,25 @@ export class CountsPage extends FormScreen {
     return !!file.event && !isClosed(file.event.status) && file.orders.length > 0 && !currentOrderOf(file);
   });
 
-  protected readonly rows = computed(() => {
-    const [{ words }, { records }, file] = [this, this.hotel.view(), this.draft.recounted()];
-    const { event } = file;
-    const due = guaranteeDueIn(file, this.hotel.property(), this.hotel.today());
-    const awaiting = due ? awaitingGuarantee(file) : [];
-    return this.draft.groups().flatMap(({ counts, block, following, loose }) => {
-      const name = block ? this.nameOf(block) : words.t('terms.wholeEvent');
-      const day = block ? words.date(block.localStart, 'full') : name;
-      const about = block
-        ? words.list([words.hours(block), block.name && this.hotel.nameOf(block.venueId)], 'dots')
-        : '';
-      const lines = following.map((line) =>
-        message('counts.line', { quantity: line.quantity, item: lineName(records, line) }),
-      );
-      const label = block ? words.list([name, day, words.hours(block)], 'commas') : name;
-      const head = {
-        counts,
-        name,
-        about,
-        due: block && awaiting.includes(block) ? due : undefined,
-        warnings:
-          block && event
-            ? [...overCapacity(records, block, headCount(block, event)), ...setTooLow(records, block, event)]
-            : [],
-        following: lines.length > 0 ? message('counts.following', { lines }) : '',
-      };
-      const fields = loose.map(({ line, quantity }) => ({
-        id: line.id,
-        label: formatted('dots', [lineName(records, line), line.time ? formatted('time', line.time) : '']),
-        quantity,
-      }));
-      const length = Math.max(1, Math.ceil(fields.length / LINES_PER_ROW));
+  /** A congress has dozens of functions, so each row is worded only when it is drawn. */
+  protected readonly rows = computed(() =>
+    this.draft.groups().flatMap((group) => {
+      const length = Math.max(1, Math.ceil(group.loose.length / LINES_PER_ROW));
       return Array.from({ length }, (_, index) => ({
-        day,
-        label,
-        head: index === 0 ? head : undefined,
-        loose: fields.slice(index * LINES_PER_ROW, (index + 1) * LINES_PER_ROW),
-        goesOn: index < length - 1,
+        group,
+        worded: computed(() => ({
+          label: this.labelOf(group),
+          head: index === 0 ? this.headOf(group) : undefined,
+          loose: group.loose
+            .slice(index * LINES_PER_ROW, (index + 1) * LINES_PER_ROW)
+            .map((line) => this.inputOf(line)),
+          goesOn: index < length - 1,
+        })),
       }));
-    });
-  });
-  protected readonly dayOf = ({ day }: { day: string }): string => day;
+    }),
+  );
+  protected readonly dayOf = ({ group: { block } }: { group: CountGroup }): string =>
+    block ? this.words.date(block.localStart, 'full') : this.words.t('terms.wholeEvent');
 
   constructor() {
     super();
@@ -168,6 +145,36 @@ export class CountsPage extends FormScreen {
     return this.revision
       ? this.navigation.navigateForward(['/order', this.routed.id, this.revision.id], { replaceUrl: true })
       : super.leave();
+  }
+
+  private labelOf(group: CountGroup): string {
+    const [{ block }, day] = [group, this.dayOf({ group })];
+    return block ? this.words.list([this.nameOf(block), day, this.words.hours(block)], 'commas') : day;
+  }
+
+  private headOf({ counts, block, following }: CountGroup) {
+    const [{ words }, { records }, file] = [this, this.hotel.view(), this.draft.recounted()];
+    const { event } = file;
+    const due = guaranteeDueIn(file, this.hotel.property(), this.hotel.today());
+    const lines = following.map((line) =>
+      message('counts.line', { quantity: line.quantity, item: lineName(records, line) }),
+    );
+    return {
+      counts,
+      name: block && this.nameOf(block),
+      about: block && words.list([words.hours(block), block.name && this.hotel.nameOf(block.venueId)], 'dots'),
+      due: due && block && awaitingGuarantee(file).includes(block) ? due : undefined,
+      warnings:
+        block && event
+          ? [...overCapacity(records, block, headCount(block, event)), ...setTooLow(records, block, event)]
+          : [],
+      following: lines.length > 0 ? message('counts.following', { lines }) : '',
+    };
+  }
+
+  private inputOf({ line, quantity }: LooseLine) {
+    const name = lineName(this.hotel.view().records, line);
+    return { id: line.id, label: formatted('dots', [name, line.time ? formatted('time', line.time) : '']), quantity };
   }
 
   private nameOf({ name, venueId }: Row<'VenueBlock'>): string {
