@@ -42,9 +42,12 @@ export function toDo(
   const soon = addDays(today.date, DAYS_OF_WARNING);
   const ordersUntil = addDays(today.date, DAYS_FOR_ORDERS);
   const since = closingSince(summaries, today);
+  const longOver = since && since < today.start ? since : today.start;
   const tasks: Task[] = [];
   for (const { event, orders } of summaries) {
     if (!event) continue;
+    // Most of a hotel's events are long over, and this runs as Events opens.
+    if (event.end <= longOver && !event.followUp && event.duePayments.length === 0) continue;
     for (const due of duesOf(event, terms, today)) if (due.date <= soon) tasks.push({ ...due, event });
     if (event.status !== 'definite' || event.billed) continue;
     if (event.end > now) {

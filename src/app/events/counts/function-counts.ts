@@ -42,6 +42,7 @@ export class FunctionCounts {
 
   /** What cannot be read yet is left out, so that the rest can be tried. */
   changes(): Change[] {
+    if (![this.expected, this.guaranteed, this.setFor].some((field) => field.entered())) return [];
     const [block, { event, blocks }] = [this.block(), this.file()];
     const [pax, guaranteed, setFor] = [this.expected.value(), this.guaranteed.value(), this.setFor.value()];
     const expects = pax !== undefined && this.expected.changed();
