@@ -1,6 +1,6 @@
 // The built server as a real process: raced, killed, starved and restored.
 import { once } from 'node:events';
-import { copyFileSync, mkdirSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdirSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
@@ -215,4 +215,14 @@ test('after a rollback by file copy, devices converge, however many saves follow
     expect(byId(await device.records())).toEqual(records);
   }
   expect((await asleep.database.syncState()).resets, 'a device that saw nothing lost downloads once').toBe(1);
+});
+
+test('a server that is stopped in the middle of a backup leaves everything in the one file', async () => {
+  for (const afterMs of [200, 300, 400, 500, 600, 800]) {
+    const data = join(folder, `stopped-${afterMs}`);
+    const server = await running(data);
+    await new Promise((resolve) => setTimeout(resolve, afterMs));
+    await server.stop();
+    expect(existsSync(join(data, 'banquet.db-wal')), `after ${afterMs} ms`).toBe(false);
+  }
 });

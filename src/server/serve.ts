@@ -73,7 +73,12 @@ function automaticBackups(database: Database, options: ServeOptions): AutomaticB
   const command = [fileURLToPath(import.meta.url), 'backup', '--data', dirname(database.file), '--to'];
   return new AutomaticBackups(database, {
     folder: backupFolderOf(database, options),
-    copy: (to, signal) => promisify(execFile)(process.execPath, [...command, to], { signal }),
+    copy(to, signal) {
+      const run = promisify(execFile)(process.execPath, [...command, to], { signal });
+      // An abort is answered before the child has gone, and while it has the database, closing leaves saves in the log.
+      const gone = new Promise((resolve) => run.child.once('close', resolve));
+      return run.finally(() => gone);
+    },
     report: console.log,
   });
 }
