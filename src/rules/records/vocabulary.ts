@@ -15,7 +15,6 @@ export const EVENT_STATUSES = [...OPEN_STATUSES, 'completed', 'cancelled', 'lost
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
 export const LOST_REASONS = ['price', 'space', 'dates', 'elsewhere', 'calledOff', 'noReply', 'other'] as const;
-export type LostReason = (typeof LOST_REASONS)[number];
 
 export const ORDER_STATUSES = ['draft', 'submitted', 'approved', 'rejected', 'dispatched'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
