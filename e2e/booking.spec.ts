@@ -131,6 +131,7 @@ test('cancelling asks first, an event comes back as a hold, and history speaks i
   await sales.tap('Reinstate as hold');
   await sales.sees(/^Hold$/);
   await sales.follow('Edit booking');
+  await sales.tap('Owner, billing and internal notes');
   await sales.submit({ Owner: 'Cleo Coordinator', 'Event type': 'Wedding', Venue: 'Salon B' });
   await sales.follow('Booking history');
   await sales.sees(/Owner\s*Sam Sales\s*→\s*Cleo Coordinator/);

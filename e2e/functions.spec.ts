@@ -229,9 +229,9 @@ test('a plain booking shows no further fields, until one has a value or a proble
   const sales = await phoneOf('sales');
   const inputs = sales.page.locator('app-field').filter({ visible: true });
   await sales.startBooking({ 'Event name': 'Plain', Date: DAY });
-  await expect(inputs).toHaveCount(15);
+  await expect(inputs).toHaveCount(13);
   await expect(sales.field('Client contact note')).toHaveAccessibleDescription(/Printed/);
-  await sales.tap('Note that does not print');
+  await sales.tap('Owner, billing and internal notes');
   await sales.tap('Function details');
   await sales.fill({ 'Internal note': 'Pays late', 'Function pax': '0' });
   await sales.tap('Function details');

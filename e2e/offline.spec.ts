@@ -66,9 +66,10 @@ test('two offline devices book one slot as definite: one stays definite, and the
     [first, { 'Event name': 'First come' }],
     [second, { 'Event name': 'Second come', Owner: 'Ada Approver' }],
   ]) {
-    await phone.startBooking({ ...values, Status: 'Definite', Date: DAY });
+    await phone.startBooking({ Status: 'Definite', Date: DAY });
     await phone.goOffline();
-    await phone.submit({});
+    await phone.tap('Owner, billing and internal notes');
+    await phone.submit(values);
     await phone.sees(/^Definite$/);
   }
   await first.goOnline();

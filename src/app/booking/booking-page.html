@@ -28,12 +28,9 @@
     } @else if (closed(); as caution) {
       <p class="message caution" role="status">{{ words.say(caution) }}</p>
     }
-    <div class="pair">
-      @if (draft.takesOption()) {
-        <app-field kind="date" [label]="words.t('terms.field.optionDate')" [field]="form.optionDate" />
-      }
-      <app-field kind="select" [label]="words.t('terms.field.ownerId')" [field]="form.ownerId" [choices]="owners()" />
-    </div>
+    @if (draft.takesOption()) {
+      <app-field kind="date" [label]="words.t('terms.field.optionDate')" [field]="form.optionDate" />
+    }
 
     <app-schedule-editor [schedule]="schedule" [saving]="attempt.busy() || saved" (focusWanted)="focus($event)">
       @for (slip of slips(); track $index) {
@@ -50,19 +47,15 @@
       [field]="form.clientNote"
       [hint]="words.t('forms.notes.prints')"
     />
-    <app-field
-      kind="note"
-      [label]="words.t('terms.field.billingNote')"
-      [field]="form.billingNote"
-      [hint]="words.t('forms.notes.printsOnQuote')"
-    />
-    <app-disclosure
-      #internal
-      [label]="words.t('forms.notes.internal')"
-      [fields]="[form.internalNote]"
-      [filled]="form.internalNote.typed() !== ''"
-    />
-    @if (internal.open()) {
+    <app-disclosure #more [label]="words.t('forms.notes.more')" [fields]="folded" [filled]="usesFolded()" />
+    @if (more.open()) {
+      <app-field kind="select" [label]="words.t('terms.field.ownerId')" [field]="form.ownerId" [choices]="owners()" />
+      <app-field
+        kind="note"
+        [label]="words.t('terms.field.billingNote')"
+        [field]="form.billingNote"
+        [hint]="words.t('forms.notes.printsOnQuote')"
+      />
       <app-field
         kind="note"
         [label]="words.t('terms.field.internalNote')"

@@ -77,6 +77,13 @@ export class BookingPage extends FormScreen {
   protected readonly statuses = choicesOf(OPEN_STATUSES, (status) => message(`terms.status.${status}`));
   protected readonly closed = computed(() => closedCaution(this.file()));
 
+  protected readonly folded = [this.form.ownerId, this.form.billingNote, this.form.internalNote];
+  /** Every event has an owner, who is worth showing only if it is someone else. */
+  protected readonly usesFolded = computed(() => {
+    const { ownerId, billingNote, internalNote } = this.form;
+    return ownerId.typed() !== this.hotel.me().id || billingNote.typed() !== '' || internalNote.typed() !== '';
+  });
+
   protected readonly slips = computed(() => [
     ...bookingSlips(
       this.hotel.view().records,

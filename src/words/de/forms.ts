@@ -19,7 +19,7 @@ export const forms = translation('de', 'forms', {
     prints: 'Steht auf dem Function Sheet.',
     printsOnQuote: 'Steht auf dem Function Sheet und im Angebot.',
     private: 'Wird nie gedruckt und nie an den Betrieb gesendet.',
-    internal: 'Notiz, die nicht gedruckt wird',
+    more: 'Zuständig, Rechnungshinweis, interne Notiz',
   },
   venue: {
     free: 'frei',

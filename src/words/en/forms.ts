@@ -17,7 +17,7 @@ export const forms = {
     prints: 'Printed on the event order.',
     printsOnQuote: 'Printed on the event order and the quote.',
     private: 'Never printed, and never sent to operations.',
-    internal: 'Note that does not print',
+    more: 'Owner, billing and internal notes',
   },
   venue: {
     free: 'free',

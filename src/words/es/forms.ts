@@ -19,7 +19,7 @@ export const forms = translation('es', 'forms', {
     prints: 'Se imprime en la orden de servicio.',
     printsOnQuote: 'Se imprime en la orden de servicio y en el presupuesto.',
     private: 'Nunca se imprime ni se envía a operaciones.',
-    internal: 'Nota que no se imprime',
+    more: 'Responsable, notas de facturación e interna',
   },
   venue: {
     free: 'libre',

@@ -19,7 +19,7 @@ export const forms = translation('zh', 'forms', {
     prints: '会打印在宴会通知单上。',
     printsOnQuote: '会打印在宴会通知单和报价单上。',
     private: '不会打印，也不会发送给运营部门。',
-    internal: '不打印的备注',
+    more: '负责人、结账说明和内部备注',
   },
   venue: {
     free: '空闲',
