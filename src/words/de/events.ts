@@ -71,6 +71,9 @@ export const events = translation('de', 'events', {
     heading: 'Buchungsverlauf',
     restore: 'Wiederherstellung',
     conflictCheck: 'Konfliktprüfung',
+    notHere: 'Der Verlauf ist noch nicht auf diesem Gerät',
+    downloading: 'Er wird zuletzt geladen und erscheint dann von selbst.',
+    connect: 'Verbinden Sie sich, um ihn fertig zu laden.',
   },
   dates: {
     free: 'Frei',

@@ -66,6 +66,9 @@ export const events = {
     heading: 'Booking history',
     restore: 'Restore',
     conflictCheck: 'Conflict check',
+    notHere: 'The history is not on this device yet',
+    downloading: 'It downloads last, and appears here by itself.',
+    connect: 'Connect to finish downloading it.',
   },
   dates: {
     free: 'Free',

@@ -68,6 +68,9 @@ export const events = translation('es', 'events', {
     heading: 'Historial de la reserva',
     restore: 'Restauración',
     conflictCheck: 'Control de conflictos',
+    notHere: 'El historial aún no está en este dispositivo',
+    downloading: 'Se descarga al final y aparecerá aquí automáticamente.',
+    connect: 'Conéctese para terminar de descargarlo.',
   },
   dates: {
     free: 'Libre',

@@ -63,6 +63,9 @@ export const events = translation('zh', 'events', {
     heading: '预订历史',
     restore: '数据恢复',
     conflictCheck: '冲突检查',
+    notHere: '历史记录尚未下载到此设备',
+    downloading: '历史记录最后下载，完成后会自动显示。',
+    connect: '请联网以完成下载。',
   },
   dates: {
     free: '空闲',
