@@ -4,7 +4,7 @@ export { formatAmount } from '../../words/amounts';
 
 export const toHundredths = (amount: string): bigint => BigInt(amount.replace('.', ''));
 
-export const sum = (amounts: bigint[]): bigint => amounts.reduce((total, amount) => total + amount, 0n);
+export const sum = (amounts: readonly bigint[]): bigint => amounts.reduce((total, amount) => total + amount, 0n);
 
 export interface PricedLine {
   quantity: number;

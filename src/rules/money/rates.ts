@@ -1,8 +1,8 @@
 // Service charge and tax, exact to the last unit.
 import { isWholeCurrency } from '../../words/amounts';
 import { type Category, CATEGORIES } from './categories';
-import { formatAmount, type PricedParts, sum, toHundredths } from './money';
-import { type CategorizedLine, netOf } from './shares';
+import { formatAmount, sum, toHundredths } from './money';
+import { bookedNet, type CategorizedParts } from './shares';
 
 /** Percentages are text, such as "7.3". */
 export type Rates = Record<Category, { service: string; tax: string }> & {
@@ -57,19 +57,8 @@ export const servicesByCategory = ({ net }: Pick<Bill, 'net'>, rates: Rates, cur
     return base > 0n && rate > 0n ? written({ rate, base, amount: share(base, rate, WHOLE, currency) }) : [];
   });
 
-type Parts = Omit<PricedParts, 'menu'> & { menu: readonly CategorizedLine[] };
-
-export function billOf({ blocks, menu, requirements }: Parts, rates: Rates | null, currency: string): Bill {
-  const net = netOf(
-    [
-      ...blocks.map(({ rentalPrice }) => ({ quantity: 1, unitPrice: rentalPrice, category: 'rental' as const })),
-      ...menu,
-      ...requirements.map(({ quantity, unitPrice }) => ({ quantity, unitPrice, category: 'other' as const })),
-    ],
-    currency,
-  );
-  return billOfNet(net, rates, currency);
-}
+export const billOf = (parts: CategorizedParts, rates: Rates | null, currency: string): Bill =>
+  billOfNet(bookedNet(parts, currency), rates, currency);
 
 export function billOfNet(net: Record<Category, bigint>, rates: Rates | null, currency: string): Bill {
   const rateOf = (category: Category, levy: 'service' | 'tax') => thousandths(rates?.[category][levy] ?? '0');

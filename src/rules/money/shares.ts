@@ -1,7 +1,7 @@
 // Which revenue a line counts as. A package's price is shared among its components.
 import { isWholeCurrency } from '../../words/amounts';
 import type { Category } from './categories';
-import { lineAmount, type PricedLine, sum, toHundredths } from './money';
+import { lineAmount, type PricedLine, type PricedParts, sum, toHundredths } from './money';
 
 interface Valued {
   category: Category;
@@ -45,3 +45,16 @@ export function netOf(lines: readonly CategorizedLine[], currency: string): Reco
   for (const line of lines) for (const [category, amount] of amountsByCategory(line, currency)) net[category] += amount;
   return net;
 }
+
+export type CategorizedParts = Omit<PricedParts, 'menu'> & { menu: readonly CategorizedLine[] };
+
+/** An event's rentals and lines, as ordered. */
+export const bookedNet = ({ blocks, menu, requirements }: CategorizedParts, currency: string) =>
+  netOf(
+    [
+      ...blocks.map(({ rentalPrice }) => ({ quantity: 1, unitPrice: rentalPrice, category: 'rental' as const })),
+      ...menu,
+      ...requirements.map(({ quantity, unitPrice }) => ({ quantity, unitPrice, category: 'other' as const })),
+    ],
+    currency,
+  );

@@ -1,13 +1,20 @@
 // The little of an event that lists, the Diary and the forecast need, so that a device can keep every event in memory.
 import { searchKey } from '../../words/search';
+import { isClosed } from '../booking/event-status';
+import { headCount } from '../booking/functions';
 import { awaitingGuarantee } from '../booking/guarantees';
-import { toHundredths, totalOf } from '../money/money';
+import { CATEGORIES } from '../money/categories';
+import { sum, toHundredths, totalOf } from '../money/money';
+import { bookedNet } from '../money/shares';
 import { type DuePayment, duePayments } from '../booking/payments';
 import { type OrderBrief, orderBrief } from '../orders/order-brief';
-import { currentBill, type EventFile, wholeSpan } from '../records/event-file';
+import { type BookedFile, currentBill, type EventFile, wholeSpan } from '../records/event-file';
 import type { Contender } from '../records/rank-fields';
 import type { ReplacedMove, Row } from '../records/records';
 import type { Span, Times } from '../time/property-time';
+
+/** An amount for each of `CATEGORIES`, in that order. */
+export type Split = readonly bigint[];
 
 export type EventBrief = Span &
   Contender &
@@ -20,6 +27,13 @@ export type EventBrief = Span &
     replacedMoves: ReplacedMove[];
     /** Its bill's once it is billed, unless it is cancelled: that counts as it was booked. */
     total: bigint;
+    /** `total` by category. For a cancelled or lost event it is the fee that was billed, or empty. */
+    split: Split;
+    /** A summary does not know the currency, so this is `split` in one without decimals, where that differs. */
+    wholeSplit?: Split;
+    /** Of its largest function: the actual count, or else the head count. */
+    guests: number;
+    lostReason: Row<'Event'>['lostReason'];
     billed: boolean;
     /** When it was first closed, even if it has been reopened since. */
     firstBilledAt: string | null;
@@ -46,15 +60,29 @@ function searchTextOf({ name, clientName, clientNote, reference }: Row<'Event'>,
   return searchKey([name, clientName, reference, ...numbers, clientNote, ...dialled].join(' '));
 }
 
+function revenueOf(file: BookedFile): Pick<EventBrief, 'total' | 'split' | 'wholeSplit'> {
+  const net = currentBill(file)?.snapshot.net;
+  const billed = net && CATEGORIES.map((category) => toHundredths(net[category]));
+  if (isClosed(file.event.status)) return { total: totalOf(file), split: billed ?? [] };
+  if (billed) return { total: sum(billed), split: billed };
+  const splitIn = (currency: string) => {
+    const booked = bookedNet(file, currency);
+    return CATEGORIES.map((category) => booked[category]);
+  };
+  const split = splitIn('EUR');
+  const wholeSplit = file.menu.some(({ components }) => components?.length) ? splitIn('JPY') : split;
+  const differs = wholeSplit.some((amount, index) => amount !== split[index]);
+  return differs ? { total: sum(split), split, wholeSplit } : { total: sum(split), split };
+}
+
 export function summarize(id: string, file: EventFile): EventSummary {
   const orders = file.orders.filter((order) => order.status !== 'draft').map((order) => orderBrief(order, file));
   if (!file.event && file.schedule && orders.length === 0)
     return { id, orders, unordered: file.schedule.functions.map(({ start }) => start) };
   if (!file.event || file.blocks.length === 0) return { id, orders };
   const { name, clientName, reference, typeId, ownerId, pax, status, optionDate, reversion } = file.event;
-  const { followUpDate, followUpNote } = file.event;
+  const { followUpDate, followUpNote, lostReason } = file.event;
   const { start, end } = wholeSpan(file.blocks);
-  const bill = currentBill(file);
   const event = {
     id,
     name,
@@ -80,8 +108,9 @@ export function summarize(id: string, file: EventFile): EventSummary {
     })),
     awaitsGuarantee: awaitingGuarantee(file).length > 0,
     replacedMoves: file.blocks.flatMap(({ replacedMove }) => replacedMove ?? []),
-    total: bill && status === 'definite' ? toHundredths(bill.snapshot.total) : totalOf(file),
-    billed: !!bill,
+    guests: Math.max(...file.blocks.map((block) => block.actual ?? headCount(block, { pax }))),
+    lostReason,
+    billed: !!currentBill(file),
     firstBilledAt: file.bills[0]?.createdAt ?? null,
     duePayments: duePayments(file),
     followUp: followUpDate ? { date: followUpDate, note: followUpNote } : null,
@@ -90,5 +119,5 @@ export function summarize(id: string, file: EventFile): EventSummary {
     rankNews: file.rankNews,
     searchText: searchTextOf(file.event, file.orders),
   };
-  return { id, event, orders };
+  return { id, event: Object.assign(event, revenueOf(file as BookedFile)), orders };
 }

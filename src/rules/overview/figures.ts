@@ -1,0 +1,100 @@
+// What a set of events comes to. A figure and the list behind it go by the same measure, so they cannot disagree.
+import { isWholeCurrency } from '../../words/amounts';
+import { isClosed, isOption } from '../booking/event-status';
+import { CATEGORIES, type Category } from '../money/categories';
+import { sum } from '../money/money';
+import { keysOf } from '../records/vocabulary';
+import { WEIGHT_PERCENT, weightedAmount } from './forecast';
+import type { EventBrief, Split } from './summary';
+
+const bookedSplit = ({ split, wholeSplit }: EventBrief, currency: string): Split =>
+  wholeSplit && isWholeCurrency(currency) ? wholeSplit : split;
+
+/** It adds up to the event's weighted amount: the cents left over go to the largest remainders, the earlier on a tie. */
+function weightedSplit(event: EventBrief, currency: string): Split {
+  const split = bookedSplit(event, currency);
+  if (event.status === 'definite') return split;
+  const shares = split.map((amount) => {
+    const scaled = amount * WEIGHT_PERCENT[event.status];
+    return { cents: scaled / 100n, remainder: Number(scaled % 100n) };
+  });
+  const leftOver = Number(weightedAmount(event) - sum(shares.map(({ cents }) => cents)));
+  if (leftOver > 0)
+    for (const share of shares.toSorted((a, b) => b.remainder - a.remainder).slice(0, leftOver)) share.cents++;
+  return shares.map(({ cents }) => cents);
+}
+
+interface Measuring {
+  counts(event: EventBrief): boolean;
+  amount(event: EventBrief): bigint;
+  split(event: EventBrief, currency: string): Split;
+}
+
+const IN_FULL = { amount: ({ total }: EventBrief) => total, split: bookedSplit };
+const WEIGHTED = { amount: weightedAmount, split: weightedSplit };
+
+const MEASURING = {
+  billed: { ...IN_FULL, counts: ({ status, billed }) => status === 'definite' && billed },
+  unbilled: { ...IN_FULL, counts: ({ status, billed }) => status === 'definite' && !billed },
+  definite: { ...IN_FULL, counts: ({ status }) => status === 'definite' },
+  weighted: { ...WEIGHTED, counts: ({ status }) => isOption(status) },
+  expected: { ...WEIGHTED, counts: ({ status }) => !isClosed(status) },
+  options: { ...IN_FULL, counts: ({ status }) => isOption(status) },
+  fees: {
+    counts: ({ status, split }) => isClosed(status) && split.some((amount) => amount > 0n),
+    amount: ({ split }) => sum(split),
+    split: bookedSplit,
+  },
+  lost: { ...IN_FULL, counts: ({ status }) => isClosed(status), split: () => [] },
+  /** What Won is a share of. */
+  decided: { ...IN_FULL, counts: ({ status }) => !isOption(status), split: () => [] },
+} satisfies Record<string, Measuring>;
+
+export type Measure = keyof typeof MEASURING;
+export const MEASURES = keysOf(MEASURING);
+
+export const eventsOf = (events: readonly EventBrief[], measure: Measure): EventBrief[] =>
+  events.filter(MEASURING[measure].counts);
+
+/** What one event adds to a figure, or to one category of it. */
+export function amountOf(event: EventBrief, measure: Measure, currency: string, category?: Category): bigint {
+  const { amount, split }: Measuring = MEASURING[measure];
+  return category ? (split(event, currency)[CATEGORIES.indexOf(category)] ?? 0n) : amount(event);
+}
+
+export interface Tally {
+  count: number;
+  guests: number;
+  total: bigint;
+}
+
+export function tally(events: readonly EventBrief[], measure: Measure): Tally {
+  const { counts, amount } = MEASURING[measure];
+  const result = { count: 0, guests: 0, total: 0n };
+  for (const event of events) {
+    if (!counts(event)) continue;
+    result.count++;
+    result.guests += event.guests;
+    result.total += amount(event);
+  }
+  return result;
+}
+
+/** It adds up to the tally's total. Lost business has no categories. */
+export function netBy(events: readonly EventBrief[], measure: Measure, currency: string): Record<Category, bigint> {
+  const { counts, split }: Measuring = MEASURING[measure];
+  const net = { rental: 0n, food: 0n, beverage: 0n, other: 0n };
+  for (const event of events) {
+    if (!counts(event)) continue;
+    const [rental = 0n, food = 0n, beverage = 0n, other = 0n] = split(event, currency);
+    net.rental += rental;
+    net.food += food;
+    net.beverage += beverage;
+    net.other += other;
+  }
+  return net;
+}
+
+/** From 0 to 1, or null if there is nothing to be a share of. */
+export const shareOf = (part: number | bigint, whole: number | bigint): number | null =>
+  whole > 0 ? Number(part) / Number(whole) : null;

@@ -1,0 +1,38 @@
+// A run of whole months, each written YYYY-MM.
+import { addDays, addMonths } from '../time/property-time';
+import type { EventBrief } from './summary';
+
+export interface Period {
+  first: string;
+  last: string;
+}
+
+export const monthAfter = (month: string, months: number): string => addMonths(`${month}-01`, months).slice(0, 7);
+
+export const shifted = ({ first, last }: Period, months: number): Period => ({
+  first: monthAfter(first, months),
+  last: monthAfter(last, months),
+});
+
+export const yearBefore = (period: Period): Period => shifted(period, -12);
+
+export function monthsIn({ first, last }: Period): string[] {
+  const months = [];
+  for (let month = first; month <= last; month = monthAfter(month, 1)) months.push(month);
+  return months;
+}
+
+/** The first and the last day. */
+export const datesOf = ({ first, last }: Period) => ({
+  from: `${first}-01`,
+  until: addDays(`${monthAfter(last, 1)}-01`, -1),
+});
+
+/** That of its first function, on the hotel's clock. */
+export const monthOf = ({ blocks }: Pick<EventBrief, 'blocks'>): string => blocks[0]?.localStart.slice(0, 7) ?? '';
+
+export const eventsIn = (events: readonly EventBrief[], { first, last }: Period): EventBrief[] =>
+  events.filter((event) => {
+    const month = monthOf(event);
+    return month >= first && month <= last;
+  });
