@@ -6,6 +6,7 @@ import { counts } from './counts';
 import { diary } from './diary';
 import { events } from './events';
 import { forms } from './forms';
+import { monthEnd } from './month-end';
 import { notices } from './notices';
 import { orders } from './orders';
 import { papers } from './papers';
@@ -27,6 +28,7 @@ export default {
   diary,
   events,
   forms,
+  monthEnd,
   notices,
   orders,
   papers,
