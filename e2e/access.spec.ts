@@ -80,6 +80,9 @@ for (const [width, colorScheme, language] of [
     await phone.press(phone.segment(/./).first());
     await check('day');
     await phone.press(phone.segment(/./).nth(2));
+    await expect(page.locator('app-month-grid')).toBeVisible();
+    await check('month');
+    await phone.press(phone.segment(/./).nth(3));
     await check('day sheet');
     await visit(
       '/find',

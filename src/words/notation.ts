@@ -6,6 +6,7 @@ const DATE_STYLES = {
   date: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   weekday: { weekday: 'short' },
+  initial: { weekday: 'narrow' },
   month: { month: 'short' },
   monthYear: { month: 'short', year: 'numeric' },
   fullMonthYear: { month: 'long', year: 'numeric' },

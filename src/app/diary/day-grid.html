@@ -7,7 +7,7 @@
   </div>
 </div>
 @for (line of lines(); track line.venue.id) {
-  <div #drawnLine class="line" role="group" [attr.aria-label]="line.venue.name">
+  <div class="line" role="group" [attr.aria-label]="line.venue.name">
     <app-venue-label [venue]="line.venue" [isPart]="line.isPart" />
     @if (line.venue.active) {
       <button

@@ -1,5 +1,4 @@
 import {
-  afterNextRender,
   ChangeDetectionStrategy,
   Component,
   computed,
@@ -7,11 +6,9 @@ import {
   type ElementRef,
   inject,
   input,
-  model,
   output,
   signal,
   viewChild,
-  viewChildren,
 } from '@angular/core';
 import { addDays, timeAtHour } from '../../rules/time/property-time';
 import { Language } from '../data/language';
@@ -37,14 +34,11 @@ export class DayGrid {
   readonly rows = input.required<VenueRow[]>();
   /** The hours go by all rows, so that they stay as they are when more are drawn. */
   readonly drawn = input.required<number>();
-  /** The venue to bring into sight, once. */
-  readonly opensAt = model<string>();
   readonly book = output<Slot>();
   readonly openHolder = output<HeldSlot>();
 
   protected readonly words = inject(Language);
   private readonly ruler = viewChild.required<ElementRef<HTMLElement>>('ruler');
-  private readonly drawnLines = viewChildren<ElementRef<HTMLElement>>('drawnLine');
   private readonly widthInRem = signal(CAPTION_REM * 2);
 
   protected readonly shown = computed(() =>
@@ -81,11 +75,6 @@ export class DayGrid {
   });
 
   constructor() {
-    afterNextRender(() => {
-      const index = this.lines().findIndex(({ venue }) => venue.id === this.opensAt());
-      this.drawnLines()[index]?.nativeElement.scrollIntoView({ block: 'center' });
-      this.opensAt.set(undefined);
-    });
     effect((onCleanup) => {
       const ruler = this.ruler().nativeElement;
       const observer = new ResizeObserver(() => {

@@ -10,10 +10,12 @@ import { nameKey } from '../../rules/records/twins';
 import type { EventStatus } from '../../rules/records/vocabulary';
 import {
   addDays,
+  addMonths,
   DAY_MS,
   instantAt,
   LATEST_END,
   type LocalSpan,
+  mondayOf,
   overlaps,
   type Span,
   startOfDay,
@@ -62,6 +64,17 @@ export const weekSpan = (monday: string, zone: string): Span => ({
   start: startOfDay(monday, zone),
   end: startOfDay(addDays(monday, 7), zone),
 });
+
+/** The Monday of the month's first week, and the one after its last. */
+export function monthBounds(date: string): [string, string] {
+  const first = `${date.slice(0, 8)}01`;
+  return [mondayOf(first), mondayOf(addDays(addMonths(first, 1), 6))];
+}
+
+export function monthSpan(date: string, zone: string): Span {
+  const [from, to] = monthBounds(date);
+  return { start: startOfDay(from, zone), end: startOfDay(to, zone) };
+}
 
 export const daySpan = (date: string, zone: string): Span => ({
   start: startOfDay(date, zone),

@@ -6,6 +6,15 @@
   padding-inline: var(--ion-safe-area-left) var(--ion-safe-area-right);
 }
 
+/* Four views, beside the heading and the Offline stamp. */
+@media (max-width: 30rem) {
+  app-segments {
+    --segment-padding: 6px;
+    --segment-text: min(0.875rem, 6vw);
+    --segment-width: var(--target);
+  }
+}
+
 .controls {
   display: flex;
   flex-wrap: wrap;
@@ -61,6 +70,11 @@ app-date-stepper {
   contain: strict;
 }
 
+/* Keeps the end of the list out of sight, so that no more venues are asked for. */
+.awaited {
+  height: 101%;
+}
+
 .more {
   position: sticky;
   left: 0.5rem;
@@ -93,6 +107,15 @@ app-date-stepper {
     --padding-end: 0.875rem;
     margin-left: 0.5rem;
     font-size: 0.9375rem;
+  }
+
+  .scroller:has(> app-week-grid) {
+    display: grid;
+    grid-template: 1fr auto / minmax(0, 1fr);
+  }
+
+  .more {
+    justify-self: start;
   }
 
   .legend {

@@ -40,14 +40,27 @@
               [rows]="drawnRows()"
               (book)="book($event)"
               (openHolder)="openHolder($event)"
-              (openDay)="showDay($event)"
+              (openDay)="zoomIn('day', $event)"
             />
+          } @else if (view() === 'month') {
+            @defer (on immediate) {
+              <app-month-grid
+                [date]="date()"
+                [rows]="drawnRows()"
+                (book)="book($event)"
+                (openDay)="zoomIn('day', $event)"
+                (openWeek)="zoomIn('week', $event)"
+              />
+            } @placeholder {
+              <div class="awaited"></div>
+            } @error {
+              <p class="empty">{{ words.t('shell.sync.unreachable') }}</p>
+            }
           } @else {
             <app-day-grid
               [date]="date()"
               [rows]="rows()"
               [drawn]="drawn()"
-              [(opensAt)]="askedVenue"
               (book)="book($event)"
               (openHolder)="openHolder($event)"
             />
@@ -77,6 +90,9 @@
           }
           @if (showsRanks()) {
             <li class="stamp">{{ words.t('ranks.legend') }}</li>
+          }
+          @if (showsClosures()) {
+            <li class="stamp closure">{{ words.t('closures.stamp') }}</li>
           }
           @if (divisible()) {
             <li class="stamp shade definite">{{ words.t('diary.shared') }}</li>

@@ -1,4 +1,14 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal, untracked } from '@angular/core';
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  ElementRef,
+  inject,
+  Injector,
+  signal,
+  untracked,
+} from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
@@ -22,6 +32,7 @@ import {
   daySpan,
   type HeldSlot,
   listVenues,
+  monthSpan,
   seasonOf,
   seasonSpan,
   type Slot,
@@ -29,9 +40,10 @@ import {
   weekSpan,
 } from './diary-layout';
 import { longestWord } from './longest-word';
+import { MonthGrid } from './month-grid';
 import { WeekGrid } from './week-grid';
 
-const VIEWS = ['day', 'week', 'sheet'] as const;
+const VIEWS = ['day', 'week', 'month', 'sheet'] as const;
 const MORE_VENUES = 16;
 
 /** About as many rows as fit between the controls and the tabs. If more do, the end of the list is seen and they follow. */
@@ -39,7 +51,19 @@ const screenful = (atDesk: boolean): number => Math.max(1, Math.ceil((innerHeigh
 
 @Component({
   selector: 'app-diary-page',
-  imports: [IonIcon, IonButton, Page, WhenSeen, RouterLink, Segments, DateStepper, WeekGrid, DayGrid, DaySheetView],
+  imports: [
+    IonIcon,
+    IonButton,
+    Page,
+    WhenSeen,
+    RouterLink,
+    Segments,
+    DateStepper,
+    WeekGrid,
+    DayGrid,
+    MonthGrid,
+    DaySheetView,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './diary-page.html',
   styleUrl: './diary-page.css',
@@ -49,6 +73,8 @@ export class DiaryPage {
   protected readonly findIcon = searchSharp;
   protected readonly hotel = inject(Hotel);
   private readonly router = inject(Router);
+  private readonly injector = inject(Injector);
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly atDesk = atDesk();
 
   protected readonly views = VIEWS.map((value) => ({ value, label: message(`diary.view.${value}`) }));
@@ -66,9 +92,11 @@ export class DiaryPage {
   protected readonly date = computed(() => this.chosenDate() ?? this.hotel.today().date);
   protected readonly monday = computed(() => mondayOf(this.date()));
 
-  private readonly span = computed(() =>
-    this.unit() === 'week' ? weekSpan(this.monday(), this.hotel.zone()) : daySpan(this.date(), this.hotel.zone()),
-  );
+  private readonly span = computed(() => {
+    const [unit, zone] = [this.unit(), this.hotel.zone()];
+    if (unit === 'week') return weekSpan(this.monday(), zone);
+    return (unit === 'day' ? daySpan : monthSpan)(this.date(), zone);
+  });
   private readonly events = computed(() => this.hotel.eventsAround(this.span()));
   protected readonly loading = computed(() => !this.events());
   private readonly venues = computed(() => listVenues(this.hotel.venues()));
@@ -82,6 +110,9 @@ export class DiaryPage {
   private readonly closures = computed(() => closureBlocks(this.hotel.closures(), this.span(), this.hotel.zone()));
   protected readonly mayClose = computed(() => mayManage(this.hotel.me().role));
   protected readonly rows = computed(() => {
+    // A month reaches beyond its season, and has no room for ranks.
+    if (this.view() === 'month')
+      return venueRows(this.venues(), this.events() ?? [], this.span(), this.hotel.today(), undefined, this.closures());
     // Whatever changes a rank renews the events too, and opening an event should not redraw the Diary.
     const ranking = new Ranking(untracked(this.hotel.view).records);
     return venueRows(this.venues(), this.nearby(), this.span(), this.hotel.today(), ranking, this.closures());
@@ -89,6 +120,7 @@ export class DiaryPage {
   protected readonly showsRanks = computed(
     () => this.view() === 'week' && this.rows().some(({ blocks }) => blocks.some(({ rank }) => rank)),
   );
+  protected readonly showsClosures = computed(() => this.view() === 'month' && this.closures().length > 0);
 
   protected readonly longestWord = computed(() =>
     Math.max(...this.hotel.venues().map(({ name }) => longestWord(name))),
@@ -98,8 +130,6 @@ export class DiaryPage {
   protected readonly drawn = signal(screenful(this.atDesk()));
   protected readonly drawnRows = computed(() => this.rows().slice(0, this.drawn()));
 
-  protected readonly askedVenue = signal<string | undefined>(undefined);
-
   protected drawMoreVenues(): void {
     this.drawn.update((count) => count + MORE_VENUES);
   }
@@ -108,10 +138,19 @@ export class DiaryPage {
     this.chosenDate.set(date === this.hotel.today().date ? undefined : date);
   }
 
-  protected showDay({ date, venue }: { date: string; venue?: string }): void {
-    this.askedVenue.set(venue);
+  protected zoomIn(view: 'day' | 'week', { date, venue }: { date: string; venue?: string }): void {
     this.jumpTo(date);
-    this.view.set('day');
+    this.view.set(view);
+    afterNextRender(() => this.focusRow(venue), { injector: this.injector });
+  }
+
+  private focusRow(venueId: string | undefined): void {
+    const index = this.rows().findIndex(({ venue }) => venue.id === venueId);
+    const row = this.host.querySelectorAll<HTMLElement>('.line[role=group]')[index];
+    if (!row) return;
+    row.tabIndex = -1;
+    row.focus({ preventScroll: true });
+    row.scrollIntoView({ block: 'center' });
   }
 
   /** Whoever cannot edit a closure can still hold its room, and the form says for how long it is closed. */

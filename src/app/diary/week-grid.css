@@ -98,6 +98,10 @@
 }
 
 @media (min-width: 64rem) {
+  :host {
+    display: flex;
+    flex-direction: column;
+  }
   .head {
     font-size: 0.8125rem;
 
@@ -105,15 +109,23 @@
       display: inline;
     }
   }
-  /* Several marks share the cell's height. Each has a time, a name and a head count. */
+  /* Spare height goes first to the rows whose fullest cell has the most marks. */
+  .line:not(.top) {
+    flex-grow: calc(15 * var(--depth) - 14);
+    max-height: calc(10rem + var(--depth) * 2rem);
+  }
+  /* Several marks share the cell's height. Each has a time and a name, and with a second line a head count. */
   .block {
     display: flex;
     flex: 1;
-    align-items: center;
+    flex-wrap: wrap;
+    align-content: center;
     gap: 0 0.25rem;
+    min-height: 1rem;
     padding-inline: 0.25rem;
     font-size: 0.6875rem;
-    line-height: 0.875rem;
+    line-height: 0.75rem;
+    container-type: size;
 
     &:is(.tentative, .shade) {
       padding-left: calc(var(--band) + 0.25rem);
@@ -125,18 +137,30 @@
       font-weight: 600;
       text-overflow: ellipsis;
       unicode-bidi: plaintext;
-    }
-    &.lone {
-      flex-wrap: wrap;
-      align-content: center;
-      line-height: 1rem;
 
-      > :nth-child(2) {
+      @container (height >= 1.5rem) {
         flex-basis: 100%;
         order: -1;
-        font-size: 0.8125rem;
       }
-      > :last-child::before {
+      @container (height >= 2rem) {
+        font-size: 0.8125rem;
+        line-height: 1.125rem;
+      }
+      @container (height >= 3.25rem) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        -webkit-line-clamp: 2;
+        overflow: hidden;
+        overflow-wrap: anywhere;
+        white-space: normal;
+      }
+    }
+    > :last-child {
+      @container (height < 1.5rem) {
+        display: none;
+      }
+
+      &::before {
         content: '· ';
       }
     }

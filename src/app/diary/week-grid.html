@@ -18,6 +18,7 @@
     class="line"
     role="group"
     [attr.aria-label]="line.venue.name"
+    [style.--depth]="line.depth"
     [appWeekCells]="line.cells"
     (tapped)="follow(line.venue.id, $event)"
   >

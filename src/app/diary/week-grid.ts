@@ -36,15 +36,14 @@ export class WeekGrid {
 
   protected readonly lines = computed(() => {
     const [speaker, wide] = [this.words.speaker(), this.atDesk()];
-    return this.rows().map(({ venue, isPart, blocks }) => ({
-      venue,
-      isPart,
-      cells: this.days().map(({ date, label: day }): Cell => {
+    return this.rows().map(({ venue, isPart, blocks }) => {
+      const cells = this.days().map(({ date, label: day }): Cell => {
         const marks = marksOn(blocks, date, speaker, wide);
         const isFree = marks.length === 0 && venue.active;
         return { date, marks, label: isFree ? speaker.t('diary.book', { venue: venue.name, day }) : '' };
-      }),
-    }));
+      });
+      return { venue, isPart, cells, depth: wide ? Math.max(1, ...cells.map(({ marks }) => marks.length)) : null };
+    });
   });
 
   protected follow(venue: string, { cell: { date, marks }, mark }: CellTap): void {

@@ -3,7 +3,7 @@ import type { Speaker } from '../../words/speaker';
 import { blockWords } from './block-words';
 import { type DiaryBlock, eventsOn, startsBefore } from './diary-layout';
 
-const EVENING = '16:00';
+export const EVENING = '16:00';
 
 export interface Mark {
   holderId: string;

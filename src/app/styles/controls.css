@@ -210,7 +210,7 @@ ion-segment-button {
   --padding-end: var(--segment-padding, 0.5rem);
   --transition: none;
   flex: auto;
-  min-width: 3.125rem;
+  min-width: var(--segment-width, 3.125rem);
   max-width: none;
   min-height: var(--target);
   font-size: var(--segment-text, 0.9375rem);

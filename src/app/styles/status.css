@@ -99,7 +99,7 @@ app-order-stamps {
   color: #fff;
 }
 
-.block.closure {
+:is(.stamp, .block).closure {
   border: 1px solid var(--closure);
   background: repeating-linear-gradient(45deg, transparent 0 4px, #0003 4px 6px) var(--closure);
   color: #fff;

@@ -13,11 +13,11 @@ import {
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { chevronBackSharp, chevronForwardSharp } from 'ionicons/icons';
-import { addDays, FIRST_DATE, isSupportedDate, LAST_DATE, mondayOf } from '../../rules/time/property-time';
+import { addDays, addMonths, FIRST_DATE, isSupportedDate, LAST_DATE, mondayOf } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
 
-/** Steps through days or weeks. Its label turns into a date input when tapped: that is too slow to build at launch. */
+/** Steps through days, weeks or months. Its label turns into a date input when tapped: that is too slow to build at launch. */
 @Component({
   selector: 'app-date-stepper',
   imports: [IonIcon, IonButton],
@@ -28,7 +28,7 @@ import { Language } from '../data/language';
 export class DateStepper {
   /** A model, so that quick taps within one frame each step from the last. */
   readonly date = model.required<string>();
-  readonly unit = input.required<'day' | 'week'>();
+  readonly unit = input.required<'day' | 'week' | 'month'>();
 
   protected readonly words = inject(Language);
   protected readonly today = inject(Hotel).today;
@@ -39,6 +39,7 @@ export class DateStepper {
 
   protected readonly label = computed(() => {
     if (this.unit() === 'day') return this.words.date(this.date());
+    if (this.unit() === 'month') return this.words.date(this.date(), 'monthYear');
     const monday = mondayOf(this.date());
     const [first, last] = [this.words.date(monday, 'monthYear'), this.words.date(addDays(monday, 6), 'monthYear')];
     return first === last ? first : this.words.t('diary.months', { first, last });
@@ -53,7 +54,8 @@ export class DateStepper {
   }
 
   protected step(direction: 1 | -1): void {
-    this.choose(addDays(this.date(), direction * (this.unit() === 'week' ? 7 : 1)));
+    if (this.unit() === 'month') this.choose(addMonths(`${this.date().slice(0, 8)}01`, direction));
+    else this.choose(addDays(this.date(), direction * (this.unit() === 'week' ? 7 : 1)));
   }
 
   protected choose(date: string): void {
