@@ -54,7 +54,7 @@ function fileOf(records, name) {
 
 const statesOf = ({ orders, acknowledgements }) => orders.map((order) => orderState(order, acknowledgements));
 
-describe.each(['0.1.0', '0.1.1', '0.2.0'])('from %s', (release) => {
+describe.each(['0.1.0', '0.1.1', '0.2.0', '0.2.1'])('from %s', (release) => {
   const { copyOfDevice, copyServerTo, device } = storedBy(release);
   const { signIn, leaversSignIn } = device;
   const savesIn = (table) => device.tables[table].values.map(({ fileId, ...save }) => save);
@@ -76,9 +76,10 @@ describe.each(['0.1.0', '0.1.1', '0.2.0'])('from %s', (release) => {
 
   test('the server keeps every record, value, version and seq, and adds the clock times', () => {
     const file = oldDatabase();
-    const before = rowsIn(file);
+    const underived = () => rowsIn(file).filter(({ entity }) => entity !== 'EventSchedule');
+    const before = underived();
     new Database(file).close();
-    const after = rowsIn(file).filter(({ entity }) => entity !== 'EventSchedule');
+    const after = underived();
     const withoutFormat = (_key, value) => (value?.format ? { ...value, format: undefined } : value);
     expect(after).toMatchObject(JSON.parse(JSON.stringify(before, withoutFormat)));
     const clockTimes = { localStart: '2027-03-20T18:00', localEnd: '2027-03-21T02:00' };
@@ -232,4 +233,24 @@ describe.each(['0.1.0', '0.1.1', '0.2.0'])('from %s', (release) => {
     expect(byId(after)[is.blocks[0].id].seq).toBeGreaterThan(before.at(-1).seq);
     expect(after).toHaveLength(before.length);
   });
+});
+
+test('a phone of 0.2.1 keeps its bill, closure and unsent payment, which then settles the bill', async () => {
+  const { copyOfDevice, copyServerTo, device } = storedBy('0.2.1', 'billing');
+  const { signIn } = device;
+  const file = join(folder, 'billing.db');
+  copyServerTo(file);
+  const url = await serving(new Database(file), WRITTEN_AT);
+  const transport = (request) => overHttp({ ...request, url: request.url.replace(signIn.server, url) });
+  const phone = await openTab(signIn, { disk: await copyOfDevice(), transport, now: () => WRITTEN_AT });
+  const sales = await Client.signIn(url, signIn.user.email);
+  expect(byId(await phone.records())).toEqual(byId(await sales.all()));
+  const { summaries } = await phone.view();
+  expect(summaries.find(({ event }) => event?.billed).event).toMatchObject({ name: 'Winter party', total: 1260000n });
+
+  await phone.sync.run();
+  const { bills, payments } = fileOf(await sales.all(), 'Winter party');
+  expect(bills).toMatchObject([{ snapshot: { payable: '12600.00' } }]);
+  expect(payments.map(({ amount }) => amount).sort()).toEqual(['5000.00', '7600.00']);
+  expect(await sales.all('VenueClosure')).toHaveLength(1);
 });
