@@ -8,7 +8,8 @@ import { createApp } from '../src/server/app';
 import { Database } from '../src/server/database/database';
 import { ENGLISH } from '../src/words/speaker';
 import { PROPERTY, STAFF } from './catalogue';
-import { emailOf, fillSampleHotel } from './hotel';
+import { emailOf } from './hotel';
+import { fillShowcase } from './showcase/hotel';
 
 const { port } = parseArgs({ options: { port: { type: 'string', default: '8090' } } }).values;
 const password = process.env['BANQUET_PASSWORD'] ?? generatePassword();
@@ -18,16 +19,7 @@ process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
 
 const database = new Database(join(folder, 'banquet.db'));
-await fillSampleHotel(database, {
-  venues: 6,
-  events: 180,
-  // Busy around today, and thinning out over the year ahead.
-  dayOf: (dice) => (dice.chance(0.2) ? dice.between(-7, 16) : dice.between(17, dice.between(200, 360))),
-  hasOrder: ({ day, definite }, dice) => definite && day < 14 && dice.chance(0.85),
-  congresses: [{ name: 'Orbis Medical congress', day: 0, days: 3 }],
-  password,
-  seed: 7,
-});
+await fillShowcase(database, password);
 
 const app = await createApp({ database, appFolder: join(import.meta.dirname, '../dist/app') });
 const address = await app.listen({ port: Number(port), host: '127.0.0.1' });
