@@ -206,6 +206,7 @@ describe('cells', () => {
   test('a column settles its decimal mark, or else asks', async () => {
     expect(await rentals(['12.500', '4,50', '50,–', '-'])).toEqual(['12500.00', '4.50', '50.00', null]);
     expect(await rentals(['12.500', '4.5', '0.750'])).toEqual(['12.50', '4.50', '0.75']);
+    expect(await rentals(['1.250,-', '4.5', '1.250,– €'])).toEqual(['1250.00', '4.50', '1250.00']);
     expect(await rentals(['12,500', '1,250,000'])).toEqual(['12500.00', '1250000.00']);
     expect(await rentals(['12.500', '40'])).toEqual([expect.stringContaining('thousands or decimals?')]);
     expect(await rentals(['12.500'], { decimal: 'comma' })).toEqual(['12500.00']);

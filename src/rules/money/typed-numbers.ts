@@ -46,12 +46,14 @@ const SIGNED =
   /^(?<before>[\p{L}\p{M}\p{Sc}./ ]*(?:\p{Sc}|[\p{L}\p{M}][./]*))?(?<number>[^\p{L}\p{Sc}]*)(?<after>\D*)$/u;
 const signKey = (sign: string): string => plain(sign).replace(/[ ./]/g, '').toUpperCase();
 
+/** A dash stands for no cents, as in 1.250,- */
+export const withCents = (text: string): string => text.replace(/(?<=\d[.,])[-–—]+(?=\D*$)/, '00');
+
 /** `groupMark` is what the reader's own format puts between thousands. */
 export function readAmount(typed: string, currency: string, groupMark?: string): Reading<string> {
   const whole = plain(typed);
   const { before = '', number = whole, after = '' } = SIGNED.exec(whole)?.groups ?? {};
-  // A dash stands for no cents, as in 1.250,-
-  const text = number.trim().replace(/(?<=\d[.,])[-–—]+$/, '00');
+  const text = withCents(number.trim());
   const isOwn = (sign: string) => currencySigns(currency).some((own) => signKey(own) === signKey(sign));
   const foreign = [before, after].find((sign) => sign !== '' && !isOwn(sign));
   if (foreign && /\d/.test(text)) return { problem: message('rules.number.foreign', { currency, sign: foreign }) };

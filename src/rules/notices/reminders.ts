@@ -1,5 +1,6 @@
 // The notices that a date sets off. They show from the hotel's midnight, and notify in its morning.
 import { formatted, type Message, message } from '../../words/message';
+import { isRefund } from '../booking/payments';
 import { type Due, duesOf, type Terms } from '../overview/dues';
 import type { EventBrief } from '../overview/summary';
 import { addDays, instantAt, startOfDay } from '../time/property-time';
@@ -15,7 +16,7 @@ function textOf(due: Due, name: string): Message {
   if (due.kind === 'option') return message('rules.optionExpired', { name, date });
   if (due.kind !== 'payment') return message(`sales.reminder.${due.kind}`, { name, date });
   const { amount } = due.payment;
-  const what = amount.startsWith('-') ? 'refund' : 'payment';
+  const what = isRefund(due.payment) ? 'refund' : 'payment';
   return message(`sales.reminder.${what}`, { name, date, amount: amount.replace('-', '') });
 }
 

@@ -1,4 +1,4 @@
-import { readAmount } from '../../rules/money/typed-numbers';
+import { readAmount, withCents } from '../../rules/money/typed-numbers';
 import { plainly, type Sense } from './conventions';
 import { type Cell, textOf } from './grid';
 
@@ -8,11 +8,7 @@ const DECIMAL_MARK = /([.,])\d{1,2}\D*$/;
 const GROUP_MARK = /([.,])\d{2,3}\1\d{3}\D*$/;
 
 function amountIn(text: string, currency: string): string | undefined {
-  const reading = readAmount(
-    // Whole amounts are often written 50,– in German.
-    text.replace(/(?<=\d)[.,][-–—]+(?=\D*$)/, ''),
-    currency,
-  );
+  const reading = readAmount(text, currency);
   return 'value' in reading ? reading.value : undefined;
 }
 
@@ -23,7 +19,7 @@ const shortened = (text: string) => text.replace(/(?<=[.,]\d\d)0{2,}(?=\D*$)|(?<
 export const toCents = (amount: number): number => Math.round(Number((amount * 100).toPrecision(15))) / 100;
 
 export function senseAmount(cell: Cell, currency: string): Sense<string> {
-  const text = textOf(cell).normalize('NFKC');
+  const text = withCents(textOf(cell).normalize('NFKC'));
   if (typeof cell === 'number' || EXPONENT.test(text)) {
     const number = Number(text.replace(',', '.'));
     return Number(number.toFixed(2)) === number ? plainly(amountIn(number.toFixed(2), '')) : undefined;

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../rules/time/property-time';
 import { type Cell, clockOf, isTimeOnly, textOf } from './grid';
 
 export interface Clock {
@@ -22,7 +23,7 @@ const DAYS_AFTER = ['1900-01-01', '1904-01-02'];
 
 function clockAt(minutes: number, form: Clock['form'], date?: string): Clock | undefined {
   if (minutes > LATEST_MINUTES) return undefined;
-  const time = new Date(minutes * 60_000).toISOString().slice(11, 16);
+  const time = new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);
   return { time, pastMidnight: minutes >= DAY_MINUTES, date, form };
 }
 
