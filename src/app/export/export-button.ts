@@ -25,6 +25,8 @@ export class ExportButton {
   private readonly dialogs = inject(Dialogs);
   readonly sheets = input.required<() => Promise<[Sheet, ...Sheet[]]>>();
   readonly label = input<Words>(message('terms.button.export'));
+  /** The file's name, if not its first sheet's and today's date. */
+  readonly fileName = input<string>();
   readonly disabled = input(false);
 
   protected readonly attempt = new Attempt();
@@ -37,8 +39,8 @@ export class ExportButton {
         import('../device/share'),
       ]);
       const workbook = await writeInWorker(workbookOf(sheets, this.words.speaker()));
-      const name = `${this.words.say(sheets[0].name)} ${this.hotel.today().date}.xlsx`;
-      await shareFile(new File([workbook], name, { type: workbook.type }));
+      const name = this.fileName() ?? `${this.words.say(sheets[0].name)} ${this.hotel.today().date}`;
+      await shareFile(new File([workbook], `${name}.xlsx`, { type: workbook.type }));
     }, message('admin.export.failed'));
     if (this.attempt.problem()) await this.dialogs.tell(this.label(), this.attempt.problem());
   }

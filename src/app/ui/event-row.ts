@@ -21,6 +21,7 @@ import { EventStamps } from './event-stamps';
           @if (total !== undefined) {
             <span class="amount">{{ words.amount(total) }}</span>
           }
+          <ng-content />
         </span>
       </span>
     </a>

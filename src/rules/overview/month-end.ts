@@ -2,13 +2,13 @@
 import type { Category } from '../money/categories';
 import { groupBy } from '../records/group-by';
 import { clientKey } from './clients';
-import { eventsOf, type Measure, netBy, shareOf, type Tally, tally } from './figures';
+import { eventsOf, netBy, shareOf, type Tally, tally } from './figures';
 import { eventsIn, monthOf, type Period } from './period';
 import { type Premises, type RoomUse, roomUse } from './room-use';
 import type { EventBrief } from './summary';
 
 export const REVENUES = ['billed', 'unbilled', 'definite', 'weighted', 'expected', 'options', 'fees'] as const;
-export type Revenue = (typeof REVENUES)[number] & Measure;
+export type Revenue = (typeof REVENUES)[number];
 
 export const GROUPINGS = ['month', 'owner', 'type', 'client'] as const;
 export type Grouping = (typeof GROUPINGS)[number];

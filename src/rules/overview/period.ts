@@ -1,5 +1,5 @@
 // A run of whole months, each written YYYY-MM.
-import { addDays, addMonths } from '../time/property-time';
+import { addDays, addMonths, isSupportedDate } from '../time/property-time';
 import type { EventBrief } from './summary';
 
 export interface Period {
@@ -15,6 +15,15 @@ export const shifted = ({ first, last }: Period, months: number): Period => ({
 });
 
 export const yearBefore = (period: Period): Period => shifted(period, -12);
+
+/** The month, quarter or year that holds the month, for a length of 1, 3 or 12. */
+export function periodAround(month: string, length: number): Period {
+  const first = monthAfter(month, -((Number(month.slice(5)) - 1) % length));
+  return { first, last: monthAfter(first, length - 1) };
+}
+
+export const isPeriod = ({ first, last }: Period): boolean =>
+  first <= last && isSupportedDate(`${first}-01`) && isSupportedDate(`${last}-01`);
 
 export function monthsIn({ first, last }: Period): string[] {
   const months = [];

@@ -67,6 +67,7 @@ export const monthEnd = translation('de', 'monthEnd', {
   won: {
     byCount: 'Gewonnen, nach Anzahl',
     byValue: 'Gewonnen, nach Wert',
+    shares: '{{byCount}} nach Anzahl, {{byValue}} nach Wert',
     outOf: '{{part}} von {{whole}}',
   },
   rooms: {
@@ -84,5 +85,4 @@ export const monthEnd = translation('de', 'monthEnd', {
   inPercent: '{{figure}} (%)',
   none: 'Hier zählt keine Veranstaltung.',
   workbook: 'Als Arbeitsmappe',
-  pdfFailed: 'Das PDF konnte nicht erstellt werden. Versuchen Sie es erneut.',
 });

@@ -64,6 +64,7 @@ export const monthEnd = {
   won: {
     byCount: 'Won, by count',
     byValue: 'Won, by value',
+    shares: '{{byCount}} by count, {{byValue}} by value',
     outOf: '{{part}} of {{whole}}',
   },
   rooms: {
@@ -80,5 +81,4 @@ export const monthEnd = {
   inPercent: '{{figure}} (%)',
   none: 'No events count here.',
   workbook: 'Export workbook',
-  pdfFailed: 'The PDF could not be made. Try again.',
 } as const;

@@ -66,6 +66,7 @@ export const monthEnd = translation('es', 'monthEnd', {
   won: {
     byCount: 'Ganados, por número',
     byValue: 'Ganados, por importe',
+    shares: '{{byCount}} por número, {{byValue}} por importe',
     outOf: '{{part}} de {{whole}}',
   },
   rooms: {
@@ -82,5 +83,4 @@ export const monthEnd = translation('es', 'monthEnd', {
   inPercent: '{{figure}} (%)',
   none: 'Aquí no cuenta ningún evento.',
   workbook: 'Exportar libro',
-  pdfFailed: 'No se pudo crear el PDF. Inténtelo de nuevo.',
 });

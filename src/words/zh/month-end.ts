@@ -65,6 +65,7 @@ export const monthEnd = translation('zh', 'monthEnd', {
   won: {
     byCount: '成交率（按数量）',
     byValue: '成交率（按金额）',
+    shares: '按数量{{byCount}}，按金额{{byValue}}',
     outOf: '{{part}}/{{whole}}',
   },
   rooms: {
@@ -80,5 +81,4 @@ export const monthEnd = translation('zh', 'monthEnd', {
   inPercent: '{{figure}}（%）',
   none: '没有计入此项的活动。',
   workbook: '导出工作簿',
-  pdfFailed: '无法生成PDF，请重试。',
 });
