@@ -32,6 +32,8 @@ export const counts = translation('de', 'counts', {
   overrides: 'Es gilt die Garantiezahl {{figure}}. Sie ändern sie unter Personenzahlen.',
   overridesSome: 'Für Programmpunkte mit Garantiezahl gilt weiter diese.',
   order: {
+    needsRevision:
+      'Das verteilte Function Sheet hat eine neue Personenzahl, die die Abteilungen schon sehen. Sie brauchen noch eine neue Version.',
     caution: 'Neue Personenzahl: neue Version folgt',
     earlier: 'Bisherige Zahl',
     inTotals: 'Die Summen entsprechen dem verteilten Stand, ohne die neue Personenzahl von: {{functions, commas}}.',

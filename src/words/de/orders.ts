@@ -8,6 +8,7 @@ export const orders = translation('de', 'orders', {
     shows: 'Tagesübersicht zeigt',
     noOrder: 'Noch kein Function Sheet',
     nothingFor: 'Nichts für {{department}}',
+    open: 'Tagesübersicht öffnen',
     shareOrders: 'Alle Function Sheets teilen',
     revision: 'Version {{revision}}: {{state}}',
     totalsOn: 'Summen für {{date, day}}',
@@ -144,6 +145,8 @@ export const orders = translation('de', 'orders', {
   },
   listShown: 'Angezeigte Function Sheets',
   empty: {
+    inbox:
+      'An {{department}} wurde noch kein Function Sheet verteilt. Die Tagesübersicht zeigt alle definitiven Programmpunkte, mit oder ohne Function Sheet.',
     waiting: 'Kein Function Sheet wartet auf Ihre Freigabe.',
     submitted: 'Hier erscheinen die Function Sheets, die Sie einreichen. Sie erstellen sie in der Veranstaltung.',
     dispatched: 'Noch wurde kein Function Sheet verteilt. Freigegebene erscheinen hier.',

@@ -7,6 +7,7 @@ export const payments = translation('de', 'payments', {
   inClientsFavour: 'Guthaben des Kunden',
   settled: 'Vollständig bezahlt',
   onlyAdjustments: 'Für eine stornierte oder verlorene Veranstaltung sind nur ihre Korrekturen zu zahlen.',
+  noneYet: 'Noch keine Zahlungen.',
   none: 'Noch keine Zahlungen. Planen Sie eine Anzahlung oder erfassen Sie einen Eingang.',
   overScheduled:
     'Die noch fälligen Zahlungen übersteigen den offenen Betrag um {{amount, money}}. Ändern oder entfernen Sie eine Zeile.',

@@ -172,6 +172,7 @@ export const sheets = translation('de', 'sheets', {
     flatPrices:
       'Die Datei sagt nicht, welche Preise pro Person gelten; ihre neuen Einträge erhalten daher einen Pauschalpreis. Eine Spalte „Pro Person“ ändert das.',
     long: 'Die Programmpunkte dieser Zeilen dauern über {{hours}} Stunden. Prüfen Sie ihre Uhrzeiten: {{rows, commas}}.',
+    inactiveVenues: 'Diese Räume sind inaktiv, ihre Zeilen werden trotzdem darin gebucht: {{names, commas}}.',
     stayInactive:
       'Diese hat das Hotel schon, aber inaktiv: {{names, commas}}. Um einen Eintrag wieder zu aktivieren, tragen Sie unter „Aktiv“ Ja ein.',
     differs: '{{label}}: {{filed}} in der Datei, {{held}} im Hotel',

@@ -29,6 +29,8 @@ export const counts = {
   overrides: 'The guarantee of {{figure}} stays the head count. Change it under Counts.',
   overridesSome: 'Functions with a guarantee keep it as their head count.',
   order: {
+    needsRevision:
+      'The dispatched order has a new count, which the departments already see. They still need a new revision.',
     caution: 'New count: a revision will follow',
     earlier: 'Earlier count',
     inTotals: 'The totals are as dispatched, without the new count of: {{functions, commas}}.',

@@ -6,6 +6,7 @@ export const orders = {
     shows: 'Day sheet shows',
     noOrder: 'No order yet',
     nothingFor: 'Nothing for {{department}}',
+    open: 'Open day sheet',
     shareOrders: 'Share all orders',
     revision: 'Revision {{revision}}: {{state}}',
     totalsOn: 'Totals for {{date, day}}',
@@ -142,6 +143,8 @@ export const orders = {
   },
   listShown: 'Orders shown',
   empty: {
+    inbox:
+      'No orders have been dispatched to {{department}} yet. The day sheet lists every definite function, with or without an order.',
     waiting: 'No orders are waiting for your approval.',
     submitted: 'Orders that you submit for approval appear here. Generate one from its event.',
     dispatched: 'No orders have been dispatched yet. Approved orders appear here.',

@@ -5,6 +5,7 @@ export const payments = {
   inClientsFavour: 'In the client’s favour',
   settled: 'Paid in full',
   onlyAdjustments: 'A cancelled or lost event owes only its adjustments.',
+  noneYet: 'No payments yet.',
   none: 'No payments yet. Schedule a deposit, or record money that has come in.',
   overScheduled: 'What is still due is {{amount, money}} more than the balance. Change or remove a row.',
   overdue: 'Overdue',

@@ -167,6 +167,7 @@ export const sheets = {
     flatPrices:
       'The file does not say which prices are per person, so its new items get a flat price. A column “Per person” changes that.',
     long: 'The functions in these rows last over {{hours}} hours. Check their times: {{rows, commas}}.',
+    inactiveVenues: 'These venues are inactive, and their rows are booked in them all the same: {{names, commas}}.',
     stayInactive:
       'The hotel has these already, but inactive: {{names, commas}}. To bring one back, put Yes under “Active”.',
     differs: '{{label}}: {{filed}} in the file, {{held}} in the hotel',

@@ -32,6 +32,8 @@ export const counts = translation('es', 'counts', {
   overrides: 'Rige la garantía de {{figure}}. Cámbiela en Comensales.',
   overridesSome: 'En las funciones con garantía, rige la garantía.',
   order: {
+    needsRevision:
+      'La orden distribuida tiene una nueva cifra, que los departamentos ya ven. Aún necesitan una nueva revisión.',
     caution: 'Nueva cifra: llegará una revisión',
     earlier: 'Cifra anterior',
     inTotals: 'Los totales son los distribuidos, sin la nueva cifra de: {{functions, commas}}.',

@@ -8,6 +8,7 @@ export const orders = translation('es', 'orders', {
     shows: 'La hoja muestra',
     noOrder: 'Aún sin orden',
     nothingFor: 'Nada para {{department}}',
+    open: 'Abrir la hoja del día',
     shareOrders: 'Compartir todas las órdenes',
     revision: 'Revisión {{revision}}: {{state}}',
     totalsOn: 'Totales del {{date, day}}',
@@ -144,6 +145,8 @@ export const orders = translation('es', 'orders', {
   },
   listShown: 'Órdenes mostradas',
   empty: {
+    inbox:
+      'Aún no se ha distribuido ninguna orden a {{department}}. La hoja del día muestra todas las funciones confirmadas, con o sin orden.',
     waiting: 'No hay órdenes pendientes de su aprobación.',
     submitted: 'Aquí aparecen las órdenes que presente para aprobación. Genere una desde su evento.',
     dispatched: 'Aún no se ha distribuido ninguna orden. Las órdenes aprobadas aparecen aquí.',

@@ -7,6 +7,7 @@ export const payments = translation('es', 'payments', {
   inClientsFavour: 'A favor del cliente',
   settled: 'Pagado por completo',
   onlyAdjustments: 'Un evento cancelado o perdido solo debe sus ajustes.',
+  noneYet: 'Aún no hay pagos.',
   none: 'Aún no hay pagos. Programe un anticipo o registre un cobro.',
   overScheduled: 'Lo pendiente supera el saldo en {{amount, money}}. Cambie o quite una fila.',
   overdue: 'Vencido',

@@ -170,6 +170,8 @@ export const sheets = translation('es', 'sheets', {
     flatPrices:
       'El archivo no indica qué precios son por persona, así que sus artículos nuevos tienen precio fijo. Una columna «Por persona» lo cambia.',
     long: 'Las funciones de estas filas duran más de {{hours}} horas. Revise su horario: {{rows, commas}}.',
+    inactiveVenues:
+      'Estos salones están inactivos, y sus filas se reservan en ellos de todos modos: {{names, commas}}.',
     stayInactive:
       'El hotel ya tiene estos, pero inactivos: {{names, commas}}. Para reactivar uno, ponga Sí en «Activo».',
     differs: '{{label}}: {{filed}} en el archivo, {{held}} en el hotel',

@@ -31,6 +31,7 @@ export const counts = translation('zh', 'counts', {
   overrides: '仍以保证人数 {{figure}} 为准，可在“人数确认”中更改。',
   overridesSome: '已有保证人数的场次仍以保证人数为准。',
   order: {
+    needsRevision: '已下发的通知单有人数更新，各部门已能看到。仍需下发新版本。',
     caution: '人数更新：新版本稍后下发',
     earlier: '原人数',
     inTotals: '合计按已下发的通知单计算，未计入以下场次的新人数：{{functions, commas}}。',

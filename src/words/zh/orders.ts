@@ -8,6 +8,7 @@ export const orders = translation('zh', 'orders', {
     shows: '活动表范围',
     noOrder: '尚无通知单',
     nothingFor: '无{{department}}事项',
+    open: '打开每日活动表',
     shareOrders: '分享全部通知单',
     revision: '版本 {{revision}}：{{state}}',
     totalsOn: '{{date, day}}合计',
@@ -143,6 +144,7 @@ export const orders = translation('zh', 'orders', {
   },
   listShown: '显示的通知单',
   empty: {
+    inbox: '尚未向{{department}}下发任何通知单。每日活动表列出所有已确定的场次，无论有无通知单。',
     waiting: '没有等待您批准的通知单。',
     submitted: '您提交审批的通知单会显示在这里。请在活动中生成通知单。',
     dispatched: '尚未下发任何通知单。批准后的通知单会显示在这里。',

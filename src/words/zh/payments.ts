@@ -7,6 +7,7 @@ export const payments = translation('zh', 'payments', {
   inClientsFavour: '应退还客户',
   settled: '已结清',
   onlyAdjustments: '已取消或已流失的活动只需支付调整项。',
+  noneYet: '还没有款项。',
   none: '还没有款项。可安排订金，或登记已收到的款项。',
   overScheduled: '待收款项比余额多 {{amount, money}}。请修改或删除一笔。',
   overdue: '已逾期',

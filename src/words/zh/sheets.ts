@@ -157,6 +157,7 @@ export const sheets = translation('zh', 'sheets', {
     repeats: '以下各行与其活动已有的场地和时间重复，将再次预订：{{rows, commas}}。',
     flatPrices: '文件未说明哪些价格按人计，新菜品将使用固定价格。可添加“按人计价”列来更改。',
     long: '以下各行的场次超过 {{hours}} 小时，请核对时间：{{rows, commas}}。',
+    inactiveVenues: '以下场地已停用，但相应各行仍会预订在其中：{{names, commas}}。',
     stayInactive: '酒店已有以下各项，但已停用：{{names, commas}}。如需恢复，请在“启用”列填“是”。',
     differs: '{{label}}：文件中为 {{filed}}，酒店中为 {{held}}',
     onlyFiled: '仅文件中有：{{what}}',
