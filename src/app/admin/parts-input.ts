@@ -29,9 +29,9 @@ export function partsField(hotel: Hotel, id: string, name: () => string, held: (
           problem ? words.say(problem) : words.t(offered().length > 1 ? 'admin.venue.partsHint' : 'admin.venue.noParts')
         }}
       </p>
-      <div>
+      <div class="columns">
         @for (venue of offered(); track venue.id) {
-          <label>
+          <label class="tick">
             <input
               #box
               type="checkbox"
@@ -46,43 +46,16 @@ export function partsField(hotel: Hotel, id: string, name: () => string, held: (
       </div>
     </fieldset>
   `,
+  styleUrl: './ticks.css',
   styles: `
-    fieldset {
-      min-width: 0;
-      margin: 0;
-      padding: 0;
-      border: 0;
-    }
-
-    legend,
     p {
-      padding: 0;
       color: var(--muted);
       font-size: 0.8125rem;
-    }
-
-    legend {
-      font-weight: 600;
     }
 
     .problem {
       color: var(--danger);
       font-weight: 600;
-    }
-
-    div {
-      display: grid;
-      grid-template-columns: repeat(auto-fill, minmax(min(10rem, 100%), 1fr));
-      column-gap: 0.75rem;
-    }
-
-    label {
-      display: flex;
-      align-items: center;
-      gap: 0.625rem;
-      box-sizing: border-box;
-      min-height: var(--target);
-      padding-block: 0.375rem;
     }
   `,
 })

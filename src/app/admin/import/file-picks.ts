@@ -38,7 +38,7 @@ import { Language } from '../../data/language';
       </div>
     }
   `,
-  styleUrl: './ticks.css',
+  styleUrl: '../ticks.css',
 })
 export class FilePicks {
   protected readonly words = inject(Language);

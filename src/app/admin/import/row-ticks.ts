@@ -26,7 +26,7 @@ import { PagedList } from '../../ui/paged-list';
       </fieldset>
     }
   `,
-  styleUrl: './ticks.css',
+  styleUrl: '../ticks.css',
   styles: `
     /* A long list grows as its end is seen, which would keep the preview below it out of reach. */
     .scroller {

@@ -1,3 +1,4 @@
+/* A captioned group of checkboxes. */
 :host {
   display: contents;
 }
