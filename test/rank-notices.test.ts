@@ -53,7 +53,7 @@ test('a closure takes the room as a definite does, until it is removed', async (
   const closure = create('VenueClosure', { venueId: hotel.ballroom.id, from: '2027-03-19', until: '2027-03-21' });
   await hotel.save('admin', closure);
   expect(await said('sales')).toEqual([`“A” can no longer have ${WHERE}: the venue is closed.`]);
-  expect(await hotel.ranks()).toEqual({ A: '2' });
+  expect(await hotel.ranks()).toEqual({ A: '0' });
   await hotel.save('admin', patch(closure, { deleted: true }));
   expect(await said('sales')).toEqual([`“A” is now first for ${WHERE}.`]);
 });

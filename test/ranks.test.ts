@@ -183,6 +183,34 @@ test('Move and Copy tell the place that they would bring', async () => {
   expect(copyWarnings(records, file.event, [{ blocks, wanted: true }], clock)[0].map(ENGLISH.say)).toEqual(second);
 });
 
+test('a closure takes no place in the queue, and nobody is first behind it', async () => {
+  await save('admin', create('VenueClosure', { venueId: hotel.ballroom.id, from: '2027-03-20', until: '2027-03-20' }));
+  await hold('A', EVENING);
+  expect(await ranks()).toEqual({ A: '0' });
+  const b = await hold('B', EVENING);
+  expect(await ranks()).toEqual({ A: '0', B: '2' });
+  expect(await hotel.warningsOf(b)).toEqual([
+    expect.stringContaining('Ballroom A is closed'),
+    `Second option: “A” (Hold) is ahead for ${WHERE}.`,
+  ]);
+});
+
+test('nothing waits behind a definite whose move will be refused', async () => {
+  await hold('Waiting', EVENING);
+  const [event, dinner] = booking(hotel.ballroom, `2027-03-13 ${EVENING}`);
+  await save('sales', event, dinner, block(event, hotel.salon, '2027-03-13 12:00-14:00'));
+  async function warningsOfMove() {
+    const { records } = await hotel.viewOf('sales', event.id);
+    const file = eventFile(records.ofEvent(event.id));
+    const { blocks } = shiftedTo(file.blocks, '2027-03-20', ZONE);
+    const clock = { today: todayAt(server.clock.now, ZONE), zone: ZONE };
+    return dateWarnings(records, file.event, blocks, clock).map(ENGLISH.say);
+  }
+  expect(await warningsOfMove()).toEqual([`“Waiting” (Hold) waits behind this event for ${WHERE}.`]);
+  await hold('Lunch', '12:00-14:00', { venue: hotel.salon, status: 'definite' });
+  expect(await warningsOfMove()).toEqual([]);
+});
+
 test('making an event definite asks about the options ahead of it, and only those', async () => {
   const a = await hold('A', EVENING, { by: 'coordinator', optionDate: '2027-02-01' });
   const b = await hold('B', EVENING);

@@ -19,15 +19,18 @@ interface Booking extends Proposal {
 /** What people should know about a booking, but which does not stop it. */
 export function bookingWarnings(source: RecordSource, booking: Booking, zone: string): Message[] {
   if (isClosed(booking.status)) return [];
+  const outlooks = outlooksOf(source, booking);
+  // What is ahead of a definite is a clash. It will then not get its rooms, and so nothing will wait behind it.
+  const clashes = !isOption(booking.status) && outlooks.some(({ ahead }) => ahead.length > 0);
   return distinct([
-    ...outlooksOf(source, booking).flatMap((outlook) => aboutRivals(source, outlook, zone)),
+    ...(clashes ? [] : outlooks.flatMap((outlook) => aboutRivals(source, outlook, zone))),
     ...booking.blocks.flatMap((block) => overCapacity(source, block, headCount(block, booking))),
     ...booking.blocks.flatMap((block) => unlistedSetup(source, block)),
     ...booking.blocks.flatMap((block) => shortTurnarounds(source, booking.id, block, zone)),
   ]);
 }
 
-/** The first names who waits, and any other names who is ahead. What is ahead of a definite is a clash. */
+/** The first names who waits, and any other names who is ahead. */
 function aboutRivals(source: RecordSource, { lock, place, ahead, behind }: Outlook, zone: string): Message[] {
   const named = (side: 'ahead' | 'behind', locks: readonly Lock[]) =>
     distinct(

@@ -20,6 +20,8 @@ export function locksHeldBy(source: RecordSource, eventId: string): Lock[] {
 const leads = (turn: Turn | undefined, own: Lock, rival: Lock): boolean =>
   turn?.ahead[own.position]?.includes(rival.position) ?? false;
 
+const isEvent = ({ holder }: Lock): boolean => holder.entity === 'Event';
+
 /** One look at the ranks. It remembers what it has looked up, so make another when the records change. */
 export class Ranking {
   private readonly locksByPlace = new Map<string, Lock[]>();
@@ -68,12 +70,13 @@ export class Ranking {
   }
 
   /**
-   * One place behind the last of those ahead, which a form gives for a lock that is not saved yet. Extensions can
+   * One place behind the last of the events ahead, which a form gives for a lock that is not saved yet. Extensions can
    * leave three options each waiting for the next, so a chain ends where it comes back to a lock that is on it.
    */
   placeOf(lock: Lock, ahead = this.aheadOf(lock)): number {
     const places = new Map([[lockKey(lock), 0]]);
-    const behind = (locks: readonly Lock[]) => 1 + locks.reduce((last, one) => Math.max(last, placeOnChain(one)), 0);
+    const behind = (locks: readonly Lock[]) =>
+      1 + locks.filter(isEvent).reduce((last, one) => Math.max(last, placeOnChain(one)), 0);
     const placeOnChain = (one: Lock): number => {
       const key = lockKey(one);
       if (!places.has(key)) places.set(key, 0).set(key, behind(this.aheadOf(one)));
@@ -88,8 +91,10 @@ export class Ranking {
     return locks.toSorted((a, b) => (places.get(a) ?? 0) - (places.get(b) ?? 0) || byStart(a, b));
   }
 
-  /** The place that is shown, which only an option with a rival has. */
+  /** The place that is shown, which only an option with a rival has. Behind only a closure, it is not first either. */
   rankOf(lock: Lock): number | undefined {
-    return isOption(lock.status) && this.rivalsOf(lock).length > 0 ? this.placeOf(lock) : undefined;
+    if (!isOption(lock.status) || this.rivalsOf(lock).length === 0) return undefined;
+    const ahead = this.aheadOf(lock);
+    return ahead.length === 0 || ahead.some(isEvent) ? this.placeOf(lock) : undefined;
   }
 }
