@@ -126,6 +126,14 @@ function noteLongFunctions(planning: Planning, bookings: Booking[]): void {
     planning.plan.notes.push(message('sheets.plan.long', { hours: LONGEST_LIKELY_HOURS, rows: few(rows) }));
 }
 
+/** Past bookings may well belong in one, so it is only pointed out. */
+function noteInactiveVenues({ plan, records }: Planning, bookings: Booking[]): void {
+  const used = new Set(bookings.flatMap(({ functions }) => functions.map(({ venueId }) => venueId)));
+  const inactive = rowsOf(records.entries('Venue'), 'Venue').filter(({ id, active }) => !active && used.has(id));
+  if (inactive.length > 0)
+    plan.notes.push(message('sheets.plan.inactiveVenues', { names: few(inactive.map(({ name }) => name)) }));
+}
+
 /** A Reference may have been given again, as for a yearly dinner, or the event's date corrected. */
 function settleMoved(planning: Planning, { fresh, known, moved }: Sorted): void {
   const { plan, answers } = planning;
@@ -194,6 +202,7 @@ export async function planBookings(planning: Planning, rows: Reading<'bookings'>
   const owners = ownersOf(planning);
   noteRepeats(planning, fresh);
   noteLongFunctions(planning, fresh);
+  noteInactiveVenues(planning, fresh);
   noteUnknownOwners(planning, fresh, owners);
   for (const booking of fresh) {
     await hotel.pause?.();

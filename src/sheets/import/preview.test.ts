@@ -192,6 +192,17 @@ describe('bookings', () => {
     ]);
   });
 
+  test('an inactive venue is pointed out, unless an active one has its name', async () => {
+    const hotel = await newHotel('Name,Capacity,Active\nHall,200,Yes\nCellar,40,No\nAttic,20,No');
+    const file = bookings(',One,,,9,cellar,2027-03-20,18:00,22:00', ',Two,,,9,Hall,2027-03-20,18:00,22:00');
+    expect(await hotel.preview('bookings', file)).toMatchObject({
+      outcomes: ['add', 'add'],
+      notes: [expect.stringMatching(/^These venues are inactive.*: Cellar\.$/)],
+    });
+    hotel.save(create('Venue', { name: 'Cellar', capacity: 60 }));
+    expect((await hotel.preview('bookings', file)).notes).toEqual([]);
+  });
+
   test('picked sheets are one table, whose rows are named with their sheet', async () => {
     const hotel = await newHotel();
     const sheet = (name, ...rows) => [
