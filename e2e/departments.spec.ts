@@ -159,3 +159,12 @@ test('a dietary note goes from the menu to the kitchen, and into the week’s or
   await kitchen.openOrder('Spring gala');
   await expect(kitchen.page.getByRole('note', { name: 'Dietary note' })).toContainText('4 coeliacs');
 });
+
+test('an empty inbox leads to the day sheet, which has what no order has brought', async ({ hotel, phoneOf }) => {
+  await (await hotel.as('sales')).save(...gala(hotel, `${TODAY} 18:00-22:00`));
+  const av = await phoneOf('av');
+  await av.sees('No orders have been dispatched to AV yet');
+  await av.tap('Open day sheet');
+  await av.sees('Spring gala');
+  await av.sees('No order yet');
+});

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { mayAcknowledge, mayApprove } from '../../rules/records/permissions';
 import { message } from '../../words/message';
 import { Clock } from '../data/clock';
@@ -21,7 +22,7 @@ type Shown = List | 'daySheet';
 
 @Component({
   selector: 'app-approvals-page',
-  imports: [Page, PagedList, OrderRow, Segments, DateStepper, DaySheetView, NoticeList],
+  imports: [IonButton, Page, PagedList, OrderRow, Segments, DateStepper, DaySheetView, NoticeList],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let list = shown();
@@ -52,7 +53,14 @@ type Shown = List | 'daySheet';
           @if (!hotel.orders()?.areAll) {
             <p class="empty">{{ words.t('shell.loading') }}</p>
           } @else if (entries().length === 0) {
-            <p class="empty">{{ words.t(emptyKeys[list]) }}</p>
+            <div class="empty">
+              <p>{{ words.t(emptyKeys[list], { department: department() }) }}</p>
+              @if (forOperations()) {
+                <ion-button fill="outline" (click)="chosen.set('daySheet')">
+                  {{ words.t('orders.daySheet.open') }}
+                </ion-button>
+              }
+            </div>
           }
         }
       </div>
@@ -68,7 +76,7 @@ export class ApprovalsPage {
     waiting: 'orders.empty.waiting',
     submitted: 'orders.empty.submitted',
     dispatched: 'orders.empty.dispatched',
-    inbox: 'orders.empty.dispatched',
+    inbox: 'orders.empty.inbox',
   } as const;
 
   protected readonly forOperations = computed(() => mayAcknowledge(this.hotel.me().role));
