@@ -160,14 +160,15 @@ function signOff(
 ): SheetPart[] {
   const { t, say, dateTime } = speaker;
   const steps = ['submitted', 'approved', 'rejected'] as const;
-  return section(t('orders.signOff'), [
+  return [
+    { kind: 'heading', text: t('orders.signOff'), closes: true },
     factsPart([
       { label: t('orders.fact.generated'), value: dateTime(signatures.generated.at) },
       ...steps.map((step) => ({ label: t(`terms.orderState.${step}`), value: signed(signatures[step], speaker) })),
       { label: t('terms.field.comment'), value: comment ?? '' },
       { label: t('orders.fact.sentTo'), value: unsent && !outdated ? '' : say(departmentList(departments)) },
     ]),
-  ]);
+  ];
 }
 
 export function orderSheet(order: Order, reader: Speaker, reading: Reading = {}): Sheet {

@@ -54,6 +54,8 @@ class SheetPdf {
     const measure = (cells: Cell[]) =>
       Math.ceil(Math.max(0, ...cells.map(({ text, style = BODY }) => this.text.width(text, style)))) + 2 * PADDING + 1;
     const grids = parts.map((part, index) => this.wrappedGrid(gridOf(part, parts[index + 1], measure)));
+    const beforeClosing = grids[parts.findIndex((part) => part.kind === 'heading' && part.closes) - 1];
+    if (beforeClosing) beforeClosing.leads = true;
     let within: string[] = [];
     grids.forEach((grid, index) => {
       const part = parts[index];
@@ -63,7 +65,7 @@ class SheetPdf {
       this.labelNewPages(within);
       if (part?.kind === 'heading') within = [part.text];
       if (part?.kind === 'function') within = [...within, part.hours, part.title];
-      this.draw(grid);
+      this.draw(grid, grid === beforeClosing ? this.roomAfter(grids, index) : 0);
       this.labelNewPages(within);
     });
   }
@@ -81,9 +83,14 @@ class SheetPdf {
   private openingOf(grids: WrappedGrid[], index: number): number {
     const grid = grids[index];
     if (!grid) return 0;
-    if (grid.runsOn) return FIRST_LINES;
-    const own = heightOf([...grid.head, ...(grid.unbroken ? grid.body : grid.body.slice(0, 1))]);
-    return grid.leads ? own + (grids[index + 1]?.gap ?? 0) + this.openingOf(grids, index + 1) : own;
+    const own = grid.runsOn
+      ? FIRST_LINES
+      : heightOf([...grid.head, ...(grid.unbroken ? grid.body : grid.body.slice(0, 1))]);
+    return grid.leads ? own + this.roomAfter(grids, index) : own;
+  }
+
+  private roomAfter(grids: WrappedGrid[], index: number): number {
+    return (grids[index + 1]?.gap ?? 0) + this.openingOf(grids, index + 1) + 1;
   }
 
   /** What no page could hold is split anyway, so it needs room only for its first lines. */
@@ -97,12 +104,12 @@ class SheetPdf {
   }
 
   /** AutoTable sizes rows and breaks pages; the lines are wrapped and drawn here, because it knows only built-in fonts. */
-  private draw({ widths, head, body, runsOn, boxed }: WrappedGrid): void {
+  private draw({ widths, head, body, runsOn, boxed }: WrappedGrid, roomBelow: number): void {
     let lines: string[] = [];
     autoTable(this.pdf, {
       theme: 'plain',
       startY: this.top,
-      margin: MARGIN,
+      margin: { ...MARGIN, bottom: MARGIN.bottom + roomBelow },
       tableLineWidth: boxed ? 1.5 : 0,
       tableLineColor: 0,
       rowPageBreak: runsOn ? 'auto' : 'avoid',

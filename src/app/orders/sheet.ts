@@ -55,7 +55,8 @@ export interface SheetFunction {
 
 export type SheetPart =
   | { kind: 'title'; hotel: string; name: string; dates: string }
-  | { kind: 'heading'; text: string }
+  /** One that `closes` its sheet is never alone on the last page. */
+  | { kind: 'heading'; text: string; closes?: boolean }
   /** With a `boxTitle` it is framed, as what must not be missed. */
   | { kind: 'text'; text: string; tone?: Tone; boxTitle?: string }
   | { kind: 'facts'; facts: SheetFact[] }

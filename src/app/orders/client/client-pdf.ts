@@ -9,7 +9,7 @@ import { type Logo, printedLogo } from './logo';
 import { inPages } from './pages';
 import { PartStrips } from './part-strips';
 import { RULES, TYPE } from './stationery';
-import { type Box, type Drawn, leading, spaced, Typesetter, unbroken } from './typesetter';
+import { type Box, type Drawn, spaced, Typesetter, unbroken } from './typesetter';
 
 const MARGIN = { side: 56, firstTop: 44, top: 84, bottom: 60 };
 const LOGO = { width: 190, height: 60 };
@@ -18,8 +18,8 @@ const BETWEEN_SIGNERS = 36;
 const LAST_LINES_OF_TERMS = 10;
 
 /** What ends the strips so far goes to the page of what is added next, which would look lost there alone. */
-function holdOnTo(strips: Drawn[]): void {
-  strips.push(...leading(strips.splice(-1)));
+function holdOnTo(strips: Drawn[], { loosely = false } = {}): void {
+  strips.push(...strips.splice(-1).map((strip) => ({ ...strip, leads: true, loosely })));
 }
 
 class ClientPdf {
@@ -83,11 +83,14 @@ class ClientPdf {
 
   private body(): Drawn[] {
     const { parts } = this.sheet;
+    const charges = parts.find(({ kind }) => kind === 'bill');
     const strips: Drawn[] = [];
     let within: string[] = [];
     parts.forEach((part, index) => {
       const next = parts[index + 1];
-      if (next?.kind === 'bill' || (!next && part.kind === 'text')) holdOnTo(strips);
+      // The charges can open a page, since payments or signatures follow them.
+      if (next?.kind === 'bill') holdOnTo(strips, { loosely: next === charges });
+      if (!next && part.kind === 'text') holdOnTo(strips);
       const above = part.kind === 'heading' ? [] : part.kind === 'function' ? within.slice(0, 1) : within;
       strips.push(...this.parts.of(part, next, this.kind).map((strip) => ({ ...strip, within: above })));
       if (part.kind === 'heading') within = [part.text];

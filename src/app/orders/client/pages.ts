@@ -6,6 +6,8 @@ export interface Strip {
   height: number;
   /** It stays on the page of the next strip. */
   leads: boolean;
+  /** It leads, but lets go rather than leave much of a page empty. */
+  loosely?: boolean;
 }
 
 export interface Placed<S> {
@@ -38,11 +40,18 @@ function fitted<S extends Strip>(chain: S[], room: number): S[][] {
   return [...chain.slice(0, start).map((strip) => [strip]), chain.slice(start)];
 }
 
+/** `left` is the room that remains on the page. */
+function loosened<S extends Strip>(chain: S[], left: number, room: number): S[][] {
+  const parting = chain.findLastIndex(({ loosely }) => loosely) + 1;
+  const wastes = heightOf(chain) > left && left > room / 3;
+  return wastes && parting > 0 ? [chain.slice(0, parting), chain.slice(parting)] : [chain];
+}
+
 export function inPages<S extends Strip>(strips: readonly S[], column: Column): Placed<S>[][] {
   let page: Placed<S>[] = [];
   const pages = [page];
   let top = column.firstTop;
-  for (const chain of chainsOf(strips).flatMap((each) => fitted(each, column.bottom - column.top))) {
+  function place(chain: S[]): void {
     if (page.length > 0 && top + heightOf(chain) > column.bottom) {
       pages.push((page = []));
       top = column.top;
@@ -53,5 +62,8 @@ export function inPages<S extends Strip>(strips: readonly S[], column: Column): 
       top += strip.height;
     }
   }
+  const room = column.bottom - column.top;
+  for (const chain of chainsOf(strips))
+    for (const part of loosened(chain, column.bottom - top, room)) fitted(part, room).forEach(place);
   return pages;
 }
