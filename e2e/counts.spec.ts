@@ -35,6 +35,8 @@ test('a guarantee reaches the kitchen at once, and a lower one is submitted in t
   await admin.submit({});
   await admin.sees('190 guaranteed · 200 expected · set for 200');
   await admin.doesNotSee(/^Guarantee due$/);
+  await admin.sees('The dispatched order has a new count');
+  await admin.doesNotSee(/outdated/i);
 
   const kitchen = await phoneOf('kitchen');
   await kitchen.tab('Approvals');

@@ -7,6 +7,7 @@ test('a scheduled share is received in part, and Move points out the rest', asyn
   await bookGala(hotel);
   const sales = await phoneOf('sales');
   await sales.openEvent('Spring gala');
+  await sales.sees(/^No payments yet.$/);
   await sales.doesNotSee('Balance');
   await sales.follow('Add payment');
   await sales.follow('Schedule a payment');

@@ -20,7 +20,7 @@ async function quoteText(phone) {
 const bill = (phone) => expect(phone.page.locator('app-bill').filter({ visible: true }));
 
 for (const { currency = 'EUR', rental = '0.00', food, rates, figures } of [
-  { food: '4680.00', rates: { Food: ['18', '7,3'] }, figures: ['842.40', '341.64', '5,864.04'] },
+  { food: '4680.00', rates: { Food: ['18', '7,3'], Other: ['', '19'] }, figures: ['842.40', '341.64', '5,864.04'] },
   {
     food: '4680.00',
     rates: { Food: ['18 %', '7.3'], flags: { 'Service charge is taxed': true } },

@@ -5,13 +5,6 @@ import type { Component } from '../../rules/records/components';
 import { formatted, message, type Words } from '../../words/message';
 import type { Fact } from './facts';
 
-export const CATEGORY_LABELS = {
-  rental: 'terms.category.rental',
-  food: 'terms.category.food',
-  beverage: 'terms.category.beverage',
-  other: 'terms.entities.EventRequirement',
-} as const satisfies Record<Category, string>;
-
 const line = (label: Words, amount: string): Fact => ({ label, value: formatted('amount', amount) });
 
 const levyLines = (bill: Bill, rates: Rates, currency: string): Fact[] => [
@@ -37,7 +30,10 @@ export function billLines(
   // A package's share is in no list of requirements, so it must not pass for one.
   const shared = menu.some(({ components }) => components?.some(({ category }) => category === 'other'));
   const part = (category: Category) =>
-    line(message(shared ? `terms.category.${category}` : CATEGORY_LABELS[category]), bill.net[category]);
+    line(
+      message(category === 'other' && !shared ? 'terms.entities.EventRequirement' : `terms.category.${category}`),
+      bill.net[category],
+    );
   const total = message('terms.field.total');
   if (!rates) {
     const served = formatAmount(toHundredths(bill.net.food) + toHundredths(bill.net.beverage));

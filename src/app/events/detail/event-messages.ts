@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, signal } f
 import { IonButton } from '@ionic/angular/ion-button';
 import { eventWarnings } from '../../../rules/booking/event-warnings';
 import { reversionText } from '../../../rules/booking/notices';
+import { hasNewCount, lastDispatched } from '../../../rules/orders/orders';
 import type { EventFile } from '../../../rules/records/event-file';
 import { type Row, sameValue } from '../../../rules/records/records';
 import { SaveNotes } from '../../booking/save-notes';
@@ -28,8 +29,12 @@ const FIRST_WARNINGS = 3;
         }
       </p>
     }
-    @if (needsRevision()) {
-      <p class="message danger">{{ words.t('events.order.needsRevision') }}</p>
+    @if (outdatedOrder(); as order) {
+      @if (hasNewCount(order)) {
+        <p class="message caution">{{ words.t('counts.order.needsRevision') }}</p>
+      } @else {
+        <p class="message danger">{{ words.t('events.order.needsRevision') }}</p>
+      }
     }
     @for (note of notes(); track $index) {
       <p class="message" role="status">{{ words.say(note) }}</p>
@@ -74,12 +79,11 @@ export class EventMessages {
   );
 
   /** The departments are still holding an order that no longer describes the event. */
-  protected readonly needsRevision = computed(
-    () =>
-      !this.actions.closed() &&
-      !this.actions.billed() &&
-      this.file().orders.findLast(({ status }) => status === 'dispatched')?.outdated,
-  );
+  protected readonly outdatedOrder = computed(() => {
+    const order = lastDispatched(this.file().orders);
+    return order?.outdated && !this.actions.closed() && !this.actions.billed() ? order : undefined;
+  });
+  protected readonly hasNewCount = hasNewCount;
 
   protected readonly warnings = computed(() =>
     eventWarnings(this.hotel.view().records, this.file(), { today: this.hotel.today(), zone: this.hotel.zone() }),

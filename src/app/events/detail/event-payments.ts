@@ -9,7 +9,7 @@ import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
 import { AccountView } from '../payments/account-view';
 
-/** One line until the event has a payment or a bill. */
+/** It shows no figure until the event has a payment or a bill. */
 @Component({
   selector: 'app-event-payments',
   imports: [IonButton, RouterLink, AccountView],
@@ -24,6 +24,8 @@ import { AccountView } from '../payments/account-view';
     </div>
     @if (inUse(); as file) {
       <app-account [file]="file" />
+    } @else {
+      <p class="row muted">{{ words.t('payments.noneYet') }}</p>
     }
     @if (nextDue(); as due) {
       <a class="row" [routerLink]="link">

@@ -8,7 +8,8 @@ const time = (value) => formatted('time', value);
 
 test.each([
   [dots('Coffee', time('10:30'), 'Hall'), dots('Coffee', time('11:00'), 'Hall'), ['Coffee · Hall', '10:30', '11:00']],
-  [dots('Coffee', time('10:30')), dots('Coffee', time('10:30'), 'Decaf'), ['Coffee · 10:30', '', 'Decaf']],
+  [dots('Coffee', time('10:30')), dots('Coffee', time('10:30'), 'Decaf'), ['Coffee · 10:30', '', 'Decaf added']],
+  [dots('Snack'), dots('Snack', time('01:00')), ['Snack', '', '01:00 added']],
   [dots('Coffee', 'Decaf'), '', ['', 'Coffee · Decaf', '']],
   ['Gala · old', 'Gala · new', ['', 'Gala · old', 'Gala · new']],
 ])('what was kept is told apart from what changed (%#)', (was, is, expected) => {

@@ -1,5 +1,5 @@
 import { sameValue } from '../../../rules/records/records';
-import { FORMATTED, formatted, type Words } from '../../../words/message';
+import { FORMATTED, formatted, message, type Words } from '../../../words/message';
 
 const partsOf = (words: Words): readonly Words[] =>
   typeof words !== 'string' && words.key === FORMATTED && words.params?.['format'] === 'dots'
@@ -15,5 +15,6 @@ export function changedParts(was: Words, is: Words): Record<'kept' | 'was' | 'is
   const kept = after.filter((part) => isAmong(before, part));
   if (kept.length === 0) return { kept: '', was, is };
   const others = (parts: readonly Words[]) => dotted(parts.filter((part) => !isAmong(kept, part)));
-  return { kept: dotted(kept), was: others(before), is: others(after) };
+  const [gone, come] = [others(before), others(after)];
+  return { kept: dotted(kept), was: gone, is: come && !gone ? message('rules.history.added', { what: come }) : come };
 }

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import type { Category } from '../../../rules/money/categories';
 import { totalOf } from '../../../rules/money/money';
 import type { EventFile } from '../../../rules/records/event-file';
-import type { Words } from '../../../words/message';
+import { message, type Words } from '../../../words/message';
 import { Language } from '../../data/language';
-import { CATEGORY_LABELS } from '../../ui/bill-lines';
 import { BillView } from '../../ui/bill-view';
 import { FieldInput } from '../../ui/field-input';
 import type { RatesDraft } from './rates-draft';
@@ -28,7 +28,7 @@ const EXAMPLE = {
     @if (draft().charged.typed()) {
       <div class="stack">
         @for (row of draft().levies; track row.category) {
-          @let name = words.t(labels[row.category]);
+          @let name = words.say(nameOf(row.category));
           <div class="levies" role="group" [attr.aria-label]="name">
             <b aria-hidden="true">{{ name }}</b>
             <div class="pair">
@@ -92,7 +92,7 @@ export class RatesEditor {
   readonly file = input<EventFile>();
 
   protected readonly words = inject(Language);
-  protected readonly labels = CATEGORY_LABELS;
+  protected readonly nameOf = (category: Category) => message(`terms.category.${category}`);
   protected readonly example = EXAMPLE;
 
   protected readonly priced = computed(() => {
