@@ -1,9 +1,9 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import jwt from '@fastify/jwt';
 import serveStatic from '@fastify/static';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import { FORMAT } from '../rules/records/format';
 import { HTTP_STATUS, Refusal, tooLarge } from '../rules/records/refusal';
 import { message, type Words } from '../words/message';
@@ -60,12 +60,14 @@ export async function createApp({
   });
   app.setErrorHandler(sendError);
   // Upgrading requests would blank the page wherever the hotel serves plain http. Large workbooks are packed in a worker.
-  await app.register(helmet, {
+  const secure = helmet({
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null, workerSrc: ["'self'", 'blob:'] } },
   });
+  // Fastify's plugin would build all this again for each request.
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(cors, { origin: NATIVE_SHELL_ORIGINS, exposedHeaders: OWN_HEADERS, maxAge: 7200 });
   await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
-  await app.register(jwt, { secret: database.setting('signingSecret') });
+  await app.register(jwt, { secret: database.setting('signingSecret'), verify: { cache: true } });
 
   const services = { database, now, checkPassword: await guardPasswords(app) };
   const sender = new PushSender(database, now, push, app.log);

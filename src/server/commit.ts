@@ -17,6 +17,12 @@ export interface Reply {
   partial: boolean;
 }
 
+/** A version 7 UUID. New history then shares one page of the index of ids, where random ids would each change another. */
+function timeOrderedId(): string {
+  const time = Date.now().toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
+
 /** Runs the rules on the stored records and writes the result. Call it inside a transaction. */
 export function writeChanges(
   database: Database,
@@ -29,7 +35,7 @@ export function writeChanges(
   const { writes } = applySave(store, changes, {
     actor,
     now: now.toISOString(),
-    newId: randomUUID,
+    newId: timeOrderedId,
     registry: store,
     ...about,
   });
@@ -48,20 +54,23 @@ export function writeChanges(
  * Call it inside a transaction. A refusal is returned and not thrown, so that its outcome commits.
  */
 export function commitOnce(database: Database, actor: Actor, save: Save, write: () => Stored[]): Reply | Refusal {
-  const outcome = database.outcomeOf(actor.id, save.saveId) ?? attempt(database, actor, save, write);
+  let writes: Stored[] = [];
+  const outcome = database.outcomeOf(actor.id, save.saveId) ?? attempt(database, actor, save, () => (writes = write()));
   if ('error' in outcome) return new Refusal(outcome.error, outcome.message);
+  const written = new Map(writes.map((record) => [record.id, record]));
   // The save may have changed the caller's own role.
-  return replyWith(database, database.accounts.byId(actor.id)?.user ?? actor, outcome.touched);
+  const caller = findRow(written, 'User', actor.id) ?? actor;
+  return replyWith(database, caller, outcome.touched, written);
 }
 
 /** A small save can name many large records, so its reply ends at the length that a save may write. */
-function replyWith(database: Database, caller: Actor, ids: readonly string[]): Reply {
+function replyWith(database: Database, caller: Actor, ids: readonly string[], written: Map<string, Stored>): Reply {
   const store = database.records(caller.propertyId);
   const records: string[] = [];
   let length = 0;
   for (const id of ids) {
     if (length > LIMITS.lengthWritten) return { records, partial: true };
-    const record = store.get(id);
+    const record = written.get(id) ?? store.get(id);
     if (!record || !mayPull(caller, record, store)) continue;
     const json = frozenFields(record).length > 0 ? (store.jsonOf(id) as string) : JSON.stringify(record);
     records.push(json);

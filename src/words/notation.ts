@@ -80,12 +80,13 @@ export function localNotation(locale: string): Notation {
 export const FIXED_NOTATION: Notation = {
   figure: (digits, style) => (style === 'percent' ? `${digits}%` : digits),
   money: (digits, currency) => `${digits} ${currency}`,
-  date(date, style) {
-    const parts = dateFormat('en-US', style).formatToParts(Date.parse(date));
-    return ['weekday', 'day', 'month', 'year']
-      .flatMap((wanted) => parts.find(({ type }) => type === wanted)?.value ?? [])
-      .join(' ');
-  },
+  date: (date, style) =>
+    kept(`fixed ${style} ${date}`, () => {
+      const parts = dateFormat('en-US', style).formatToParts(Date.parse(date));
+      return ['weekday', 'day', 'month', 'year']
+        .flatMap((wanted) => parts.find(({ type }) => type === wanted)?.value ?? [])
+        .join(' ');
+    }),
   time: (time) => time,
   list: (items, type) => listFormat('en-GB', type).format(items),
   isolate: (text) => text,

@@ -22,12 +22,10 @@ export function writeRecord<E extends WritableEntity>(saving: Saving, change: Ch
 
   if (version === 0) {
     if (deleted) throw new Refusal('invalid', message('rules.save.createdRemoved'));
-    saving.write(entity, id, {
-      ...declarationOf(entity).initial,
-      ...placeOf(saving, entity, sent['eventId']),
-      ...hooks.starting?.(saving, sent as Values<E>),
-      ...fields,
-    } as FieldsOf[E]);
+    const place = placeOf(saving, entity, sent['eventId']);
+    const starting = hooks.starting?.(saving, sent as Values<E>);
+    // V8 takes several times as long to join spreads.
+    saving.write(entity, id, Object.assign({}, declarationOf(entity).initial, place, starting, fields) as FieldsOf[E]);
   } else {
     const was = saving.require(entity, id);
     hooks.patching?.(saving, was, change);

@@ -75,7 +75,11 @@ export class Saving {
   }
 
   write<E extends Entity>(entity: E, id: string, fields: FieldsOf[E]): void {
-    this.after.put({ entity, id, version: (this.before.get(id)?.version ?? 0) + 1, fields } as Stored);
+    this.put({ entity, id, version: (this.before.get(id)?.version ?? 0) + 1, fields } as Stored);
+  }
+
+  private put(record: Stored): void {
+    this.after.put(record);
     if (this.after.written.size > LIMITS.recordsWritten) throw tooMuchWork();
   }
 
@@ -89,11 +93,7 @@ export class Saving {
 
   log(entry: Omit<FieldsOf['HistoryEntry'], 'at' | 'userId'>, userId: string | null = this.context.actor.id): void {
     const { now, recovered } = this.context;
-    this.write('HistoryEntry', this.context.newId(), {
-      ...entry,
-      userId,
-      at: now,
-      ...(recovered && { recovered: true }),
-    });
+    const fields = Object.assign({}, entry, { userId, at: now }, recovered && { recovered: true as const });
+    this.put({ entity: 'HistoryEntry', id: this.context.newId(), version: 1, fields });
   }
 }

@@ -36,6 +36,10 @@ export class Database extends AnyRelease {
       for (const propertyId of this.propertyIds()) upgradeRecords(this.records(propertyId));
       this.set('edition', EDITION);
     });
+    // A savepoint copies each page that it changes, and would do so to a file. An upgrade's sorting is too large for memory.
+    this.sqlite.pragma('temp_store = MEMORY');
+    // Four times the default, or 16 MB: the longer the log, the more of its pages are copied once for several saves.
+    this.sqlite.pragma('wal_autocheckpoint = 4000');
   }
 
   records(propertyId: string): RecordStore {

@@ -17,6 +17,7 @@ function remembered<Value>(memory: Map<string, Value>, key: string, find: () => 
 export class SaveStore extends RecordStore {
   private readonly records = new Map<string, Stored | undefined>();
   private readonly lists = new Map<string, Stored[]>();
+  private readonly locks = new Map<string, Lock[]>();
   private readonly spent = { recordsRead: 0, locksRead: 0, lengthRead: 0, lengthWritten: 0 };
 
   private spend(limit: keyof SaveStore['spent'], amount: number): void {
@@ -64,7 +65,8 @@ export class SaveStore extends RecordStore {
   }
 
   override locksStarting(venueId: string, window: Span): Lock[] {
-    const locks = super.locksStarting(venueId, window);
+    const key = `${venueId} ${window.start} ${window.end}`;
+    const locks = remembered(this.locks, key, () => super.locksStarting(venueId, window));
     // A look that finds none is work too.
     this.spend('locksRead', locks.length + 1);
     return locks;
