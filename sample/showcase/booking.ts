@@ -25,7 +25,8 @@ export const monthOf = (date: string): number => Number(date.slice(5, 7));
 function contactNote(person: string, domain: string): string {
   const plain = (name: string) => name.normalize('NFD').toLowerCase().replace(/\W/g, '');
   const extension = 2000 + (parseInt(plain(person).slice(0, 8), 36) % 8000);
-  return `${person}, +49 30 5550 ${extension}, ${plain(person)}@${plain(domain)}.example`;
+  const [user, host] = [person, domain].map((name) => plain(name.replace(/ .*/, '')));
+  return `${person}, +49 30 5550 ${extension}, ${user}@${host}.example`;
 }
 
 export class Bookings {
