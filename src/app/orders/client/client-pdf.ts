@@ -88,8 +88,8 @@ class ClientPdf {
     let within: string[] = [];
     parts.forEach((part, index) => {
       const next = parts[index + 1];
-      // The charges can open a page, since payments or signatures follow them.
-      if (next?.kind === 'bill') holdOnTo(strips, { loosely: next === charges });
+      // Sums can open a page if more follows them, as payments or signatures always do the charges.
+      if (next?.kind === 'bill') holdOnTo(strips, { loosely: next === charges || this.letterhead.terms.trim() !== '' });
       if (!next && part.kind === 'text') holdOnTo(strips);
       const above = part.kind === 'heading' ? [] : part.kind === 'function' ? within.slice(0, 1) : within;
       strips.push(...this.parts.of(part, next, this.kind).map((strip) => ({ ...strip, within: above })));

@@ -23,3 +23,17 @@ test('a chain longer than a page runs on, and its end has company', () => {
   const strips = Array.from({ length: 75 }, (_, index) => ({ gap: 0, height: 10, leads: index < 74 }));
   expect(inPages(strips, COLUMN).map((page) => page.length)).toEqual([52, 23]);
 });
+
+test.each([
+  [300, [3, 1]],
+  [400, [2, 2]],
+  [520, [1, 3]],
+])(
+  'below %i points, a chain parts at its last loose link that fits, if a third of the page is left',
+  (above, lengths) => {
+    const loose = (height) => ({ gap: 0, height, leads: true, loosely: true });
+    const plain = (height) => ({ gap: 0, height, leads: false });
+    const pages = inPages([plain(above), loose(200), loose(200), plain(200)], COLUMN);
+    expect(pages.map((page) => page.length)).toEqual(lengths);
+  },
+);

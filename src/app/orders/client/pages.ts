@@ -42,9 +42,10 @@ function fitted<S extends Strip>(chain: S[], room: number): S[][] {
 
 /** `left` is the room that remains on the page. */
 function loosened<S extends Strip>(chain: S[], left: number, room: number): S[][] {
-  const parting = chain.findLastIndex(({ loosely }) => loosely) + 1;
-  const wastes = heightOf(chain) > left && left > room / 3;
-  return wastes && parting > 0 ? [chain.slice(0, parting), chain.slice(parting)] : [chain];
+  if (heightOf(chain) <= left || left <= room / 3) return [chain];
+  const parting =
+    chain.findLastIndex(({ loosely }, index) => loosely && heightOf(chain.slice(0, index + 1)) <= left) + 1;
+  return parting > 0 ? [chain.slice(0, parting), chain.slice(parting)] : [chain];
 }
 
 export function inPages<S extends Strip>(strips: readonly S[], column: Column): Placed<S>[][] {
