@@ -7,7 +7,7 @@ const { LANGUAGE_CODES } = await tsImport('../src/words/languages.ts', import.me
 const LOADED_ON_DEMAND = [
   /node_modules\/(jspdf|chart\.js|papaparse|hucre)/,
   /sheets\/(import\/preview|export\/event-sheets)/,
-  /month-end-sheets/,
+  /app\/forecast\/month-end\//,
   new RegExp(`words/(${LANGUAGE_CODES.join('|')})/`),
 ];
 

@@ -63,6 +63,16 @@ export const ROUTES: Routes = [
         ...only(mayBook),
         loadComponent: () => import('./forecast/month-page').then((file) => file.MonthPage),
       },
+      {
+        path: 'month-end',
+        ...only(mayBook),
+        loadComponent: () => import('./forecast/month-end/month-end-page').then((file) => file.MonthEndPage),
+      },
+      {
+        path: 'month-end/events',
+        ...only(mayBook),
+        loadComponent: () => import('./forecast/month-end/figure-page').then((file) => file.FigurePage),
+      },
       { path: 'unsent', loadComponent: () => import('./more/unsent-page').then((file) => file.UnsentPage) },
       {
         path: 'recover',

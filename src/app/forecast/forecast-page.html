@@ -1,5 +1,6 @@
 @let year = forecast.year();
 <app-page [heading]="words.t('shell.tab.forecast')" [loading]="!year">
+  <ion-button beside-heading fill="outline" routerLink="/month-end">{{ words.t('monthEnd.title') }}</ion-button>
   @if (year) {
     <div class="column">
       <div class="stack">

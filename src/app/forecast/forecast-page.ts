@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { Language } from '../data/language';
 import { Page } from '../ui/page';
 import { Total } from '../ui/total';
@@ -8,7 +9,7 @@ import { ForecastChart } from './forecast-chart';
 
 @Component({
   selector: 'app-forecast-page',
-  imports: [Page, ForecastChart, RouterLink, Total],
+  imports: [IonButton, Page, ForecastChart, RouterLink, Total],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './forecast-page.html',
   styles: `

@@ -25,9 +25,9 @@ function weightedSplit(event: EventBrief, currency: string): Split {
 }
 
 interface Measuring {
-  counts(event: EventBrief): boolean;
-  amount(event: EventBrief): bigint;
-  split(event: EventBrief, currency: string): Split;
+  counts: (event: EventBrief) => boolean;
+  amount: (event: EventBrief) => bigint;
+  split: (event: EventBrief, currency: string) => Split;
 }
 
 const IN_FULL = { amount: ({ total }: EventBrief) => total, split: bookedSplit };
@@ -80,19 +80,22 @@ export function tally(events: readonly EventBrief[], measure: Measure): Tally {
   return result;
 }
 
+export type Net = Record<Category, bigint>;
+
 /** It adds up to the tally's total. Lost business has no categories. */
-export function netBy(events: readonly EventBrief[], measure: Measure, currency: string): Record<Category, bigint> {
+export function netBy(events: readonly EventBrief[], measure: Measure, currency: string): Net {
   const { counts, split }: Measuring = MEASURING[measure];
-  const net = { rental: 0n, food: 0n, beverage: 0n, other: 0n };
+  let [rental, food, beverage, other] = [0n, 0n, 0n, 0n];
   for (const event of events) {
     if (!counts(event)) continue;
-    const [rental = 0n, food = 0n, beverage = 0n, other = 0n] = split(event, currency);
-    net.rental += rental;
-    net.food += food;
-    net.beverage += beverage;
-    net.other += other;
+    // Read by index, because destructuring an array is slow until the code is warm.
+    const amounts = split(event, currency);
+    rental += amounts[0] ?? 0n;
+    food += amounts[1] ?? 0n;
+    beverage += amounts[2] ?? 0n;
+    other += amounts[3] ?? 0n;
   }
-  return net;
+  return { rental, food, beverage, other };
 }
 
 /** From 0 to 1, or null if there is nothing to be a share of. */

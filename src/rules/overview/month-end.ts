@@ -1,8 +1,8 @@
 // A period's figures, groups, lost business and rooms.
-import type { Category } from '../money/categories';
+
 import { groupBy } from '../records/group-by';
 import { clientKey } from './clients';
-import { eventsOf, netBy, shareOf, type Tally, tally } from './figures';
+import { eventsOf, type Net, netBy, shareOf, type Tally, tally } from './figures';
 import { eventsIn, monthOf, type Period } from './period';
 import { type Premises, type RoomUse, roomUse } from './room-use';
 import type { EventBrief } from './summary';
@@ -32,26 +32,58 @@ export interface MonthEnd {
   period: Period;
   /** Those whose first function is in the period, whatever their status. */
   events: EventBrief[];
-  revenue: Record<Revenue, Tally & { net: Record<Category, bigint> }>;
+  revenue: Record<Revenue, Tally & { net: Net }>;
   lost: Tally;
   lostByReason: Map<string, Tally>;
   won: { byCount: number | null; byValue: number | null };
   rooms: Map<string, RoomUse>;
 }
 
-export function monthEnd(books: Books, period: Period): MonthEnd {
-  const events = eventsIn(books.events, period);
-  const revenue = Object.fromEntries(
-    REVENUES.map((measure) => [measure, { ...tally(events, measure), net: netBy(events, measure, books.currency) }]),
-  ) as MonthEnd['revenue'];
-  const [{ definite }, decided] = [revenue, tally(events, 'decided')];
-  const reasons = groupBy(eventsOf(events, 'lost'), GROUP_KEYS.reason);
+const added = (a: Tally, b: Tally): Tally => ({
+  count: a.count + b.count,
+  guests: a.guests + b.guests,
+  total: a.total + b.total,
+});
+
+/** A caller that has the period's events at hand can spare the search for them. */
+export function monthEnd(books: Books, period: Period, events = eventsIn(books.events, period)): MonthEnd {
+  const [definites, options, closed] = [
+    eventsOf(events, 'definite'),
+    eventsOf(events, 'options'),
+    eventsOf(events, 'lost'),
+  ];
+  const [billed, unbilled] = [tally(definites, 'billed'), tally(definites, 'unbilled')];
+  const [definite, weighted, lost] = [added(billed, unbilled), tally(options, 'weighted'), tally(closed, 'lost')];
+  // A screen shows one figure's categories at a time, so they are added up when they are read.
+  const split = (figures: Tally, among: readonly EventBrief[], measure: Revenue) => {
+    let net: Net | undefined;
+    const { count, guests, total } = figures;
+    return {
+      count,
+      guests,
+      total,
+      get net() {
+        return (net ??= netBy(among, measure, books.currency));
+      },
+    };
+  };
+  const decided = added(definite, lost);
   return {
     period,
     events,
-    revenue,
-    lost: tally(events, 'lost'),
-    lostByReason: new Map([...reasons].map(([reason, lost]) => [reason, tally(lost, 'lost')])),
+    revenue: {
+      billed: split(billed, definites, 'billed'),
+      unbilled: split(unbilled, definites, 'unbilled'),
+      definite: split(definite, definites, 'definite'),
+      weighted: split(weighted, options, 'weighted'),
+      expected: split(added(definite, weighted), events, 'expected'),
+      options: split(tally(options, 'options'), options, 'options'),
+      fees: split(tally(closed, 'fees'), closed, 'fees'),
+    },
+    lost,
+    lostByReason: new Map(
+      [...groupBy(closed, GROUP_KEYS.reason)].map(([reason, some]) => [reason, tally(some, 'lost')]),
+    ),
     won: { byCount: shareOf(definite.count, decided.count), byValue: shareOf(definite.total, decided.total) },
     rooms: roomUse(books.events, books, period),
   };

@@ -1,5 +1,5 @@
 // A run of whole months, each written YYYY-MM.
-import { addDays, addMonths, isSupportedDate } from '../time/property-time';
+import { addDays, isSupportedDate } from '../time/property-time';
 import type { EventBrief } from './summary';
 
 export interface Period {
@@ -7,7 +7,11 @@ export interface Period {
   last: string;
 }
 
-export const monthAfter = (month: string, months: number): string => addMonths(`${month}-01`, months).slice(0, 7);
+/** In plain arithmetic, since a screen asks hundreds of times and dates are slow. */
+export function monthAfter(month: string, months: number): string {
+  const count = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + months;
+  return `${Math.floor(count / 12)}-${String((count % 12) + 1).padStart(2, '0')}`;
+}
 
 export const shifted = ({ first, last }: Period, months: number): Period => ({
   first: monthAfter(first, months),

@@ -1,8 +1,8 @@
-// On how many days each venue was in use.
+// On how many days each venue was in use. A whole in use uses its parts, but a part in use does not use the whole.
 import { venuesSharing } from '../booking/rooms';
 import type { Closure } from '../records/locks';
 import type { Row } from '../records/records';
-import { DAY_MS } from '../time/property-time';
+import { addDays, DAY_MS } from '../time/property-time';
 import { shareOf } from './figures';
 import { datesOf, type Period } from './period';
 import type { EventBrief } from './summary';
@@ -30,50 +30,52 @@ function eachFunction(
 ): void {
   const { from, until } = datesOf(period);
   const end = `${until}T24`;
+  // A day's margin at each end covers every time zone.
+  const [earliest, latest] = [addDays(from, -1), addDays(until, 2)];
   for (const event of events) {
-    if (event.status !== 'definite') continue;
+    if (event.end < earliest || event.start > latest || event.status !== 'definite') continue;
     for (const { venueId, localStart } of event.blocks)
       if (localStart >= from && localStart < end) found(venueId, localStart.slice(0, 10), event);
   }
 }
 
-/** A whole in use uses its parts, but a part in use does not use the whole. */
-const usersOf = (venueId: string, venues: readonly Venue[]): string[] => [
-  venueId,
-  ...venues.filter(({ partIds }) => partIds.includes(venueId)).map(({ id }) => id),
-];
-
-/** A venue is also closed by the closure of one that shares its floor, since it cannot be sold then. */
-function closedDays(venueId: string, { venues, closures }: Premises, period: Period): Set<number> {
+/** By venue id. A closure also closes the venues that share its floor, since they cannot be sold then. */
+function closedDays(wholes: readonly Venue[], closures: readonly Closure[], period: Period): Map<string, Set<number>> {
   const { from, until } = datesOf(period);
-  const sharing = venuesSharing(
-    venueId,
-    venues.filter(({ partIds }) => partIds.length > 0),
-  );
-  const days = new Set<number>();
-  for (const closure of closures) {
-    if (!sharing.includes(closure.venueId)) continue;
+  const closed = new Map<string, Set<number>>();
+  for (const closure of closures.filter((each) => each.from <= until && each.until >= from)) {
+    const first = Math.max(dayNumber(closure.from), dayNumber(from));
     const last = Math.min(dayNumber(closure.until), dayNumber(until));
-    for (let day = Math.max(dayNumber(closure.from), dayNumber(from)); day <= last; day++) days.add(day);
+    for (const venueId of venuesSharing(closure.venueId, wholes)) {
+      const days = closed.get(venueId) ?? new Set<number>();
+      for (let day = first; day <= last; day++) days.add(day);
+      closed.set(venueId, days);
+    }
   }
-  return days;
+  return closed;
 }
 
 /** By venue id. `events` are all the hotel's, because a function counts on its own date. */
-export function roomUse(events: readonly EventBrief[], premises: Premises, period: Period): Map<string, RoomUse> {
-  const { venues } = premises;
-  const booked = new Map(venues.map(({ id }) => [id, new Set<string>()]));
-  eachFunction(events, period, (venueId, date) => booked.get(venueId)?.add(date));
+export function roomUse(
+  events: readonly EventBrief[],
+  { venues, closures }: Premises,
+  period: Period,
+): Map<string, RoomUse> {
+  const wholes = venues.filter(({ partIds }) => partIds.length > 0);
+  const used = new Map(venues.map(({ id }) => [id, new Set<string>()]));
+  eachFunction(events, period, (venueId, date) => used.get(venueId)?.add(date));
+  for (const { id, partIds } of wholes)
+    for (const date of used.get(id) ?? []) for (const partId of partIds) used.get(partId)?.add(date);
+  const closed = closedDays(wholes, closures, period);
   const { from, until } = datesOf(period);
   const days = dayNumber(until) - dayNumber(from) + 1;
   return new Map(
-    venues.map(({ id }) => {
-      const used = new Set(usersOf(id, venues).flatMap((user) => [...(booked.get(user) ?? [])]));
-      const closed = closedDays(id, premises, period);
+    [...used].map(([id, dates]) => {
+      const shut = closed.get(id);
       // Changing a venue's parts can bring a closure over a day that was sold.
-      if (closed.size > 0) for (const date of used) closed.delete(dayNumber(date));
-      const openDays = days - closed.size;
-      return [id, { usedDays: used.size, openDays, share: shareOf(used.size, openDays) }];
+      if (shut) for (const date of dates) shut.delete(dayNumber(date));
+      const openDays = days - (shut?.size ?? 0);
+      return [id, { usedDays: dates.size, openDays, share: shareOf(dates.size, openDays) }];
     }),
   );
 }
@@ -85,7 +87,7 @@ export function eventsUsing(
   venues: readonly Venue[],
   period: Period,
 ): Map<EventBrief, Set<string>> {
-  const users = usersOf(venueId, venues);
+  const users = [venueId, ...venues.filter(({ partIds }) => partIds.includes(venueId)).map(({ id }) => id)];
   const dates = new Map<EventBrief, Set<string>>();
   eachFunction(events, period, (bookedId, date, event) => {
     if (users.includes(bookedId)) dates.set(event, (dates.get(event) ?? new Set<string>()).add(date));

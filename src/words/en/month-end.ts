@@ -24,6 +24,8 @@ export const monthEnd = {
   definiteRevenue: 'Definite revenue',
   definiteEvents: 'Definite events',
   events: 'Events',
+  eventCount_one: '{{count}} event',
+  eventCount_other: '{{count}} events',
   guests: 'Guests',
   guestCount_one: '{{count}} guest',
   guestCount_other: '{{count}} guests',

@@ -26,6 +26,8 @@ export const monthEnd = translation('es', 'monthEnd', {
   definiteRevenue: 'Ingresos confirmados',
   definiteEvents: 'Eventos confirmados',
   events: 'Eventos',
+  eventCount_one: '{{count}} evento',
+  eventCount_other: '{{count}} eventos',
   guests: 'Asistentes',
   guestCount_one: '{{count}} asistente',
   guestCount_other: '{{count}} asistentes',

@@ -26,6 +26,7 @@ export const monthEnd = translation('zh', 'monthEnd', {
   definiteRevenue: '已确定收入',
   definiteEvents: '已确定活动',
   events: '活动数',
+  eventCount_other: '{{count}}个活动',
   guests: '宾客人数',
   guestCount_other: '{{count}}位宾客',
   revenue: '收入',
