@@ -2,12 +2,10 @@ import { placeInWords } from '../../rules/booking/rank-words';
 import type { Speaker } from '../../words/speaker';
 import { type DiaryBlock, startsBefore } from './diary-layout';
 
-export const lookOf = ({ through, status }: DiaryBlock): string => `block ${through ? 'shade ' : ''}${status}`;
-
 /** How a block reads on one of its days. The label says in words all that colour and pattern show. */
 export function blockWords(block: DiaryBlock, date: string, { t, say, hours, list }: Speaker) {
   const via = block.through ? t('diary.via', { venue: block.through }) : '';
-  const look = lookOf(block);
+  const look = `block ${block.through ? 'shade ' : ''}${block.status}`;
   if (block.status === 'closure') {
     const [status, when] = [t('closures.stamp'), t('closures.allDay')];
     const label = list([via, status, block.name, when], 'commas');

@@ -1,56 +1,68 @@
 :host {
+  --weekend: color-mix(in srgb, var(--pressed) 60%, var(--paper));
   min-width: calc(var(--weeks) * 3.25rem);
 }
 
-.line {
+.top {
   grid-template-columns: repeat(var(--weeks), minmax(0, 1fr));
 }
 
-.week {
-  display: grid;
-  grid-template-columns: repeat(7, minmax(0, 1fr));
-  align-items: stretch;
+button {
   background: none;
-
-  &:enabled:active {
-    background: var(--pressed);
-  }
-}
-
-.day {
-  display: flex;
-  flex-direction: column;
-  gap: 1px;
-  padding-block: 1px;
-  border-right: 1px solid var(--hairline);
-  color: var(--muted);
   font-size: 0.625rem;
   line-height: 1.2;
   text-align: center;
   white-space: nowrap;
 
-  /* Saturday and Sunday. */
-  &:nth-child(n + 6) {
-    background: color-mix(in srgb, var(--pressed) 60%, transparent);
-  }
-  &:last-child {
-    border-right-color: var(--edge);
+  &:enabled:active {
+    background: color-mix(in srgb, var(--ink) 15%, transparent);
   }
 }
 
-/* A Saturday that is still to be had shows its date. */
-.line:not(.top, .inactive) .day:nth-child(6):not(:has(.block:not(.overnight)))::after {
-  content: attr(data-day);
-  margin-block: auto;
+.week {
+  display: grid;
+  grid-template-columns: repeat(5, var(--day)) minmax(0, 1fr) var(--day);
+  align-items: stretch;
+  box-shadow: inset -1px 0 var(--edge);
+}
+
+/* Each week's end, its weekend, and the rules between its days. */
+.weeks {
+  position: relative;
+  display: grid;
+  grid-auto-columns: minmax(0, 1fr);
+  grid-auto-flow: column;
+  background-image:
+    linear-gradient(
+      to left,
+      var(--edge) 1px,
+      var(--weekend) 0 var(--day),
+      var(--hairline) 0 calc(var(--day) + 1px),
+      var(--weekend) 0 calc(100% - 5 * var(--day)),
+      transparent 0
+    ),
+    repeating-linear-gradient(to right, var(--paper) 0 calc(var(--day) - 1px), var(--hairline) 0 var(--day));
+  background-size: calc(100% / var(--weeks)) 100%;
+}
+
+/* Its only text is a free Saturday's date. */
+.cell {
+  position: relative;
+  padding-inline: calc(5 * var(--day)) calc(var(--day) + 1px);
   color: var(--ink);
   font-weight: 600;
 }
 
-.top .day {
-  justify-content: center;
+.day {
+  display: grid;
+  align-content: center;
+  color: var(--muted);
 
   &::before {
     content: attr(data-initial);
+  }
+  &:nth-child(n + 6) {
+    background: var(--weekend);
   }
   &.today {
     background: var(--ink);
@@ -58,44 +70,73 @@
   }
 }
 
-.block {
-  --band: 3px;
-  flex: 1;
-  min-height: 0.375rem;
-  max-height: 50%;
-
-  &.all-day {
-    max-height: none;
-  }
-  &.overnight {
-    flex: none;
-    min-height: 0.25rem;
-  }
-  &.evening:not(.evening + *) {
-    margin-top: auto;
-  }
-  &.tentative:not(.shade) {
-    background-size: 100%;
-  }
-  &.shade.tentative {
-    background-size: var(--band) 100%;
-  }
-  &.closure::after {
-    content: '×';
-  }
-  &.closure {
-    align-content: center;
-    font-style: normal;
-  }
+svg {
+  position: absolute;
+  width: 100%;
+  height: 100%;
 }
 
-/* Each venue's name stands above its days, which then have the screen's whole width. */
+.patterns {
+  width: 0;
+  height: 0;
+}
+
+path {
+  vector-effect: non-scaling-stroke;
+}
+
+.shade,
+.shade-of-hold {
+  fill: var(--hairline);
+}
+
+.hold {
+  fill: var(--hold);
+}
+
+.hold,
+.shade-of-hold {
+  stroke: var(--hold-edge);
+  stroke-dasharray: 2 2;
+}
+
+.tentative {
+  fill: url(#month-stripes);
+}
+
+.amber {
+  fill: var(--tentative);
+}
+
+.stripe {
+  fill: var(--on-light);
+}
+
+.definite {
+  fill: var(--definite);
+}
+
+.closure {
+  fill: var(--closure);
+}
+
+.cross {
+  stroke: #fff;
+}
+
+.shade-cross {
+  stroke: var(--ink);
+}
+
+/* Each venue's name stands above its days, which then have the screen's whole width. Saturday is the widest. */
 @media (max-width: 63.99rem) {
+  :host {
+    --day: calc(100% / 7.75);
+  }
   .line > .venue {
     --venue: 100cqw;
     display: flex;
     flex-wrap: wrap;
-    grid-column: 1 / -1;
     align-items: baseline;
     gap: 0 0.5rem;
     width: fit-content;
@@ -109,73 +150,58 @@
     display: none;
   }
   .line:not(.top) {
+    display: block;
     background: var(--ground);
-
-    /* It takes taps on the name too. */
-    .week {
-      min-height: max(var(--target), 2.75rem);
-      margin-top: -1rem;
-      padding-top: 1rem;
-      background: var(--paper) content-box;
-
-      &:enabled:active {
-        background: var(--pressed);
-      }
-    }
-    .day {
-      border-top: 1px solid var(--hairline);
-    }
   }
-  .week {
-    grid-template-columns: repeat(5, minmax(0, 1fr)) minmax(0, 1.75fr) minmax(0, 1fr);
+  /* It takes taps on the name too. */
+  .cell {
+    min-height: var(--target);
+    margin-top: -1rem;
+    padding-top: 1.25rem;
   }
-  .top .week {
-    border-right: 1px solid var(--edge);
-
-    &::before {
-      content: attr(data-days);
-      grid-column: 1 / -1;
-      align-self: end;
-      color: var(--ink);
-      font: 600 1rem/1.3 var(--serif);
-      text-align: center;
-    }
+  .week::before {
+    content: attr(data-days);
+    grid-column: 1 / -1;
+    align-self: end;
+    color: var(--ink);
+    font: 600 1rem/1.3 var(--serif);
   }
-  .top .day {
-    border: 0;
-
-    /* Tuesday and Thursday give way to their neighbours. */
-    &:is(:nth-child(2), :nth-child(4)):not(.today)::before {
-      content: none;
-    }
+  /* Tuesday and Thursday give way to their neighbours. */
+  .day:is(:nth-child(2), :nth-child(4)):not(.today)::before {
+    content: none;
   }
 }
 
 @media (min-width: 64rem) {
+  :host {
+    --day: calc(100% / 7);
+  }
   .line {
+    grid-template-columns: var(--venue) minmax(0, 1fr);
+  }
+  .top {
     grid-template-columns: var(--venue) repeat(var(--weeks), minmax(0, 1fr));
   }
-  .day {
-    padding-inline: 1px;
+  button {
     font-size: 0.6875rem;
   }
-  .top .day::after {
+  .day::after {
     content: attr(data-day);
-    font: 600 0.9375rem/1.1 var(--serif);
+    line-height: 1rem;
   }
-  .top .day:not(.today, .outside)::after {
+  .day:not(.outside)::after {
+    font: 600 0.9375rem/1rem var(--serif);
+  }
+  .day:not(.outside, .today)::after {
     color: var(--ink);
   }
-  .top .outside::after {
-    font: inherit;
-    line-height: 1.03rem;
-  }
-  .block {
-    --band: 5px;
-  }
-  @media (hover: hover) {
-    .week:enabled .day:hover {
-      box-shadow: inset 0 0 0 1px var(--ink);
+  @media (pointer: fine) {
+    .cell:enabled:hover::before {
+      content: '';
+      position: absolute;
+      inset: 0 auto 0 calc(var(--pointed) * var(--day));
+      width: var(--day);
+      border: 1px solid var(--ink);
     }
   }
 }

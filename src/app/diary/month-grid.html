@@ -21,25 +21,32 @@
   }
 </div>
 @for (line of lines(); track line.venue.id) {
-  <div class="line" role="group" [attr.aria-label]="line.venue.name" [class.inactive]="!line.venue.active">
+  <div class="line" role="group" [attr.aria-label]="line.venue.name">
     <app-venue-label [venue]="line.venue" [isPart]="line.isPart" />
-    @for (week of line.weeks; track $index) {
-      <button
-        class="week"
-        type="button"
-        [attr.aria-label]="week.label"
-        [attr.aria-hidden]="week.label ? null : true"
-        [disabled]="!week.label"
-        (click)="follow($event, week.days, line.venue)"
-      >
-        @for (day of week.days; track $index) {
-          <span class="day" [attr.data-day]="day.number" [attr.title]="atDesk() ? tooltip(line.venue, day) : null">
-            @for (mark of day.marks; track $index) {
-              <span [class]="lookOf(mark.block) + ' ' + mark.part"></span>
-            }
-          </span>
+    <div class="weeks" [style.min-height.rem]="line.height">
+      <svg aria-hidden="true" preserveAspectRatio="none" [attr.viewBox]="viewBox()">
+        @for (path of line.paths; track $index) {
+          <path [attr.class]="path.look" [attr.d]="path.outline" />
         }
-      </button>
-    }
+      </svg>
+      @for (week of line.weeks; track $index) {
+        <button
+          class="cell"
+          type="button"
+          [attr.aria-label]="week.label"
+          [attr.aria-hidden]="week.label ? null : true"
+          [disabled]="!week.label"
+          [textContent]="week.freeSaturday"
+          (click)="followInRow($event, week.days, line.venue)"
+          (mousemove)="describe($event, week.days, line.venue)"
+        ></button>
+      }
+    </div>
   </div>
 }
+<svg class="patterns" aria-hidden="true">
+  <pattern id="month-stripes" width="4" height="4" patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
+    <path class="amber" d="M0 0h4v4h-4z" />
+    <path class="stripe" d="M0 0h1.5v4h-1.5z" />
+  </pattern>
+</svg>

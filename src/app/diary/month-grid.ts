@@ -1,15 +1,18 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import type { Row } from '../../rules/records/records';
-import { isSupportedDate } from '../../rules/time/property-time';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
 import { atDesk } from '../ui/at-desk';
-import { blockWords, lookOf } from './block-words';
+import { blockWords } from './block-words';
 import type { Slot, VenueRow } from './diary-layout';
-import { type MonthDay, type MonthMark, monthMarks, weekInWords, weeksOf } from './month-layout';
+import { type HeldDay, heldWeek, isToBeHad, type MonthDay, SATURDAY, weeksOf } from './month-layout';
+import { DESK_SCALE, pathsOf, PHONE_SCALE, viewBoxOf } from './month-paths';
+import { weekWording } from './month-words';
 import { VenueLabel } from './venue-label';
 
-type HeldDay = MonthDay & { marks: MonthMark[] };
+/** A row grows where a day has more marks than fit. */
+const ROW_REM = 1.75;
+const MARK_REM = 0.5;
 
 /** A day is too narrow for a finger, so each button is a week of one venue. A desk's pointer can pick a day in it. */
 @Component({
@@ -29,41 +32,64 @@ export class MonthGrid {
 
   protected readonly words = inject(Language);
   protected readonly today = inject(Hotel).today;
-  protected readonly atDesk = atDesk();
-  protected readonly lookOf = lookOf;
+  private readonly atDesk = atDesk();
 
   protected readonly weeks = computed(() => weeksOf(this.date()));
+  private readonly scale = computed(() => (this.atDesk() ? DESK_SCALE : PHONE_SCALE));
+  protected readonly viewBox = computed(() => viewBoxOf(this.weeks().length, this.scale()));
 
-  protected readonly lines = computed(() =>
-    this.rows().map(({ venue, isPart, blocks }) => ({
-      venue,
-      isPart,
-      weeks: this.weeks().map((week) => {
-        const days = week.map((day) => ({ ...day, marks: monthMarks(blocks, day.date) }));
-        const spoken = days.filter(({ marks }) => venue.active || marks.length > 0);
-        return { days, label: weekInWords(spoken, this.words.speaker()) };
-      }),
-    })),
-  );
+  protected readonly lines = computed(() => {
+    const inWords = weekWording(this.words.speaker());
+    return this.rows().map(({ venue, isPart, blocks }) => {
+      const weeks = this.weeks().map((week) => {
+        const days = heldWeek(blocks, week);
+        const saturday = days[SATURDAY];
+        return {
+          days,
+          label: inWords(venue.active ? days : days.filter(({ marks }) => marks.length > 0)),
+          freeSaturday: venue.active && saturday && isToBeHad(saturday) ? String(saturday.day.number) : '',
+        };
+      });
+      const depth = Math.max(...weeks.flatMap(({ days }) => days.map(({ marks }) => marks.length)));
+      const paths = pathsOf(
+        weeks.map(({ days }) => days),
+        this.scale(),
+      );
+      return { venue, isPart, weeks, paths, height: Math.max(ROW_REM, depth * MARK_REM) };
+    });
+  });
 
-  protected tooltip(venue: Row<'Venue'>, { date, marks }: HeldDay): string {
+  protected describe(event: MouseEvent, days: HeldDay[], venue: Row<'Venue'>): void {
+    const weekday = this.weekdayAt(event);
+    const held = days[weekday];
+    if (!held) return;
     const speaker = this.words.speaker();
-    const day = speaker.date(date, 'day');
-    if (marks.length === 0 && venue.active) return speaker.t('diary.book', { venue: venue.name, day });
-    return [day, ...marks.map(({ block }) => blockWords(block, date, speaker).label)].join('\n');
+    const day = speaker.date(held.day.date, 'day');
+    const marks = held.marks.map(({ block }) => blockWords(block, held.day.date, speaker).label);
+    const isFree = marks.length === 0 && venue.active;
+    const button = event.currentTarget as HTMLElement;
+    button.title = isFree ? speaker.t('diary.book', { venue: venue.name, day }) : [day, ...marks].join('\n');
+    button.style.setProperty('--pointed', String(weekday));
   }
 
-  protected follow({ target }: Event, days: (MonthDay | HeldDay)[], venue?: Row<'Venue'>): void {
-    const pointed = (target as Element).closest('.day');
-    const day = pointed && days[[...(pointed.parentElement?.children ?? [])].indexOf(pointed)];
-    if (day && isSupportedDate(day.date) && this.atDesk() && !matchMedia('(pointer: coarse)').matches) {
-      if (venue?.active && 'marks' in day && day.marks.length === 0)
-        this.book.emit({ venue: venue.id, date: day.date });
-      else this.openDay.emit({ venue: venue?.id, date: day.date });
-    } else {
-      // A day of this month, so that the way back leads to it.
-      const { date } = days.find(({ inMonth }) => inMonth) as MonthDay;
-      this.openWeek.emit({ venue: venue?.id, date });
-    }
+  protected followInRow(event: MouseEvent, days: HeldDay[], venue: Row<'Venue'>): void {
+    const held = days[this.weekdayAt(event)];
+    if (held?.marks.length === 0 && venue.active) return this.book.emit({ venue: venue.id, date: held.day.date });
+    const week = days.map(({ day }) => day);
+    this.follow(event, week, venue.id);
+  }
+
+  protected follow(event: MouseEvent, week: MonthDay[], venue?: string): void {
+    const day = week[this.weekdayAt(event)];
+    // The week is opened at a day of this month, so that Month leads back here.
+    const { date } = day ?? (week.find(({ inMonth }) => inMonth) as MonthDay);
+    (day ? this.openDay : this.openWeek).emit({ venue, date });
+  }
+
+  /** -1 for a finger, for the keyboard, whose click has no count, and where days are too narrow to pick. */
+  private weekdayAt({ type, detail, clientX, currentTarget }: MouseEvent): number {
+    if (!this.atDesk() || matchMedia('(pointer: coarse)').matches || (type === 'click' && detail === 0)) return -1;
+    const { left, width } = (currentTarget as Element).getBoundingClientRect();
+    return Math.floor(((clientX - left) / width) * 7);
   }
 }

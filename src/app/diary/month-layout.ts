@@ -1,12 +1,15 @@
-// The weeks of a month, and how a venue's bookings read in each of them.
-import { groupBy } from '../../rules/records/group-by';
+// The weeks of a month, and how a venue's bookings lie in each of them.
 import { addDays, DAY_MS } from '../../rules/time/property-time';
-import type { Speaker } from '../../words/speaker';
 import { type DiaryBlock, eventsOn, monthBounds, startsBefore } from './diary-layout';
 import { EVENING } from './week-marks';
 
+export const SATURDAY = 5;
+
 /** A daytime booking that has ended by then leaves the evening to sell. */
 const DINNER = '18:00';
+
+/** How much of its day's height a mark takes. A crowded day's marks shrink to fit. */
+const SIZES = { overnight: 2, daytime: 5, evening: 5, allDay: 10 };
 
 export interface MonthDay {
   date: string;
@@ -17,7 +20,15 @@ export interface MonthDay {
 export interface MonthMark {
   block: DiaryBlock;
   /** What is left of the night before, or the part of the day that is taken. */
-  part: 'overnight' | 'daytime' | 'evening' | 'all-day';
+  part: keyof typeof SIZES;
+  /** As shares of the day's height. */
+  top: number;
+  height: number;
+}
+
+export interface HeldDay {
+  day: MonthDay;
+  marks: MonthMark[];
 }
 
 /** Whole weeks, so that each weekday keeps its place. */
@@ -32,42 +43,32 @@ export function weeksOf(date: string): MonthDay[][] {
 }
 
 function partOf(block: DiaryBlock, date: string): MonthMark['part'] {
-  if (block.status === 'closure') return 'all-day';
+  if (block.status === 'closure') return 'allDay';
   if (startsBefore(block, date)) return 'overnight';
   if (block.localStart >= `${date}T${EVENING}`) return 'evening';
-  return block.localEnd > `${date}T${DINNER}` ? 'all-day' : 'daytime';
+  return block.localEnd > `${date}T${DINNER}` ? 'allDay' : 'daytime';
 }
 
-/** One for each event or closure, so that an option behind a definite shows too. */
-export const monthMarks = (blocks: readonly DiaryBlock[], date: string): MonthMark[] =>
-  eventsOn(blocks, date).map((block) => ({ block, part: partOf(block, date) }));
-
-function stateOf({ block, part }: MonthMark, { t, list }: Speaker): string {
-  if (block.status === 'closure') return t('closures.stamp');
-  const hours = {
-    overnight: () => t('diary.until', { time: block.localEnd }),
-    daytime: () => t('diary.daytime'),
-    evening: () => t('diary.find.part.evening'),
-    'all-day': () => t('diary.find.part.allDay'),
-  };
-  return list([t(`terms.status.${block.status}`), hours[part]()], 'commas');
+function stacked(blocks: readonly DiaryBlock[], date: string): MonthMark[] {
+  const marks = blocks.map((block) => ({ block, part: partOf(block, date), top: 0, height: 0 }));
+  const needed = marks.reduce((sum, { part }) => sum + SIZES[part], 0);
+  const whole = Math.max(needed, SIZES.allDay);
+  let above = 0;
+  for (const mark of marks) {
+    // The evening sits low, and any spare height is above it.
+    mark.top = (above + (mark.part === 'evening' ? whole - needed : 0)) / whole;
+    mark.height = SIZES[mark.part] / whole;
+    above += SIZES[mark.part];
+  }
+  return marks;
 }
 
-/** Says in words what a week's marks show: the free days first, then the days of each other state. */
-export function weekInWords(days: readonly { date: string; marks: MonthMark[] }[], speaker: Speaker): string {
-  const { t, list } = speaker;
-  const free = days
-    .filter(({ marks }) => marks.length === 0)
-    .map(({ date }) => ({ date, state: t('diary.find.state.free') }));
-  const held = days.flatMap(({ date, marks }) =>
-    marks.map((mark) => {
-      const via = mark.block.through ? t('diary.via', { venue: mark.block.through }) : '';
-      return { date, state: list([stateOf(mark, speaker), via], 'commas') };
-    }),
-  );
-  return [...groupBy([...free, ...held], ({ state }) => state)]
-    .map(([state, all]) =>
-      t('diary.daysThatAre', { state, days: [...new Set(all.map(({ date }) => speaker.date(date, 'day')))] }),
-    )
-    .join(' ');
+/** A day has a mark for each event or closure, so that an option behind a definite shows too. */
+export function heldWeek(blocks: readonly DiaryBlock[], days: readonly MonthDay[]): HeldDay[] {
+  const [from, to] = [days[0]?.date ?? '', `${days.at(-1)?.date}T24`];
+  const inWeek = blocks.filter(({ localStart, localEnd }) => localEnd > from && localStart < to);
+  return days.map((day) => ({ day, marks: stacked(eventsOn(inWeek, day.date), day.date) }));
 }
+
+/** What is left of the night before does not keep a day from being sold. */
+export const isToBeHad = ({ marks }: HeldDay): boolean => marks.every(({ part }) => part === 'overnight');

@@ -23,7 +23,6 @@ export const diary = translation('de', 'diary', {
   goToFrom: 'Zu Datum springen, von {{shown}}',
   months: '{{first}} – {{last}}',
   weekOf: 'Woche ab {{day}}',
-  daysThatAre: '{{state}}: {{days, commas}}.',
   book: '{{venue}} am {{day}} buchen',
   until: 'bis {{time, time}}',
   daytime: 'Tagsüber',

@@ -21,7 +21,6 @@ export const diary = {
   goToFrom: 'Go to date, from {{shown}}',
   months: '{{first}} – {{last}}',
   weekOf: 'Week of {{day}}',
-  daysThatAre: '{{state}}: {{days, commas}}.',
   book: 'Book {{venue}} on {{day}}',
   until: 'until {{time, time}}',
   daytime: 'Daytime',

@@ -23,7 +23,6 @@ export const diary = translation('es', 'diary', {
   goToFrom: 'Ir a la fecha, desde {{shown}}',
   months: '{{first}} – {{last}}',
   weekOf: 'Semana del {{day}}',
-  daysThatAre: '{{state}}: {{days, commas}}.',
   book: 'Reservar {{venue}} el {{day}}',
   until: 'hasta {{time, time}}',
   daytime: 'De día',

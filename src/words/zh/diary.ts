@@ -23,7 +23,6 @@ export const diary = translation('zh', 'diary', {
   goToFrom: '转到日期，当前为{{shown}}',
   months: '{{first}} – {{last}}',
   weekOf: '{{day}}起的一周',
-  daysThatAre: '{{state}}：{{days, commas}}。',
   book: '预订{{day}}的{{venue}}',
   until: '至{{time, time}}',
   daytime: '白天',
