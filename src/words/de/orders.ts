@@ -152,6 +152,8 @@ export const orders = translation('de', 'orders', {
     dispatched: 'Noch wurde kein Function Sheet verteilt. Freigegebene erscheinen hier.',
   },
   ordersFor: 'Function Sheets für {{department}}',
+  notHeldBefore:
+    'Function Sheets für Tage vor {{date, date}} sind nicht auf diesem Gerät. Der Verkauf kann sie nachschlagen.',
   offlineInbox: 'Offline: Diese Function Sheets können sich seit der letzten Synchronisierung geändert haben.',
   offlineOrder: 'Offline: Dieses Function Sheet kann sich seit der letzten Synchronisierung geändert haben.',
   waitingFor: 'Wartet auf {{departments}}',

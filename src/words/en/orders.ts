@@ -150,6 +150,7 @@ export const orders = {
     dispatched: 'No orders have been dispatched yet. Approved orders appear here.',
   },
   ordersFor: 'Orders for {{department}}',
+  notHeldBefore: 'Orders from before {{date, date}} are not held on this device. Sales can look them up.',
   offlineInbox: 'Offline: these orders may have changed since this device last synced.',
   offlineOrder: 'Offline: this order may have changed since this device last synced.',
   waitingFor: 'Waiting for {{departments}}',

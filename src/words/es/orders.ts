@@ -152,6 +152,7 @@ export const orders = translation('es', 'orders', {
     dispatched: 'Aún no se ha distribuido ninguna orden. Las órdenes aprobadas aparecen aquí.',
   },
   ordersFor: 'Órdenes para {{department}}',
+  notHeldBefore: 'Las órdenes anteriores al {{date, date}} no están en este dispositivo. Ventas puede consultarlas.',
   offlineInbox: 'Sin conexión: estas órdenes pueden haber cambiado desde la última sincronización.',
   offlineOrder: 'Sin conexión: esta orden puede haber cambiado desde la última sincronización.',
   waitingFor: 'Falta el acuse de {{departments}}',

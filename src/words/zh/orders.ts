@@ -150,6 +150,7 @@ export const orders = translation('zh', 'orders', {
     dispatched: '尚未下发任何通知单。批准后的通知单会显示在这里。',
   },
   ordersFor: '{{department}}的通知单',
+  notHeldBefore: '此设备未保存 {{date, date}} 之前的通知单。可请销售查询。',
   offlineInbox: '离线：自上次同步以来，这些通知单可能已有更改。',
   offlineOrder: '离线：自上次同步以来，此通知单可能已有更改。',
   waitingFor: '等待{{departments}}签收',
