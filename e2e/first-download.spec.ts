@@ -59,3 +59,25 @@ test('while a first download stands still, a colleague’s sale, change and orde
   await expect(approver.orderRow('Just sold')).toBeVisible();
   await approver.sees('Downloading the hotel’s records');
 });
+
+test('totals show before the history is here, and History says so until it is', async ({ hotel, newPhone }) => {
+  const [event, ...parts] = gala(hotel, EVENING, { name: 'Coming gala' });
+  const colleague = await hotel.as('coordinator');
+  await colleague.save(event, ...parts);
+  const sales = await newPhone();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await sales.page.route('**/sync/history?*', (route) => released.then(() => route.continue()));
+  await sales.signIn(hotel.email('sales'));
+  await sales.openEvent('Coming gala');
+  await sales.sees('12,300.00');
+  await colleague.save(patch(event, { pax: 220 }));
+  await sales.sees('13,300.00');
+  await sales.follow('Booking history');
+  await sales.sees('The history is not on this device yet');
+  await expect(sales.page.locator('app-history-page .step')).toHaveCount(0);
+
+  release();
+  await expect(sales.page.locator('app-history-page')).toContainText(/Pax.*200.*220.*Coming gala · Definite/s);
+  await expect(sales.page.getByText('not on this device yet')).toHaveCount(0);
+});

@@ -128,7 +128,7 @@ test('with no room on its disk the server starts, is read, and names the cause o
   const full = await running(join(folder, 'full'), { port: server.port, node });
   expect(full.output).toContain('The disk is full');
   const phone = await openTab(signInOf(sales));
-  await phone.sync.run();
+  await phone.syncAll();
   expect(byId(await phone.records())).toEqual(byId(records));
   const changes = booking(hotel.ballroom, slot(1));
   const failure = { status: 500, body: { error: 'server_error', message: expect.stringContaining('disk is full') } };
@@ -172,7 +172,7 @@ test('after a restore, devices sign in again, converge on the restored data and 
     await openTab(signInOf(seller), { disk: phone.disk }),
     await openTab(signInOf(coordinator), { disk: tablet.disk }),
   ];
-  for (const device of [phoneAgain, tabletAgain, phoneAgain]) await device.sync.run();
+  for (const device of [phoneAgain, tabletAgain, phoneAgain]) await device.syncAll();
 
   const records = byId(await seller.all());
   expect(byId(await phoneAgain.records())).toEqual(records);
@@ -195,7 +195,7 @@ test('after a rollback by file copy, devices converge, however many saves follow
   const [watcher, author, asleep] = await Promise.all([0, 1, 2].map(() => openTab(signInOf(sales))));
   const [kept, lost] = [0, 1].map((index) => booking(hotel.ballroom, slot(index)));
   await sales.save(...kept);
-  for (const device of [watcher, author, asleep]) await device.sync.run();
+  for (const device of [watcher, author, asleep]) await device.syncAll();
   await server.stop();
   copyFileSync(file, copy);
 
@@ -211,7 +211,7 @@ test('after a rollback by file copy, devices converge, however many saves follow
   for (const index of [2, 3, 4]) await sales.save(...gala(hotel, slot(index)));
   const records = byId(await sales.all());
   for (const device of [watcher, author, asleep]) {
-    await device.sync.run();
+    await device.syncAll();
     expect(byId(await device.records())).toEqual(records);
   }
   expect((await asleep.database.syncState()).resets, 'a device that saw nothing lost downloads once').toBe(1);

@@ -17,6 +17,7 @@ const WEIGHTS = {
   act: 10,
   actOnline: 8,
   startSync: 3,
+  startHistory: 4,
   syncFully: 6,
   advance: 20,
   drop: 4,
@@ -67,15 +68,15 @@ async function simulate(KindOfWorld, weights, maxLength) {
 const timeout = SEEDS * 10_000;
 
 test('three devices on a bad network lose nothing, break no rule and converge', { timeout }, async () => {
-  expect(await simulate(World, WEIGHTS, 160)).toHaveLength(15);
+  expect(await simulate(World, WEIGHTS, 160)).toHaveLength(17);
 });
 
 test('what a device held when the server went back ends on the server or on its list', { timeout }, async () => {
   // A change of role drops the records on purpose, so cursors are not reset here.
   const weights = { ...WEIGHTS, reset: 0, backUp: 1, restore: 2, recover: 4 };
-  expect(await simulate(LossyWorld, weights, 100)).toHaveLength(12);
+  expect(await simulate(LossyWorld, weights, 100)).toHaveLength(14);
 });
 
 test('devices that close, reopen and pay at once lose no payment and double none', { timeout }, async () => {
-  expect(await simulate(BillingWorld, WEIGHTS, 80)).toHaveLength(11);
+  expect(await simulate(BillingWorld, WEIGHTS, 80)).toHaveLength(12);
 });

@@ -173,7 +173,7 @@ describe.each(['0.1.0', '0.1.1', '0.2.0', '0.2.1'])('from %s', (release) => {
       'Summit 2027-04-19T07:00:00.000Z 1330000',
     ]);
 
-    await phone.sync.run();
+    await phone.syncAll();
     const records = await sales.all();
     expect(await phone.view()).toMatchObject({ outbox: [], refused: savesIn('refused') });
     expect(byId(await phone.records())).toEqual(byId(records));

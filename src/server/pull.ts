@@ -25,6 +25,8 @@ interface Position {
   place?: Place;
   /** Set while the download is at its first stage: the rooms held from this date on, which is all that booking needs. */
   upcomingFrom?: string;
+  /** Whether the download leaves out the history from before it began, which the device asks for afterwards. */
+  historyLast?: boolean;
 }
 
 /** What a device says that it holds: the records up to its cursor, and the replies to the saves with these marks. */
@@ -37,37 +39,52 @@ export interface Holding {
   dismissedUpTo?: number;
   /** The present time, if it wants a fresh download to begin with the upcoming bookings. */
   upcomingAt?: Date;
+  /** Whether it wants a fresh download to leave out the history. */
+  historyLast?: boolean;
   /** Whether it wants only what has changed since its download began, and goes on with that download separately. */
   onlyNews?: boolean;
 }
 
-const CURSOR = /^(\w+)-(\w+)\.(\d{1,15})(?:\.([\w-]*)\.(\d{1,15})(?:\.(\d{1,15})(?:\.(20\d\d-[01]\d-[0-3]\d))?)?)?$/;
+const CURSOR =
+  /^(\w+)-(\w+)\.(\d{1,15})(?:\.([\w-]*)\.(\d{1,15})(?:\.(\d{1,15})(?:\.(20\d\d-[01]\d-[0-3]\d))?(\.h)?)?)?$/;
+
+/** A restore redraws the first key and a change of role or department the second, so older cursors no longer match. */
+const keyOf = (database: Database, { cursorKey }: Account): string =>
+  createHash('sha256').update(database.setting('cursorKey')).update(cursorKey).digest('hex').slice(0, 24);
 
 function readCursor(cursor: string, key: string, epochs: Epochs): Position | undefined {
-  const [, givenKey, epoch, newest, eventId, placeSeq, seq = newest, upcomingFrom] = CURSOR.exec(cursor) ?? [];
+  const [, givenKey, epoch, newest, eventId, placeSeq, seq = newest, upcomingFrom, historyLast] =
+    CURSOR.exec(cursor) ?? [];
   if (givenKey !== key || !epochs.hasReached(`${epoch}.${newest}`) || (upcomingFrom && !isSupportedDate(upcomingFrom)))
     return undefined;
   return {
     seq: Number(seq),
     place: eventId === undefined ? undefined : { eventId, seq: Number(placeSeq) },
     upcomingFrom,
+    historyLast: !!historyLast,
   };
 }
 
 /** A download sends records as they stand, so its cursor is marked with the newest change that it may have sent. */
-const writeCursor = ({ seq, place, upcomingFrom }: Position, key: string, markAt: (seq?: number) => string): string =>
-  `${key}-${place ? [markAt(), place.eventId, place.seq, seq, ...(upcomingFrom ? [upcomingFrom] : [])].join('.') : markAt(seq)}`;
+function writeCursor(
+  { seq, place, upcomingFrom, historyLast }: Position,
+  key: string,
+  markAt: (seq?: number) => string,
+) {
+  const stages = [upcomingFrom, historyLast && 'h'].filter(Boolean);
+  return `${key}-${place ? [markAt(), place.eventId, place.seq, seq, ...stages].join('.') : markAt(seq)}`;
+}
 
 function* recordsAfter(
   store: RecordStore,
-  { seq, place, upcomingFrom }: Position,
+  { seq, place, upcomingFrom, historyLast }: Position,
   forOperations: boolean,
 ): Iterable<Position & { json: string }> {
   if (place) {
     const rows = upcomingFrom
       ? store.upcomingAfter(place, addDays(upcomingFrom, -DAYS_OF_REACH))
-      : store.byEventAfter(place);
-    for (const row of rows) yield { seq, place: row, upcomingFrom, json: row.json };
+      : store.byEventAfter(place, !historyLast);
+    for (const row of rows) yield { seq, place: row, upcomingFrom, historyLast, json: row.json };
   }
   if (!upcomingFrom) yield* store.changedAfter(seq, forOperations);
 }
@@ -97,24 +114,49 @@ const numbered = (json: string, seq: number): string =>
 export const lineageField = ({ epochs }: Database, after: string, lastSeq: number): string =>
   `,"lineage":${JSON.stringify(epochs.lineage(after, lastSeq))}`;
 
+/** Begins a page with as many of the rows as it holds. Gives the last that it took, and whether any are left. */
+function fillPage<Row extends { json: string }>(
+  rows: Iterable<Row>,
+  mostRecords: number,
+  asSent: (row: Row) => string | undefined,
+): { page: ByteWriter; last: Row | undefined; more: boolean } {
+  const page = new ByteWriter();
+  // Rows that are withheld count too, or a department with few orders would have every order read in one go.
+  const scanned = { rows: 0, bytes: 0 };
+  let last: Row | undefined;
+  let sent = 0;
+  let more = false;
+  page.write('{"records":[');
+  for (const row of rows) {
+    more = scanned.rows >= mostRecords || Math.max(scanned.bytes, page.length) >= PAGE_BYTES;
+    if (more) break;
+    last = row;
+    scanned.rows += 1;
+    scanned.bytes += row.json.length;
+    const json = asSent(row);
+    if (json) page.write(sent++ === 0 ? json : `,${json}`);
+  }
+  page.write(']');
+  return { page, last, more };
+}
+
 /** The next page of records, as JSON. */
 export function pullPage(
   database: Database,
-  { user, cursorKey }: Account,
-  { cursor, marks, after, dismissedUpTo, upcomingAt, onlyNews }: Holding,
+  account: Account,
+  { cursor, marks, after, dismissedUpTo, upcomingAt, historyLast, onlyNews }: Holding,
   mostRecords: number,
   now: Date,
 ): Buffer {
-  const { epochs } = database;
+  const [{ epochs }, { user }] = [database, account];
   const store = database.records(user.propertyId);
   const seesAll = mayBook(user.role);
-  // A restore redraws the first key and a change of role or department the second, so older cursors no longer match.
-  const key = createHash('sha256').update(database.setting('cursorKey')).update(cursorKey).digest('hex').slice(0, 24);
+  const key = keyOf(database, account);
   const given = readCursor(cursor, key, epochs);
   const reset = !given || ![...marks, ...(after ? [after] : [])].every((mark) => epochs.hasReached(mark));
   const isFollowed = seesAll && after !== undefined;
   const upcomingFrom = upcomingAt && addDays(upcomingAt.toISOString(), -DAYS_BACK);
-  const beginning = seesAll ? { seq: store.lastSeq(), place: OUTSET, upcomingFrom } : { seq: 0 };
+  const beginning = seesAll ? { seq: store.lastSeq(), place: OUTSET, upcomingFrom, historyLast } : { seq: 0 };
   const zone = findRow(store, 'Property', user.propertyId)?.timezone ?? 'UTC';
   const today = clockAt(now.toISOString(), zone).date;
 
@@ -124,30 +166,34 @@ export function pullPage(
     return onlyNews ? withItsEvent(sent, store, isFollowed) : sent;
   };
 
-  const page = new ByteWriter();
-  let position: Position = reset ? beginning : onlyNews ? { seq: given.seq } : given;
-  // Rows that are withheld count too, or a department with few orders would have every order read in one go.
-  const scanned = { rows: 0, bytes: 0 };
-  let sent = 0;
-  let more = false;
-  page.write('{"records":[');
-  for (const row of recordsAfter(store, position, !seesAll)) {
-    more = scanned.rows >= mostRecords || Math.max(scanned.bytes, page.length) >= PAGE_BYTES;
-    if (more) break;
-    position = row;
-    scanned.rows += 1;
-    scanned.bytes += row.json.length;
-    const json = asSent(row);
-    if (json) page.write(sent++ === 0 ? json : `,${json}`);
-  }
+  const from: Position = reset ? beginning : onlyNews ? { seq: given.seq } : given;
+  const { page, last, more } = fillPage(recordsAfter(store, from, !seesAll), mostRecords, asSent);
+  let position = last ?? from;
   const heldFrom = more ? undefined : position.upcomingFrom;
-  if (!more) position = { seq: position.seq, place: heldFrom ? OUTSET : undefined };
+  if (!more) position = { seq: position.seq, place: heldFrom ? OUTSET : undefined, historyLast: position.historyLast };
   const next = writeCursor(position, key, (seq = store.lastSeq()) => epochs.markAt(seq));
-  page.write(`],"cursor":"${next}","more":${!!position.place || more},"reset":${reset}`);
+  page.write(`,"cursor":"${next}","more":${!!position.place || more},"reset":${reset}`);
   if (isFollowed) page.write(lineageField(database, reset ? '' : after, store.lastSeq()));
   if (heldFrom) page.write(`,"heldFrom":"${heldFrom}"`);
   if (onlyNews) page.write(`,"mark":"${epochs.markAt(position.seq)}"`);
   const dismissed = dismissedUpTo === undefined ? undefined : database.dismissals.after(user.id, dismissedUpTo);
   page.write(dismissed ? `,"dismissed":${JSON.stringify(dismissed)}}` : '}');
+  return page.bytes();
+}
+
+/** History ends at the device's cursor, so a page holds nothing that the server could lose without the device noticing. */
+export function historyPage(
+  database: Database,
+  account: Account,
+  { cursor, from }: { cursor: string; from: string },
+  mostRecords: number,
+): Buffer {
+  const { role, propertyId } = account.user;
+  const given = readCursor(cursor, keyOf(database, account), database.epochs);
+  const [eventId = '', seq] = from.split('.');
+  const place = { eventId, seq: Number(seq) || 0 };
+  const rows = given && mayBook(role) ? database.records(propertyId).historyAfter(place, given.seq) : [];
+  const { page, last, more } = fillPage(rows, mostRecords, ({ json }) => json);
+  page.write(`,"next":${more && last ? `"${last.eventId}.${last.seq}"` : null},"reset":${!given}}`);
   return page.bytes();
 }

@@ -14,9 +14,13 @@ import { readBody } from './access/request-body';
 import { commitOnce, writeChanges } from './commit';
 import type { Account } from './database/account-store';
 import { GroupCommit } from './database/group-commit';
-import { lineageField, pullPage } from './pull';
+import { historyPage, lineageField, pullPage } from './pull';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
+
+interface WithQuery {
+  Querystring: Record<string, string | string[] | undefined>;
+}
 
 const SAVE = z.object({
   saveId: z.string().check(z.minLength(1), z.maxLength(200)),
@@ -46,18 +50,25 @@ export function readSave({ headers, body }: FastifyRequest): Save {
 export function syncRoutes(app: FastifyInstance, { database, now, checkPassword }: Services, pageSize: number): void {
   const commits = new GroupCommit(database);
 
-  app.get<{ Querystring: Record<string, string | string[] | undefined> }>('/sync', (request, reply) => {
-    const { since = '', saved = '', after, dismissed, upcoming, news } = request.query;
+  app.get<WithQuery>('/sync', (request, reply) => {
+    const { since = '', saved = '', after, dismissed, upcoming, historyLast, news } = request.query;
     const holding = {
       cursor: String(since),
       marks: String(saved).split(',').filter(Boolean),
       after: after?.toString(),
       dismissedUpTo: dismissed === undefined ? undefined : Number(dismissed) || 0,
       upcomingAt: upcoming === undefined ? undefined : now(),
+      historyLast: historyLast !== undefined,
       onlyNews: news !== undefined,
     };
     const page = pullPage(database, accountOf(database, sessionOf(request)), holding, pageSize, now());
     return reply.type(JSON_TYPE).send(page);
+  });
+
+  app.get<WithQuery>('/sync/history', (request, reply) => {
+    const { since = '', from = '' } = request.query;
+    const asked = { cursor: String(since), from: String(from) };
+    return reply.type(JSON_TYPE).send(historyPage(database, accountOf(database, sessionOf(request)), asked, pageSize));
   });
 
   app.post('/sync', { compress: false }, async (request, reply) => {

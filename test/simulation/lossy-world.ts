@@ -120,9 +120,19 @@ export class LossyWorld extends World {
   protected async runSync(tab, { sendAll = false } = {}) {
     const { signIn, database, sync } = tab;
     tab.recovery ??= new Recovery(database, new Api(this.network.transportFor(tab), signIn), sync, () => signIn.user);
-    try {
+    await this.untilSignedOut(tab, async () => {
       await super.runSync(tab);
       await (sendAll ? tab.recovery.sendAll() : tab.recovery.refresh());
+    });
+  }
+
+  protected pullHistory(tab) {
+    return this.untilSignedOut(tab, () => super.pullHistory(tab));
+  }
+
+  private async untilSignedOut(tab, work) {
+    try {
+      await work();
     } catch (error) {
       if (error instanceof SignedOut) tab.isSignedOut = true;
       else if (!(error instanceof NotAnswered)) throw error;

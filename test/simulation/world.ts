@@ -10,6 +10,7 @@ import { createApp } from '../../src/server/app';
 import { Database } from '../../src/server/database/database';
 import { byId, openTab } from '../support/device';
 import { nextSave } from './actions';
+import { checkVouchedFor } from './download';
 import { checkApprovals, checkSave, checkServer } from './invariants';
 import { Network } from './network';
 import { checkTurns, ranksOn } from './ranks';
@@ -40,6 +41,7 @@ export class World {
       for (const step of steps) {
         await this.take(step);
         for (const tab of this.tabs) await this.network.settle(tab);
+        await checkVouchedFor(this.tabs[step.tab], this.database, (what) => this.count(what));
       }
       // The network heals: stragglers arrive, everyone sends, and then everyone hears of it.
       while (this.network.wires.length > 0) await this.advance(this.network.wires[0]);
@@ -56,6 +58,7 @@ export class World {
     if (kind === 'act' || kind === 'actOnline') await this.act(tab, { action, choice });
     if (kind === 'actOnline' || kind === 'syncFully') await this.syncFully(tab);
     if (kind === 'act' || kind === 'startSync') this.startSync(tab);
+    if (kind === 'startHistory') this.startSync(tab, () => this.pullHistory(tab));
     if (kind === 'advance' && wire) await this.advance(wire);
     if (kind === 'drop' && wire) {
       this.count(wire.reply ? 'dropped replies' : 'dropped requests');
@@ -110,6 +113,10 @@ export class World {
     await tab.sync.run();
   }
 
+  protected pullHistory(tab) {
+    return tab.sync.pullHistory();
+  }
+
   protected startSync(tab, run = () => this.runSync(tab)) {
     tab.running ??= run()
       .catch((error) => {
@@ -118,9 +125,9 @@ export class World {
       .finally(() => (tab.running = undefined));
   }
 
-  protected async syncFully(tab) {
+  protected async syncFully(tab, run?) {
     for (const fresh of [false, true]) {
-      if (fresh) this.startSync(tab);
+      if (fresh) this.startSync(tab, run);
       await this.network.settle(tab);
       while (tab.running) await this.advance(this.network.of(tab));
     }
@@ -152,6 +159,7 @@ export class World {
 
   /** Returns the ids of the saves that were refused. */
   protected async checkConverged() {
+    for (const tab of this.tabs) await this.syncFully(tab, () => this.pullHistory(tab));
     expect(this.failure).toBeUndefined();
     const records = this.records();
     const schedules = records.filter(({ entity }) => entity === 'EventSchedule');

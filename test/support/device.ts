@@ -20,14 +20,21 @@ export async function openTab(
     store,
     sync,
     save: (event, ...changes) => store.save([{ eventId: event.id, title: 'Test', changes }]),
+    /** Syncs, and then fetches what a first download leaves for last. */
+    async syncAll() {
+      await sync.run();
+      await sync.pullHistory();
+    },
     async view() {
       await store.loadAll();
       await store.refresh();
       return store.view$.value;
     },
     async records() {
-      const files = await database.readFiles(await database.files.toCollection().primaryKeys());
-      return files.flat().map(unnumbered);
+      const read = async (table) => (await database.readFiles(await table.toCollection().primaryKeys(), table)).flat();
+      const files = await read(database.files);
+      const filed = byId(files);
+      return [...(await read(database.history)).filter(({ id }) => !filed[id]), ...files].map(unnumbered);
     },
   };
 }

@@ -68,6 +68,9 @@ export type PulledPage = Page & { dismissed?: Dismissals; lineage?: Lineage };
 /** What has changed since a first download began, with its place in the server's history. */
 export type NewsPage = PulledPage & { mark: string };
 
+/** `next` is where the following page begins: the id of the event that this one may have cut short, and a seq. */
+export type HistoryPage = Pick<Page, 'records' | 'reset'> & { next: string | null };
+
 export interface SignIn {
   server: string;
   refreshToken: string;
@@ -143,6 +146,7 @@ export class Api {
       since: cursor,
       after: tipOf(lineage),
       upcoming: '',
+      historyLast: '',
       dismissed: String(dismissedUpTo),
       ...(marks.length > 0 && { saved: marks.join() }),
     });
@@ -158,6 +162,10 @@ export class Api {
     });
     const request = { method: 'GET', url: `${this.signIn.server}/sync?${query}` } as const;
     return (await this.authorized<NewsPage>(request, 'cursor')).reply;
+  }
+
+  history(cursor: string, from: string): Promise<HistoryPage> {
+    return this.get<HistoryPage>(`sync/history?${new URLSearchParams({ since: cursor, from })}`, 'next');
   }
 
   async push(save: Save, lineage: Lineage): Promise<Confirmation> {

@@ -22,6 +22,7 @@ import { type Message, message } from '../../words/message';
 import { Api, Deactivated, OtherRelease, type ServerNews, SignedOut, type SignIn } from './api';
 import { Clock } from './clock';
 import { DirectSaves } from './direct-saves';
+import { EarlierHistory } from './earlier-history';
 import { TRANSPORT } from './http-transport';
 import { LocalDatabase } from './local-database';
 import { NewVersion } from './new-version';
@@ -63,6 +64,7 @@ export class Connection {
   private unstored: QueuedSave[] = [];
   readonly store = new Store(this.database, this.signIn.user, this.clock.now);
   readonly safekeeping = new Safekeeping(this.signIn.user.id, this.database, this.store);
+  readonly history = new EarlierHistory(this.database);
   readonly raised = new RaisedNotices(this.database);
   /** What this device holds and the server has lost. Undefined until the two have been compared. */
   readonly recoverable = signal<Recoverable[] | undefined>(undefined);
@@ -109,24 +111,24 @@ export class Connection {
       if (this.loadingRecovery || (await this.database.kept.count()) > 0) await (await this.recovery()).refresh();
     };
     this.running.add(keepInSync({ run, wakeUps, visible, failed }).subscribe(() => this.syncTrouble.set(undefined)));
-    this.followNews(wakeUps, visible);
+    this.followBeside(wakeUps, visible);
   }
 
-  /** A first download is one long run, so its news keep a schedule of their own. */
-  private followNews(wakeUps: Observable<unknown>, visible: () => boolean): void {
+  /** A first download is one long run, so its news keep a schedule of their own, and so does the history after it. */
+  private followBeside(wakeUps: Observable<unknown>, visible: () => boolean): void {
     const { view$ } = this.store;
     const news = keepInSync({
-      run: () => (view$.value.downloaded === null ? Promise.resolve() : this.sync.pullNews()),
+      run: () => (view$.value.downloaded === null ? this.sync.pullHistory() : this.sync.pullNews()),
       wakeUps: merge(
         wakeUps,
         view$.pipe(
-          map(({ coverage }) => coverage.holdsUpcoming),
-          distinctUntilChanged(),
+          map(({ coverage }) => [coverage.holdsUpcoming, coverage.downloadIsOver]),
+          distinctUntilChanged(sameValue),
           skip(1),
         ),
       ),
       visible,
-      // Any other trouble is the download's to report, since only its end would clear it.
+      // Any other trouble is the main run's to report, since only its end would clear it.
       failed: (error) => error instanceof SignedOut && this.failed(error),
     });
     this.running.add(news.subscribe());

@@ -2,7 +2,8 @@ import type { Stored } from '../../rules/records/records';
 import type { Span } from '../../rules/time/property-time';
 import type { SyncState } from './local-database';
 
-const isCreation = ({ entity, fields }: Stored): boolean => entity === 'HistoryEntry' && fields.field === 'event';
+export const isCreation = ({ entity, fields }: Stored): boolean =>
+  entity === 'HistoryEntry' && fields.field === 'event';
 
 /** How much of the hotel a tab can vouch for, while a first download or a launch is still bringing the rest. */
 export class Coverage {
@@ -14,7 +15,7 @@ export class Coverage {
 
   /** `read` is how much of the device's database is in memory. */
   constructor(
-    private readonly download: Partial<Pick<SyncState, 'downloaded' | 'heldFrom' | 'cutShort'>>,
+    private readonly download: Partial<Pick<SyncState, 'downloaded' | 'heldFrom' | 'cutShort' | 'wholeBefore'>>,
     private readonly read: Span | 'all' | 'nothing',
   ) {
     this.downloadIsOver = download.downloaded === null;
@@ -28,8 +29,11 @@ export class Coverage {
     return isRead && (this.downloadIsOver || (!!download.heldFrom && start >= download.heldFrom));
   }
 
-  /** The upcoming bookings come without their history, so its first entry shows that the rest has followed. */
+  /** One that was booked since the download began has come whole too, which the first entry of its history shows. */
   isWhole(eventId: string, records: readonly Stored[]): boolean {
-    return this.downloadIsOver || (eventId !== this.download.cutShort && records.some(isCreation));
+    if (this.downloadIsOver) return true;
+    const { cutShort, wholeBefore = '' } = this.download;
+    const isPassed = eventId < wholeBefore && records.some(({ id }) => id === eventId);
+    return isPassed || (eventId !== cutShort && records.some(isCreation));
   }
 }

@@ -1,13 +1,13 @@
 import { Dexie, type DexieOptions, type Table } from 'dexie';
 import { EDITION, FORMAT } from '../../rules/records/format';
-import type { Actor, Stored } from '../../rules/records/records';
+import { type Actor, eventIdOf, type Stored } from '../../rules/records/records';
 import { joined, lastOfEachEpoch, type Lineage, reaches, seqOf, tipOf } from '../../rules/recovery/lineage';
 import type { Kept } from '../../rules/recovery/protocol';
 import type { Span } from '../../rules/time/property-time';
-import type { NewsPage, PulledPage } from './api';
+import type { HistoryPage, NewsPage, PulledPage } from './api';
 import type { Filing } from './filing';
 import type { Answer, QueuedSave, RefusedSave, Unsent } from './queued-save';
-import { fileIdOf, type StoredSummary, weekOf } from './stored-files';
+import { byFile, fileIdOf, type StoredSummary, weekOf } from './stored-files';
 
 export interface SyncState {
   cursor: string;
@@ -29,6 +29,10 @@ export interface SyncState {
   /** During that download: the date from which every block is here, and the file that the last page may have cut short. */
   heldFrom: string | null;
   cutShort: string | null;
+  /** After the upcoming bookings it goes by id, so every event before this one has come with all its records. */
+  wholeBefore: string;
+  /** Where the earlier history goes on once that download is over, or null if all of it is here. */
+  historyFrom: string | null;
   /** How far it has followed what has changed since that download began, if at all. */
   newsCursor: string | null;
   /** The edition of what is stored. */
@@ -64,6 +68,8 @@ const NEVER_SYNCED: SyncState = {
   downloaded: 0,
   heldFrom: null,
   cutShort: null,
+  wholeBefore: '',
+  historyFrom: null,
   newsCursor: null,
   upgraded: { edition: '' },
   begunAt: 0,
@@ -95,6 +101,8 @@ export class LocalDatabase extends Dexie {
   /** As JSON text, which IndexedDB stores several times faster than as many small objects. */
   declare files: Table<string, string>;
   declare summaries: Table<StoredSummary, string>;
+  /** Each event's history from before the first download, likewise. Only its own screen reads it. */
+  declare history: Table<string, string>;
   declare outbox: Table<QueuedSave, number>;
   declare refused: Table<RefusedSave, number>;
   /** A dismissal is `shared` once the server has it. */
@@ -113,6 +121,7 @@ export class LocalDatabase extends Dexie {
     this.version(FORMAT).stores({
       files: '',
       summaries: 'id, stamp, *weeks',
+      history: '',
       outbox: '++, &saveId',
       refused: '++, &saveId',
       dismissed: 'key',
@@ -137,8 +146,8 @@ export class LocalDatabase extends Dexie {
     if (isBehind(await this.syncState())) await this.change(() => Promise.resolve(false));
   }
 
-  async readFiles(ids: string[]): Promise<Stored[][]> {
-    return (await this.files.bulkGet(ids)).map((json) => JSON.parse(json ?? '[]') as Stored[]);
+  async readFiles(ids: string[], table = this.files): Promise<Stored[][]> {
+    return (await table.bulkGet(ids)).map((json) => JSON.parse(json ?? '[]') as Stored[]);
   }
 
   /** At least the summaries of all events that have a block in the span. */
@@ -232,8 +241,11 @@ export class LocalDatabase extends Dexie {
       state.cursor = page.cursor;
       // Catching up on many changes takes several pages too, but leaves the device usable meanwhile.
       state.downloaded = page.more && state.downloaded !== null ? state.downloaded + page.records.length : null;
+      const last = page.records.at(-1);
+      const lastEventId = (last && eventIdOf(last)) ?? '';
+      if (state.heldFrom && lastEventId > state.wholeBefore) state.wholeBefore = lastEventId;
       state.heldFrom = page.heldFrom ?? state.heldFrom;
-      state.cutShort = page.records.slice(-1).map(fileIdOf)[0] ?? null;
+      state.cutShort = last ? fileIdOf(last) : null;
       return filing.storeRecords(page.records, state.stamp);
     });
   }
@@ -249,6 +261,19 @@ export class LocalDatabase extends Dexie {
       state.newsCursor = page.cursor;
       state.marks = lastOfEachEpoch([...state.marks, page.mark]);
       return filing.storeRecords(page.records, state.stamp);
+    });
+  }
+
+  /** The page is dropped if another tab was first with it, or after a reset. No list shows it, so the stamp stays. */
+  storeHistory(page: HistoryPage, asked: SyncState): Promise<void> {
+    const files = byFile(page.records);
+    return this.transaction('rw', this.history, this.state, async () => {
+      const [firstId = ''] = files.keys();
+      const [state, [begun = []]] = await Promise.all([this.syncState(), this.readFiles([firstId], this.history)]);
+      if ((['begunAt', 'resets', 'historyFrom'] as const).some((key) => state[key] !== asked[key])) return;
+      const texts = [...files].map(([id, file]) => JSON.stringify(id === firstId ? [...begun, ...file] : file));
+      await this.history.bulkPut(texts, [...files.keys()]);
+      await this.state.put({ ...state, historyFrom: page.next }, 'sync');
     });
   }
 
@@ -320,7 +345,7 @@ export class LocalDatabase extends Dexie {
 
   private async dropRecords(state: SyncState, filing: Filing): Promise<void> {
     await filing.keepNewer(state);
-    await Promise.all([this.files.clear(), this.summaries.clear(), this.raised.clear()]);
+    await Promise.all([this.files.clear(), this.summaries.clear(), this.history.clear(), this.raised.clear()]);
     Object.assign(state, {
       cursor: '',
       marks: [],
@@ -328,6 +353,8 @@ export class LocalDatabase extends Dexie {
       sharedUpTo: null,
       downloaded: 0,
       heldFrom: null,
+      wholeBefore: '',
+      historyFrom: '',
       newsCursor: null,
       resets: state.resets + 1,
     });

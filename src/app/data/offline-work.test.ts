@@ -17,7 +17,7 @@ beforeEach(async () => {
   hotel = await server.openHotel();
   colleague = await hotel.as('coordinator');
   tab = await openTab(signInOf(await hotel.as('sales')));
-  await tab.sync.run();
+  await tab.syncAll();
 });
 
 async function booked() {

@@ -16,7 +16,7 @@ beforeEach(async () => {
   hotel = await server.openHotel();
   sales = await hotel.as('sales');
   tab = await openTab(signInOf(sales));
-  await tab.sync.run();
+  await tab.syncAll();
 });
 
 const bookings = (count) =>
@@ -66,7 +66,7 @@ test('a first download begins with the upcoming rooms, vouches only for what has
   const rival = booking(hotel.ballroom, '2027-03-20 20:00-23:00');
   await expect(fresh.save(rival[0], ...rival)).rejects.toThrow('Venue already booked');
 
-  await fresh.sync.run();
+  await fresh.syncAll();
   expect(known(await fresh.view())).toEqual([true, true, true, true, true]);
   expect(byId(await fresh.records())).toEqual(byId(await sales.all()));
 });

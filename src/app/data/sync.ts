@@ -25,6 +25,11 @@ export class Sync {
     return this.followNews().catch((error: unknown) => this.beforeEnding(error));
   }
 
+  /** The history that a first download has left for last. It runs beside the ordinary syncs, so it holds none up. */
+  pullHistory(): Promise<void> {
+    return this.followHistory().catch((error: unknown) => this.beforeEnding(error));
+  }
+
   /** A sign-in counts as ended only once the server has said whether it has all that the device holds. */
   private async beforeEnding(error: unknown): Promise<never> {
     if (error instanceof SignedOut && !(error instanceof Deactivated)) await this.askWhatIsShared();
@@ -97,6 +102,17 @@ export class Sync {
       if (page.reset || (page.records.length === 0 && !page.dismissed)) return;
       await this.database.storeNews(page, asked);
       more = page.more;
+    }
+  }
+
+  private async followHistory(): Promise<void> {
+    for (;;) {
+      const asked = await this.database.syncState();
+      if (asked.downloaded !== null || asked.historyFrom === null) return;
+      const page = await this.api.history(asked.cursor, asked.historyFrom);
+      // The next pull meets the reset.
+      if (page.reset) return;
+      await this.database.storeHistory(page, asked);
     }
   }
 

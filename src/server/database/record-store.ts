@@ -249,13 +249,21 @@ export class RecordStore implements RecordSource, Registry {
   }
 
   /** The catalogues first, and then event by event. */
-  byEventAfter(place: Place): Iterable<PulledRow & Place> {
+  byEventAfter(place: Place, withHistory: boolean): Iterable<PulledRow & Place> {
+    return this.byEvent(place, withHistory ? FOR_BOOKERS : `${FOR_BOOKERS} AND entity <> 'HistoryEntry'`);
+  }
+
+  historyAfter(place: Place, upToSeq: number): Iterable<PulledRow & Place> {
+    return this.byEvent(place, `entity = 'HistoryEntry' AND seq <= ?`, upToSeq);
+  }
+
+  private byEvent(place: Place, condition: string, ...values: unknown[]): Iterable<PulledRow & Place> {
     return this.connection
       .sql<PulledRow & Place>(
         `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_file
-         WHERE property_id = ? AND (event_id, seq) > (?, ?) AND ${FOR_BOOKERS} ORDER BY event_id, seq`,
+         WHERE property_id = ? AND (event_id, seq) > (?, ?) AND ${condition} ORDER BY event_id, seq`,
       )
-      .iterate(this.propertyId, place.eventId, place.seq);
+      .iterate(this.propertyId, place.eventId, place.seq, ...values);
   }
 
   /** In the same order, the catalogues and just the own record and blocks of each event with a block from `date` on. */

@@ -1,9 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
 import { entryInWords } from '../../../rules/history/in-words';
 import { ascending, rowsOf } from '../../../rules/records/records';
 import { localTimeAt } from '../../../rules/time/property-time';
 import { message, type Words } from '../../../words/message';
 import { routedEvent } from '../../booking/routed-event';
+import { Connection } from '../../data/connection';
+import { wholeHistory } from '../../data/earlier-history';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
 import { Page } from '../../ui/page';
@@ -30,6 +33,12 @@ interface Step {
         <div class="heading">
           <h2>{{ hotel.nameOf(event.id) }}</h2>
         </div>
+        @if (earlier() && !entries()) {
+          <div class="empty" role="status">
+            <h2>{{ words.t('events.history.notHere') }}</h2>
+            <p>{{ words.t(connection.offline() ? 'events.history.connect' : 'events.history.downloading') }}</p>
+          </div>
+        }
         <app-paged-list [items]="steps()">
           <ng-template let-step>
             <div class="step">
@@ -99,15 +108,20 @@ interface Step {
 export class HistoryPage {
   protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
+  protected readonly connection = inject(Connection);
   protected readonly event = routedEvent();
+  protected readonly earlier = toSignal(this.connection.history.follow(this.event.id));
+
+  protected readonly entries = computed(() => {
+    const [earlier, file] = [this.earlier(), this.hotel.recordsOf(this.event.id)];
+    return earlier && file && wholeHistory(earlier, file);
+  });
 
   /** Newest first, with the entries of one save together. */
   protected readonly steps = computed(() => {
     const { records } = this.hotel.view();
     const steps: Step[] = [];
-    for (const entry of rowsOf(this.hotel.recordsOf(this.event.id) ?? [], 'HistoryEntry').sort((a, b) =>
-      ascending(a.at, b.at),
-    )) {
+    for (const entry of rowsOf(this.entries() ?? [], 'HistoryEntry').sort((a, b) => ascending(a.at, b.at))) {
       const { at, userId, recovered = false } = entry;
       const key = `${at} ${userId} ${recovered}`;
       if (steps.at(-1)?.key !== key) {
