@@ -2,8 +2,11 @@
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 const ISOLATED = /\u2068[^\u2069]*\u2069/g;
+/** Every name and time on a screen is tested, and nearly all stop here. */
+const BEYOND_LEFT_TO_RIGHT = /[\u0590-\u200f\u202a-\uffff]/;
 
-export const mayReorder = (text: string): boolean => RIGHT_TO_LEFT.test(text) || /\p{Bidi_Control}/u.test(text);
+export const mayReorder = (text: string): boolean =>
+  BEYOND_LEFT_TO_RIGHT.test(text) && (RIGHT_TO_LEFT.test(text) || /\p{Bidi_Control}/u.test(text));
 
 /** One piece of user text, set apart in its own direction. Each line is set apart anew, as a line break ends that. */
 export const isolated = (text: string): string =>

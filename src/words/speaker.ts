@@ -37,7 +37,16 @@ export interface Speaker {
   readonly inCurrency: (currency: string) => Speaker;
 }
 
-const SLOT = /\{\{(\w+)(?:, (\w+))?\}\}/g;
+const SLOT = /\{\{(\w+)(?:, (\w+))?\}\}/;
+
+const splitSentences = new Map<string, string[]>();
+
+/** A sentence's first words, and then for each slot its name, its format and the words that follow. */
+function partsOf(sentence: string): string[] {
+  const parts = splitSentences.get(sentence) ?? sentence.split(SLOT);
+  splitSentences.set(sentence, parts);
+  return parts;
+}
 
 function speakerOf(language: LanguageCode, locale: string, currency: string, notation: Notation): Speaker {
   function t(key: string, given: object = {}): string {
@@ -46,13 +55,15 @@ function speakerOf(language: LanguageCode, locale: string, currency: string, not
     const count = params['count'];
     const sentence = sentenceFor(language, key, typeof count === 'number' ? count : undefined);
     if (sentence === undefined) return list([key, ...Object.values(params).map((value) => fill(value))], 'dots');
-    // One pass, so that a "{{name}}" that a user typed is not taken for the next slot.
-    return sentence.replace(SLOT, (_, name: string, format?: string) => fill(params[name], format));
+    const parts = partsOf(sentence);
+    let text = parts[0] ?? '';
+    for (let at = 1; at < parts.length; at += 3) text += fill(params[parts[at] ?? ''], parts[at + 1]) + parts[at + 2];
+    return text;
   }
 
   function fill(value: Param | undefined, format = ''): string {
     if (value === undefined) return '…';
-    if (Object.hasOwn(formats, format)) return formats[format as Format](value as never);
+    if (format && Object.hasOwn(formats, format)) return formats[format as Format](value as never);
     if (typeof value === 'number') return number(value);
     if (typeof value === 'string') return notation.isolate(value);
     if ('key' in value) return say(value);
