@@ -1,6 +1,6 @@
 import { provideBrowserGlobalErrorListeners } from '@angular/core';
 import { bootstrapApplication, REMOVE_STYLES_ON_COMPONENT_DESTROY } from '@angular/platform-browser';
-import { provideRouter, RouteReuseStrategy, withPreloading, withRouterConfig } from '@angular/router';
+import { provideRouter, RouteReuseStrategy, withRouterConfig } from '@angular/router';
 import { provideServiceWorker } from '@angular/service-worker';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { NavController } from '@ionic/angular/nav-controller';
@@ -8,7 +8,7 @@ import { provideIonicAngular } from '@ionic/angular/provide';
 import { provideHttpTransport } from './data/http-transport';
 import { provideLanguage } from './data/language';
 import { inNativeShell } from './device/shell';
-import { PreloadAfterLaunch } from './preload';
+import { providePreloading } from './preload';
 import { Root } from './root';
 import { ROUTES } from './routes';
 import { Retracing } from './ui/retracing';
@@ -28,11 +28,8 @@ void bootstrapApplication(Root, {
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     { provide: NavController, useClass: Retracing },
     // 'computed' keeps the browser's history intact when someone chooses to stay on a changed form.
-    provideRouter(
-      ROUTES,
-      withPreloading(PreloadAfterLaunch),
-      withRouterConfig({ canceledNavigationResolution: 'computed' }),
-    ),
+    provideRouter(ROUTES, withRouterConfig({ canceledNavigationResolution: 'computed' })),
+    providePreloading(),
     provideHttpTransport(),
     provideLanguage(),
     provideServiceWorker('ngsw-worker.js', {

@@ -1,17 +1,27 @@
-import { Injectable } from '@angular/core';
-import type { PreloadingStrategy, Route } from '@angular/router';
-import { catchError, EMPTY, type Observable, shareReplay, switchMap, timer } from 'rxjs';
+import { inject, Injector, provideAppInitializer } from '@angular/core';
+import { NavigationEnd, PreloadAllModules, PreloadingStrategy, Router, RouterPreloader } from '@angular/router';
+import { delay, filter, switchMap, take } from 'rxjs';
 
-/** Loads the other screens once the first has been drawn, so that they open at once without slowing launch. */
-@Injectable({ providedIn: 'root' })
-export class PreloadAfterLaunch implements PreloadingStrategy {
-  private readonly launched = timer(800).pipe(shareReplay());
+/** Long enough for the first screen to have been drawn. */
+export const LAUNCH_MS = 800;
 
-  preload(_route: Route, load: () => Observable<unknown>): Observable<unknown> {
-    // A screen that fails to preload is fetched again when it is opened.
-    return this.launched.pipe(
-      switchMap(load),
-      catchError(() => EMPTY),
-    );
-  }
+function preloadAfterLaunch(): void {
+  const injector = inject(Injector);
+  inject(Router)
+    .events.pipe(
+      filter((event) => event instanceof NavigationEnd),
+      take(1),
+      delay(LAUNCH_MS),
+      switchMap(() => injector.get(RouterPreloader).preload()),
+    )
+    .subscribe();
 }
+
+/**
+ * Loads the other screens, so that they open at once. One that fails is fetched again when it is opened.
+ * The router's own `withPreloading` would walk every route before each screen's first frame.
+ */
+export const providePreloading = () => [
+  { provide: PreloadingStrategy, useExisting: PreloadAllModules },
+  provideAppInitializer(preloadAfterLaunch),
+];

@@ -9,12 +9,11 @@ import { Platform } from '@ionic/angular/platform';
 import { defer, delay, filter, retry, switchMap, take } from 'rxjs';
 import { Session } from './data/session';
 import { inNativeShell } from './device/shell';
+import { LAUNCH_MS } from './preload';
 import { dropDoubleTaps } from './ui/double-taps';
 import { keepFocusOnScreen } from './ui/screen-focus';
 import { markLeavingScreens } from './ui/sliding-taps';
 
-/** Long enough for the first screen to have been drawn. */
-const LAUNCH_MS = 800;
 const RETRY_MS = 5000;
 
 @Component({
