@@ -8,7 +8,7 @@ import { mayAcknowledge, mayAdminister } from '../../rules/records/permissions';
 import { findRow, nameOf } from '../../rules/records/record-source';
 import { type Row, rowsOf, sameValue, type Stored } from '../../rules/records/records';
 import { Refusal } from '../../rules/records/refusal';
-import { addDays, type Span, todayAt } from '../../rules/time/property-time';
+import { addDays, mondayOf, type Span, todayAt } from '../../rules/time/property-time';
 import { message } from '../../words/message';
 import { Clock } from './clock';
 import { Connection } from './connection';
@@ -41,8 +41,8 @@ export class Hotel {
 
   /** This week in any time zone: the property's own is not known until the first read is done. */
   private readonly firstSpan: Span = {
-    start: addDays(this.now().toISOString(), -8),
-    end: addDays(this.now().toISOString(), 9),
+    start: addDays(mondayOf(addDays(this.now().toISOString(), -1)), -1),
+    end: addDays(mondayOf(addDays(this.now().toISOString(), 1)), 9),
   };
   readonly started = this.connection.start(this.firstSpan);
 
