@@ -143,7 +143,15 @@ export function venueRows(
   const namesakes = [...groupBy(venues, ({ name }) => nameKey(name)).values()];
   const rooms = new Map(namesakes.flatMap((all) => all.map((venue) => [venue.id, sameRoom(venue, all)] as const)));
   const rows = new Map(listed.map(({ venue, isPart }) => [venue.id, { venue, isPart, blocks: [] as DiaryBlock[] }]));
-  const sharing = (heldId: string) => roomsSharing(heldId, wholes, (id) => rooms.get(id) ?? [id]);
+  const shared = new Map<string, string[]>();
+  const sharing = (heldId: string) => {
+    if (!shared.has(heldId))
+      shared.set(
+        heldId,
+        roomsSharing(heldId, wholes, (id) => rooms.get(id) ?? [id]),
+      );
+    return shared.get(heldId) ?? [];
+  };
   const through = (heldId: string, rowId: string) => (rowId === heldId ? undefined : rows.get(heldId)?.venue.name);
   for (const closure of closures)
     for (const venueId of sharing(closure.venueId))
@@ -182,19 +190,25 @@ export function venueRows(
 
 export const startsBefore = ({ localStart }: LocalSpan, date: string): boolean => localStart < date;
 
+const joined = (earlier: DiaryBlock, later: DiaryBlock): DiaryBlock => ({
+  ...earlier,
+  pax: Math.max(earlier.pax, later.pax),
+  rank: (later.rank ?? 0) > (earlier.rank ?? 0) ? later.rank : earlier.rank,
+  localEnd: later.localEnd > earlier.localEnd ? later.localEnd : earlier.localEnd,
+});
+
 /** One block for each event that holds the room on the date: its whole stretch, at its most guests and last rank. */
 export function eventsOn(blocks: readonly DiaryBlock[], date: string): DiaryBlock[] {
+  const [dayStart, dayEnd] = [`${date}T00:00`, `${date}T24`];
   const merged: DiaryBlock[] = [];
   for (const block of blocks) {
-    if (block.localStart > `${date}T24` || block.localEnd <= `${date}T00:00`) continue;
-    const earlier = merged.find(
+    if (block.localStart > dayEnd || block.localEnd <= dayStart) continue;
+    const index = merged.findIndex(
       (other) => other.holderId === block.holderId && other.through === block.through && !startsBefore(other, date),
     );
-    if (earlier) {
-      earlier.pax = Math.max(earlier.pax, block.pax);
-      if ((block.rank ?? 0) > (earlier.rank ?? 0)) earlier.rank = block.rank;
-      if (block.localEnd > earlier.localEnd) earlier.localEnd = block.localEnd;
-    } else merged.push({ ...block });
+    const earlier = merged[index];
+    if (earlier) merged[index] = joined(earlier, block);
+    else merged.push(block);
   }
   return merged;
 }

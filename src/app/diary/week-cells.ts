@@ -14,11 +14,9 @@ export interface CellTap {
   mark: Mark | undefined;
 }
 
-function setAttributes(element: Element, attributes: Record<string, string>): void {
-  for (const name in attributes) {
-    if (attributes[name]) element.setAttribute(name, attributes[name]);
-    else element.removeAttribute(name);
-  }
+function setAttribute(element: Element, name: string, value: string): void {
+  if (value) element.setAttribute(name, value);
+  else element.removeAttribute(name);
 }
 
 /** Adds a button for each day to a venue's row. A template, with a view for each cell and mark, takes twice as long. */
@@ -45,21 +43,28 @@ export class WeekCells {
   }
 
   private draw({ label, marks }: Cell, button: HTMLButtonElement, index: number): void {
-    button.disabled = label === '' && marks.length === 0;
-    setAttributes(button, {
-      'aria-label': label,
-      'aria-describedby': marks.length > 0 ? `week-day-${index}` : '',
-      'aria-hidden': button.disabled ? 'true' : '',
-    });
-    while (button.children.length > marks.length) button.lastElementChild?.remove();
-    marks.forEach((mark, index) => this.drawMark(mark, button.children[index] ?? this.add('span', button)));
+    const isBlank = label === '' && marks.length === 0;
+    button.disabled = isBlank;
+    setAttribute(button, 'aria-label', label);
+    setAttribute(button, 'aria-describedby', marks.length > 0 ? `week-day-${index}` : '');
+    setAttribute(button, 'aria-hidden', isBlank ? 'true' : '');
+    while (button.childElementCount > marks.length) button.lastElementChild?.remove();
+    marks.forEach((mark, index) => this.drawMark(mark, button.children[index] ?? this.addMark(button)));
   }
 
   private drawMark({ look, label, text }: Mark, element: Element): void {
     const isPlain = typeof text === 'string';
-    setAttributes(element, { class: look, role: 'img', 'aria-label': label, title: isPlain ? '' : label });
+    setAttribute(element, 'class', look);
+    setAttribute(element, 'aria-label', label);
+    setAttribute(element, 'title', isPlain ? '' : label);
     element.textContent = isPlain ? text : '';
     if (!isPlain) for (const part of text) this.add('span', element).textContent = part;
+  }
+
+  private addMark(button: HTMLButtonElement): HTMLSpanElement {
+    const mark = this.add('span', button);
+    mark.role = 'img';
+    return mark;
   }
 
   private addButton(): HTMLButtonElement {
