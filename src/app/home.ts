@@ -22,10 +22,10 @@ import { Language } from './data/language';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <ion-tabs (ionTabsWillChange)="current.set($event.tab)">
-      <ion-tab-bar slot="bottom">
+      <ion-tab-bar slot="bottom" mode="ios">
         @for (tab of tabs(); track tab.path) {
           <ion-tab-button [tab]="tab.path" [href]="'/' + tab.path" [class.current]="tab.path === current()">
-            <ion-icon aria-hidden="true" [icon]="tab.icon" />
+            <ion-icon aria-hidden="true" [sanitize]="false" [icon]="tab.icon" />
             <span>{{ words.t(tab.label) }}</span>
             @if (tab.waiting) {
               <span class="count">{{ tab.waiting }}</span>

@@ -16,8 +16,14 @@
     <div class="diary" [style.--longest-word]="longestWord()">
       <div class="controls">
         <app-date-stepper [date]="date()" [unit]="unit()" (dateChange)="jumpTo($event)" />
-        <ion-button class="find" fill="outline" routerLink="/find" [attr.aria-label]="words.t('diary.find.heading')">
-          <ion-icon aria-hidden="true" [icon]="findIcon" />
+        <ion-button
+          class="find"
+          fill="outline"
+          mode="ios"
+          routerLink="/find"
+          [attr.aria-label]="words.t('diary.find.heading')"
+        >
+          <ion-icon aria-hidden="true" [sanitize]="false" [icon]="findIcon" />
           <span>{{ words.t('diary.find.heading') }}</span>
         </ion-button>
       </div>
@@ -69,6 +75,7 @@
             <ion-button
               class="more"
               fill="clear"
+              mode="ios"
               [appWhenSeen]="drawn()"
               (seen)="drawMoreVenues()"
               (click)="drawMoreVenues()"

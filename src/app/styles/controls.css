@@ -57,6 +57,11 @@ ion-button {
     text-underline-offset: 3px;
   }
 
+  /* Ionic's iOS mode would fade it under the pointer. */
+  &[fill]:not([disabled]) {
+    opacity: 1;
+  }
+
   &[fill] {
     --background: none;
 

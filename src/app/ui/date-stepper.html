@@ -1,5 +1,5 @@
-<ion-button fill="clear" [attr.aria-label]="words.t(`diary.previous.${unit()}`)" (click)="step(-1)">
-  <ion-icon slot="icon-only" aria-hidden="true" [icon]="icons.chevronBackSharp" />
+<ion-button fill="clear" mode="ios" [attr.aria-label]="words.t(`diary.previous.${unit()}`)" (click)="step(-1)">
+  <ion-icon slot="icon-only" aria-hidden="true" [sanitize]="false" [icon]="icons.chevronBackSharp" />
 </ion-button>
 @if (asked()) {
   <input
@@ -17,13 +17,14 @@
   <ion-button
     class="date"
     fill="clear"
+    mode="ios"
     [attr.aria-label]="words.t('diary.goToFrom', { shown: label() })"
     (click)="asked.set(true)"
   >
     {{ label() }}
   </ion-button>
 }
-<ion-button fill="clear" [attr.aria-label]="words.t(`diary.next.${unit()}`)" (click)="step(1)">
-  <ion-icon slot="icon-only" aria-hidden="true" [icon]="icons.chevronForwardSharp" />
+<ion-button fill="clear" mode="ios" [attr.aria-label]="words.t(`diary.next.${unit()}`)" (click)="step(1)">
+  <ion-icon slot="icon-only" aria-hidden="true" [sanitize]="false" [icon]="icons.chevronForwardSharp" />
 </ion-button>
-<ion-button fill="clear" (click)="choose(today().date)">{{ words.t('diary.today') }}</ion-button>
+<ion-button fill="clear" mode="ios" (click)="choose(today().date)">{{ words.t('diary.today') }}</ion-button>

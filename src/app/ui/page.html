@@ -3,8 +3,14 @@
   <ion-toolbar>
     <div class="bar" [class.wide]="fills()">
       @if (back(); as href) {
-        <ion-button class="back" fill="clear" [attr.aria-label]="words.t('terms.button.back')" (click)="goBack(href)">
-          <ion-icon slot="icon-only" aria-hidden="true" [icon]="backIcon" />
+        <ion-button
+          class="back"
+          fill="clear"
+          mode="ios"
+          [attr.aria-label]="words.t('terms.button.back')"
+          (click)="goBack(href)"
+        >
+          <ion-icon slot="icon-only" aria-hidden="true" [sanitize]="false" [icon]="backIcon" />
         </ion-button>
       }
       <h1 tabindex="-1">{{ words.say(heading()) }}</h1>
