@@ -61,7 +61,7 @@ interface Step {
                   @if (entry.was) {
                     <del>{{ words.say(entry.was) }}</del>
                   }
-                  @if (entry.is && (entry.was || entry.kept)) {
+                  @if (entry.is && entry.was) {
                     <span>&ngsp;→&ngsp;</span>
                   }
                   <ins>{{ words.say(entry.is) }}</ins>
