@@ -70,9 +70,9 @@ app-date-stepper {
   contain: strict;
 }
 
-/* Keeps the end of the list out of sight, so that no more venues are asked for. */
-.awaited {
-  height: 101%;
+/* Until the month is drawn, the end of the list would be in sight, and ask for more venues. */
+:is(.awaited, app-month-grid:not(:has(.weeks))) + .more {
+  display: none;
 }
 
 .more {
@@ -89,6 +89,10 @@ app-date-stepper {
   gap: 0.25rem 0.375rem;
   padding: 0.25rem;
   border-top: 1px solid var(--hairline);
+
+  .closure::before {
+    content: '× ' / '';
+  }
 
   /* Any larger, and it would leave the grid no room. */
   .stamp {

@@ -35,6 +35,9 @@ export class MonthGrid {
   private readonly atDesk = atDesk();
 
   protected readonly weeks = computed(() => weeksOf(this.date()));
+  protected readonly initials = computed(() =>
+    (this.weeks()[0] ?? []).map(({ date }) => this.words.date(date, 'initial')),
+  );
   private readonly scale = computed(() => (this.atDesk() ? DESK_SCALE : PHONE_SCALE));
   protected readonly viewBox = computed(() => viewBoxOf(this.weeks().length, this.scale()));
 

@@ -124,7 +124,7 @@
     min-height: 1rem;
     padding-inline: 0.25rem;
     font-size: 0.6875rem;
-    line-height: 0.75rem;
+    line-height: 1.05;
     container-type: size;
 
     &:is(.tentative, .shade) {
@@ -133,12 +133,12 @@
     > :nth-child(2) {
       flex: 1;
       min-width: 0;
-      overflow: clip;
+      overflow-x: clip;
       font-weight: 600;
       text-overflow: ellipsis;
       unicode-bidi: plaintext;
 
-      @container (height >= 1.5rem) {
+      @container (height >= 1.375rem) {
         flex-basis: 100%;
         order: -1;
       }
@@ -156,7 +156,7 @@
       }
     }
     > :last-child {
-      @container (height < 1.5rem) {
+      @container (height < 1.375rem) {
         display: none;
       }
 
