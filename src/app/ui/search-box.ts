@@ -1,37 +1,25 @@
-import { ChangeDetectionStrategy, Component, inject, input, model } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
-import { IonIcon } from '@ionic/angular/ion-icon';
+import { afterRenderEffect, ChangeDetectionStrategy, Component, ElementRef, inject, input, model } from '@angular/core';
 import { IonSearchbar } from '@ionic/angular/ion-searchbar';
 import { closeSharp } from 'ionicons/icons';
 import { Language } from '../data/language';
 import { NativeInput } from './native-input';
 
-/** Ionic's search bar names its input and its clear button in English alone, so this brings its own of both. */
+/** Ionic's search bar names its input and its clear button in English alone, so this renames both. */
 @Component({
   selector: 'app-search-box',
-  imports: [IonButton, IonIcon, IonSearchbar, NativeInput],
+  imports: [IonSearchbar, NativeInput],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'input' },
   template: `
     <ion-searchbar
-      #bar
       mode="ios"
-      showClearButton="never"
+      [clearIcon]="clearIcon"
       [placeholder]="hint() ?? label()"
       [value]="query()"
       [appNativeInput]="{ 'aria-label': label(), dir: 'auto' }"
       (ionInput)="query.set($event.detail.value ?? '')"
       (keydown.enter)="$event.preventDefault()"
     />
-    @if (query()) {
-      <ion-button
-        fill="clear"
-        [attr.aria-label]="words.t('terms.button.clear')"
-        (click)="query.set(''); bar.setFocus()"
-      >
-        <ion-icon slot="icon-only" aria-hidden="true" [icon]="clearIcon" />
-      </ion-button>
-    }
   `,
   styles: `
     :host {
@@ -39,6 +27,7 @@ import { NativeInput } from './native-input';
     }
     ion-searchbar {
       --background: none;
+      --clear-button-color: var(--ink);
       --color: var(--ink);
       --icon-color: var(--muted);
       --placeholder-color: var(--muted);
@@ -52,6 +41,12 @@ import { NativeInput } from './native-input';
       font-size: inherit;
       text-overflow: ellipsis;
     }
+    :host ::ng-deep ion-searchbar.searchbar-has-value input {
+      padding-inline: 1.875rem var(--target) !important;
+    }
+    :host ::ng-deep ion-searchbar button {
+      width: var(--target);
+    }
   `,
 })
 export class SearchBox {
@@ -60,6 +55,14 @@ export class SearchBox {
   readonly hint = input<string>();
   readonly query = model.required<string>();
 
-  protected readonly words = inject(Language);
+  private readonly words = inject(Language);
   protected readonly clearIcon = closeSharp;
+
+  constructor() {
+    const { nativeElement: host } = inject<ElementRef<HTMLElement>>(ElementRef);
+    // The button shows only beside a query, by when Ionic has made it.
+    afterRenderEffect(() => {
+      if (this.query()) host.querySelector('button')?.setAttribute('aria-label', this.words.t('terms.button.clear'));
+    });
+  }
 }
