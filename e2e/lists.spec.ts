@@ -10,7 +10,7 @@ test('a long list and a long table grow when their end is tapped or scrolled to'
   await (await hotel.as('sales')).save(...events.flat());
   const sales = await phoneOf('sales');
   for (const [width, rows, counts] of [
-    [390, sales.page.locator('app-event-row'), [10, 30, 45]],
+    [390, sales.page.locator('app-event-row'), [8, 24, 40]],
     [1280, sales.page.getByRole('rowheader'), [14, 44, 45]],
   ]) {
     // So low that the end is not in sight at first.
@@ -56,6 +56,10 @@ test('the table sorts by keyboard, and the total follows the filters', async ({ 
   await sales.fill({ Status: 'Definite' });
   await sales.sees(/1 event · EUR\s10,000.00/);
   await sales.doesNotSee('not counted');
+  await sales.tap(/^Filters/);
+  await expect(sales.field('Status')).toBeHidden();
+  await sales.tap(/^Filters/);
+  await expect(sales.field('Status').locator(':checked')).toHaveText('Definite');
   await sales.press(sales.page.getByRole('row', { name: 'Beta' }));
   await sales.isOn('Event');
 });

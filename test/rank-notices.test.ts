@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { noticesFor } from '../src/rules/notices/notices';
 import { summarize } from '../src/rules/overview/summary';
+import { surveyOf } from '../src/rules/overview/survey';
 import { toDo } from '../src/rules/overview/to-do';
 import { eventFile } from '../src/rules/records/event-file';
 import { todayAt } from '../src/rules/time/property-time';
@@ -181,7 +182,8 @@ test('an option that expired before its import is in To do and raises no notice,
   const told = (now) => noticesFor(imports.actor, summaries, at(now)).map(({ text }) => text.params.name);
   expect(told('2027-01-05T13:00:00.000Z')).toEqual(['Typed']);
   expect(told('2027-01-06T13:00:00.000Z')).toEqual(['Typed', 'Last day']);
-  const tasks = toDo(summaries, { guaranteeDays: null }, at('2027-01-05T13:00:00.000Z'));
+  const clock = at('2027-01-05T13:00:00.000Z');
+  const tasks = toDo(surveyOf(summaries, clock.today), { guaranteeDays: null }, clock);
   expect(tasks.map(({ event }) => event.name)).toEqual(['Long expired', 'Typed', 'Just expired', 'Last day']);
 });
 

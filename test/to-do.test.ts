@@ -2,6 +2,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { comingReminders } from '../src/rules/notices/coming-reminders';
 import { noticesFor } from '../src/rules/notices/notices';
+import { surveyOf } from '../src/rules/overview/survey';
 import { toDo } from '../src/rules/overview/to-do';
 import { findRow } from '../src/rules/records/record-source';
 import { todayAt } from '../src/rules/time/property-time';
@@ -37,8 +38,8 @@ async function deviceOf(client, now = server.clock.now) {
   const around = { source: records, zone: ZONE, today: todayAt(now, ZONE) };
   const events = summaries.flatMap(({ event }) => event ?? []);
   return {
-    tasks: toDo(summaries, property, { today: around.today, now }),
-    notices: noticesFor(me, summaries, around),
+    tasks: toDo(surveyOf(summaries, around.today), property, { today: around.today, now }),
+    notices: noticesFor(me, surveyOf(summaries, around.today).open, around),
     coming: comingReminders(events, property, around),
   };
 }
@@ -87,6 +88,12 @@ describe('To do', () => {
     expect(await listed('guarantee')).toEqual(['Soon 2027-01-08']);
     await sales.save(patch(soon.room, { guaranteed: 180 }));
     expect(await listed('guarantee')).toEqual([]);
+  });
+
+  test('lists the guarantee of an event six weeks off, for a hotel that asks 30 working days ahead', async () => {
+    await (await hotel.as('admin')).save(patch(hotel.property, { guaranteeDays: 30 }));
+    await sales.save(menuLine(await book('Far', '2027-02-19'), hotel.dinner, 200));
+    expect(await listed('guarantee')).toEqual(['Far 2027-01-08']);
   });
 
   test('lists a definite within 14 days while it has no current dispatched order', async () => {

@@ -35,5 +35,9 @@ export const searchKey = (text: string): string => (/^[ -_a-~]*$/.test(text) ? t
 /** Tests search keys for every word of the query, in any order. */
 export function matcher(query: string): (key: string) => boolean {
   const words = searchKey(query).split(/\s+/);
-  return (key) => words.every((word) => key.includes(word));
+  // A callback made for each key would cost more than the search, and a hotel has thousands.
+  return (key) => {
+    for (const word of words) if (!key.includes(word)) return false;
+    return true;
+  };
 }

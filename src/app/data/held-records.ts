@@ -27,6 +27,19 @@ export class HeldRecords implements RecordSource {
     }
   }
 
+  /** An event keeps its place while a change to it is unsent, so that what is known of its neighbours still holds. */
+  summariesWith(unsent: ReadonlyMap<string, EventSummary>): EventSummary[] {
+    const all = Array.from(this.summaries.values());
+    if (unsent.size === 0) return all;
+    const changed = new Map<EventSummary, EventSummary>();
+    for (const [id, summary] of unsent) {
+      const held = this.summaries.get(id);
+      if (held) changed.set(held, summary);
+      else all.push(summary);
+    }
+    return changed.size === 0 ? all : all.map((summary) => changed.get(summary) ?? summary);
+  }
+
   holdFile(id: string, records: Stored[]): void {
     this.files.set(id, records);
     if (id === CATALOGUE) {

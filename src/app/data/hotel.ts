@@ -2,6 +2,7 @@ import { computed, inject, Injectable, type Signal, untracked } from '@angular/c
 import { toSignal } from '@angular/core/rxjs-interop';
 import { type KnownNotices, noticesFor } from '../../rules/notices/notices';
 import type { EventBrief, EventSummary } from '../../rules/overview/summary';
+import { surveyor } from '../../rules/overview/survey';
 import { type EventFile, eventFile, liveRows } from '../../rules/records/event-file';
 import type { LockSource } from '../../rules/records/locks';
 import { mayAcknowledge, mayAdminister } from '../../rules/records/permissions';
@@ -21,6 +22,12 @@ export type CatalogueEntity = 'User' | 'Venue' | 'EventType' | 'MenuItem' | 'Req
 export type ListedEvent = Omit<EventBrief, 'total'> & { total?: bigint };
 
 export type EventOrders = Pick<EventSummary, 'orders'> & { event?: Pick<EventBrief, 'billed'> };
+
+interface HeldOrders {
+  ofEvents: readonly EventOrders[];
+  ofOpenEvents: readonly EventOrders[];
+  areAll: boolean;
+}
 
 export const entryName = (row: Row<CatalogueEntity>): string => ('displayName' in row ? row.displayName : row.name);
 
@@ -73,15 +80,18 @@ export class Hotel {
   );
   /** Every event, with its total. */
   readonly events = computed(() => (this.holdsAll() ? this.heldEvents() : undefined));
-  /** The same, each with its orders. */
-  readonly allSummaries = computed(() => (this.holdsAll() ? this.summaries() : undefined));
+  private readonly surveyor = computed(() => surveyor(this.today()));
+  private readonly surveySoFar = computed(() => this.surveyor()(this.summaries()));
+  readonly survey = computed(() => (this.holdsAll() ? this.surveySoFar() : undefined));
   /** Those that have arrived, for a list that says that there may be more. */
   readonly eventsSoFar = computed((): readonly ListedEvent[] =>
     this.downloadIsOver() ? this.heldEvents() : this.heldEvents().map((event) => ({ ...event, total: undefined })),
   );
   /** Each event's orders, once the upcoming events are here. More may follow until `areAll`. */
-  readonly orders = computed((): { ofEvents: readonly EventOrders[]; areAll: boolean } | undefined =>
-    this.holdsUpcoming() ? { ofEvents: this.summaries(), areAll: this.holdsAll() } : undefined,
+  readonly orders = computed((): HeldOrders | undefined =>
+    this.holdsUpcoming()
+      ? { ofEvents: this.summaries(), ofOpenEvents: this.surveySoFar().open, areAll: this.holdsAll() }
+      : undefined,
   );
 
   private readonly reader = computed(() => {
@@ -96,8 +106,9 @@ export class Hotel {
       // Whatever changes the records or the dismissals renews the summaries too.
       const { records, dismissed } = untracked(this.view);
       const { me, known, ...day } = this.reader();
-      const summaries = this.summaries();
-      const all = this.holdsUpcoming() ? noticesFor(me, summaries, { source: records, ...day }, known) : [];
+      const all = this.holdsUpcoming()
+        ? noticesFor(me, this.surveySoFar().open, { source: records, ...day }, known)
+        : [];
       return all.filter(({ key }) => !dismissed.has(key));
     },
     { equal: (was, is) => was.length === is.length && was.every((notice, index) => sameValue(notice, is[index])) },

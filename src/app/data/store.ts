@@ -275,11 +275,7 @@ export class Store {
       me: this.me,
       records,
       catalogue: unsent.length === 0 ? stored : [...stored.filter(({ id }) => !records.written.has(id)), ...unsent],
-      summaries:
-        unchanged ??
-        Array.from(this.held.summaries.values())
-          .filter(({ id }) => !summaries.has(id))
-          .concat(Array.from(summaries.values())),
+      summaries: unchanged ?? this.held.summariesWith(summaries),
       coverage: new Coverage(this.seen ?? {}, this.summariesRead),
       pending: { has: (id) => records.written.has(id) || summaries.has(id) },
       downloaded,

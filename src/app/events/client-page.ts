@@ -10,7 +10,7 @@ import { EventRow } from '../ui/event-row';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { Total } from '../ui/total';
-import { periodsAround, upcomingThenPast } from '../ui/upcoming';
+import { isUpcoming, periodIn, upcomingThenPast } from '../ui/upcoming';
 
 const GROUPS = ['completed', 'definite', 'option', 'closed'] as const;
 
@@ -29,8 +29,8 @@ const groupOf = (status: EventStatus) => (isClosed(status) ? 'closed' : isOption
           @for (total of totals(); track $index) {
             <app-total [label]="total.label" [note]="total.note" [amount]="total.amount" />
           }
-          <app-paged-list [items]="events()" [groupOf]="periods()">
-            <ng-template let-event><app-event-row [event]="event" [amount]="event.total" /></ng-template>
+          <app-paged-list [items]="rows()" [groupOf]="periods()">
+            <ng-template let-row><app-event-row [event]="row.event" [amount]="row.event.total" /></ng-template>
           </app-paged-list>
         </div>
       } @else {
@@ -50,12 +50,16 @@ export class ClientPage {
   protected readonly routed = routedEvent();
 
   protected readonly name = computed(() => this.routed.file()?.event?.clientName ?? '');
-  protected readonly events = computed(() => {
+  private readonly events = computed(() => {
     const key = clientKey(this.name());
-    const own = this.hotel.events()?.filter(({ clientName }) => clientKey(clientName) === key);
-    return upcomingThenPast(own ?? [], this.hotel.today());
+    return this.hotel.events()?.filter(({ clientName }) => clientKey(clientName) === key) ?? [];
   });
-  protected readonly periods = computed(() => periodsAround(this.hotel.today(), this.hotel.speaker()));
+  protected readonly rows = computed(() =>
+    this.events()
+      .map((event) => ({ event, start: event.start, upcoming: isUpcoming(event, this.hotel.today()) }))
+      .sort(upcomingThenPast),
+  );
+  protected readonly periods = computed(() => periodIn(this.hotel.speaker()));
   protected readonly totals = computed(() =>
     GROUPS.flatMap((group) => {
       const events = this.events().filter((event) => groupOf(shownStatus(event, this.hotel.today())) === group);

@@ -24,31 +24,7 @@
         </ion-button>
       </div>
       @if (filtersOpen()) {
-        <div class="pair">
-          <app-field
-            kind="select"
-            [label]="words.t('terms.field.status')"
-            [field]="filters.status"
-            [choices]="statuses"
-          />
-          <app-field
-            kind="select"
-            [label]="words.t('terms.field.typeId')"
-            [field]="filters.typeId"
-            [choices]="types()"
-          />
-          <app-field kind="date" [label]="words.t('events.list.from')" [field]="filters.from" />
-          <app-field kind="date" [label]="words.t('events.list.to')" [field]="filters.to" />
-          <app-field
-            kind="select"
-            [label]="words.t('terms.field.ownerId')"
-            [field]="filters.ownerId"
-            [choices]="owners()"
-          />
-          <ion-button class="at-foot" fill="clear" (click)="clearFilters()">
-            {{ words.t('events.list.clear') }}
-          </ion-button>
-        </div>
+        <app-filter-fields [(filter)]="filter" />
       }
       <div>
         <div class="cluster">
@@ -57,16 +33,16 @@
               <p>{{ words.say(line) }}</p>
             }
           </div>
-          <app-export-events [events]="listed()" />
+          <app-export-events [rows]="exported()" />
         </div>
         @if (!atDesk()) {
-          <app-paged-list [items]="found()" [query]="criteria()" [groupOf]="periods()">
+          <app-paged-list [items]="rows()" [firstRows]="8" [query]="criteria()" [groupOf]="periods()">
             <ng-template let-row>
               <app-event-row [event]="row.event" [amount]="row.event.total" [dated]="row.start" />
             </ng-template>
           </app-paged-list>
-        } @else if (found().length > 0) {
-          <app-event-table [rows]="found()" [query]="criteria()" [(sorting)]="sorting" />
+        } @else if (rows().length > 0) {
+          <app-event-table [rows]="rows()" [query]="criteria()" [(sorting)]="sorting" />
         }
       </div>
     }

@@ -1,39 +1,36 @@
-import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, type Signal, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { addSharp } from 'ionicons/icons';
-import { mayBook } from '../../rules/records/permissions';
-import { EVENT_STATUSES } from '../../rules/records/vocabulary';
+import { totalsOf } from '../../rules/overview/survey';
 import { message } from '../../words/message';
-import { choiceOf } from '../booking/choices';
-import { Hotel } from '../data/hotel';
+import { Hotel, type ListedEvent } from '../data/hotel';
 import { Language } from '../data/language';
 import { ExportEvents } from '../export/export-events';
 import { NoticeList } from '../notices/notice-list';
 import { atDesk } from '../ui/at-desk';
 import { EventRow } from '../ui/event-row';
-import { Field } from '../ui/field';
-import { type Choice, choicesOf, FieldInput } from '../ui/field-input';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
+import { rowsInOrder, startingWith } from '../ui/rows';
 import { SearchBox } from '../ui/search-box';
-import { periodsAround, upcomingThenPast } from '../ui/upcoming';
-import { sortedBy, type Sorting } from './list/event-columns';
+import { periodIn, upcomingThenPast } from '../ui/upcoming';
+import { byColumn, type Sorting } from './list/event-columns';
 import {
-  type DatedEvent,
-  eventsBetween,
+  betweenDates,
+  datedEvent,
   eventsFound,
   eventsMatching,
+  filtersInUse,
   isBackwards,
+  NO_FILTER,
   type Search,
 } from './list/event-filter';
 import { EventTable } from './list/event-table';
+import { FilterFields } from './list/filter-fields';
 import { listedTotal } from './list/listed-total';
 import { ToDoLine } from './to-do/to-do-line';
-
-const filterField = () => new Field('', (value) => ({ value }));
-const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: message('events.list.any') }, ...choices];
 
 @Component({
   selector: 'app-events-page',
@@ -43,7 +40,7 @@ const orAny = (choices: Choice[]): Choice[] => [{ value: '', label: message('eve
     Page,
     PagedList,
     EventRow,
-    FieldInput,
+    FilterFields,
     NoticeList,
     RouterLink,
     EventTable,
@@ -74,57 +71,44 @@ export class EventsPage {
   );
   protected readonly query = signal('');
   protected readonly filtersOpen = signal(false);
-  protected readonly filters = {
-    status: filterField(),
-    typeId: filterField(),
-    ownerId: filterField(),
-    from: filterField(),
-    to: filterField(),
-  };
-  protected readonly filtersInUse = computed(
-    () => Object.values(this.filters).filter((field) => field.typed() !== '').length,
+  protected readonly filter = signal(NO_FILTER);
+  protected readonly filtersInUse = computed(() => filtersInUse(this.filter()));
+  protected readonly backwards = computed(() => isBackwards(this.filter()));
+  protected readonly criteria = computed(() => [this.query(), this.filter()]);
+
+  private readonly filtered = computed(() =>
+    eventsMatching(this.hotel.eventsSoFar(), this.filter(), { today: this.hotel.today(), zone: this.hotel.zone() }),
   );
-
-  protected readonly statuses = orAny(choicesOf(EVENT_STATUSES, (status) => message(`terms.status.${status}`)));
-  protected readonly types = computed(() => orAny(this.hotel.eventTypes().map(choiceOf)));
-  protected readonly owners = computed(() => {
-    const owning = new Set(this.hotel.eventsSoFar().map(({ ownerId }) => ownerId));
-    const users = this.hotel.users().filter(({ id, active, role }) => owning.has(id) || (active && mayBook(role)));
-    return orAny(users.map(choiceOf));
-  });
-
-  private readonly filter = computed(() => {
-    const { status, typeId, ownerId } = this.filters;
-    return { status: status.typed(), typeId: typeId.typed(), ownerId: ownerId.typed() };
-  });
-  private readonly dates = computed(() => ({ from: this.filters.from.typed(), to: this.filters.to.typed() }));
-  protected readonly backwards = computed(() => isBackwards(this.dates().from, this.dates().to));
-  protected readonly criteria = computed(() => [this.query(), this.filter(), this.dates()]);
-
-  // Sorted apart from the search, so that a keystroke only filters.
-  private readonly sorted = computed(() => {
-    const clock = { zone: this.hotel.zone(), today: this.hotel.today() };
-    const rows = upcomingThenPast(eventsBetween(this.hotel.eventsSoFar(), this.dates(), clock), clock.today);
+  private readonly found = this.searchOf(this.filtered);
+  /** With no filter, what is known of the whole hotel spares going through its past. */
+  private readonly survey = computed(() => (this.filtersInUse() === 0 ? this.hotel.survey() : undefined));
+  private readonly foundUpcoming = this.searchOf(() => this.survey()?.upcoming ?? []);
+  protected readonly rows = computed(() => {
+    const [today, isBetween] = [this.hotel.today(), betweenDates(this.filter(), this.hotel.zone())];
+    const rowOf = (event: ListedEvent) => datedEvent(event, today, isBetween);
     const sorting = this.atDesk() && this.sorting();
-    if (!sorting) return rows;
+    if (!sorting) {
+      const all = rowsInOrder(this.found(), rowOf, upcomingThenPast);
+      return startingWith(rowsInOrder(this.foundUpcoming(), rowOf, upcomingThenPast), all);
+    }
     const nameOf = (id: string | null) => this.hotel.nameOf(id);
-    return sortedBy(rows, sorting, { nameOf, today: clock.today, locale: this.words.speaker().locale });
+    return rowsInOrder(this.found(), rowOf, byColumn(sorting, { nameOf, today, locale: this.words.speaker().locale }));
   });
-  private readonly filtered = computed(() => eventsMatching(this.sorted(), this.filter(), this.hotel.today()));
-  protected readonly found = linkedSignal<Search, DatedEvent[]>({
-    source: () => ({ rows: this.filtered(), query: this.query() }),
-    computation: eventsFound,
-  });
-  protected readonly listed = computed(() => this.hotel.totalled(this.found().map(({ event }) => event)));
+  private readonly totalled = computed(() => this.hotel.totalled(this.found()));
+  protected readonly exported = computed(() => (this.totalled() ? this.rows() : []));
   protected readonly tally = computed(() => {
-    const [count, listed] = [this.found().length, this.listed()];
+    const [count, totalled] = [this.found().length, this.totalled()];
     if (this.backwards()) return [message('events.list.backwards')];
-    if (!listed) return [message('events.list.soFar', { count })];
-    return count > 0 ? listedTotal(listed) : [message('events.list.noMatch')];
+    if (!totalled) return [message('events.list.soFar', { count })];
+    const known = this.query() === '' ? this.survey()?.totals : undefined;
+    return count > 0 ? listedTotal(count, known ?? totalsOf(totalled)) : [message('events.list.noMatch')];
   });
-  protected readonly periods = computed(() => periodsAround(this.hotel.today(), this.hotel.speaker()));
+  protected readonly periods = computed(() => periodIn(this.hotel.speaker()));
 
-  protected clearFilters(): void {
-    for (const field of Object.values(this.filters)) field.control.reset();
+  private searchOf(events: () => readonly ListedEvent[]): Signal<readonly ListedEvent[]> {
+    return linkedSignal<Search, readonly ListedEvent[]>({
+      source: () => ({ events: events(), query: this.query() }),
+      computation: eventsFound,
+    });
   }
 }

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import type { EventBrief } from '../../rules/overview/summary';
 import type { EventFile } from '../../rules/records/event-file';
 import type { Sheet } from '../../sheets/export/sheet';
 import { Hotel } from '../data/hotel';
+import type { Rows } from '../ui/rows';
 import { ExportButton } from './export-button';
 
 const FILES_PER_READ = 200;
@@ -13,15 +13,17 @@ const FILES_PER_READ = 200;
   imports: [ExportButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-export-button [sheets]="sheets" [disabled]="!events()?.length" />
+    <app-export-button [sheets]="sheets" [disabled]="rows().length === 0" />
   `,
 })
 export class ExportEvents {
   private readonly hotel = inject(Hotel);
-  readonly events = input.required<readonly EventBrief[] | undefined>();
+  readonly rows = input.required<Rows<{ event: { id: string } }>>();
 
   protected readonly sheets = async (): Promise<[Sheet, ...Sheet[]]> => {
-    const ids = this.events()?.map(({ id }) => id) ?? [];
+    const ids = this.rows()
+      .slice(0, Infinity)
+      .map(({ event }) => event.id);
     const { eventSheets } = await import('../../sheets/export/event-sheets');
     const { events, bookings, lines, bills, payments } = await eventSheets(this.filesOf(ids), {
       source: this.hotel.view().records,

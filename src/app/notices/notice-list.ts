@@ -103,14 +103,18 @@ export class NoticeList {
   protected readonly firstCount = SHOWN_AT_FIRST;
   private readonly count = signal(SHOWN_AT_FIRST);
 
-  protected readonly notices = computed(() =>
-    this.hotel.notices().flatMap(({ text, ...notice }) => {
-      if (!text || tabOf(notice.kind) !== this.tab()) return [];
-      const tone = notice.forInformation ? '' : this.tab() === 'approvals' ? 'danger' : 'caution';
-      return { ...notice, text, tone };
-    }),
+  protected readonly notices = computed(() => {
+    const tab = this.tab();
+    return this.hotel.notices().filter(({ text, kind }) => text && tabOf(kind) === tab);
+  });
+  protected readonly shown = computed(() =>
+    this.notices()
+      .slice(0, this.count())
+      .map(({ text = '', ...notice }) => {
+        const tone = notice.forInformation ? '' : this.tab() === 'approvals' ? 'danger' : 'caution';
+        return { ...notice, text, tone };
+      }),
   );
-  protected readonly shown = computed(() => this.notices().slice(0, this.count()));
 
   protected showMore(): void {
     this.count.update((count) => count + SHOWN_PER_TAP);

@@ -45,7 +45,7 @@ type Shown = List | 'daySheet';
           @if (forOperations()) {
             <p class="muted">{{ words.t('orders.ordersFor', { department: department() }) }}</p>
           }
-          <app-paged-list [items]="entries()" [query]="list" [groupOf]="headings()">
+          <app-paged-list [items]="entries()" [firstRows]="8" [query]="list" [groupOf]="headings()">
             <ng-template let-entry>
               <app-order-row [entry]="entry" [dated]="entry.past || !byDay()" />
             </ng-template>
@@ -100,9 +100,9 @@ export class ApprovalsPage {
   protected readonly byDay = computed(() => this.shown() === 'inbox');
 
   private readonly orders = computed(() => {
-    const [list, me, events] = [this.shown(), this.hotel.me(), this.hotel.orders()?.ofEvents ?? []];
-    if (list === 'waiting') return waitingFor(me, events);
-    return list === 'submitted' ? submissionsOf(me, events) : dispatchedOrders(events);
+    const [list, me, { ofEvents = [], ofOpenEvents = [] } = {}] = [this.shown(), this.hotel.me(), this.hotel.orders()];
+    if (list === 'waiting') return waitingFor(me, ofOpenEvents);
+    return list === 'submitted' ? submissionsOf(me, ofEvents) : dispatchedOrders(ofEvents);
   });
   protected readonly entries = computed(() => inboxOf(this.orders(), this.now().toISOString(), this.hotel.zone()));
   protected readonly headings = computed(() => {

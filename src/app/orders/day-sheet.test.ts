@@ -31,7 +31,8 @@ beforeEach(async () => {
 
 const noonOf = (date) => `${date}T11:00:00.000Z`;
 const summariesOf = async (client) => (await held(client)).map(({ summary }) => summary);
-const inboxOn = async (date) => inboxOf(dispatchedOrders(await summariesOf(kitchen)), noonOf(date), ZONE);
+const inboxOn = async (date) =>
+  inboxOf(dispatchedOrders(await summariesOf(kitchen)), noonOf(date), ZONE).slice(0, Infinity);
 
 async function noticesOn(date, client = kitchen) {
   const around = { source: new Map(), zone: ZONE, today: todayAt(noonOf(date), ZONE) };

@@ -10,18 +10,29 @@ import type { EventOrders } from '../data/hotel';
 export const readingDepartment = ({ role, department }: Actor): Department | undefined =>
   mayAcknowledge(role) ? department : undefined;
 
+// Every event passes through here as a list opens, and flatMap is several times slower.
+function oneOfEach(events: readonly EventOrders[], pick: (event: EventOrders) => OrderBrief | undefined): OrderBrief[] {
+  const picked: OrderBrief[] = [];
+  for (const event of events) {
+    const order = event.orders.length > 0 && pick(event);
+    if (order) picked.push(order);
+  }
+  return picked;
+}
+
 /** One order per event: its latest dispatched revision, outdated or not, until the next replaces it. */
 export const dispatchedOrders = (events: readonly EventOrders[]): OrderBrief[] =>
-  events.flatMap(({ orders }) => lastDispatched(orders) ?? []);
+  oneOfEach(events, ({ orders }) => lastDispatched(orders));
 
 /** One order per event: the latest that this user submitted. */
 export const submissionsOf = (me: Actor, events: readonly EventOrders[]): OrderBrief[] =>
-  events.flatMap(({ orders }) => orders.findLast(({ submittedBy }) => submittedBy === me.id) ?? []);
+  oneOfEach(events, ({ orders }) => orders.findLast(({ submittedBy }) => submittedBy === me.id));
 
 /** The orders that this approver has to decide on. */
-export const waitingFor = (me: Actor, events: readonly EventOrders[]): OrderBrief[] =>
-  events
-    .filter(({ event }) => !event?.billed)
-    .flatMap(
-      ({ orders }) => orders.find(({ state, submittedBy }) => state === 'submitted' && submittedBy !== me.id) ?? [],
-    );
+export function waitingFor(me: Actor, events: readonly EventOrders[]): OrderBrief[] {
+  const waits = ({ state, submittedBy }: OrderBrief) => state === 'submitted' && submittedBy !== me.id;
+  return oneOfEach(events, ({ event, orders }) => {
+    const order = orders.find(waits);
+    return order && !event?.billed ? order : undefined;
+  });
+}

@@ -190,7 +190,7 @@ describe('a revised congress', () => {
     ['2027-03-04T08:00', 'Past Plenary'],
   ])('at %s, is in the inbox as %s', async (time, expected) => {
     const orders = dispatchedOrders((await held(av)).map(({ summary }) => summary));
-    const entries = inboxOf(orders, new Date(`${time}+01:00`).toISOString(), ZONE);
+    const entries = inboxOf(orders, new Date(`${time}+01:00`).toISOString(), ZONE).slice(0, Infinity);
     expect(entries.map((entry) => `${dayHeading(entry, time.slice(0, 10), english)} ${entry.block.name}`)).toEqual([
       expected,
     ]);

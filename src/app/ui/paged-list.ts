@@ -11,6 +11,7 @@ import {
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Language } from '../data/language';
+import type { Rows } from './rows';
 import { WhenSeen } from './when-seen';
 
 /** Draws a screenful of a long list, and more as its end comes into sight. */
@@ -38,7 +39,7 @@ import { WhenSeen } from './when-seen';
 })
 export class PagedList<Item> {
   protected readonly words = inject(Language);
-  readonly items = input.required<readonly Item[]>();
+  readonly items = input.required<Rows<Item>>();
   /** The list starts short again whenever this changes, as it does for a new search. */
   readonly query = input<unknown>();
   /** How many make a screenful. Twice as many are added at a time. */

@@ -1,5 +1,5 @@
-import type { OrderBrief } from '../orders/order-brief';
 import type { EventSummary } from '../overview/summary';
+import { mayStand } from '../overview/survey';
 import { mayBook } from '../records/permissions';
 import { findRow } from '../records/record-source';
 import { type Actor, ascending } from '../records/records';
@@ -25,8 +25,7 @@ function noticesOf(me: Actor, summary: EventSummary, around: Around): readonly N
       ? [...eventNotices(me.id, event, around), ...rankNotices(me.id, event, around)]
       : NONE;
   // Nearly all of a hotel's orders are long over, and are passed by at a glance.
-  const mayStand = (order: OrderBrief) => isAhead(order) || order.state === 'submitted' || order.present?.some(isAhead);
-  return orders.some(mayStand) || (event && isAhead(event) && orders.length > 0)
+  return orders.some((order) => mayStand(order, around.today)) || (event && isAhead(event) && orders.length > 0)
     ? ofEvent.concat(orderNotices(me, summary, around))
     : ofEvent;
 }

@@ -1,13 +1,13 @@
 // What is due soon or overdue. It is worked out from the summaries, and never stored.
 import type { OrderBrief } from '../orders/order-brief';
 import { ascending } from '../records/records';
-import { addDays, clockOf, DAY_MS, type Today } from '../time/property-time';
+import { addDays, clockOf, type Today } from '../time/property-time';
 import { type Due, duesOf, type Terms } from './dues';
-import type { EventBrief, EventSummary } from './summary';
+import type { EventBrief } from './summary';
+import { longOverBy, type Survey } from './survey';
 
 const DAYS_OF_WARNING = 3;
 const DAYS_FOR_ORDERS = 14;
-const DAYS_FOR_CLOSING = 30;
 
 /** An order is dated by its event's next function, and closing by the last. */
 type Step = { date: string; path: string } & ({ kind: 'order'; latest?: OrderBrief } | { kind: 'closing' });
@@ -24,30 +24,16 @@ function orderWanted(event: EventBrief, orders: OrderBrief[], now: string, lastD
   return { kind: 'order', date, path, latest };
 }
 
-/** A hotel that bills elsewhere is asked to close nothing, and one that starts here nothing from before. */
-function closingSince(summaries: readonly EventSummary[], today: Today): string | undefined {
-  let firstBill: string | undefined;
-  for (const { event } of summaries)
-    if (event?.firstBilledAt && (!firstBill || event.firstBilledAt < firstBill)) firstBill = event.firstBilledAt;
-  const earliest = new Date(Date.parse(today.start) - DAYS_FOR_CLOSING * DAY_MS).toISOString();
-  return firstBill && (firstBill > earliest ? firstBill : earliest);
-}
-
 /** Everyone's, most overdue first. */
-export function toDo(
-  summaries: readonly EventSummary[],
-  terms: Terms,
-  { today, now }: { today: Today; now: string },
-): Task[] {
+export function toDo({ near, firstBill }: Survey, terms: Terms, { today, now }: { today: Today; now: string }): Task[] {
   const soon = addDays(today.date, DAYS_OF_WARNING);
   const ordersUntil = addDays(today.date, DAYS_FOR_ORDERS);
-  const since = closingSince(summaries, today);
-  const longOver = since && since < today.start ? since : today.start;
+  const longOver = longOverBy(today);
+  // A hotel that bills elsewhere is asked to close nothing, and one that starts here nothing from before.
+  const since = firstBill && (firstBill > longOver ? firstBill : longOver);
   const tasks: Task[] = [];
-  for (const { event, orders } of summaries) {
+  for (const { event, orders } of near) {
     if (!event) continue;
-    // Most of a hotel's events are long over, and this runs as Events opens.
-    if (event.end <= longOver && !event.followUp && event.duePayments.length === 0) continue;
     for (const due of duesOf(event, terms, today)) if (due.date <= soon) tasks.push({ ...due, event });
     if (event.status !== 'definite' || event.billed) continue;
     if (event.end > now) {

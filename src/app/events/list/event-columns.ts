@@ -2,6 +2,7 @@
 import { shownStatus } from '../../../rules/booking/event-status';
 import { EVENT_STATUSES } from '../../../rules/records/vocabulary';
 import type { Today } from '../../../rules/time/property-time';
+import { upcomingThenPast } from '../../ui/upcoming';
 import type { DatedEvent } from './event-filter';
 
 interface Surroundings {
@@ -39,18 +40,18 @@ export function sortingAfter(column: Column, was: Sorting | undefined): Sorting 
   return was.direction === 'ascending' ? { column, direction: 'descending' } : undefined;
 }
 
-/** Empty cells come last either way, and equal ones keep their order. */
-export function sortedBy(
-  rows: readonly DatedEvent[],
+/** Empty cells come last either way, and equal ones keep the list's usual order. */
+export function byColumn(
   { column, direction }: Sorting,
   around: Surroundings,
-): DatedEvent[] {
+): (a: DatedEvent, b: DatedEvent) => number {
   const collator = new Intl.Collator(around.locale, { numeric: true });
   const sign = direction === 'ascending' ? 1 : -1;
   const compare = (a: SortKey, b: SortKey) =>
     typeof a === 'string' && typeof b === 'string' ? collator.compare(a, b) : Number(a > b) - Number(a < b);
-  return rows
-    .map((row) => ({ row, key: COLUMNS[column].keyOf(row, around) }))
-    .sort((a, b) => Number(a.key === '') - Number(b.key === '') || sign * compare(a.key, b.key))
-    .map(({ row }) => row);
+  const { keyOf } = COLUMNS[column];
+  return (one, other) => {
+    const [a, b] = [keyOf(one, around), keyOf(other, around)];
+    return Number(a === '') - Number(b === '') || sign * compare(a, b) || upcomingThenPast(one, other);
+  };
 }

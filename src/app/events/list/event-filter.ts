@@ -2,52 +2,64 @@ import { shownStatus } from '../../../rules/booking/event-status';
 import { addDays, isSupportedDate, type Span, startOfDay, type Today } from '../../../rules/time/property-time';
 import { matcher, searchKey } from '../../../words/search';
 import type { ListedEvent } from '../../data/hotel';
-import { datingBlock } from '../../ui/upcoming';
+import { datingBlock, isUpcoming, type Placed } from '../../ui/upcoming';
 
 /** An empty value lets everything through. */
-export type EventFilter = Record<'status' | 'typeId' | 'ownerId', string>;
+export const NO_FILTER = { status: '', typeId: '', ownerId: '', from: '', to: '' };
+export type EventFilter = typeof NO_FILTER;
 
-/** An event, with the span of the block that dates its row. */
-export type DatedEvent = Span & { event: ListedEvent };
+/** An event, with the start of the block that dates its row. */
+export type DatedEvent = Placed & { event: ListedEvent };
 
-export const eventsMatching = (rows: readonly DatedEvent[], filter: EventFilter, today: Today): DatedEvent[] =>
-  rows.filter(
-    ({ event }) =>
+export const filtersInUse = (filter: EventFilter): number => Object.values(filter).filter(Boolean).length;
+
+export const isBackwards = ({ from, to }: EventFilter): boolean =>
+  isSupportedDate(from) && isSupportedDate(to) && from > to;
+
+/** Tests whether a block is between the filter's dates, if it has any. */
+export function betweenDates({ from, to }: EventFilter, zone: string): ((block: Span) => boolean) | undefined {
+  const since = isSupportedDate(from) ? startOfDay(from, zone) : '';
+  const until = isSupportedDate(to) ? startOfDay(addDays(to, 1), zone) : '';
+  return since || until ? ({ start, end }) => end > since && (!until || start < until) : undefined;
+}
+
+export function eventsMatching(
+  events: readonly ListedEvent[],
+  filter: EventFilter,
+  { today, zone }: { today: Today; zone: string },
+): readonly ListedEvent[] {
+  if (filtersInUse(filter) === 0) return events;
+  if (isBackwards(filter)) return [];
+  const isBetween = betweenDates(filter, zone);
+  return events.filter(
+    (event) =>
       (!filter.status || shownStatus(event, today) === filter.status) &&
       (!filter.typeId || event.typeId === filter.typeId) &&
-      (!filter.ownerId || event.ownerId === filter.ownerId),
+      (!filter.ownerId || event.ownerId === filter.ownerId) &&
+      (!isBetween || event.blocks.some(isBetween)),
   );
+}
 
 export interface Search {
-  rows: readonly DatedEvent[];
+  events: readonly ListedEvent[];
   query: string;
 }
 
 /** A further letter can only narrow a search, so it looks through what the last one found. */
-export function eventsFound({ rows, query }: Search, last?: { source: Search; value: DatedEvent[] }): DatedEvent[] {
-  const narrows = last?.source.rows === rows && searchKey(query).startsWith(searchKey(last.source.query));
+export function eventsFound(
+  { events, query }: Search,
+  last?: { source: Search; value: readonly ListedEvent[] },
+): readonly ListedEvent[] {
+  if (query === '') return events;
+  const narrows = last?.source.events === events && searchKey(query).startsWith(searchKey(last.source.query));
   const matches = matcher(query);
-  return (narrows ? last.value : rows).filter(({ event }) => matches(event.searchText));
+  return (narrows ? last.value : events).filter(({ searchText }) => matches(searchText));
 }
 
-export const isBackwards = (from: string, to: string): boolean =>
-  isSupportedDate(from) && isSupportedDate(to) && from > to;
-
-/** The events that have a block between two dates, either of which may be empty. */
-export function eventsBetween(
-  events: readonly ListedEvent[],
-  dates: { from: string; to: string },
-  clock: { zone: string; today: Today },
-): DatedEvent[] {
-  if (isBackwards(dates.from, dates.to)) return [];
-  const from = isSupportedDate(dates.from) ? startOfDay(dates.from, clock.zone) : '';
-  const until = isSupportedDate(dates.to) ? startOfDay(addDays(dates.to, 1), clock.zone) : '';
-  const inRange = ({ start, end }: Span) => end > from && (!until || start < until);
-  // Every event passes through here as the list opens, and flatMap is slower.
-  const rows: DatedEvent[] = [];
-  for (const event of events) {
-    const block = datingBlock(from || until ? event.blocks.filter(inRange) : event.blocks, clock.today);
-    if (block) rows.push({ event, start: block.start, end: block.end });
-  }
-  return rows;
+/** Every event passes through here as the list opens, so its blocks are read only where they can matter. */
+export function datedEvent(event: ListedEvent, today: Today, isBetween?: (block: Span) => boolean): DatedEvent {
+  const upcoming = isUpcoming(event, today);
+  if (!isBetween && (!upcoming || event.start >= today.start)) return { event, start: event.start, upcoming };
+  const block = datingBlock(isBetween ? event.blocks.filter(isBetween) : event.blocks, today) ?? event;
+  return { event, start: block.start, upcoming: isUpcoming(block, today) };
 }

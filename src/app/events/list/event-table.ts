@@ -6,7 +6,8 @@ import { localTimeAt } from '../../../rules/time/property-time';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
 import { EventStamps } from '../../ui/event-stamps';
-import { periodsAround } from '../../ui/upcoming';
+import type { Rows } from '../../ui/rows';
+import { periodIn } from '../../ui/upcoming';
 import { WhenSeen } from '../../ui/when-seen';
 import { type Column, COLUMNS, type Sorting, sortingAfter } from './event-columns';
 import type { DatedEvent } from './event-filter';
@@ -23,7 +24,7 @@ const MORE_ROWS = 30;
   styleUrl: './event-table.css',
 })
 export class EventTable {
-  readonly rows = input.required<readonly DatedEvent[]>();
+  readonly rows = input.required<Rows<DatedEvent>>();
   /** The table starts short again whenever this changes, as it does for a new search. */
   readonly query = input<unknown>();
   readonly sorting = model.required<Sorting | undefined>();
@@ -39,7 +40,7 @@ export class EventTable {
   protected readonly shown = computed(() => {
     const { hotel, words } = this;
     const rows = this.rows().slice(0, this.limit());
-    const periods = this.sorting() ? [] : rows.map(periodsAround(hotel.today(), words));
+    const periods = this.sorting() ? [] : rows.map(periodIn(words));
     return rows.map(({ event, start }, index) => ({
       event,
       divider: periods[index] === periods[index - 1] ? '' : periods[index],

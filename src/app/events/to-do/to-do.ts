@@ -10,9 +10,9 @@ export class ToDo {
   private readonly now = inject(Clock).ticks;
 
   readonly everyones = computed(() => {
-    const [summaries, property] = [this.hotel.allSummaries(), this.hotel.property()];
+    const [survey, property] = [this.hotel.survey(), this.hotel.property()];
     const clock = { today: this.hotel.today(), now: this.now().toISOString() };
-    return summaries && property && toDo(summaries, property, clock);
+    return survey && property && toDo(survey, property, clock);
   });
   readonly mine = computed(() => {
     const { id } = this.hotel.me();
