@@ -12,6 +12,7 @@ import { notifications } from '../device/notifications';
 import { inNativeShell } from '../device/shell';
 import { NotificationSettings } from './notification-settings';
 import { oneAtATime } from './one-at-a-time';
+import { settledNotices } from './settled-notices';
 
 /** Raises a notification on this device for each new notice, once. */
 @Injectable({ providedIn: 'root' })
@@ -25,9 +26,10 @@ export class Notifier {
   private readonly ready = computed(() => this.settings.on() && !!this.hotel.events());
 
   constructor() {
+    const notices = settledNotices();
     effect(() => {
       if (!this.ready()) return;
-      this.hotel.notices();
+      notices();
       // What the server was pushing, or could not be asked about, is asked about again.
       this.clock.ticks();
       this.connection.offline();
