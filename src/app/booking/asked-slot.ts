@@ -1,6 +1,6 @@
 import type { ParamMap } from '@angular/router';
 import { clockTime, date, type FieldRule } from '../../rules/records/field-rules';
-import { against, INPUTS } from '../../rules/records/inputs';
+import { INPUTS } from '../../rules/records/inputs';
 import { timeAfter } from './clock-sums';
 import type { Place } from './schedule/block-draft';
 
@@ -12,8 +12,7 @@ export interface Slot extends Place {
 }
 
 function ifValid<T>(rule: FieldRule<T>, value: unknown): T | undefined {
-  const reading = against(rule, value);
-  return 'value' in reading ? reading.value : undefined;
+  return rule.safeParse(value).data;
 }
 
 /** What the address asks a new booking to start with. Anything that it lacks or gets wrong is as on a blank form. */

@@ -20,8 +20,7 @@ interface Entry<Typed> {
 }
 
 export class Field<T = unknown, Typed = string> {
-  /** Takes input. Read `typed`, since a control that is not on screen does not follow what is given. */
-  readonly control: FormControl<Typed>;
+  private madeControl: FormControl<Typed> | undefined;
   /** A further check that depends on other fields or records. */
   alsoCheck: () => Words | undefined = () => undefined;
   /** Whether an entry stands even if it repeats what was given, so that the field follows no further. */
@@ -57,15 +56,14 @@ export class Field<T = unknown, Typed = string> {
   constructor(
     private readonly source: Given<Typed>,
     private readonly read: (typed: Typed) => Reading<T>,
-  ) {
-    this.control = new FormControl(
-      untracked(() => present(source)),
-      { nonNullable: true },
-    );
-    this.control.valueChanges.subscribe((typed) =>
-      untracked(() => this.entry.set({ typed, over: typed === this.given() ? typed : this.over(), entered: true })),
-    );
-    this.control.events.subscribe(() => this.touched.set(this.control.touched));
+  ) {}
+
+  /**
+   * Takes input. Read `typed`, since a control that is not on screen does not follow what is given. It is made when
+   * first asked for, because a long form draws few of its fields.
+   */
+  get control(): FormControl<Typed> {
+    return (this.madeControl ??= untracked(() => this.makeControl()));
   }
 
   changed(): boolean {
@@ -75,6 +73,15 @@ export class Field<T = unknown, Typed = string> {
   /** Whether the user's change replaces a value that arrived after they had made it, and so was never shown. */
   overtaken(): boolean {
     return this.changed() && this.over() !== this.given();
+  }
+
+  private makeControl(): FormControl<Typed> {
+    const control = new FormControl(present(this.source), { nonNullable: true });
+    control.valueChanges.subscribe((typed) =>
+      untracked(() => this.entry.set({ typed, over: typed === this.given() ? typed : this.over(), entered: true })),
+    );
+    control.events.subscribe(() => this.touched.set(control.touched));
+    return control;
   }
 
   /** By meaning, so that retyping 50.00 as 50 is no change. */

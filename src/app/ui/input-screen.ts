@@ -1,4 +1,4 @@
-import { afterNextRender, computed, DestroyRef, Directive, effect, ElementRef, inject, Injector } from '@angular/core';
+import { afterNextRender, DestroyRef, Directive, effect, ElementRef, inject, Injector } from '@angular/core';
 import { sameValue } from '../../rules/records/records';
 import { message } from '../../words/message';
 import { Typing } from '../data/typing';
@@ -21,10 +21,11 @@ export abstract class InputScreen {
     screens.add(this);
     inject(DestroyRef).onDestroy(() => screens.delete(this));
     // A refusal is about the form as it was sent. The list of fields is renewed by any sync, so only values count.
-    const typed = computed(() => this.fields().map((field) => field.typed()), { equal: sameValue });
+    let refused: unknown[] | undefined;
     effect(() => {
-      typed();
-      this.attempt.problem.set('');
+      const typed = this.attempt.problem() ? this.fields().map((field) => field.typed()) : undefined;
+      if (typed && refused && !sameValue(typed, refused)) this.attempt.problem.set('');
+      refused = typed;
     });
   }
 
@@ -50,10 +51,10 @@ export abstract class InputScreen {
 
   /** Says whether there were any. */
   protected showProblems(): boolean {
+    if (!this.fields().some((field) => field.problem())) return false;
     for (const field of this.fields()) field.control.markAsTouched();
-    const any = this.fields().some((field) => field.problem());
-    if (any) this.focus('[aria-invalid="true"]');
-    return any;
+    this.focus('[aria-invalid="true"]');
+    return true;
   }
 
   /** Focuses the first match once Angular, and then Ionic, have redrawn the screen. */

@@ -10,10 +10,10 @@ import { blockOf, countedBy, expectedCount, headCount } from './functions';
 const SATURDAY = 5;
 
 /** The functions that have a per-person line and no guarantee. */
-export const awaitingGuarantee = ({ blocks, menu }: Pick<EventFile, 'blocks' | 'menu'>): Row<'VenueBlock'>[] =>
-  blocks.filter(
-    (block) => block.guaranteed === null && menu.some((line) => line.perPerson && blockOf(line, blocks) === block),
-  );
+export function awaitingGuarantee({ blocks, menu }: Pick<EventFile, 'blocks' | 'menu'>): Row<'VenueBlock'>[] {
+  const served = new Set(menu.filter(({ perPerson }) => perPerson).map((line) => blockOf(line, blocks)));
+  return blocks.filter((block) => block.guaranteed === null && served.has(block));
+}
 
 interface Guaranteeing {
   status: string;

@@ -48,13 +48,16 @@ export class BlockWarnings {
     const clashes = clashesOf(records, this.booking());
     return clashes.length > 0 ? clashMessage(records, clashes, this.hotel.zone()) : undefined;
   });
+  private readonly ofBooking = computed(() =>
+    bookingWarnings(this.hotel.view().records, this.booking(), this.hotel.zone()),
+  );
   protected readonly warnings = computed(() => [
     ...this.colleaguesMove(),
     ...this.schedule().timesToCheck(this.block()),
     ...this.schedule()
       .lines.of(this.block().id)
       .flatMap(({ name, time }) => timedOutside(name, time?.value(), this.block().placement())),
-    ...bookingWarnings(this.hotel.view().records, this.booking(), this.hotel.zone()),
+    ...this.ofBooking(),
   ]);
 
   /** Inputs that change by themselves are easily missed. */

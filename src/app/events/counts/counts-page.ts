@@ -77,6 +77,11 @@ export class CountsPage extends FormScreen {
     return !!file.event && !isClosed(file.event.status) && file.orders.length > 0 && !currentOrderOf(file);
   });
 
+  private readonly guarantees = computed(() => {
+    const file = this.draft.recounted();
+    return { due: guaranteeDueIn(file, this.hotel.property(), this.hotel.today()), awaiting: awaitingGuarantee(file) };
+  });
+
   /** A congress has dozens of functions, so each row is worded only when it is drawn. */
   protected readonly rows = computed(() =>
     this.draft.groups().flatMap((group) => {
@@ -155,7 +160,7 @@ export class CountsPage extends FormScreen {
   private headOf({ counts, block, following }: CountGroup) {
     const [{ words }, { records }, file] = [this, this.hotel.view(), this.draft.recounted()];
     const { event } = file;
-    const due = guaranteeDueIn(file, this.hotel.property(), this.hotel.today());
+    const { due, awaiting } = this.guarantees();
     const lines = following.map((line) =>
       message('counts.line', { quantity: line.quantity, item: lineName(records, line) }),
     );
@@ -163,7 +168,7 @@ export class CountsPage extends FormScreen {
       counts,
       name: block && this.nameOf(block),
       about: block && words.list([words.hours(block), block.name && this.hotel.nameOf(block.venueId)], 'dots'),
-      due: due && block && awaitingGuarantee(file).includes(block) ? due : undefined,
+      due: due && block && awaiting.includes(block) ? due : undefined,
       warnings:
         block && event
           ? [...overCapacity(records, block, headCount(block, event)), ...setTooLow(records, block, event)]
