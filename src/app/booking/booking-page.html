@@ -32,36 +32,43 @@
       <app-field kind="date" [label]="words.t('terms.field.optionDate')" [field]="form.optionDate" />
     }
 
-    <app-schedule-editor [schedule]="schedule" [saving]="attempt.busy() || saved" (focusWanted)="focus($event)">
+    <app-schedule-editor
+      [schedule]="schedule"
+      [saving]="attempt.busy() || saved"
+      [whole]="painted()"
+      (focusWanted)="focus($event)"
+    >
       @for (slip of slips(); track $index) {
         <p class="message caution" role="status">{{ words.say(slip) }}</p>
       }
     </app-schedule-editor>
 
-    <div class="heading">
-      <h2>{{ words.t('forms.notes.heading') }}</h2>
-    </div>
-    <app-field
-      kind="note"
-      [label]="words.t('terms.field.clientNote')"
-      [field]="form.clientNote"
-      [hint]="words.t('forms.notes.prints')"
-    />
-    <app-disclosure #more [label]="words.t('forms.notes.more')" [fields]="folded" [filled]="usesFolded()" />
-    @if (more.open()) {
-      <app-field kind="select" [label]="words.t('terms.field.ownerId')" [field]="form.ownerId" [choices]="owners()" />
+    @if (painted()) {
+      <div class="heading">
+        <h2>{{ words.t('forms.notes.heading') }}</h2>
+      </div>
       <app-field
         kind="note"
-        [label]="words.t('terms.field.billingNote')"
-        [field]="form.billingNote"
-        [hint]="words.t('forms.notes.printsOnQuote')"
+        [label]="words.t('terms.field.clientNote')"
+        [field]="form.clientNote"
+        [hint]="words.t('forms.notes.prints')"
       />
-      <app-field
-        kind="note"
-        [label]="words.t('terms.field.internalNote')"
-        [field]="form.internalNote"
-        [hint]="words.t('forms.notes.private')"
-      />
+      <app-disclosure #more [label]="words.t('forms.notes.more')" [fields]="folded" [filled]="usesFolded()" />
+      @if (more.open()) {
+        <app-field kind="select" [label]="words.t('terms.field.ownerId')" [field]="form.ownerId" [choices]="owners()" />
+        <app-field
+          kind="note"
+          [label]="words.t('terms.field.billingNote')"
+          [field]="form.billingNote"
+          [hint]="words.t('forms.notes.printsOnQuote')"
+        />
+        <app-field
+          kind="note"
+          [label]="words.t('terms.field.internalNote')"
+          [field]="form.internalNote"
+          [hint]="words.t('forms.notes.private')"
+        />
+      }
     }
   </app-form-page>
 }

@@ -12,6 +12,7 @@ import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
 import type { AnyField } from '../ui/field';
 import { choicesOf, FieldInput } from '../ui/field-input';
+import { hasBeenPainted } from '../ui/first-paint';
 import { FormPage } from '../ui/form-page';
 import { FormScreen } from '../ui/form-screen';
 import { JumpQuestion } from '../ui/jump-question';
@@ -49,6 +50,7 @@ export class BookingPage extends FormScreen {
   private readonly connection = inject(Connection);
   private readonly jumpQuestion = inject(JumpQuestion);
   private readonly saveNotes = inject(SaveNotes);
+  protected readonly painted = hasBeenPainted();
 
   private readonly file = editedEvent().file;
   protected readonly held = this.file().event;

@@ -20,7 +20,7 @@ import { Page } from './page';
       <div footer class="cluster">
         <ng-content select="[beside-save]" />
         <!-- Keeping focus in the field stops its problem from appearing, and moving the button, mid-tap. -->
-        <ion-button class="grow" (mousedown)="$event.preventDefault()" (click)="screen().submit()">
+        <ion-button mode="ios" class="grow" (mousedown)="$event.preventDefault()" (click)="screen().submit()">
           {{ words.t(screen().attempt.busy() ? 'shell.saving' : 'terms.button.save') }}
         </ion-button>
       </div>

@@ -37,30 +37,32 @@
     }
   </div>
 }
-<div class="pair">
-  <app-field
-    kind="amount"
-    [label]="words.t('forms.block.rental', { currency: hotel.currency() })"
-    [field]="fields.rentalPrice"
-    [hint]="block().otherRental() && words.t('forms.block.usualRental', { amount: block().otherRental() })"
-  />
-  <app-disclosure
-    #more
-    [hidden]="schedule().several()"
-    [label]="words.t('forms.block.more')"
-    [fields]="details()"
-    [filled]="hasDetails()"
-  />
-</div>
-@if (more.open() && !schedule().several()) {
-  <ng-container [ngTemplateOutlet]="identity" />
-}
-@if (more.open() || schedule().several()) {
-  <app-field
-    kind="note"
-    [label]="words.t('terms.field.setupNote')"
-    [field]="fields.note"
-    [hint]="words.t('forms.notes.prints')"
-  />
-  <ng-content />
+@if (whole()) {
+  <div class="pair">
+    <app-field
+      kind="amount"
+      [label]="words.t('forms.block.rental', { currency: hotel.currency() })"
+      [field]="fields.rentalPrice"
+      [hint]="block().otherRental() && words.t('forms.block.usualRental', { amount: block().otherRental() })"
+    />
+    <app-disclosure
+      #more
+      [hidden]="schedule().several()"
+      [label]="words.t('forms.block.more')"
+      [fields]="details()"
+      [filled]="hasDetails()"
+    />
+  </div>
+  @if (more.open() && !schedule().several()) {
+    <ng-container [ngTemplateOutlet]="identity" />
+  }
+  @if (more.open() || schedule().several()) {
+    <app-field
+      kind="note"
+      [label]="words.t('terms.field.setupNote')"
+      [field]="fields.note"
+      [hint]="words.t('forms.notes.prints')"
+    />
+    <ng-container [ngTemplateOutlet]="actions()" />
+  }
 }

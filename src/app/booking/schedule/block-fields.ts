@@ -1,5 +1,5 @@
 import { NgTemplateOutlet } from '@angular/common';
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, contentChild, inject, input, TemplateRef } from '@angular/core';
 import { setupsOf } from '../../../rules/booking/rooms';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
@@ -29,14 +29,21 @@ import { venueChoices } from './venue-choices';
 export class BlockFields {
   readonly block = input.required<BlockDraft>();
   readonly schedule = input.required<ScheduleDraft>();
+  readonly whole = input.required<boolean>();
 
   protected readonly words = inject(Language);
   protected readonly hotel = inject(Hotel);
+  /** A template, because projected buttons would be built even while they are folded away. */
+  protected readonly actions = contentChild.required(TemplateRef);
 
   private readonly headCount = computed(() => this.schedule().headCountOf(this.block()));
-  protected readonly venues = computed(() =>
-    venueChoices(this.hotel, this.block(), this.schedule().event().id, this.headCount()),
-  );
+  /** A closed list shows only the chosen one. */
+  protected readonly venues = computed(() => {
+    const [block, chosen] = [this.block(), this.block().fields.venueId.typed()];
+    const venues = pickable(this.hotel.venues(), [block.opened?.venueId, chosen]);
+    const drawn = this.whole() ? venues : venues.filter(({ id }) => id === chosen);
+    return venueChoices(this.hotel, drawn, block, this.schedule().event().id, this.headCount());
+  });
   /** The chosen venue's, or any venue's until one is chosen. */
   protected readonly setupStyles = computed(() => {
     const { venueId } = this.block().place();

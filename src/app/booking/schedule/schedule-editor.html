@@ -23,19 +23,21 @@
         <app-block-row [block]="block" [schedule]="schedule()" [open]="open" (toggled)="toggle(block)" />
       }
       @if (open) {
-        <app-block-fields [block]="block" [schedule]="schedule()">
+        <app-block-fields [block]="block" [schedule]="schedule()" [whole]="whole()">
           <app-block-warnings [block]="block" [schedule]="schedule()" [saving]="saving()" />
-          <div class="cluster">
-            <ion-button fill="clear" (click)="duplicate(block)">
-              {{ words.t('forms.schedule.duplicate') }}
-            </ion-button>
-            <ion-button fill="clear" (click)="repeat([block])">
-              {{ words.t('forms.repeat.function') }}
-            </ion-button>
-            @if (several) {
-              <ion-button fill="clear" (click)="remove(block)">{{ words.t('terms.button.remove') }}</ion-button>
-            }
-          </div>
+          <ng-template>
+            <div class="cluster">
+              <ion-button fill="clear" (click)="duplicate(block)">
+                {{ words.t('forms.schedule.duplicate') }}
+              </ion-button>
+              <ion-button fill="clear" (click)="repeat([block])">
+                {{ words.t('forms.repeat.function') }}
+              </ion-button>
+              @if (several) {
+                <ion-button fill="clear" (click)="remove(block)">{{ words.t('terms.button.remove') }}</ion-button>
+              }
+            </div>
+          </ng-template>
         </app-block-fields>
       } @else {
         <app-block-warnings [block]="block" [schedule]="schedule()" [saving]="saving()" />
@@ -44,4 +46,6 @@
   }
 }
 <ng-content />
-<ion-button fill="outline" expand="block" (click)="addBlank()">{{ words.t('forms.schedule.add') }}</ion-button>
+@if (whole()) {
+  <ion-button fill="outline" expand="block" (click)="addBlank()">{{ words.t('forms.schedule.add') }}</ion-button>
+}

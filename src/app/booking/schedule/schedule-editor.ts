@@ -25,6 +25,8 @@ const FURTHER_DAYS = [1, 2, 3, 4, 5, 6];
 export class ScheduleEditor {
   readonly schedule = input.required<ScheduleDraft>();
   readonly saving = input.required<boolean>();
+  /** False while only the form's first screenful is drawn, which ends at the venue. */
+  readonly whole = input.required<boolean>();
   /** The selector of what should have the focus once the screen has been redrawn. */
   readonly focusWanted = output<string>();
 

@@ -5,11 +5,16 @@ import type { Row } from '../../../rules/records/records';
 import { formatted, message, type Words } from '../../../words/message';
 import type { Hotel } from '../../data/hotel';
 import type { Choice } from '../../ui/field-input';
-import { pickable } from '../choices';
 import type { BlockDraft } from './block-draft';
 
 /** Each venue, with whether other events have it at the block's times and whether it holds that many in its setup. */
-export function venueChoices(hotel: Hotel, block: BlockDraft, eventId: string, pax: number): Choice[] {
+export function venueChoices(
+  hotel: Hotel,
+  venues: Row<'Venue'>[],
+  block: BlockDraft,
+  eventId: string,
+  pax: number,
+): Choice[] {
   const when = block.when();
 
   function standing(venueId: string): Words {
@@ -29,9 +34,9 @@ export function venueChoices(hotel: Hotel, block: BlockDraft, eventId: string, p
     return message(fit === 'general' ? 'forms.venue.holdsInGeneral' : 'forms.venue.holds', { capacity });
   }
 
-  const venues = pickable(hotel.venues(), [block.opened?.venueId, block.fields.venueId.typed()]).map((venue) => ({
+  const choices = venues.map((venue) => ({
     value: venue.id,
     label: formatted('dots', [venue.name, standing(venue.id), size(venue)]),
   }));
-  return [{ value: '', label: message('shell.choose') }, ...venues];
+  return [{ value: '', label: message('shell.choose') }, ...choices];
 }

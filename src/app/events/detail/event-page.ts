@@ -3,7 +3,9 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { SaveNotes } from '../../booking/save-notes';
 import { Language } from '../../data/language';
+import { atDesk } from '../../ui/at-desk';
 import { EventStamps } from '../../ui/event-stamps';
+import { hasBeenPainted } from '../../ui/first-paint';
 import { NotHeld } from '../../ui/not-held';
 import { Page } from '../../ui/page';
 import { FollowUpRow } from '../follow-up/follow-up-row';
@@ -73,6 +75,8 @@ export class EventPage {
   protected readonly actions = inject(EventActions);
   private readonly saveNotes = inject(SaveNotes);
   private readonly page = viewChild(Page);
+  protected readonly atDesk = atDesk();
+  protected readonly painted = hasBeenPainted();
 
   /** What a form's save had to tell is at the top. */
   ionViewWillEnter(): void {

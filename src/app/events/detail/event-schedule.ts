@@ -6,11 +6,12 @@ import type { Row } from '../../../rules/records/records';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
 import { afterPaint } from '../../ui/after-paint';
+import { atDesk } from '../../ui/at-desk';
 import { functionEntry, lineEntry } from './schedule-entry';
 import { scheduleRows } from './schedule-rows';
 
-/** Enough for an ordinary event, which a second pass would only slow down. */
-const FIRST_ROWS = 20;
+/** A phone has room for few under the summary. */
+const FIRST_ROWS = { phone: 7, desk: 20 };
 const ROWS_PER_FRAME = 40;
 
 /** An event's functions and lines. A screenful is drawn at once, and the rest over the next frames. */
@@ -30,7 +31,7 @@ const ROWS_PER_FRAME = 40;
             } @else {
               <span class="cluster">
                 @for (edit of row.edits; track edit.path) {
-                  <ion-button fill="clear" [routerLink]="['/event', event().id, edit.path]">
+                  <ion-button mode="ios" fill="clear" [routerLink]="['/event', event().id, edit.path]">
                     {{ words.say(edit.label) }}
                   </ion-button>
                 }
@@ -68,6 +69,11 @@ const ROWS_PER_FRAME = 40;
       flex-wrap: wrap;
       row-gap: 0;
     }
+    /* Far down a long event, only what is near the screen is laid out, and so has to be taken down on leaving. */
+    .row:nth-child(n + 30) {
+      content-visibility: auto;
+      contain-intrinsic-block-size: auto 2.5rem;
+    }
     .cluster {
       row-gap: 0;
     }
@@ -103,7 +109,7 @@ export class EventSchedule {
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);
   protected readonly isBilled = computed(() => !!currentBill(this.file()));
-  private readonly limit = signal(FIRST_ROWS);
+  private readonly limit = signal(atDesk()() ? FIRST_ROWS.desk : FIRST_ROWS.phone);
   private readonly rows = computed(() => scheduleRows(this.file()));
 
   protected readonly shown = computed(() => {

@@ -22,22 +22,28 @@ const reasonOf = ({ lostReason, lostNote }: Row<'Event'>): Words =>
     @let url = actions.routed.url;
     <div class="heading">
       <h3>{{ words.t('events.detail.summary') }}</h3>
-      <ion-button fill="clear" [routerLink]="url + '/edit'">{{ words.t('events.detail.editBooking') }}</ion-button>
+      <ion-button mode="ios" fill="clear" [routerLink]="url + '/edit'">
+        {{ words.t('events.detail.editBooking') }}
+      </ion-button>
     </div>
     <app-facts [facts]="facts()" />
     <p class="cluster">
       @if (!event().followUpDate) {
-        <ion-button fill="clear" [routerLink]="url + '/follow-up'">{{ words.t('sales.followUp.add') }}</ion-button>
+        <ion-button mode="ios" fill="clear" [routerLink]="url + '/follow-up'">
+          {{ words.t('sales.followUp.add') }}
+        </ion-button>
       }
       @if (!actions.closed() && !actions.billed()) {
-        <ion-button fill="clear" [routerLink]="url + '/counts'">{{ words.t('counts.heading') }}</ion-button>
+        <ion-button mode="ios" fill="clear" [routerLink]="url + '/counts'">{{ words.t('counts.heading') }}</ion-button>
       }
       @if (!actions.billed()) {
-        <ion-button fill="clear" [routerLink]="url + '/move'">{{ words.t('events.move.action') }}</ion-button>
+        <ion-button mode="ios" fill="clear" [routerLink]="url + '/move'">
+          {{ words.t('events.move.action') }}
+        </ion-button>
       }
-      <ion-button fill="clear" [routerLink]="url + '/copy'">{{ words.t('events.copy.action') }}</ion-button>
+      <ion-button mode="ios" fill="clear" [routerLink]="url + '/copy'">{{ words.t('events.copy.action') }}</ion-button>
       @if (!actions.closed() && !actions.billed() && actions.nextStep()?.to !== 'quote') {
-        <ion-button fill="clear" (click)="actions.shareQuote()">
+        <ion-button mode="ios" fill="clear" (click)="actions.shareQuote()">
           {{ words.t('events.detail.shareQuote') }}
         </ion-button>
       }
