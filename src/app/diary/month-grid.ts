@@ -85,7 +85,7 @@ export class MonthGrid {
   protected follow(event: MouseEvent, week: MonthDay[], venue?: string): void {
     const day = week[this.weekdayAt(event)];
     // The week is opened at a day of this month, so that Month leads back here.
-    const { date } = day ?? (week.find(({ inMonth }) => inMonth) as MonthDay);
+    const date = (day ?? week.find(({ inMonth }) => inMonth))?.date ?? this.date();
     (day ? this.openDay : this.openWeek).emit({ venue, date });
   }
 

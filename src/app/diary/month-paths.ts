@@ -1,4 +1,4 @@
-// A venue's month as one SVG path for each look. An element for each mark takes half as long again to show.
+// A venue's month as one SVG path for each look. An element for each mark is much slower to show.
 import { type HeldDay, type MonthMark, SATURDAY } from './month-layout';
 
 /** In about the pixels that they come to, so that gaps and stripes are stretched little. Widths match the styles. */
