@@ -2,8 +2,9 @@
 
 import { groupBy } from '../records/group-by';
 import { clientKey } from './clients';
-import { eventsOf, type Net, netBy, shareOf, type Tally, tally } from './figures';
-import { eventsIn, monthOf, type Period } from './period';
+import { type Net, netBy, shareOf, type Tally, tally } from './figures';
+import { type Month, Months } from './months';
+import { monthOf, monthsIn, type Period } from './period';
 import { type Premises, type RoomUse, roomUse } from './room-use';
 import type { EventBrief } from './summary';
 
@@ -32,6 +33,8 @@ export interface MonthEnd {
   period: Period;
   /** Those whose first function is in the period, whatever their status. */
   events: EventBrief[];
+  /** For each figure, those of them whose status it counts. */
+  among: Record<Revenue | 'lost', EventBrief[]>;
   revenue: Record<Revenue, Tally & { net: Net }>;
   lost: Tally;
   lostByReason: Map<string, Tally>;
@@ -39,53 +42,64 @@ export interface MonthEnd {
   rooms: Map<string, RoomUse>;
 }
 
-const added = (a: Tally, b: Tally): Tally => ({
-  count: a.count + b.count,
-  guests: a.guests + b.guests,
-  total: a.total + b.total,
-});
+const added = (...tallies: Tally[]): Tally =>
+  tallies.reduce((a, b) => ({ count: a.count + b.count, guests: a.guests + b.guests, total: a.total + b.total }), {
+    count: 0,
+    guests: 0,
+    total: 0n,
+  });
 
-/** A caller that has the period's events at hand can spare the search for them. */
-export function monthEnd(books: Books, period: Period, events = eventsIn(books.events, period)): MonthEnd {
-  const [definites, options, closed] = [
-    eventsOf(events, 'definite'),
-    eventsOf(events, 'options'),
-    eventsOf(events, 'lost'),
-  ];
-  const [billed, unbilled] = [tally(definites, 'billed'), tally(definites, 'unbilled')];
-  const [definite, weighted, lost] = [added(billed, unbilled), tally(options, 'weighted'), tally(closed, 'lost')];
+/** A caller that asks for several periods keeps one `hotelMonths` for them all. */
+export function monthEnd(books: Books, period: Period, hotelMonths = new Months(books.events)): MonthEnd {
+  const months = monthsIn(period).map((name) => hotelMonths.of(name));
+  const joined = (list: Exclude<keyof Month, 'tallies'>) =>
+    ([] as EventBrief[]).concat(...months.map((month) => month[list]));
+  const summed = (measure: keyof Month['tallies']) => added(...months.map(({ tallies }) => tallies[measure]));
+  const [definites, options, closed] = [joined('definites'), joined('options'), joined('closed')];
+  const among = {
+    billed: definites,
+    unbilled: definites,
+    definite: definites,
+    weighted: options,
+    expected: definites.concat(options),
+    options,
+    fees: closed,
+    lost: closed,
+  };
   // A screen shows one figure's categories at a time, so they are added up when they are read.
-  const split = (figures: Tally, among: readonly EventBrief[], measure: Revenue) => {
+  function split(measure: Revenue, { count, guests, total }: Tally) {
     let net: Net | undefined;
-    const { count, guests, total } = figures;
     return {
       count,
       guests,
       total,
       get net() {
-        return (net ??= netBy(among, measure, books.currency));
+        return (net ??= netBy(among[measure], measure, books.currency));
       },
     };
-  };
+  }
+  const [definite, lost] = [added(summed('billed'), summed('unbilled')), summed('lost')];
   const decided = added(definite, lost);
+  const begunEarlier = hotelMonths.runningOn.filter((event) => monthOf(event) < period.first);
   return {
     period,
-    events,
+    events: joined('events'),
+    among,
     revenue: {
-      billed: split(billed, definites, 'billed'),
-      unbilled: split(unbilled, definites, 'unbilled'),
-      definite: split(definite, definites, 'definite'),
-      weighted: split(weighted, options, 'weighted'),
-      expected: split(added(definite, weighted), events, 'expected'),
-      options: split(tally(options, 'options'), options, 'options'),
-      fees: split(tally(closed, 'fees'), closed, 'fees'),
+      billed: split('billed', summed('billed')),
+      unbilled: split('unbilled', summed('unbilled')),
+      definite: split('definite', definite),
+      weighted: split('weighted', summed('weighted')),
+      expected: split('expected', added(definite, summed('weighted'))),
+      options: split('options', summed('options')),
+      fees: split('fees', summed('fees')),
     },
     lost,
     lostByReason: new Map(
       [...groupBy(closed, GROUP_KEYS.reason)].map(([reason, some]) => [reason, tally(some, 'lost')]),
     ),
     won: { byCount: shareOf(definite.count, decided.count), byValue: shareOf(definite.total, decided.total) },
-    rooms: roomUse(books.events, books, period),
+    rooms: roomUse(definites.concat(begunEarlier), books, period),
   };
 }
 

@@ -1,12 +1,12 @@
 import { computed, inject, type Signal } from '@angular/core';
-import { type Books, groupsOf } from '../../../rules/overview/month-end';
-import type { EventBrief } from '../../../rules/overview/summary';
+import type { Books } from '../../../rules/overview/month-end';
+
 import type { Row } from '../../../rules/records/records';
 import { Hotel } from '../../data/hotel';
 
 export interface NamedBooks extends Books {
   venues: readonly Row<'Venue'>[];
-  byMonth: ReadonlyMap<string, EventBrief[]>;
+
   nameOf: (id: string) => string;
 }
 
@@ -18,7 +18,7 @@ export function hotelBooks(): Signal<NamedBooks | undefined> {
     return (
       events && {
         events,
-        byMonth: groupsOf(events, 'month'),
+
         venues: hotel.venues(),
         closures: hotel.closures(),
         currency: hotel.currency(),

@@ -1,6 +1,7 @@
 // A period beside the same one a year before, in figures. The screen, the PDF and the workbook are all made from it.
-import { eventsOf } from '../../../rules/overview/figures';
+
 import { GROUP_KEYS, type MonthEnd, monthEnd } from '../../../rules/overview/month-end';
+import type { Months } from '../../../rules/overview/months';
 import { monthAfter, monthsIn, type Period, yearBefore } from '../../../rules/overview/period';
 import type { RoomUse } from '../../../rules/overview/room-use';
 import type { EventBrief } from '../../../rules/overview/summary';
@@ -73,23 +74,18 @@ export class Comparison implements Pair<MonthEnd> {
 
   constructor(
     readonly books: NamedBooks,
+    protected readonly months: Months,
     period: Period,
     readonly speaker: Speaker,
   ) {
-    const figuresOf = (months: Period) =>
-      monthEnd(
-        books,
-        months,
-        ([] as EventBrief[]).concat(...monthsIn(months).map((month) => books.byMonth.get(month) ?? [])),
-      );
-    this.now = figuresOf(period);
-    this.before = figuresOf(yearBefore(period));
+    this.now = monthEnd(books, period, months);
+    this.before = monthEnd(books, yearBefore(period), months);
   }
 
-  /** Every month of the period, or else the groups that have an event in either year. */
-  groups(by: GroupedBy): Group[] {
-    const { now, before } = both(this, ({ events }) =>
-      groupBy(by === 'reason' ? eventsOf(events, 'lost') : events, GROUP_KEYS[by]),
+  /** Every month of the period, or else the groups that have an event in either year. A measure narrows the events. */
+  groups(by: GroupedBy, measure?: keyof MonthEnd['among']): Group[] {
+    const { now, before } = both(this, ({ events, among }) =>
+      groupBy(measure ? among[measure] : events, GROUP_KEYS[by]),
     );
     const keys = by === 'month' ? monthsIn(this.now.period) : [...new Set([...now.keys(), ...before.keys()])];
     return keys.map((key) => ({

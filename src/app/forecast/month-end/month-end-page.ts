@@ -10,6 +10,7 @@ import {
 import { Router } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { type Grouping, GROUPINGS, type Revenue } from '../../../rules/overview/month-end';
+import { Months } from '../../../rules/overview/months';
 import { monthAfter, periodAround } from '../../../rules/overview/period';
 import { sameValue } from '../../../rules/records/records';
 import { Refusal } from '../../../rules/records/refusal';
@@ -47,6 +48,7 @@ export class MonthEndPage {
   private readonly router = inject(Router);
   private readonly atDesk = atDesk();
   private readonly books = hotelBooks();
+  private readonly months = computed(() => new Months(this.hotel.events() ?? []));
   private readonly thisMonth = this.hotel.today().date.slice(0, 7);
 
   protected readonly attempt = new Attempt();
@@ -60,7 +62,7 @@ export class MonthEndPage {
   /** From the hotel's first event to its last. */
   protected readonly offered = computed(
     () => {
-      const months = [this.thisMonth, ...(this.books()?.byMonth.keys() ?? [])].sort();
+      const months = [this.thisMonth, ...this.months().names()].sort();
       return { first: months[0] ?? this.thisMonth, last: months.at(-1) ?? this.thisMonth };
     },
     { equal: sameValue },
@@ -68,7 +70,7 @@ export class MonthEndPage {
 
   private readonly report = computed(() => {
     const books = this.books();
-    return books && new Report(books, this.period(), this.words.speaker());
+    return books && new Report(books, this.months(), this.period(), this.words.speaker());
   });
   protected readonly view = computed(() => {
     const report = this.report();

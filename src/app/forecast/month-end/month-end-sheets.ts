@@ -50,7 +50,9 @@ function revenueSheet(comparison: Comparison): Sheet {
 
 /** The largest group first, unless they are months, and then the whole. */
 function groupRows(comparison: Comparison, by: Grouping | 'reason', measure: Measure): [Words, Pair<Events>][] {
-  const groups = comparison.groups(by).map((group) => ({ group, size: tally(group.now, measure).total }));
+  const groups = comparison
+    .groups(by, by === 'reason' ? 'lost' : undefined)
+    .map((group) => ({ group, size: tally(group.now, measure).total }));
   if (by !== 'month') groups.sort((a, b) => Number(b.size - a.size));
   return [
     ...groups.map(({ group }): [Words, Pair<Events>] => [comparison.nameOf(by, group), group]),

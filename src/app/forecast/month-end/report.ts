@@ -100,8 +100,8 @@ export class Report extends Comparison {
     const drawn = { first: period.first < yearToLast ? period.first : yearToLast, last: period.last };
     const months = monthsIn(drawn).map((shown) =>
       both({ now: shown, before: monthAfter(shown, -12) }, (month) => {
-        const events = this.books.byMonth.get(month) ?? [];
-        return { month, definite: tally(events, 'definite').total, weighted: tally(events, 'weighted').total };
+        const { billed, unbilled, weighted } = this.months.of(month).tallies;
+        return { month, definite: billed.total + unbilled.total, weighted: weighted.total };
       }),
     );
     const highest = Math.max(
@@ -134,7 +134,7 @@ export class Report extends Comparison {
 
   /** Leaves out billing in a hotel that has made no bill, and fees unless either year has one. */
   revenues(): Revenue[] {
-    const bills = this.books.events.some(({ billed }) => billed);
+    const bills = this.months.hasBills;
     const fees = this.now.revenue.fees.count + this.before.revenue.fees.count > 0;
     const shown: Partial<Record<Revenue, boolean>> = { billed: bills, unbilled: bills, fees };
     return REVENUES.filter((measure) => shown[measure] ?? true);
@@ -164,7 +164,7 @@ export class Report extends Comparison {
 
   /** Months in their order, and other groups with the largest first. Those beyond `most` share a line. */
   groupLines(by: GroupedBy, measure: Revenue | 'lost', most = Infinity): Lines {
-    const groups = this.groups(by)
+    const groups = this.groups(by, measure)
       .map((group) => ({ group, ...both(group, (events) => tally(events, measure)) }))
       .filter(({ now, before }) => by === 'month' || now.count + before.count > 0);
     if (by !== 'month')
