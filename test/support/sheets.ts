@@ -1,7 +1,7 @@
 // What a reader finds on a sheet, as text.
 import { expect } from 'vitest';
 import { byFile, CATALOGUE } from '../../src/app/data/stored-files';
-import { daySheet, isOnDaySheet } from '../../src/app/orders/day-sheet';
+import { daySheet, onDaySheet } from '../../src/app/orders/day-sheet';
 import { descriptionsIn } from '../../src/rules/orders/dishes';
 import { summarize } from '../../src/rules/overview/summary';
 import { eventFile } from '../../src/rules/records/event-file';
@@ -55,7 +55,7 @@ export function daysIn(records, user, dates) {
   const department = user.role === 'operations' ? user.department : undefined;
   const days = { start: startOfDay(dates[0], ZONE), end: startOfDay(addDays(dates.at(-1), 1), ZONE) };
   const files = eventsIn(records)
-    .filter(({ summary }) => isOnDaySheet(summary, days, !!department))
+    .filter(({ summary }) => onDaySheet(days, !!department)(summary))
     .map(({ file }) => file);
   const request = { dates, files, department, hotelName: '', now: `${dates[0]}T08:00` };
   const lookUps = { descriptionOf: descriptionsIn(records), nameOf: () => 'Room', isPending: () => false };

@@ -14,7 +14,7 @@ import { Language } from '../data/language';
 import { problemOf } from '../data/problems';
 import { Attempt } from '../ui/attempt';
 import { Segments } from '../ui/segments';
-import { daySheet, type DaySheetRequest, fileNameOf, isOnDaySheet } from './day-sheet';
+import { daySheet, type DaySheetRequest, fileNameOf, onDaySheet } from './day-sheet';
 import { readingDepartment } from './order-lists';
 import { shareSheet } from './share-sheet';
 import { SheetView } from './sheet-view';
@@ -89,7 +89,7 @@ export class DaySheetView {
         start: startOfDay(this.first(), zone),
         end: startOfDay(addDays(this.first(), this.dates().length), zone),
       };
-      return this.hotel.summariesAround(days)?.filter((summary) => isOnDaySheet(summary, days, forOperations));
+      return this.hotel.summariesAround(days)?.filter(onDaySheet(days, forOperations));
     },
     { equal: sameItems },
   );

@@ -26,7 +26,7 @@ import {
 
 export interface DaySheetRequest {
   dates: string[];
-  /** Of the events for which `isOnDaySheet` holds. */
+  /** Of the events that `onDaySheet` picks. */
   files: EventFile[];
   /** Only for operations. */
   department: Department | undefined;
@@ -39,13 +39,16 @@ export interface DaySheetRequest {
 }
 
 /** Also takes in the day before, whose functions can run past midnight. */
-export function isOnDaySheet({ event, orders, unordered }: EventSummary, days: Span, forOperations: boolean): boolean {
-  const order = forOperations ? lastDispatched(orders) : undefined;
-  const isBooked = !forOperations && (event?.status === 'definite' || event?.status === 'tentative');
+export function onDaySheet(days: Span, forOperations: boolean): (summary: EventSummary) => boolean {
   const earliest = minutesLater(days.start, -LONGEST_BLOCK_MINUTES);
   const isOn = ({ start }: Pick<Span, 'start'>) => start >= earliest && start < days.end;
-  if (unordered) return unordered.some((start) => isOn({ start }));
-  return isBooked ? event.blocks.some(isOn) : !!(order?.blocks.some(isOn) || order?.present?.some(isOn));
+  return ({ event, orders, unordered }) => {
+    if (unordered) return unordered.some((start) => isOn({ start }));
+    if (!forOperations)
+      return (event?.status === 'definite' || event?.status === 'tentative') && event.blocks.some(isOn);
+    const order = lastDispatched(orders);
+    return !!(order?.blocks.some(isOn) || order?.present?.some(isOn));
+  };
 }
 
 /** The revision that the departments have, and any later one that is on its way. */
