@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Row } from '../../rules/records/records';
 import { Language } from '../data/language';
 import { longestWord } from './longest-word';
@@ -6,7 +6,7 @@ import { longestWord } from './longest-word';
 @Component({
   selector: 'app-venue-label',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'venue', '[class.part]': 'isPart()', '[style.--word]': 'longestWord(venue().name)' },
+  host: { class: 'venue', '[class.part]': 'isPart()', '[style.--word]': 'longestWord()' },
   template: `
     <b>{{ venue().name }}</b>
     {{ venue().active ? words.t('terms.pax', { count: venue().capacity }) : words.t('diary.inactive') }}
@@ -33,7 +33,8 @@ import { longestWord } from './longest-word';
 })
 export class VenueLabel {
   protected readonly words = inject(Language);
-  protected readonly longestWord = longestWord;
   readonly venue = input.required<Row<'Venue'>>();
   readonly isPart = input.required<boolean>();
+
+  protected readonly longestWord = computed(() => longestWord(this.venue().name));
 }

@@ -57,7 +57,9 @@ export class WeekCells {
     setAttribute(element, 'class', look);
     setAttribute(element, 'aria-label', label);
     setAttribute(element, 'title', isPlain ? '' : label);
-    element.textContent = isPlain ? text : '';
+    // A new text node would need a new box too.
+    if (isPlain && element.firstChild instanceof Text) element.firstChild.data = text;
+    else element.textContent = isPlain ? text : '';
     if (!isPlain) for (const part of text) this.add('span', element).textContent = part;
   }
 
