@@ -45,7 +45,7 @@ export function writeChanges(
     if (!user.active) database.accounts.endSessionsOf(user.id);
     if (!user.active || was?.role !== user.role) database.calendars.endLink(user.id);
   }
-  for (const record of writes) store.put(record);
+  store.put(...writes);
   return writes;
 }
 

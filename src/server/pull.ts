@@ -1,14 +1,12 @@
 import { createHash } from 'node:crypto';
-import { scheduleFor } from '../rules/orders/schedule';
 import { mayBook } from '../rules/records/permissions';
-import { asOperationsGet } from '../rules/records/readers';
-import { findRow } from '../rules/records/record-source';
-import { addDays, clockAt, isSupportedDate } from '../rules/time/property-time';
+import { addDays, isSupportedDate } from '../rules/time/property-time';
 import { ByteWriter } from './byte-writer';
 import type { Account } from './database/account-store';
 import type { Database } from './database/database';
 import type { Epochs } from './database/epochs';
 import { parseRecord, type Place, type RecordStore } from './database/record-store';
+import { type Cut, DepartmentPull } from './department-pull';
 
 const PAGE_BYTES = 4_000_000;
 const DAYS_BACK = 31;
@@ -27,6 +25,8 @@ interface Position {
   upcomingFrom?: string;
   /** Whether the download leaves out the history from before it began, which the device asks for afterwards. */
   historyLast?: boolean;
+  /** Set if a department's download has left out old orders. */
+  cut?: Cut;
 }
 
 /** What a device says that it holds: the records up to its cursor, and the replies to the saves with these marks. */
@@ -41,6 +41,8 @@ export interface Holding {
   upcomingAt?: Date;
   /** Whether it wants a fresh download to leave out the history. */
   historyLast?: boolean;
+  /** Whether it wants a fresh download to leave out a department's old orders. */
+  recentOrders?: boolean;
   /** Whether it wants only what has changed since its download began, and goes on with that download separately. */
   onlyNews?: boolean;
 }
@@ -53,8 +55,11 @@ const keyOf = (database: Database, { cursorKey }: Account): string =>
   createHash('sha256').update(database.setting('cursorKey')).update(cursorKey).digest('hex').slice(0, 24);
 
 function readCursor(cursor: string, key: string, epochs: Epochs): Position | undefined {
+  const [position = '', from, mark = ''] = cursor.split('~');
   const [, givenKey, epoch, newest, eventId, placeSeq, seq = newest, upcomingFrom, historyLast] =
-    CURSOR.exec(cursor) ?? [];
+    CURSOR.exec(position) ?? [];
+  const cut = from === undefined ? undefined : { from, mark };
+  if (cut && !(isSupportedDate(cut.from) && epochs.hasReached(cut.mark))) return undefined;
   if (givenKey !== key || !epochs.hasReached(`${epoch}.${newest}`) || (upcomingFrom && !isSupportedDate(upcomingFrom)))
     return undefined;
   return {
@@ -62,23 +67,24 @@ function readCursor(cursor: string, key: string, epochs: Epochs): Position | und
     place: eventId === undefined ? undefined : { eventId, seq: Number(placeSeq) },
     upcomingFrom,
     historyLast: !!historyLast,
+    cut,
   };
 }
 
 /** A download sends records as they stand, so its cursor is marked with the newest change that it may have sent. */
 function writeCursor(
-  { seq, place, upcomingFrom, historyLast }: Position,
+  { seq, place, upcomingFrom, historyLast, cut }: Position,
   key: string,
   markAt: (seq?: number) => string,
 ) {
   const stages = [upcomingFrom, historyLast && 'h'].filter(Boolean);
-  return `${key}-${place ? [markAt(), place.eventId, place.seq, seq, ...stages].join('.') : markAt(seq)}`;
+  const cursor = `${key}-${place ? [markAt(), place.eventId, place.seq, seq, ...stages].join('.') : markAt(seq)}`;
+  return cut ? [cursor, cut.from, cut.mark].join('~') : cursor;
 }
 
 function* recordsAfter(
   store: RecordStore,
   { seq, place, upcomingFrom, historyLast }: Position,
-  forOperations: boolean,
 ): Iterable<Position & { json: string }> {
   if (place) {
     const rows = upcomingFrom
@@ -86,17 +92,7 @@ function* recordsAfter(
       : store.byEventAfter(place, !historyLast);
     for (const row of rows) yield { seq, place: row, upcomingFrom, historyLast, json: row.json };
   }
-  if (!upcomingFrom) yield* store.changedAfter(seq, forOperations);
-}
-
-function forDepartment(user: Account['user'], json: string, store: RecordStore, today: string): string | undefined {
-  const record = parseRecord(json);
-  if (record.entity === 'EventSchedule') {
-    const fields = scheduleFor(user.department, record.fields, today);
-    return fields && JSON.stringify({ ...record, fields });
-  }
-  const sent = asOperationsGet(user, record, store);
-  return sent === record ? json : sent && JSON.stringify(sent);
+  if (!upcomingFrom) yield* store.changedAfter(seq);
 }
 
 /** A block may have been moved out of the past, whose events the download has not brought yet. */
@@ -144,7 +140,7 @@ function fillPage<Row extends { json: string }>(
 export function pullPage(
   database: Database,
   account: Account,
-  { cursor, marks, after, dismissedUpTo, upcomingAt, historyLast, onlyNews }: Holding,
+  { cursor, marks, after, dismissedUpTo, upcomingAt, historyLast, recentOrders, onlyNews }: Holding,
   mostRecords: number,
   now: Date,
 ): Buffer {
@@ -157,24 +153,27 @@ export function pullPage(
   const isFollowed = seesAll && after !== undefined;
   const upcomingFrom = upcomingAt && addDays(upcomingAt.toISOString(), -DAYS_BACK);
   const beginning = seesAll ? { seq: store.lastSeq(), place: OUTSET, upcomingFrom, historyLast } : { seq: 0 };
-  const zone = findRow(store, 'Property', user.propertyId)?.timezone ?? 'UTC';
-  const today = clockAt(now.toISOString(), zone).date;
+  const cutAsked = recentOrders ? 'new' : undefined;
+  const department = seesAll ? undefined : new DepartmentPull(database, user, now, reset ? cutAsked : given.cut);
 
   const asSent = ({ json, seq, place }: Position & { json: string }) => {
-    if (!seesAll) return forDepartment(user, json, store, today);
     const sent = isFollowed ? numbered(json, place?.seq ?? seq) : json;
     return onlyNews ? withItsEvent(sent, store, isFollowed) : sent;
   };
 
   const from: Position = reset ? beginning : onlyNews ? { seq: given.seq } : given;
-  const { page, last, more } = fillPage(recordsAfter(store, from, !seesAll), mostRecords, asSent);
-  let position = last ?? from;
+  const { page, last, more } = department
+    ? fillPage(department.rowsAfter(from.seq), mostRecords, (row) => department.asSent(row))
+    : fillPage(recordsAfter(store, from), mostRecords, asSent);
+  let position: Position = last ?? from;
   const heldFrom = more ? undefined : position.upcomingFrom;
   if (!more) position = { seq: position.seq, place: heldFrom ? OUTSET : undefined, historyLast: position.historyLast };
-  const next = writeCursor(position, key, (seq = store.lastSeq()) => epochs.markAt(seq));
+  const cut = department?.cut;
+  const next = writeCursor({ ...position, cut }, key, (seq = store.lastSeq()) => epochs.markAt(seq));
   page.write(`,"cursor":"${next}","more":${!!position.place || more},"reset":${reset}`);
   if (isFollowed) page.write(lineageField(database, reset ? '' : after, store.lastSeq()));
   if (heldFrom) page.write(`,"heldFrom":"${heldFrom}"`);
+  if (cut) page.write(`,"ordersFrom":"${cut.from}"`);
   if (onlyNews) page.write(`,"mark":"${epochs.markAt(position.seq)}"`);
   const dismissed = dismissedUpTo === undefined ? undefined : database.dismissals.after(user.id, dismissedUpTo);
   page.write(dismissed ? `,"dismissed":${JSON.stringify(dismissed)}}` : '}');

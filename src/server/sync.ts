@@ -51,7 +51,7 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
   const commits = new GroupCommit(database);
 
   app.get<WithQuery>('/sync', (request, reply) => {
-    const { since = '', saved = '', after, dismissed, upcoming, historyLast, news } = request.query;
+    const { since = '', saved = '', after, dismissed, upcoming, historyLast, recentOrders, news } = request.query;
     const holding = {
       cursor: String(since),
       marks: String(saved).split(',').filter(Boolean),
@@ -59,6 +59,7 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
       dismissedUpTo: dismissed === undefined ? undefined : Number(dismissed) || 0,
       upcomingAt: upcoming === undefined ? undefined : now(),
       historyLast: historyLast !== undefined,
+      recentOrders: recentOrders !== undefined,
       onlyNews: news !== undefined,
     };
     const page = pullPage(database, accountOf(database, sessionOf(request)), holding, pageSize, now());
@@ -79,9 +80,11 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
     // The reply would replace records of which the device now has the only copy.
     if (after && !database.epochs.hasReached(after)) throw new Refusal('went_back', message('recovery.wentBack'));
     // Hashing is slow and cannot be awaited inside a transaction, so it comes first.
-    const hashes = database.outcomeOf(session.userId, save.saveId)
-      ? []
-      : await hashPasswords(request, account, save.changes);
+    const mayNeedHashes = save.changes.some(({ fields }) => 'password' in fields);
+    const hashes =
+      mayNeedHashes && !database.outcomeOf(session.userId, save.saveId)
+        ? await hashPasswords(request, account, save.changes)
+        : [];
 
     const result = await commits.add(() => {
       const { user } = accountOf(database, session);
@@ -104,7 +107,6 @@ export function syncRoutes(app: FastifyInstance, { database, now, checkPassword 
 
   async function hashPasswords(request: FastifyRequest, { user, passwordHash }: Account, changes: Change[]) {
     const hashes: { userId: string; hash: string }[] = [];
-    if (!changes.some(({ fields }) => 'password' in fields)) return hashes;
     try {
       const setting = changesTo(checkChanges(changes, user), 'User').filter(({ commands }) => commands.password);
       // Only a user's last password is kept, so only that one is worth hashing.

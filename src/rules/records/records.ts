@@ -121,6 +121,8 @@ export interface Page {
   reset: boolean;
   /** On the page that completes the upcoming bookings: the date from which the device now has every block. */
   heldFrom?: string;
+  /** On each page of a department whose download left out old orders: the date from which it has them all. */
+  ordersFrom?: string;
 }
 
 /** The event that a record belongs to; undefined for the property, its users and its catalogues. */

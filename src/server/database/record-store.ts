@@ -24,6 +24,27 @@ const RECORD_JSON = recordJson('value');
 /** With only the length of each frozen value. */
 const LIGHT_JSON = recordJson('length');
 
+// Every save runs these, so their text is joined once. The + before a column keeps the planner off the property index,
+// which would scan the whole property. A parameter that could match a partial index has one too, or SQLite would plan
+// the statement again for each value.
+const BY_ID = `SELECT ${LIGHT_JSON} FROM records WHERE +property_id = ? AND id = ?`;
+const WHOLE_BY_ID = `SELECT ${RECORD_JSON} FROM records WHERE +property_id = ? AND id = ?`;
+const OF_EVENT = `SELECT ${LIGHT_JSON} FROM records WHERE +property_id = ? AND event_id = +? AND entity <> 'HistoryEntry'`;
+const entriesIn = (index: string, condition: string) =>
+  `SELECT ${RECORD_JSON} FROM records INDEXED BY ${index} WHERE property_id = ? AND ${condition}`;
+const ENTRIES = entriesIn('records_by_file', `event_id = '' AND entity = +?`);
+const NAMESAKES = entriesIn('entries_by_name', `event_id = '' AND entity = +? AND name_key = ?`);
+const WHOLE_VENUES = entriesIn('whole_venues', `entity = 'Venue' AND fields ->> 'partIds' <> '[]'`);
+const CLOSURES = entriesIn(
+  'entries_by_name',
+  `event_id = '' AND entity = 'VenueClosure' AND fields ->> 'venueId' = ? AND fields ->> 'deleted' IS NULL`,
+);
+
+const INSERT = `INSERT INTO records (id, property_id, entity, version, event_id, name_key, fields) VALUES (?, ?, ?, ?, ?, ?, ?)`;
+/** It may fire triggers, so SQLite first copies every page that it changes. */
+const UPSERT = `${INSERT} ON CONFLICT (id) DO UPDATE
+  SET seq = (SELECT max(seq) + 1 FROM records), version = excluded.version, name_key = excluded.name_key, fields = excluded.fields`;
+
 export interface Place {
   eventId: string;
   seq: number;
@@ -44,13 +65,16 @@ export class RecordStore implements RecordSource, Registry {
     readonly propertyId: string,
   ) {}
 
-  private select(condition: string, ...values: unknown[]): Stored[] {
-    // The + keeps the planner off the property index, which would scan the whole property.
-    return this.connection
-      .sql<string>(`SELECT ${LIGHT_JSON} FROM records WHERE +property_id = ? AND ${condition}`)
-      .pluck()
-      .all(this.propertyId, ...values)
-      .map((json) => this.parseLight(json));
+  private selectJson(query: string, values: string[]): string[] {
+    return this.connection.sql<string>(query).pluck().all(this.propertyId, values);
+  }
+
+  private select(query: string, ...values: string[]): Stored[] {
+    return this.selectJson(query, values).map((json) => this.parseLight(json));
+  }
+
+  private selectEntries(query: string, ...values: string[]): Stored[] {
+    return this.selectJson(query, values).map(parseRecord);
   }
 
   private parseLight(json: string): Stored {
@@ -70,11 +94,11 @@ export class RecordStore implements RecordSource, Registry {
 
   /** Stores what the record has newly frozen, and returns the rest of its fields as JSON. */
   private setFrozenApart(record: Stored): string {
-    const fields: Record<string, unknown> = { ...record.fields };
+    let fields = record.fields as Record<string, unknown>;
     for (const field of frozenFields(record)) {
       const value = fields[field];
       if (!value) continue;
-      fields[field] = undefined;
+      fields = { ...fields, [field]: undefined };
       if (isDeferred(value)) continue;
       const json = this.written(JSON.stringify(value));
       this.connection.sql('INSERT OR REPLACE INTO frozen VALUES (?, ?, ?, ?)').run(record.id, field, json.length, json);
@@ -94,28 +118,19 @@ export class RecordStore implements RecordSource, Registry {
 
   /** The whole record, as it is sent. */
   jsonOf(id: string): string | undefined {
-    return this.connection
-      .sql<string>(`SELECT ${RECORD_JSON} FROM records WHERE +property_id = ? AND id = ?`)
-      .pluck()
-      .get(this.propertyId, id);
+    return this.selectJson(WHOLE_BY_ID, [id])[0];
   }
 
   get(id: string): Stored | undefined {
-    return this.select('id = ?', id)[0];
+    return this.select(BY_ID, id)[0];
   }
 
   ofEvent(eventId: string): Stored[] {
-    return this.select(`event_id = ? AND entity <> 'HistoryEntry'`, eventId);
+    return this.select(OF_EVENT, eventId);
   }
 
   entries(entity: Entity): Stored[] {
-    return this.connection
-      .sql<string>(
-        `SELECT ${RECORD_JSON} FROM records INDEXED BY records_by_file WHERE property_id = ? AND event_id = '' AND entity = ?`,
-      )
-      .pluck()
-      .all(this.propertyId, entity)
-      .map(parseRecord);
+    return this.selectEntries(ENTRIES, entity);
   }
 
   countOf(entity: Entity): number {
@@ -128,36 +143,15 @@ export class RecordStore implements RecordSource, Registry {
   }
 
   namesakes(entity: Entity, key: string): Stored[] {
-    return this.connection
-      .sql<string>(
-        `SELECT ${RECORD_JSON} FROM records INDEXED BY entries_by_name
-         WHERE property_id = ? AND event_id = '' AND entity = ? AND name_key = ?`,
-      )
-      .pluck()
-      .all(this.propertyId, entity, key)
-      .map(parseRecord);
+    return this.selectEntries(NAMESAKES, entity, key);
   }
 
   wholeVenues(): Stored[] {
-    return this.connection
-      .sql<string>(
-        `SELECT ${RECORD_JSON} FROM records INDEXED BY whole_venues WHERE property_id = ? AND entity = 'Venue' AND fields ->> 'partIds' <> '[]'`,
-      )
-      .pluck()
-      .all(this.propertyId)
-      .map(parseRecord);
+    return this.selectEntries(WHOLE_VENUES);
   }
 
   closuresOf(venueId: string): Stored[] {
-    return this.connection
-      .sql<string>(
-        `SELECT ${RECORD_JSON} FROM records INDEXED BY entries_by_name
-         WHERE property_id = ? AND event_id = '' AND entity = 'VenueClosure'
-           AND fields ->> 'venueId' = ? AND fields ->> 'deleted' IS NULL`,
-      )
-      .pluck()
-      .all(this.propertyId, venueId)
-      .map(parseRecord);
+    return this.selectEntries(CLOSURES, venueId);
   }
 
   hasEvents(): boolean {
@@ -204,23 +198,20 @@ export class RecordStore implements RecordSource, Registry {
       .all(this.propertyId);
   }
 
-  put(record: Stored): void {
-    this.epochs.beginOwn();
-    this.connection
-      .sql(
-        `INSERT INTO records (id, property_id, entity, version, event_id, name_key, fields) VALUES (?, ?, ?, ?, ?, ?, ?)
-         ON CONFLICT (id) DO UPDATE SET seq = (SELECT max(seq) + 1 FROM records), version = excluded.version,
-           name_key = excluded.name_key, fields = excluded.fields`,
-      )
-      .run(
-        record.id,
-        this.propertyId,
-        record.entity,
-        record.version,
-        eventIdOf(record) ?? '',
-        nameKeyOf(record),
-        this.setFrozenApart(record),
-      );
+  put(...records: Stored[]): void {
+    if (records.length > 0) this.epochs.beginOwn();
+    for (const record of records)
+      this.connection
+        .sql(record.version === 1 ? INSERT : UPSERT)
+        .run(
+          record.id,
+          this.propertyId,
+          record.entity,
+          record.version,
+          eventIdOf(record) ?? '',
+          nameKeyOf(record),
+          this.setFrozenApart(record),
+        );
   }
 
   /** Keeps the version and the seq, so no device is sent the change. */
@@ -239,11 +230,20 @@ export class RecordStore implements RecordSource, Registry {
     );
   }
 
-  changedAfter(seq: number, forOperations: boolean): Iterable<PulledRow> {
+  changedAfter(seq: number): Iterable<PulledRow> {
     return this.connection
       .sql<PulledRow>(
         `SELECT seq, ${RECORD_JSON} AS json FROM records
-         WHERE property_id = ? AND seq > ? AND ${forOperations ? FOR_OPERATIONS : FOR_BOOKERS} ORDER BY seq`,
+         WHERE property_id = ? AND seq > ? AND ${FOR_BOOKERS} ORDER BY seq`,
+      )
+      .iterate(this.propertyId, seq);
+  }
+
+  /** Only names the records, since a department may need few of them. */
+  changedForOperationsAfter(seq: number): Iterable<Place & { id: string }> {
+    return this.connection
+      .sql<Place & { id: string }>(
+        `SELECT seq, id, event_id AS eventId FROM records WHERE property_id = ? AND seq > ? AND ${FOR_OPERATIONS} ORDER BY seq`,
       )
       .iterate(this.propertyId, seq);
   }
