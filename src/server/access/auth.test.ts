@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { PASSWORD, patch } from '../../../test/support/changes';
 import { Client, overHttp } from '../../../test/support/client';
 import { startServer } from '../../../test/support/server';
@@ -109,6 +109,21 @@ test('a missing, altered or expired access token is unauthorized', async () => {
   const { sub, sid } = server.app.jwt.decode(accessToken);
   for (const token of [undefined, `${accessToken}x`, server.app.jwt.sign({ sub, sid, exp: 1 })]) {
     expect(outcome(await overHttp({ method: 'GET', url: `${server.url}/sync`, token }))).toBe('401 unauthorized');
+  }
+});
+
+test('a token that has been accepted still expires', async () => {
+  const sales = await hotel.as('sales');
+  expect(await pull(sales)).toBe('200 ok');
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 16 * 60_000 });
+  expect(await pull(sales).finally(() => vi.useRealTimers())).toBe('401 unauthorized');
+});
+
+test('every reply has the security headers, a refusal too', async () => {
+  for (const path of ['/sync', '/nowhere']) {
+    const { headers } = await fetch(server.url + path);
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+    expect(headers.get('content-security-policy')).toMatch(/default-src 'self'.*worker-src 'self' blob:/);
   }
 });
 
