@@ -76,7 +76,9 @@ export async function joinIntoScripts(folder, chunks) {
   const launchScript = await classic('main', launch, start, [screens], afterScreens);
 
   for (const name of lent) checkLendable(name, read(name));
-  for (const name of names) rmSync(join(folder, name));
+  const ofWorkers = new Set(Object.keys(chunks).filter((name) => name.startsWith('worker-')));
+  for (const name of ofWorkers) for (const { path } of chunks[name]?.imports ?? []) ofWorkers.add(path);
+  for (const name of names) if (!ofWorkers.has(name)) rmSync(join(folder, name));
   writeFileSync(
     join(folder, 'index.html'),
     read('index.html')

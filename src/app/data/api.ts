@@ -18,6 +18,8 @@ export interface ApiRequest {
   token?: string;
   headers?: Record<string, string>;
   body?: object;
+  /** Takes the place of `JSON.parse` for the reply. */
+  parse?: (bytes: ArrayBuffer) => Promise<unknown>;
 }
 
 interface ApiReply {
@@ -131,17 +133,15 @@ export class Api {
     private readonly heard?: (news: ServerNews) => void,
   ) {}
 
-  async pull({
-    cursor,
-    marks,
-    dismissedUpTo,
-    lineage,
-  }: {
-    cursor: string;
-    marks: string[];
-    dismissedUpTo: number;
-    lineage: Lineage;
-  }): Promise<PulledPage> {
+  pull(
+    {
+      cursor,
+      marks,
+      dismissedUpTo,
+      lineage,
+    }: { cursor: string; marks: string[]; dismissedUpTo: number; lineage: Lineage },
+    parse?: ApiRequest['parse'],
+  ): Promise<PulledPage> {
     const query = new URLSearchParams({
       since: cursor,
       after: tipOf(lineage),
@@ -150,7 +150,7 @@ export class Api {
       dismissed: String(dismissedUpTo),
       ...(marks.length > 0 && { saved: marks.join() }),
     });
-    return (await this.authorized<Page>({ method: 'GET', url: `${this.signIn.server}/sync?${query}` }, 'cursor')).reply;
+    return this.get<Page>(`sync?${query}`, 'cursor', parse);
   }
 
   async news(cursor: string, dismissedUpTo: number, lineage: Lineage): Promise<NewsPage> {
@@ -164,8 +164,8 @@ export class Api {
     return (await this.authorized<NewsPage>(request, 'cursor')).reply;
   }
 
-  history(cursor: string, from: string): Promise<HistoryPage> {
-    return this.get<HistoryPage>(`sync/history?${new URLSearchParams({ since: cursor, from })}`, 'next');
+  history(cursor: string, from: string, parse?: ApiRequest['parse']): Promise<HistoryPage> {
+    return this.get<HistoryPage>(`sync/history?${new URLSearchParams({ since: cursor, from })}`, 'next', parse);
   }
 
   async push(save: Save, lineage: Lineage): Promise<Confirmation> {
@@ -248,8 +248,8 @@ export class Api {
     return this.post<Claim>('push/claim', { keys }, 'granted');
   }
 
-  private async get<Reply>(path: string, proof: keyof Reply & string): Promise<Reply> {
-    return (await this.authorized<Reply>({ method: 'GET', url: `${this.signIn.server}/${path}` }, proof)).reply;
+  private async get<Reply>(path: string, proof: keyof Reply & string, parse?: ApiRequest['parse']): Promise<Reply> {
+    return (await this.authorized<Reply>({ method: 'GET', url: `${this.signIn.server}/${path}`, parse }, proof)).reply;
   }
 
   private async post<Reply>(path: string, body: object, proof: keyof Reply & string): Promise<Reply> {

@@ -26,6 +26,7 @@ import { EarlierHistory } from './earlier-history';
 import { TRANSPORT } from './http-transport';
 import { LocalDatabase } from './local-database';
 import { NewVersion } from './new-version';
+import { PageWorker } from './page-worker';
 import { type Trouble, troubleOf } from './problems';
 import type { QueuedSave } from './queued-save';
 import { RaisedNotices } from './raised-notices';
@@ -58,7 +59,7 @@ export class Connection {
   private readonly saved = new Subject<void>();
   private readonly running = new Subscription();
   private readonly directSaves = new DirectSaves(this.database, this.api);
-  private readonly sync = new Sync(this.database, this.api);
+  private readonly sync = new Sync(this.database, this.api, () => new PageWorker(this.signIn, this.running));
   private loadingRecovery: Promise<Recovery> | undefined;
   /** The last saves, if the device's storage failed to take them. */
   private unstored: QueuedSave[] = [];

@@ -30,11 +30,12 @@ export const provideHttpTransport = () => [
 export const TRANSPORT = new InjectionToken<Transport>('Transport', {
   factory: () => {
     const http = inject(HttpClient);
-    return ({ method, url, token, headers, body }) =>
-      firstValueFrom(
+    return async ({ method, url, token, headers, body, parse }) => {
+      const reply = await firstValueFrom(
         http
-          .request<unknown>(method, url, {
+          .request(method, url, {
             body,
+            responseType: parse ? 'arraybuffer' : 'json',
             observe: 'response',
             context: new HttpContext().set(ACCESS_TOKEN, token ?? null),
             // Without this, the service worker turns a failed call into a 504.
@@ -45,5 +46,7 @@ export const TRANSPORT = new InjectionToken<Transport>('Transport', {
             timeout(TIMEOUT_MS[method]),
           ),
       );
+      return parse ? Object.assign(reply, { body: await parse(reply.body as ArrayBuffer) }) : reply;
+    };
   },
 });

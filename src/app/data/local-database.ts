@@ -84,6 +84,8 @@ const withFileIds = ({ fileId, ...save }: QueuedSave & { fileId?: string }): Que
 /** What a request rested on. */
 export type Premise = Pick<SyncState, 'resets' | 'lineage'>;
 
+export type PagePremise = Pick<SyncState, 'cursor' | 'marks' | 'lineage'>;
+
 /** The server vouches only for what the device held when it asked. Records of two histories must never be mixed. */
 const fits = ({ lineage: held }: SyncState, asked: Pick<Premise, 'lineage'>, answered: Lineage = held): boolean =>
   tipOf(held) === tipOf(asked.lineage) || reaches(answered, tipOf(held)) || reaches(held, tipOf(answered));
@@ -228,7 +230,7 @@ export class LocalDatabase extends Dexie {
   }
 
   /** The page is dropped if another tab has moved the cursor since it was asked for. */
-  storePage(page: PulledPage, asked: Pick<SyncState, 'cursor' | 'marks' | 'lineage'>): Promise<void> {
+  storePage(page: PulledPage, asked: PagePremise): Promise<void> {
     return this.change(async (state, filing) => {
       const nothingNew = page.cursor === asked.cursor && state.downloaded === null && asked.marks.length === 0;
       const isFollowed = tipOf(page.lineage ?? []) === tipOf(state.lineage);

@@ -1,7 +1,7 @@
 import { KEYS_PER_REQUEST } from '../../rules/notices/notice';
 import { Refusal } from '../../rules/records/refusal';
 import { joined } from '../../rules/recovery/lineage';
-import { type Api, Deactivated, OtherRelease, type PulledPage, SignedOut, WentBack } from './api';
+import { type Api, type ApiRequest, Deactivated, OtherRelease, type PulledPage, SignedOut, WentBack } from './api';
 import type { LocalDatabase, SyncState } from './local-database';
 import type { Answer } from './queued-save';
 
@@ -9,11 +9,16 @@ import type { Answer } from './queued-save';
 const SAVES_PER_ROUND = 40;
 const LONGEST_ROUND_MS = 2000;
 
+/** What takes the pages of one pull. */
+export type PageTaker = Pick<LocalDatabase, 'storePage' | 'storeHistory'> &
+  Pick<ApiRequest, 'parse'> & { stop?(): void };
+
 /** Moves saves up and records down. Any number of tabs may do so at once on one database. */
 export class Sync {
   constructor(
     private readonly database: LocalDatabase,
     private readonly api: Api,
+    private readonly takerOfDownload: () => PageTaker = () => database,
   ) {}
 
   run(): Promise<void> {
@@ -106,39 +111,52 @@ export class Sync {
   }
 
   private async followHistory(): Promise<void> {
-    for (;;) {
-      const asked = await this.database.syncState();
-      if (asked.downloaded !== null || asked.historyFrom === null) return;
-      const page = await this.api.history(asked.cursor, asked.historyFrom);
-      // The next pull meets the reset.
-      if (page.reset) return;
-      await this.database.storeHistory(page, asked);
+    let taker: PageTaker | undefined;
+    try {
+      for (;;) {
+        const asked = await this.database.syncState();
+        if (asked.downloaded !== null || asked.historyFrom === null) return;
+        taker ??= this.takerOfDownload();
+        const page = await this.api.history(asked.cursor, asked.historyFrom, taker.parse);
+        // The next pull meets the reset.
+        if (page.reset) return;
+        await taker.storeHistory(page, asked);
+      }
+    } finally {
+      taker?.stop?.();
     }
   }
 
   /** Says whether it gave way before the last page, as a long download does to a save. */
   async pull(givesWay?: () => Promise<boolean>): Promise<boolean> {
-    let asked = await this.database.syncState();
-    let page = await this.pageAfter(asked);
+    const asked = await this.database.syncState();
+    const taker: PageTaker = asked.downloaded === null ? this.database : this.takerOfDownload();
+    return this.pullInto(taker, asked, givesWay).finally(() => taker.stop?.());
+  }
+
+  private async pullInto(taker: PageTaker, asked: SyncState, givesWay?: () => Promise<boolean>): Promise<boolean> {
+    let page = await this.pageAfter(asked, taker);
     while (page.more) {
       // The next page downloads while this one is stored.
       const dismissedUpTo = page.dismissed?.upTo ?? asked.dismissedUpTo;
       const held = page.reset ? { marks: [], lineage: [] } : asked;
       const lineage = joined(held.lineage, page.lineage ?? []);
       const ahead = { ...asked, dismissedUpTo, cursor: page.cursor, marks: held.marks, lineage };
-      const [, next] = await Promise.all([this.database.storePage(page, asked), this.api.pull(ahead)]);
-      if (await givesWay?.()) return true;
-      const state = await this.database.syncState();
+      const stored = taker.storePage(page, asked);
+      const [, next] = await Promise.all([stored, this.api.pull(ahead, taker.parse)]).finally(() => stored);
+      const [isWanted, state] = await Promise.all([givesWay?.(), this.database.syncState()]);
+      // A download that a reset has begun is left to the next pull, which has the taker for it.
+      if (isWanted || (givesWay && page.reset && asked.downloaded === null)) return true;
       const fits = state.cursor === ahead.cursor && !next.reset;
-      [asked, page] = fits ? [ahead, next] : [state, await this.pageAfter(state)];
+      [asked, page] = fits ? [ahead, next] : [state, await this.pageAfter(state, taker)];
     }
-    await this.database.storePage(page, asked);
+    await taker.storePage(page, asked);
     return false;
   }
 
   /** A reset drops the records, so the device first has to know which of them only it holds. */
-  private async pageAfter(asked: SyncState): Promise<PulledPage> {
-    const page = await this.api.pull(asked);
+  private async pageAfter(asked: SyncState, { parse }: PageTaker): Promise<PulledPage> {
+    const page = await this.api.pull(asked, parse);
     if (page.reset) await this.askWhatIsShared();
     return page;
   }
