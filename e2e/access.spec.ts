@@ -88,6 +88,8 @@ for (const [width, colorScheme, language] of [
       '/find',
       '/approvals',
       '/forecast',
+      '/month-end',
+      '/month-end/events?first=2015-01&last=2040-12&measure=decided',
       `/month/${TODAY.slice(0, 7)}`,
       '/unsent',
       '/password',

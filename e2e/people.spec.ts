@@ -22,7 +22,7 @@ test('tabs and addresses follow the role, also when it changes', async ({ hotel,
   const event = await bookGala(hotel);
   const [kitchen, sales] = [await phoneOf('kitchen'), await phoneOf('sales')];
   await expect(tabsOf(kitchen)).toHaveText(['Approvals', 'More']);
-  for (const path of ['/diary', '/forecast', '/book', `/event/${event.id}`, '/admin/users']) {
+  for (const path of ['/diary', '/forecast', '/month-end', '/book', `/event/${event.id}`, '/admin/users']) {
     await kitchen.page.goto(path);
     await kitchen.isOn('Approvals');
   }
