@@ -168,3 +168,27 @@ test('an empty inbox leads to the day sheet, which has what no order has brought
   await av.sees('Spring gala');
   await av.sees('No order yet');
 });
+
+test('a device says from when it holds orders, in the inbox and on an earlier day’s sheet', async ({
+  hotel,
+  phoneOf,
+}) => {
+  const sales = await hotel.as('sales');
+  for (const [name, days] of Object.entries({ 'Old ball': -200, 'Recent lunch': -60 })) {
+    const [event, ...parts] = gala(hotel, `${addDays(TODAY, days)} 18:00-22:00`, { name });
+    await sales.save(event, ...parts);
+    await hotel.dispatched(event);
+  }
+  const notHeld = /^Orders from before .* are not held on this device/;
+  const kitchen = await phoneOf('kitchen');
+  await kitchen.sees('Recent lunch');
+  await kitchen.sees(notHeld);
+  await kitchen.doesNotSee('Old ball');
+
+  await choose(kitchen, 'Day sheet');
+  await kitchen.sees('No orders for this day.');
+  await kitchen.tap(/^Go to date/);
+  await kitchen.fill({ 'Go to date': addDays(TODAY, -200) });
+  await kitchen.sees(notHeld);
+  await kitchen.doesNotSee('No orders for this day.');
+});

@@ -51,13 +51,13 @@ export function eventsIn(records) {
 export const held = async (client) => eventsIn(await client.all());
 
 /** The day sheet of a user who holds these records. */
-export function daysIn(records, user, dates) {
+export function daysIn(records, user, dates, ordersFrom?) {
   const department = user.role === 'operations' ? user.department : undefined;
   const days = { start: startOfDay(dates[0], ZONE), end: startOfDay(addDays(dates.at(-1), 1), ZONE) };
   const files = eventsIn(records)
     .filter(({ summary }) => onDaySheet(days, !!department)(summary))
     .map(({ file }) => file);
-  const request = { dates, files, department, hotelName: '', now: `${dates[0]}T08:00` };
+  const request = { dates, files, department, ordersFrom, hotelName: '', now: `${dates[0]}T08:00` };
   const lookUps = { descriptionOf: descriptionsIn(records), nameOf: () => 'Room', isPending: () => false };
   return linesOf(daySheet({ ...request, ...lookUps }, english));
 }

@@ -147,6 +147,7 @@ export class Api {
       after: tipOf(lineage),
       upcoming: '',
       historyLast: '',
+      recentOrders: '',
       dismissed: String(dismissedUpTo),
       ...(marks.length > 0 && { saved: marks.join() }),
     });

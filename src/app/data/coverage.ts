@@ -12,15 +12,20 @@ export class Coverage {
   /** Every event that is not over, if only with its blocks. */
   readonly holdsUpcoming: boolean;
   readonly holdsAll: boolean;
+  /** For a department, all is only the orders from this date on. */
+  readonly ordersFrom: string | undefined;
 
   /** `read` is how much of the device's database is in memory. */
   constructor(
-    private readonly download: Partial<Pick<SyncState, 'downloaded' | 'heldFrom' | 'cutShort' | 'wholeBefore'>>,
+    private readonly download: Partial<
+      Pick<SyncState, 'downloaded' | 'heldFrom' | 'cutShort' | 'wholeBefore' | 'ordersFrom'>
+    >,
     private readonly read: Span | 'all' | 'nothing',
   ) {
     this.downloadIsOver = download.downloaded === null;
     this.holdsUpcoming = read === 'all' && (this.downloadIsOver || !!download.heldFrom);
     this.holdsAll = read === 'all' && this.downloadIsOver;
+    this.ordersFrom = download.ordersFrom ?? undefined;
   }
 
   holdsBlocksIn({ start, end }: Span): boolean {

@@ -93,6 +93,8 @@ export class Hotel {
       ? { ofEvents: this.summaries(), ofOpenEvents: this.surveySoFar().open, areAll: this.holdsAll() }
       : undefined,
   );
+  /** Set if the device was not sent the orders from before this date. */
+  readonly ordersFrom = computed(() => this.stored().coverage.ordersFrom);
 
   private readonly reader = computed(() => {
     // It says when guarantees are due.

@@ -33,6 +33,8 @@ export interface SyncState {
   wholeBefore: string;
   /** Where the earlier history goes on once that download is over, or null if all of it is here. */
   historyFrom: string | null;
+  /** The date from which a department has every order, or null if it has all that there ever were. */
+  ordersFrom: string | null;
   /** How far it has followed what has changed since that download began, if at all. */
   newsCursor: string | null;
   /** The edition of what is stored. */
@@ -70,6 +72,7 @@ const NEVER_SYNCED: SyncState = {
   cutShort: null,
   wholeBefore: '',
   historyFrom: null,
+  ordersFrom: null,
   newsCursor: null,
   upgraded: { edition: '' },
   begunAt: 0,
@@ -241,6 +244,7 @@ export class LocalDatabase extends Dexie {
       if (!page.more) state.marks = state.marks.filter((mark) => !asked.marks.includes(mark));
       await this.storeDismissals(page, state);
       state.cursor = page.cursor;
+      state.ordersFrom = page.ordersFrom ?? null;
       // Catching up on many changes takes several pages too, but leaves the device usable meanwhile.
       state.downloaded = page.more && state.downloaded !== null ? state.downloaded + page.records.length : null;
       const last = page.records.at(-1);

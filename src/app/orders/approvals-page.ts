@@ -61,6 +61,8 @@ type Shown = List | 'daySheet';
                 </ion-button>
               }
             </div>
+          } @else if (pastEndsAt(); as date) {
+            <p class="muted">{{ words.t('orders.notHeldBefore', { date }) }}</p>
           }
         }
       </div>
@@ -105,6 +107,11 @@ export class ApprovalsPage {
     return list === 'submitted' ? submissionsOf(me, ofEvents) : dispatchedOrders(ofEvents);
   });
   protected readonly entries = computed(() => inboxOf(this.orders(), this.now().toISOString(), this.hotel.zone()));
+  /** Only a list with a past says where that ends. */
+  protected readonly pastEndsAt = computed(() => {
+    const [from, { start }] = [this.hotel.ordersFrom(), this.hotel.today()];
+    return from && this.orders().some(({ end }) => end < start) ? from : undefined;
+  });
   protected readonly headings = computed(() => {
     const [byDay, today, speaker] = [this.byDay(), this.hotel.today().date, this.words.speaker()];
     return (entry: InboxEntry) =>

@@ -142,6 +142,7 @@ export class DaySheetView {
       dates,
       files,
       department: this.department(),
+      ordersFrom: hotel.ordersFrom(),
       hotelName: hotel.property()?.name ?? '',
       now: localTimeAt(this.clock.now().toISOString(), hotel.zone()),
       descriptionOf: descriptionsIn(hotel.view().catalogue),

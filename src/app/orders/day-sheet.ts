@@ -30,6 +30,8 @@ export interface DaySheetRequest {
   files: EventFile[];
   /** Only for operations. */
   department: Department | undefined;
+  /** Set if the device lacks the orders from before this date. */
+  ordersFrom?: string;
   hotelName: string;
   /** By the hotel's clock, so that paper shows how old it is. */
   now: string;
@@ -98,7 +100,7 @@ export const fileNameOf = (title: string, dates: readonly string[]): string =>
   [title, ...new Set([dates[0], dates.at(-1)])].join(' ');
 
 export function daySheet(request: DaySheetRequest, speaker: Speaker): Sheet {
-  const { dates, department, hotelName, now } = request;
+  const { dates, department, ordersFrom = '', hotelName, now } = request;
   const { t, date, list } = speaker;
   const partsOn = department ? departmentDays(department, request, speaker) : eventDays(request, speaker);
   const title = t('orders.daySheet.title');
@@ -110,7 +112,9 @@ export function daySheet(request: DaySheetRequest, speaker: Speaker): Sheet {
     subject: list([hotelName, message('orders.daySheet.asOf', { now })], 'dots'),
     fileName: fileNameOf(title, dates),
     parts: dates.flatMap((day) => {
-      const parts = partsOn(day);
+      // The few that it has would pass for the whole day's.
+      const parts =
+        day < ordersFrom ? textPart(t('orders.notHeldBefore', { date: ordersFrom }), 'caution') : partsOn(day);
       const nothing = t(department ? 'orders.daySheet.noOrders' : 'orders.daySheet.noEvents');
       return section(date(day, 'full'), parts.length > 0 ? parts : textPart(nothing));
     }),
