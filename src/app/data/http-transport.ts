@@ -33,9 +33,10 @@ export const TRANSPORT = new InjectionToken<Transport>('Transport', {
     return async ({ method, url, token, headers, body, parse }) => {
       const reply = await firstValueFrom(
         http
-          .request(method, url, {
+          .request<unknown>(method, url, {
             body,
-            responseType: parse ? 'arraybuffer' : 'json',
+            // Only the overload for JSON leaves the body's type open.
+            responseType: (parse ? 'arraybuffer' : 'json') as 'json',
             observe: 'response',
             context: new HttpContext().set(ACCESS_TOKEN, token ?? null),
             // Without this, the service worker turns a failed call into a 504.
