@@ -39,6 +39,7 @@ describe('files', () => {
     ['Prices, spring, 2027\n\nPREIS (EUR);name \n4,50 €;Tea, green\n;\n1.250;Käse\n', [4, 6]],
     ['\ufeff名称\t单价\nTea, green\tEUR 4.5\nKa\u0308se\t１２５０\n合计\t1254.50', [2, 3]],
     ['sep=|\nNombre|Precio|\nTea, green|4.5000|\nKäse|1.25E+03|', [3, 4]],
+    ['\x1b[1mName\x1b[m;Price\n\x1b[1;31mTea, green\x1b[0m\x1b[K;4.50\nKäse;\x1b[38;5;2m1250\x1b[0m', [2, 3]],
     ['Price, Name\n4.50, "Tea, green"\n"1,250", Käse', [2, 3]],
   ])('reads %j', async (file, rows) => {
     expect(await read('menu', file)).toMatchObject({ values: menu, rows, stops: [] });

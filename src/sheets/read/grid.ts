@@ -57,8 +57,12 @@ export const tooManyCells = (): Refused => ({
 
 export const unreadable = (file: string): Refused => ({ problem: message('sheets.file.unreadable', { file }) });
 
+/** Text that came from a terminal has its colours as codes, of which only the first character is invisible. */
+// eslint-disable-next-line no-control-regex
+export const uncoloured = (text: string): string => text.replace(/\u001b\[[\d;:]*[mK]/g, '');
+
 export const tidy = (text: string): string =>
-  text
+  uncoloured(text)
     .replace(/\r\n?/g, '\n')
     .replace(/[^\P{Cc}\n\t]/gu, '')
     .replaceAll('\u00a0', ' ')

@@ -11,6 +11,7 @@ import {
   tidy,
   tooManyCells,
   TOP_ROWS,
+  uncoloured,
   unreadable,
 } from './grid';
 
@@ -36,8 +37,9 @@ function separatorOf(text: string, knownHeaders: (cells: string[]) => number): s
 }
 
 export function readCsv(decoded: string, file: string, knownHeaders: (cells: string[]) => number): Contents | Refused {
-  if (looksBinary(decoded)) return unreadable(file);
-  const lines = decoded.replace(/\r\n?/g, '\n');
+  // A colour's code can hold a semicolon, so it goes before the cells are split.
+  const lines = uncoloured(decoded).replace(/\r\n?/g, '\n');
+  if (looksBinary(lines)) return unreadable(file);
   const delimiter = separatorOf(lines, knownHeaders);
   // People type a space after a separator, and the parser sees a quotation mark only at the very start of a cell.
   const text = lines.replace(new RegExp(`"[^"]*"|([${delimiter}]) +(?=")`, 'g'), (all, mark?: string) => mark ?? all);
