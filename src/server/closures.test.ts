@@ -126,13 +126,15 @@ describe('with a venue closed from 1 to 14 August', () => {
   });
 });
 
-test('a closure over definites is refused, listing them, and options do not stop it', async () => {
+test('a closure over definites is refused, listing each once, and options do not stop it', async () => {
   const night = booking(hotel.ballroom, '2027-07-31 19:00-02:00', { name: 'Ball' });
   const whole = booking(suite, FIFTH, { name: 'Congress' });
   await sales.save(...night, ...whole, ...booking(hotel.ballroom, FIFTH, { name: 'Maybe', status: 'hold' }));
+  await sales.save(block(night[0], hotel.ballroom, '2027-08-09 10:00-12:00'));
   const { status, body } = await admin.send([closure(hotel.ballroom)]);
   expect([status, body.error]).toEqual([409, 'venue_booked']);
   expect(body.message.match(/“.*?”/g)).toEqual(['“Ball”', '“Congress”']);
+  expect(body.message).toContain('31 Jul');
   const outOfTheWay = [patch(night[0], { status: 'cancelled' }), patch(whole[1], when('2027-09-01 18:00-22:00'))];
   expect(await admin.attempt(closure(hotel.ballroom), ...outOfTheWay)).toBe('ok');
 });

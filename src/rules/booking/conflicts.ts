@@ -1,4 +1,5 @@
 import { distinct, type Message, message } from '../../words/message';
+import { groupBy } from '../records/group-by';
 import { type Closure, closureLock, type Lock, locksOn, type LockSource } from '../records/locks';
 import { findRow, nameOf, type RecordSource } from '../records/record-source';
 import { byStart, rowsOf } from '../records/records';
@@ -29,9 +30,13 @@ export function rivalLocks(source: LockSource, holderId: string, blocks: readonl
   );
 }
 
-/** The functions of events that a closure would cover, in its venue or in any that share a part with it. */
-export const locksUnder = (source: LockSource, closure: Closure, zone: string): Lock[] =>
-  rivalLocks(source, closure.id, [closureLock(closure, zone)]).filter(({ holder }) => holder.entity === 'Event');
+/** Each event's first function that a closure would cover, in its venue or in any that share a part with it. */
+export function locksUnder(source: LockSource, closure: Closure, zone: string): Lock[] {
+  const locks = rivalLocks(source, closure.id, [closureLock(closure, zone)]).filter(
+    ({ holder }) => holder.entity === 'Event',
+  );
+  return [...groupBy(locks.sort(byStart), ({ holder }) => holder.id).values()].map(([first]) => first);
+}
 
 /** An event as a form would save it. A function that is not stored yet has no position. */
 export interface Proposal {

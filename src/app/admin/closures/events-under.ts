@@ -1,8 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { locksUnder } from '../../../rules/booking/conflicts';
-import { groupBy } from '../../../rules/records/group-by';
 import type { Closure } from '../../../rules/records/locks';
-import { byStart } from '../../../rules/records/records';
 import { localSpanOf } from '../../../rules/time/property-time';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
@@ -47,8 +45,7 @@ export class EventsUnder {
   protected readonly groups = computed(() => {
     const { t, list, span } = this.words.speaker();
     const zone = this.hotel.zone();
-    const locks = locksUnder(this.hotel.view().records, this.closure(), zone).sort(byStart);
-    const events = [...groupBy(locks, ({ holder }) => holder.id).values()].map(([first]) => ({
+    const events = locksUnder(this.hotel.view().records, this.closure(), zone).map((first) => ({
       ...first.holder,
       status: first.status,
       stamp: t(`terms.status.${first.status}`),
