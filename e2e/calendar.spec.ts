@@ -37,6 +37,14 @@ test('a user turns a calendar link on, copies it, replaces it and turns it off',
   await expect(sales.button('Create link')).toBeVisible();
 });
 
+test('an approver’s link starts with everyone’s events', async ({ hotel, phoneOf }) => {
+  await (await hotel.as('sales')).save(...booking(hotel.ballroom, EVENING));
+  const approver = await phoneOf('approver');
+  await approver.page.goto('/calendar');
+  await approver.tap('Create link');
+  expect(await (await fetch(await approver.page.locator('code').innerText())).text()).toContain('Spring gala');
+});
+
 test('Sign-in says whom to ask about a forgotten password', async ({ newPhone }) => {
   const phone = await newPhone();
   await phone.page.goto('/');

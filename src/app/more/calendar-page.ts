@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { CALENDAR_SCOPES, type CalendarScope } from '../../rules/records/calendar-link';
-import { mayBook } from '../../rules/records/permissions';
+import { mayBook, mayManage } from '../../rules/records/permissions';
 import type { PlainKey } from '../../words/catalogue';
 import { message, type Words } from '../../words/message';
 import { Connection } from '../data/connection';
@@ -80,7 +80,10 @@ export class CalendarPage {
     definite: 'calendar.on.definite',
   } as const;
   protected readonly isBooker = computed(() => mayBook(this.hotel.me().role));
-  protected readonly chosen = signal<CalendarScope>(this.isBooker() ? 'mine' : 'all');
+  /** Admins and approvers seldom own an event, and would get an empty calendar. */
+  protected readonly chosen = signal<CalendarScope>(
+    this.isBooker() && !mayManage(this.hotel.me().role) ? 'mine' : 'all',
+  );
   /** Null with no link, and undefined until the server has said. */
   protected readonly linked = signal<CalendarScope | null | undefined>(undefined);
   protected readonly address = signal('');

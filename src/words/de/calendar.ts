@@ -4,7 +4,7 @@ export const calendar = translation('de', 'calendar', {
   heading: 'Kalenderlink',
   about:
     'Zeigt die Programmpunkte des Hotels in Outlook, Google Kalender oder Apple Kalender, von vor einem Monat bis in einem Jahr. Der Link enthält keine Preise und Notizen.',
-  slow: 'Kalender aktualisieren sich nur alle paar Stunden. Sehen Sie hier nach, bevor Sie einen Raum zusagen.',
+  slow: 'Kalender aktualisieren sich nur alle paar Stunden. Den neuesten Stand sehen Sie hier.',
   shows: 'Ein neuer Link zeigt',
   scope: {
     mine: 'Meine Veranstaltungen',

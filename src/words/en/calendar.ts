@@ -2,7 +2,7 @@ export const calendar = {
   heading: 'Calendar link',
   about:
     'See the hotel’s functions in Outlook, Google Calendar or Apple Calendar, from a month ago to a year ahead. The link shows no price or note.',
-  slow: 'Calendars refresh only every few hours, so look here before you promise a room.',
+  slow: 'Calendars refresh only every few hours, so look here for the latest.',
   shows: 'A new link shows',
   scope: {
     mine: 'My events',

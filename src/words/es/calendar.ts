@@ -4,7 +4,7 @@ export const calendar = translation('es', 'calendar', {
   heading: 'Enlace de calendario',
   about:
     'Vea las funciones del hotel en Outlook, Google Calendar o el Calendario de Apple, desde hace un mes hasta dentro de un año. El enlace no muestra precios ni notas.',
-  slow: 'Los calendarios solo se actualizan cada varias horas: consulte aquí antes de prometer un salón.',
+  slow: 'Los calendarios solo se actualizan cada varias horas: consulte aquí lo más reciente.',
   shows: 'Un enlace nuevo muestra',
   scope: {
     mine: 'Mis eventos',

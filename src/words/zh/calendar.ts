@@ -3,7 +3,7 @@ import { translation } from '../catalogue';
 export const calendar = translation('zh', 'calendar', {
   heading: '日历链接',
   about: '在 Outlook、Google 日历或 Apple 日历中查看酒店的场次，范围为过去一个月至未来一年。链接不含价格和备注。',
-  slow: '日历每隔几小时才会刷新，承诺场地前请以本应用为准。',
+  slow: '日历每隔几小时才会刷新，最新情况请以本应用为准。',
   shows: '新链接显示',
   scope: {
     mine: '我的活动',
