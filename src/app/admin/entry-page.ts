@@ -1,10 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { changeTo, type Target } from '../../rules/records/changes';
 import { mayAdminister, mayBook } from '../../rules/records/permissions';
 import type { Role } from '../../rules/records/vocabulary';
 import { formatted, message } from '../../words/message';
+import { Disclosure } from '../booking/disclosure';
 import { Clock } from '../data/clock';
 import { Connection } from '../data/connection';
 import { entryName, Hotel } from '../data/hotel';
@@ -22,7 +23,7 @@ import { routedCatalogue } from './routed-catalogue';
 
 @Component({
   selector: 'app-entry-page',
-  imports: [IonButton, FormPage, EntryField, FieldInput, VenueClosures],
+  imports: [IonButton, Disclosure, FormPage, EntryField, FieldInput, VenueClosures],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-form-page [heading]="heading" [screen]="this">
@@ -50,23 +51,18 @@ import { routedCatalogue } from './routed-catalogue';
         <p class="message caution" role="status">{{ words.t('sales.handOver.loading') }}</p>
       }
       @if (catalogue.further; as further) {
-        <details #details [open]="open()" (toggle)="open.set(details.open)">
-          <summary>{{ words.say(further.label) }}</summary>
-          <div class="stack">
-            @for (input of shown(); track input.name) {
-              @if (input.further) {
-                <app-entry-field [name]="input.name" [input]="input" />
-              }
-            }
-          </div>
-        </details>
+        <app-disclosure #more [label]="further.label" [fields]="furtherFields()" [filled]="usesFurther" />
+        @for (input of shown(); track input.name) {
+          @if (input.further && more.open()) {
+            <app-entry-field [name]="input.name" [input]="input" />
+          }
+        }
       }
       @if (venueId) {
         <app-venue-closures [venueId]="venueId" />
       }
     </app-form-page>
   `,
-  styleUrl: './disclosure.css',
 })
 export class EntryPage extends FormScreen {
   private readonly hotel = inject(Hotel);
@@ -83,7 +79,7 @@ export class EntryPage extends FormScreen {
   protected readonly venueId = this.catalogue.entity === 'Venue' ? this.held?.id : undefined;
   readonly back = this.catalogue.url;
   protected readonly heading = message(`admin.${this.held ? 'edit' : 'new'}.${this.catalogue.entity}`);
-  protected readonly open = signal(this.catalogue.further?.inUse(this.held, this.hotel) ?? false);
+  protected readonly usesFurther = this.catalogue.further?.inUse(this.held, this.hotel) ?? false;
 
   private readonly active = flagField(() => this.latest()?.active ?? true);
   private readonly inputs: Record<string, EntryInput> = {
@@ -103,6 +99,9 @@ export class EntryPage extends FormScreen {
   protected readonly shown = computed(() =>
     Object.entries(this.inputs).flatMap(([name, input]) => (input.hidden?.() ? [] : { ...input, name })),
   );
+  protected readonly furtherFields = computed(() =>
+    this.shown().flatMap(({ further, field }) => (further ? field : [])),
+  );
   protected readonly handOver = new HandOver(this.target.id, () => {
     const role = this.inputs['role']?.field.value() as Role | undefined;
     return !!this.held && !!role && (!this.active.typed() || !mayBook(role));
@@ -110,11 +109,6 @@ export class EntryPage extends FormScreen {
 
   protected fields(): AnyField[] {
     return [...this.shown().map(({ field }) => field), ...this.handOver.fields()];
-  }
-
-  protected override showProblems(): boolean {
-    if (this.shown().some(({ further, field }) => further && field.problem())) this.open.set(true);
-    return super.showProblems();
   }
 
   savesDirectly(): boolean {

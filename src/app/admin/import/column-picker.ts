@@ -3,12 +3,13 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, model } fr
 import { type Column, fieldsOf, setupStyleOf, titleOf } from '../../../sheets/columns';
 import { assignColumn } from '../../../sheets/read/assign-column';
 import type { Heading, Table } from '../../../sheets/read/table';
+import { Disclosure } from '../../booking/disclosure';
 import { Language } from '../../data/language';
 
 /** Asks what each header that was not recognised stands for. The others can be changed too. */
 @Component({
   selector: 'app-column-picker',
-  imports: [NgTemplateOutlet],
+  imports: [NgTemplateOutlet, Disclosure],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (groups().unknown.length > 0) {
@@ -18,10 +19,14 @@ import { Language } from '../../data/language';
       <ng-container *ngTemplateOutlet="pickers; context: { $implicit: groups().unknown }" />
     }
     @if (groups().known.length > 0) {
-      <details>
-        <summary>{{ words.t('admin.import.knownColumns', { columns: groups().known.length }) }}</summary>
+      <app-disclosure
+        #known
+        [label]="words.t('admin.import.knownColumns', { columns: groups().known.length })"
+        [fields]="[]"
+      />
+      @if (known.open()) {
         <ng-container *ngTemplateOutlet="pickers; context: { $implicit: groups().known }" />
-      </details>
+      }
     }
     <ng-template #pickers let-headings>
       <div class="pair">
@@ -37,7 +42,6 @@ import { Language } from '../../data/language';
       </div>
     </ng-template>
   `,
-  styleUrl: '../disclosure.css',
   styles: `
     .pair {
       grid-template-columns: repeat(auto-fit, minmax(min(max(8.5rem, 40%), 100%), 1fr));

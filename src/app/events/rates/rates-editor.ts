@@ -81,6 +81,7 @@ const EXAMPLE = {
     .levies > .pair {
       flex: 4 1 10rem;
       grid-template-columns: 1fr 1fr;
+      align-items: end;
       gap: 0.5rem;
     }
   `,
