@@ -37,6 +37,17 @@ test('heads the kitchen’s sheet on each day that the event reaches, until it i
   expect(await dayOf(kitchen, '2027-02-08')).not.toContain(NOTE);
 });
 
+test('the order says when its note is what has changed, and only then', async () => {
+  const top = async () => (await ownView(kitchen)).parts.slice(1, 3);
+  await sales.save(patch(event, { pax: 10 }));
+  expect(await top()).toMatchObject([{ text: 'Changed since this order: head count.' }, { boxTitle: 'Dietary note' }]);
+  await sales.save(patch(event, { dietaryNote: '3 nut allergies' }));
+  expect(await top()).toMatchObject([
+    { text: 'Changed since this order: head count, dietary note.' },
+    { boxTitle: 'Dietary note · Outdated', text: NOTE },
+  ]);
+});
+
 test('a change outdates the order, and comes first for the kitchen alone', async () => {
   await sales.save(patch(event, { dietaryNote: '3 nut allergies' }));
   expect((await ownView(kitchen)).caution).toMatch(/do not work/);

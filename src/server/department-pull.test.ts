@@ -53,10 +53,11 @@ test('the app gets the orders from three months ago onward, and other clients ge
   for (const { event } of [overnight, straddling, movedAway]) await expectWhole(phone, event);
 });
 
-test('a day before those says that it is not held, even if some of its orders are', async () => {
+test('the days before those say once that they are not held, even if some of their orders are', async () => {
   await ordered('2026-10-04 20:00-02:00');
-  const lines = daysIn(await (await downloaded()).records(), kitchen.user, ['2026-10-04', FROM], FROM);
-  expect(lines.slice(1, 4)).toEqual([
+  const lines = daysIn(await (await downloaded()).records(), kitchen.user, ['2026-10-03', '2026-10-04', FROM], FROM);
+  expect(lines.slice(0, 4)).toEqual([
+    expect.stringMatching(/^Saturday,? 3 October 2026 to Sunday,? 4 October 2026$/),
     expect.stringMatching(/^Orders from before Mon,? 5 Oct 2026 are not held on this device\./),
     expect.stringMatching(/^Monday,? 5 October/),
     expect.stringMatching(/^Since last night.* Spring gala/),

@@ -1,6 +1,6 @@
 // How a function reads on anyone's day sheet, and which day it is on.
-import type { Outline, Standing } from '../../rules/orders/standing';
-import { ascending, sameValue } from '../../rules/records/records';
+import type { Outline } from '../../rules/orders/standing';
+import { ascending } from '../../rules/records/records';
 import { addDays } from '../../rules/time/property-time';
 import type { Speaker } from '../../words/speaker';
 import { type CountReader, countsInWords } from '../ui/count-words';
@@ -9,13 +9,23 @@ import type { SheetFunction } from './sheet';
 export const whereAndHowMany = (block: Outline, { list }: Speaker, reader?: CountReader): string =>
   list([block.venueName, block.setupStyle, countsInWords(block, reader)], 'dots');
 
-/** Whether a reader would see the same twice, as AV does when only the set differs. */
-export const readsAsOrdered = (standing: Standing, speaker: Speaker, reader: CountReader): boolean => {
-  const [then, now] = [standing.ordered, standing.present].map(
-    (block) => block && [block.localStart, block.localEnd, block.name, whereAndHowMany(block, speaker, reader)],
-  );
-  return sameValue(then, now);
-};
+/**
+ * What the order says, only where the function now differs, so that nobody has to hunt for the change. Empty if this
+ * reader would see none, as AV does when only the set differs.
+ */
+export function orderedInstead(ordered: Outline, present: Outline, speaker: Speaker, reader: CountReader): string {
+  const { t, say, list, hours, span } = speaker;
+  const isSameDay = ordered.localStart.startsWith(present.localStart.slice(0, 10));
+  const isRenamed = ordered.name !== present.name;
+  const factsOf = (block: Outline) => [
+    isSameDay ? hours(block) : span(block),
+    list([isRenamed ? block.name : '', block.venueName, block.setupStyle], 'dots'),
+    say(countsInWords(block, reader)),
+  ];
+  const now = factsOf(present);
+  const facts = factsOf(ordered).filter((fact, index) => fact !== now[index]);
+  return facts.length > 0 ? t('orders.onOrder', { facts }) : '';
+}
 
 /** Under any date but its own, it is a function that began the night before. */
 export function functionOn(

@@ -103,6 +103,8 @@ export function daySheet(request: DaySheetRequest, speaker: Speaker): Sheet {
   const { dates, department, ordersFrom = '', hotelName, now } = request;
   const { t, date, list } = speaker;
   const partsOn = department ? departmentDays(department, request, speaker) : eventDays(request, speaker);
+  // The few orders that the device has of these days would pass for all.
+  const notHeld = dates.filter((day) => day < ordersFrom);
   const title = t('orders.daySheet.title');
   return {
     label: list([title, department ? departmentName(department) : ''], 'dots'),
@@ -111,12 +113,15 @@ export function daySheet(request: DaySheetRequest, speaker: Speaker): Sheet {
     caution: '',
     subject: list([hotelName, message('orders.daySheet.asOf', { now })], 'dots'),
     fileName: fileNameOf(title, dates),
-    parts: dates.flatMap((day) => {
-      // The few that it has would pass for the whole day's.
-      const parts =
-        day < ordersFrom ? textPart(t('orders.notHeldBefore', { date: ordersFrom }), 'caution') : partsOn(day);
-      const nothing = t(department ? 'orders.daySheet.noOrders' : 'orders.daySheet.noEvents');
-      return section(date(day, 'full'), parts.length > 0 ? parts : textPart(nothing));
-    }),
+    parts: [
+      ...(notHeld.length > 0
+        ? section(datesInWords(notHeld, speaker), textPart(t('orders.notHeldBefore', { date: ordersFrom }), 'caution'))
+        : []),
+      ...dates.slice(notHeld.length).flatMap((day) => {
+        const parts = partsOn(day);
+        const nothing = t(department ? 'orders.daySheet.noOrders' : 'orders.daySheet.noEvents');
+        return section(date(day, 'full'), parts.length > 0 ? parts : textPart(nothing));
+      }),
+    ],
   };
 }

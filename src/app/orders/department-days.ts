@@ -20,7 +20,7 @@ import type { Schedule } from '../../rules/records/schedule-fields';
 import type { Department, StoredStatus } from '../../rules/records/vocabulary';
 import { distinct, formatted, message } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
-import { functionOn, nightBefore, readsAsOrdered, runsInto, startingOn, whereAndHowMany } from './day-functions';
+import { functionOn, nightBefore, orderedInstead, runsInto, startingOn } from './day-functions';
 import { cautionFor, dutyOf, newDatesInWords, optionStamps } from './order-caution';
 import { linesOf, lineTitle, workColumns, workRow } from './schedule-parts';
 import {
@@ -99,10 +99,7 @@ function headOf(date: string, entry: Entry, speaker: Speaker, reader: Department
   const { ordered } = standing;
   const head = functionOn(date, event.order.snapshot.name, block, speaker, reader);
   if (ordered && step !== 'left') {
-    const when = formatted(step === 'stays' ? 'hours' : 'span', ordered);
-    const facts = [when, ordered.name === block.name ? '' : ordered.name, whereAndHowMany(ordered, speaker, reader)];
-    if (!readsAsOrdered(standing, speaker, reader)) head.details.push(speaker.t('orders.onOrder', { facts }));
-    if (ordered.frozen.note) head.details.push(ordered.frozen.note);
+    head.details.push(...[orderedInstead(ordered, block, speaker, reader), ordered.frozen.note].filter(Boolean));
   }
   // Until its schedule has arrived, as on a phone that was upgraded offline, only the order knows of a move.
   const { newDates, cancelled } = event.order;

@@ -11,7 +11,18 @@ import { message, type Words } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
 import { datesInWords, type Stamp, type Tone } from './sheet';
 
-const KINDS: ChangeKind[] = ['time', 'room', 'pax', 'counts', 'menu', 'requirements', 'status', 'notes', 'billing'];
+const KINDS: ChangeKind[] = [
+  'time',
+  'room',
+  'pax',
+  'counts',
+  'diet',
+  'menu',
+  'requirements',
+  'status',
+  'notes',
+  'billing',
+];
 const OTHER_CAUSES = ['reinstated', 'restore', 'revision', 'unknown'] as const satisfies OutdatingCause[];
 
 /** Undefined only for an order that is dispatched and current. `unsent` says that this device has a step of it to send. */

@@ -137,12 +137,11 @@ export class OrderRow {
   });
   /** What the order says of this function, where the event no longer agrees. */
   protected readonly onOrder = computed(() => {
-    const ordered = this.entry().block?.ordered;
-    if (!ordered) return ordered === null ? this.words.t('orders.daySheet.awaiting') : '';
-    const start = localTimeAt(ordered.start, this.hotel.zone());
-    const pax = this.countsOf(ordered);
-    const facts = [formatted('day', start), formatted('time', start), ordered.venueName, pax];
-    return this.words.t('orders.onOrder', { facts });
+    const { block } = this.entry();
+    if (!block?.ordered) return block?.ordered === null ? this.words.t('orders.daySheet.awaiting') : '';
+    const now = this.factsOf(block);
+    const facts = this.factsOf(block.ordered).filter((fact, index) => fact !== now[index]);
+    return facts.length > 0 ? this.words.t('orders.onOrder', { facts }) : '';
   });
   protected readonly option = computed(() => {
     const { option, state } = this.entry().order;
@@ -172,6 +171,12 @@ export class OrderRow {
     if (state === 'rejected') return list([comment ?? '']);
     return carryOn && awaited.length > 0 ? t('orders.waitingFor', { departments: departmentList(awaited) }) : '';
   });
+
+  private factsOf(block: BriefBlock): string[] {
+    const start = localTimeAt(block.start, this.hotel.zone());
+    const facts = [formatted('day', start), formatted('time', start), block.venueName, this.countsOf(block)];
+    return facts.map((fact) => this.words.say(fact));
+  }
 
   private countsOf(block: BriefBlock | undefined): Message {
     return block?.counts

@@ -187,6 +187,10 @@ export function orderSheet(order: Order, reader: Speaker, reading: Reading = {})
   const facts = eventFacts(order, recipients, speaker);
   const counts = newCounts(order, reading.schedule, speaker, only);
   const work = workParts(snapshot, { only, marks: marksOf(revisions, speaker), descriptions, counts }, speaker);
+  const dietTitle = speaker.list(
+    [t('terms.field.dietaryNote'), order.outdatedBy.includes('diet') ? t('terms.orderState.outdated') : ''],
+    'dots',
+  );
   return {
     label: only ? t('orders.labelFor', { department: departmentName(only) }) : t('terms.entity.EventOrder'),
     number,
@@ -202,7 +206,7 @@ export function orderSheet(order: Order, reader: Speaker, reading: Reading = {})
         dates: datesInWords(datesOf(snapshot.blocks), speaker),
       },
       ...textPart(whyOutdated(order, speaker), caution?.tone),
-      ...(!only || only === 'kitchen' ? boxPart(t('terms.field.dietaryNote'), snapshot.dietaryNote) : []),
+      ...(!only || only === 'kitchen' ? boxPart(dietTitle, snapshot.dietaryNote) : []),
       ...presentParts(order, reading.schedule, speaker, only),
       ...changes.first,
       ...(only

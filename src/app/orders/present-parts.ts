@@ -1,13 +1,13 @@
 // At the head of an order: the functions that are no longer as it has them.
 import { hasNewCount } from '../../rules/orders/orders';
-import { type Outline, standingOf } from '../../rules/orders/standing';
+import { type Outline, type Standing, standingOf } from '../../rules/orders/standing';
 import type { FrozenBlock } from '../../rules/records/order-fields';
 import type { Order } from '../../rules/records/records';
 import type { Schedule } from '../../rules/records/schedule-fields';
 import { message } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
 import { type CountReader, countsInWords } from '../ui/count-words';
-import { readsAsOrdered, whereAndHowMany } from './day-functions';
+import { orderedInstead, whereAndHowMany } from './day-functions';
 import { section, type SheetPart, textPart } from './sheet';
 
 export function presentParts(
@@ -19,12 +19,16 @@ export function presentParts(
   if (order.cancelled || order.outdatedBy.includes('revision')) return [];
   const { t, list, span } = speaker;
   const factsOf = (block: Outline) => [span(block), block.name, whereAndHowMany(block, speaker, reader)];
+  function onOrder({ ordered, present }: Standing): string {
+    if (!ordered) return t('orders.daySheet.awaiting');
+    return present
+      ? orderedInstead(ordered, present, speaker, reader)
+      : t('orders.onOrder', { facts: factsOf(ordered) });
+  }
   const parts = standingOf(order, schedule).flatMap((standing) => {
-    if (readsAsOrdered(standing, speaker, reader)) return [];
-    const { ordered, present } = standing;
-    const now = present ? list(factsOf(present), 'dots') : t('orders.daySheet.removed');
-    const then = ordered ? t('orders.onOrder', { facts: factsOf(ordered) }) : t('orders.daySheet.awaiting');
-    return textPart(`${now}\n${then}`, 'caution');
+    const now = standing.present ? list(factsOf(standing.present), 'dots') : t('orders.daySheet.removed');
+    const then = onOrder(standing);
+    return then ? textPart(`${now}\n${then}`, 'caution') : [];
   });
   return section(t('orders.standsNow'), parts);
 }
@@ -38,11 +42,10 @@ export function newCounts(
 ): Map<FrozenBlock | undefined, string> {
   if (!hasNewCount(order)) return new Map();
   return new Map(
-    standingOf(order, schedule).flatMap((standing) => {
-      const { ordered, present } = standing;
-      if (!present || readsAsOrdered(standing, speaker, reader)) return [];
+    standingOf(order, schedule).flatMap(({ ordered, present }) => {
+      if (!ordered || !present || !orderedInstead(ordered, present, speaker, reader)) return [];
       const labelled = { label: message('terms.orderState.newCount'), text: countsInWords(present, reader) };
-      return [[ordered?.frozen, speaker.t('rules.field.labelled', labelled)] as const];
+      return [[ordered.frozen, speaker.t('rules.field.labelled', labelled)] as const];
     }),
   );
 }

@@ -33,7 +33,7 @@ export const EVENT_FIELDS = {
   clientName: { ...text, ...printed('notes', 'office'), copied: true },
   clientNote: { ...note, ...printed('notes', 'all'), copied: true },
   billingNote: { ...note, ...printed('billing', 'billing'), copied: true },
-  dietaryNote: { ...note, ...printed('menu', ['kitchen']), copied: true },
+  dietaryNote: { ...note, ...printed('diet', ['kitchen']), copied: true },
   internalNote: { ...note, ...UNPRINTED, ...STILL_TAKEN, copied: true },
   reference: { ...text, ...UNPRINTED, copied: false },
   rates: { rule: z.optional(z.nullable(is.rates)), kind: 'rates', ...printed('billing', null), copied: true },

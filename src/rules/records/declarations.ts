@@ -22,7 +22,8 @@ interface OnceBilled {
 export type Field = ValueKind & OnceBilled & { rule: FieldRule };
 
 /** The kinds of change that outdate an event's orders. */
-export type ChangeKind = 'time' | 'room' | 'pax' | 'counts' | 'menu' | 'requirements' | 'status' | 'notes' | 'billing';
+export type ChangeKind =
+  'time' | 'room' | 'pax' | 'counts' | 'diet' | 'menu' | 'requirements' | 'status' | 'notes' | 'billing';
 
 /**
  * Whom a change concerns in a revision's list. `all` is every department, or for a line the one whose work it is.

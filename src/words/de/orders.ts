@@ -118,6 +118,7 @@ export const orders = translation('de', 'orders', {
       room: 'Raum oder Bestuhlung',
       pax: 'Personenzahl',
       counts: 'Garantiezahl oder Gedecke',
+      diet: 'Ernährungshinweis',
       menu: 'Menü',
       requirements: 'Leistungen',
       status: 'Status',

@@ -116,6 +116,7 @@ export const orders = {
       room: 'room or setup',
       pax: 'head count',
       counts: 'guarantee or set',
+      diet: 'dietary note',
       menu: 'menu',
       requirements: 'requirements',
       status: 'status',

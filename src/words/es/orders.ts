@@ -118,6 +118,7 @@ export const orders = translation('es', 'orders', {
       room: 'salón o montaje',
       pax: 'número de personas',
       counts: 'garantía o montaje',
+      diet: 'nota dietética',
       menu: 'menú',
       requirements: 'requerimientos',
       status: 'estado',
