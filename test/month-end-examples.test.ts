@@ -157,3 +157,23 @@ test('a whole uses its parts, a part does not use the whole, and a closed part c
     Talk: ['2026-06-02'],
   });
 });
+
+test.each([
+  [100, [{ pax: 120 }, { pax: 120, actual: 100 }, { pax: 120 }]],
+  [
+    110,
+    [
+      { pax: 120, actual: 100 },
+      { pax: 120, actual: 110 },
+    ],
+  ],
+  [120, [{ pax: 120 }, { pax: 80, actual: 130 }]],
+  [60, [{ pax: 120, actual: 60 }, { pax: 80 }]],
+  [100, [{ pax: 120, guaranteed: 90, actual: 95 }, { pax: 100 }]],
+  [0, [{ pax: 120, actual: 0 }, { pax: 120 }]],
+])('an event has %i guests with functions of %j', async (guests, counts) => {
+  const [event] = evening(1);
+  const functions = counts.map((each, day) => block(event, hotel.ballroom, `2026-06-0${day + 1} 09:00-17:00`, each));
+  await sales.save(event, ...functions);
+  expect(monthEnd(await books(), JUNE).revenue.definite.guests).toBe(guests);
+});

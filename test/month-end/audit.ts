@@ -31,6 +31,13 @@ function weighted(net, percent) {
   return byCategory((category) => shares[CATEGORIES.indexOf(category)]);
 }
 
+function guestsAt(event, functions) {
+  const [largest] = functions
+    .map(({ guaranteed, pax, actual }) => ({ heads: guaranteed ?? pax ?? event.pax, actual }))
+    .sort((a, b) => b.heads - a.heads || (b.actual ?? -1) - (a.actual ?? -1));
+  return largest.actual ?? largest.heads;
+}
+
 /** What an event adds to each figure, by category, or nothing if it is not in that figure. */
 const FIGURES = {
   billed: ({ status, bill }) => status === 'definite' && bill,
@@ -120,7 +127,7 @@ export class Audit {
           .map(({ date }) => date)
           .sort()[0]
           .slice(0, 7),
-        guests: Math.max(...functions.map((block) => block.actual ?? block.guaranteed ?? block.pax ?? event.pax)),
+        guests: guestsAt(event, functions),
         booked: this.asBooked(event, decimals === 0 ? 100n : 1n),
         bill:
           bill &&

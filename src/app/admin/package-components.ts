@@ -1,5 +1,5 @@
 import { computed, type Signal, signal, untracked } from '@angular/core';
-import { sharesOf } from '../../rules/money/shares';
+import { sharesOf, unitOf } from '../../rules/money/shares';
 import { type Component, COMPONENT_RULES, COMPONENTS } from '../../rules/records/components';
 import { against } from '../../rules/records/inputs';
 import { sameValue } from '../../rules/records/records';
@@ -60,7 +60,9 @@ export class PackageComponents implements AnyField {
   /** Empty until the price and every component are complete. */
   readonly shares = computed((): bigint[] => {
     const [price, components] = [this.price(), this.value()];
-    return price && components ? sharesOf(price, components, this.speaker.currency).map(([, share]) => share) : [];
+    return price && components
+      ? sharesOf(price, components, unitOf(this.speaker.currency)).map(([, share]) => share)
+      : [];
   });
 
   constructor(

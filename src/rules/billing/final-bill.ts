@@ -5,7 +5,7 @@ import { blockOf } from '../booking/functions';
 import { CATEGORIES, type Category, MENU_CATEGORIES } from '../money/categories';
 import { formatAmount, lineAmount, sum, toHundredths } from '../money/money';
 import { billOfNet } from '../money/rates';
-import { amountsByCategory, type CategorizedLine, netOf } from '../money/shares';
+import { amountsByCategory, type CategorizedLine, netOf, unitOf } from '../money/shares';
 import type { BilledLine, BillSnapshot } from '../records/bill-fields';
 import type { BookedFile } from '../records/event-file';
 import { lineName, nameOf, type RecordSource } from '../records/record-source';
@@ -49,7 +49,7 @@ function shortfallOf(minimumSpend: string | null, charges: readonly Charge[], cu
   if (minimumSpend === null) return 0n;
   const net = netOf(
     charges.filter((charge) => lineAmount(charge) > 0n),
-    currency,
+    unitOf(currency),
   );
   const shortfall = toHundredths(minimumSpend) - sum(MENU_CATEGORIES.map((category) => net[category]));
   return shortfall > 0n ? shortfall : 0n;
@@ -57,7 +57,7 @@ function shortfallOf(minimumSpend: string | null, charges: readonly Charge[], cu
 
 function billedLine(charge: Charge, currency: string): BilledLine {
   const { id, kind, blockId, name, ordered, onConsumption, quantity, unitPrice } = charge;
-  const shares = amountsByCategory(charge, currency).map(
+  const shares = amountsByCategory(charge, unitOf(currency)).map(
     ([category, amount]) => [category, formatAmount(amount)] as const,
   );
   const [amount, byCategory] = [formatAmount(lineAmount(charge)), Object.fromEntries(shares)];
@@ -100,7 +100,7 @@ export function finalBillOf(source: Names, property: Row<'Property'>, file: Bill
     lines: charges.map((charge) => billedLine(charge, property.currency)),
     minimumSpend,
     shortfall,
-    ...billOfNet(netOf(charges, property.currency), event.rates, property.currency),
+    ...billOfNet(netOf(charges, unitOf(property.currency)), event.rates, property.currency),
   };
 }
 

@@ -1,7 +1,7 @@
 // What an event's client has to pay in all.
 import { isClosed } from '../booking/event-status';
 import { type Bill, billOf, billOfNet } from '../money/rates';
-import { type CategorizedLine, netOf } from '../money/shares';
+import { type CategorizedLine, netOf, unitOf } from '../money/shares';
 import { type BookedFile, currentBill } from '../records/event-file';
 import type { Row } from '../records/records';
 
@@ -19,7 +19,7 @@ export function chargesOf(file: Owing, currency: string): Bill {
   return (
     currentBill(file)?.snapshot ??
     (isClosed(status)
-      ? billOfNet(netOf(file.adjustments.map(adjustmentAsLine), currency), rates, currency)
+      ? billOfNet(netOf(file.adjustments.map(adjustmentAsLine), unitOf(currency)), rates, currency)
       : billOf(file, rates, currency))
   );
 }

@@ -1,8 +1,7 @@
 // Service charge and tax, exact to the last unit.
-import { isWholeCurrency } from '../../words/amounts';
 import { type Category, CATEGORIES } from './categories';
 import { formatAmount, sum, toHundredths } from './money';
-import { bookedNet, type CategorizedParts } from './shares';
+import { bookedNet, type CategorizedParts, unitOf } from './shares';
 
 /** Percentages are text, such as "7.3". */
 export type Rates = Record<Category, { service: string; tax: string }> & {
@@ -37,7 +36,7 @@ const thousandths = (rate: string): bigint => BigInt(Math.round(Number(rate) * 1
 
 /** Halves round up, to the currency's smallest unit. */
 function share(base: bigint, part: bigint, whole: bigint, currency: string): bigint {
-  const unit = isWholeCurrency(currency) ? 100n : 1n;
+  const unit = unitOf(currency);
   return ((2n * base * part + whole * unit) / (2n * whole * unit)) * unit;
 }
 
@@ -58,7 +57,7 @@ export const servicesByCategory = ({ net }: Pick<Bill, 'net'>, rates: Rates, cur
   });
 
 export const billOf = (parts: CategorizedParts, rates: Rates | null, currency: string): Bill =>
-  billOfNet(bookedNet(parts, currency), rates, currency);
+  billOfNet(bookedNet(parts, unitOf(currency)), rates, currency);
 
 export function billOfNet(net: Record<Category, bigint>, rates: Rates | null, currency: string): Bill {
   const rateOf = (category: Category, levy: 'service' | 'tax') => thousandths(rates?.[category][levy] ?? '0');

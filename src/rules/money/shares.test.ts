@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatAmount, sum } from './money';
-import { sharesOf } from './shares';
+import { sharesOf, unitOf } from './shares';
 
 const shared = (price, values, currency) =>
   sharesOf(
     price,
     values.map((value) => ({ value })),
-    currency,
+    unitOf(currency),
   ).map(([, share]) => share);
 
 test.each([

@@ -10,51 +10,62 @@ interface Valued {
 
 export type CategorizedLine = PricedLine & { category: Category; components?: readonly Valued[] };
 
-/** In proportion to the values, in the currency's smallest unit. What is left over goes to the largest remainders. */
+/** A currency's smallest unit, in hundredths. */
+export const CENT = 1n;
+export const WHOLE_UNIT = 100n;
+export type Unit = typeof CENT | typeof WHOLE_UNIT;
+
+export const unitOf = (currency: string): Unit => (isWholeCurrency(currency) ? WHOLE_UNIT : CENT);
+
+/** Fractions as whole numbers that add up to `total`. Each is rounded down, and the largest remainders get the rest. */
+export function apportion(total: bigint, numerators: readonly bigint[], denominator: bigint): bigint[] {
+  const shares = numerators.map((each) => ({ share: each / denominator, remainder: each % denominator }));
+  const leftOver = Number(total - sum(shares.map(({ share }) => share)));
+  // The sort is stable, so the earlier wins a tie.
+  if (leftOver > 0)
+    for (const each of shares.toSorted((a, b) => Number(b.remainder - a.remainder)).slice(0, leftOver)) each.share++;
+  return shares.map(({ share }) => share);
+}
+
+/** In proportion to the values. */
 export function sharesOf<Part extends Pick<Valued, 'value'>>(
   price: string,
   parts: readonly Part[],
-  currency: string,
+  unit: Unit,
 ): [Part, bigint][] {
   const hundredths = toHundredths(price);
   // The API takes fractions of a yen too, and those must not be lost.
-  const unit = isWholeCurrency(currency) && hundredths % 100n === 0n ? 100n : 1n;
-  const units = hundredths / unit;
-  const whole = sum(parts.map(({ value }) => toHundredths(value)));
-  const shares = parts.map((part) => {
-    const scaled = units * toHundredths(part.value);
-    return { part, units: scaled / whole, remainder: scaled % whole };
-  });
-  const leftOver = Number(units - sum(shares.map((share) => share.units)));
-  // The sort is stable, so the earlier wins a tie.
-  for (const share of shares.toSorted((a, b) => Number(b.remainder - a.remainder)).slice(0, leftOver)) share.units++;
-  return shares.map((share) => [share.part, share.units * unit]);
+  const step = hundredths % unit === 0n ? unit : CENT;
+  const steps = hundredths / step;
+  const values = parts.map(({ value }) => toHundredths(value));
+  const scaled = values.map((value) => steps * value);
+  return apportion(steps, scaled, sum(values)).map((share, index) => [parts[index] as Part, share * step]);
 }
 
 /** Each category once. The amounts add up to the line's. */
-export function amountsByCategory(line: CategorizedLine, currency: string): [Category, bigint][] {
+export function amountsByCategory(line: CategorizedLine, unit: Unit): [Category, bigint][] {
   if (!line.components?.length) return [[line.category, lineAmount(line)]];
   const amounts = new Map<Category, bigint>();
-  for (const [{ category }, share] of sharesOf(line.unitPrice, line.components, currency))
+  for (const [{ category }, share] of sharesOf(line.unitPrice, line.components, unit))
     amounts.set(category, (amounts.get(category) ?? 0n) + share * BigInt(line.quantity));
   return [...amounts];
 }
 
-export function netOf(lines: readonly CategorizedLine[], currency: string): Record<Category, bigint> {
+export function netOf(lines: readonly CategorizedLine[], unit: Unit): Record<Category, bigint> {
   const net = { rental: 0n, food: 0n, beverage: 0n, other: 0n };
-  for (const line of lines) for (const [category, amount] of amountsByCategory(line, currency)) net[category] += amount;
+  for (const line of lines) for (const [category, amount] of amountsByCategory(line, unit)) net[category] += amount;
   return net;
 }
 
 export type CategorizedParts = Omit<PricedParts, 'menu'> & { menu: readonly CategorizedLine[] };
 
 /** An event's rentals and lines, as ordered. */
-export const bookedNet = ({ blocks, menu, requirements }: CategorizedParts, currency: string) =>
+export const bookedNet = ({ blocks, menu, requirements }: CategorizedParts, unit: Unit) =>
   netOf(
     [
       ...blocks.map(({ rentalPrice }) => ({ quantity: 1, unitPrice: rentalPrice, category: 'rental' as const })),
       ...menu,
       ...requirements.map(({ quantity, unitPrice }) => ({ quantity, unitPrice, category: 'other' as const })),
     ],
-    currency,
+    unit,
   );

@@ -3,6 +3,7 @@ import { isWholeCurrency } from '../../words/amounts';
 import { isClosed, isOption } from '../booking/event-status';
 import { CATEGORIES, type Category } from '../money/categories';
 import { sum } from '../money/money';
+import { apportion } from '../money/shares';
 import { keysOf } from '../records/vocabulary';
 import { WEIGHT_PERCENT, weightedAmount } from './forecast';
 import type { EventBrief, Split } from './summary';
@@ -10,18 +11,12 @@ import type { EventBrief, Split } from './summary';
 const bookedSplit = ({ split, wholeSplit }: EventBrief, currency: string): Split =>
   wholeSplit && isWholeCurrency(currency) ? wholeSplit : split;
 
-/** It adds up to the event's weighted amount: the cents left over go to the largest remainders, the earlier on a tie. */
+/** It adds up to the event's weighted amount. */
 function weightedSplit(event: EventBrief, currency: string): Split {
   const split = bookedSplit(event, currency);
   if (event.status === 'definite') return split;
-  const shares = split.map((amount) => {
-    const scaled = amount * WEIGHT_PERCENT[event.status];
-    return { cents: scaled / 100n, remainder: Number(scaled % 100n) };
-  });
-  const leftOver = Number(weightedAmount(event) - sum(shares.map(({ cents }) => cents)));
-  if (leftOver > 0)
-    for (const share of shares.toSorted((a, b) => b.remainder - a.remainder).slice(0, leftOver)) share.cents++;
-  return shares.map(({ cents }) => cents);
+  const scaled = split.map((amount) => amount * WEIGHT_PERCENT[event.status]);
+  return apportion(weightedAmount(event), scaled, 100n);
 }
 
 interface Measuring {

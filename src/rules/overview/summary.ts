@@ -5,7 +5,7 @@ import { headCount } from '../booking/functions';
 import { awaitingGuarantee } from '../booking/guarantees';
 import { CATEGORIES } from '../money/categories';
 import { sum, toHundredths, totalOf } from '../money/money';
-import { bookedNet } from '../money/shares';
+import { bookedNet, CENT, type Unit, WHOLE_UNIT } from '../money/shares';
 import { type DuePayment, duePayments } from '../booking/payments';
 import { type OrderBrief, orderBrief } from '../orders/order-brief';
 import { type BookedFile, currentBill, type EventFile, wholeSpan } from '../records/event-file';
@@ -31,7 +31,6 @@ export type EventBrief = Span &
     split: Split;
     /** A summary does not know the currency, so this is `split` in one without decimals, where that differs. */
     wholeSplit?: Split;
-    /** Of its largest function: the actual count, or else the head count. */
     guests: number;
     lostReason: Row<'Event'>['lostReason'];
     billed: boolean;
@@ -60,17 +59,24 @@ function searchTextOf({ name, clientName, clientNote, reference }: Row<'Event'>,
   return searchKey([name, clientName, reference, ...numbers, clientNote, ...dialled].join(' '));
 }
 
+/** The actual count of its largest function, or else that head count. Of equally large ones, the greatest actual counts. */
+function guestsOf({ event, blocks }: BookedFile): number {
+  const largest = Math.max(...blocks.map((block) => headCount(block, event)));
+  const actuals = blocks.flatMap((block) => (headCount(block, event) === largest ? (block.actual ?? []) : []));
+  return actuals.length > 0 ? Math.max(...actuals) : largest;
+}
+
 function revenueOf(file: BookedFile): Pick<EventBrief, 'total' | 'split' | 'wholeSplit'> {
   const net = currentBill(file)?.snapshot.net;
   const billed = net && CATEGORIES.map((category) => toHundredths(net[category]));
   if (isClosed(file.event.status)) return { total: totalOf(file), split: billed ?? [] };
   if (billed) return { total: sum(billed), split: billed };
-  const splitIn = (currency: string) => {
-    const booked = bookedNet(file, currency);
+  const splitIn = (unit: Unit) => {
+    const booked = bookedNet(file, unit);
     return CATEGORIES.map((category) => booked[category]);
   };
-  const split = splitIn('EUR');
-  const wholeSplit = file.menu.some(({ components }) => components?.length) ? splitIn('JPY') : split;
+  const split = splitIn(CENT);
+  const wholeSplit = file.menu.some(({ components }) => components?.length) ? splitIn(WHOLE_UNIT) : split;
   const differs = wholeSplit.some((amount, index) => amount !== split[index]);
   return differs ? { total: sum(split), split, wholeSplit } : { total: sum(split), split };
 }
@@ -108,7 +114,7 @@ export function summarize(id: string, file: EventFile): EventSummary {
     })),
     awaitsGuarantee: awaitingGuarantee(file).length > 0,
     replacedMoves: file.blocks.flatMap(({ replacedMove }) => replacedMove ?? []),
-    guests: Math.max(...file.blocks.map((block) => block.actual ?? headCount(block, { pax }))),
+    guests: guestsOf(file as BookedFile),
     lostReason,
     billed: !!currentBill(file),
     firstBilledAt: file.bills[0]?.createdAt ?? null,

@@ -6,7 +6,7 @@ import { firstDate } from '../../rules/booking/move';
 import { CATEGORIES, type Category } from '../../rules/money/categories';
 import { formatAmount, lineAmount } from '../../rules/money/money';
 import { billOf } from '../../rules/money/rates';
-import { sharesOf } from '../../rules/money/shares';
+import { sharesOf, unitOf } from '../../rules/money/shares';
 import { departmentsOf } from '../../rules/records/components';
 import { currentBill, type EventFile, wholeSpan } from '../../rules/records/event-file';
 import { findRow, lineName, nameOf } from '../../rules/records/record-source';
@@ -98,7 +98,7 @@ function orderedLines(line: Line, { source, currency }: Booked): Ordered['line']
   const name = lineName(source, line);
   if ('department' in line) return [{ ...line, name, category: 'other' }];
   if (line.components.length === 0) return [{ ...line, name, department: 'kitchen' }];
-  return sharesOf(line.unitPrice, line.components, currency).map(([component, share]) => ({
+  return sharesOf(line.unitPrice, line.components, unitOf(currency)).map(([component, share]) => ({
     ...line,
     name: `${name}: ${component.name}`,
     category: component.category,
