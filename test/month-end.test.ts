@@ -1,11 +1,16 @@
 // The month end that a device works out, against an audit of the API's records.
 import { beforeAll, describe, expect, test } from 'vitest';
+import { listBehind } from '../src/app/forecast/month-end/listing';
+import { Report } from '../src/app/forecast/month-end/report';
+import { sum } from '../src/rules/money/money';
 import { amountOf, eventsOf, netBy, tally } from '../src/rules/overview/figures';
-import { groupsOf, monthEnd } from '../src/rules/overview/month-end';
+import { GROUPINGS, groupsOf, monthEnd, REVENUES } from '../src/rules/overview/month-end';
+import { Months } from '../src/rules/overview/months';
 import { yearBefore } from '../src/rules/overview/period';
 import { eventsUsing } from '../src/rules/overview/room-use';
 import { liveRows } from '../src/rules/records/event-file';
 import { rowsOf } from '../src/rules/records/records';
+import { speakerFor } from '../src/words/speaker';
 import { Audit, FIGURE_NAMES, yearEarlier } from './month-end/audit';
 import { seedBooks } from './month-end/seeded-books';
 import { openTab, signInOf } from './support/device';
@@ -116,6 +121,7 @@ describe.each(HOTELS)('a hotel in $timezone that sells in $currency', (settings)
       venues: rowsOf(catalogue, 'Venue'),
       closures: liveRows(catalogue, 'VenueClosure'),
       currency: settings.currency,
+      nameOf: (id) => id,
     };
   }, 120_000);
 
@@ -164,6 +170,42 @@ describe.each(HOTELS)('a hotel in $timezone that sells in $currency', (settings)
       const name = `${period.first} to ${period.last}`;
       expect(reported(books, period), name).toEqual(audit.of(period));
       expect(reported(books, yearBefore(period)), `the year before ${name}`).toEqual(audit.of(yearEarlier(period)));
+    }
+  });
+
+  test.each([monthsOf2026('10', '10'), { first: '2026-11', last: '2027-02' }])(
+    'opens, for each figure from $first to $last, the events that add up to it',
+    (period) => {
+      const speaker = speakerFor('en', 'en-GB', settings.currency);
+      const report = new Report(books, new Months(books.events), period, speaker);
+      const figuresIn = (...lists) => lists.flatMap(({ lines }) => lines.flatMap(({ now, before }) => [now, before]));
+      const addedUp = (behind) => sum(listBehind(behind, books, speaker).rows.map(({ amount }) => amount));
+      const amounts = figuresIn(
+        report.revenueLines(),
+        report.groupLines('reason', 'lost'),
+        ...REVENUES.flatMap((measure) => [
+          report.categoryLines(measure),
+          ...GROUPINGS.map((by) => report.groupLines(by, measure)),
+        ]),
+      );
+      for (const { text, behind } of amounts)
+        expect(speaker.amount(addedUp(behind)), JSON.stringify(behind)).toBe(text);
+      for (const { text, note, behind } of figuresIn(report.roomLines()))
+        expect(listBehind(behind, books, speaker).totals).toMatchObject([{ text, note }]);
+      for (const { title, now, before } of report.chart().columns) {
+        expect(title.now).toContain(speaker.money(addedUp(now.behind)));
+        expect(title.before).toContain(speaker.money(addedUp(before.behind)));
+      }
+    },
+  );
+
+  test('has groups that add up to their total, when the smaller ones share a line', () => {
+    const report = new Report(books, new Months(books.events), monthsOf2026('01', '12'), speakerFor('en', 'en-GB'));
+    const { lines, rest } = report.groupLines('client', 'definite', 1);
+    expect([lines.length, rest > 1]).toEqual([3, true]);
+    for (const year of ['now', 'before']) {
+      const [largest, others, total] = lines.map((line) => BigInt(line[year].text.replace(/\D/g, '')));
+      expect(largest + others).toBe(total);
     }
   });
 });
