@@ -105,3 +105,15 @@ test('at a desk, the week’s rows fill the screen, and a crowded cell’s names
   const { y, height } = await sales.group('Suite 4').boundingBox();
   expect(y + height).toBeCloseTo(DESK.viewport.height, -1);
 });
+
+for (const width of [320, 390])
+  test(`the German header stays one row at ${width} px, offline too`, async ({ hotel, newPhone }) => {
+    const sales = await newPhone({ viewport: { width, height: 844 }, locale: 'de' });
+    const t = await sales.speak('de');
+    await sales.signIn(hotel.email('sales'));
+    await sales.goOffline();
+    const stamp = sales.link(t('shell.sync.offline'));
+    await expect(stamp).toBeVisible();
+    expect((await stamp.boundingBox()).height).toBeGreaterThanOrEqual(44);
+    expect((await sales.page.locator('ion-toolbar').first().boundingBox()).height).toBeLessThan(60);
+  });

@@ -15,6 +15,13 @@
   }
 }
 
+@media (max-width: 22rem) {
+  app-segments {
+    --segment-padding: 3px;
+    --segment-text: min(0.8125rem, 6vw);
+  }
+}
+
 .controls {
   display: flex;
   flex-wrap: wrap;
@@ -50,7 +57,7 @@ app-date-stepper {
   @container (max-width: 30rem) {
     span {
       width: min-content;
-      min-width: 3.125rem;
+      min-width: 3.3125rem;
     }
   }
 

@@ -185,12 +185,16 @@ path {
   button {
     font-size: 0.6875rem;
   }
+  /* A day is no wider with large text. */
+  .day {
+    font-size: min(1em, 14px);
+  }
   .day::after {
     content: attr(data-day);
     line-height: 1rem;
   }
   .day:not(.outside)::after {
-    font: 600 0.9375rem/1rem var(--serif);
+    font: 600 min(0.9375rem, 16px) / 1rem var(--serif);
   }
   .day:not(.outside, .today)::after {
     color: var(--ink);

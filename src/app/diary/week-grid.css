@@ -109,9 +109,9 @@
       display: inline;
     }
   }
-  /* Spare height goes first to the rows whose fullest cell has the most marks. */
+  /* Most of the spare height goes to the rows whose fullest cell has the most marks. */
   .line:not(.top) {
-    flex-grow: calc(15 * var(--depth) - 14);
+    flex-grow: calc(3 * var(--depth) - 2);
     max-height: calc(10rem + var(--depth) * 2rem);
   }
   /* Several marks share the cell's height. Each has a time and a name, and with a second line a head count. */
@@ -155,8 +155,13 @@
         white-space: normal;
       }
     }
+    > :first-child {
+      @container (height < 1.375rem) and (width < 5.5rem) {
+        display: none;
+      }
+    }
     > :last-child {
-      @container (height < 1.375rem) {
+      @container (height < 1.375rem) or (width < 5.5rem) {
         display: none;
       }
 

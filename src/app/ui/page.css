@@ -30,6 +30,16 @@ ion-header {
   }
 }
 
+/* Where both do not fit, the stamp goes under the heading, and the bar keeps its height. */
+.title {
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-items: center;
+  column-gap: 0.5rem;
+  max-width: 100%;
+}
+
 h1 {
   flex: 1;
   max-width: 100%;
@@ -46,14 +56,18 @@ h1 {
   text-decoration: none;
   display: flex;
   align-items: center;
-  min-height: var(--target);
+  /* A thumb's height, without taking the room. */
+  margin-block: -12px;
+  padding-block: 11px;
+
+  .stamp {
+    white-space: normal;
+  }
 }
 
-@media (max-width: 23rem) {
-  .sync .stamp {
-    width: min-content;
-    line-height: 1.25;
-    white-space: normal;
+@media (max-width: 22rem) {
+  .wide h1 {
+    font-size: min(1.0625rem, 7vw);
   }
 }
 

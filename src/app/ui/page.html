@@ -13,16 +13,18 @@
           <ion-icon slot="icon-only" aria-hidden="true" [sanitize]="false" [icon]="backIcon" />
         </ion-button>
       }
-      <h1 tabindex="-1">{{ words.say(heading()) }}</h1>
-      @if (view.outbox.length > 0 || connection.offline()) {
-        <a class="sync" routerLink="/unsent" [class.expected]="!connection.trouble()">
-          @if (view.outbox.length > 0) {
-            <span class="stamp caution">{{ words.t('shell.sync.pending', { saves: view.outbox.length }) }}</span>
-          } @else {
-            <span class="stamp">{{ words.t('shell.sync.offline') }}</span>
-          }
-        </a>
-      }
+      <div class="title">
+        <h1 tabindex="-1">{{ words.say(heading()) }}</h1>
+        @if (view.outbox.length > 0 || connection.offline()) {
+          <a class="sync" routerLink="/unsent" [class.expected]="!connection.trouble()">
+            @if (view.outbox.length > 0) {
+              <span class="stamp caution">{{ words.t('shell.sync.pending', { saves: view.outbox.length }) }}</span>
+            } @else {
+              <span class="stamp">{{ words.t('shell.sync.offline') }}</span>
+            }
+          </a>
+        }
+      </div>
       <ng-content select="[beside-heading]" />
     </div>
   </ion-toolbar>
