@@ -60,11 +60,12 @@ test('last month stands beside the year before, offline too, and each figure ope
   await opens(/^Salon B \d/, /1 of \d\d days/, [/Board dinner.*1 day/]);
   await sales.press(sales.segment('Client'));
   await opens(/^Müller AG, .*10,000.00/, /10,000.00/, [/Old gala/], YEAR_BEFORE);
-  await sales.fill({ Breakdown: 'Breakdown: Definite, not billed' });
+  await sales.fill({ Breakdown: 'Definite, not billed' });
   await opens(/^No client 1,000.00/, /Definite, not billed.*1,000.00/, [/Board dinner/]);
 
   const { name, pages } = await sales.sharePdf();
   expect(name).toBe(`Month-end-${nameOf(LAST_MONTH).replace(' ', '-')}.pdf`);
+  expect(pages.join()).toMatch(/\+34% \+100% [^]*: EUR\s10,000.00/);
   expect(pages.join()).toMatch(/Billed 1 200 2,100.00 10,000.00 0.00 300.00 12,400.00/);
   const { sheets } = await download(sales, 'Export workbook');
   expect(sheets['Revenue'][0].slice(1, 4)).toEqual(['Total', 'Total (year before)', 'Venue rental']);
@@ -95,8 +96,10 @@ test('any period can be picked, and none has a figure until the download is over
   await showsRevenue('13,400.00');
   await sales.tap('Earlier period');
   await showsRevenue(/EUR\s0.00/);
+  await sales.sees('No events in this period, or a year before');
   await sales.fill({ Period: nameOf(YEAR_BEFORE) });
   await showsRevenue('10,000.00');
+  await sales.doesNotSee('No events in this period');
   await sales.press(sales.segment('Quarter'));
   await expect(sales.field('Period').locator(':checked')).toHaveText(new RegExp(`Q\\d ${YEAR - 1}`));
   await sales.press(sales.segment('Year'));
@@ -110,6 +113,23 @@ test('any period can be picked, and none has a figure until the download is over
 
   await sales.page.goto('/month-end/events?first=2026-13&last=x&measure=definite');
   await sales.sees('No events count here');
+});
+
+test('a narrow screen keeps both years side by side, and at 200% text the earlier one is named', async ({
+  hotel,
+  phoneOf,
+}) => {
+  await aMonth(hotel);
+  const sales = await phoneOf('sales', { viewport: { width: 320, height: 640 } });
+  await openMonthEnd(sales);
+  const [now, before] = [sales.button(/^Billed 12,400.00/), sales.button(/^Billed, /)];
+  await now.scrollIntoViewIfNeeded();
+  expect((await before.boundingBox()).y).toBe((await now.boundingBox()).y);
+  await sales.page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await before.scrollIntoViewIfNeeded();
+  await expect
+    .poll(() => before.evaluate((button) => getComputedStyle(button, '::before').content))
+    .toContain(YEAR_BEFORE.slice(0, 4));
 });
 
 test('a large hotel’s year fits two pages of Letter, and says what it leaves out', async ({ hotel, phoneOf }) => {

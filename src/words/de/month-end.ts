@@ -3,7 +3,7 @@ import { translation } from '../catalogue';
 export const monthEnd = translation('de', 'monthEnd', {
   title: 'Monatsbericht',
   basis:
-    'In {{currency}}, ohne Servicezuschlag und Steuer. Eine Veranstaltung zählt im Monat ihres ersten Programmpunkts.',
+    'In {{currency}}, vor Servicezuschlag und hinzukommender Steuer. Eine Veranstaltung zählt im Monat ihres ersten Programmpunkts.',
   period: {
     label: 'Zeitraum',
     length: 'Länge des Zeitraums',
@@ -85,6 +85,8 @@ export const monthEnd = translation('de', 'monthEnd', {
       'Ausgelassene Räume zwischen den meist- und den am wenigsten genutzten: {{rest}}. Die Arbeitsmappe enthält alle.',
   },
   inPercent: '{{figure}} (%)',
+  empty:
+    'Keine Veranstaltungen in diesem Zeitraum oder im Vorjahr. Wählen Sie einen anderen. Frühere Buchungen kann ein Admin unter „Mehr“ importieren.',
   none: 'Hier zählt keine Veranstaltung.',
   workbook: 'Arbeitsmappe',
 });

@@ -1,6 +1,6 @@
 export const monthEnd = {
   title: 'Month end',
-  basis: 'In {{currency}}, before service charge and tax. An event counts in the month of its first function.',
+  basis: 'In {{currency}}, before service charge and added tax. An event counts in the month of its first function.',
   period: {
     label: 'Period',
     length: 'Length of the period',
@@ -81,6 +81,7 @@ export const monthEnd = {
     leftOut: 'Venues left out between the most and the least used: {{rest}}. The workbook has them all.',
   },
   inPercent: '{{figure}} (%)',
+  empty: 'No events in this period, or a year before. Pick another. An admin can import earlier bookings in More.',
   none: 'No events count here.',
   workbook: 'Export workbook',
 } as const;

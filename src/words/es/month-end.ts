@@ -2,7 +2,8 @@ import { translation } from '../catalogue';
 
 export const monthEnd = translation('es', 'monthEnd', {
   title: 'Cierre de mes',
-  basis: 'En {{currency}}, sin cargo por servicio ni impuestos. Cada evento cuenta en el mes de su primera función.',
+  basis:
+    'En {{currency}}, sin cargo por servicio ni impuestos añadidos. Cada evento cuenta en el mes de su primera función.',
   period: {
     label: 'Periodo',
     length: 'Duración del periodo',
@@ -83,6 +84,8 @@ export const monthEnd = translation('es', 'monthEnd', {
     leftOut: 'Salones omitidos entre los más y los menos usados: {{rest}}. El libro de cálculo los incluye todos.',
   },
   inPercent: '{{figure}} (%)',
+  empty:
+    'No hay eventos en este periodo ni un año antes. Elija otro. Un administrador puede importar reservas anteriores en Más.',
   none: 'Aquí no cuenta ningún evento.',
   workbook: 'Exportar libro',
 });

@@ -2,7 +2,7 @@ import { translation } from '../catalogue';
 
 export const monthEnd = translation('zh', 'monthEnd', {
   title: '月结报表',
-  basis: '单位为{{currency}}，不含服务费和税。活动计入其第一个场次所在的月份。',
+  basis: '单位为{{currency}}，不含服务费和另加税费。活动计入其第一个场次所在的月份。',
   period: {
     label: '期间',
     length: '期间长度',
@@ -80,6 +80,7 @@ export const monthEnd = translation('zh', 'monthEnd', {
     leftOut: '使用率居中的{{rest}}个场地未列出，完整列表见工作簿。',
   },
   inPercent: '{{figure}}（%）',
+  empty: '此期间和上年同期都没有活动，请选择其他期间。管理员可在“更多”中导入以往的预订。',
   none: '没有计入此项的活动。',
   workbook: '导出工作簿',
 });

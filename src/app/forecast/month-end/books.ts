@@ -1,12 +1,10 @@
 import { computed, inject, type Signal } from '@angular/core';
 import type { Books } from '../../../rules/overview/month-end';
-
 import type { Row } from '../../../rules/records/records';
 import { Hotel } from '../../data/hotel';
 
 export interface NamedBooks extends Books {
   venues: readonly Row<'Venue'>[];
-
   nameOf: (id: string) => string;
 }
 
@@ -18,7 +16,6 @@ export function hotelBooks(): Signal<NamedBooks | undefined> {
     return (
       events && {
         events,
-
         venues: hotel.venues(),
         closures: hotel.closures(),
         currency: hotel.currency(),

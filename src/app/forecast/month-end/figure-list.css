@@ -139,15 +139,33 @@ i {
   }
 }
 
-/* With large text, the figures go under their label. */
+/* On a narrow screen, the figures go under their label. */
 @container (max-width: 19rem) {
-  .line {
-    flex-wrap: wrap;
-    justify-content: end;
+  h2,
+  .name {
+    flex-basis: 100%;
   }
 
-  h2,
-  .name,
+  h2 {
+    margin-top: 0.5rem;
+  }
+
+  button.now {
+    align-content: end;
+  }
+
+  button.before {
+    display: grid;
+    align-content: end;
+  }
+}
+
+/* With large text they no longer fit side by side, so the earlier one names its period. */
+@container (max-width: 15rem) {
+  .line {
+    flex-wrap: wrap;
+  }
+
   button.now {
     flex-basis: 100%;
   }
@@ -160,5 +178,17 @@ i {
 
   button.before {
     flex: 1;
+    grid-template-columns: 1fr auto;
+    align-items: baseline;
+    padding-left: 0;
+
+    &::before {
+      content: attr(data-period);
+      grid-row: span 2;
+      font-size: 0.75rem;
+      font-weight: 400;
+      text-align: start;
+      white-space: normal;
+    }
   }
 }

@@ -42,6 +42,7 @@ import type { Figure, Lines } from './report';
           [attr.aria-label]="
             line.label + ', ' + names().before + ': ' + line.before.text + ' ' + (line.before.note ?? '')
           "
+          [attr.data-period]="names().before"
           (click)="open(line.before)"
         >
           {{ line.before.text }}

@@ -60,7 +60,7 @@ button {
 }
 
 b {
-  font: 600 1.375rem var(--serif);
+  font: 600 min(1.375rem, 8vw) var(--serif);
 }
 
 .change {

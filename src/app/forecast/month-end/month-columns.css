@@ -62,7 +62,7 @@
   }
 
   &.outside i {
-    opacity: 0.35;
+    opacity: 0.5;
   }
 }
 

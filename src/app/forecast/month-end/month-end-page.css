@@ -13,9 +13,22 @@ section {
   margin-top: 0.75rem;
 }
 
-section > select {
-  display: block;
-  height: calc(max(var(--target), 2.75rem) + 2px);
+.breakdown {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.25rem 0.75rem;
+
+  label {
+    font-weight: 600;
+  }
+
+  select {
+    flex: 1 1 12rem;
+    width: 0;
+    height: calc(max(var(--target), 2.75rem) + 2px);
+    text-overflow: ellipsis;
+  }
 }
 
 section > app-figure-list {

@@ -9,6 +9,9 @@
   @if (shown) {
     <div class="column report">
       <app-period-picker class="across" [offered]="offered()" [(period)]="period" />
+      @if (shown.isEmpty) {
+        <p class="message across">{{ words.t('monthEnd.empty') }}</p>
+      }
       <app-headlines
         class="across"
         [headlines]="shown.headlines"
@@ -24,23 +27,16 @@
       />
 
       <section>
-        <select
-          #list
-          class="input"
-          [attr.aria-label]="words.t('monthEnd.breakdown')"
-          (change)="chooseMeasure(list.value)"
-        >
-          @for (revenue of shown.revenues; track revenue) {
-            <option [value]="revenue" [selected]="revenue === measure()">
-              {{
-                words.t('monthEnd.was', {
-                  period: words.t('monthEnd.breakdown'),
-                  figure: words.t(`monthEnd.measure.${revenue}`),
-                })
-              }}
-            </option>
-          }
-        </select>
+        <div class="breakdown">
+          <label for="month-end-measure">{{ words.t('monthEnd.breakdown') }}</label>
+          <select #list id="month-end-measure" class="input" (change)="chosenMeasure.set(list.value)">
+            @for (revenue of shown.revenues; track revenue) {
+              <option [value]="revenue" [selected]="revenue === measure()">
+                {{ words.t(`monthEnd.measure.${revenue}`) }}
+              </option>
+            }
+          </select>
+        </div>
         <app-figure-list
           [heading]="words.t('monthEnd.by.category')"
           [lines]="categories()!"

@@ -55,7 +55,7 @@ export class MonthEndPage {
   protected readonly groupings = GROUPINGS.map((value) => ({ value, label: message(`monthEnd.group.${value}`) }));
   protected readonly period = signal(periodAround(monthAfter(this.thisMonth, -1), 1), { equal: sameValue });
   protected readonly grouping = signal<Grouping>('owner');
-  private readonly chosenMeasure = signal('');
+  protected readonly chosenMeasure = signal('');
   protected readonly mostGroups = linkedSignal({ source: this.grouping, computation: () => FIRST_GROUPS });
   protected readonly mostRooms = signal(FIRST_ROOMS);
 
@@ -77,6 +77,7 @@ export class MonthEndPage {
     return (
       report && {
         names: report.names,
+        isEmpty: report.now.events.length + report.before.events.length === 0,
         headlines: report.headlines(),
         chart: report.chart(),
         revenues: report.revenues(),
@@ -107,10 +108,6 @@ export class MonthEndPage {
     const report = this.wholeReport();
     return (await import('./month-end-sheets')).monthEndSheets(report);
   };
-
-  protected chooseMeasure(measure: string): void {
-    this.chosenMeasure.set(measure);
-  }
 
   protected showMore(most: WritableSignal<number>): void {
     most.update((lines) => lines + FURTHER_LINES);

@@ -47,15 +47,19 @@ function head(set: Typesetter, { now, speaker }: Report, { hotel, today }: Paper
   ];
 }
 
+/** One list in two columns. */
+const inHalves = (list: List): List[] =>
+  halved(list).map((half, side) => ({ ...half, heading: side ? '' : list.heading }));
+
 /** With too many rooms, it keeps the most and the least used. */
 function roomStrips(set: Typesetter, strips: ReportStrips, report: Report, most: number): Drawn[] {
   const { t } = report.speaker;
   const all = report.roomLines();
   const rest = Math.max(0, all.lines.length - most);
-  const halves = halved({ ...all, lines: all.lines.toSpliced(most / 2, rest) });
+  const halves = inHalves({ ...all, heading: t('monthEnd.rooms.heading'), lines: all.lines.toSpliced(most / 2, rest) });
   if (halves.length === 0) return [];
   return [
-    ...strips.lists(...halves.map((half, side) => ({ ...half, heading: side ? '' : t('monthEnd.rooms.heading') }))),
+    ...strips.lists(...halves),
     ...(rest > 0 ? spaced(3, set.row({ text: t('monthEnd.rooms.leftOut', { rest }), style: FOOT })) : []),
   ];
 }
@@ -83,13 +87,15 @@ export async function monthEndPdf(report: Report, measure: Revenue, paper: Paper
   const isOneMonth = report.now.period.first === report.now.period.last;
 
   function pagesWith({ groups, months, rooms }: (typeof LENGTHS)[number]) {
-    const by = (grouping: Grouping, most = groups): List => ({
+    const by = (grouping: Grouping, most: number = groups): List => ({
       heading: t(`monthEnd.by.${grouping}`),
       ...report.groupLines(grouping, measure, most),
     });
     const lists = [
       ...spaced(2, strips.lists(by('owner'), by('type'))),
-      ...(isOneMonth ? strips.lists(by('client')) : strips.lists(by('client', months), by('month', months))),
+      ...strips.lists(
+        ...(isOneMonth ? inHalves(by('client', 2 * groups)) : [by('client', months), by('month', months)]),
+      ),
     ];
     return inPages([...opening, ...caption, ...lists, ...roomStrips(set, strips, report, rooms)], column);
   }

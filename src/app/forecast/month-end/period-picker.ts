@@ -77,6 +77,9 @@ type Unit = keyof typeof MONTHS;
     }
     .which ion-button + select {
       flex-basis: 0;
+      /* Any larger, and the year would be cut off. */
+      font-size: max(16px, min(1.125rem, 5.5vw));
+      padding-inline: 0;
     }
   `,
 })

@@ -43,13 +43,12 @@ export class ReportStrips {
       set.row(
         ...headlines.map((headline) => ({ text: textOf(headline), style, from: headline.from, to: headline.to })),
       );
-    const { t, list } = report.speaker;
+    const { t } = report.speaker;
     return [
       ...across({ ...QUIET, bold: true }, ({ label }) => label),
       ...across({ ...TYPE.total, size: 17 }, ({ now }) => now.text),
-      ...across(QUIET, ({ before, change }) =>
-        list([t('monthEnd.was', { period: report.names.before, figure: before.text }), change], 'dots'),
-      ),
+      ...across({ ...SMALL, bold: true }, ({ change }) => change),
+      ...across(QUIET, ({ before }) => t('monthEnd.was', { period: report.names.before, figure: before.text })),
     ];
   }
 
