@@ -177,3 +177,11 @@ test.each([
   await sales.save(event, ...functions);
   expect(monthEnd(await books(), JUNE).revenue.definite.guests).toBe(guests);
 });
+
+test('a sold day that a change of parts brings under a closure counts neither as used nor as open', async () => {
+  await sales.save(...evening(5));
+  await sales.save(...evening(6));
+  const closures = [{ venueId: hotel.ballroom.id, from: '2026-06-06', until: '2026-06-30' }];
+  const { rooms } = monthEnd({ ...(await books()), closures }, JUNE);
+  expect(rooms.get(hotel.ballroom.id)).toEqual({ usedDays: 1, openDays: 5, share: 0.2 });
+});
