@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { copyWarnings } from '../src/rules/booking/copy';
-import { optionsJumped } from '../src/rules/booking/jumping';
+import { jumpedInWords, optionsJumped } from '../src/rules/booking/jumping';
 import { dateWarnings, shiftedTo } from '../src/rules/booking/move';
 import { eventFile } from '../src/rules/records/event-file';
 import { Refusal } from '../src/rules/records/refusal';
@@ -48,11 +48,13 @@ test('the one whose save made them overlap is behind, however old, and the first
 test('the first names who waits, and any other names those ahead, in their order', async () => {
   const [a, b, c] = [await hold('A', EVENING), await hold('B', EVENING), await hold('C', EVENING)];
   expect(await hotel.warningsOf(a)).toEqual([
-    `First option: “B” (Hold) waits behind this event for ${WHERE} and “C” (Hold) waits behind this event for ${WHERE}.`,
+    `First option: “B” (Hold) and “C” (Hold) wait behind this event for ${WHERE}.`,
   ]);
   expect(await hotel.warningsOf(b)).toEqual([`Second option: “A” (Hold) is ahead for ${WHERE}.`]);
-  expect(await hotel.warningsOf(c)).toEqual([
-    `Third option: “A” (Hold) is ahead for ${WHERE} and “B” (Hold) is ahead for ${WHERE}.`,
+  expect(await hotel.warningsOf(c)).toEqual([`Third option: “A” (Hold) and “B” (Hold) are ahead for ${WHERE}.`]);
+  await b.moveTo('19:00-22:00');
+  expect(await hotel.warningsOf(c), 'other hours are named apart').toEqual([
+    `Third option: “A” (Hold) is ahead for ${WHERE} and “B” (Hold) is ahead for ${WHERE.replace(/\d\d:.*/, '19:00–22:00')}.`,
   ]);
 });
 
@@ -218,13 +220,15 @@ test('making an event definite asks about the options ahead of it, and only thos
   async function jumped({ event }, id = event.id) {
     const { records } = await hotel.viewOf('sales', event.id);
     const { blocks } = eventFile(records.ofEvent(event.id));
-    return optionsJumped(records, { id, status: 'definite', blocks }, ZONE).map(ENGLISH.say);
+    return jumpedInWords(records, optionsJumped(records, { id, status: 'definite', blocks }), ZONE).map(ENGLISH.say);
   }
-  const aheadOfB = `“A” (Cleo Coordinator, option date Mon 1 Feb 2027) has ${WHERE}`;
+  const [ofA, ofB] = ['“A” (Cleo Coordinator, option date Mon 1 Feb 2027)', '“B” (Sam Sales, no option date)'];
   expect(await jumped(a)).toEqual([]);
-  expect(await jumped(b)).toEqual([aheadOfB]);
-  expect(await jumped(c)).toEqual([aheadOfB, `“B” (Sam Sales, no option date) has ${WHERE}`]);
-  expect(await jumped(a, 'a new booking')).toHaveLength(3);
+  expect(await jumped(b)).toEqual([`${ofA} has ${WHERE}`]);
+  expect(await jumped(c)).toEqual([`${ofA} and ${ofB} have ${WHERE}`]);
+  expect(await jumped(a, 'a new booking')).toEqual([
+    `${ofA}, ${ofB} and “C” (Sam Sales, no option date) have ${WHERE}`,
+  ]);
 
   await c.become('definite');
   expect(await ranks(), 'nothing is refused or released').toEqual({ A: '2', B: '3', C: '0' });

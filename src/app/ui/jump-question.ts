@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { Proposal } from '../../rules/booking/conflicts';
-import { optionsJumped } from '../../rules/booking/jumping';
+import { jumpedInWords, optionsJumped } from '../../rules/booking/jumping';
 import { message } from '../../words/message';
 import { Connection } from '../data/connection';
 import { Hotel } from '../data/hotel';
@@ -18,11 +18,12 @@ export class JumpQuestion {
     if (proposal.status !== 'definite') return true;
     // Just after launch, only this week's events are in memory. If they cannot be read, the save fails and says so.
     await this.connection.store.loadAll().catch(() => undefined);
-    const options = optionsJumped(this.hotel.view().records, proposal, this.hotel.zone());
-    if (options.length === 0) return true;
+    const { records } = this.hotel.view();
+    const jumped = optionsJumped(records, proposal);
+    if (jumped.length === 0) return true;
     return this.dialogs.confirm({
-      header: message('ranks.jump.header', { count: options.length }),
-      message: message('ranks.jump.message', { options }),
+      header: message('ranks.jump.header', { count: jumped.length }),
+      message: message('ranks.jump.message', { options: jumpedInWords(records, jumped, this.hotel.zone()) }),
       confirm: message('ranks.jump.confirm'),
       decline: message('ranks.jump.decline'),
     });

@@ -8,7 +8,7 @@ import { aboutLock, type Placed, type Proposal, rivalLocks } from './conflicts';
 import { isClosed, isOption } from './event-status';
 import { type Counts, headCount } from './functions';
 import { type Outlook, outlooksOf } from './precedence';
-import { placeInWords } from './rank-words';
+import { byRoomAndTime, placeInWords } from './rank-words';
 import { setupCapacity, setupFit, setupsOf } from './rooms';
 
 interface Booking extends Proposal {
@@ -33,14 +33,12 @@ export function bookingWarnings(source: RecordSource, booking: Booking, zone: st
 /** The first names who waits, and any other names who is ahead. */
 function aboutRivals(source: RecordSource, { lock, place, ahead, behind }: Outlook, zone: string): Message[] {
   const named = (side: 'ahead' | 'behind', locks: readonly Lock[]) =>
-    distinct(
-      locks.flatMap((rival) => {
-        const status = message(`terms.status.${rival.status}`);
-        return rival.holder.entity === 'Event'
-          ? message(`ranks.${side}`, { ...aboutLock(source, rival, zone), status })
-          : [];
-      }),
-    );
+    byRoomAndTime(
+      source,
+      locks.filter(({ holder }) => holder.entity === 'Event'),
+      zone,
+      ({ holder, status }) => message('ranks.rival', { event: holder.name, status: message(`terms.status.${status}`) }),
+    ).map((about) => message(`ranks.${side}`, about));
   if (!isOption(lock.status))
     return behind.length > 0 ? [message('ranks.waiting', { rivals: named('behind', behind) })] : [];
   const rivals = ahead.length > 0 ? named('ahead', ahead) : named('behind', behind);

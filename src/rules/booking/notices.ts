@@ -14,7 +14,7 @@ export function reversionText(
   const clashes = clashesOf(source, asDefinite);
   const { name } = event;
   if (clashes.length === 0) {
-    const outlook = optionsJumped(source, asDefinite, zone).length > 0 ? 'behind' : 'free';
+    const outlook = optionsJumped(source, asDefinite).length > 0 ? 'behind' : 'free';
     return { text: message(`rules.reverted.${outlook}`, { name }), clashGone: true };
   }
   return {
