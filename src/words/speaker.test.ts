@@ -22,6 +22,11 @@ test.each([
   expect([speaker.amount(1230000n), speaker.span(night), speaker.paper]).toEqual([amount, span, paper]);
 });
 
+test('a sentence that ends in an abbreviation has one full stop', () => {
+  const ending = (date) => on('de-DE').t('ranks.waiting', { rivals: [formatted('day', date)] });
+  expect([ending('2027-01-05'), ending('2027-03-05')]).toEqual(['Di., 5. Jan.', 'Fr., 5. März.']);
+});
+
 test('the region stays the device’s when the language is another', () => {
   expect(preferredLanguage(['fr-CA', 'es-MX', 'en'])).toBe('es');
   expect(preferredLanguage(['fr-CA'])).toBe('en');

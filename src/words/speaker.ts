@@ -57,7 +57,11 @@ function speakerOf(language: LanguageCode, locale: string, currency: string, not
     if (sentence === undefined) return list([key, ...Object.values(params).map((value) => fill(value))], 'dots');
     const parts = partsOf(sentence);
     let text = parts[0] ?? '';
-    for (let at = 1; at < parts.length; at += 3) text += fill(params[parts[at] ?? ''], parts[at + 1]) + parts[at + 2];
+    for (let at = 1; at < parts.length; at += 3) {
+      const [value, rest = ''] = [fill(params[parts[at] ?? ''], parts[at + 1]), parts[at + 2]];
+      // An abbreviation's full stop, as in "5. Jan.", also ends its sentence.
+      text += value + (value.endsWith('.') && rest.startsWith('.') ? rest.slice(1) : rest);
+    }
     return text;
   }
 
