@@ -1,8 +1,10 @@
 // Text that must read rightly: in mixed directions, in narrow columns and at a large size.
 import { writeFileSync } from 'node:fs';
-import { booking, create, menuLine, requirement } from '../test/support/changes';
+import { addDays } from '../src/rules/time/property-time';
+import { booking, create, gala, menuLine, requirement } from '../test/support/changes';
 import { bookCongress } from '../test/support/congress';
-import { DAY, EVENING, expect, test } from './support/fixtures';
+import { bookGala } from './support/events';
+import { DAY, EVENING, expect, test, TODAY } from './support/fixtures';
 
 /** The boxes in which a browser has drawn some words of an element, one for each line that they reach. */
 const boxesOf = (element, words) =>
@@ -86,4 +88,70 @@ test('at 200% text an order shows each amount whole, and Reject leads to the com
   await sheet.getByRole('table', { name: 'Prices' }).scrollIntoViewIfNeeded();
   await expect(sheet.getByRole('table', { name: 'Prices' })).toBeInViewport();
   expect(await sheet.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
+});
+
+test('at 200% text, German words stay whole in rows and on the bill, and a long question can be read', async ({
+  hotel,
+  newPhone,
+}) => {
+  const api = await hotel.as('sales');
+  const [past, ...parts] = gala(hotel, `${addDays(TODAY, -3)} 18:00-22:00`);
+  const bill = create('FinalBill', { eventId: past.id });
+  const payment = create('Payment', { eventId: past.id, amount: '13000.00', receivedDate: TODAY });
+  await api.save(past, ...parts, payment, bill);
+  const holds = ['Adler', 'Berg', 'Celan'].map((name) =>
+    booking(hotel.ballroom, EVENING, { name, status: 'hold', followUpDate: TODAY }),
+  );
+  for (const hold of holds) await api.save(...hold);
+  const sales = await newPhone({ locale: 'de-DE' });
+  const t = await sales.speak('de');
+  await sales.signIn(hotel.email('sales'));
+  async function visit(path) {
+    await sales.page.goto(path);
+    await sales.page.addStyleTag({ content: 'html { font-size: 200% }' });
+  }
+
+  for (const [path, part, word] of [
+    ['/to-do', 'app-to-do-row', 'Nachfassen'],
+    [`/event/${past.id}/payments`, 'li', 'Eingegangen'],
+    [`/event/${past.id}/bill/${bill.id}`, 'article', 'Endabrechnung'],
+  ]) {
+    await visit(path);
+    expect(await boxesOf(sales.page.locator(part, { hasText: word }).first(), word), word).toHaveLength(1);
+  }
+
+  await visit(`/event/${holds[2][0].id}`);
+  await sales.tap(t('events.status.change'));
+  await sales.press(sales.button(t('events.status.make.definite')));
+  await expect(sales.page.getByRole('alertdialog').getByText('„Adler“')).toHaveAttribute('tabindex', '0');
+});
+
+test('a lost event says so beside its follow-up, and does not pass its price off as payable', async ({
+  hotel,
+  phoneOf,
+}) => {
+  await bookGala(hotel, { status: 'hold', followUpDate: TODAY });
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.doesNotSee('had it taken place');
+  await sales.changeStatus('Mark lost');
+  await sales.answer('Mark lost');
+  await expect(sales.page.locator('app-event-revenue app-total')).toContainText('had it taken place');
+  await sales.back('Events');
+  await sales.follow(/To do/);
+  await expect(sales.link(/Follow up\s*Spring gala/)).toContainText('Lost · ');
+});
+
+test('a custom item’s missing name is pointed out under the name', async ({ hotel, phoneOf }) => {
+  await bookGala(hotel);
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.follow('Edit menu');
+  await sales.tap('Add a custom item');
+  await sales.tap('Save');
+  const item = sales.group('Custom item');
+  const parts = [sales.field('Item name', item), item.getByText('This is required'), sales.field('Unit price', item)];
+  await expect(parts[1]).toBeVisible();
+  const tops = await Promise.all(parts.map(async (part) => (await part.boundingBox()).y));
+  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
 });

@@ -21,6 +21,10 @@
     flex-basis: 100%;
   }
 
+  > .whole:first-child {
+    --line: -2;
+  }
+
   > .whole:not(:first-child) {
     --line: 2;
   }

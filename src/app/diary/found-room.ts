@@ -22,7 +22,7 @@ const STAMPS = {
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let found = availability();
-    <a class="row" routerLink="/book" [queryParams]="booking()">
+    <a class="row wraps" routerLink="/book" [queryParams]="booking()">
       <span class="grow">
         <span>
           <strong>{{ candidate().venue.name }}</strong>

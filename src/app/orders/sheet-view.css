@@ -29,8 +29,9 @@ article {
   padding-bottom: 0.25rem;
   border-bottom: var(--double-rule);
 
+  /* At a large text size, a long German word must still fit its line. */
   h2 {
-    font-size: 1.375rem;
+    font-size: min(1.375rem, 11cqi);
   }
 }
 
@@ -71,7 +72,7 @@ article {
 }
 
 .box-title {
-  font: 600 1rem var(--serif);
+  font: 600 min(1rem, 8cqi) var(--serif);
 }
 
 .strong {

@@ -11,7 +11,12 @@ ion-toolbar {
 }
 
 ion-alert.dialog {
-  --max-width: min(17.5rem, 100vw - 32px);
+  --max-width: min(21rem, 100vw - 32px);
+
+  /* Ionic would stop it at 266 px on a phone, with no sign that there is more. */
+  .alert-message {
+    max-height: none;
+  }
 
   .answer {
     min-height: var(--target);

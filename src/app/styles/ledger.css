@@ -98,6 +98,27 @@ a.row::after {
   rotate: 45deg;
 }
 
+/* Large text takes a link's whole width, and what stood beside it goes above or below. */
+a.row.wraps {
+  position: relative;
+  flex-wrap: wrap;
+  row-gap: 0;
+  padding-right: 1.5rem;
+
+  &::after {
+    position: absolute;
+    right: 0;
+  }
+
+  > .grow {
+    flex-basis: 9rem;
+  }
+
+  > .amount {
+    margin-left: auto;
+  }
+}
+
 :is(a.row, button.row):active {
   background: var(--pressed);
 }

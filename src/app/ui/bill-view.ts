@@ -16,12 +16,17 @@ import { Total } from './total';
         <span class="amount">{{ words.say(line.value) }}</span>
       </p>
     }
-    <app-total [label]="shown().due.label" [note]="shown().due.note" [amount]="shown().due.amount" />
+    <app-total
+      [label]="shown().due.label"
+      [note]="words.list([note(), shown().due.note], 'commas')"
+      [amount]="shown().due.amount"
+    />
   `,
 })
 export class BillView {
   readonly parts = input.required<Parameters<typeof billOf>[0]>();
   readonly rates = input.required<Rates | null>();
+  readonly note = input('');
 
   protected readonly words = inject(Language);
   private readonly hotel = inject(Hotel);

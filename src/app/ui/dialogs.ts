@@ -75,8 +75,8 @@ export class Dialogs {
     return stands ? answer : undefined;
   }
 
-  private alert(header: Words, message: Words, buttons: { text: string; role: string }[]): Promise<Dialog> {
-    return this.alerts.create({
+  private async alert(header: Words, message: Words, buttons: { text: string; role: string }[]): Promise<Dialog> {
+    const alert = await this.alerts.create({
       header: this.words.say(header),
       message: this.words.say(message),
       buttons: buttons.map(styled),
@@ -84,5 +84,11 @@ export class Dialogs {
       // No variable squares the corners of the other mode's.
       mode: 'md',
     });
+    alert.addEventListener('ionAlertDidPresent', () => {
+      // A keyboard can scroll a long message only if it takes the focus.
+      const text = alert.querySelector<HTMLElement>('.alert-message');
+      if (text && text.scrollHeight > text.clientHeight) text.tabIndex = 0;
+    });
+    return alert;
   }
 }

@@ -10,7 +10,7 @@ import { EventStamps } from './event-stamps';
   imports: [RouterLink, DateMark, EventStamps],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <a class="row" [routerLink]="['/event', event().id]">
+    <a class="row wraps" [routerLink]="['/event', event().id]">
       <app-date-mark [instant]="dated() ?? event().start" />
       <span class="grow">
         <strong>{{ event().name }}</strong>
@@ -25,22 +25,6 @@ import { EventStamps } from './event-stamps';
         </span>
       </span>
     </a>
-  `,
-  styles: `
-    /* Large text takes the whole width, under its date. */
-    .row {
-      position: relative;
-      flex-wrap: wrap;
-      row-gap: 0;
-      padding-right: 1.5rem;
-    }
-    .row::after {
-      position: absolute;
-      right: 0;
-    }
-    .grow {
-      flex-basis: 9rem;
-    }
   `,
 })
 export class EventRow {

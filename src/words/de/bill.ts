@@ -27,6 +27,7 @@ export const bill = translation('de', 'bill', {
   detail: {
     asOrdered: 'wie bestellt',
     mayDiffer: 'Wie bestellt. Die Endabrechnung kann abweichen.',
+    calledOff: 'bei Durchführung',
     asBilled: 'wie abgerechnet',
     open: 'Endabrechnung öffnen',
     actuals: 'Ist-Zahlen und Korrekturen',

@@ -23,6 +23,7 @@ export const bill = {
   detail: {
     asOrdered: 'as ordered',
     mayDiffer: 'As ordered. The final bill may differ.',
+    calledOff: 'had it taken place',
     asBilled: 'as billed',
     open: 'Open final bill',
     actuals: 'Actuals and adjustments',

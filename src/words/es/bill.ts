@@ -25,6 +25,7 @@ export const bill = translation('es', 'bill', {
   detail: {
     asOrdered: 'según lo pedido',
     mayDiffer: 'Según lo pedido. La cuenta final puede variar.',
+    calledOff: 'si se hubiera celebrado',
     asBilled: 'según la cuenta final',
     open: 'Abrir cuenta final',
     actuals: 'Cifras reales y ajustes',

@@ -25,6 +25,7 @@ export const bill = translation('zh', 'bill', {
   detail: {
     asOrdered: '按预订',
     mayDiffer: '按预订计算，最终账单可能不同。',
+    calledOff: '假如活动如期举行',
     asBilled: '按最终账单',
     open: '打开最终账单',
     actuals: '实际数量与调整',

@@ -28,7 +28,7 @@ import { AccountView } from '../payments/account-view';
       <p class="row muted">{{ words.t('payments.noneYet') }}</p>
     }
     @if (nextDue(); as due) {
-      <a class="row" [routerLink]="link">
+      <a class="row wraps" [routerLink]="link">
         <span class="grow">{{ words.say(due.state) }}</span>
         @if (due.isOverdue) {
           <span class="stamp danger">{{ words.t('payments.overdue') }}</span>

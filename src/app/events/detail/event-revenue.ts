@@ -43,9 +43,13 @@ import { EventActions } from './event-actions';
         [amount]="bill.payable"
       />
     } @else {
-      <app-bill [parts]="file()" [rates]="event().rates" />
+      <app-bill
+        [parts]="file()"
+        [rates]="event().rates"
+        [note]="actions.closed() ? words.t('bill.detail.calledOff') : ''"
+      />
       @if (minimum(); as minimum) {
-        <a class="row" [routerLink]="url + '/minimum'">
+        <a class="row wraps" [routerLink]="url + '/minimum'">
           <span class="grow">
             {{ words.t('terms.field.minimumSpend') }}
             @if (minimum.shortfall !== '0.00') {
@@ -56,7 +60,7 @@ import { EventActions } from './event-actions';
         </a>
       }
       @for (adjustment of file().adjustments; track adjustment.id) {
-        <a class="row" [routerLink]="url + '/close'">
+        <a class="row wraps" [routerLink]="url + '/close'">
           <span class="grow">{{ words.t('bill.detail.toCome', { name: adjustment.name }) }}</span>
           <span class="amount">{{ words.amount(adjustment.amount) }}</span>
         </a>

@@ -43,6 +43,12 @@ thead .revenue {
   width: 13%;
 }
 
+td.status app-event-stamps {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.125rem 0.375rem;
+}
+
 .pax,
 .revenue {
   text-align: right;

@@ -16,7 +16,7 @@
         <ul>
           @for (row of event.rows; track row.id) {
             <li>
-              <a class="row" [routerLink]="[url, 'edit', row.id]">
+              <a class="row wraps" [routerLink]="[url, 'edit', row.id]">
                 <span class="grow">
                   <strong>{{ words.say(row.state) }}</strong>
                   @if (row.reference) {

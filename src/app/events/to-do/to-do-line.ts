@@ -10,7 +10,7 @@ import { ToDo } from './to-do';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[style.display]': 'everyones() > 0 ? "block" : "none"' },
   template: `
-    <a class="row" routerLink="/to-do" [queryParams]="mine() > 0 ? null : { whose: 'all' }">
+    <a class="row wraps" routerLink="/to-do" [queryParams]="mine() > 0 ? null : { whose: 'all' }">
       <strong class="grow">{{ words.t('sales.toDo.heading') }}</strong>
       @if (mine() > 0) {
         <span class="stamp caution">{{ words.t('sales.toDo.due', { count: mine() }) }}</span>
@@ -25,8 +25,6 @@ import { ToDo } from './to-do';
       border-color: var(--ink);
     }
     .row strong {
-      min-width: min-content;
-      overflow-wrap: normal;
       font: 600 1.125rem var(--serif);
     }
   `,

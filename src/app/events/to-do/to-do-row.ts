@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { isClosed } from '../../../rules/booking/event-status';
 import type { Task } from '../../../rules/overview/to-do';
 import { startOfDay } from '../../../rules/time/property-time';
 import { formatted, type Message, message } from '../../../words/message';
@@ -32,7 +33,7 @@ function whatToDo(task: Task, today: string): Message {
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let item = task();
-    <a class="row" [routerLink]="item.path">
+    <a class="row wraps" [routerLink]="item.path">
       <app-date-mark [instant]="due()" />
       <span class="grow">
         <strong>{{ words.say(what()) }}</strong>
@@ -67,8 +68,9 @@ export class ToDoRow {
   protected readonly due = computed(() => startOfDay(this.task().date, this.hotel.zone()));
   protected readonly what = computed(() => whatToDo(this.task(), this.hotel.today().date));
   protected readonly about = computed(() => {
-    const { blocks, clientName, ownerId } = this.task().event;
+    const { blocks, clientName, ownerId, status } = this.task().event;
     const day = formatted('date', datingBlock(blocks, this.hotel.today())?.localStart ?? '');
-    return formatted('dots', [day, clientName, this.namesOwner() ? this.hotel.nameOf(ownerId) : '']);
+    const off = isClosed(status) ? message(`terms.status.${status}`) : '';
+    return formatted('dots', [off, day, clientName, this.namesOwner() ? this.hotel.nameOf(ownerId) : '']);
   });
 }
