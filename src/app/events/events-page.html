@@ -1,6 +1,6 @@
 <app-page [heading]="words.t('shell.tab.events')" [wide]="atDesk()" [loading]="loading()">
-  <ion-button beside-heading routerLink="/book" [attr.aria-label]="words.t('events.list.new')">
-    <ion-icon slot="icon-only" aria-hidden="true" [icon]="addIcon" />
+  <ion-button beside-heading mode="ios" routerLink="/book" [attr.aria-label]="words.t('events.list.new')">
+    <ion-icon slot="icon-only" aria-hidden="true" [sanitize]="false" [icon]="addIcon" />
   </ion-button>
   <div class="column stack">
     <app-to-do-line />
@@ -15,7 +15,12 @@
           [hint]="words.t('events.list.searchHint')"
           [(query)]="query"
         />
-        <ion-button fill="clear" [attr.aria-expanded]="filtersOpen()" (click)="filtersOpen.set(!filtersOpen())">
+        <ion-button
+          mode="ios"
+          fill="clear"
+          [attr.aria-expanded]="filtersOpen()"
+          (click)="filtersOpen.set(!filtersOpen())"
+        >
           {{
             filtersInUse()
               ? words.t('events.list.filtersInUse', { used: filtersInUse() })

@@ -14,7 +14,7 @@ import { writeInWorker } from './write-in-worker';
   imports: [IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <ion-button fill="clear" [disabled]="disabled()" [attr.aria-busy]="attempt.busy()" (click)="share()">
+    <ion-button mode="ios" fill="clear" [disabled]="disabled()" [attr.aria-busy]="attempt.busy()" (click)="share()">
       {{ attempt.busy() ? words.t('admin.export.busy') : words.say(label()) }}
     </ion-button>
   `,

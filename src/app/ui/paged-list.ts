@@ -31,7 +31,7 @@ import { WhenSeen } from './when-seen';
       }
     </ul>
     @if (items().length - shown().length; as rest) {
-      <ion-button fill="clear" [appWhenSeen]="shown().length" (seen)="showMore()" (click)="showMore()">
+      <ion-button mode="ios" fill="clear" [appWhenSeen]="shown().length" (seen)="showMore()" (click)="showMore()">
         {{ words.t('shell.showMore', { rest }) }}
       </ion-button>
     }

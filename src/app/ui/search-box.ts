@@ -41,7 +41,7 @@ import { NativeInput } from './native-input';
       font-size: inherit;
       text-overflow: ellipsis;
     }
-    :host ::ng-deep ion-searchbar.searchbar-has-value input {
+    :host ::ng-deep ion-searchbar input:not(:placeholder-shown) {
       padding-inline: 1.875rem var(--target) !important;
     }
     :host ::ng-deep ion-searchbar button {
