@@ -1,4 +1,4 @@
-import { booking, create, menuLine } from '../test/support/changes';
+import { booking, create, menuLine, patch } from '../test/support/changes';
 import { DAY, expect, test } from './support/fixtures';
 
 test('a day rate goes from the catalogue to the kitchen, beside a custom line', async ({ hotel, phoneOf }) => {
@@ -50,6 +50,22 @@ test('a day rate goes from the catalogue to the kitchen, beside a custom line', 
   const kitchen = await phoneOf('kitchen');
   await kitchen.page.goto(`/order/${event.id}/${order.id}`);
   await expect(kitchen.page.locator('app-sheet-view')).toContainText(/13:00\s*80\s*Lunch/);
+});
+
+test('two admins edit one package, and neither undoes the other', async ({ hotel, phoneOf }) => {
+  const [coffee, lunch] = ['Coffee', 'Lunch'].map((name) => ({ name, category: 'food', value: '5.00' }));
+  const item = create('MenuItem', { name: 'Day', kind: 'package', unitPrice: '25.00', components: [lunch] });
+  const colleague = await hotel.as('admin');
+  await colleague.save(item);
+  const admin = await phoneOf('admin');
+  await admin.page.goto(`/admin/menu-items/${item.id}`);
+  await admin.fill({ Time: '13:00' });
+  await admin.hears(colleague.save(patch(item, { components: [coffee, { ...lunch, value: '20.00' }] })));
+  await expect(admin.field('Value', admin.group('Component 2'))).toHaveValue('20.00');
+  await admin.submit({}, 'Menu items');
+  await expect
+    .poll(async () => (await colleague.read(item)).components)
+    .toEqual([coffee, { ...lunch, value: '20.00', time: '13:00' }]);
 });
 
 test('new hours bring up a package’s times, and a copy of the function has its own', async ({ hotel, phoneOf }) => {
