@@ -47,6 +47,17 @@ test('an approver closes a room from the Diary, sees what is in the way, and reo
   await expect.poll(async () => (await admin.all('VenueClosure')).map(({ fields }) => fields.deleted)).toEqual([true]);
 });
 
+test('a refusal that lists thirty events leaves the form and its Save in reach', async ({ hotel, phoneOf }) => {
+  const dates = Array.from({ length: 30 }, (_, days) => addDays(MONDAY, days));
+  await (await hotel.as('sales')).save(...dates.flatMap((date) => booking(hotel.ballroom, `${date} 18:00-22:00`)));
+  const approver = await phoneOf('approver');
+  await approver.follow('Close a venue');
+  await approver.fill({ Venue: 'Ballroom A', 'First day': MONDAY, 'Last day': dates.at(-1) });
+  await approver.tap('Save');
+  await expect(approver.page.getByRole('alert')).toContainText('cannot be closed');
+  for (const control of [approver.field('Last day'), approver.button('Save')]) await expect(control).toBeInViewport();
+});
+
 test('sales can hold a closed room but not sell it, and Find a room says why', async ({ hotel, phoneOf }) => {
   await (await hotel.as('admin')).save(renovation(hotel));
   const sales = await phoneOf('sales');

@@ -98,3 +98,9 @@ ion-footer {
   margin-inline: auto;
   padding: 0.625rem var(--gutter);
 }
+
+/* A refusal can list dozens of events, and must leave room for the form that puts it right. */
+.problem {
+  max-height: 25vh;
+  overflow-y: auto;
+}

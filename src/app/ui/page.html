@@ -45,7 +45,7 @@
     <ion-toolbar>
       <div class="foot">
         @if (problem()) {
-          <p class="message danger" role="alert">{{ words.say(problem()) }}</p>
+          <p class="message danger problem" role="alert" tabindex="0">{{ words.say(problem()) }}</p>
         }
         @if (ready()) {
           <ng-content select="[footer]" />
