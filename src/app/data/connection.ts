@@ -13,6 +13,7 @@ import {
   Subject,
   Subscription,
   tap,
+  timer,
 } from 'rxjs';
 import { FORMAT } from '../../rules/records/format';
 import { type Change, sameValue } from '../../rules/records/records';
@@ -83,6 +84,17 @@ export class Connection {
   }
 
   async start(firstSpan: Span): Promise<void> {
+    try {
+      await this.store.start(firstSpan);
+      this.running.add(await this.safekeeping.watch());
+    } catch (error) {
+      this.failed(error);
+    }
+    // In a task of its own, so that the first screen's frame need not wait for it.
+    this.running.add(timer(0).subscribe(() => this.keepUp()));
+  }
+
+  private keepUp(): void {
     const visible = () => document.visibilityState === 'visible';
     const failed = (error: unknown) => this.failed(error);
     const wakeUps = merge(
@@ -92,12 +104,6 @@ export class Connection {
       fromEvent(document, 'visibilitychange').pipe(filter(visible)),
       interval(HIDDEN_POLL_MS).pipe(filter(() => !visible())),
     );
-    try {
-      await this.store.start(firstSpan);
-      this.running.add(await this.safekeeping.watch());
-    } catch (error) {
-      failed(error);
-    }
     this.running.add(
       this.store
         .follow()

@@ -7,6 +7,7 @@ import {
   daySpan,
   eventsOn,
   listVenues,
+  monthSpan,
   seasonOf,
   seasonSpan,
   venueRows,
@@ -118,11 +119,11 @@ test('wholes stand with their parts, and a booking shades exactly the rooms that
   ).toEqual(['Atrium', 'Grand,East', 'East,itself', 'West,East', 'A,East', 'B,East', 'C', 'Foyer']);
 });
 
-test('a date’s season takes in its whole week and day, in the farthest zones too', () => {
+test('a date’s season takes in its whole month, week and day, in the farthest zones too', () => {
   for (let date = '2027-01-01'; date < '2027-05-01'; date = addDays(date, 1)) {
     const season = seasonSpan(seasonOf(date));
     for (const zone of ['Pacific/Kiritimati', 'Pacific/Pago_Pago'])
-      for (const { start, end } of [weekSpan(mondayOf(date), zone), daySpan(date, zone)])
+      for (const { start, end } of [weekSpan(mondayOf(date), zone), daySpan(date, zone), monthSpan(date, zone)])
         expect([season.start <= start, end <= season.end]).toEqual([true, true]);
   }
 });

@@ -43,6 +43,8 @@ type VenueHold = DiaryBlock & { venueId: string };
 export interface ListedVenue {
   venue: Venue;
   isPart: boolean;
+  /** The venue, and every other that cannot be in use while it is. */
+  sharedWith: string[];
 }
 
 export interface VenueRow extends ListedVenue {
@@ -86,10 +88,10 @@ const SEASON_DAYS = 91;
 /** The first date of the quarter year, or so, that a date is in. */
 export const seasonOf = (date: string): string => addDays(date, -((Date.parse(date) / DAY_MS) % SEASON_DAYS));
 
-/** Takes in every week and day that touches the season, in any zone. */
+/** Takes in every month's weeks and every day that touch the season, in any zone. */
 export const seasonSpan = (first: string): Span => ({
-  start: addDays(first, -8),
-  end: addDays(first, SEASON_DAYS + 9),
+  start: addDays(first, -38),
+  end: addDays(first, SEASON_DAYS + 39),
 });
 
 /** Keeps the order, but gathers venues that share parts where their first whole stands: wholes by size, then parts. */
@@ -105,7 +107,16 @@ export function listVenues(venues: readonly Venue[]): ListedVenue[] {
     if (partIds.has(venue.id)) return [];
     return venue.partIds.length > 0 ? withFamily(venue) : venue;
   });
-  return [...new Set(gathered)].map((venue) => ({ venue, isPart: partIds.has(venue.id) }));
+  // Only an inactive venue can be another's room, and comparing names is slow on first use.
+  const namesakes = venues.every(({ active }) => active)
+    ? []
+    : [...groupBy(venues, ({ name }) => nameKey(name)).values()];
+  const rooms = new Map(namesakes.flatMap((all) => all.map((venue) => [venue.id, sameRoom(venue, all)] as const)));
+  return [...new Set(gathered)].map((venue) => ({
+    venue,
+    isPart: partIds.has(venue.id),
+    sharedWith: roomsSharing(venue.id, wholes, (id) => rooms.get(id) ?? [id]),
+  }));
 }
 
 /** Those that reach into the span, each as one block of all its days. */
@@ -138,20 +149,8 @@ export function venueRows(
   ranking?: Ranking,
   closures: readonly VenueHold[] = [],
 ): VenueRow[] {
-  const venues = listed.map(({ venue }) => venue);
-  const wholes = venues.filter(({ partIds }) => partIds.length > 0);
-  const namesakes = [...groupBy(venues, ({ name }) => nameKey(name)).values()];
-  const rooms = new Map(namesakes.flatMap((all) => all.map((venue) => [venue.id, sameRoom(venue, all)] as const)));
-  const rows = new Map(listed.map(({ venue, isPart }) => [venue.id, { venue, isPart, blocks: [] as DiaryBlock[] }]));
-  const shared = new Map<string, string[]>();
-  const sharing = (heldId: string) => {
-    if (!shared.has(heldId))
-      shared.set(
-        heldId,
-        roomsSharing(heldId, wholes, (id) => rooms.get(id) ?? [id]),
-      );
-    return shared.get(heldId) ?? [];
-  };
+  const rows = new Map(listed.map((one) => [one.venue.id, Object.assign({ blocks: [] as DiaryBlock[] }, one)]));
+  const sharing = (heldId: string) => rows.get(heldId)?.sharedWith ?? [];
   const through = (heldId: string, rowId: string) => (rowId === heldId ? undefined : rows.get(heldId)?.venue.name);
   for (const closure of closures)
     for (const venueId of sharing(closure.venueId))
@@ -174,7 +173,8 @@ export function venueRows(
         rows.get(venueId)?.blocks.push(one);
         return one;
       });
-      if (shown[0] && isOption(event.status)) options.push({ lock: blockLock(event, block), own: shown[0], shown });
+      if (ranking && shown[0] && isOption(event.status))
+        options.push({ lock: blockLock(event, block), own: shown[0], shown });
     }
   }
   for (const { lock, own, shown } of options) {

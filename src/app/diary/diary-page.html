@@ -1,5 +1,11 @@
 <app-page [heading]="words.t('shell.tab.diary')" [fills]="true">
-  <app-segments beside-heading [attr.aria-label]="words.t('diary.shows')" [choices]="views" [(value)]="view" />
+  <app-segments
+    #switcher
+    beside-heading
+    [attr.aria-label]="words.t('diary.shows')"
+    [choices]="views"
+    [(value)]="view"
+  />
 
   @if (hotel.venues().length === 0) {
     <div class="empty">
@@ -29,17 +35,27 @@
       </div>
 
       <div class="scroller ion-content-scroll-host">
-        @if (view() === 'sheet') {
-          <div class="column">
-            @defer (on immediate) {
-              <app-day-sheet [date]="date()" [(span)]="sheetSpan" />
-            } @error {
-              <p class="empty">{{ words.t('shell.sync.unreachable') }}</p>
-            }
-          </div>
-        } @else if (loading()) {
+        <!-- Asked for at the tap itself, so that no empty frame comes first. -->
+        @defer (when view() === 'month' || view() === 'sheet'; prefetch on interaction(switcher)) {
+          @if (view() === 'sheet') {
+            <div class="column"><app-day-sheet [date]="date()" [(span)]="sheetSpan" /></div>
+          } @else if (view() === 'month' && !loading()) {
+            <app-month-grid
+              [date]="date()"
+              [rows]="drawnRows()"
+              (book)="book($event)"
+              (openDay)="zoomIn('day', $event)"
+              (openWeek)="zoomIn('week', $event)"
+            />
+          }
+        } @error {
+          @if (view() === 'month' || view() === 'sheet') {
+            <p class="empty">{{ words.t('shell.sync.unreachable') }}</p>
+          }
+        }
+        @if (view() !== 'sheet' && loading()) {
           <p class="empty">{{ words.t('shell.loading') }}</p>
-        } @else {
+        } @else if (view() !== 'sheet') {
           @if (view() === 'week') {
             <app-week-grid
               [monday]="monday()"
@@ -48,21 +64,7 @@
               (openHolder)="openHolder($event)"
               (openDay)="zoomIn('day', $event)"
             />
-          } @else if (view() === 'month') {
-            @defer (on immediate) {
-              <app-month-grid
-                [date]="date()"
-                [rows]="drawnRows()"
-                (book)="book($event)"
-                (openDay)="zoomIn('day', $event)"
-                (openWeek)="zoomIn('week', $event)"
-              />
-            } @placeholder {
-              <div class="awaited"></div>
-            } @error {
-              <p class="empty">{{ words.t('shell.sync.unreachable') }}</p>
-            }
-          } @else {
+          } @else if (view() === 'day') {
             <app-day-grid
               [date]="date()"
               [rows]="rows()"
@@ -83,7 +85,7 @@
               {{ words.t('diary.moreVenues') }}
             </ion-button>
           } @else if (mayClose()) {
-            <ion-button class="more" fill="clear" routerLink="/closure/new" [queryParams]="{ date: date() }">
+            <ion-button class="more" fill="clear" mode="ios" routerLink="/closure/new" [queryParams]="{ date: date() }">
               {{ words.t('closures.new') }}
             </ion-button>
           }

@@ -110,11 +110,8 @@ export class DiaryPage {
   private readonly closures = computed(() => closureBlocks(this.hotel.closures(), this.span(), this.hotel.zone()));
   protected readonly mayClose = computed(() => mayManage(this.hotel.me().role));
   protected readonly rows = computed(() => {
-    // A month reaches beyond its season, and has no room for ranks.
-    if (this.view() === 'month')
-      return venueRows(this.venues(), this.events() ?? [], this.span(), this.hotel.today(), undefined, this.closures());
-    // Whatever changes a rank renews the events too, and opening an event should not redraw the Diary.
-    const ranking = new Ranking(untracked(this.hotel.view).records);
+    // A month has no room for ranks. Whatever changes one renews the events too, and opening an event redraws nothing.
+    const ranking = this.view() === 'month' ? undefined : new Ranking(untracked(this.hotel.view).records);
     return venueRows(this.venues(), this.nearby(), this.span(), this.hotel.today(), ranking, this.closures());
   });
   protected readonly showsRanks = computed(
