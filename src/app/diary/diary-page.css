@@ -78,7 +78,8 @@ app-date-stepper {
 }
 
 /* Until the month is drawn, the end of the list would be in sight, and ask for more venues. */
-:is(.awaited, app-month-grid:not(:has(.weeks))) + .more {
+.more:first-child,
+app-month-grid:not(:has(.weeks)) + .more {
   display: none;
 }
 
