@@ -61,6 +61,9 @@ test('the owner and further notes show once they are used or wrong, and folding 
   }
   await expect(labelsOn(coordinator)).toHaveText([...PLAIN_FIELDS, 'Owner', 'Billing note', 'Internal note']);
   await expect(labelsOn(sales)).toHaveText(PLAIN_FIELDS);
+  await sales.tap(MORE);
+  await expect(sales.field('Owner')).toBeInViewport({ ratio: 1 });
+  await sales.tap(MORE);
 
   await sales.hears(api.save(patch(event, { billingNote: 'PO 4471' })));
   await expect(sales.field('Billing note')).toHaveValue('PO 4471');

@@ -94,6 +94,7 @@
   .shade.lone:not(.closure) {
     max-height: calc(2lh + 4px);
     white-space: normal;
+    overflow-wrap: normal;
   }
 }
 

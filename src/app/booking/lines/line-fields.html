@@ -20,7 +20,7 @@
 <ng-template #rental>
   @if (line().rentedTwice(); as block) {
     <app-field
-      class="whole"
+      class="whole rental"
       kind="flag"
       [label]="words.t('forms.package.clearRental', { amount: block.rentalPrice })"
       [field]="line().clearsRental"

@@ -108,6 +108,7 @@ export class LinesPage extends FormScreen {
       const line = newLine(null);
       this.lines.add(line);
       if (itemId === null) this.focus(`[id="${line.id}"] .name input`);
+      else if (line.rentedTwice()) this.showRentalOffer(line);
     }
   }
 
@@ -121,7 +122,16 @@ export class LinesPage extends FormScreen {
     for (const field of batch.fields()) field.control.markAsTouched();
     if (anyProblem(batch.fields())) return this.focus('app-batch-panel [aria-invalid="true"]');
     this.batch.set(undefined);
-    this.focus(`[id="${batch.pattern.itemId ?? 'add-custom'}"]`);
+    const rentedTwice = this.file()
+      .blocks.map(({ id }) => batch.lineFor(id))
+      .find((line) => line?.rentedTwice());
+    if (rentedTwice) this.showRentalOffer(rentedTwice);
+    else this.focus(`[id="${batch.pattern.itemId ?? 'add-custom'}"]`);
+  }
+
+  /** A new line is out of sight above the catalogue, and saving this one unseen would charge for the room twice. */
+  private showRentalOffer(line: LineDraft): void {
+    this.focus(`[id="${line.id}"] .rental input`);
   }
 
   /** A line that is given another function is drawn anew under that one's heading. */
