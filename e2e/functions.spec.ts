@@ -253,3 +253,17 @@ test('a plain booking shows no further fields, until one has a value or a proble
   await sales.follow('Edit menu');
   await expect(sales.field('Unit price')).toHaveValue('42.50');
 });
+
+test('adding a package that includes the room leads to the offer to clear the rental', async ({ hotel, phoneOf }) => {
+  const components = [{ name: 'Room', category: 'rental', value: '20.00' }];
+  const dayRate = create('MenuItem', { name: 'Day rate', kind: 'package', unitPrice: '50.00', components });
+  const [event, room] = booking(hotel.ballroom, `${DAY} 09:00-17:00`, { rentalPrice: '900.00' });
+  await (await hotel.as('admin')).save(dayRate, event, room);
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.follow('Edit menu');
+  await sales.tap(/^Add Day rate/);
+  const offer = sales.page.getByRole('checkbox', { name: /^Clear this function’s own rental/ });
+  await expect(offer).toBeFocused();
+  await expect(offer).toBeInViewport();
+});
