@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { extractText } from 'unpdf';
+import { addDays } from '../src/rules/time/property-time';
 import { booking, menuLine, patch } from '../test/support/changes';
 import { bookGala } from './support/events';
-import { EVENING, expect, test } from './support/fixtures';
+import { EVENING, expect, test, TODAY } from './support/fixtures';
 
 const CHARGED = 'Add service charge and tax';
 
@@ -119,6 +120,7 @@ test('turning rates on gives them to the ticked events, whose lines take their i
     ...lines,
     ...event('Gone', 'lost', '2038-03-04'),
     ...event('Over', 'hold', '2020-03-04'),
+    ...booking(hotel.salon, `${addDays(TODAY, -1)} 19:00-00:00`, { name: 'Last night', status: 'hold', pax: 20 }),
   );
   await server.save(patch(hotel.cake, { category: 'beverage' }));
   const orders = [await hotel.dispatched(hold[0]), await hotel.dispatched(definite[0])];

@@ -1,9 +1,10 @@
 import { computed, inject, type Signal, signal } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { of, switchMap } from 'rxjs';
-import { isClosed, isOption } from '../../../rules/booking/event-status';
+import { isOption } from '../../../rules/booking/event-status';
 import { firstDate } from '../../../rules/booking/move';
 import type { Rates } from '../../../rules/money/rates';
+import { isToCome } from '../../../rules/overview/dues';
 import type { EventFile } from '../../../rules/records/event-file';
 import { byStart } from '../../../rules/records/records';
 import { Refusal } from '../../../rules/records/refusal';
@@ -49,10 +50,10 @@ export class UnratedEvents {
   }
 
   private idsToCome(): string[] | undefined {
-    const { start } = this.hotel.today();
+    const today = this.hotel.today();
     return this.hotel
       .events()
-      ?.filter(({ status, end, billed }) => !isClosed(status) && !billed && end >= start)
+      ?.filter((event) => isToCome(event, today) && !event.billed)
       .sort(byStart)
       .map(({ id }) => id);
   }
