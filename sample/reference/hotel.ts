@@ -9,15 +9,15 @@ import { Dice } from '../dice';
 import { Hotel } from '../hotel';
 import { EVENT_KINDS, SETUP_STYLES } from './kinds';
 
-export interface ReferenceOptions {
+/** Each is dispatched, changed and dispatched again. `day` is counted from today. The second has 200 lines. */
+const CONGRESSES = [
+  { name: 'Orbis Medical congress', day: 0, days: 3 },
+  { name: 'Long academy', day: 400, days: 48 },
+];
+
+interface ReferenceOptions {
   venues: number;
   events: number;
-  /** Each event's day, counted from today. */
-  dayOf(dice: Dice): number;
-  /** Whether an event gets an order. */
-  hasOrder(event: { day: number; definite: boolean }, dice: Dice): boolean;
-  /** Each congress is dispatched, changed and dispatched again. `day` is counted from today. */
-  congresses: { name: string; day: number; days: number }[];
   password: string;
   seed: number;
 }
@@ -26,7 +26,7 @@ export async function fillReferenceHotel(database: Database, options: ReferenceO
   const hotel = await Hotel.open(database, options.password);
   const planner = new Planner(hotel, options);
   hotel.setUp(planner.catalogue());
-  for (const { name, day, days } of options.congresses) planner.planCongress(name, day, days);
+  for (const { name, day, days } of CONGRESSES) planner.planCongress(name, day, days);
   for (let count = 0; count < options.events; count++) planner.planEvent();
   hotel.work();
 }
@@ -60,7 +60,7 @@ class Planner {
 
   constructor(
     private readonly hotel: Hotel,
-    private readonly options: ReferenceOptions,
+    options: ReferenceOptions,
   ) {
     this.dice = new Dice(options.seed);
     const wings = Array.from({ length: Math.ceil(options.venues / VENUES.length) }, (_, wing) =>
@@ -113,7 +113,7 @@ class Planner {
   planEvent(): void {
     const { dice } = this;
     const kind = dice.pick(EVENT_KINDS);
-    const day = this.options.dayOf(dice);
+    const day = dice.between(-730, 365);
     const date = addDays(this.hotel.today, day);
     const suitable = this.venues.filter(({ capacity }) => !kind.evening || capacity > 100);
     const rooms = kind.hours.map(() => dice.pick(suitable));
@@ -155,7 +155,7 @@ class Planner {
     step(0.2, this.lines(event.id, blocks, kind, pax));
     if (dice.chance(0.3)) step(0.4, [patch(event, { pax: pax + 5 })]);
     if (definite) step(0.5, [patch(event, { status: 'definite' })]);
-    if (this.options.hasOrder({ day, definite }, dice)) this.planOrder(event.id, day, kind, step);
+    if (dice.chance(0.5)) this.planOrder(event.id, day, kind, step);
     if (!definite && day < 0) step(0.999, [patch(event, { status: dice.pick(['lost', 'cancelled']) })]);
   }
 

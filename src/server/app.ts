@@ -25,7 +25,7 @@ const NATIVE_SHELL_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 const OWN_HEADERS = ['Banquet-Format', 'Banquet-Time', 'Banquet-Mark'];
 const HASHED_FILE = /-[A-Z0-9]{8}\.\w+(\.br)?$/;
 
-export interface AppOptions {
+interface AppOptions {
   database: Database;
   /** The built app. Without it only the API is served. */
   appFolder?: string;

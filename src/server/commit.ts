@@ -10,7 +10,7 @@ import type { SaveContext } from '../rules/save/saving';
 import type { Database, KeptOutcome } from './database/database';
 import { SaveStore } from './database/save-store';
 
-export interface Reply {
+interface Reply {
   /** Each as JSON. */
   records: string[];
   /** Whether some were left for the next pull to bring. */

@@ -9,7 +9,7 @@ import type { Database } from './database/database';
 /** The app asks the admin of a property without a name for all three. */
 export const UNNAMED_PROPERTY = { name: '', currency: 'USD', timezone: 'UTC' };
 
-export interface Credentials {
+interface Credentials {
   email: string;
   password: string;
 }

@@ -10,6 +10,7 @@ import { mayAdminister } from '../rules/records/permissions';
 import { findRow } from '../rules/records/record-source';
 import { type Actor, rowsOf, type Stored } from '../rules/records/records';
 import { Refusal } from '../rules/records/refusal';
+import { remembered } from '../rules/records/remembered';
 import { todayAt } from '../rules/time/property-time';
 import { type Kind, KINDS } from '../sheets/columns';
 import { menuSheet, requirementSheet, venueSheet } from '../sheets/export/catalogue-sheets';
@@ -162,7 +163,7 @@ function sheetFor(
   const today = todayAt(new Date().toISOString(), property.timezone);
   // Every row names venues, users and catalogue entries, of which a hotel has a limited number.
   const named = new Map<string, Stored | undefined>();
-  const get = (id: string) => named.get(id) ?? named.set(id, source.get(id)).get(id);
+  const get = (id: string) => remembered(named, id, () => source.get(id));
   const { currency, timezone: zone } = property;
   return eventSheet(kind, () => files(ids), { source: { get }, currency, zone, today }, period);
 }

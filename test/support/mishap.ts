@@ -16,7 +16,7 @@ import { openHotel } from './hotel';
 
 const NOW = new Date('2027-01-05T12:00:00Z');
 
-export class Device {
+class Device {
   readonly disk = new IDBFactory();
   /** Stands between the device and the network. */
   intercept = (request, send) => send(request);

@@ -32,12 +32,7 @@
       <app-field kind="date" [label]="words.t('terms.field.optionDate')" [field]="form.optionDate" />
     }
 
-    <app-schedule-editor
-      [schedule]="schedule"
-      [saving]="attempt.busy() || saved"
-      [whole]="painted()"
-      (focusWanted)="focus($event)"
-    >
+    <app-schedule-editor [schedule]="schedule" [saving]="isSaving()" [whole]="painted()" (focusWanted)="focus($event)">
       @for (slip of slips(); track $index) {
         <p class="message caution" role="status">{{ words.say(slip) }}</p>
       }

@@ -1,6 +1,6 @@
 import { computed, signal, untracked } from '@angular/core';
 import { changeTo, type FieldsToSend, type Target } from '../../rules/records/changes';
-import type { Change } from '../../rules/records/records';
+import { type Change, sameItems } from '../../rules/records/records';
 import type { AnyField } from '../ui/field';
 
 type PartEntity = 'VenueBlock' | 'EventMenuLine' | 'EventRequirement' | 'Adjustment';
@@ -11,9 +11,6 @@ export interface Draft extends Target {
 }
 
 export const anyProblem = (fields: AnyField[]): boolean => fields.some((field) => field.problem());
-
-const sameItems = <T>(a: readonly T[], b: readonly T[]): boolean =>
-  a.length === b.length && a.every((item, index) => item === b[index]);
 
 /** An event's blocks, lines or adjustments while they are being edited. Those that a colleague adds or removes come and go. */
 export class DraftList<D extends Draft, Held extends Target> {

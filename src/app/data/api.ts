@@ -154,15 +154,14 @@ export class Api {
     return this.get<Page>(`sync?${query}`, 'cursor', parse);
   }
 
-  async news(cursor: string, dismissedUpTo: number, lineage: Lineage): Promise<NewsPage> {
+  news(cursor: string, dismissedUpTo: number, lineage: Lineage): Promise<NewsPage> {
     const query = new URLSearchParams({
       since: cursor,
       after: tipOf(lineage),
       news: '',
       dismissed: String(dismissedUpTo),
     });
-    const request = { method: 'GET', url: `${this.signIn.server}/sync?${query}` } as const;
-    return (await this.authorized<NewsPage>(request, 'cursor')).reply;
+    return this.get<NewsPage>(`sync?${query}`, 'cursor');
   }
 
   history(cursor: string, from: string, parse?: ApiRequest['parse']): Promise<HistoryPage> {

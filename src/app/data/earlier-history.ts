@@ -5,7 +5,7 @@ import { isCreation } from './coverage';
 import type { LocalDatabase, SyncState } from './local-database';
 
 /** What has come of an event's history from before the first download, and how far that has got. */
-export type Earlier = Pick<SyncState, 'historyFrom'> & { eventId: string; entries: Stored[] };
+type Earlier = Pick<SyncState, 'historyFrom'> & { eventId: string; entries: Stored[] };
 
 /** The entries of an event's whole file with those that came before them, or undefined while any may be missing. */
 export function wholeHistory({ eventId, entries, historyFrom }: Earlier, file: Stored[]): Stored[] | undefined {

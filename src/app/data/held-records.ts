@@ -6,6 +6,7 @@ import { NameIndex } from '../../rules/records/name-index';
 import type { Contender } from '../../rules/records/rank-fields';
 import { closedVenueId, isWholeVenue, type RecordSource } from '../../rules/records/record-source';
 import type { Entity, Stored } from '../../rules/records/records';
+import { remembered } from '../../rules/records/remembered';
 import type { Span } from '../../rules/time/property-time';
 import { CATALOGUE } from './stored-files';
 
@@ -71,9 +72,7 @@ export class HeldRecords implements RecordSource {
   }
 
   private names(entity: Entity): NameIndex {
-    const index = this.indexes.get(entity) ?? new NameIndex(this.entries(entity));
-    this.indexes.set(entity, index);
-    return index;
+    return remembered(this.indexes, entity, () => new NameIndex(this.entries(entity)));
   }
 
   countOf(entity: Entity): number {

@@ -3,7 +3,7 @@ import { defer, filter, type Observable, of, race, repeat, retry, Subject, take,
 const POLL_MS = 5000;
 const LONGEST_BACKOFF_MS = 30_000;
 
-export interface Schedule {
+interface Schedule {
   run: () => Promise<void>;
   /** Each emission asks for a run now: a save, a reconnect, a resume. */
   wakeUps: Observable<unknown>;

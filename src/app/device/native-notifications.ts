@@ -8,7 +8,7 @@ import type { DeviceNotification } from '../../rules/notices/notifications';
 import type { Notifications, Permission } from './notifications';
 
 /** `at` is by the device's own clock. */
-export type Scheduled = DeviceNotification & { at: number };
+type Scheduled = DeviceNotification & { at: number };
 
 const SCHEDULED_KEY = 'banquet.scheduled';
 /** iOS holds 64, those that are about to show included. */

@@ -2,7 +2,7 @@
 import { isOption } from '../../rules/booking/event-status';
 import type { DiaryBlock } from './diary-layout';
 
-export interface Hours {
+interface Hours {
   from: number;
   to: number;
 }
@@ -24,7 +24,7 @@ export function hoursShown(blocks: readonly DiaryBlock[], date: string): Hours {
   return { from: Math.floor(from / ROUNDED_TO) * ROUNDED_TO, to: Math.ceil(to / ROUNDED_TO) * ROUNDED_TO };
 }
 
-export interface PlacedBlock {
+interface PlacedBlock {
   block: DiaryBlock;
   lane: number;
   bar: Hours;

@@ -2,7 +2,7 @@
 import { type HeldDay, type MonthMark, SATURDAY } from './month-layout';
 
 /** In about the pixels that they come to, so that gaps and stripes are stretched little. Widths match the styles. */
-export interface Scale {
+interface Scale {
   day: number;
   saturday: number;
   height: number;

@@ -1,7 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { isClosed, isOption, shownStatus } from '../../rules/booking/event-status';
+import { sum } from '../../rules/money/money';
 import { clientKey } from '../../rules/overview/clients';
 import type { EventStatus } from '../../rules/records/vocabulary';
+import { isUpcoming } from '../../rules/time/property-time';
 import { message } from '../../words/message';
 import { routedEvent } from '../booking/routed-event';
 import { Hotel } from '../data/hotel';
@@ -10,7 +12,7 @@ import { EventRow } from '../ui/event-row';
 import { Page } from '../ui/page';
 import { PagedList } from '../ui/paged-list';
 import { Total } from '../ui/total';
-import { isUpcoming, periodIn, upcomingThenPast } from '../ui/upcoming';
+import { periodIn, upcomingThenPast } from '../ui/upcoming';
 
 const GROUPS = ['completed', 'definite', 'option', 'closed'] as const;
 
@@ -67,7 +69,7 @@ export class ClientPage {
       return {
         label: message(`sales.client.${group}`),
         note: message('sales.client.events', { count: events.length }),
-        amount: events.reduce((sum, { total }) => sum + total, 0n),
+        amount: sum(events.map(({ total }) => total)),
       };
     }),
   );

@@ -4,6 +4,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { switchMap } from 'rxjs';
 import { descriptionsIn } from '../../rules/orders/dishes';
 import type { EventFile } from '../../rules/records/event-file';
+import { sameItems } from '../../rules/records/records';
 import { addDays, localTimeAt, mondayOf, startOfDay } from '../../rules/time/property-time';
 import { message, type Words } from '../../words/message';
 import type { Speaker } from '../../words/speaker';
@@ -19,9 +20,6 @@ import { readingDepartment } from './order-lists';
 import { shareSheet } from './share-sheet';
 import { SheetView } from './sheet-view';
 import { orderSheetsOn, ordersOn } from './week-orders';
-
-const sameItems = <T>(a: T[] | undefined, b: T[] | undefined): boolean =>
-  a?.length === b?.length && (a ?? []).every((item, index) => item === b?.[index]);
 
 @Component({
   selector: 'app-day-sheet',
@@ -91,7 +89,7 @@ export class DaySheetView {
       };
       return this.hotel.summariesAround(days)?.filter(onDaySheet(days, forOperations));
     },
-    { equal: sameItems },
+    { equal: (was, is) => (was && is ? sameItems(was, is) : was === is) },
   );
 
   protected readonly read = toSignal(

@@ -41,7 +41,7 @@ import {
   textPart,
 } from './sheet';
 
-export interface Reading {
+interface Reading {
   /** This device has a step of the order still to send. */
   unsent?: boolean;
   /** Where an order that is still on its way will go. */

@@ -37,7 +37,7 @@ export interface Grid {
 }
 
 /** The width of a column that holds these cells unwrapped. */
-export type Measure = (cells: Cell[]) => number;
+type Measure = (cells: Cell[]) => number;
 
 /** A short menu stays on one page, or a cook could take a part of it for the whole. */
 const MOST_UNBROKEN_ROWS = 8;

@@ -2,6 +2,7 @@
 // so the device draws that on a canvas, and it is placed as a picture.
 import { encode } from 'fast-png';
 import type { jsPDF } from 'jspdf';
+import { remembered } from '../../rules/records/remembered';
 import { leftOpen, mayReorder, runsRightToLeft, withFixedDirections } from '../../words/direction';
 import { type FontName, fontsFor, PdfFont } from './pdf-fonts';
 
@@ -103,9 +104,7 @@ export class PdfText {
   }
 
   private font(name: FontName): PdfFont {
-    const font = this.fonts.get(name) ?? new PdfFont(this.pdf, name);
-    this.fonts.set(name, font);
-    return font;
+    return remembered(this.fonts, name, () => new PdfFont(this.pdf, name));
   }
 
   private widthOfRun({ text, font }: Run, style: TextStyle): number {

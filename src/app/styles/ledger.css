@@ -66,13 +66,6 @@ ion-footer .grow {
       margin-left: auto;
     }
   }
-
-  .end {
-    display: grid;
-    flex: none;
-    justify-items: end;
-    gap: 0.25rem;
-  }
 }
 
 /* An amount goes under a label that has no room beside it. */

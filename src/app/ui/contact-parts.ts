@@ -1,4 +1,4 @@
-export interface ContactPart {
+interface ContactPart {
   text: string;
   href?: string;
 }

@@ -6,7 +6,7 @@ import { filter, merge, Subject, take } from 'rxjs';
 import type { Words } from '../../words/message';
 import { Language } from '../data/language';
 
-export interface Question {
+interface Question {
   header: Words;
   message: Words;
   confirm: Words;

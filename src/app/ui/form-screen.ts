@@ -28,6 +28,11 @@ export abstract class FormScreen extends InputScreen {
     return Promise.resolve(true);
   }
 
+  /** From the start of a save on, what changes in the records is this form's own doing. */
+  protected isSaving(): boolean {
+    return this.attempt.busy() || this.saved;
+  }
+
   async submit(): Promise<void> {
     // A saved form can still be tapped while it slides away.
     if (this.saved || this.showProblems() || !(await this.mayProceed())) return;

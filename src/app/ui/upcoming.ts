@@ -1,5 +1,5 @@
 import { ascending } from '../../rules/records/records';
-import type { Span, Today } from '../../rules/time/property-time';
+import { isUpcoming, type Span, type Today } from '../../rules/time/property-time';
 import type { Speaker } from '../../words/speaker';
 
 /** What a row's place in a list goes by. */
@@ -7,8 +7,6 @@ export interface Placed {
   start: string;
   upcoming: boolean;
 }
-
-export const isUpcoming = ({ end }: Span, today: Today): boolean => end > today.start;
 
 /** The block that dates a row: the next one, or the first if all are over. Blocks are sorted by start. */
 export const datingBlock = <Block extends Span>(blocks: readonly Block[], today: Today): Block | undefined =>

@@ -5,7 +5,7 @@ import { type BookedFile, currentBill } from '../records/event-file';
 import { billedQuantity, isOnConsumption } from './billed-quantity';
 import { chargesOf } from './payable';
 
-export interface Account {
+interface Account {
   payable: bigint;
   received: bigint;
   /** Negative if the client has paid too much. */

@@ -1,9 +1,8 @@
 // How many of a line the final bill charges for.
 import { blockOf, headCount } from '../booking/functions';
 import type { BookedFile } from '../records/event-file';
-import type { Row } from '../records/records';
+import type { Line } from '../records/records';
 
-export type Line = Row<'EventMenuLine'> | Row<'EventRequirement'>;
 type Counted = Pick<BookedFile, 'event' | 'blocks'>;
 
 export const isOnConsumption = (line: Line): boolean => 'onConsumption' in line && line.onConsumption;

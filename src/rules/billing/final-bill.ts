@@ -9,12 +9,12 @@ import { amountsByCategory, type CategorizedLine, netOf, unitOf } from '../money
 import type { BilledLine, BillSnapshot } from '../records/bill-fields';
 import type { BookedFile } from '../records/event-file';
 import { lineName, nameOf, type RecordSource } from '../records/record-source';
-import { ascending, type Row } from '../records/records';
-import { billedQuantity, isOnConsumption, lacksConsumption, type Line } from './billed-quantity';
+import { ascending, type Line, type Row } from '../records/records';
+import { billedQuantity, isOnConsumption, lacksConsumption } from './billed-quantity';
 import { adjustmentAsLine } from './payable';
 
 type Names = Pick<RecordSource, 'get'>;
-export type Billable = Pick<BookedFile, 'event' | 'blocks' | 'menu' | 'requirements' | 'adjustments'>;
+type Billable = Pick<BookedFile, 'event' | 'blocks' | 'menu' | 'requirements' | 'adjustments'>;
 
 type Charge = Omit<BilledLine, 'amount' | 'byCategory'> & CategorizedLine;
 

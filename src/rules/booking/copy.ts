@@ -6,7 +6,7 @@ import type { EventFile } from '../records/event-file';
 import { isTooLargeToSend, LIMITS } from '../records/limits';
 import { mayBook } from '../records/permissions';
 import { findRow, Overlay, type RecordSource } from '../records/record-source';
-import type { Change, Row } from '../records/records';
+import type { Change, Line, Row } from '../records/records';
 import { addDays, LAST_DATE, type Today } from '../time/property-time';
 import { atExpectedCounts } from './guarantees';
 import { dateWarnings, daysBetween } from './move';
@@ -50,7 +50,7 @@ export function copyChanges(
   const copies = new Map<string | null, Change>(
     blocks.map((block) => [block.id, creation('VenueBlock', newId(), block, { eventId })]),
   );
-  const line = (entity: ContentEntity, row: Row<'EventMenuLine'> | Row<'EventRequirement'>) =>
+  const line = (entity: ContentEntity, row: Line) =>
     creation(entity, newId(), row, { eventId, blockId: copies.get(row.blockId)?.id ?? null });
   return [
     creation('Event', eventId, owner?.active && mayBook(owner.role) ? event : ownerless, { status: 'hold' }),

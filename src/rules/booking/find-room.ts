@@ -28,7 +28,7 @@ type RoomState = 'free' | 'optioned' | 'taken' | 'closed';
 
 export type RankedLock = Lock & { rank?: number };
 
-export type Availability =
+type Availability =
   /** `place` is the one that a new hold would have. */
   | { state: RoomState; locks: RankedLock[]; place: number }
   /** The hours do not exist on that date. */

@@ -4,7 +4,7 @@ import { type EventFile, wholeSpan } from '../records/event-file';
 import { LIMITS } from '../records/limits';
 import { nameOf, type RecordSource } from '../records/record-source';
 import type { FieldsOf, Row } from '../records/records';
-import { addDays, clockOf, type Today, weekdayOf } from '../time/property-time';
+import { addDays, clockOf, isUpcoming, type Today, weekdayOf } from '../time/property-time';
 import { blockOf, countedBy, expectedCount, headCount } from './functions';
 
 const SATURDAY = 5;
@@ -43,7 +43,7 @@ export function guaranteeDueIn(
   today: Today,
 ): string | undefined {
   const { event, blocks } = file;
-  if (!event || !property || wholeSpan(blocks).end <= today.start) return undefined;
+  if (!event || !property || !isUpcoming(wholeSpan(blocks), today)) return undefined;
   return guaranteeDueOn(
     { status: event.status, awaitsGuarantee: awaitingGuarantee(file).length > 0, blocks },
     property,

@@ -6,7 +6,7 @@ import { clockOf } from '../time/property-time';
 type Block = Pick<Row<'VenueBlock'>, 'id' | 'localStart'>;
 
 /** The date of each of an event's blocks, as the author of a save knew them. */
-export type SeenBlocks = { id: string; date: string }[];
+type SeenBlocks = { id: string; date: string }[];
 
 export const blocksSeen = (blocks: readonly Block[]): SeenBlocks =>
   blocks.map(({ id, localStart }) => ({ id, date: clockOf(localStart).date }));

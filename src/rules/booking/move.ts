@@ -23,7 +23,7 @@ import { bookingSlips } from './slips';
 type Block = Row<'VenueBlock'>;
 
 /** An event's blocks on other dates, or why they cannot be there. */
-export type Shifted = { blocks: Block[] } | { problem: Message };
+type Shifted = { blocks: Block[] } | { problem: Message };
 
 /** An event's date is its first block's. Blocks are sorted by start. */
 export const firstDate = (blocks: readonly LocalSpan[]): string => clockOf(blocks[0]?.localStart ?? '').date;

@@ -7,7 +7,7 @@ import { isOption } from './event-status';
 import { lineTime } from './functions';
 import { venuesSharing } from './rooms';
 
-export interface TypedBooking {
+interface TypedBooking {
   status: StoredStatus;
   optionDate: string | null;
   /** `redated` is true for a new block, and for one whose date was changed. */

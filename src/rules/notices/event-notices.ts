@@ -4,14 +4,15 @@ import { isClosed } from '../booking/event-status';
 import { replacedMoveText, reversionText } from '../booking/notices';
 import type { EventBrief } from '../overview/summary';
 import { nameOf } from '../records/record-source';
+import { isUpcoming } from '../time/property-time';
 import type { Around, Notice } from './notice';
 
 export function eventNotices(userId: string, event: EventBrief, { source, today, zone }: Around): Notice[] {
-  if (event.end <= today.start || isClosed(event.status)) return [];
+  if (!isUpcoming(event, today) || isClosed(event.status)) return [];
   const { id, name, ownerId, reversion } = event;
   const notices: Notice[] = [];
   const tell = (kind: 'reverted' | 'replaced', occurrence: string, said: { text: Message; headline?: Message }) => {
-    const next = event.blocks.find(({ end }) => end > today.start);
+    const next = event.blocks.find((block) => isUpcoming(block, today));
     notices.push({
       key: `${id} ${kind} ${occurrence}`,
       kind,

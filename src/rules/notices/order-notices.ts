@@ -5,7 +5,7 @@ import type { EventSummary } from '../overview/summary';
 import { hasOrder, mayAcknowledge, mayApprove } from '../records/permissions';
 import type { Actor } from '../records/records';
 import type { Department } from '../records/vocabulary';
-import { clockAt, DAY_MS, type Span } from '../time/property-time';
+import { clockAt, DAY_MS, isUpcoming, type Span } from '../time/property-time';
 import type { Around, Notice, NoticeKind } from './notice';
 
 /** How long an order that awaits approval goes on badging its approvers once it is over. */
@@ -29,7 +29,7 @@ export function orderNotices(me: Actor, { event, orders }: EventSummary, { today
     : event?.billed
       ? []
       : [forApprover(me, orders), forSender(me.id, orders)];
-  const isAhead = ({ end }: Span) => end > today.start;
+  const isAhead = (span: Span) => isUpcoming(span, today);
   return news.flatMap((item) => {
     if (!item) return [];
     const { order, kind, occurrence, forInformation, headline, text } = item;

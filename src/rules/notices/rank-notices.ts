@@ -6,7 +6,7 @@ import type { EventBrief } from '../overview/summary';
 import { blockLock, type Holder } from '../records/locks';
 import type { RankNews } from '../records/rank-fields';
 import { nameOf } from '../records/record-source';
-import { overlaps } from '../time/property-time';
+import { isUpcoming, overlaps } from '../time/property-time';
 import type { Around, Notice } from './notice';
 
 function textOf(kind: RankNews['kind'], about: Params<'ranks.notice.first'>, rival: Holder | undefined): Message {
@@ -23,7 +23,7 @@ export function rankNotices(userId: string, event: EventBrief, { source, today }
   const ranking = new Ranking(source);
   for (const block of event.blocks) {
     const isConcerned = places.some((place) => place.venueId === block.venueId && overlaps(place, block));
-    if (!isConcerned || block.end <= today.start) continue;
+    if (!isConcerned || !isUpcoming(block, today)) continue;
     const lock = blockLock(event, block);
     const rival = ranking
       .rivalsOf(lock)

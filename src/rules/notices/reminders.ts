@@ -3,7 +3,7 @@ import { formatted, type Message, message } from '../../words/message';
 import { isRefund } from '../booking/payments';
 import { type Due, duesOf, type Terms } from '../overview/dues';
 import type { EventBrief } from '../overview/summary';
-import { addDays, instantAt, startOfDay } from '../time/property-time';
+import { addDays, instantAt, isUpcoming, startOfDay } from '../time/property-time';
 import type { Around, Notice } from './notice';
 
 export const morningOf = (date: string, zone: string): string => instantAt(date, '08:00', zone);
@@ -29,7 +29,7 @@ export function reminders(event: EventBrief, terms: Terms, { today, zone }: Pick
     const day = remindsOn(due);
     if (day > today.date || (wasImported(event) && startOfDay(day, zone) <= event.createdAt)) return [];
     const kind = due.kind === 'option' ? 'expired' : due.kind;
-    const next = event.blocks.find(({ end }) => end > today.start) ?? event.blocks[0];
+    const next = event.blocks.find((block) => isUpcoming(block, today)) ?? event.blocks[0];
     return {
       key: `${due.kind === 'payment' ? due.payment.id : event.id} ${kind} ${due.date}`,
       kind,

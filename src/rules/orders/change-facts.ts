@@ -7,7 +7,7 @@ import type { Department } from '../records/vocabulary';
 import { isWorkOf } from './snapshot';
 
 /** `label` is the field that it is named after. */
-export type Compared = ValueKind & { label: string; concerns: Concern };
+type Compared = ValueKind & { label: string; concerns: Concern };
 
 /** Any other follows, as it is declared. */
 const READ_FIRST: ChangedField[] = [

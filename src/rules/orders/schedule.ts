@@ -14,7 +14,7 @@ import { workStands } from './standing';
 const DAYS_BACK = 31;
 
 /** No client can create a record with this id, which is no UUID. */
-export const scheduleIdOf = (eventId: string): string => `schedule-${eventId}`;
+const scheduleIdOf = (eventId: string): string => `schedule-${eventId}`;
 
 export const earliestScheduled = (today: string): string => addDays(today, -DAYS_BACK);
 

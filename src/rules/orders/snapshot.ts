@@ -5,7 +5,7 @@ import { printedValues } from '../records/declared';
 import type { EventFile } from '../records/event-file';
 import type { FrozenDish, FrozenLine, OrderSnapshot } from '../records/order-fields';
 import { findRow, lineName, type RecordSource } from '../records/record-source';
-import type { Row } from '../records/records';
+import type { Line, Row } from '../records/records';
 import type { Department } from '../records/vocabulary';
 
 const SNAPSHOT_FORMAT = 3;
@@ -37,7 +37,7 @@ export function snapshotOf(
   property: Row<'Property'>,
   file: EventFile & { event: Row<'Event'> },
 ): OrderSnapshot {
-  const derived = (line: Row<'EventMenuLine'> | Row<'EventRequirement'>) => ({
+  const derived = (line: Line) => ({
     id: line.id,
     name: lineName(source, line),
     amount: formatAmount(lineAmount(line)),

@@ -3,7 +3,7 @@ import { isClosed, isOption } from '../booking/event-status';
 import { guaranteeDueOn } from '../booking/guarantees';
 import type { DuePayment } from '../booking/payments';
 import type { FieldsOf } from '../records/records';
-import type { Today } from '../time/property-time';
+import { isUpcoming, type Today } from '../time/property-time';
 import type { EventBrief } from './summary';
 
 export type Due = { date: string; path: string } & (
@@ -12,7 +12,8 @@ export type Due = { date: string; path: string } & (
 
 export type Terms = Pick<FieldsOf['Property'], 'guaranteeDays'>;
 
-export const isToCome = ({ status, end }: EventBrief, today: Today): boolean => end > today.start && !isClosed(status);
+export const isToCome = (event: EventBrief, today: Today): boolean =>
+  isUpcoming(event, today) && !isClosed(event.status);
 
 /** However far off. Only a payment outlasts its event, and only a follow-up outlasts a cancellation or a loss. */
 export function duesOf(event: EventBrief, terms: Terms, today: Today): Due[] {

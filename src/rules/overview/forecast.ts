@@ -18,7 +18,7 @@ export const weightedAmount = ({ total, status }: Pick<EventBrief, 'total' | 'st
 
 export const weightedTotal = (events: readonly EventBrief[]): bigint => sum(events.map(weightedAmount));
 
-export interface ForecastMonth {
+interface ForecastMonth {
   /** The month's first date. */
   date: string;
   events: EventBrief[];

@@ -102,7 +102,3 @@ export function monthEnd(books: Books, period: Period, hotelMonths = new Months(
     rooms: roomUse(definites.concat(begunEarlier), books, period),
   };
 }
-
-/** Every event is in exactly one group, so any measure of the groups adds up to the whole. */
-export const groupsOf = (events: readonly EventBrief[], grouping: Grouping): Map<string, EventBrief[]> =>
-  groupBy(events, GROUP_KEYS[grouping]);

@@ -1,7 +1,8 @@
 // One look at every event, which the badges, To do, Approvals and Events share. Most of a hotel's events are history.
 import { isClosed } from '../booking/event-status';
 import type { OrderBrief } from '../orders/order-brief';
-import { addDays, DAY_MS, type Span, type Today } from '../time/property-time';
+import { sameItems } from '../records/records';
+import { addDays, DAY_MS, isUpcoming, type Span, type Today } from '../time/property-time';
 import type { EventBrief, EventSummary } from './summary';
 
 const DAYS_FOR_CLOSING = 30;
@@ -30,7 +31,7 @@ export const longOverBy = (today: Today): string =>
   new Date(Date.parse(today.start) - DAYS_FOR_CLOSING * DAY_MS).toISOString();
 
 export function mayStand(order: OrderBrief, today: Today): boolean {
-  const isAhead = ({ end }: Span) => end > today.start;
+  const isAhead = (span: Span) => isUpcoming(span, today);
   return isAhead(order) || order.state === 'submitted' || !!order.present?.some(isAhead);
 }
 
@@ -58,7 +59,7 @@ export function surveyOf(summaries: readonly EventSummary[], today: Today): Surv
   return {
     open,
     near: open.filter(({ event }) => event && (isNear(event) || hasLooseEnds(event))),
-    upcoming: events.filter(({ end }) => end > today.start),
+    upcoming: events.filter((event) => isUpcoming(event, today)),
     totals: totalsOf(events),
     firstBill: events.reduce<string | null>((first, { firstBilledAt }) => earlier(firstBilledAt, first), null),
   };
@@ -66,16 +67,13 @@ export function surveyOf(summaries: readonly EventSummary[], today: Today): Surv
 
 const SUMMARIES_PER_PART = 250;
 
-const areSame = (a: readonly EventSummary[], b: readonly EventSummary[]): boolean =>
-  a.length === b.length && a.every((summary, index) => summary === b[index]);
-
 /** Surveys the hotel again and again on one day. It goes by parts, and a save or a pull leaves most of them as they were. */
 export function surveyor(today: Today): (all: readonly EventSummary[]) => Survey {
   let parts: (Survey & { summaries: EventSummary[] })[] = [];
   return (all) => {
     parts = Array.from({ length: Math.ceil(all.length / SUMMARIES_PER_PART) }, (_, index) => {
       const [was, summaries] = [parts[index], all.slice(index * SUMMARIES_PER_PART, (index + 1) * SUMMARIES_PER_PART)];
-      return was && areSame(was.summaries, summaries) ? was : { summaries, ...surveyOf(summaries, today) };
+      return was && sameItems(was.summaries, summaries) ? was : { summaries, ...surveyOf(summaries, today) };
     });
     const sum = (kind: keyof Totals) => parts.reduce((total, { totals }) => total + totals[kind], 0n);
     // Several times faster than flatMap.

@@ -96,6 +96,8 @@ export const rowsOf = <E extends Entity>(records: readonly Stored[], entity: E):
 
 export type Order = Row<'EventOrder'>;
 
+export type Line = Row<'EventMenuLine'> | Row<'EventRequirement'>;
+
 export interface Change {
   entity: string;
   id: string;
@@ -137,3 +139,7 @@ export const byStart = (a: Span, b: Span): number => ascending(a.start, b.start)
 
 /** Field values are JSON, so their text is their identity. */
 export const sameValue = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+/** The very same items, in the same order. */
+export const sameItems = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
+  a.length === b.length && a.every((item, index) => item === b[index]);

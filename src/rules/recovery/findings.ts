@@ -20,7 +20,7 @@ export interface Finding {
   fate: Fate;
 }
 
-export interface Setting extends Comparison {
+interface Setting extends Comparison {
   /** The server's records now, with at least the catalogues and the kept event. */
   source: RecordSource;
   userId: string;

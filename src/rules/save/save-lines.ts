@@ -3,11 +3,11 @@ import { distinct, type Message, message } from '../../words/message';
 import { blockOf, countedBy, headCount } from '../booking/functions';
 import type { EventFile } from '../records/event-file';
 import { findRow, lineName } from '../records/record-source';
-import type { Row } from '../records/records';
+import type { Line, Row } from '../records/records';
 import { Refusal } from '../records/refusal';
 import type { Saving } from './saving';
 
-export function checkNamed(line: Row<'EventMenuLine'> | Row<'EventRequirement'>): void {
+export function checkNamed(line: Line): void {
   const itemId = 'menuItemId' in line ? line.menuItemId : line.requirementItemId;
   if (itemId === null && line.customName === null) throw new Refusal('invalid', message('rules.line.needsName'));
 }

@@ -13,7 +13,7 @@ export interface Span {
 export type { LocalSpan };
 export type Times = Span & LocalSpan;
 
-export interface ClockTime {
+interface ClockTime {
   date: string;
   time: string;
 }
@@ -154,3 +154,6 @@ export function todayAt(now: string, zone: string): Today {
   const { date } = clockAt(now, zone);
   return { date, start: startOfDay(date, zone) };
 }
+
+/** What ends at midnight belongs to the day before. */
+export const isUpcoming = ({ end }: Pick<Span, 'end'>, today: Today): boolean => end > today.start;

@@ -8,7 +8,7 @@ import { type Backup, type BackupFolder, NoRoom } from './backup-folder';
 const EVERY_MS = 60 * MINUTE_MS;
 const RETRY_MS = 10 * MINUTE_MS;
 
-export interface BackupOptions {
+interface BackupOptions {
   folder: BackupFolder;
   /** Writes a checked backup without holding up this thread. */
   copy: (to: string, signal: AbortSignal) => Promise<unknown>;

@@ -25,7 +25,7 @@ export interface CalendarEntry extends Span, Counts {
   changedAt: string;
 }
 
-export interface CalendarQuery {
+interface CalendarQuery {
   propertyId: string;
   /** Null for everyone's. */
   ownerId: string | null;

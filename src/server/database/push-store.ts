@@ -14,7 +14,7 @@ interface LastAnswer {
 }
 
 /** How far a subscription's notices have been looked for: up to which change, on which day, and under which role. */
-export interface Watermark {
+interface Watermark {
   seq: number;
   date: string;
   cursorKey: string;
@@ -27,7 +27,7 @@ export interface Subscription extends Watermark {
 }
 
 /** A notice is `skipped` if it is older than the subscription, switched off, or could not be delivered. */
-export type PushState = 'queued' | 'pushed' | 'claimed' | 'skipped';
+type PushState = 'queued' | 'pushed' | 'claimed' | 'skipped';
 
 export interface QueuedPush {
   key: string;

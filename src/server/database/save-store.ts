@@ -1,14 +1,10 @@
 import { LIMITS } from '../../rules/records/limits';
 import type { Lock } from '../../rules/records/locks';
 import type { Entity, Stored } from '../../rules/records/records';
+import { remembered } from '../../rules/records/remembered';
 import { tooMuchWork } from '../../rules/save/save-limits';
 import type { Span } from '../../rules/time/property-time';
 import { RecordStore } from './record-store';
-
-function remembered<Value>(memory: Map<string, Value>, key: string, find: () => Value): Value {
-  if (!memory.has(key)) memory.set(key, find());
-  return memory.get(key) as Value;
-}
 
 /**
  * The records as one save finds them. The rules ask for the same ones many times, and each is read once. The save is

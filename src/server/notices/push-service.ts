@@ -65,7 +65,7 @@ async function answerIn(reply: IncomingMessage): Promise<Answer> {
   return { delivery, status, reason: '' };
 }
 
-export interface Call {
+interface Call {
   authorization: string;
   agent: Agent | undefined;
   timeoutMs: number;

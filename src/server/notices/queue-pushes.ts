@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { morningOf } from '../../rules/notices/reminders';
 import { LONGEST_BLOCK_MINUTES, minutesLater } from '../../rules/records/locks';
+import { remembered } from '../../rules/records/remembered';
 import type { Account } from '../database/account-store';
 import type { Database } from '../database/database';
 import type { Subscription } from '../database/push-store';
@@ -17,8 +18,7 @@ export async function queuePushes(database: Database, now: Date): Promise<Set<st
     const account = database.accounts.byId(subscription.userId);
     if (!account) continue;
     const { propertyId } = account.user;
-    const reader = readers.get(propertyId) ?? new NoticeReader(database.records(propertyId), now);
-    readers.set(propertyId, reader);
+    const reader = remembered(readers, propertyId, () => new NoticeReader(database.records(propertyId), now));
     const write = await look(database, subscription, account, reader, now);
     if (write) writes.push(write);
   }

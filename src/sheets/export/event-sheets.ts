@@ -10,7 +10,7 @@ import { sharesOf, unitOf } from '../../rules/money/shares';
 import { departmentsOf } from '../../rules/records/components';
 import { currentBill, type EventFile, wholeSpan } from '../../rules/records/event-file';
 import { findRow, lineName, nameOf } from '../../rules/records/record-source';
-import type { Row } from '../../rules/records/records';
+import type { Line, Row } from '../../rules/records/records';
 import type { Department } from '../../rules/records/vocabulary';
 import { clockOf } from '../../rules/time/property-time';
 import { message } from '../../words/message';
@@ -32,8 +32,6 @@ import { type Sheet, type SheetCell, sheetOf, yesOrNo } from './sheet';
 
 export const EVENT_TABLES = ['events', 'bookings', 'lines', 'bills', 'payments'] as const;
 export type EventTable = (typeof EVENT_TABLES)[number];
-
-type Line = Row<'EventMenuLine'> | Row<'EventRequirement'>;
 
 interface Ordered extends Booked {
   line: Pick<Line, 'time' | 'quantity' | 'unitPrice' | 'note'> & {

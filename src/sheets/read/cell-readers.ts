@@ -9,7 +9,7 @@ import { wordKey, wordsFor } from './lexicon';
 import { senseAmount, senseCount } from './numbers';
 import { readClock } from './times';
 
-export interface CellReader {
+interface CellReader {
   sense: (cell: Cell) => Sense<unknown>;
   /** Says why a cell is unreadable. Text always reads. */
   problem?: (value: string) => Message;

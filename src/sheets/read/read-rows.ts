@@ -19,7 +19,7 @@ export interface Reading<K extends Kind> extends Findings {
   rows: { row: number; values: Values<K> }[];
 }
 
-export interface ReadOptions extends Answers {
+interface ReadOptions extends Answers {
   /** The hotel's, which may stand beside an amount. */
   currency: string;
 }

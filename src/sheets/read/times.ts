@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../rules/time/property-time';
 import { type Cell, clockOf, isTimeOnly, textOf } from './grid';
 
-export interface Clock {
+interface Clock {
   /** HH:mm */
   time: string;
   /** Written as 24:00 or later. */

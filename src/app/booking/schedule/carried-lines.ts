@@ -5,19 +5,17 @@ import { copiedValues } from '../../../rules/records/declared';
 import type { EventFile } from '../../../rules/records/event-file';
 import { INPUTS } from '../../../rules/records/inputs';
 import { findRow, lineName } from '../../../rules/records/record-source';
-import type { Change, Row } from '../../../rules/records/records';
+import type { Change, Line } from '../../../rules/records/records';
 import type { Hotel } from '../../data/hotel';
 import { type AnyField, type Field, type Given, optionalField } from '../../ui/field';
 import { newTarget } from '../../ui/new-target';
 import { ComponentTimes } from '../lines/component-times';
 import { isPerPerson } from '../lines/line-draft';
 
-type StoredLine = Row<'EventMenuLine'> | Row<'EventRequirement'>;
-
 export interface CarriedLine {
   id: string;
   /** The line itself, or the one that it is a copy of. */
-  stored: StoredLine;
+  stored: Line;
   name: string;
   blockId: string | null;
   /** The head count that it stands at, if it is priced per person. */
@@ -35,8 +33,8 @@ interface Timed {
   time: Field<string | null> | Field<string | null | undefined>;
 }
 
-const entityOf = (line: StoredLine) => ('menuItemId' in line ? 'EventMenuLine' : 'EventRequirement');
-const componentsOf = (line: StoredLine) => ('menuItemId' in line ? line.components : []);
+const entityOf = (line: Line) => ('menuItemId' in line ? 'EventMenuLine' : 'EventRequirement');
+const componentsOf = (line: Line) => ('menuItemId' in line ? line.components : []);
 const timeField = (time: Given<string | null>) => optionalField(INPUTS.EventMenuLine.time, time);
 
 /** An event's lines, which the booking form copies, moves and removes along with their functions. */
@@ -155,7 +153,7 @@ export class CarriedLines {
     return [...removals, ...writes];
   }
 
-  private latest(line: StoredLine): StoredLine {
+  private latest(line: Line): Line {
     return findRow(this.hotel.view().records, entityOf(line), line.id) ?? line;
   }
 }

@@ -72,8 +72,7 @@ export class ClosePage extends FormScreen {
   protected readonly hindrance = computed(() => {
     const file = this.held();
     // This screen's own closing is no news while it slides away.
-    if (currentBill(file) && !this.attempt.busy() && !this.saved)
-      return message('bill.refused.billed', { name: file.event.name });
+    if (currentBill(file) && !this.isSaving()) return message('bill.refused.billed', { name: file.event.name });
     return whyNotClosable(file.event, file.blocks, this.now().toISOString());
   });
   protected readonly estimated = computed(() => !this.isOff() && this.draft.file().menu.some(lacksConsumption));

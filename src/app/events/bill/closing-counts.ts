@@ -9,10 +9,10 @@ import {
   signal,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { isOnConsumption, type Line } from '../../../rules/billing/billed-quantity';
+import { isOnConsumption } from '../../../rules/billing/billed-quantity';
 import { expectedCount } from '../../../rules/booking/functions';
 import { lineName } from '../../../rules/records/record-source';
-import type { Row } from '../../../rules/records/records';
+import type { Line, Row } from '../../../rules/records/records';
 import { message } from '../../../words/message';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';

@@ -1,11 +1,12 @@
 // What is typed on closing an event, and the event as that would leave it.
 import { computed, type Signal, signal, untracked } from '@angular/core';
 import { take } from 'rxjs';
-import { isOnConsumption, type Line, untypedQuantity } from '../../../rules/billing/billed-quantity';
+import { isOnConsumption, untypedQuantity } from '../../../rules/billing/billed-quantity';
 import { changeTo, type Target } from '../../../rules/records/changes';
 import type { BookedFile } from '../../../rules/records/event-file';
 import { INPUTS } from '../../../rules/records/inputs';
-import type { Change, Row } from '../../../rules/records/records';
+import type { Change, Line, Row } from '../../../rules/records/records';
+import { remembered } from '../../../rules/records/remembered';
 import { message } from '../../../words/message';
 import type { Speaker } from '../../../words/speaker';
 import { DraftList } from '../../booking/draft-list';
@@ -125,12 +126,13 @@ export class ClosingDraft {
   }
 
   private fieldFor(id: string, make: () => CountField): CountField {
-    const known = this.made.get(id);
-    if (known) return known;
-    const field = untracked(make);
-    field.control.valueChanges.pipe(take(1)).subscribe(() => this.typedIn.update((all) => new Map(all).set(id, field)));
-    this.made.set(id, field);
-    return field;
+    return remembered(this.made, id, () => {
+      const field = untracked(make);
+      field.control.valueChanges
+        .pipe(take(1))
+        .subscribe(() => this.typedIn.update((all) => new Map(all).set(id, field)));
+      return field;
+    });
   }
 
   /** What cannot be read yet leaves the stored value standing. */

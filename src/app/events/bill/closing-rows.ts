@@ -1,9 +1,9 @@
 // The functions and lines that whoever closes an event is asked about, as one flat list.
-import { billedQuantity, isOnConsumption, isPerPerson, type Line } from '../../../rules/billing/billed-quantity';
+import { billedQuantity, isOnConsumption, isPerPerson } from '../../../rules/billing/billed-quantity';
 import { blockOf, headCount } from '../../../rules/booking/functions';
 import type { BookedFile } from '../../../rules/records/event-file';
 import { groupBy } from '../../../rules/records/group-by';
-import type { Row } from '../../../rules/records/records';
+import type { Line, Row } from '../../../rules/records/records';
 import { type Message, message } from '../../../words/message';
 
 type Block = Row<'VenueBlock'>;

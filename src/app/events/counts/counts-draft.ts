@@ -4,13 +4,12 @@ import { followedBy, hasGuarantee } from '../../../rules/booking/guarantees';
 import { changeTo } from '../../../rules/records/changes';
 import { type EventFile, eventFile } from '../../../rules/records/event-file';
 import { INPUTS } from '../../../rules/records/inputs';
-import type { Change, Row } from '../../../rules/records/records';
+import type { Change, Line, Row } from '../../../rules/records/records';
+import { remembered } from '../../../rules/records/remembered';
 import { trialSave } from '../../booking/trial-save';
 import type { Hotel } from '../../data/hotel';
 import { type AnyField, countField, type Field } from '../../ui/field';
 import { FunctionCounts } from './function-counts';
-
-type Line = Row<'EventMenuLine'> | Row<'EventRequirement'>;
 
 /** A line that does not follow the head count, with its quantity to edit. */
 export interface LooseLine {
@@ -27,11 +26,8 @@ export interface CountGroup {
 }
 
 /** Makes each value once, outside the computation that first asks for it. */
-function kept<Value>(values: Map<string, Value>, id: string, make: () => Value): Value {
-  const value = values.get(id) ?? untracked(make);
-  values.set(id, value);
-  return value;
-}
+const kept = <Value>(values: Map<string, Value>, id: string, make: () => Value): Value =>
+  remembered(values, id, () => untracked(make));
 
 /** An event's counts while they are edited. A trial save says which lines follow them. */
 export class CountsDraft {

@@ -42,7 +42,7 @@ export class CopyPage extends FormScreen {
   private onlyCopyId: string | undefined;
 
   protected readonly repeats = choicesOf(['once', 'weekly'], (repeat) => message(`events.copy.${repeat}`));
-  protected readonly plan = new CopyPlan(this.routed.file, this.hotel, () => this.attempt.busy() || this.saved);
+  protected readonly plan = new CopyPlan(this.routed.file, this.hotel, () => this.isSaving());
   protected readonly wanted = computed(() => this.plan.copies().filter(({ wanted }) => wanted));
   protected readonly warned = computed(() => this.wanted().filter(({ warnings }) => warnings.length > 0).length);
 

@@ -75,7 +75,7 @@ export class MovePage extends FormScreen {
   protected readonly clearGuarantees = flagField(false);
 
   protected readonly preview = previewUntil(
-    () => this.attempt.busy() || this.saved,
+    () => this.isSaving(),
     () => {
       const file = this.routed.file();
       const from = firstDate(file.blocks);

@@ -3,7 +3,7 @@ import { isOption } from '../../../rules/booking/event-status';
 import { currentBill, type EventFile } from '../../../rules/records/event-file';
 import { currentOrderOf } from '../../booking/standing';
 
-export type NextStep = { to: 'quote' | 'generate' | 'close' } | { to: 'order' | 'bill'; id: string };
+type NextStep = { to: 'quote' | 'generate' | 'close' } | { to: 'order' | 'bill'; id: string };
 
 /** What an event's main button does. Most cancelled events have no fee, and so nothing to close. */
 export function nextStepOf(file: EventFile, now: string): NextStep | undefined {

@@ -5,13 +5,12 @@ import { Ranking } from '../../../rules/booking/ranks';
 import { lineAmount } from '../../../rules/money/money';
 import { blockLock } from '../../../rules/records/locks';
 import { lineName, nameOf, type RecordSource } from '../../../rules/records/record-source';
-import type { Row } from '../../../rules/records/records';
+import type { Line, Row } from '../../../rules/records/records';
 import type { Speaker } from '../../../words/speaker';
 import { countsInWords } from '../../ui/count-words';
 import { componentsInBrief } from '../../ui/item-words';
-import type { Line } from './schedule-rows';
 
-export type ScheduleEntry = Record<'title' | 'about' | 'place' | 'note' | 'amount', string>;
+type ScheduleEntry = Record<'title' | 'about' | 'place' | 'note' | 'amount', string>;
 
 export function functionEntry(
   block: Row<'VenueBlock'>,

@@ -1,18 +1,18 @@
 // An event's blocks and lines in reading order, as one flat list, so that a long one can be drawn a part at a time.
 import { blockOf, linesByTime } from '../../../rules/booking/functions';
 import type { EventFile } from '../../../rules/records/event-file';
-import type { Row } from '../../../rules/records/records';
+import { groupBy } from '../../../rules/records/group-by';
+import type { Line, Row } from '../../../rules/records/records';
 import { clockOf } from '../../../rules/time/property-time';
 import { formatted, type Message, message } from '../../../words/message';
 
 type Block = Row<'VenueBlock'>;
-export type Line = Row<'EventMenuLine'> | Row<'EventRequirement'>;
 type Parts = Pick<EventFile, 'blocks' | 'menu' | 'requirements'>;
 
 const EDIT_MENU = { path: 'menu', label: message('events.detail.editMenu') };
 const EDIT_REQUIREMENTS = { path: 'requirements', label: message('events.detail.editRequirements') };
 
-export type ScheduleRow =
+type ScheduleRow =
   | { kind: 'section'; text: Message; edits: (typeof EDIT_MENU)[] }
   | { kind: 'day'; text: Message }
   | { kind: 'empty'; text: Message }
@@ -36,8 +36,7 @@ function oneFunction({ blocks, menu, requirements }: Parts): ScheduleRow[] {
 }
 
 function byDay({ blocks, menu, requirements }: Parts): ScheduleRow[] {
-  const linesOf = new Map<Block | undefined, Line[]>([undefined, ...blocks].map((block) => [block, []]));
-  for (const line of [...menu, ...requirements]) linesOf.get(blockOf(line, blocks))?.push(line);
+  const linesOf = groupBy([...menu, ...requirements], (line) => blockOf(line, blocks));
   const dates = blocks.map(({ localStart }) => clockOf(localStart).date);
   const rows: ScheduleRow[] = [
     { kind: 'section', text: message('events.detail.schedule'), edits: [EDIT_MENU, EDIT_REQUIREMENTS] },

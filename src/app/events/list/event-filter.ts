@@ -1,8 +1,15 @@
 import { shownStatus } from '../../../rules/booking/event-status';
-import { addDays, isSupportedDate, type Span, startOfDay, type Today } from '../../../rules/time/property-time';
+import {
+  addDays,
+  isSupportedDate,
+  isUpcoming,
+  type Span,
+  startOfDay,
+  type Today,
+} from '../../../rules/time/property-time';
 import { matcher, searchKey } from '../../../words/search';
 import type { ListedEvent } from '../../data/hotel';
-import { datingBlock, isUpcoming, type Placed } from '../../ui/upcoming';
+import { datingBlock, type Placed } from '../../ui/upcoming';
 
 /** An empty value lets everything through. */
 export const NO_FILTER = { status: '', typeId: '', ownerId: '', from: '', to: '' };

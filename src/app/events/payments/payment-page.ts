@@ -60,7 +60,7 @@ export class PaymentPage extends FormScreen {
 
   protected readonly task = this.route.url[1]?.path as Task;
   private readonly added = newTarget();
-  private readonly file = previewUntil(() => this.attempt.busy() || this.saved, this.routed.file);
+  private readonly file = previewUntil(() => this.isSaving(), this.routed.file);
   private readonly seen = findRow(this.hotel.view().records, 'Payment', this.route.paramMap.get('paymentId'));
   protected readonly held = computed(() => this.file().payments.find(({ id }) => id === this.seen?.id));
   protected readonly changedMeanwhile = computed(() => {

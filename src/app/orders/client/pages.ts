@@ -10,13 +10,13 @@ export interface Strip {
   loosely?: boolean;
 }
 
-export interface Placed<S> {
+interface Placed<S> {
   strip: S;
   top: number;
 }
 
 /** The first page has its head among its strips, so it starts higher than the others. */
-export interface Column {
+interface Column {
   firstTop: number;
   top: number;
   bottom: number;

@@ -10,7 +10,7 @@ export interface Drawn extends Strip {
 }
 
 /** In points from the left margin. Left out, they are the margins. */
-export interface Across {
+interface Across {
   from?: number;
   to?: number;
 }
@@ -21,7 +21,7 @@ export interface Box extends Across {
   align?: 'centre' | 'right';
 }
 
-export interface Rule extends Across {
+interface Rule extends Across {
   colour: Colour;
   weight: number;
 }

@@ -1,0 +1,5 @@
+/** What the map holds for the key, which is made the first time that it is asked for. */
+export function remembered<Key, Value>(memory: Map<Key, Value>, key: Key, make: () => Value): Value {
+  if (!memory.has(key)) memory.set(key, make());
+  return memory.get(key) as Value;
+}
