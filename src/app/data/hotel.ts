@@ -18,8 +18,10 @@ import type { View } from './store';
 
 export type CatalogueEntity = 'User' | 'Venue' | 'EventType' | 'MenuItem' | 'RequirementItem';
 
+export type PlacedEvent = Omit<EventBrief, 'total'>;
+
 /** An event in a list that may be incomplete. It has no total until a first download is over. */
-export type ListedEvent = Omit<EventBrief, 'total'> & { total?: bigint };
+export type ListedEvent = PlacedEvent & { total?: bigint };
 
 export type EventOrders = Pick<EventSummary, 'orders'> & { event?: Pick<EventBrief, 'billed'> };
 
@@ -28,6 +30,9 @@ interface HeldOrders {
   ofOpenEvents: readonly EventOrders[];
   areAll: boolean;
 }
+
+// Angular compiles a spread into a slow helper, and this runs for every event as a first download goes on.
+const withoutTotal = (event: EventBrief): ListedEvent => Object.assign({}, event, { total: undefined });
 
 export const entryName = (row: Row<CatalogueEntity>): string => ('displayName' in row ? row.displayName : row.name);
 
@@ -85,7 +90,7 @@ export class Hotel {
   readonly survey = computed(() => (this.holdsAll() ? this.surveySoFar() : undefined));
   /** Those that have arrived, for a list that says that there may be more. */
   readonly eventsSoFar = computed((): readonly ListedEvent[] =>
-    this.downloadIsOver() ? this.heldEvents() : this.heldEvents().map((event) => ({ ...event, total: undefined })),
+    this.downloadIsOver() ? this.heldEvents() : this.heldEvents().map(withoutTotal),
   );
   /** Each event's orders, once the upcoming events are here. More may follow until `areAll`. */
   readonly orders = computed((): HeldOrders | undefined =>
@@ -143,8 +148,8 @@ export class Hotel {
   }
 
   /** At least the events that have a block in the span. It is the same list for every span. */
-  eventsAround(span: Span): readonly ListedEvent[] | undefined {
-    return this.locksIn(span) && this.eventsSoFar();
+  eventsAround(span: Span): readonly PlacedEvent[] | undefined {
+    return this.locksIn(span) && this.heldEvents();
   }
 
   /** The same with their totals and orders. Operations hold no blocks to be found by, so they wait for everything. */

@@ -164,4 +164,9 @@ export const MIGRATIONS = [
   CREATE INDEX open_payments ON records (property_id, fields ->> 'dueDate')
     WHERE entity = 'Payment' AND fields ->> 'receivedDate' IS NULL;
   `,
+  `
+  -- With the event's id, each page of a download finds the upcoming events without reading their blocks.
+  DROP INDEX blocks_by_venue;
+  CREATE INDEX blocks_by_venue ON records (fields ->> 'venueId', fields ->> 'start', event_id) WHERE entity = 'VenueBlock';
+  `,
 ];
