@@ -84,17 +84,12 @@ export class Connection {
   }
 
   async start(firstSpan: Span): Promise<void> {
-    try {
-      await this.store.start(firstSpan);
-      this.running.add(await this.safekeeping.watch());
-    } catch (error) {
-      this.failed(error);
-    }
+    await this.store.start(firstSpan).catch((error: unknown) => this.failed(error));
     // In a task of its own, so that the first screen's frame need not wait for it.
-    this.running.add(timer(0).subscribe(() => this.keepUp()));
+    this.running.add(timer(0).subscribe(() => void this.keepUp()));
   }
 
-  private keepUp(): void {
+  private async keepUp(): Promise<void> {
     const visible = () => document.visibilityState === 'visible';
     const failed = (error: unknown) => this.failed(error);
     const wakeUps = merge(
@@ -104,6 +99,8 @@ export class Connection {
       fromEvent(document, 'visibilitychange').pipe(filter(visible)),
       interval(HIDDEN_POLL_MS).pipe(filter(() => !visible())),
     );
+    // Before the first sync, which would hide that the browser has cleared the database.
+    await this.safekeeping.watch().then((watching) => this.running.add(watching), failed);
     this.running.add(
       this.store
         .follow()

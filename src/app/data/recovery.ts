@@ -13,6 +13,7 @@ import { type Api, NotAnswered } from './api';
 import { type Compared, compareKept } from './compare-kept';
 import { newId } from './ids';
 import type { LocalDatabase } from './local-database';
+import { oneAtATime } from './one-at-a-time';
 import type { Sync } from './sync';
 import { requeueWaitingSaves } from './waiting-saves';
 
@@ -50,7 +51,7 @@ export class Recovery {
   private compared: Compared[] = [];
   private comparedAt: number | undefined;
   private readonly refusals = new Map<string, Refusal>();
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   constructor(
     private readonly database: LocalDatabase,
@@ -98,12 +99,6 @@ export class Recovery {
       await this.api.endRecovery();
       await this.syncAndCompare();
     });
-  }
-
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const result = this.turn.then(work);
-    this.turn = result.catch(() => undefined);
-    return result;
   }
 
   private async syncAndCompare(): Promise<void> {

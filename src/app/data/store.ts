@@ -10,6 +10,7 @@ import { OtherRelease } from './api';
 import { Coverage } from './coverage';
 import { HeldRecords } from './held-records';
 import { isBehind, type LocalDatabase, type Queued, type SyncState } from './local-database';
+import { oneAtATime } from './one-at-a-time';
 import type { QueuedSave, RefusedSave, Unsent } from './queued-save';
 import type { Replay } from './replay';
 import { eventIdsOf, type SaveRequest } from './save-request';
@@ -69,7 +70,7 @@ export class Store {
   private opened: string[] = [];
   private summariesRead: Span | 'all' | 'nothing' = 'nothing';
   private loading: Promise<void> | undefined;
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   constructor(
     private readonly database: LocalDatabase,
@@ -172,12 +173,6 @@ export class Store {
     const newIds = added.flatMap(([, { fileIds }]) => fileIds).filter((id) => !this.held.files.has(id));
     const [files, queued] = [new Map(newIds.map((id) => [id, []])), new Map([...this.queued, ...added])];
     return this.show({ ...this.local, state, summaries: [], files, queued }, [...this.held.files.keys()]);
-  }
-
-  private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.turn.then(work);
-    this.turn = result.catch(() => undefined);
-    return result;
   }
 
   private async readSummariesAfter(lastId: string): Promise<void> {

@@ -75,6 +75,13 @@ test('options stack by their rank, and a day’s mark has the last of its functi
   expect(eventsOn(blocks, DATE).map(({ rank }) => rank)).toEqual([2, 1]);
 });
 
+test('options that start together are in the order of their ranks', () => {
+  const events = ['A', 'B', 'C'].map((name) => event(name, 'hold', block(`${DATE} 18:00-22:00`)));
+  const ranking = { rankOf: ({ holder }) => ({ A: 2, B: 3, C: 1 })[holder.id] };
+  const [{ blocks }] = venueRows(listVenues([venue('Hall')]), events, daySpan(DATE, ZONE), today, ranking);
+  expect(eventsOn(blocks, DATE).map(({ name }) => name)).toEqual(['C', 'A', 'B']);
+});
+
 test('the day widens to its blocks, options stack under the definite, and cancelled events hold nothing', () => {
   const blocks = blocksIn(
     daySpan(DATE, ZONE),

@@ -184,7 +184,10 @@ export function venueRows(
     for (const one of shown) one.rank = rank;
   }
   for (const { blocks } of rows.values())
-    blocks.sort((a, b) => ascending(a.localStart, b.localStart) || ascending(a.holderId, b.holderId));
+    blocks.sort(
+      (a, b) =>
+        ascending(a.localStart, b.localStart) || (a.rank ?? 0) - (b.rank ?? 0) || ascending(a.holderId, b.holderId),
+    );
   return [...rows.values()].filter(({ venue, blocks }) => venue.active || blocks.some(({ through }) => !through));
 }
 

@@ -73,7 +73,7 @@
               (openHolder)="openHolder($event)"
             />
           }
-          @if (rows().length > drawn()) {
+          @if (painted() && rows().length > drawn()) {
             <ion-button
               class="more"
               fill="clear"
@@ -84,7 +84,7 @@
             >
               {{ words.t('diary.moreVenues') }}
             </ion-button>
-          } @else if (mayClose()) {
+          } @else if (painted() && mayClose()) {
             <ion-button class="more" fill="clear" mode="ios" routerLink="/closure/new" [queryParams]="{ date: date() }">
               {{ words.t('closures.new') }}
             </ion-button>

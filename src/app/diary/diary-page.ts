@@ -23,6 +23,7 @@ import { Language } from '../data/language';
 import { DaySheetView } from '../orders/day-sheet-view';
 import { atDesk } from '../ui/at-desk';
 import { DateStepper } from '../ui/date-stepper';
+import { hasBeenPainted } from '../ui/first-paint';
 import { Page } from '../ui/page';
 import { Segments } from '../ui/segments';
 import { WhenSeen } from '../ui/when-seen';
@@ -76,6 +77,7 @@ export class DiaryPage {
   private readonly injector = inject(Injector);
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly atDesk = atDesk();
+  protected readonly painted = hasBeenPainted();
 
   protected readonly views = VIEWS.map((value) => ({ value, label: message(`diary.view.${value}`) }));
   protected readonly statuses = OPEN_STATUSES;

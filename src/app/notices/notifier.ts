@@ -11,7 +11,7 @@ import { keysToldBy, scheduleAhead } from '../device/native-notifications';
 import { notifications } from '../device/notifications';
 import { inNativeShell } from '../device/shell';
 import { NotificationSettings } from './notification-settings';
-import { oneAtATime } from './one-at-a-time';
+import { inBackground } from './in-background';
 import { settledNotices } from './settled-notices';
 
 /** Raises a notification on this device for each new notice, once. */
@@ -21,7 +21,7 @@ export class Notifier {
   private readonly clock = inject(Clock);
   private readonly connection = inject(Connection);
   private readonly settings = inject(NotificationSettings);
-  private readonly inTurn = oneAtATime();
+  private readonly inTurn = inBackground();
 
   private readonly ready = computed(() => this.settings.on() && !!this.hotel.events());
 

@@ -7,7 +7,7 @@ import { Language } from '../data/language';
 import { inNativeShell } from '../device/shell';
 import { subscribeToPush } from '../device/web-notifications';
 import { NotificationSettings } from './notification-settings';
-import { oneAtATime } from './one-at-a-time';
+import { inBackground } from './in-background';
 
 /** Keeps the server's push subscription for this browser in step with its settings and language. */
 @Injectable({ providedIn: 'root' })
@@ -15,7 +15,7 @@ export class PushLink {
   private readonly connection = inject(Connection);
   private readonly settings = inject(NotificationSettings);
   private readonly words = inject(Language);
-  private readonly inTurn = oneAtATime();
+  private readonly inTurn = inBackground();
   /** The browser gave no subscription. */
   readonly unavailable = signal(false);
   /** The push service did not take the server's last push. */
