@@ -6,6 +6,7 @@ import { isOption } from '../src/rules/booking/event-status';
 import { eventWarnings } from '../src/rules/booking/event-warnings';
 import { noticesFor } from '../src/rules/notices/notices';
 import { summarize } from '../src/rules/overview/summary';
+import { surveyOf } from '../src/rules/overview/survey';
 import { toDo } from '../src/rules/overview/to-do';
 import { eventFile } from '../src/rules/records/event-file';
 import { rowsOf } from '../src/rules/records/records';
@@ -57,7 +58,7 @@ it.each([
   ]);
   expect(files.filter(({ event }) => isOption(event.status)).length).toBeGreaterThan(10);
 
-  const tasks = toDo(summaries, property, around);
+  const tasks = toDo(surveyOf(summaries, around.today), property, around);
   expect(tasks.map(({ kind }) => kind)).toEqual(expect.arrayContaining(['option', 'followUp', 'payment', 'order']));
   for (const user of users) {
     expect(tasks.filter(({ event }) => event.ownerId === user.id).length).toBeLessThanOrEqual(10);

@@ -3,9 +3,10 @@ import { beforeEach, expect, test } from 'vitest';
 import { CATEGORIES } from '../src/rules/money/categories';
 import { sum } from '../src/rules/money/money';
 import { amountOf, eventsOf, tally } from '../src/rules/overview/figures';
-import { GROUPINGS, groupsOf, monthEnd, REVENUES } from '../src/rules/overview/month-end';
+import { GROUP_KEYS, GROUPINGS, monthEnd, REVENUES } from '../src/rules/overview/month-end';
 import { eventsUsing } from '../src/rules/overview/room-use';
 import { liveRows } from '../src/rules/records/event-file';
+import { groupBy } from '../src/rules/records/group-by';
 import { block, booking, create, menuLine, patch } from './support/changes';
 import { startServer } from './support/server';
 import { held } from './support/sheets';
@@ -89,10 +90,10 @@ test('lost business counts as it was booked, by reason, and Won leaves options o
 test('groups, and the events behind each figure, add up to it', async () => {
   await aJune();
   const { events, revenue } = monthEnd(await books(), JUNE);
-  expect(groupsOf(events, 'client').get('mullerag')).toHaveLength(2);
+  expect(groupBy(events, GROUP_KEYS.client).get('mullerag')).toHaveLength(2);
   for (const measure of REVENUES) {
     for (const grouping of GROUPINGS) {
-      const totals = [...groupsOf(events, grouping).values()].map((group) => tally(group, measure).total);
+      const totals = [...groupBy(events, GROUP_KEYS[grouping]).values()].map((group) => tally(group, measure).total);
       expect(sum(totals)).toBe(revenue[measure].total);
     }
     for (const category of CATEGORIES) {

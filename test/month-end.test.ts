@@ -4,11 +4,12 @@ import { listBehind } from '../src/app/forecast/month-end/listing';
 import { Report } from '../src/app/forecast/month-end/report';
 import { sum } from '../src/rules/money/money';
 import { amountOf, eventsOf, netBy, tally } from '../src/rules/overview/figures';
-import { GROUPINGS, groupsOf, monthEnd, REVENUES } from '../src/rules/overview/month-end';
+import { GROUP_KEYS, GROUPINGS, monthEnd, REVENUES } from '../src/rules/overview/month-end';
 import { Months } from '../src/rules/overview/months';
 import { yearBefore } from '../src/rules/overview/period';
 import { eventsUsing } from '../src/rules/overview/room-use';
 import { liveRows } from '../src/rules/records/event-file';
+import { groupBy } from '../src/rules/records/group-by';
 import { rowsOf } from '../src/rules/records/records';
 import { speakerFor } from '../src/words/speaker';
 import { Audit, FIGURE_NAMES, yearEarlier } from './month-end/audit';
@@ -86,7 +87,7 @@ function reported(books, period) {
       }),
     );
   const groups = (grouping) =>
-    [...groupsOf(report.events, grouping)].map(([key, events]) => [
+    [...groupBy(report.events, GROUP_KEYS[grouping])].map(([key, events]) => [
       grouping === 'client' ? events.map(({ id }) => id).sort()[0] : key,
       figuresOf(events),
     ]);
