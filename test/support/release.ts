@@ -1,4 +1,5 @@
 // Other builds than the one in dist, against the packages that are installed now.
+// That is why @fastify/helmet, which earlier releases import, is a development dependency.
 import { exec, spawnSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
