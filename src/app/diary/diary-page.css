@@ -78,8 +78,7 @@ app-date-stepper {
 }
 
 /* Until the month is drawn, the end of the list would be in sight, and ask for more venues. */
-.more:first-child,
-app-month-grid:not(:has(.weeks)) + .more {
+.more:first-child {
   display: none;
 }
 

@@ -48,7 +48,8 @@ const VIEWS = ['day', 'week', 'month', 'sheet'] as const;
 const MORE_VENUES = 16;
 
 /** About as many rows as fit between the controls and the tabs. If more do, the end of the list is seen and they follow. */
-const screenful = (atDesk: boolean): number => Math.max(1, Math.ceil((innerHeight - (atDesk ? 150 : 240)) / 44));
+const screenful = (atDesk: boolean, isMonth: boolean): number =>
+  Math.max(1, Math.ceil((innerHeight - (atDesk ? 150 : 240)) / (isMonth && !atDesk ? 48 : 44)));
 
 @Component({
   selector: 'app-diary-page',
@@ -126,11 +127,12 @@ export class DiaryPage {
   );
 
   /** Venues are drawn as they are scrolled to, so that a large hotel's week turns as quickly as a small one's. */
-  protected readonly drawn = signal(screenful(this.atDesk()));
+  protected readonly drawn = computed(() => screenful(this.atDesk(), this.view() === 'month') + this.scrolledTo());
+  private readonly scrolledTo = signal(0);
   protected readonly drawnRows = computed(() => this.rows().slice(0, this.drawn()));
 
   protected drawMoreVenues(): void {
-    this.drawn.update((count) => count + MORE_VENUES);
+    this.scrolledTo.update((count) => count + MORE_VENUES);
   }
 
   protected jumpTo(date: string): void {

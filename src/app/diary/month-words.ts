@@ -1,3 +1,4 @@
+import { remembered } from '../../rules/records/remembered';
 import type { Speaker } from '../../words/speaker';
 import type { HeldDay, MonthMark } from './month-layout';
 
@@ -24,11 +25,14 @@ export function weekWording({ t, date }: Speaker): (days: readonly HeldDay[]) =>
     return known.get(key) as string;
   }
 
+  const dates = new Map<string, string>();
+  const dayOf = (day: string) => remembered(dates, day, () => comma + date(day, 'day'));
+
   return (days) => {
     const daysIn = new Map<string, string>([[free, '']]);
     for (const { day, marks } of days)
       for (const state of marks.length === 0 ? [free] : new Set(marks.map(stateOf)))
-        daysIn.set(state, (daysIn.get(state) ?? '') + comma + date(day.date, 'day'));
-    return [...daysIn].flatMap(([state, dates]) => (dates ? state + dates : [])).join('; ');
+        daysIn.set(state, (daysIn.get(state) ?? '') + dayOf(day.date));
+    return [...daysIn].flatMap(([state, days]) => (days ? state + days : [])).join('; ');
   };
 }

@@ -48,9 +48,8 @@
       />
     }
     @case ('note') {
-      <label class="label" [id]="id" [for]="native.id()">{{ words.say(label()) }}</label>
+      <label #outer class="label" for="" [id]="id">{{ words.say(label()) }}</label>
       <ion-textarea
-        #native="native"
         class="input"
         autocapitalize="sentences"
         [rows]="2"
@@ -58,14 +57,14 @@
         [spellcheck]="true"
         [formControl]="control()"
         [appNativeInput]="attributes()"
+        [outerLabel]="outer"
       />
     }
     @default {
       @let prose = kind() === 'text';
-      <label class="label" [id]="id" [for]="native.id()">{{ words.say(label()) }}</label>
+      <label #outer class="label" for="" [id]="id">{{ words.say(label()) }}</label>
       <!-- Ionic passes on only a changed value, but typing the same number again is an entry too. -->
       <ion-input
-        #native="native"
         class="input"
         [type]="kind() === 'password' ? 'password' : 'text'"
         [inputmode]="keypad()"
@@ -76,6 +75,7 @@
         [clearOnEdit]="false"
         [formControl]="control()"
         [appNativeInput]="attributes()"
+        [outerLabel]="outer"
         (ionInput)="control().setValue($event.detail.value)"
       />
       @if (suggestions().length > 0) {

@@ -29,6 +29,8 @@ export class Field<T = unknown, Typed = string> {
   /** A date or time input reports a half-typed value as empty, which must not pass for no value. */
   readonly incomplete = signal(false);
   private readonly touched = signal(false);
+  /** Spares a long form working out what is given for each field that was never drawn. */
+  private readonly hadInput = signal(false);
 
   private readonly given = computed(() => present(this.source));
   private readonly entry = linkedSignal<Typed, Entry<Typed>>({
@@ -42,7 +44,7 @@ export class Field<T = unknown, Typed = string> {
   readonly typed: Signal<Typed> = computed(() => this.entry().typed);
   /** What the user last saw of what is given. */
   readonly over: Signal<Typed> = computed(() => this.entry().over);
-  readonly entered: Signal<boolean> = computed(() => this.entry().entered);
+  readonly entered: Signal<boolean> = computed(() => this.hadInput() && this.entry().entered);
   private readonly reading = computed(() => this.read(this.typed()));
   readonly value: Signal<T | undefined> = computed(() => valueOf(this.reading()));
   readonly problem = computed((): Words | undefined => {
@@ -78,7 +80,10 @@ export class Field<T = unknown, Typed = string> {
   private makeControl(): FormControl<Typed> {
     const control = new FormControl(present(this.source), { nonNullable: true });
     control.valueChanges.subscribe((typed) =>
-      untracked(() => this.entry.set({ typed, over: typed === this.given() ? typed : this.over(), entered: true })),
+      untracked(() => {
+        this.entry.set({ typed, over: typed === this.given() ? typed : this.over(), entered: true });
+        this.hadInput.set(true);
+      }),
     );
     control.events.subscribe(() => this.touched.set(control.touched));
     return control;

@@ -1,11 +1,11 @@
-import { afterNextRender, Directive, effect, ElementRef, inject, input, signal } from '@angular/core';
+import { afterNextRender, Directive, effect, ElementRef, inject, input } from '@angular/core';
 
 /** Keeps attributes on the input inside one of Ionic's, which passes few of them on, and those only once. */
-@Directive({ selector: '[appNativeInput]', exportAs: 'native' })
+@Directive({ selector: '[appNativeInput]' })
 export class NativeInput {
   readonly appNativeInput = input.required<Record<string, string | null>>();
-  /** For a label outside Ionic's element, which can wrap as Ionic's own cannot. */
-  readonly id = signal('');
+  /** One outside Ionic's element, which can wrap as Ionic's own cannot. A binding would cost each form a second pass. */
+  readonly outerLabel = input<HTMLLabelElement>();
 
   private readonly ionic = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
 
@@ -23,7 +23,7 @@ export class NativeInput {
     const attributes = this.appNativeInput();
     const native = this.ionic.querySelector('input, textarea');
     if (!native) return;
-    this.id.set(native.id);
+    this.outerLabel()?.setAttribute('for', native.id);
     for (const [name, value] of Object.entries(attributes)) {
       if (value === null) native.removeAttribute(name);
       else native.setAttribute(name, value);

@@ -31,7 +31,7 @@ ion-header {
 }
 
 /* Where both do not fit, the stamp goes under the heading, and the bar keeps its height. */
-.title {
+.named {
   display: flex;
   flex: 1;
   flex-wrap: wrap;

@@ -13,7 +13,7 @@
           <ion-icon slot="icon-only" aria-hidden="true" [sanitize]="false" [icon]="backIcon" />
         </ion-button>
       }
-      <div class="title">
+      <div class="named">
         <h1 tabindex="-1">{{ words.say(heading()) }}</h1>
         @if (view.outbox.length > 0 || connection.offline()) {
           <a class="sync" routerLink="/unsent" [class.expected]="!connection.trouble()">

@@ -11,6 +11,7 @@ import {
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Language } from '../data/language';
+import { hasBeenPainted } from './first-paint';
 import type { Rows } from './rows';
 import { WhenSeen } from './when-seen';
 
@@ -30,7 +31,7 @@ import { WhenSeen } from './when-seen';
         </li>
       }
     </ul>
-    @if (items().length - shown().length; as rest) {
+    @if (painted() && items().length - shown().length; as rest) {
       <ion-button mode="ios" fill="clear" [appWhenSeen]="shown().length" (seen)="showMore()" (click)="showMore()">
         {{ words.t('shell.showMore', { rest }) }}
       </ion-button>
@@ -47,6 +48,7 @@ export class PagedList<Item> {
   /** Names an item's group, which gets a divider where it starts. */
   readonly groupOf = input<(item: Item) => string>(() => '');
 
+  protected readonly painted = hasBeenPainted();
   protected readonly row = contentChild.required(TemplateRef);
   private readonly limit = linkedSignal({ source: this.query, computation: () => this.firstRows() });
   protected readonly shown = computed(() => this.items().slice(0, this.limit()));

@@ -23,7 +23,7 @@
     } @empty {
       <p class="muted">{{ words.t('bill.adjustments.hint') }}</p>
     }
-    <ion-button fill="outline" (click)="addAdjustment()">{{ words.t('bill.adjustments.add') }}</ion-button>
+    <ion-button mode="ios" fill="outline" (click)="addAdjustment()">{{ words.t('bill.adjustments.add') }}</ion-button>
     <div class="heading">
       <h2>{{ words.t('bill.close.preview') }}</h2>
     </div>
@@ -39,14 +39,14 @@
     <!-- Keeping focus in the field stops its problem from appearing, and moving the buttons, mid-tap. -->
     <div class="cluster">
       @if (hindrance()) {
-        <ion-button class="grow" (mousedown)="$event.preventDefault()" (click)="submit()">
+        <ion-button mode="ios" class="grow" (mousedown)="$event.preventDefault()" (click)="submit()">
           {{ words.t('terms.button.save') }}
         </ion-button>
       } @else {
-        <ion-button fill="outline" (mousedown)="$event.preventDefault()" (click)="submit()">
+        <ion-button mode="ios" fill="outline" (mousedown)="$event.preventDefault()" (click)="submit()">
           {{ words.t('terms.button.save') }}
         </ion-button>
-        <ion-button class="grow" (mousedown)="$event.preventDefault()" (click)="close()">
+        <ion-button mode="ios" class="grow" (mousedown)="$event.preventDefault()" (click)="close()">
           {{ words.t('bill.close.action') }}
         </ion-button>
       }

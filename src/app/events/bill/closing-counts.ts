@@ -51,8 +51,8 @@ const ROWS_PER_FRAME = 12;
         <h3 class="divider">{{ row.title }}</h3>
       }
     }
-    @if (hidesLines()) {
-      <ion-button fill="clear" (click)="showsAll.set(true)">{{ words.t('bill.close.allLines') }}</ion-button>
+    @if (mayGrow() && hidesLines()) {
+      <ion-button mode="ios" fill="clear" (click)="showsAll.set(true)">{{ words.t('bill.close.allLines') }}</ion-button>
     }
   `,
   styles: `
