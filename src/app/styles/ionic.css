@@ -13,11 +13,6 @@ ion-toolbar {
 ion-alert.dialog {
   --max-width: min(21rem, 100vw - 32px);
 
-  /* Ionic would stop it at 266 px on a phone, with no sign that there is more. */
-  .alert-message {
-    max-height: none;
-  }
-
   .answer {
     min-height: var(--target);
     font-weight: 600;

@@ -84,9 +84,13 @@ export class Dialogs {
       // No variable squares the corners of the other mode's.
       mode: 'md',
     });
+    const text = document.getElementById(
+      alert.querySelector('[aria-describedby]')?.getAttribute('aria-describedby') ?? '',
+    );
+    // Ionic would stop it at 266 px on a phone, with no sign that there is more.
+    if (text) text.style.maxHeight = 'none';
     alert.addEventListener('ionAlertDidPresent', () => {
       // A keyboard can scroll a long message only if it takes the focus.
-      const text = alert.querySelector<HTMLElement>('.alert-message');
       if (text && text.scrollHeight > text.clientHeight) text.tabIndex = 0;
     });
     return alert;
