@@ -1,4 +1,4 @@
-import { booking, gala, patch } from '../test/support/changes';
+import { booking, gala, PASSWORD, patch } from '../test/support/changes';
 import { statuses } from './support/events';
 import { DAY, EVENING, expect, test } from './support/fixtures';
 
@@ -32,6 +32,26 @@ test('a booking can be saved before the first download is over, and no total is 
   await sales.sees('12,300.00');
   await sales.synced();
   expect(await statuses(hotel)).toEqual({ 'Coming gala': 'definite', 'Early bird': 'hold' });
+});
+
+test('no form is offered until the hotel has arrived, since none could open', async ({ hotel, newPhone }) => {
+  const admin = await newPhone();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await admin.page.route('**/sync?*', (route) => released.then(() => route.continue()));
+  await admin.page.goto('/');
+  await admin.fill({ Email: hotel.email('admin'), Password: PASSWORD });
+  await admin.tap('Sign in');
+  await admin.tab('More');
+  await expect(admin.button('Sign out')).toBeVisible();
+  await expect(admin.link(/Change password|Property|Venues/)).toHaveCount(0);
+  await admin.tab('Events');
+  await admin.sees('Loading');
+  await expect(admin.link('New booking')).toHaveCount(0);
+
+  release();
+  await admin.follow('New booking');
+  await expect(admin.field('Event name')).toBeVisible();
 });
 
 test('while a first download stands still, a colleague’s sale, change and order arrive, and notices show', async ({

@@ -25,9 +25,11 @@ import { NotificationSwitches } from './notification-switches';
           <h2>{{ words.t('shell.more.profile') }}</h2>
         </div>
         <app-facts [facts]="profile()" />
-        <a class="row" routerLink="/password">
-          <span class="grow">{{ words.t('shell.password.heading') }}</span>
-        </a>
+        @if (hotel.property()) {
+          <a class="row" routerLink="/password">
+            <span class="grow">{{ words.t('shell.password.heading') }}</span>
+          </a>
+        }
         <app-recovery-link />
         <a class="row" routerLink="/calendar">
           <span class="grow">{{ words.t('calendar.heading') }}</span>
@@ -35,7 +37,7 @@ import { NotificationSwitches } from './notification-switches';
         <app-language-picker />
         <app-notification-switches />
 
-        @if (hotel.isAdmin()) {
+        @if (hotel.isAdmin() && hotel.property()) {
           <div class="heading">
             <h2>{{ words.t('shell.more.setUp') }}</h2>
           </div>

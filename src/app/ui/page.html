@@ -25,7 +25,9 @@
           </a>
         }
       </div>
-      <ng-content select="[beside-heading]" />
+      @if (hotel.property()) {
+        <ng-content select="[beside-heading]" />
+      }
     </div>
   </ion-toolbar>
   <div role="status" class="banners">
