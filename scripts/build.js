@@ -9,14 +9,14 @@ import { joinIntoScripts } from './classic-scripts.js';
 /** Kilobytes with brotli, for the launch's script and for that of the other screens. */
 const BUDGETS = [265, 210];
 
-/** Angular's own output, which launches more slowly. It is the way out if an upgrade breaks the joining. */
+/** Angular's own output, which launches more slowly. It is the way out if an upgrade breaks the joining or the builder. */
 const isStock = process.argv.includes('--stock');
 
 // The optimiser merges the chunks that the joining divides.
 const env = { ...process.env, NG_BUILD_OPTIMIZE_CHUNKS: 'false' };
 const run = (...command) => execFileSync(process.execPath, command, { env, stdio: ['ignore', 'ignore', 'inherit'] });
 
-run('node_modules/@angular/cli/bin/ng.js', 'build', '--no-progress');
+run('node_modules/@angular/cli/bin/ng.js', 'run', isStock ? 'app:build' : 'app:native-spread');
 const { outputs } = JSON.parse(readFileSync('dist/stats.json', 'utf8'));
 rmSync('dist/stats.json');
 const scripts = isStock ? [] : await joinIntoScripts('dist/app', outputs);
