@@ -54,13 +54,9 @@ button {
 }
 
 .day {
-  display: grid;
   align-content: center;
   color: var(--muted);
 
-  &::before {
-    content: attr(data-initial);
-  }
   &:nth-child(n + 6) {
     background: var(--weekend);
   }
@@ -167,8 +163,8 @@ path {
     font: 600 1rem/1.3 var(--serif);
   }
   /* Tuesday and Thursday give way to their neighbours. */
-  .day:is(:nth-child(2), :nth-child(4)):not(.today)::before {
-    content: none;
+  .day:is(:nth-child(2), :nth-child(4)):not(.today) {
+    visibility: hidden;
   }
 }
 
@@ -191,6 +187,7 @@ path {
   }
   .day::after {
     content: attr(data-day);
+    display: block;
     line-height: 1rem;
   }
   .day:not(.outside)::after {

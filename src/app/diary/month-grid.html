@@ -13,7 +13,7 @@
           class="day"
           [class.outside]="!day.inMonth"
           [class.today]="day.date === today().date"
-          [attr.data-initial]="initials()[$index]"
+          [textContent]="initials()[$index]"
           [attr.data-day]="day.number"
         ></span>
       }
@@ -23,25 +23,13 @@
 @for (line of lines(); track line.venue.id) {
   <div class="line" role="group" [attr.aria-label]="line.venue.name">
     <app-venue-label [venue]="line.venue" [isPart]="line.isPart" />
-    <div class="weeks" [style.min-height.rem]="line.height">
-      <svg aria-hidden="true" preserveAspectRatio="none" [attr.viewBox]="viewBox()">
-        @for (path of line.paths; track $index) {
-          <path [attr.class]="path.look" [attr.d]="path.outline" />
-        }
-      </svg>
-      @for (week of line.weeks; track $index) {
-        <button
-          class="cell"
-          type="button"
-          [attr.aria-label]="week.label"
-          [attr.aria-hidden]="week.label ? null : true"
-          [disabled]="!week.label"
-          [textContent]="week.freeSaturday"
-          (click)="followInRow($event, week.days, line.venue)"
-          (mousemove)="describe($event, week.days, line.venue)"
-        ></button>
-      }
-    </div>
+    <div
+      class="weeks"
+      [style.min-height.rem]="line.height"
+      [appMonthCells]="line"
+      (click)="followInRow($event, line)"
+      (mousemove)="describe($event, line)"
+    ></div>
   </div>
 }
 <svg class="patterns" aria-hidden="true">

@@ -5,6 +5,7 @@ import { Language } from '../data/language';
 import { atDesk } from '../ui/at-desk';
 import { blockWords } from './block-words';
 import type { Slot, VenueRow } from './diary-layout';
+import { MonthCells } from './month-cells';
 import { type HeldDay, heldWeek, isToBeHad, type MonthDay, SATURDAY, weeksOf } from './month-layout';
 import { DESK_SCALE, pathsOf, PHONE_SCALE, viewBoxOf } from './month-paths';
 import { weekWording } from './month-words';
@@ -14,10 +15,17 @@ import { VenueLabel } from './venue-label';
 const ROW_REM = 1.75;
 const MARK_REM = 0.5;
 
+interface Line {
+  venue: Row<'Venue'>;
+  weeks: { days: HeldDay[] }[];
+}
+
+const buttonOf = ({ target }: Event) => (target as Element).closest<HTMLButtonElement>('button:enabled');
+
 /** A day is too narrow for a finger, so each button is a week of one venue. A desk's pointer can pick a day in it. */
 @Component({
   selector: 'app-month-grid',
-  imports: [VenueLabel],
+  imports: [MonthCells, VenueLabel],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[style.--weeks]': 'weeks().length' },
   templateUrl: './month-grid.html',
@@ -39,10 +47,10 @@ export class MonthGrid {
     (this.weeks()[0] ?? []).map(({ date }) => this.words.date(date, 'initial')),
   );
   private readonly scale = computed(() => (this.atDesk() ? DESK_SCALE : PHONE_SCALE));
-  protected readonly viewBox = computed(() => viewBoxOf(this.weeks().length, this.scale()));
 
   protected readonly lines = computed(() => {
     const inWords = weekWording(this.words.speaker());
+    const viewBox = viewBoxOf(this.weeks().length, this.scale());
     return this.rows().map(({ venue, isPart, blocks }) => {
       const weeks = this.weeks().map((week) => {
         const days = heldWeek(blocks, week);
@@ -58,24 +66,27 @@ export class MonthGrid {
         weeks.map(({ days }) => days),
         this.scale(),
       );
-      return { venue, isPart, weeks, paths, height: Math.max(ROW_REM, depth * MARK_REM) };
+      return { venue, isPart, weeks, viewBox, paths, height: Math.max(ROW_REM, depth * MARK_REM) };
     });
   });
 
-  protected describe(event: MouseEvent, days: HeldDay[], venue: Row<'Venue'>): void {
+  protected describe(event: MouseEvent, { weeks, venue }: Line): void {
+    const button = buttonOf(event);
+    if (!button) return;
     const weekday = this.weekdayAt(event);
-    const held = days[weekday];
+    const held = weeks[Number(button.value)]?.days[weekday];
     if (!held) return;
     const speaker = this.words.speaker();
     const day = speaker.date(held.day.date, 'day');
     const marks = held.marks.map(({ block }) => blockWords(block, held.day.date, speaker).label);
     const isFree = marks.length === 0 && venue.active;
-    const button = event.currentTarget as HTMLElement;
     button.title = isFree ? speaker.t('diary.book', { venue: venue.name, day }) : [day, ...marks].join('\n');
     button.style.setProperty('--pointed', String(weekday));
   }
 
-  protected followInRow(event: MouseEvent, days: HeldDay[], venue: Row<'Venue'>): void {
+  protected followInRow(event: MouseEvent, { weeks, venue }: Line): void {
+    const days = weeks[Number(buttonOf(event)?.value)]?.days;
+    if (!days) return;
     const held = days[this.weekdayAt(event)];
     if (held?.marks.length === 0 && venue.active) return this.book.emit({ venue: venue.id, date: held.day.date });
     const week = days.map(({ day }) => day);
@@ -90,9 +101,11 @@ export class MonthGrid {
   }
 
   /** -1 for a finger, for the keyboard, whose click has no count, and where days are too narrow to pick. */
-  private weekdayAt({ type, detail, clientX, currentTarget }: MouseEvent): number {
-    if (!this.atDesk() || matchMedia('(pointer: coarse)').matches || (type === 'click' && detail === 0)) return -1;
-    const { left, width } = (currentTarget as Element).getBoundingClientRect();
+  private weekdayAt(event: MouseEvent): number {
+    const [{ type, detail, clientX }, button] = [event, buttonOf(event)];
+    if (!button || !this.atDesk() || matchMedia('(pointer: coarse)').matches || (type === 'click' && detail === 0))
+      return -1;
+    const { left, width } = button.getBoundingClientRect();
     return Math.floor(((clientX - left) / width) * 7);
   }
 }

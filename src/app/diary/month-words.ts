@@ -21,8 +21,7 @@ export function weekWording({ t, date }: Speaker): (days: readonly HeldDay[]) =>
   function stateOf(mark: MonthMark): string {
     const { status, localEnd, through } = mark.block;
     const key = `${status} ${mark.part === 'overnight' ? localEnd.slice(11) : mark.part} ${through ?? ''}`;
-    if (!known.has(key)) known.set(key, wordsFor(mark));
-    return known.get(key) as string;
+    return remembered(known, key, () => wordsFor(mark));
   }
 
   const dates = new Map<string, string>();

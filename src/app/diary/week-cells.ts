@@ -1,4 +1,5 @@
 import { Directive, effect, ElementRef, inject, input, output, Renderer2 } from '@angular/core';
+import { drawChildren, setAttribute } from './drawing';
 import type { Mark } from './week-marks';
 
 export interface Cell {
@@ -12,11 +13,6 @@ export interface Cell {
 export interface CellTap {
   cell: Cell;
   mark: Mark | undefined;
-}
-
-function setAttribute(element: Element, name: string, value: string): void {
-  if (value) element.setAttribute(name, value);
-  else element.removeAttribute(name);
 }
 
 /** Adds a button for each day to a venue's row. A template, with a view for each cell and mark, takes twice as long. */
@@ -48,8 +44,12 @@ export class WeekCells {
     setAttribute(button, 'aria-label', label);
     setAttribute(button, 'aria-describedby', marks.length > 0 ? `week-day-${index}` : '');
     setAttribute(button, 'aria-hidden', isBlank ? 'true' : '');
-    while (button.childElementCount > marks.length) button.lastElementChild?.remove();
-    marks.forEach((mark, index) => this.drawMark(mark, button.children[index] ?? this.addMark(button)));
+    drawChildren(
+      button,
+      marks,
+      () => this.addMark(button),
+      (mark, element) => this.drawMark(mark, element),
+    );
   }
 
   private drawMark({ look, label, text }: Mark, element: Element): void {
