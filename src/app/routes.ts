@@ -34,6 +34,8 @@ export const ROUTES: Routes = [
     path: '',
     canActivate: [signedIn],
     children: [
+      // Each route that is tried in vain costs an exception, and all the tabs are tried for any address.
+      { path: 'event/:eventId', ...only(mayBook, openEvent), children: EVENT_SCREENS },
       { path: '', component: Home, children: TABS },
       { path: 'book', ...only(mayBook), children: [formRoute('', bookingPage)] },
       {
@@ -51,7 +53,6 @@ export const ROUTES: Routes = [
         ...only(mayManage),
         children: [formRoute('new', closurePage), formRoute(':id', closurePage, 'id')],
       },
-      { path: 'event/:eventId', ...only(mayBook, openEvent), children: EVENT_SCREENS },
       {
         path: 'order/:eventId/:orderId',
         canActivate: [openEvent],

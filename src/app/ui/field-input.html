@@ -66,6 +66,7 @@
       <!-- Ionic passes on only a changed value, but typing the same number again is an entry too. -->
       <ion-input
         class="input"
+        mode="ios"
         [type]="kind() === 'password' ? 'password' : 'text'"
         [inputmode]="keypad()"
         [autocomplete]="autocomplete()"

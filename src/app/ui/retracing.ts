@@ -1,11 +1,13 @@
 import { Location } from '@angular/common';
 import { inject, Injectable } from '@angular/core';
 import {
+  type Navigation,
   NavigationCancel,
   NavigationEnd,
   NavigationError,
   NavigationSkipped,
   Router,
+  RoutesRecognized,
   UrlSerializer,
 } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
@@ -28,12 +30,14 @@ export class Retracing extends NavController {
 
   constructor() {
     super(inject(Platform), inject(Location), inject(UrlSerializer), inject(Router));
-    this.routing.events.pipe(filter((event) => event instanceof NavigationEnd)).subscribe(({ urlAfterRedirects }) => {
-      const { trigger, extras } = this.routing.currentNavigation() ?? {};
-      const earlier = trigger === 'popstate' ? this.storedTrail() : this.trail;
-      const replaced = trigger === 'popstate' || extras?.replaceUrl || earlier.at(-1) === urlAfterRedirects;
-      this.trail = [...(replaced ? earlier.slice(0, -1) : earlier), urlAfterRedirects].slice(-LONGEST_TRAIL);
-      this.history.replaceState(urlAfterRedirects, '', { ...(this.history.getState() as object), trail: this.trail });
+    let next = this.trail;
+    this.routing.events.subscribe((event) => {
+      const navigation = this.routing.currentNavigation();
+      if (event instanceof RoutesRecognized && navigation) {
+        next = this.trailTo(event.urlAfterRedirects, navigation);
+        // The router stores this with the entry. Writing to the history a second time would restyle the page.
+        navigation.extras.state = { trail: next };
+      } else if (event instanceof NavigationEnd) this.trail = next;
     });
   }
 
@@ -48,6 +52,12 @@ export class Retracing extends NavController {
         map((event) => event instanceof NavigationEnd),
       ),
     );
+  }
+
+  private trailTo(url: string, { trigger, extras }: Navigation): string[] {
+    const earlier = trigger === 'popstate' ? this.storedTrail() : this.trail;
+    const replaced = trigger === 'popstate' || extras.replaceUrl || earlier.at(-1) === url;
+    return [...(replaced ? earlier.slice(0, -1) : earlier), url].slice(-LONGEST_TRAIL);
   }
 
   private storedTrail(): string[] {

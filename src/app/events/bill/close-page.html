@@ -15,19 +15,19 @@
         <app-closing-counts [draft]="draft" [mayGrow]="hasEntered()" (drawn)="countsAreDrawn.set(true)" />
       </div>
     }
-    <div class="heading">
-      <h2>{{ words.t('bill.adjustments.heading') }}</h2>
-    </div>
-    @for (adjustment of draft.adjustments.drafts(); track adjustment.id) {
-      <app-adjustment-fields [draft]="adjustment" (removed)="draft.adjustments.remove(adjustment)" />
-    } @empty {
-      <p class="muted">{{ words.t('bill.adjustments.hint') }}</p>
-    }
-    <ion-button mode="ios" fill="outline" (click)="addAdjustment()">{{ words.t('bill.adjustments.add') }}</ion-button>
-    <div class="heading">
-      <h2>{{ words.t('bill.close.preview') }}</h2>
-    </div>
     @if (preview(); as sheet) {
+      <div class="heading">
+        <h2>{{ words.t('bill.adjustments.heading') }}</h2>
+      </div>
+      @for (adjustment of draft.adjustments.drafts(); track adjustment.id) {
+        <app-adjustment-fields [draft]="adjustment" (removed)="draft.adjustments.remove(adjustment)" />
+      } @empty {
+        <p class="muted">{{ words.t('bill.adjustments.hint') }}</p>
+      }
+      <ion-button mode="ios" fill="outline" (click)="addAdjustment()">{{ words.t('bill.adjustments.add') }}</ion-button>
+      <div class="heading">
+        <h2>{{ words.t('bill.close.preview') }}</h2>
+      </div>
       <app-sheet-view [sheet]="sheet" />
     }
   </form>

@@ -80,7 +80,7 @@ export class ClosePage extends FormScreen {
 
   /** Ionic takes some frames to show a screen, and every input that is made meanwhile holds that up. */
   protected readonly hasEntered = signal(false);
-  /** It lies below the counts, so it waits until they have first been drawn. */
+  /** The rest of the screen lies below the counts, so it waits until they have first been drawn. */
   protected readonly countsAreDrawn = signal(false);
   protected readonly preview = computed(
     () =>

@@ -51,7 +51,7 @@ const ROWS_PER_FRAME = 12;
         <h3 class="divider">{{ row.title }}</h3>
       }
     }
-    @if (mayGrow() && hidesLines()) {
+    @if (isWhole() && hidesLines()) {
       <ion-button mode="ios" fill="clear" (click)="showsAll.set(true)">{{ words.t('bill.close.allLines') }}</ion-button>
     }
   `,
@@ -91,6 +91,7 @@ export class ClosingCounts {
     const draft = this.draft();
     return closingRows(draft.file(), (line) => this.showsAll() || draft.wasTypedIn(line));
   });
+  protected readonly isWhole = computed(() => this.limit() >= this.rows().length);
   protected readonly hidesLines = computed(() => {
     const { menu, requirements } = this.draft().file();
     return this.rows().filter(({ kind }) => kind === 'line').length < menu.length + requirements.length;
@@ -104,7 +105,7 @@ export class ClosingCounts {
   constructor() {
     afterRenderEffect(() => {
       const limit = this.limit();
-      if (limit >= this.rows().length) this.drawn.emit();
+      if (this.isWhole()) this.drawn.emit();
       else if (this.mayGrow()) afterPaint(() => this.limit.update((rows) => Math.max(rows, limit + ROWS_PER_FRAME)));
     });
   }

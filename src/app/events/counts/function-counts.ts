@@ -1,4 +1,4 @@
-import { computed, type Signal } from '@angular/core';
+import { computed, type Signal, signal } from '@angular/core';
 import { expectedCount } from '../../../rules/booking/functions';
 import { usualSet } from '../../../rules/booking/guarantees';
 import { changeTo } from '../../../rules/records/changes';
@@ -6,14 +6,16 @@ import type { EventFile } from '../../../rules/records/event-file';
 import { INPUTS } from '../../../rules/records/inputs';
 import type { Change, Row } from '../../../rules/records/records';
 import type { Hotel } from '../../data/hotel';
-import { type AnyField, countField } from '../../ui/field';
+import { type AnyField, countField, type Field } from '../../ui/field';
+
+type Inputs = { expected: Field<number> } & Record<'guaranteed' | 'setFor', Field<number | null>>;
 
 /** One function's three counts while they are edited. */
 export class FunctionCounts {
   readonly block: Signal<Row<'VenueBlock'>>;
-  readonly expected;
-  readonly guaranteed;
-  readonly setFor;
+  /** A congress has dozens of functions, so the inputs of each are made when they are first asked for. */
+  private made: Inputs | undefined;
+  private readonly hadInput = signal(false);
 
   constructor(
     opened: Row<'VenueBlock'>,
@@ -21,13 +23,18 @@ export class FunctionCounts {
     private readonly hotel: Hotel,
   ) {
     this.block = computed(() => file().blocks.find(({ id }) => id === opened.id) ?? opened);
-    this.expected = countField(INPUTS.Event.pax, () => {
-      const { event } = file();
-      return event && expectedCount(this.block(), event);
-    });
-    this.guaranteed = countField(INPUTS.VenueBlock.guaranteed, () => this.block().guaranteed);
-    this.setFor = countField(INPUTS.VenueBlock.setFor, () => this.offeredSet());
-    this.setFor.entryStands = true;
+  }
+
+  get expected(): Inputs['expected'] {
+    return this.inputs.expected;
+  }
+
+  get guaranteed(): Inputs['guaranteed'] {
+    return this.inputs.guaranteed;
+  }
+
+  get setFor(): Inputs['setFor'] {
+    return this.inputs.setFor;
   }
 
   fields(): AnyField[] {
@@ -42,7 +49,7 @@ export class FunctionCounts {
 
   /** What cannot be read yet is left out, so that the rest can be tried. */
   changes(): Change[] {
-    if (![this.expected, this.guaranteed, this.setFor].some((field) => field.entered())) return [];
+    if (!this.hadInput() || ![this.expected, this.guaranteed, this.setFor].some((field) => field.entered())) return [];
     const [block, { event, blocks }] = [this.block(), this.file()];
     const [pax, guaranteed, setFor] = [this.expected.value(), this.guaranteed.value(), this.setFor.value()];
     const expects = pax !== undefined && this.expected.changed();
@@ -58,6 +65,21 @@ export class FunctionCounts {
         ...(setFor !== undefined && (setFor !== block.setFor || (guarantees && this.setFor.entered())) && { setFor }),
       }),
     ];
+  }
+
+  private get inputs(): Inputs {
+    if (this.made) return this.made;
+    this.made = {
+      expected: countField(INPUTS.Event.pax, () => {
+        const { event } = this.file();
+        return event && expectedCount(this.block(), event);
+      }),
+      guaranteed: countField(INPUTS.VenueBlock.guaranteed, () => this.block().guaranteed),
+      setFor: countField(INPUTS.VenueBlock.setFor, () => this.offeredSet()),
+    };
+    this.made.setFor.entryStands = true;
+    for (const { control } of Object.values(this.made)) control.valueChanges.subscribe(() => this.hadInput.set(true));
+    return this.made;
   }
 
   /** A new guarantee fills in an empty set, and takes along one that stood at the usual figure. */
