@@ -2,7 +2,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { CATEGORIES } from '../src/rules/money/categories';
 import { sum } from '../src/rules/money/money';
-import { amountOf, eventsOf, tally } from '../src/rules/overview/figures';
+import { amountOf, eventsOf, tally, tallyBy } from '../src/rules/overview/figures';
 import { GROUP_KEYS, GROUPINGS, monthEnd, REVENUES } from '../src/rules/overview/month-end';
 import { eventsUsing } from '../src/rules/overview/room-use';
 import { liveRows } from '../src/rules/records/event-file';
@@ -77,11 +77,11 @@ test('billed, definite and options are split by category, and a cancellation fee
 
 test('lost business counts as it was booked, by reason, and Won leaves options out', async () => {
   await aJune();
-  const { lost, lostByReason, won } = monthEnd(await books(), JUNE);
+  const { lost, among, won } = monthEnd(await books(), JUNE);
   expect(lost).toMatchObject({ count: 2, total: 100_000n });
-  expect(Object.fromEntries(lostByReason)).toMatchObject({
-    '': { total: 70_000n },
-    price: { count: 1, total: 30_000n },
+  expect(Object.fromEntries(tallyBy(among.lost, 'lost', GROUP_KEYS.reason))).toMatchObject({
+    '': { tally: { total: 70_000n } },
+    price: { tally: { count: 1, total: 30_000n } },
   });
   expect(won).toEqual({ byCount: 0.5, byValue: 0.9 });
   expect(monthEnd(await books(), JULY).won).toEqual({ byCount: null, byValue: null });

@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { listBehind } from '../src/app/forecast/month-end/listing';
 import { Report } from '../src/app/forecast/month-end/report';
 import { sum } from '../src/rules/money/money';
-import { amountOf, eventsOf, netBy, tally } from '../src/rules/overview/figures';
+import { amountOf, eventsOf, netBy, tally, tallyBy } from '../src/rules/overview/figures';
 import { GROUP_KEYS, GROUPINGS, monthEnd, REVENUES } from '../src/rules/overview/month-end';
 import { Months } from '../src/rules/overview/months';
 import { yearBefore } from '../src/rules/overview/period';
@@ -94,7 +94,7 @@ function reported(books, period) {
   return {
     figures: figuresOf(report.events, { ...report.revenue, lost: report.lost }),
     groups: Object.fromEntries(['month', 'owner', 'type', 'client'].map((by) => [by, Object.fromEntries(groups(by))])),
-    lostByReason: Object.fromEntries(report.lostByReason),
+    lostByReason: mapped(tallyBy(report.among.lost, 'lost', GROUP_KEYS.reason), (group) => group.tally),
     won: report.won,
     rooms: mapped(report.rooms, (use, venueId) => ({
       ...use,

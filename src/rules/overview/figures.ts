@@ -63,16 +63,41 @@ export interface Tally {
   total: bigint;
 }
 
+export const emptyTally = (): Tally => ({ count: 0, guests: 0, total: 0n });
+
+function addTo(result: Tally, event: EventBrief, { counts, amount }: Measuring): void {
+  if (!counts(event)) return;
+  result.count++;
+  result.guests += event.guests;
+  result.total += amount(event);
+}
+
 export function tally(events: readonly EventBrief[], measure: Measure): Tally {
-  const { counts, amount } = MEASURING[measure];
-  const result = { count: 0, guests: 0, total: 0n };
-  for (const event of events) {
-    if (!counts(event)) continue;
-    result.count++;
-    result.guests += event.guests;
-    result.total += amount(event);
-  }
+  const [result, measuring] = [emptyTally(), MEASURING[measure]];
+  events.forEach((event) => addTo(result, event, measuring));
   return result;
+}
+
+export interface Tallied {
+  events: EventBrief[];
+  tally: Tally;
+}
+
+/** Groups and adds up in one pass, since fetching each of many events from memory is most of what either costs. */
+export function tallyBy(
+  events: readonly EventBrief[],
+  measure: Measure,
+  keyOf: (event: EventBrief) => string,
+): Map<string, Tallied> {
+  const [groups, measuring] = [new Map<string, Tallied>(), MEASURING[measure]];
+  events.forEach((event) => {
+    const key = keyOf(event);
+    let group = groups.get(key);
+    if (!group) groups.set(key, (group = { events: [], tally: emptyTally() }));
+    group.events.push(event);
+    addTo(group.tally, event, measuring);
+  });
+  return groups;
 }
 
 export type Net = Record<Category, bigint>;
@@ -81,15 +106,15 @@ export type Net = Record<Category, bigint>;
 export function netBy(events: readonly EventBrief[], measure: Measure, currency: string): Net {
   const { counts, split }: Measuring = MEASURING[measure];
   let [rental, food, beverage, other] = [0n, 0n, 0n, 0n];
-  for (const event of events) {
-    if (!counts(event)) continue;
+  events.forEach((event) => {
+    if (!counts(event)) return;
     // Read by index, because destructuring an array is slow until the code is warm.
     const amounts = split(event, currency);
     rental += amounts[0] ?? 0n;
     food += amounts[1] ?? 0n;
     beverage += amounts[2] ?? 0n;
     other += amounts[3] ?? 0n;
-  }
+  });
   return { rental, food, beverage, other };
 }
 

@@ -1,8 +1,7 @@
 // A period's figures, groups, lost business and rooms.
 
-import { groupBy } from '../records/group-by';
 import { clientKey } from './clients';
-import { type Net, netBy, shareOf, type Tally, tally } from './figures';
+import { emptyTally, eventsOf, type Net, netBy, shareOf, type Tally } from './figures';
 import { type Month, Months } from './months';
 import { monthOf, monthsIn, type Period } from './period';
 import { type Premises, type RoomUse, roomUse } from './room-use';
@@ -37,17 +36,15 @@ export interface MonthEnd {
   among: Record<Revenue | 'lost', EventBrief[]>;
   revenue: Record<Revenue, Tally & { net: Net }>;
   lost: Tally;
-  lostByReason: Map<string, Tally>;
   won: { byCount: number | null; byValue: number | null };
   rooms: Map<string, RoomUse>;
 }
 
 const added = (...tallies: Tally[]): Tally =>
-  tallies.reduce((a, b) => ({ count: a.count + b.count, guests: a.guests + b.guests, total: a.total + b.total }), {
-    count: 0,
-    guests: 0,
-    total: 0n,
-  });
+  tallies.reduce(
+    (a, b) => ({ count: a.count + b.count, guests: a.guests + b.guests, total: a.total + b.total }),
+    emptyTally(),
+  );
 
 /** A caller that asks for several periods keeps one `hotelMonths` for them all. */
 export function monthEnd(books: Books, period: Period, hotelMonths = new Months(books.events)): MonthEnd {
@@ -95,10 +92,7 @@ export function monthEnd(books: Books, period: Period, hotelMonths = new Months(
       fees: split('fees', summed('fees')),
     },
     lost,
-    lostByReason: new Map(
-      [...groupBy(closed, GROUP_KEYS.reason)].map(([reason, some]) => [reason, tally(some, 'lost')]),
-    ),
     won: { byCount: shareOf(definite.count, decided.count), byValue: shareOf(definite.total, decided.total) },
-    rooms: roomUse(definites.concat(begunEarlier), books, period),
+    rooms: roomUse(definites.concat(eventsOf(begunEarlier, 'definite')), books, period),
   };
 }

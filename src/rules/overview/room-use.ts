@@ -3,7 +3,7 @@ import { venuesSharing } from '../booking/rooms';
 import type { Closure } from '../records/locks';
 import type { Row } from '../records/records';
 import { addDays, DAY_MS } from '../time/property-time';
-import { shareOf } from './figures';
+import { eventsOf, shareOf } from './figures';
 import { datesOf, type Period } from './period';
 import type { EventBrief } from './summary';
 
@@ -20,27 +20,32 @@ export interface RoomUse {
   share: number | null;
 }
 
-/** 20260630, from a date or a local time. A large hotel's year is much slower to count with dates as text. */
-function dayKey(date: string): number {
-  let key = 0;
-  for (let at = 0; at < 10; at++) if (date[at] !== '-') key = key * 10 + date.charCodeAt(at) - 48;
-  return key;
-}
+const twoDigits = (text: string, at: number): number => (text.charCodeAt(at) - 48) * 10 + text.charCodeAt(at + 1) - 48;
 
-/** Calls `found` for each definite function that begins in the period, with the venue that it is booked in. */
-function eachFunction(
-  events: readonly EventBrief[],
-  period: Period,
-  found: (venueId: string, day: number, event: EventBrief, localStart: string) => void,
-): void {
-  const { from, until } = datesOf(period);
-  const [first, last] = [dayKey(from), dayKey(until)];
-  for (const event of events) {
-    if (event.status !== 'definite') continue;
-    for (const { venueId, localStart } of event.blocks) {
-      const day = dayKey(localStart);
-      if (day >= first && day <= last) found(venueId, day, event, localStart);
-    }
+/** A number for a date or a local time, as if every month had 31 days. Dates as text are much slower to count with. */
+const dayKey = (date: string): number => (twoDigits(date, 2) * 12 + twoDigits(date, 5)) * 31 + twoDigits(date, 8);
+
+/** Some of a period's days, by `dayKey`. A large hotel's year fills sets several times more slowly. */
+class Days {
+  size = 0;
+  private readonly marks: Uint8Array;
+
+  constructor(
+    private readonly first: number,
+    last: number,
+  ) {
+    this.marks = new Uint8Array(last - first + 1);
+  }
+
+  has(day: number): boolean {
+    return this.marks[day - this.first] === 1;
+  }
+
+  /** Passes over a day outside the period. */
+  add(day: number): void {
+    if (this.marks[day - this.first] !== 0) return;
+    this.marks[day - this.first] = 1;
+    this.size++;
   }
 }
 
@@ -62,26 +67,28 @@ function closedDays(wholes: readonly Venue[], closures: readonly Closure[], peri
   return closed;
 }
 
-/** By venue id. `events` include those that began before the period, because a function counts on its own date. */
+/** By venue id. `definites` include those that began before the period, because a function counts on its own date. */
 export function roomUse(
-  events: readonly EventBrief[],
+  definites: readonly EventBrief[],
   { venues, closures }: Premises,
   period: Period,
 ): Map<string, RoomUse> {
-  const wholes = venues.filter(({ partIds }) => partIds.length > 0);
-  const used = new Map(venues.map(({ id }) => [id, new Set<number>()]));
-  eachFunction(events, period, (venueId, day) => used.get(venueId)?.add(day));
-  for (const { id, partIds } of wholes)
-    for (const date of used.get(id) ?? []) for (const partId of partIds) used.get(partId)?.add(date);
-  const closed = closedDays(wholes, closures, period);
   const { from, until } = datesOf(period);
+  const [first, last] = [dayKey(from), dayKey(until)];
+  const used = new Map(venues.map(({ id }) => [id, new Days(first, last)]));
+  const mark = ({ venueId, localStart }: EventBrief['blocks'][number]) => used.get(venueId)?.add(dayKey(localStart));
+  definites.forEach(({ blocks }) => blocks.forEach(mark));
+  const wholes = venues.filter(({ partIds }) => partIds.length > 0);
+  for (const { id, partIds } of wholes) {
+    const [whole, parts] = [used.get(id), partIds.map((partId) => used.get(partId))];
+    for (let day = first; day <= last; day++) if (whole?.has(day)) parts.forEach((part) => part?.add(day));
+  }
+  const closed = closedDays(wholes, closures, period);
   const days = (Date.parse(until) - Date.parse(from)) / DAY_MS + 1;
   return new Map(
     [...used].map(([id, dates]) => {
-      const shut = closed.get(id);
       // Changing a venue's parts can bring a closure over a day that was sold.
-      if (shut) for (const date of dates) shut.delete(date);
-      const openDays = days - (shut?.size ?? 0);
+      const openDays = days - [...(closed.get(id) ?? [])].filter((day) => !dates.has(day)).length;
       return [id, { usedDays: dates.size, openDays, share: shareOf(dates.size, openDays) }];
     }),
   );
@@ -95,10 +102,14 @@ export function eventsUsing(
   period: Period,
 ): Map<EventBrief, Set<string>> {
   const users = [venueId, ...venues.filter(({ partIds }) => partIds.includes(venueId)).map(({ id }) => id)];
+  const { from, until } = datesOf(period);
   const dates = new Map<EventBrief, Set<string>>();
-  eachFunction(events, period, (bookedId, _day, event, localStart) => {
-    if (users.includes(bookedId))
-      dates.set(event, (dates.get(event) ?? new Set<string>()).add(localStart.slice(0, 10)));
-  });
+  for (const event of eventsOf(events, 'definite')) {
+    for (const { venueId: bookedId, localStart } of event.blocks) {
+      const date = localStart.slice(0, 10);
+      if (date >= from && date <= until && users.includes(bookedId))
+        dates.set(event, (dates.get(event) ?? new Set<string>()).add(date));
+    }
+  }
   return dates;
 }

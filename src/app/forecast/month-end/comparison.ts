@@ -1,11 +1,11 @@
 // A period beside the same one a year before, in figures. The screen, the PDF and the workbook are all made from it.
 
+import { emptyTally, type Tallied, tallyBy } from '../../../rules/overview/figures';
 import { GROUP_KEYS, type MonthEnd, monthEnd } from '../../../rules/overview/month-end';
 import type { Months } from '../../../rules/overview/months';
 import { monthAfter, monthsIn, type Period, yearBefore } from '../../../rules/overview/period';
 import type { RoomUse } from '../../../rules/overview/room-use';
 import type { EventBrief } from '../../../rules/overview/summary';
-import { groupBy } from '../../../rules/records/group-by';
 import { LOST_REASONS } from '../../../rules/records/vocabulary';
 import type { Speaker } from '../../../words/speaker';
 import type { GroupedBy } from './behind';
@@ -21,7 +21,7 @@ export const both = <From, To>({ now, before }: Pair<From>, convert: (value: Fro
   before: convert(before),
 });
 
-export interface Group extends Pair<readonly EventBrief[]> {
+export interface Group extends Pair<Tallied> {
   /** A month goes by the one in the present period. */
   key: string;
 }
@@ -82,21 +82,25 @@ export class Comparison implements Pair<MonthEnd> {
     this.before = monthEnd(books, yearBefore(period), months);
   }
 
-  /** Every month of the period, or else the groups that have an event in either year. A measure narrows the events. */
-  groups(by: GroupedBy, measure?: keyof MonthEnd['among']): Group[] {
+  /**
+   * Every month of the period, or else the groups that have an event in either year, each added up by the measure.
+   * That also narrows the events, unless `ofAll`.
+   */
+  groups(by: GroupedBy, measure: keyof MonthEnd['among'], { ofAll = false } = {}): Group[] {
     const { now, before } = both(this, ({ events, among }) =>
-      groupBy(measure ? among[measure] : events, GROUP_KEYS[by]),
+      tallyBy(ofAll ? events : among[measure], measure, GROUP_KEYS[by]),
     );
+    const none = { events: [], tally: emptyTally() };
     const keys = by === 'month' ? monthsIn(this.now.period) : [...new Set([...now.keys(), ...before.keys()])];
     return keys.map((key) => ({
       key,
-      now: now.get(key) ?? [],
-      before: before.get(by === 'month' ? monthAfter(key, -12) : key) ?? [],
+      now: now.get(key) ?? none,
+      before: before.get(by === 'month' ? monthAfter(key, -12) : key) ?? none,
     }));
   }
 
   nameOf(by: GroupedBy, { key, now, before }: Group): string {
-    return groupName(by, key, now.length > 0 ? now : before, this.books, this.speaker);
+    return groupName(by, key, now.events.length > 0 ? now.events : before.events, this.books, this.speaker);
   }
 
   /** The most used first. An inactive venue is left out unless it was used in either year. */

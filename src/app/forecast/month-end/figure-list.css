@@ -13,6 +13,12 @@
   border-bottom: 1px solid var(--hairline);
 }
 
+/* Browsers count a list as near from well over a screen away, and most of a long one is further still. */
+.line {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 3.0625rem;
+}
+
 .head {
   flex-wrap: wrap;
   align-items: end;

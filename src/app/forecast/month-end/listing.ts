@@ -28,7 +28,7 @@ export interface Listing {
 }
 
 function ofVenue(venueId: string, behind: Behind, books: NamedBooks, speaker: Speaker): Listing {
-  const use = roomUse(books.events, books, behind).get(venueId);
+  const use = roomUse(eventsOf(books.events, 'definite'), books, behind).get(venueId);
   if (!use) return { totals: [], rows: [] };
   const rows = [...eventsUsing(venueId, books.events, books.venues, behind)].map(([event, dates]) => ({
     event,

@@ -49,13 +49,18 @@ function revenueSheet(comparison: Comparison): Sheet {
 }
 
 /** The largest group first, unless they are months, and then the whole. */
-function groupRows(comparison: Comparison, by: Grouping | 'reason', measure: Measure): [Words, Pair<Events>][] {
-  const groups = comparison
-    .groups(by, by === 'reason' ? 'lost' : undefined)
-    .map((group) => ({ group, size: tally(group.now, measure).total }));
-  if (by !== 'month') groups.sort((a, b) => Number(b.size - a.size));
+function groupRows(
+  comparison: Comparison,
+  by: Grouping | 'reason',
+  measure: 'definite' | 'lost',
+): [Words, Pair<Events>][] {
+  const groups = comparison.groups(by, measure, { ofAll: by !== 'reason' });
+  if (by !== 'month') groups.sort((a, b) => Number(b.now.tally.total - a.now.tally.total));
   return [
-    ...groups.map(({ group }): [Words, Pair<Events>] => [comparison.nameOf(by, group), group]),
+    ...groups.map((group): [Words, Pair<Events>] => [
+      comparison.nameOf(by, group),
+      both(group, ({ events }) => events),
+    ]),
     [TOTAL, both(comparison, ({ events }) => events)],
   ];
 }

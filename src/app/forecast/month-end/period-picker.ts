@@ -42,11 +42,21 @@ type Unit = keyof typeof MONTHS;
         <ion-button fill="clear" [attr.aria-label]="words.t('monthEnd.period.earlier')" (click)="step(-1)">
           <ion-icon slot="icon-only" aria-hidden="true" [icon]="icons.chevronBackSharp" />
         </ion-button>
-        <select #list class="input" [attr.aria-label]="words.t('monthEnd.period.label')" (change)="goTo(list.value)">
-          @for (choice of choices(); track choice.first) {
-            <option [value]="choice.first" [selected]="choice.first === period().first">{{ choice.name }}</option>
+        <!-- Each unit has a list of its own, because taking dozens of options out of one is slow. -->
+        @for (each of units; track each.value) {
+          @if (each.value === unit()) {
+            <select
+              #list
+              class="input"
+              [attr.aria-label]="words.t('monthEnd.period.label')"
+              (change)="goTo(list.value)"
+            >
+              @for (choice of choices(); track choice.first) {
+                <option [value]="choice.first" [selected]="choice.first === period().first">{{ choice.name }}</option>
+              }
+            </select>
           }
-        </select>
+        }
         <ion-button fill="clear" [attr.aria-label]="words.t('monthEnd.period.later')" (click)="step(1)">
           <ion-icon slot="icon-only" aria-hidden="true" [icon]="icons.chevronForwardSharp" />
         </ion-button>

@@ -1,7 +1,7 @@
 // A comparison in words and bars, as the screen and the PDF both show it.
 import { CATEGORIES } from '../../../rules/money/categories';
 import { sum } from '../../../rules/money/money';
-import { shareOf, type Tally, tally } from '../../../rules/overview/figures';
+import { shareOf, type Tally } from '../../../rules/overview/figures';
 import { type MonthEnd, type Revenue, REVENUES } from '../../../rules/overview/month-end';
 import { monthAfter, monthsIn, type Period } from '../../../rules/overview/period';
 import { ascending } from '../../../rules/records/records';
@@ -165,7 +165,7 @@ export class Report extends Comparison {
   /** Months in their order, and other groups with the largest first. Those beyond `most` share a line. */
   groupLines(by: GroupedBy, measure: Revenue | 'lost', most = Infinity): Lines {
     const groups = this.groups(by, measure)
-      .map((group) => ({ group, ...both(group, (events) => tally(events, measure)) }))
+      .map((group) => ({ group, now: group.now.tally, before: group.before.tally }))
       .filter(({ now, before }) => by === 'month' || now.count + before.count > 0);
     if (by !== 'month')
       groups.sort(
