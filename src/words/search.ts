@@ -35,9 +35,8 @@ export const searchKey = (text: string): string => (/^[ -_a-~]*$/.test(text) ? t
 /** Tests search keys for every word of the query, in any order. */
 export function matcher(query: string): (key: string) => boolean {
   const words = searchKey(query).split(/\s+/);
-  // A callback made for each key would cost more than the search, and a hotel has thousands.
-  return (key) => {
-    for (const word of words) if (!key.includes(word)) return false;
-    return true;
-  };
+  // Joined once, because a loop over the words for each of thousands of keys costs more than the search.
+  return words
+    .map((word) => (key: string) => key.includes(word))
+    .reduce((earlier, next) => (key) => earlier(key) && next(key));
 }

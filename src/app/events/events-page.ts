@@ -82,14 +82,14 @@ export class EventsPage {
   private readonly found = this.searchOf(this.filtered);
   /** With no filter, what is known of the whole hotel spares going through its past. */
   private readonly survey = computed(() => (this.filtersInUse() === 0 ? this.hotel.survey() : undefined));
-  private readonly foundUpcoming = this.searchOf(() => this.survey()?.upcoming ?? []);
+  private readonly foundSoon = this.searchOf(() => this.survey()?.soon ?? []);
   protected readonly rows = computed(() => {
     const [today, isBetween] = [this.hotel.today(), betweenDates(this.filter(), this.hotel.zone())];
     const rowOf = (event: ListedEvent) => datedEvent(event, today, isBetween);
     const sorting = this.atDesk() && this.sorting();
     if (!sorting) {
       const all = rowsInOrder(this.found(), rowOf, upcomingThenPast);
-      return startingWith(rowsInOrder(this.foundUpcoming(), rowOf, upcomingThenPast), all);
+      return startingWith(rowsInOrder(this.foundSoon(), rowOf, upcomingThenPast), all);
     }
     const nameOf = (id: string | null) => this.hotel.nameOf(id);
     return rowsInOrder(this.found(), rowOf, byColumn(sorting, { nameOf, today, locale: this.words.speaker().locale }));

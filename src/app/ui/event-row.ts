@@ -1,16 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { Hotel, type ListedEvent } from '../data/hotel';
 import { Language } from '../data/language';
 import { DateMark } from './date-mark';
 import { EventStamps } from './event-stamps';
+import { RowLink } from './row-link';
 
 @Component({
   selector: 'app-event-row',
-  imports: [RouterLink, DateMark, EventStamps],
+  imports: [RowLink, DateMark, EventStamps],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <a class="row wraps" [routerLink]="['/event', event().id]">
+    <a class="row wraps" [appRowLink]="'/event/' + event().id">
       <app-date-mark [instant]="dated() ?? event().start" />
       <span class="grow">
         <strong>{{ event().name }}</strong>

@@ -8,7 +8,7 @@ import { Language } from '../data/language';
   selector: 'app-event-stamps',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <span class="stamp" [class]="status()">{{ label() }}</span>
+    <span [attr.class]="'stamp ' + status()">{{ label() }}</span>
     @if (event().billed) {
       <span class="stamp good">{{ words.t('bill.billed') }}</span>
     }

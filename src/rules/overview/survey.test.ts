@@ -8,7 +8,7 @@ const noonIn = (days: number) => `${addDays(today.date, days)}T12:00:00.000Z`;
 
 function summaryOf(days: number, fields = {}, orders = []) {
   const event = { start: noonIn(days), end: noonIn(days), status: 'definite', total: 100n, firstBilledAt: null };
-  return { event: { ...event, followUp: null, duePayments: [], ...fields }, orders };
+  return { event: { ...event, blocks: [event], followUp: null, duePayments: [], ...fields }, orders };
 }
 
 test.each([
@@ -21,6 +21,19 @@ test.each([
   ['a department has, moved ahead', { orders: [{ end: noonIn(-99), present: [{ end: noonIn(1) }] }] }, true],
 ])('whether an event that %s is open', (_, summary, isOpen) => {
   expect(surveyOf([summary], today).open).toEqual(isOpen ? [summary] : []);
+});
+
+test.each([
+  [[-1], false],
+  [[0], true],
+  [[49], true],
+  [[50], false],
+  [[-5, 10], true],
+  [[-5, 60], false],
+])('whether an event with functions in %j days is soon', (days, isSoon) => {
+  const blocks = days.map((day) => ({ start: noonIn(day), end: noonIn(day) }));
+  const summary = summaryOf(days[0], { end: blocks.at(-1).end, blocks });
+  expect(surveyOf([summary], today).soon).toEqual(isSoon ? [summary.event] : []);
 });
 
 test('a survey is the same whatever was surveyed before it', () => {

@@ -20,7 +20,8 @@ export interface Survey {
   open: EventSummary[];
   /** Those of them that can give rise to a task. */
   near: EventSummary[];
-  upcoming: EventBrief[];
+  /** Those with a function in the coming weeks, which are the first that Events lists. */
+  soon: EventBrief[];
   totals: Totals;
   /** When the hotel made its first bill. */
   firstBill: string | null;
@@ -56,10 +57,11 @@ export function surveyOf(summaries: readonly EventSummary[], today: Today): Surv
   const open = summaries.filter(
     ({ event, orders }) => (event && (event.end > longOver || hasLooseEnds(event))) || orders.some(stands),
   );
+  const isSoon = (span: Span) => isUpcoming(span, today) && span.start < farOff;
   return {
     open,
     near: open.filter(({ event }) => event && (isNear(event) || hasLooseEnds(event))),
-    upcoming: events.filter((event) => isUpcoming(event, today)),
+    soon: events.filter((event) => isSoon(event) && event.blocks.some(isSoon)),
     totals: totalsOf(events),
     firstBill: events.reduce<string | null>((first, { firstBilledAt }) => earlier(firstBilledAt, first), null),
   };
@@ -81,7 +83,7 @@ export function surveyor(today: Today): (all: readonly EventSummary[]) => Survey
     return {
       open: joined(({ open }) => open),
       near: joined(({ near }) => near),
-      upcoming: joined(({ upcoming }) => upcoming),
+      soon: joined(({ soon }) => soon),
       totals: { expected: sum('expected'), closed: sum('closed') },
       firstBill: parts.map(({ firstBill }) => firstBill).reduce(earlier, null),
     };

@@ -1,16 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { Language } from '../../data/language';
+import { RowLink } from '../../ui/row-link';
 import { ToDo } from './to-do';
 
 /** Someone who owns nothing that is due, as a director may, still has a way to everyone's list. */
 @Component({
   selector: 'app-to-do-line',
-  imports: [RouterLink],
+  imports: [RowLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[style.display]': 'everyones() > 0 ? "block" : "none"' },
   template: `
-    <a class="row wraps" routerLink="/to-do" [queryParams]="mine() > 0 ? null : { whose: 'all' }">
+    <a class="row wraps" [appRowLink]="mine() > 0 ? '/to-do' : '/to-do?whose=all'">
       <strong class="grow">{{ words.t('sales.toDo.heading') }}</strong>
       @if (mine() > 0) {
         <span class="stamp caution">{{ words.t('sales.toDo.due', { count: mine() }) }}</span>

@@ -18,7 +18,7 @@ import { ToDoRow } from './to-do-row';
     <app-page back="/events" [heading]="words.t('sales.toDo.heading')" [loading]="!tasks()">
       <div class="column">
         <app-segments [attr.aria-label]="words.t('terms.field.ownerId')" [choices]="choices" [(value)]="showsAll" />
-        <app-paged-list [items]="tasks() ?? []" [query]="showsAll()" [groupOf]="urgencyOf()">
+        <app-paged-list [items]="tasks() ?? []" [firstRows]="8" [query]="showsAll()" [groupOf]="urgencyOf()">
           <ng-template let-task><app-to-do-row [task]="task" [namesOwner]="showsAll()" /></ng-template>
         </app-paged-list>
         @if (tasks()?.length === 0) {

@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { isClosed } from '../../../rules/booking/event-status';
 import type { Task } from '../../../rules/overview/to-do';
 import { startOfDay } from '../../../rules/time/property-time';
@@ -7,6 +6,7 @@ import { formatted, type Message, message } from '../../../words/message';
 import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
 import { DateMark } from '../../ui/date-mark';
+import { RowLink } from '../../ui/row-link';
 import { datingBlock } from '../../ui/upcoming';
 
 function whatToDo(task: Task, today: string): Message {
@@ -29,11 +29,11 @@ function whatToDo(task: Task, today: string): Message {
 
 @Component({
   selector: 'app-to-do-row',
-  imports: [RouterLink, DateMark],
+  imports: [RowLink, DateMark],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let item = task();
-    <a class="row wraps" [routerLink]="item.path">
+    <a class="row wraps" [appRowLink]="item.path">
       <app-date-mark [instant]="due()" />
       <span class="grow">
         <strong>{{ words.say(what()) }}</strong>
