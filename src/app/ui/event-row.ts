@@ -9,6 +9,7 @@ import { RowLink } from './row-link';
   selector: 'app-event-row',
   imports: [RowLink, DateMark, EventStamps],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { style: 'display: block' },
   template: `
     <a class="row wraps" [appRowLink]="'/event/' + event().id">
       <app-date-mark [instant]="dated() ?? event().start" />

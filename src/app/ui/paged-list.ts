@@ -20,6 +20,7 @@ import { WhenSeen } from './when-seen';
   selector: 'app-paged-list',
   imports: [IonButton, NgTemplateOutlet, WhenSeen],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { style: 'display: block' },
   template: `
     <ul>
       @for (item of shown(); track $index) {

@@ -31,6 +31,7 @@ function whatToDo(task: Task, today: string): Message {
   selector: 'app-to-do-row',
   imports: [RowLink, DateMark],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { style: 'display: block' },
   template: `
     @let item = task();
     <a class="row wraps" [appRowLink]="item.path">
