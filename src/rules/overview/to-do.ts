@@ -34,11 +34,11 @@ export function toDo({ near, firstBill }: Survey, terms: Terms, { today, now }: 
   const tasks: Task[] = [];
   for (const { event, orders } of near) {
     if (!event) continue;
-    for (const due of duesOf(event, terms, today)) if (due.date <= soon) tasks.push(Object.assign(due, { event }));
+    for (const due of duesOf(event, terms, today)) if (due.date <= soon) tasks.push({ ...due, event });
     if (event.status !== 'definite' || event.billed) continue;
     if (event.end > now) {
       const step = orderWanted(event, orders, now, ordersUntil);
-      if (step) tasks.push(Object.assign(step, { event }));
+      if (step) tasks.push({ ...step, event });
     } else if (since && event.end > since) {
       const { date } = clockOf(event.blocks.at(-1)?.localStart ?? '');
       tasks.push({ kind: 'closing', date, path: `/event/${event.id}/close`, event });
