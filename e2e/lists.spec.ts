@@ -90,3 +90,21 @@ test('the Events list goes by an event’s blocks, not by the days between them'
   await sales.fill({ To: last });
   await listed('Series');
 });
+
+test('a row opens its event in place, or in a new tab if that is asked for', async ({ hotel, phoneOf }) => {
+  const [event, room] = booking(hotel.salon, `${DAY} 09:00-10:00`, { name: 'Zoo day' });
+  await (await hotel.as('sales')).save(event, room);
+  const sales = await phoneOf('sales');
+  const { page } = sales;
+  await sales.tab('Events');
+  const row = page.locator('app-event-row').getByRole('link');
+  const [tab] = await Promise.all([page.context().waitForEvent('page'), row.click({ modifiers: ['ControlOrMeta'] })]);
+  await expect(tab).toHaveURL(new RegExp(`/event/${event.id}$`));
+  await expect(page).toHaveURL(/\/events$/);
+  await tab.close();
+
+  const launchedAt = await page.evaluate(() => performance.timeOrigin);
+  await sales.press(row);
+  await expect(page.locator('app-event-page .title')).toHaveText('Zoo day');
+  expect(await page.evaluate(() => performance.timeOrigin)).toBe(launchedAt);
+});
