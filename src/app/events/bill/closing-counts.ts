@@ -22,7 +22,7 @@ import { billedCounts } from './bill-sheet';
 import type { ClosingDraft } from './closing-draft';
 import { type ClosingRow, closingRows } from './closing-rows';
 
-const FIRST_ROWS = 6;
+const FIRST_ROWS = 7;
 const ROWS_PER_FRAME = 12;
 
 /** Each function's actual count, and the quantities that need a look. A screenful is drawn at once, and the rest once `mayGrow`. */
