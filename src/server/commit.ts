@@ -31,7 +31,7 @@ export function writeChanges(
   now: Date,
   about: Pick<SaveContext, 'typedUnder' | 'recovered'> = {},
 ): Stored[] {
-  const store = new SaveStore(database, database.epochs, actor.propertyId);
+  const store = new SaveStore(database, actor.propertyId);
   const { writes } = applySave(store, changes, {
     actor,
     now: now.toISOString(),

@@ -39,8 +39,8 @@ export function sessionOf(request: FastifyRequest): Session {
 
 /** The user as they are now, whatever they were when the token was signed. */
 export function accountOf({ accounts }: Database, session: Session): Account {
-  const account = accounts.byId(session.userId);
-  if (!account?.user.active || !accounts.hasSession(session.id)) throw unauthorized();
+  const account = accounts.bySession(session);
+  if (!account?.user.active) throw unauthorized();
   return account;
 }
 

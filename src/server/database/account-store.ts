@@ -14,6 +14,13 @@ export interface Session {
   userId: string;
 }
 
+type AccountRow = [id: string, fields: string, passwordHash: string, cursorKey: string];
+
+const ACCOUNTS = `SELECT id, fields, password_hash, cursor_key FROM records JOIN accounts ON user_id = id WHERE entity = 'User'`;
+const BY_ID = `${ACCOUNTS} AND id = ?`;
+const BY_EMAIL = `${ACCOUNTS} AND fields ->> 'email' = ?`;
+const BY_SESSION = `${BY_ID} AND EXISTS (SELECT 1 FROM sessions WHERE sessions.id = ?)`;
+
 /** Password hashes and sessions, which never leave the server. */
 export class AccountStore {
   constructor(
@@ -21,28 +28,24 @@ export class AccountStore {
     private readonly calendars: CalendarStore,
   ) {}
 
-  private find(condition: string, value: string): Account | undefined {
-    const row = this.connection
-      .sql<{ id: string; fields: string; passwordHash: string; cursorKey: string }>(
-        `SELECT id, fields, password_hash AS passwordHash, cursor_key AS cursorKey
-         FROM records JOIN accounts ON user_id = id WHERE entity = 'User' AND ${condition} = ?`,
-      )
-      .get(value);
-    return (
-      row && {
-        passwordHash: row.passwordHash,
-        cursorKey: row.cursorKey,
-        user: { id: row.id, ...(JSON.parse(row.fields) as FieldsOf['User']) },
-      }
-    );
+  private find(query: string, ...values: string[]): Account | undefined {
+    const row = this.connection.sql<AccountRow>(query).raw().get(values);
+    if (!row) return undefined;
+    const [id, fields, passwordHash, cursorKey] = row;
+    return { passwordHash, cursorKey, user: { id, ...(JSON.parse(fields) as FieldsOf['User']) } };
   }
 
   byId(userId: string): Account | undefined {
-    return this.find('id', userId);
+    return this.find(BY_ID, userId);
   }
 
   byEmail(email: string): Account | undefined {
-    return this.find(`fields ->> 'email'`, email);
+    return this.find(BY_EMAIL, email);
+  }
+
+  /** Undefined once the session has ended. */
+  bySession({ id, userId }: Session): Account | undefined {
+    return this.find(BY_SESSION, userId, id);
   }
 
   /** Also ends the user's calendar link, and their sessions apart from the one that made the change. */
@@ -72,10 +75,6 @@ export class AccountStore {
 
   extendSession(id: string, expiresAt: string): void {
     this.connection.sql('UPDATE sessions SET expires_at = ? WHERE id = ?').run(expiresAt, id);
-  }
-
-  hasSession(id: string): boolean {
-    return this.connection.sql('SELECT 1 FROM sessions WHERE id = ?').get(id) !== undefined;
   }
 
   endSession(refreshHash: string): void {

@@ -6,6 +6,7 @@ import { AccountStore } from './account-store';
 import { AnyRelease, type Setting } from './any-release';
 import { CalendarStore } from './calendar-store';
 import { DismissalStore } from './dismissal-store';
+import { EntryCache } from './entry-cache';
 import { Epochs } from './epochs';
 import { PushStore } from './push-store';
 import { RecordStore } from './record-store';
@@ -22,6 +23,7 @@ export class Database extends AnyRelease {
   readonly dismissals = new DismissalStore(this);
   readonly pushes = new PushStore(this);
   readonly epochs = new Epochs(this);
+  readonly entryCache = new EntryCache(this);
 
   /** Upgrades a file of an older release, wholly or not at all. */
   constructor(file: string) {

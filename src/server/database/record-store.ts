@@ -8,6 +8,7 @@ import { type Entity, eventIdOf, type Stored } from '../../rules/records/records
 import type { Registry } from '../../rules/save/saving';
 import type { Span } from '../../rules/time/property-time';
 import type { Connection } from './connection';
+import { noteEntryChange } from './entry-cache';
 import type { Epochs } from './epochs';
 import { FOR_BOOKERS, FOR_OPERATIONS } from './schema';
 
@@ -49,6 +50,9 @@ export interface Place {
   eventId: string;
   seq: number;
 }
+
+/** Rows come as arrays, which the driver builds faster than objects. */
+type LockRow = [start: string, end: string, position: number, id: string, name: string, status: Lock['status']];
 
 interface PulledRow {
   seq: number;
@@ -163,16 +167,16 @@ export class RecordStore implements RecordSource, Registry {
 
   locksStarting(venueId: string, window: Span): Lock[] {
     return this.connection
-      .sql<Omit<Lock, 'holder'> & { id: string; name: string }>(
-        `SELECT block.fields ->> 'venueId' AS venueId, block.fields ->> 'start' AS start, block.fields ->> 'end' AS "end",
-                block.fields ->> 'position' AS position,
-                event.id AS id, event.fields ->> 'name' AS name, event.fields ->> 'status' AS status
+      .sql<LockRow>(
+        `SELECT block.fields ->> 'start', block.fields ->> 'end', block.fields ->> 'position',
+                event.id, event.fields ->> 'name', event.fields ->> 'status'
          FROM records block INDEXED BY blocks_by_venue JOIN records event ON event.id = block.event_id
          WHERE block.entity = 'VenueBlock' AND block.property_id = ? AND block.fields ->> 'venueId' = ?
            AND block.fields ->> 'start' BETWEEN ? AND ? AND block.fields ->> 'deleted' IS NULL`,
       )
+      .raw()
       .all(this.propertyId, venueId, window.start, window.end)
-      .map((row) => blockLock(row, row));
+      .map(([start, end, position, id, name, status]) => blockLock({ id, name, status }, { venueId, start, end, position }));
   }
 
   contender(eventId: string): Contender | undefined {
@@ -200,6 +204,7 @@ export class RecordStore implements RecordSource, Registry {
 
   put(...records: Stored[]): void {
     if (records.length > 0) this.epochs.beginOwn();
+    if (records.some((record) => eventIdOf(record) === undefined)) noteEntryChange(this.connection);
     for (const record of records)
       this.connection
         .sql(record.version === 1 ? INSERT : UPSERT)
@@ -216,6 +221,7 @@ export class RecordStore implements RecordSource, Registry {
 
   /** Keeps the version and the seq, so no device is sent the change. */
   rewrite(record: Stored): void {
+    if (eventIdOf(record) === undefined) noteEntryChange(this.connection);
     this.connection
       .sql('UPDATE records SET name_key = ?, fields = ? WHERE id = ? AND property_id = ?')
       .run(nameKeyOf(record), this.setFrozenApart(record), record.id, this.propertyId);

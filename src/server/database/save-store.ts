@@ -1,9 +1,11 @@
 import { LIMITS } from '../../rules/records/limits';
 import type { Lock } from '../../rules/records/locks';
-import type { Entity, Stored } from '../../rules/records/records';
+import { type Entity, eventIdOf, type Stored } from '../../rules/records/records';
 import { remembered } from '../../rules/records/remembered';
 import { tooMuchWork } from '../../rules/save/save-limits';
 import type { Span } from '../../rules/time/property-time';
+import type { Database } from './database';
+import type { KnownEntries } from './entry-cache';
 import { RecordStore } from './record-store';
 
 /**
@@ -15,6 +17,12 @@ export class SaveStore extends RecordStore {
   private readonly lists = new Map<string, Stored[]>();
   private readonly locks = new Map<string, Lock[]>();
   private readonly spent = { recordsRead: 0, locksRead: 0, lengthRead: 0, lengthWritten: 0 };
+  private readonly known: KnownEntries;
+
+  constructor(database: Database, propertyId: string) {
+    super(database, database.epochs, propertyId);
+    this.known = database.entryCache.of(propertyId);
+  }
 
   private spend(limit: keyof SaveStore['spent'], amount: number): void {
     this.spent[limit] += amount;
@@ -33,7 +41,14 @@ export class SaveStore extends RecordStore {
   }
 
   override get(id: string): Stored | undefined {
-    return remembered(this.records, id, () => super.get(id));
+    return (
+      this.known.records.get(id) ??
+      remembered(this.records, id, () => {
+        const record = super.get(id);
+        if (record && eventIdOf(record) === undefined) this.known.records.set(id, record);
+        return record;
+      })
+    );
   }
 
   override ofEvent(eventId: string): Stored[] {
@@ -49,15 +64,15 @@ export class SaveStore extends RecordStore {
   }
 
   override namesakes(entity: Entity, key: string): Stored[] {
-    return remembered(this.lists, `${entity} named ${key}`, () => super.namesakes(entity, key));
+    return remembered(this.known.lists, `${entity} named ${key}`, () => super.namesakes(entity, key));
   }
 
   override wholeVenues(): Stored[] {
-    return remembered(this.lists, 'wholes', () => super.wholeVenues());
+    return remembered(this.known.lists, 'wholes', () => super.wholeVenues());
   }
 
   override closuresOf(venueId: string): Stored[] {
-    return remembered(this.lists, `closures of ${venueId}`, () => super.closuresOf(venueId));
+    return remembered(this.known.lists, `closures of ${venueId}`, () => super.closuresOf(venueId));
   }
 
   override locksStarting(venueId: string, window: Span): Lock[] {
