@@ -73,12 +73,13 @@ export async function createApp({
   const sender = new PushSender(database, now, push, app.log);
   app.addHook('preClose', () => sender.stop());
   await app.register((api, _options, done) => {
-    api.addHook('onRequest', async (_request, reply) => {
+    api.addHook('onRequest', (_request, reply, next) => {
       void reply.headers({
         'cache-control': 'no-store',
         'Banquet-Format': FORMAT,
         'Banquet-Time': now().toISOString(),
       });
+      next();
     });
     authRoutes(api, services);
     syncRoutes(api, services, pageSize);

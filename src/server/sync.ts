@@ -22,18 +22,20 @@ interface WithQuery {
   Querystring: Record<string, string | string[] | undefined>;
 }
 
-const SAVE = z.object({
-  saveId: z.string().check(z.minLength(1), z.maxLength(200)),
-  changes: z.array(
-    z.object({
-      entity: z.string(),
-      id: z.string(),
-      version: z.int().check(z.gte(0)),
-      fields: z.record(z.string(), z.unknown()),
-    }),
-  ),
-  typedUnder: z.optional(z.object({ currency: z.string(), timezone: z.string() })),
-});
+const SAVE = z.compile(
+  z.object({
+    saveId: z.string().check(z.minLength(1), z.maxLength(200)),
+    changes: z.array(
+      z.object({
+        entity: z.string(),
+        id: z.string(),
+        version: z.int().check(z.gte(0)),
+        fields: z.record(z.string(), z.unknown()),
+      }),
+    ),
+    typedUnder: z.optional(z.object({ currency: z.string(), timezone: z.string() })),
+  }),
+);
 
 const AFTER = z.object({ after: z.optional(z.string()) });
 

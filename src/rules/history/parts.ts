@@ -7,6 +7,7 @@ import { declarationOf, entitiesThat, type EntityThat, type HistoryEntity } from
 import { defaultsOf } from '../records/inputs';
 import { findRow, type RecordSource } from '../records/record-source';
 import { type Entity, type FieldsOf, sameValue } from '../records/records';
+import { memoized } from '../records/remembered';
 import { keptInWords, withNames } from './value-words';
 import { blockValues, DESCRIBE, lineValues } from './values';
 
@@ -52,18 +53,22 @@ export const partLabelled = (field: string): Part | undefined =>
 
 const phraseOf = (entity: Part) => PHRASES[entity] as (Omit<Phrase<Part>, 'tells'> & { tells: string[] }) | undefined;
 
-const untold = (entity: Part) =>
+const untold = memoized((entity: Part) =>
   Object.entries(declarationOf(entity).fields).filter(
     ([field]) => !(field in PART_OF_EVENT) && !phraseOf(entity)?.tells.includes(field),
-  );
+  ),
+);
+
+const defaultsOfPart = memoized(defaultsOf);
 
 /** What stands at its default is left out. */
 export function partValues(source: RecordSource, entity: Part, fields: FieldsOf[Part]): object {
-  const values: Record<string, unknown> = { ...phraseOf(entity)?.valuesOf(source, fields) };
-  const usual: Record<string, unknown> = { ...defaultsOf(entity), ...phraseOf(entity)?.usual?.(source, fields) };
+  const values = (phraseOf(entity)?.valuesOf(source, fields) ?? {}) as Record<string, unknown>;
+  const usual = phraseOf(entity)?.usual?.(source, fields) ?? {};
   for (const [field, declared] of untold(entity)) {
     const value = valueOf(fields, field);
-    if (!sameValue(value, usual[field])) values[field] = withNames(source, declared, value);
+    if (!sameValue(value, valueOf(field in usual ? usual : defaultsOfPart(entity), field)))
+      values[field] = withNames(source, declared, value);
   }
   return values;
 }

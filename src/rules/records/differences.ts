@@ -18,7 +18,8 @@ function without(records: readonly Stored[], others: readonly Stored[]): Stored[
 
 export function differences(before: readonly Stored[], after: readonly Stored[]): Difference[] {
   const [earlier, later] = [without(before, after), without(after, before)];
-  return WITH_HISTORY.flatMap((entity) => {
+  const touched = new Set([...earlier, ...later].map(({ entity }) => entity));
+  return WITH_HISTORY.filter((entity) => touched.has(entity)).flatMap((entity) => {
     const byId = (records: Stored[]) => new Map(liveRows(records, entity).map((row) => [row.id, row]));
     const [wasById, isById] = [byId(earlier), byId(later)];
     const declared = Object.keys(declarationOf(entity).fields);

@@ -7,6 +7,7 @@ import { type Declared, declarationOf, WRITABLE, type WritableEntity } from './e
 import { type FieldRule, problemIn } from './field-rules';
 import type { Change, Entity } from './records';
 import { Refusal } from './refusal';
+import { memoized } from './remembered';
 
 export type { WritableEntity } from './entities';
 export { normalEmail } from './email';
@@ -58,22 +59,28 @@ export function readField<T>(field: string, rule: FieldRule<T>, value: unknown):
 
 export const emailTaken = (email: string): Message => message('rules.hotel.emailTaken', { email });
 
+const inputsOf = memoized((entity: WritableEntity) =>
+  Object.entries<FieldRule>(INPUTS[entity]).map(([name, rule]) => ({
+    name,
+    rule,
+    isField: name in declarationOf(entity).fields,
+  })),
+);
+
 /** Checks what a change sends. A create also gets the default of each field that it leaves out. */
 export function readChange(
   entity: WritableEntity,
   { id, version, fields: sent }: Omit<Change, 'entity'>,
 ): CheckedChange {
-  const rules: Record<string, FieldRule> = INPUTS[entity];
-  const unknown = Object.keys(sent).find((field) => !Object.hasOwn(rules, field));
+  const unknown = Object.keys(sent).find((field) => !Object.hasOwn(INPUTS[entity], field));
   if (unknown !== undefined)
     throw new Refusal('invalid', message('rules.field.unknown', { entity, field: unknown.slice(0, 50) }));
-  const declared = declarationOf(entity).fields;
-  const read: Record<'fields' | 'commands', Record<string, unknown>> = { fields: {}, commands: {} };
-  for (const [name, rule] of Object.entries(rules)) {
+  const [fields, commands]: [Change['fields'], Change['fields']] = [{}, {}];
+  for (const { name, rule, isField } of inputsOf(entity)) {
     const value = version === 0 || name in sent ? readField(name, rule, sent[name]) : undefined;
-    if (value !== undefined) read[name in declared ? 'fields' : 'commands'][name] = value;
+    if (value !== undefined) (isField ? fields : commands)[name] = value;
   }
-  return { entity, id, version, ...read } as CheckedChange;
+  return { entity, id, version, fields, commands } as CheckedChange;
 }
 
 /** What each field reads as until it is given a value. */

@@ -31,9 +31,9 @@ interface Hooks<E extends WritableEntity> {
   patched?(saving: Saving, was: Row<E>, change: CheckedChange<E>): void;
   /** Checks one record as merged. */
   checkRecord?(row: Row<E>): void;
-  /** Runs once in every save, when all its edits are in. */
+  /** Runs once in a save that edits the entity, when all its edits are in. */
   checkEdited?(saving: Saving): void;
-  /** Runs once in every save, when its events are settled too. */
+  /** Runs once in such a save, when its events are settled too. */
   checkSettled?(saving: Saving): void;
   /** Applies a change in place of the plain write. Steps come last, so that they meet the event as the save leaves it. */
   step?(saving: Saving, change: CheckedChange<E>): void;

@@ -9,6 +9,7 @@ import { closureLock, type Lock, locksOn } from '../records/locks';
 import type { Precedence, Turn } from '../records/rank-fields';
 import { findRow, type RecordSource } from '../records/record-source';
 import { rowsOf, sameValue, type Stored } from '../records/records';
+import { memoized } from '../records/remembered';
 import { overlaps } from '../time/property-time';
 import { rankNews, type Shift } from './rank-news';
 import { redivided, stillToCome } from './save-venues';
@@ -21,21 +22,23 @@ const outline = (locks: readonly Lock[]) =>
 export function settleRanks(saving: Saving, edits: readonly CheckedChange[]): Stored[] {
   const { before, after, context } = saving;
   const [was, is] = [new Ranking(before), new Ranking(after)];
-  const held = (source: RecordSource, id: string): Lock[] => {
-    const closure = findRow(source, 'VenueClosure', id);
-    if (!closure) return locksHeldBy(source, id);
-    return closure.deleted ? [] : [closureLock(closure, saving.property.timezone)];
-  };
+  const heldIn = (source: RecordSource) =>
+    memoized((id: string): Lock[] => {
+      const closure = findRow(source, 'VenueClosure', id);
+      if (!closure) return locksHeldBy(source, id);
+      return closure.deleted ? [] : [closureLock(closure, saving.property.timezone)];
+    });
+  const [heldBefore, heldAfter] = [heldIn(before), heldIn(after)];
   const changed = [
     ...after.changedEventIds(),
     ...rowsOf(after.writtenOutsideEvents(), 'VenueClosure').map(({ id }) => id),
   ];
-  const moved = new Set(changed.filter((id) => !sameValue(outline(held(before, id)), outline(held(after, id)))));
+  const moved = new Set(changed.filter((id) => !sameValue(outline(heldBefore(id)), outline(heldAfter(id)))));
   // Of two events that meet in one save, the later has the last word.
   const waiting = new Set([...(context.registry ? regrouped(saving) : []).filter((id) => !moved.has(id)), ...moved]);
   const shifts = [...waiting].map((id): Shift => {
     waiting.delete(id);
-    const [had, locks] = [standingsOf(was, held(before, id)), held(after, id)];
+    const [had, locks] = [standingsOf(was, heldBefore(id)), heldAfter(id)];
     const standings = standingsAfter(is, had, locks, { byAge: !moved.has(id) });
     const settled = standings.filter(({ rival }) => !waiting.has(rival.holder.id));
     if (after.contender(id)) saving.patch('Event', id, { precedence: precedenceFor(is, settled) });

@@ -30,14 +30,14 @@ export interface Outcome {
 export function checkChanges(changes: readonly Change[], actor: Actor): CheckedChange[] {
   checkChangeCount(changes.length);
   return changes.map((change) => {
-    const { entity } = change;
+    const { entity, id, version, fields } = change;
     if (!isWritable(entity))
       throw new Refusal('invalid', message('rules.save.unknownEntity', { entity: entity.slice(0, 50) }));
     authorize(actor, entity, change);
-    const creating = change.version === 0;
-    if (creating && !isRecordId(change.id)) throw new Refusal('invalid', message('rules.save.needsUuid'));
+    const creating = version === 0;
+    if (creating && !isRecordId(id)) throw new Refusal('invalid', message('rules.save.needsUuid'));
     const presumed = creating ? hooksOf(entity).presumed?.(actor) : undefined;
-    return readChange(entity, presumed ? { ...change, fields: { ...presumed, ...change.fields } } : change);
+    return readChange(entity, { id, version, fields: presumed ? Object.assign(presumed, fields) : fields });
   });
 }
 
@@ -54,12 +54,13 @@ export function applySave(source: RecordSource, changes: readonly Change[], cont
 
   const edits = checked.filter((change) => !isStep(change));
   for (const change of edits) applyChange(saving, change);
-  for (const entity of WRITABLE) {
+  const edited = new Set(edits.map(({ entity }) => entity));
+  for (const entity of edited) {
     checkUnique(saving, entity);
     hooksOf(entity).checkEdited?.(saving);
   }
   settleEvents(saving, edits);
-  for (const entity of WRITABLE) hooksOf(entity).checkSettled?.(saving);
+  for (const entity of edited) hooksOf(entity).checkSettled?.(saving);
   const rankNews = settleRanks(saving, edits);
   for (const change of checked.filter(isStep)) applyChange(saving, change);
 
