@@ -65,18 +65,18 @@ export class DepartmentPull {
     const isLeftOut =
       this.leftOut.get(eventId) ??
       (isBefore(cut, heldSchedule(this.store, eventId)?.fields.audience?.until ?? '') &&
-        orderedUntil(this.database, eventId).every((date) => isBefore(cut, date)));
+        orderedUntil(this.database, this.user.propertyId, eventId).every((date) => isBefore(cut, date)));
     this.leftOut.set(eventId, isLeftOut);
     return isLeftOut;
   }
 
   /** The event may have moved since, but if it was left out, it still has an order for the dates that it had then. */
   private restOfEvent({ seq, eventId }: Row): string[] {
-    const { cut, database } = this;
+    const { cut, database, user } = this;
     if (!cut || !eventId || seq <= seqOf(cut.mark) || this.completed.has(eventId)) return [];
     this.completed.add(eventId);
-    if (!orderedUntil(database, eventId).some((date) => isBefore(cut, date))) return [];
-    return orderRecordIdsUpTo(database, eventId, seqOf(cut.mark)).flatMap(
+    if (!orderedUntil(database, user.propertyId, eventId).some((date) => isBefore(cut, date))) return [];
+    return orderRecordIdsUpTo(database, user.propertyId, eventId, seqOf(cut.mark)).flatMap(
       (id) => this.forDepartment(this.jsonOf(id)) ?? [],
     );
   }

@@ -4,6 +4,7 @@ import { OPEN_STATUSES } from '../../rules/records/vocabulary';
 import type { Span } from '../../rules/time/property-time';
 import type { LanguageCode } from '../../words/languages';
 import type { Connection } from './connection';
+import { HISTORY } from './schema';
 
 export interface CalendarLink {
   userId: string;
@@ -71,7 +72,7 @@ export class CalendarStore {
       .sql<CalendarEntry>(
         `SELECT id, start, "end", date, eventName, functionName, venueName, pax, guaranteed, eventPax, status, edits, coalesce((
            SELECT fields ->> 'at' FROM records INDEXED BY records_by_file
-           WHERE property_id = :propertyId AND event_id = eventId AND entity = 'HistoryEntry' ORDER BY seq DESC LIMIT 1
+           WHERE property_id = :propertyId AND event_id = eventId AND ${HISTORY} ORDER BY seq DESC LIMIT 1
          ), updatedAt) AS changedAt
          FROM (
            SELECT block.id, block.fields ->> 'start' AS start, block.fields ->> 'end' AS "end",

@@ -1,5 +1,6 @@
 import type { Stored } from '../../rules/records/records';
 import type { Connection } from './connection';
+import { NOT_HISTORY } from './schema';
 
 export const eventIdsIn = (connection: Connection, propertyId: string): string[] =>
   connection
@@ -12,8 +13,9 @@ export const eventIdsByStart = (connection: Connection, propertyId: string): str
   connection
     .sql<string>(
       `SELECT id FROM records event WHERE property_id = ? AND entity = 'Event' ORDER BY (
-         SELECT min(fields ->> 'start') FROM records INDEXED BY records_by_event
-         WHERE event_id = event.id AND entity <> 'HistoryEntry' AND entity = 'VenueBlock' AND fields ->> 'deleted' IS NULL
+         SELECT min(fields ->> 'start') FROM records INDEXED BY records_by_file
+         WHERE property_id = event.property_id AND event_id = event.id AND ${NOT_HISTORY}
+           AND entity = 'VenueBlock' AND fields ->> 'deleted' IS NULL
        ), seq`,
     )
     .pluck()
@@ -23,8 +25,8 @@ export const eventIdsByStart = (connection: Connection, propertyId: string): str
 export const bookingRecords = (connection: Connection, propertyId: string, eventId: string): Stored[] =>
   connection
     .sql<Omit<Stored, 'fields'> & { fields: string }>(
-      `SELECT entity, id, version, fields FROM records INDEXED BY records_by_event
-       WHERE event_id = ? AND property_id = ? AND entity <> 'HistoryEntry' AND entity NOT IN ('EventOrder', 'Acknowledgement')`,
+      `SELECT entity, id, version, fields FROM records INDEXED BY records_by_file
+       WHERE event_id = +? AND property_id = ? AND ${NOT_HISTORY} AND entity NOT IN ('EventOrder', 'Acknowledgement')`,
     )
     .all(eventId, propertyId)
     .map((record) => ({ ...record, fields: JSON.parse(record.fields) as unknown }) as Stored);

@@ -1,22 +1,30 @@
 import type { Connection } from './connection';
+import { NOT_HISTORY } from './schema';
 
 /** The date of the last function in each of an event's dispatched orders. */
-export const orderedUntil = (connection: Connection, eventId: string): string[] =>
+export const orderedUntil = (connection: Connection, propertyId: string, eventId: string): string[] =>
   connection
     .sql<string>(
       `SELECT substr(value ->> '$.blocks[#-1].localStart', 1, 10)
-       FROM records INDEXED BY records_by_event JOIN frozen ON record_id = id AND field = 'snapshot'
-       WHERE event_id = +? AND entity <> 'HistoryEntry' AND entity = 'EventOrder' AND fields ->> 'status' = 'dispatched'`,
+       FROM records INDEXED BY records_by_file JOIN frozen ON record_id = id AND field = 'snapshot'
+       WHERE property_id = ? AND event_id = +? AND ${NOT_HISTORY}
+         AND entity = 'EventOrder' AND fields ->> 'status' = 'dispatched'`,
     )
     .pluck()
-    .all(eventId);
+    .all(propertyId, eventId);
 
 /** An event's orders and acknowledgements that have not changed since a seq. */
-export const orderRecordIdsUpTo = (connection: Connection, eventId: string, seq: number): string[] =>
+export const orderRecordIdsUpTo = (
+  connection: Connection,
+  propertyId: string,
+  eventId: string,
+  seq: number,
+): string[] =>
   connection
     .sql<string>(
-      `SELECT id FROM records INDEXED BY records_by_event
-       WHERE event_id = +? AND entity <> 'HistoryEntry' AND entity IN ('EventOrder', 'Acknowledgement') AND seq <= ?`,
+      `SELECT id FROM records INDEXED BY records_by_file
+       WHERE property_id = ? AND event_id = +? AND ${NOT_HISTORY}
+         AND entity IN ('EventOrder', 'Acknowledgement') AND seq <= ?`,
     )
     .pluck()
-    .all(eventId, seq);
+    .all(propertyId, eventId, seq);

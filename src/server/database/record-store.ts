@@ -10,7 +10,7 @@ import type { Span } from '../../rules/time/property-time';
 import type { Connection } from './connection';
 import { noteEntryChange } from './entry-cache';
 import type { Epochs } from './epochs';
-import { FOR_BOOKERS, FOR_OPERATIONS } from './schema';
+import { FOR_BOOKERS, FOR_OPERATIONS, HISTORY, NOT_HISTORY } from './schema';
 
 const FREEZES = `entity IN ('${entitiesThat(({ frozen }) => frozen.length > 0).join("', '")}')`;
 
@@ -30,7 +30,7 @@ const LIGHT_JSON = recordJson('length');
 // the statement again for each value.
 const BY_ID = `SELECT ${LIGHT_JSON} FROM records WHERE +property_id = ? AND id = ?`;
 const WHOLE_BY_ID = `SELECT ${RECORD_JSON} FROM records WHERE +property_id = ? AND id = ?`;
-const OF_EVENT = `SELECT ${LIGHT_JSON} FROM records WHERE +property_id = ? AND event_id = +? AND entity <> 'HistoryEntry'`;
+const OF_EVENT = `SELECT ${LIGHT_JSON} FROM records INDEXED BY records_by_file WHERE property_id = ? AND event_id = +? AND ${NOT_HISTORY}`;
 const entriesIn = (index: string, condition: string) =>
   `SELECT ${RECORD_JSON} FROM records INDEXED BY ${index} WHERE property_id = ? AND ${condition}`;
 const ENTRIES = entriesIn('records_by_file', `event_id = '' AND entity = +?`);
@@ -176,7 +176,9 @@ export class RecordStore implements RecordSource, Registry {
       )
       .raw()
       .all(this.propertyId, venueId, window.start, window.end)
-      .map(([start, end, position, id, name, status]) => blockLock({ id, name, status }, { venueId, start, end, position }));
+      .map(([start, end, position, id, name, status]) =>
+        blockLock({ id, name, status }, { venueId, start, end, position }),
+      );
   }
 
   contender(eventId: string): Contender | undefined {
@@ -256,33 +258,38 @@ export class RecordStore implements RecordSource, Registry {
 
   /** The catalogues first, and then event by event. */
   byEventAfter(place: Place, withHistory: boolean): Iterable<PulledRow & Place> {
-    return this.byEvent(place, withHistory ? FOR_BOOKERS : `${FOR_BOOKERS} AND entity <> 'HistoryEntry'`);
+    return this.byEvent(place, withHistory ? 'true' : NOT_HISTORY);
   }
 
   historyAfter(place: Place, upToSeq: number): Iterable<PulledRow & Place> {
-    return this.byEvent(place, `entity = 'HistoryEntry' AND seq <= ?`, upToSeq);
+    return this.byEvent(place, `${HISTORY} AND seq <= :upToSeq`, { upToSeq });
   }
 
-  private byEvent(place: Place, condition: string, ...values: unknown[]): Iterable<PulledRow & Place> {
+  /** The index is put in order on its own, or each event's records would be copied to be sorted. */
+  private byEvent({ eventId, seq }: Place, condition: string, values = {}): Iterable<PulledRow & Place> {
     return this.connection
       .sql<PulledRow & Place>(
-        `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_file
-         WHERE property_id = ? AND (event_id, seq) > (?, ?) AND ${condition} ORDER BY event_id, seq`,
+        `SELECT place.seq, place.eventId, ${RECORD_JSON} AS json FROM (
+           SELECT event_id AS eventId, seq FROM records INDEXED BY records_by_file
+           WHERE property_id = :propertyId AND (event_id, seq) > (:eventId, :seq) AND ${condition}
+           ORDER BY event_id, seq LIMIT -1
+         ) place CROSS JOIN records ON records.seq = place.seq
+         WHERE ${FOR_BOOKERS} ORDER BY place.eventId, place.seq`,
       )
-      .iterate(this.propertyId, place.eventId, place.seq, ...values);
+      .iterate({ propertyId: this.propertyId, eventId, seq, ...values });
   }
 
   /** In the same order, the catalogues and just the own record and blocks of each event with a block from `date` on. */
   upcomingAfter(place: Place, date: string): Iterable<PulledRow & Place> {
     return this.connection
       .sql<PulledRow & Place>(
-        `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_event
+        `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_file
          WHERE event_id IN (
              SELECT '' UNION
              SELECT event_id FROM records INDEXED BY blocks_by_venue
              WHERE entity = 'VenueBlock' AND fields ->> 'start' >= :date AND event_id >= :eventId AND fields ->> 'venueId' IN (
                SELECT id FROM records INDEXED BY records_by_file WHERE property_id = :propertyId AND event_id = ''))
-           AND entity <> 'HistoryEntry' AND (event_id = '' OR entity IN ('Event', 'VenueBlock'))
+           AND ${NOT_HISTORY} AND (event_id = '' OR entity IN ('Event', 'VenueBlock'))
            AND property_id = :propertyId AND (event_id, seq) > (:eventId, :seq)
          ORDER BY event_id, seq`,
       )

@@ -2,6 +2,9 @@ import { OPERATIONS_ENTITIES } from '../../rules/records/readers';
 
 export const FOR_OPERATIONS = `entity IN (${OPERATIONS_ENTITIES.map((entity) => `'${entity}'`).join(', ')})`;
 export const FOR_BOOKERS = `entity <> 'EventSchedule'`;
+/** In the words of `records_by_file`, which then need not look at the other kind. */
+export const HISTORY = `(entity = 'HistoryEntry') = 1`;
+export const NOT_HISTORY = `(entity = 'HistoryEntry') = 0`;
 
 /** Covers the records that were written before there were epochs. */
 const FIRST_EPOCH = '0';
@@ -168,5 +171,11 @@ export const MIGRATIONS = [
   -- With the event's id, each page of a download finds the upcoming events without reading their blocks.
   DROP INDEX blocks_by_venue;
   CREATE INDEX blocks_by_venue ON records (fields ->> 'venueId', fields ->> 'start', event_id) WHERE entity = 'VenueBlock';
+  `,
+  `
+  -- One index finds an event's records and its history, since each index by event costs a save pages of its own.
+  DROP INDEX records_by_event;
+  DROP INDEX records_by_file;
+  CREATE INDEX records_by_file ON records (property_id, event_id, entity = 'HistoryEntry');
   `,
 ];
