@@ -40,8 +40,8 @@ export class Database extends AnyRelease {
     });
     // A savepoint copies each page that it changes, and would do so to a file. An upgrade's sorting is too large for memory.
     this.sqlite.pragma('temp_store = MEMORY');
-    // Four times the default, or 16 MB: the longer the log, the more of its pages are copied once for several saves.
-    this.sqlite.pragma('wal_autocheckpoint = 4000');
+    // Ten times the default, or 40 MB: the longer the log, the more of its pages are copied once for several saves.
+    this.sqlite.pragma('wal_autocheckpoint = 10000');
   }
 
   records(propertyId: string): RecordStore {
