@@ -1,5 +1,6 @@
 const NOT_ASCII = /[\x80-\uffff]/;
 const HEX_DIGITS = '0123456789abcdef';
+const COMMA = 0x2c;
 const BACKSLASH = 0x5c;
 const LETTER_U = 0x75;
 const ESCAPE_LENGTH = 6;
@@ -12,15 +13,24 @@ export class ByteWriter {
   /** Browsers decode pure ASCII faster, and nearly every page would otherwise hold a dash or an accent. */
   write(json: string): void {
     const isAscii = !NOT_ASCII.test(json);
-    const needed = this.length + json.length * (isAscii ? 1 : ESCAPE_LENGTH);
-    if (needed > this.buffer.length) {
-      // Room that is never written to takes no memory, so it can grow in few, large steps.
-      const larger = Buffer.allocUnsafe(Math.max(needed, this.buffer.length * 8));
-      this.bytes().copy(larger);
-      this.buffer = larger;
-    }
+    this.makeRoom(json.length * (isAscii ? 1 : ESCAPE_LENGTH));
     if (isAscii) this.length += this.buffer.write(json, this.length, 'latin1');
     else this.writeEscaped(json);
+  }
+
+  /** Joined to a record instead, it would have the record copied once more, and read more slowly. */
+  writeComma(): void {
+    this.makeRoom(1);
+    this.buffer[this.length++] = COMMA;
+  }
+
+  private makeRoom(bytes: number): void {
+    const needed = this.length + bytes;
+    if (needed <= this.buffer.length) return;
+    // Room that is never written to takes no memory, so it can grow in few, large steps.
+    const larger = Buffer.allocUnsafe(Math.max(needed, this.buffer.length * 8));
+    this.bytes().copy(larger);
+    this.buffer = larger;
   }
 
   /** Byte by byte, because replacing takes seconds and most of the heap for a large order in Chinese. */

@@ -130,7 +130,9 @@ function fillPage<Row extends { json: string }>(
     scanned.rows += 1;
     scanned.bytes += row.json.length;
     const json = asSent(row);
-    if (json) page.write(sent++ === 0 ? json : `,${json}`);
+    if (!json) continue;
+    if (sent++ > 0) page.writeComma();
+    page.write(json);
   }
   page.write(']');
   return { page, last, more };

@@ -266,17 +266,19 @@ export class RecordStore implements RecordSource, Registry {
   }
 
   /** The index is put in order on its own, or each event's records would be copied to be sorted. */
-  private byEvent({ eventId, seq }: Place, condition: string, values = {}): Iterable<PulledRow & Place> {
-    return this.connection
-      .sql<PulledRow & Place>(
-        `SELECT place.seq, place.eventId, ${RECORD_JSON} AS json FROM (
+  private *byEvent(after: Place, condition: string, values = {}): Iterable<PulledRow & Place> {
+    const rows = this.connection
+      .sql<[seq: number, eventId: string, json: string]>(
+        `SELECT place.seq, place.eventId, ${RECORD_JSON} FROM (
            SELECT event_id AS eventId, seq FROM records INDEXED BY records_by_file
            WHERE property_id = :propertyId AND (event_id, seq) > (:eventId, :seq) AND ${condition}
            ORDER BY event_id, seq LIMIT -1
          ) place CROSS JOIN records ON records.seq = place.seq
          WHERE ${FOR_BOOKERS} ORDER BY place.eventId, place.seq`,
       )
-      .iterate({ propertyId: this.propertyId, eventId, seq, ...values });
+      .raw()
+      .iterate({ propertyId: this.propertyId, eventId: after.eventId, seq: after.seq, ...values });
+    for (const [seq, eventId, json] of rows) yield { seq, eventId, json };
   }
 
   /** In the same order, the catalogues and just the own record and blocks of each event with a block from `date` on. */
