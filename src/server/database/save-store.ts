@@ -11,6 +11,7 @@ import { RecordStore } from './record-store';
 /**
  * The records as one save finds them. The rules ask for the same ones many times, and each is read once. The save is
  * refused as soon as it has read or written more than its share, since every hotel on the server waits for it.
+ * Read nothing after `put`, because later saves are given the entries that this one has read.
  */
 export class SaveStore extends RecordStore {
   private readonly records = new Map<string, Stored | undefined>();
