@@ -6,6 +6,7 @@ import { AccountStore } from './account-store';
 import { AnyRelease, type Setting } from './any-release';
 import { CalendarStore } from './calendar-store';
 import { DismissalStore } from './dismissal-store';
+import { EntryCache } from './entry-cache';
 import { Epochs } from './epochs';
 import { PushStore } from './push-store';
 import { RecordStore } from './record-store';
@@ -22,6 +23,7 @@ export class Database extends AnyRelease {
   readonly dismissals = new DismissalStore(this);
   readonly pushes = new PushStore(this);
   readonly epochs = new Epochs(this);
+  readonly entryCache = new EntryCache(this);
 
   /** Upgrades a file of an older release, wholly or not at all. */
   constructor(file: string) {
@@ -38,8 +40,8 @@ export class Database extends AnyRelease {
     });
     // A savepoint copies each page that it changes, and would do so to a file. An upgrade's sorting is too large for memory.
     this.sqlite.pragma('temp_store = MEMORY');
-    // Four times the default, or 16 MB: the longer the log, the more of its pages are copied once for several saves.
-    this.sqlite.pragma('wal_autocheckpoint = 4000');
+    // Ten times the default, or 40 MB: the longer the log, the more of its pages are copied once for several saves.
+    this.sqlite.pragma('wal_autocheckpoint = 10000');
   }
 
   records(propertyId: string): RecordStore {

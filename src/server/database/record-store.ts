@@ -8,8 +8,9 @@ import { type Entity, eventIdOf, type Stored } from '../../rules/records/records
 import type { Registry } from '../../rules/save/saving';
 import type { Span } from '../../rules/time/property-time';
 import type { Connection } from './connection';
+import { noteEntryChange } from './entry-cache';
 import type { Epochs } from './epochs';
-import { FOR_BOOKERS, FOR_OPERATIONS } from './schema';
+import { FOR_BOOKERS, FOR_OPERATIONS, HISTORY, NOT_HISTORY } from './schema';
 
 const FREEZES = `entity IN ('${entitiesThat(({ frozen }) => frozen.length > 0).join("', '")}')`;
 
@@ -29,7 +30,7 @@ const LIGHT_JSON = recordJson('length');
 // the statement again for each value.
 const BY_ID = `SELECT ${LIGHT_JSON} FROM records WHERE +property_id = ? AND id = ?`;
 const WHOLE_BY_ID = `SELECT ${RECORD_JSON} FROM records WHERE +property_id = ? AND id = ?`;
-const OF_EVENT = `SELECT ${LIGHT_JSON} FROM records WHERE +property_id = ? AND event_id = +? AND entity <> 'HistoryEntry'`;
+const OF_EVENT = `SELECT ${LIGHT_JSON} FROM records INDEXED BY records_by_file WHERE property_id = ? AND event_id = +? AND ${NOT_HISTORY}`;
 const entriesIn = (index: string, condition: string) =>
   `SELECT ${RECORD_JSON} FROM records INDEXED BY ${index} WHERE property_id = ? AND ${condition}`;
 const ENTRIES = entriesIn('records_by_file', `event_id = '' AND entity = +?`);
@@ -49,6 +50,9 @@ export interface Place {
   eventId: string;
   seq: number;
 }
+
+/** Rows come as arrays, which the driver builds faster than objects. */
+type LockRow = [start: string, end: string, position: number, id: string, name: string, status: Lock['status']];
 
 interface PulledRow {
   seq: number;
@@ -163,16 +167,18 @@ export class RecordStore implements RecordSource, Registry {
 
   locksStarting(venueId: string, window: Span): Lock[] {
     return this.connection
-      .sql<Omit<Lock, 'holder'> & { id: string; name: string }>(
-        `SELECT block.fields ->> 'venueId' AS venueId, block.fields ->> 'start' AS start, block.fields ->> 'end' AS "end",
-                block.fields ->> 'position' AS position,
-                event.id AS id, event.fields ->> 'name' AS name, event.fields ->> 'status' AS status
+      .sql<LockRow>(
+        `SELECT block.fields ->> 'start', block.fields ->> 'end', block.fields ->> 'position',
+                event.id, event.fields ->> 'name', event.fields ->> 'status'
          FROM records block INDEXED BY blocks_by_venue JOIN records event ON event.id = block.event_id
          WHERE block.entity = 'VenueBlock' AND block.property_id = ? AND block.fields ->> 'venueId' = ?
            AND block.fields ->> 'start' BETWEEN ? AND ? AND block.fields ->> 'deleted' IS NULL`,
       )
+      .raw()
       .all(this.propertyId, venueId, window.start, window.end)
-      .map((row) => blockLock(row, row));
+      .map(([start, end, position, id, name, status]) =>
+        blockLock({ id, name, status }, { venueId, start, end, position }),
+      );
   }
 
   contender(eventId: string): Contender | undefined {
@@ -200,6 +206,7 @@ export class RecordStore implements RecordSource, Registry {
 
   put(...records: Stored[]): void {
     if (records.length > 0) this.epochs.beginOwn();
+    if (records.some((record) => eventIdOf(record) === undefined)) noteEntryChange(this.connection);
     for (const record of records)
       this.connection
         .sql(record.version === 1 ? INSERT : UPSERT)
@@ -216,6 +223,7 @@ export class RecordStore implements RecordSource, Registry {
 
   /** Keeps the version and the seq, so no device is sent the change. */
   rewrite(record: Stored): void {
+    if (eventIdOf(record) === undefined) noteEntryChange(this.connection);
     this.connection
       .sql('UPDATE records SET name_key = ?, fields = ? WHERE id = ? AND property_id = ?')
       .run(nameKeyOf(record), this.setFrozenApart(record), record.id, this.propertyId);
@@ -250,33 +258,40 @@ export class RecordStore implements RecordSource, Registry {
 
   /** The catalogues first, and then event by event. */
   byEventAfter(place: Place, withHistory: boolean): Iterable<PulledRow & Place> {
-    return this.byEvent(place, withHistory ? FOR_BOOKERS : `${FOR_BOOKERS} AND entity <> 'HistoryEntry'`);
+    return this.byEvent(place, withHistory ? 'true' : NOT_HISTORY);
   }
 
   historyAfter(place: Place, upToSeq: number): Iterable<PulledRow & Place> {
-    return this.byEvent(place, `entity = 'HistoryEntry' AND seq <= ?`, upToSeq);
+    return this.byEvent(place, `${HISTORY} AND seq <= :upToSeq`, { upToSeq });
   }
 
-  private byEvent(place: Place, condition: string, ...values: unknown[]): Iterable<PulledRow & Place> {
-    return this.connection
-      .sql<PulledRow & Place>(
-        `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_file
-         WHERE property_id = ? AND (event_id, seq) > (?, ?) AND ${condition} ORDER BY event_id, seq`,
+  /** The index is put in order on its own, or each event's records would be copied to be sorted. */
+  private *byEvent(after: Place, condition: string, values = {}): Iterable<PulledRow & Place> {
+    const rows = this.connection
+      .sql<[seq: number, eventId: string, json: string]>(
+        `SELECT place.seq, place.eventId, ${RECORD_JSON} FROM (
+           SELECT event_id AS eventId, seq FROM records INDEXED BY records_by_file
+           WHERE property_id = :propertyId AND (event_id, seq) > (:eventId, :seq) AND ${condition}
+           ORDER BY event_id, seq LIMIT -1
+         ) place CROSS JOIN records ON records.seq = place.seq
+         WHERE ${FOR_BOOKERS} ORDER BY place.eventId, place.seq`,
       )
-      .iterate(this.propertyId, place.eventId, place.seq, ...values);
+      .raw()
+      .iterate({ propertyId: this.propertyId, eventId: after.eventId, seq: after.seq, ...values });
+    for (const [seq, eventId, json] of rows) yield { seq, eventId, json };
   }
 
   /** In the same order, the catalogues and just the own record and blocks of each event with a block from `date` on. */
   upcomingAfter(place: Place, date: string): Iterable<PulledRow & Place> {
     return this.connection
       .sql<PulledRow & Place>(
-        `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_event
+        `SELECT seq, event_id AS eventId, ${RECORD_JSON} AS json FROM records INDEXED BY records_by_file
          WHERE event_id IN (
              SELECT '' UNION
              SELECT event_id FROM records INDEXED BY blocks_by_venue
              WHERE entity = 'VenueBlock' AND fields ->> 'start' >= :date AND event_id >= :eventId AND fields ->> 'venueId' IN (
                SELECT id FROM records INDEXED BY records_by_file WHERE property_id = :propertyId AND event_id = ''))
-           AND entity <> 'HistoryEntry' AND (event_id = '' OR entity IN ('Event', 'VenueBlock'))
+           AND ${NOT_HISTORY} AND (event_id = '' OR entity IN ('Event', 'VenueBlock'))
            AND property_id = :propertyId AND (event_id, seq) > (:eventId, :seq)
          ORDER BY event_id, seq`,
       )
