@@ -1,4 +1,5 @@
 import { provideBrowserGlobalErrorListeners } from '@angular/core';
+import { NgControl } from '@angular/forms';
 import { bootstrapApplication, REMOVE_STYLES_ON_COMPONENT_DESTROY } from '@angular/platform-browser';
 import { provideRouter, RouteReuseStrategy, withRouterConfig } from '@angular/router';
 import { provideServiceWorker } from '@angular/service-worker';
@@ -25,6 +26,8 @@ void bootstrapApplication(Root, {
     }),
     // Taking a style sheet away makes the browser restyle the whole page.
     { provide: REMOVE_STYLES_ON_COMPONENT_DESTROY, useValue: false },
+    // Ionic's segments and search bar look for a form control, and finding none would cost each an exception.
+    { provide: NgControl, useValue: null },
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     { provide: NavController, useClass: Retracing },
     // 'computed' keeps the browser's history intact when someone chooses to stay on a changed form.

@@ -6,6 +6,7 @@ import {
   provideHttpClient,
   withFetch,
   withInterceptorsFromDi,
+  withNoXsrfProtection,
 } from '@angular/common/http';
 import { importProvidersFrom, inject, InjectionToken } from '@angular/core';
 import { JwtModule } from '@auth0/angular-jwt';
@@ -18,7 +19,8 @@ const ACCESS_TOKEN = new HttpContextToken<string | null>(() => null);
 const TIMEOUT_MS = { POST: 20_000, GET: 60_000 };
 
 export const provideHttpTransport = () => [
-  provideHttpClient(withFetch(), withInterceptorsFromDi()),
+  // The API takes no cookie, and reading the page's would wait for the browser's own process.
+  provideHttpClient(withFetch(), withInterceptorsFromDi(), withNoXsrfProtection()),
   importProvidersFrom(
     // A token travels with the request that was made for its own server, so no list of domains is needed to guard it.
     JwtModule.forRoot({
