@@ -158,13 +158,15 @@ export function venueRows(
   const options: { lock: Lock; own: DiaryBlock; shown: DiaryBlock[] }[] = [];
   for (const event of events) {
     if (!overlaps(event, span) || isClosed(event.status)) continue;
-    for (const block of event.blocks.filter((candidate) => overlaps(candidate, span))) {
+    const [status, expired] = [shownStatus(event, today), optionExpired(event, today)];
+    for (const block of event.blocks) {
+      if (!overlaps(block, span)) continue;
       const shown = sharing(block.venueId).map((venueId) => {
         const one: DiaryBlock = {
           holderId: event.id,
           name: event.name,
-          status: shownStatus(event, today),
-          expired: optionExpired(event, today),
+          status,
+          expired,
           pax: headCount(block, event),
           localStart: block.localStart,
           localEnd: block.localEnd,

@@ -1,5 +1,5 @@
 // Estimated from the letters, because measuring would lay out text at launch, perhaps before its font has come.
-import { remembered } from '../../rules/records/remembered';
+import { memoized } from '../../rules/records/remembered';
 
 /** Scripts without spaces break anywhere, so only alphabets count. Unicode's own classes are slow to compile. */
 const WORD = /[A-Za-z\u00c0-\u06ff\u1e00-\u1fff]+/g;
@@ -18,8 +18,5 @@ const emsOf = (letter: string): number =>
 
 const widthOf = (word: string): number => [...word].reduce((ems, letter) => ems + emsOf(letter), 0);
 
-const widths = new Map<string, number>();
-
 /** The width in ems of the widest word of a venue's name. */
-export const longestWord = (name: string): number =>
-  remembered(widths, name, () => Math.max(1, ...(name.match(WORD) ?? []).map(widthOf)));
+export const longestWord = memoized((name: string) => Math.max(1, ...(name.match(WORD) ?? []).map(widthOf)));

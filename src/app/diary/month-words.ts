@@ -1,4 +1,4 @@
-import { remembered } from '../../rules/records/remembered';
+import { memoized, remembered } from '../../rules/records/remembered';
 import type { Speaker } from '../../words/speaker';
 import type { HeldDay, MonthMark } from './month-layout';
 
@@ -24,8 +24,7 @@ export function weekWording({ t, date }: Speaker): (days: readonly HeldDay[]) =>
     return remembered(known, key, () => wordsFor(mark));
   }
 
-  const dates = new Map<string, string>();
-  const dayOf = (day: string) => remembered(dates, day, () => comma + date(day, 'day'));
+  const dayOf = memoized((day: string) => comma + date(day, 'day'));
 
   return (days) => {
     const daysIn = new Map<string, string>([[free, '']]);
