@@ -1,5 +1,5 @@
-// Angular's build, but with `{ ...object }` left as it is written. Angular rewrites it for a fault that V8 no longer has,
-// into helpers that take a tenth of the time in which a large event opens.
+// Angular's build, but with `{ ...object }` left as it is written. Angular rewrites it to avoid an old fault of V8,
+// into helpers that are now much slower than the language's own.
 import { createBuilder } from '@angular-devkit/architect';
 import { buildApplication } from '@angular/build';
 
