@@ -8,7 +8,7 @@
 </div>
 @for (line of lines(); track line.venue.id) {
   <div class="line" role="group" [attr.aria-label]="line.venue.name">
-    <app-venue-label [venue]="line.venue" [isPart]="line.isPart" />
+    <div [appVenueLabel]="line.venue" [isPart]="line.isPart"></div>
     @if (line.venue.active) {
       <button
         class="free"

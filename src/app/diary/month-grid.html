@@ -20,18 +20,7 @@
     </button>
   }
 </div>
-@for (line of lines(); track line.venue.id) {
-  <div class="line" role="group" [attr.aria-label]="line.venue.name">
-    <app-venue-label [venue]="line.venue" [isPart]="line.isPart" />
-    <div
-      class="weeks"
-      [style.min-height.rem]="line.height"
-      [appMonthCells]="line"
-      (click)="followInRow($event, line)"
-      (mousemove)="describe($event, line)"
-    ></div>
-  </div>
-}
+<div [appMonthRows]="lines()" (click)="followInRow($event)" (mousemove)="describe($event)"></div>
 <svg class="patterns" aria-hidden="true">
   <pattern id="month-stripes" width="4" height="4" patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
     <path class="amber" d="M0 0h4v4h-4z" />

@@ -1,31 +1,22 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
-import type { Row } from '../../rules/records/records';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output, viewChild } from '@angular/core';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
 import { atDesk } from '../ui/at-desk';
 import { blockWords } from './block-words';
 import type { Slot, VenueRow } from './diary-layout';
-import { MonthCells } from './month-cells';
-import { type HeldDay, heldWeek, isToBeHad, type MonthDay, SATURDAY, weeksOf } from './month-layout';
+import { heldWeek, isToBeHad, type MonthDay, SATURDAY, weeksOf } from './month-layout';
 import { DESK_SCALE, pathsOf, PHONE_SCALE, viewBoxOf } from './month-paths';
+import { type MonthRow, MonthRows } from './month-rows';
 import { weekWording } from './month-words';
-import { VenueLabel } from './venue-label';
 
 /** A row grows where a day has more marks than fit. */
 const ROW_REM = 1.75;
 const MARK_REM = 0.5;
 
-interface Line {
-  venue: Row<'Venue'>;
-  weeks: { days: HeldDay[] }[];
-}
-
-const buttonOf = ({ target }: Event) => (target as Element).closest<HTMLButtonElement>('button:enabled');
-
 /** A day is too narrow for a finger, so each button is a week of one venue. A desk's pointer can pick a day in it. */
 @Component({
   selector: 'app-month-grid',
-  imports: [MonthCells, VenueLabel],
+  imports: [MonthRows],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[style.--weeks]': 'weeks().length' },
   templateUrl: './month-grid.html',
@@ -41,6 +32,7 @@ export class MonthGrid {
   protected readonly words = inject(Language);
   protected readonly today = inject(Hotel).today;
   private readonly atDesk = atDesk();
+  private readonly drawn = viewChild.required(MonthRows);
 
   protected readonly weeks = computed(() => weeksOf(this.date()));
   protected readonly initials = computed(() =>
@@ -48,7 +40,7 @@ export class MonthGrid {
   );
   private readonly scale = computed(() => (this.atDesk() ? DESK_SCALE : PHONE_SCALE));
 
-  protected readonly lines = computed(() => {
+  protected readonly lines = computed((): MonthRow[] => {
     const inWords = weekWording(this.words.speaker());
     const viewBox = viewBoxOf(this.weeks().length, this.scale());
     return this.rows().map(({ venue, isPart, blocks }) => {
@@ -70,12 +62,11 @@ export class MonthGrid {
     });
   });
 
-  protected describe(event: MouseEvent, { weeks, venue }: Line): void {
-    const button = buttonOf(event);
-    if (!button) return;
-    const weekday = this.weekdayAt(event);
-    const held = weeks[Number(button.value)]?.days[weekday];
-    if (!held) return;
+  protected describe(event: MouseEvent): void {
+    const [pointed, weekday] = [this.drawn().weekOf(event), this.weekdayAt(event)];
+    const held = pointed?.days[weekday];
+    if (!pointed || !held) return;
+    const { venue, button } = pointed;
     const speaker = this.words.speaker();
     const day = speaker.date(held.day.date, 'day');
     const marks = held.marks.map(({ block }) => blockWords(block, held.day.date, speaker).label);
@@ -84,9 +75,10 @@ export class MonthGrid {
     button.style.setProperty('--pointed', String(weekday));
   }
 
-  protected followInRow(event: MouseEvent, { weeks, venue }: Line): void {
-    const days = weeks[Number(buttonOf(event)?.value)]?.days;
-    if (!days) return;
+  protected followInRow(event: MouseEvent): void {
+    const tapped = this.drawn().weekOf(event);
+    if (!tapped) return;
+    const { venue, days } = tapped;
     const held = days[this.weekdayAt(event)];
     if (held?.marks.length === 0 && venue.active) return this.book.emit({ venue: venue.id, date: held.day.date });
     const week = days.map(({ day }) => day);
@@ -101,8 +93,8 @@ export class MonthGrid {
   }
 
   /** -1 for a finger, for the keyboard, whose click has no count, and where days are too narrow to pick. */
-  private weekdayAt(event: MouseEvent): number {
-    const [{ type, detail, clientX }, button] = [event, buttonOf(event)];
+  private weekdayAt({ type, detail, clientX, target }: MouseEvent): number {
+    const button = (target as Element).closest('button');
     if (!button || !this.atDesk() || matchMedia('(pointer: coarse)').matches || (type === 'click' && detail === 0))
       return -1;
     const { left, width } = button.getBoundingClientRect();

@@ -1,40 +1,32 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import type { Row } from '../../rules/records/records';
+import { Directive, effect, ElementRef, inject, input } from '@angular/core';
+import type { Speaker } from '../../words/speaker';
 import { Language } from '../data/language';
+import type { ListedVenue } from './diary-layout';
+import { Pen } from './drawing';
 import { longestWord } from './longest-word';
 
-@Component({
-  selector: 'app-venue-label',
-  changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'venue', '[class.part]': 'isPart()', '[style.--word]': 'longestWord()' },
-  template: `
-    <b>{{ venue().name }}</b>
-    {{ venue().active ? words.t('terms.pax', { count: venue().capacity }) : words.t('diary.inactive') }}
-  `,
-  styles: `
-    :host {
-      color: var(--muted);
-      font-size: 0.6875rem;
-      line-height: 1.1;
-      overflow-wrap: anywhere;
-    }
-    :host(.part) {
-      box-shadow: inset 3px 0 var(--edge);
-    }
-    b {
-      color: var(--ink);
-      font: 600 1em / 1.05 var(--serif);
-      /* A word that the column cannot be widened for is set smaller before it is broken. */
-      font-size: clamp(0.625rem, (var(--venue) - 0.75rem) / var(--word), var(--venue-size));
-      text-align: left;
-      unicode-bidi: plaintext;
-    }
-  `,
-})
+export type Labelled = Pick<ListedVenue, 'venue' | 'isPart'>;
+
+export function drawVenueLabel(label: HTMLElement, { venue, isPart }: Labelled, { t }: Speaker, pen: Pen): void {
+  label.className = isPart ? 'venue part' : 'venue';
+  label.style.setProperty('--word', String(longestWord(venue.name)));
+  label.textContent = '';
+  pen.add('b', label).textContent = venue.name;
+  label.append(` ${venue.active ? t('terms.pax', { count: venue.capacity }) : t('diary.inactive')}`);
+}
+
+/** For the rows that a template makes. */
+@Directive({ selector: '[appVenueLabel]' })
 export class VenueLabel {
-  protected readonly words = inject(Language);
-  readonly venue = input.required<Row<'Venue'>>();
+  readonly venue = input.required<Labelled['venue']>({ alias: 'appVenueLabel' });
   readonly isPart = input.required<boolean>();
 
-  protected readonly longestWord = computed(() => longestWord(this.venue().name));
+  constructor() {
+    const [label, words, pen] = [
+      inject<ElementRef<HTMLElement>>(ElementRef).nativeElement,
+      inject(Language),
+      new Pen(),
+    ];
+    effect(() => drawVenueLabel(label, { venue: this.venue(), isPart: this.isPart() }, words.speaker(), pen));
+  }
 }

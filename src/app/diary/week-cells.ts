@@ -1,5 +1,5 @@
-import { Directive, effect, ElementRef, inject, input, output, Renderer2 } from '@angular/core';
-import { drawChildren, setAttribute } from './drawing';
+import { Directive, effect, ElementRef, inject, input, output } from '@angular/core';
+import { drawChildren, Pen, setAttribute } from './drawing';
 import type { Mark } from './week-marks';
 
 export interface Cell {
@@ -22,12 +22,14 @@ export class WeekCells {
   readonly tapped = output<CellTap>();
 
   private readonly row = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-  private readonly renderer = inject(Renderer2);
+  private readonly pen = new Pen();
   private readonly buttons: HTMLButtonElement[] = [];
 
   constructor() {
     effect(() =>
-      this.cells().forEach((cell, index) => this.draw(cell, (this.buttons[index] ??= this.addButton()), index)),
+      this.cells().forEach((cell, index) =>
+        this.draw(cell, (this.buttons[index] ??= this.pen.addCell(this.row)), index),
+      ),
     );
   }
 
@@ -60,21 +62,12 @@ export class WeekCells {
     // A new text node would need a new box too.
     if (isPlain && element.firstChild instanceof Text) element.firstChild.data = text;
     else element.textContent = isPlain ? text : '';
-    if (!isPlain) for (const part of text) this.add('span', element).textContent = part;
+    if (!isPlain) for (const part of text) this.pen.add('span', element).textContent = part;
   }
 
   private addMark(button: HTMLButtonElement): HTMLSpanElement {
-    const mark = this.add('span', button);
+    const mark = this.pen.add('span', button);
     mark.role = 'img';
     return mark;
-  }
-
-  private addButton(): HTMLButtonElement {
-    return Object.assign(this.add('button', this.row), { type: 'button', className: 'cell' });
-  }
-
-  /** The renderer's elements take the grid's styles. */
-  private add<Tag extends 'button' | 'span'>(tag: Tag, parent: Element) {
-    return parent.appendChild(this.renderer.createElement(tag) as HTMLElementTagNameMap[Tag]);
   }
 }

@@ -22,6 +22,6 @@
     [appWeekCells]="line.cells"
     (tapped)="follow(line.venue.id, $event)"
   >
-    <app-venue-label [venue]="line.venue" [isPart]="line.isPart" />
+    <div [appVenueLabel]="line.venue" [isPart]="line.isPart"></div>
   </div>
 }

@@ -21,11 +21,13 @@
                 <span class="stamp caution">{{ words.t('counts.dueOn', { date: head.due }) }}</span>
               }
             </p>
-            <div class="pair">
-              <app-field kind="count" [label]="words.t('counts.expected')" [field]="counts.expected" />
-              <app-field kind="count" [label]="words.t('terms.field.guaranteed')" [field]="counts.guaranteed" />
-              <app-field kind="count" [label]="words.t('terms.field.setFor')" [field]="counts.setFor" />
-            </div>
+            @if (entry.startsInSight || painted()) {
+              <div class="pair">
+                <app-field kind="count" [label]="words.t('counts.expected')" [field]="counts.expected" />
+                <app-field kind="count" [label]="words.t('terms.field.guaranteed')" [field]="counts.guaranteed" />
+                <app-field kind="count" [label]="words.t('terms.field.setFor')" [field]="counts.setFor" />
+              </div>
+            }
           }
           @for (warning of head.warnings; track $index) {
             <p class="message caution" role="status">{{ words.say(warning) }}</p>

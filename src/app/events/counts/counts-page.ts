@@ -17,6 +17,7 @@ import { Hotel } from '../../data/hotel';
 import { Language } from '../../data/language';
 import type { AnyField } from '../../ui/field';
 import { FieldInput } from '../../ui/field-input';
+import { hasBeenPainted } from '../../ui/first-paint';
 import { FormPage } from '../../ui/form-page';
 import { FormScreen } from '../../ui/form-screen';
 import { newTarget } from '../../ui/new-target';
@@ -26,6 +27,8 @@ import { type CountGroup, CountsDraft, type LooseLine } from './counts-draft';
 
 /** The list is drawn a few rows at a time, so a function with more lines than this goes on in further rows. */
 const LINES_PER_ROW = 4;
+/** A phone shows this many functions whole, and the heading of the next. */
+const FUNCTIONS_IN_SIGHT = 2;
 
 /** Every function's expected, guaranteed and set counts, and the way from them to the order's next revision. */
 @Component({
@@ -66,6 +69,7 @@ export class CountsPage extends FormScreen {
   private readonly saveNotes = inject(SaveNotes);
   protected readonly routed = editedEvent();
   readonly back = this.routed.url;
+  protected readonly painted = hasBeenPainted();
 
   private readonly draft = new CountsDraft(this.routed.file, this.hotel);
   /** The revision that the save under way is to generate. */
@@ -84,10 +88,11 @@ export class CountsPage extends FormScreen {
 
   /** A congress has dozens of functions, so each row is worded only when it is drawn. */
   protected readonly rows = computed(() =>
-    this.draft.groups().flatMap((group) => {
+    this.draft.groups().flatMap((group, place) => {
       const length = Math.max(1, Math.ceil(group.loose.length / LINES_PER_ROW));
       return Array.from({ length }, (_, index) => ({
         group,
+        startsInSight: place < FUNCTIONS_IN_SIGHT,
         worded: computed(() => ({
           label: this.labelOf(group),
           head: index === 0 ? this.headOf(group) : undefined,
