@@ -29,3 +29,17 @@ test('the browser’s Back never reopens a screen that was closed, saved or disc
     await sales.isOn(heading);
   }
 });
+
+test('after the browser’s Back and Forward, the arrow still goes back one screen', async ({ hotel, phoneOf }) => {
+  await (await hotel.as('sales')).save(...gala(hotel, EVENING));
+  const sales = await phoneOf('sales');
+  await sales.openEvent('Spring gala');
+  await sales.follow('Counts');
+  await sales.isOn('Counts');
+  await sales.page.goBack();
+  await sales.isOn('Event');
+  await sales.page.goForward();
+  await sales.isOn('Counts');
+  await sales.back('Event');
+  await sales.back('Events');
+});

@@ -20,7 +20,7 @@
     </button>
   }
 </div>
-<div [appMonthRows]="lines()" (click)="followInRow($event)" (mousemove)="describe($event)"></div>
+<div [appMonthRows]="lines()" (tapped)="followInRow($event)" (pointed)="describe($event)"></div>
 <svg class="patterns" aria-hidden="true">
   <pattern id="month-stripes" width="4" height="4" patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
     <path class="amber" d="M0 0h4v4h-4z" />

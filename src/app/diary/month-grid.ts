@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, output, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { Hotel } from '../data/hotel';
 import { Language } from '../data/language';
 import { atDesk } from '../ui/at-desk';
@@ -6,7 +6,7 @@ import { blockWords } from './block-words';
 import type { Slot, VenueRow } from './diary-layout';
 import { heldWeek, isToBeHad, type MonthDay, SATURDAY, weeksOf } from './month-layout';
 import { DESK_SCALE, pathsOf, PHONE_SCALE, viewBoxOf } from './month-paths';
-import { type MonthRow, MonthRows } from './month-rows';
+import { type InWeek, type MonthRow, MonthRows } from './month-rows';
 import { weekWording } from './month-words';
 
 /** A row grows where a day has more marks than fit. */
@@ -32,7 +32,6 @@ export class MonthGrid {
   protected readonly words = inject(Language);
   protected readonly today = inject(Hotel).today;
   private readonly atDesk = atDesk();
-  private readonly drawn = viewChild.required(MonthRows);
 
   protected readonly weeks = computed(() => weeksOf(this.date()));
   protected readonly initials = computed(() =>
@@ -62,11 +61,10 @@ export class MonthGrid {
     });
   });
 
-  protected describe(event: MouseEvent): void {
-    const [pointed, weekday] = [this.drawn().weekOf(event), this.weekdayAt(event)];
-    const held = pointed?.days[weekday];
-    if (!pointed || !held) return;
-    const { venue, button } = pointed;
+  protected describe({ event, button, venue, days }: InWeek): void {
+    const weekday = this.weekdayAt(event);
+    const held = days[weekday];
+    if (!held) return;
     const speaker = this.words.speaker();
     const day = speaker.date(held.day.date, 'day');
     const marks = held.marks.map(({ block }) => blockWords(block, held.day.date, speaker).label);
@@ -75,10 +73,7 @@ export class MonthGrid {
     button.style.setProperty('--pointed', String(weekday));
   }
 
-  protected followInRow(event: MouseEvent): void {
-    const tapped = this.drawn().weekOf(event);
-    if (!tapped) return;
-    const { venue, days } = tapped;
+  protected followInRow({ event, venue, days }: InWeek): void {
     const held = days[this.weekdayAt(event)];
     if (held?.marks.length === 0 && venue.active) return this.book.emit({ venue: venue.id, date: held.day.date });
     const week = days.map(({ day }) => day);

@@ -1,4 +1,4 @@
-import { Directive, effect, ElementRef, inject, input } from '@angular/core';
+import { Directive, effect, ElementRef, inject, input, output } from '@angular/core';
 import { Language } from '../data/language';
 import { drawChildren, Pen, setAttribute } from './drawing';
 import type { HeldDay } from './month-layout';
@@ -19,6 +19,11 @@ export interface MonthRow extends Labelled {
   weeks: Week[];
 }
 
+export interface InWeek extends Pick<Labelled, 'venue'>, Pick<Week, 'days'> {
+  event: MouseEvent;
+  button: HTMLButtonElement;
+}
+
 interface Drawn {
   line: HTMLElement;
   label: HTMLElement;
@@ -28,9 +33,14 @@ interface Drawn {
 }
 
 /** Draws each venue's month, with a button over each week. A template, with a view for each part, takes twice as long. */
-@Directive({ selector: '[appMonthRows]' })
+@Directive({
+  selector: '[appMonthRows]',
+  host: { '(click)': 'report($event, tapped)', '(mousemove)': 'report($event, pointed)' },
+})
 export class MonthRows {
   readonly rows = input.required<MonthRow[]>({ alias: 'appMonthRows' });
+  readonly tapped = output<InWeek>();
+  readonly pointed = output<InWeek>();
 
   private readonly list = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly words = inject(Language);
@@ -44,13 +54,12 @@ export class MonthRows {
     });
   }
 
-  /** The week that an event happened in, if it can be opened. */
-  weekOf({ target }: Event): (Labelled & Week & { button: HTMLButtonElement }) | undefined {
-    const button = target as HTMLButtonElement;
+  protected report(event: MouseEvent, to: MonthRows['tapped']): void {
+    const button = event.target as HTMLButtonElement;
     const index = this.drawn.findIndex(({ buttons }) => buttons.includes(button));
     const row = this.rows()[index];
     const week = row?.weeks[this.drawn[index]?.buttons.indexOf(button) ?? -1];
-    return row && week?.label ? { ...row, ...week, button } : undefined;
+    if (row && week?.label) to.emit({ event, button, venue: row.venue, days: week.days });
   }
 
   private draw(row: MonthRow, { line, label, weeks, picture, buttons }: Drawn): void {

@@ -13,9 +13,12 @@ import {
 import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
 import { filter, firstValueFrom, map } from 'rxjs';
+import { sameValue } from '../../rules/records/records';
 
 const LONGEST_TRAIL = 30;
 const OUTCOMES = [NavigationEnd, NavigationCancel, NavigationError, NavigationSkipped];
+
+const extended = (trail: string[], url: string): string[] => [...trail, url].slice(-LONGEST_TRAIL);
 
 /**
  * Ionic goes back by adding to the browser's history, whose own Back would then reopen the screen that was closed.
@@ -37,6 +40,9 @@ export class Retracing extends NavController {
         next = this.trailTo(event.urlAfterRedirects, navigation);
         // The router stores this with the entry. Writing to the history a second time would restyle the page.
         navigation.extras.state = { trail: next };
+        // The browser's Forward comes as a replacement, for which Ionic would forget the screen beneath.
+        if (navigation.trigger === 'popstate' && sameValue(next, extended(this.trail, event.urlAfterRedirects)))
+          navigation.extras.replaceUrl = false;
       } else if (event instanceof NavigationEnd) this.trail = next;
     });
   }
@@ -57,7 +63,7 @@ export class Retracing extends NavController {
   private trailTo(url: string, { trigger, extras }: Navigation): string[] {
     const earlier = trigger === 'popstate' ? this.storedTrail() : this.trail;
     const replaced = trigger === 'popstate' || extras.replaceUrl || earlier.at(-1) === url;
-    return [...(replaced ? earlier.slice(0, -1) : earlier), url].slice(-LONGEST_TRAIL);
+    return extended(replaced ? earlier.slice(0, -1) : earlier, url);
   }
 
   private storedTrail(): string[] {
