@@ -57,6 +57,10 @@ button {
   align-content: center;
   color: var(--muted);
 
+  /* As text, it would have to be part of its button's name. */
+  &::before {
+    content: attr(data-initial);
+  }
   &:nth-child(n + 6) {
     background: var(--weekend);
   }
@@ -163,8 +167,8 @@ path {
     font: 600 1rem/1.3 var(--serif);
   }
   /* Tuesday and Thursday give way to their neighbours. */
-  .day:is(:nth-child(2), :nth-child(4)):not(.today) {
-    visibility: hidden;
+  .day:is(:nth-child(2), :nth-child(4)):not(.today)::before {
+    content: none;
   }
 }
 

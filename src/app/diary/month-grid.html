@@ -13,7 +13,7 @@
           class="day"
           [class.outside]="!day.inMonth"
           [class.today]="day.date === today().date"
-          [textContent]="initials()[$index]"
+          [attr.data-initial]="initials()[$index]"
           [attr.data-day]="day.number"
         ></span>
       }
